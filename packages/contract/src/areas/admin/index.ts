@@ -1,0 +1,5 @@
+import type { ErrorTable } from '../../core/errors';
+
+export const adminErrors = {} as const satisfies ErrorTable;
+
+export const adminEndpoints = {};

@@ -1,0 +1,5 @@
+import type { ErrorTable } from '../../core/errors';
+
+export const moneyErrors = {} as const satisfies ErrorTable;
+
+export const moneyEndpoints = {};

@@ -1,0 +1,55 @@
+import { endpoint } from '../core/endpoint';
+import { done, id, instant, label, page, paging, remark, token } from '../core/fields';
+import { nullable, object, oneOf, type Infer } from '../core/schema';
+
+export const noticeKinds = [
+  'guardian_linked',
+  'permit_requested',
+  'permit_approved',
+  'permit_rejected',
+  'permit_overdue',
+  'permit_late',
+  'clinic_visit',
+  'report_published',
+  'announcement',
+  'payment_paid',
+  'payment_failed',
+  'withdrawal_decided',
+  'identity_decided',
+  'application_decided',
+  'question_answered',
+] as const;
+export type NoticeKind = (typeof noticeKinds)[number];
+
+/** The app words a notice from its kind, so a stored one holds no name and no diagnosis. */
+const notice = object({
+  id,
+  kind: oneOf(noticeKinds),
+  /** The deep link that opens its subject, such as `students/ID/permits`. */
+  path: token,
+  /** Public words, such as an announcement's title. */
+  subject: remark,
+  studentName: nullable(label),
+  createdAt: instant,
+  readAt: nullable(instant),
+});
+export type Notice = Infer<typeof notice>;
+
+export const noticeEndpoints = {
+  listNotices: endpoint({
+    summary: "The caller's inbox, latest first",
+    method: 'GET',
+    path: '/notices',
+    access: 'signedIn',
+    input: object(paging),
+    output: page(notice),
+  }),
+  markNoticesRead: endpoint({
+    summary: 'Mark every notice up to an instant as read',
+    method: 'POST',
+    path: '/notices/read',
+    access: 'signedIn',
+    input: object({ through: instant }),
+    output: done,
+  }),
+};

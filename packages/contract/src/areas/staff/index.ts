@@ -1,0 +1,5 @@
+import type { ErrorTable } from '../../core/errors';
+
+export const staffErrors = {} as const satisfies ErrorTable;
+
+export const staffEndpoints = {};

@@ -1,0 +1,36 @@
+import type { FeatureKey } from '../rules/features';
+import type { Role, StudentPermission } from '../rules/roles';
+import type { Schema } from './schema';
+
+export type Access =
+  /** No sign-in. */
+  | 'public'
+  /** A verified phone whose PIN has not been set or entered yet. */
+  | 'beforePin'
+  | 'signedIn'
+  /** Any of these roles. Admins always pass. */
+  | { roles: readonly Role[] }
+  /** This permission over the student named by the `studentId` input. */
+  | { student: StudentPermission };
+
+export interface Endpoint<Input = unknown, Output = unknown> {
+  summary: string;
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Each `:name` is a field of the input. The other fields travel in the query or the JSON body. */
+  path: string;
+  access: Access;
+  /** A student permission brings its own feature. */
+  feature?: FeatureKey;
+  input: Schema<Input>;
+  output: Schema<Output> | 'file';
+  /** The body is a file's raw bytes, and the input travels in the query. */
+  upload?: { maxBytes: number };
+}
+
+export const endpoint = <const E extends Endpoint>(declaration: E): E => declaration;
+
+export const hasJsonBody = ({ method, upload }: Endpoint): boolean =>
+  method !== 'GET' && method !== 'DELETE' && !upload;
+
+export const pathFields = ({ path }: Endpoint): string[] =>
+  path.split('/').flatMap((part) => (part.startsWith(':') ? [part.slice(1)] : []));

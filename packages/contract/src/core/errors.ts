@@ -1,0 +1,16 @@
+/** An HTTP status, and a sentence for API and command-line users. The app translates by code. */
+export type ErrorTable = Record<string, readonly [status: number, message: string]>;
+
+export const coreErrors = {
+  bad_request: [400, 'The request could not be read.'],
+  unauthenticated: [401, 'Sign in again.'],
+  forbidden: [403, 'Your role does not allow this.'],
+  feature_off: [403, 'This feature is not available for your account.'],
+  not_author: [403, 'Only the author or an admin can change this record.'],
+  not_found: [404, 'Not found.'],
+  wrong_status: [409, 'This step is not possible in the current status.'],
+  too_large: [413, 'The request is larger than the limit.'],
+  invalid_input: [422, 'The input is not valid.'],
+  server_error: [500, 'The server failed. Try again.'],
+  unavailable: [503, 'The database is unreachable. Try again shortly.'],
+} as const satisfies ErrorTable;

@@ -1,0 +1,48 @@
+/** Why a field was refused. The app translates the code; the text is for API and command-line users. */
+export const faultTexts = {
+  required: 'is required',
+  invalid: 'has the wrong type or form',
+  unknown_field: 'is not a known field',
+  not_a_choice: 'is not one of the allowed values',
+  not_a_number: 'must be a number',
+  not_whole: 'must be a whole number',
+  too_long: 'is longer than {limit} characters',
+  too_small: 'must be at least {limit}',
+  too_large: 'must be at most {limit}',
+  too_few: 'needs at least {limit} entries',
+  too_many: 'takes at most {limit} entries',
+  too_precise: 'takes at most {limit} decimals',
+  repeated: 'repeats an earlier value',
+  digits: 'must be {limit} digits',
+  bad_phone: 'is not a phone number',
+  bad_date: 'must be a date such as 2027-01-31',
+  bad_month: 'must be a month such as 2027-01',
+  bad_time: 'must be a time such as 04:45',
+  bad_instant: 'must be a time with its zone, such as 2027-01-31T04:45:00+07:00',
+  bad_term: 'must be a term such as 2026/2027-1',
+  bad_link_code: 'must be the eight characters on the slip',
+  in_future: 'lies in the future',
+  in_past: 'lies in the past',
+  before_start: 'comes before the start',
+  past_surah_end: 'is past the end of the surah, which has {limit} verses',
+  consent_needed: 'must be given',
+  mismatch: 'does not match',
+} as const;
+
+export type FaultCode = keyof typeof faultTexts;
+
+export interface FieldFault {
+  code: FaultCode;
+  limit?: number | string;
+}
+
+/** By field path, such as `marks.0.date`. */
+export type FieldFaults = Record<string, FieldFault>;
+
+export const describeFaults = (faults: FieldFaults): string =>
+  Object.entries(faults)
+    .map(
+      ([field, { code, limit }]) =>
+        `${field || 'The input'} ${faultTexts[code].replace('{limit}', String(limit))}.`,
+    )
+    .join(' ');

@@ -1,0 +1,3 @@
+export * from './memorisation';
+export * from './quran/passages';
+export * from './quran/surahs';
