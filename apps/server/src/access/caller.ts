@@ -1,0 +1,103 @@
+import {
+  type ErrorDetails,
+  type Flags,
+  type Grant,
+  type IdentityStatus,
+  refusalOf,
+  type Role,
+  type StaffRole,
+} from '@pesantren/contract';
+import { prepared } from '../platform/db/prepared';
+import { Refusal } from '../platform/errors';
+import { hashToken } from '../platform/ids';
+import { schoolStateAt } from '../platform/schoolState';
+import { type Scope, scopeOf, type Services } from '../platform/services';
+
+export interface Caller {
+  id: string;
+  sessionId: string;
+  /** Whether the PIN was set or entered on this sign-in. */
+  unlocked: boolean;
+  /** Every role that the user holds over anything. For one student, see `StudentView.roles`. */
+  roles: Role[];
+  studentId: string | null;
+  identityStatus: IdentityStatus;
+}
+
+export const parseRoles = (stored: string) => JSON.parse(stored) as StaffRole[];
+
+export function allRolesOf(user: { roles: string; studentId: string | null }, isGuardian: boolean): Role[] {
+  const held: Role[] = parseRoles(user.roles);
+  if (isGuardian) held.push('guardian');
+  if (user.studentId) held.push('student');
+  return held.length ? held : ['applicant'];
+}
+
+const selectSession = prepared(['accessHash', 'now'], (db, { accessHash, now }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select([
+      'users.id',
+      'sessions.id as sessionId',
+      'unlocked',
+      'previousRefreshHash',
+      'roles',
+      'studentId',
+      'identityStatus',
+    ])
+    .select((eb) => [
+      eb
+        .exists(eb.selectFrom('guardianLinks').select('userId').whereRef('userId', '=', 'users.id'))
+        .as('isGuardian'),
+      eb.selectFrom('school').select('version').$asScalar().as('schoolVersion'),
+    ])
+    .where('accessHash', '=', accessHash)
+    .where('accessExpiresAt', '>', now),
+);
+
+/** Reads the caller's roles and the school's flags afresh, as every request must. */
+export async function authenticate(
+  { db, clock }: Services,
+  accessToken: string,
+): Promise<{ caller: Caller; scope: Scope }> {
+  const now = clock.now();
+  const accessHash = hashToken(accessToken);
+  const [row] = await selectSession(db, { accessHash, now });
+  if (!row) throw new Refusal('unauthenticated');
+  if (row.previousRefreshHash) {
+    await db
+      .updateTable('sessions')
+      .set({ previousRefreshHash: null })
+      .where('accessHash', '=', accessHash)
+      .execute();
+  }
+  const { id, sessionId, studentId, identityStatus } = row;
+  return {
+    caller: {
+      id,
+      sessionId,
+      studentId,
+      identityStatus,
+      unlocked: row.unlocked === 1,
+      roles: allRolesOf(row, Boolean(row.isGuardian)),
+    },
+    scope: scopeOf(db, await schoolStateAt(db, row.schoolVersion), now),
+  };
+}
+
+export const isAdmin = (caller: Caller): boolean => caller.roles.includes('admin');
+
+export function requireAuthor(caller: Caller, authorId: string | null): void {
+  if (authorId !== caller.id && !isAdmin(caller)) throw new Refusal('not_author');
+}
+
+export function requireGrant(
+  grant: Grant,
+  held: readonly Role[],
+  flags: Flags,
+  details?: ErrorDetails,
+): void {
+  const refusal = refusalOf(grant, held, flags);
+  if (refusal) throw new Refusal(refusal, details);
+}

@@ -1,0 +1,111 @@
+import {
+  type Endpoint,
+  type EndpointName,
+  endpoints,
+  field,
+  hasJsonBody,
+  limits,
+  shape,
+} from '@pesantren/contract';
+import contentDisposition from 'content-disposition';
+import buildSerializer from 'fast-json-stringify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { Refusal, validated } from '../platform/errors';
+import type { FileReply } from '../platform/files';
+import { type Scope, type Services, readScope } from '../platform/services';
+import { type Work, transact } from '../platform/work';
+import { type Caller, authenticate, requireGrant } from './caller';
+import type { Handlers } from './handlers';
+import { type StudentView, requireStudent } from './students';
+
+type Admission = Scope & { caller?: Caller; student?: StudentView };
+
+async function admit(
+  services: Services,
+  { access, feature }: Endpoint,
+  request: FastifyRequest,
+): Promise<Admission> {
+  if (access === 'public') return readScope(services);
+
+  const { caller, scope } = await authenticate(
+    services,
+    request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
+  );
+  if (access !== 'beforePin' && !caller.unlocked) throw new Refusal('pin_required');
+  const roles = typeof access === 'object' && 'roles' in access ? access.roles : caller.roles;
+  requireGrant({ roles, feature }, caller.roles, scope.flags);
+
+  const viewer = { ...scope, caller };
+  if (typeof access === 'string' || 'roles' in access) return viewer;
+  const studentId = validated(field.id, (request.params as { studentId?: string }).studentId);
+  return { ...viewer, student: await requireStudent(viewer, studentId, access.student) };
+}
+
+function inputOf(endpoint: Endpoint, request: FastifyRequest): unknown {
+  const fields: unknown = hasJsonBody(endpoint) ? (request.body ?? {}) : request.query;
+  if (typeof fields !== 'object' || Array.isArray(fields) || Buffer.isBuffer(fields)) {
+    throw new Refusal('bad_request', { message: 'The body must be a JSON object.' });
+  }
+  return validated(endpoint.input, { ...fields, ...(request.params as object) });
+}
+
+function uploadOf({ body }: FastifyRequest): Buffer {
+  if (Buffer.isBuffer(body) && body.length) return body;
+  throw new Refusal('bad_request', {
+    message: "The body must be the file's bytes, sent as application/octet-stream.",
+  });
+}
+
+function mountEndpoint(
+  app: FastifyInstance,
+  services: Services,
+  endpoint: Endpoint,
+  handler: (call: object) => Promise<unknown>,
+) {
+  const admissions = new WeakMap<FastifyRequest, Admission>();
+  // The serializer writes declared fields only, so a handler can't leak a column by returning a whole row.
+  let serialize: ((result: unknown) => string) | undefined;
+
+  app.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    bodyLimit: endpoint.upload?.maxBytes ?? limits.jsonBytes,
+    // Before the body is read, so that a stranger can't make the server buffer an upload.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+      admissions.set(request, await admit(services, endpoint, request));
+    },
+    async handler(request, reply) {
+      const admission = admissions.get(request);
+      const result = await handler({
+        ...admission,
+        services,
+        request,
+        reply,
+        input: inputOf(endpoint, request),
+        file: endpoint.upload && uploadOf(request),
+        write: <T>(run: (work: Work) => Promise<T>) => transact(services, admission?.caller?.id ?? null, run),
+      });
+      if (reply.sent) return reply;
+      if (endpoint.output === 'file') {
+        const { bytes, contentType, fileName } = result as FileReply;
+        return reply
+          .type(contentType)
+          .header('content-disposition', contentDisposition(fileName.replace(/[/\\]/g, '-')))
+          .send(bytes);
+      }
+      serialize ??= buildSerializer(shape.toJsonSchema(endpoint.output));
+      return reply.type('application/json; charset=utf-8').send(serialize(result ?? {}));
+    },
+  });
+}
+
+/** Every route comes from a declaration, and so has an access rule. */
+export function mountEndpoints(app: FastifyInstance, services: Services, handlers: Handlers): void {
+  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
+  for (const name of Object.keys(endpoints) as EndpointName[]) {
+    mountEndpoint(app, services, endpoints[name], handlers[name] as (call: object) => Promise<unknown>);
+  }
+}

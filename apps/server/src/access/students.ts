@@ -1,0 +1,123 @@
+import {
+  type Role,
+  type Student,
+  type StudentPermission,
+  isPermitted,
+  studentGrants,
+} from '@pesantren/contract';
+import type { SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import { inBatches } from '../platform/db/batches';
+import { prepared } from '../platform/db/prepared';
+import type { Db } from '../platform/db/tables';
+import { Refusal, found } from '../platform/errors';
+import type { Scope } from '../platform/services';
+import { type Caller, requireGrant } from './caller';
+
+export const studentColumns = [
+  'students.id',
+  'students.studentNo',
+  'students.name',
+  'students.class',
+  'students.dorm',
+  'students.halaqah',
+  'students.status',
+] as const;
+
+/** A student as one caller stands to them. */
+export interface StudentView extends Student {
+  version: number;
+  /** The caller's roles that count for this student. */
+  roles: Role[];
+}
+
+export interface Viewer extends Scope {
+  caller: Caller;
+}
+
+interface Ties {
+  guardian: SqlBool;
+  teacher: SqlBool;
+  student: SqlBool;
+}
+
+/** Roles that count only for the students that a user is tied to. The others cover the whole school. */
+const tiedRoles = ['guardian', 'teacher', 'student'] as const;
+const isTied = (role: Role): role is keyof Ties => tiedRoles.some((tied) => tied === role);
+
+/** Whether the assignment aliased `a` covers the row of `students`. */
+export const coversStudent = sql<SqlBool>`((a.kind = 'class' and a.name = students.class) or (a.kind = 'halaqah' and a.name = students.halaqah))`;
+
+/** The one definition of whose students are whose, as conditions on the `students` table. */
+const tiesTo = (userId: string) => ({
+  guardian: sql<SqlBool>`exists (select 1 from "guardianLinks" l where l."userId" = ${userId} and l."studentId" = students.id)`,
+  teacher: sql<SqlBool>`exists (select 1 from assignments a where a."userId" = ${userId} and ${coversStudent})`,
+  student: sql<SqlBool>`exists (select 1 from users u where u.id = ${userId} and u."studentId" = students.id)`,
+});
+
+const rolesOver = (held: readonly Role[], ties: Ties): Role[] =>
+  held.filter((role) => (isTied(role) ? ties[role] : role !== 'applicant'));
+
+function selectViews(db: Db, userId: string) {
+  const ties = tiesTo(userId);
+  return db
+    .selectFrom('students')
+    .select([
+      ...studentColumns,
+      'version',
+      ties.guardian.as('guardian'),
+      ties.teacher.as('teacher'),
+      ties.student.as('student'),
+    ]);
+}
+
+const selectView = prepared(['userId', 'id'], (db, { userId, id }) =>
+  selectViews(db, userId).where('id', '=', id),
+);
+
+/** The students among these that the caller may see at all. */
+export async function viewStudents(
+  { db, caller }: Viewer,
+  ids: readonly string[],
+): Promise<Map<string, StudentView>> {
+  const rows = await inBatches([...new Set(ids)], (batch) =>
+    batch.length === 1 && batch[0]
+      ? selectView(db, { userId: caller.id, id: batch[0] })
+      : selectViews(db, caller.id).where('id', 'in', batch).execute(),
+  );
+  const views = new Map<string, StudentView>();
+  for (const { guardian, teacher, student, ...row } of rows) {
+    const roles = rolesOver(caller.roles, { guardian, teacher, student });
+    if (roles.length) views.set(row.id, { ...row, roles });
+  }
+  return views;
+}
+
+/** A student that the caller may not see answers 404, like one that does not exist. */
+export async function requireStudents(viewer: Viewer, ids: readonly string[], permission: StudentPermission) {
+  const views = await viewStudents(viewer, ids);
+  for (const studentId of ids) {
+    const details = ids.length > 1 ? { studentId } : undefined;
+    const view = views.get(studentId);
+    if (!view) throw new Refusal('not_found', details);
+    requireGrant(studentGrants[permission], view.roles, viewer.flags, details);
+  }
+  return (id: string): StudentView => found(views.get(id));
+}
+
+export const requireStudent = async (viewer: Viewer, id: string, permission: StudentPermission) =>
+  (await requireStudents(viewer, [id], permission))(id);
+
+/** A condition on the `students` table: those over whom the caller has the permission, through one of `roles`. */
+export function permittedStudents(
+  { caller, flags }: Viewer,
+  permission: StudentPermission,
+  roles: readonly Role[] = caller.roles,
+) {
+  const granting = caller.roles.filter(
+    (role) => roles.includes(role) && isPermitted(permission, [role], flags),
+  );
+  const ties = tiesTo(caller.id);
+  const conditions = granting.map((role) => (isTied(role) ? ties[role] : sql<SqlBool>`1 = 1`));
+  return sql<SqlBool>`(${sql.join([sql`1 = 0`, ...conditions], sql` or `)})`;
+}

@@ -1,0 +1,46 @@
+import compress from '@fastify/compress';
+import { MINUTE_MS } from '@pesantren/contract';
+import type { FastifyInstance } from 'fastify';
+import Fastify from 'fastify';
+import { authenticate } from './access/caller';
+import { mountEndpoints } from './access/mount';
+import { handlers } from './features';
+import { Refusal } from './platform/errors';
+import { replyToErrors } from './platform/http/errorReplies';
+import { openApiDocument } from './platform/http/openApi';
+import { serveWebApp } from './platform/http/webApp';
+import type { Services } from './platform/services';
+
+export interface AppOptions {
+  /** The exported web version. Without it, only the API is served. */
+  webRoot?: string;
+  /** The proxies whose X-Forwarded-For is believed, in Fastify's `trustProxy` form. */
+  trustProxy?: string;
+}
+
+/** Builds the server without listening or starting jobs. */
+export async function buildApp(
+  services: Services,
+  { webRoot, trustProxy = 'loopback' }: AppOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({ trustProxy, requestTimeout: 5 * MINUTE_MS });
+  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  replyToErrors(app, services);
+  mountEndpoints(app, services, handlers);
+
+  let openApi: object | undefined;
+  app.get('/openapi.json', async () => (openApi ??= openApiDocument()));
+  if (webRoot) serveWebApp(app, webRoot);
+
+  services.realtime.attach(
+    app.server,
+    async (accessToken) => {
+      const { caller } = await authenticate(services, accessToken);
+      if (!caller.unlocked) throw new Refusal('pin_required');
+      return { userId: caller.id, sessionId: caller.sessionId };
+    },
+    services.pool,
+  );
+  app.addHook('preClose', () => services.realtime.close());
+  return app;
+}

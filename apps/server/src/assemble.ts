@@ -1,0 +1,21 @@
+import { pino } from 'pino';
+import { migrations } from './migrations';
+import { systemClock } from './platform/clock';
+import { migrate } from './platform/db/migrate';
+import { type DatabaseLocation, openDatabase } from './platform/db/open';
+import { Realtime } from './platform/realtime';
+import type { Services } from './platform/services';
+
+type Parts = Pick<Services, 'secrets' | 'otpSender'> & Partial<Services>;
+
+/** Opens and migrates the database, and fills in the parts that were not given. */
+export async function assembleServices(location: DatabaseLocation, parts: Parts): Promise<Services> {
+  const database = openDatabase(location);
+  try {
+    await migrate(database, migrations);
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+  return { ...database, clock: systemClock, realtime: new Realtime(), log: pino(process.stderr), ...parts };
+}

@@ -1,0 +1,28 @@
+import { shape } from '@pesantren/contract';
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { DatabaseLocation } from '../platform/db/open';
+import type { Row } from '../platform/db/tables';
+import { validated } from '../platform/errors';
+
+const { env } = process;
+
+/** npm runs scripts in the package's folder; a path is meant from where the user typed the command. */
+export const userPath = (path: string) => resolve(env.INIT_CWD ?? '.', path);
+
+export const dataDirFor = (kind: Row<'school'>['kind']) =>
+  env.DATA_DIR ? userPath(env.DATA_DIR) : resolve(kind === 'demo' ? 'data-demo' : 'data');
+
+export const databaseIn = (dataDir: string): DatabaseLocation =>
+  env.DATABASE_URL ? { postgresUrl: env.DATABASE_URL } : { sqlitePath: join(dataDir, 'school.db') };
+
+export function listeningSettings() {
+  const webRoot = env.WEB_ROOT ?? fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
+  return {
+    host: env.HOST ?? '127.0.0.1',
+    port: validated(shape.object({ PORT: shape.integer(0, 65_535) }), { PORT: env.PORT ?? 3000 }).PORT,
+    trustProxy: env.TRUST_PROXY,
+    webRoot: existsSync(join(webRoot, 'index.html')) ? webRoot : undefined,
+  };
+}

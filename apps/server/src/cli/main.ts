@@ -1,0 +1,23 @@
+import { Command } from 'commander';
+import { Refusal } from '../platform/errors';
+import { addOfficeCommands } from './office';
+import { wantsJson } from './output';
+import { addServingCommands } from './serving';
+
+const program = new Command('pesantren')
+  .description('Runs one boarding school. DATA_DIR, DATABASE_URL, HOST and PORT say where.')
+  .option('--json', 'print only JSON on standard output');
+
+addServingCommands(program);
+addOfficeCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const body =
+    error instanceof Refusal ? error.body : { code: 'server_error', message: (error as Error).message };
+  if (wantsJson(program)) console.log(JSON.stringify(body));
+  console.error(body.message);
+  // Open database connections would keep the process alive; exit once the output has drained.
+  process.stdout.write('', () => process.exit(1));
+}

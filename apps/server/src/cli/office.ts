@@ -1,0 +1,106 @@
+import { field, schoolFields, schoolZones, shape } from '@pesantren/contract';
+import type { Command } from 'commander';
+import { parseRoles } from '../access/caller';
+import { resetPin } from '../features/auth/pins';
+import { findOrAddUser, readUser, setStaffRoles } from '../features/auth/users';
+import { createSchool } from '../features/school/createSchool';
+import { audit } from '../platform/audit';
+import { validated } from '../platform/errors';
+import { findSchoolState } from '../platform/schoolState';
+import { type Work, transact } from '../platform/work';
+import { dataDirFor } from './environment';
+import { asTable, report } from './output';
+import { commandError, openServices, withSchool } from './school';
+
+const newSchool = shape.object({
+  name: schoolFields.name,
+  adminPhone: field.phone,
+  timezone: schoolFields.timeZone,
+});
+
+interface Rescue {
+  makeAdmin?: boolean;
+  resetPin?: boolean;
+  verifyIdentity?: boolean;
+}
+
+async function rescueUser(work: Work, phone: string, rescue: Rescue) {
+  const user = rescue.makeAdmin
+    ? await findOrAddUser(work, phone)
+    : await work.db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
+  if (!user) throw commandError(`No user has the number ${phone}.`);
+
+  if (rescue.makeAdmin) await setStaffRoles(work, user.id, [...parseRoles(user.roles), 'admin']);
+  if (rescue.resetPin) await resetPin(work, user.id);
+  if (rescue.verifyIdentity) {
+    await work.db
+      .updateTable('users')
+      .set({ identityStatus: 'verified' })
+      .where('id', '=', user.id)
+      .execute();
+    await audit(work, { action: 'identity.verified', userId: user.id });
+  }
+  const { name, roles, identityStatus, pinHash } = await readUser(work.db, user.id);
+  return { phone, name, roles: parseRoles(roles), identityStatus, hasPin: pinHash !== null };
+}
+
+export function addOfficeCommands(program: Command): void {
+  program
+    .command('init')
+    .description('create a real, empty school')
+    .requiredOption('--name <name>', "the school's name")
+    .requiredOption('--admin-phone <phone>', "the first administrator's number")
+    .addOption(
+      program
+        .createOption('--timezone <zone>', 'WIB, WITA or WIT')
+        .choices(schoolZones)
+        .default('Asia/Jakarta'),
+    )
+    .action(async (options: unknown, command: Command) => {
+      const { name, adminPhone, timezone } = validated(newSchool, options);
+      const services = await openServices(dataDirFor('real'));
+      const existing = await findSchoolState(services.db);
+      if (existing) throw commandError(`"${existing.school.name}" is here already. Nothing was changed.`);
+      await createSchool(services, 'real', { name, timeZone: timezone }, (work) =>
+        rescueUser(work, adminPhone, { makeAdmin: true }),
+      );
+      await services.db.destroy();
+      report(
+        command,
+        { name, adminPhone, timezone },
+        `Created ${name}. Run "serve", and sign in as ${adminPhone}.`,
+      );
+    });
+
+  program
+    .command('user <phone>')
+    .description('show a user, or rescue a school whose only admin is stuck')
+    .option('--make-admin', 'give the admin role, adding the user if needed')
+    .option('--reset-pin', 'clear the PIN and end every sign-in')
+    .option('--verify-identity', 'mark the identity as verified')
+    .action(async (typed: string, rescue: Rescue, command: Command) => {
+      const { phone } = validated(shape.object({ phone: field.phone }), { phone: typed });
+      const user = await withSchool((services) =>
+        transact(services, null, (work) => rescueUser(work, phone, rescue)),
+      );
+      report(
+        command,
+        user,
+        asTable([{ ...user, roles: user.roles.join(' '), hasPin: user.hasPin ? 'yes' : 'no' }], ''),
+      );
+    });
+
+  program
+    .command('students')
+    .description('list the students')
+    .action(async (_options: unknown, command: Command) => {
+      const students = await withSchool(({ db }) =>
+        db
+          .selectFrom('students')
+          .select(['studentNo', 'name', 'class', 'dorm', 'status'])
+          .orderBy('studentNo')
+          .execute(),
+      );
+      report(command, students, asTable(students, 'No students yet. Add them with "import students".'));
+    });
+}

@@ -1,0 +1,63 @@
+import { DAY_MS, HOUR_MS, later } from '@pesantren/contract';
+import { Refusal } from '../../platform/errors';
+import { hashToken, newId, newToken } from '../../platform/ids';
+import type { Scope, Services } from '../../platform/services';
+import type { Work } from '../../platform/work';
+
+const ACCESS_LIFETIME_MS = 12 * HOUR_MS;
+const REFRESH_LIFETIME_MS = 180 * DAY_MS;
+
+function issueTokens(now: string) {
+  const tokens = { accessToken: newToken(), refreshToken: newToken() };
+  const columns = {
+    accessHash: hashToken(tokens.accessToken),
+    accessExpiresAt: later(now, ACCESS_LIFETIME_MS),
+    refreshHash: hashToken(tokens.refreshToken),
+    refreshExpiresAt: later(now, REFRESH_LIFETIME_MS),
+  };
+  return { tokens, columns };
+}
+
+/** The session serves no data until its PIN is set or entered. */
+export async function startSession({ db, now }: Work, userId: string) {
+  const { tokens, columns } = issueTokens(now);
+  await db
+    .insertInto('sessions')
+    .values({ id: newId(), userId, unlocked: 0, ...columns })
+    .execute();
+  return tokens;
+}
+
+export async function unlockSession({ db }: Work, sessionId: string): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ unlocked: 1 })
+    .where('id', '=', sessionId)
+    .where('unlocked', '=', 0)
+    .execute();
+}
+
+export async function rotateTokens({ db, now }: Scope, refreshToken: string) {
+  const presented = hashToken(refreshToken);
+  const { tokens, columns } = issueTokens(now);
+  const { numUpdatedRows } = await db
+    .updateTable('sessions')
+    .set({ ...columns, previousRefreshHash: presented })
+    .where((eb) => eb('refreshHash', '=', presented).or('previousRefreshHash', '=', presented))
+    .where('refreshExpiresAt', '>', now)
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new Refusal('unauthenticated');
+  return tokens;
+}
+
+export async function endSessions(work: Work, by: 'id' | 'userId', value: string): Promise<void> {
+  await work.db.deleteFrom('sessions').where(by, '=', value).execute();
+  work.afterCommit((realtime) => realtime.disconnect([value]));
+}
+
+export async function dropExpiredSignIns({ db, clock }: Services): Promise<void> {
+  const now = clock.now();
+  await db.deleteFrom('sessions').where('refreshExpiresAt', '<=', now).execute();
+  await db.deleteFrom('oneTimeCodes').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('pinTokens').where('expiresAt', '<=', now).execute();
+}

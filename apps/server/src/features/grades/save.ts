@@ -1,0 +1,109 @@
+import { type Student, toHundredths } from '@pesantren/contract';
+import { type Caller, requireAuthor } from '../../access/caller';
+import { inBatches, insertMany } from '../../platform/db/batches';
+import type { Row } from '../../platform/db/tables';
+import { found } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import type { Scope } from '../../platform/services';
+import type { Work } from '../../platform/work';
+import { lockStudents, recordChanges } from '../records/changes';
+import { factsOf } from '../records/timelineFacts';
+
+export interface GradeEntry {
+  student: Pick<Student, 'id' | 'class'>;
+  subject: string;
+  /** Null removes the grade. */
+  score: number | null;
+}
+
+export interface GradeChange {
+  before?: Row<'grades'>;
+  after?: Row<'grades'>;
+}
+
+const keyOf = (studentId: string, subject: string) => `${studentId} ${subject.toLowerCase()}`;
+
+/** What saving these entries would change. `fikih` and `Fikih` are one subject, spelt as the school spells it. */
+export async function planGrades(
+  { db, school }: Scope,
+  term: string,
+  entries: readonly GradeEntry[],
+  teacherId: string | null,
+): Promise<GradeChange[]> {
+  const studentIds = [...new Set(entries.map(({ student }) => student.id))];
+  const stored = await inBatches(studentIds, (ids) =>
+    db.selectFrom('grades').selectAll().where('studentId', 'in', ids).where('term', '=', term).execute(),
+  );
+  const storedByKey = new Map(stored.map((grade) => [keyOf(grade.studentId, grade.subject), grade]));
+  const spellings = new Map(school.subjects.map((subject) => [subject.toLowerCase(), subject]));
+  const lastEntries = new Map(entries.map((entry) => [keyOf(entry.student.id, entry.subject), entry]));
+
+  return [...lastEntries].flatMap(([key, { student, subject, score }]): GradeChange[] => {
+    const before = storedByKey.get(key);
+    if (score === null) return before ? [{ before }] : [];
+    const scoreHundredths = toHundredths(score);
+    if (before)
+      return before.scoreHundredths === scoreHundredths
+        ? []
+        : [{ before, after: { ...before, scoreHundredths, teacherId: before.teacherId ?? teacherId } }];
+    const spelling = spellings.get(subject.toLowerCase()) ?? subject;
+    return [
+      {
+        after: {
+          id: newId(),
+          studentId: student.id,
+          term,
+          subject: spelling,
+          scoreHundredths,
+          class: student.class,
+          teacherId,
+        },
+      },
+    ];
+  });
+}
+
+/** A grade imported on the command line has no author, so any of the student's teachers may correct it. */
+export async function saveGrades(
+  work: Work,
+  term: string,
+  entries: readonly GradeEntry[],
+  caller?: Caller,
+): Promise<GradeChange[]> {
+  await lockStudents(
+    work,
+    entries.map(({ student }) => student.id),
+  );
+  const changes = await planGrades(work, term, entries, work.actorId);
+  for (const { before } of changes) {
+    if (!before) continue;
+    if (caller && before.teacherId) requireAuthor(caller, before.teacherId);
+    await work.db
+      .deleteFrom('grades')
+      .where((eb) => eb.and({ studentId: before.studentId, term, subject: before.subject }))
+      .execute();
+  }
+  await insertMany(
+    work.db,
+    'grades',
+    changes.flatMap(({ after }) => after ?? []),
+  );
+
+  const scoreOf = (grade?: Row<'grades'>) => grade && grade.scoreHundredths / 100;
+  await recordChanges(
+    work,
+    'academic',
+    changes.map(({ before, after }) => {
+      const { studentId, id, subject } = found(after ?? before);
+      const verb = !before ? 'added' : after ? 'corrected' : 'removed';
+      return {
+        studentId,
+        id,
+        verb,
+        facts: after && factsOf.academic(after),
+        detail: { subject, term, from: scoreOf(before), to: scoreOf(after) },
+      };
+    }),
+  );
+  return changes;
+}

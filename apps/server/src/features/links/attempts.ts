@@ -1,0 +1,43 @@
+import { DAY_MS, later } from '@pesantren/contract';
+import { lockCounter, saveCounter } from '../../platform/counters';
+import { Refusal } from '../../platform/errors';
+import type { Work } from '../../platform/work';
+
+export const FAILURES_PER_STUDENT = 5;
+const FAILURES_PER_ACCOUNT = 10;
+
+/** Keyed by the typed number, so that an unknown number counts like a known one. */
+export const studentCounterKey = (studentNo: string) => `link:student:${studentNo}`;
+
+/** Refuses if the number or the account is blocked. Both counts stay locked until the commit. */
+export async function beginAttempt(work: Work, userId: string, studentNo: string) {
+  const ofAccount = await lockCounter(work, `link:account:${userId}`, DAY_MS);
+  const ofStudent = await lockCounter(work, studentCounterKey(studentNo), DAY_MS);
+  const tallies = [
+    { ...ofAccount, left: FAILURES_PER_ACCOUNT - ofAccount.count },
+    { ...ofStudent, left: FAILURES_PER_STUDENT - ofStudent.count },
+  ];
+  const blockedUntil = tallies
+    .filter(({ left }) => left <= 0)
+    .map(({ expiresAt }) => expiresAt)
+    .sort()
+    .pop();
+  if (blockedUntil) throw new Refusal('link_blocked', { blockedUntil });
+
+  return {
+    async fail(): Promise<Refusal> {
+      for (const { key, count, expiresAt, left } of tallies) {
+        await saveCounter(work, {
+          key,
+          count: count + 1,
+          expiresAt: left === 1 ? later(work.now, DAY_MS) : expiresAt,
+        });
+      }
+      return new Refusal('wrong_link_code', {
+        attemptsLeft: Math.min(...tallies.map(({ left }) => left)) - 1,
+      });
+    },
+    /** One parent's typing mistakes are not held against the next. */
+    succeed: () => saveCounter(work, { ...ofStudent, count: 0 }),
+  };
+}

@@ -1,0 +1,67 @@
+import {
+  DAY_MS,
+  formatLinkCode,
+  later,
+  LINK_CODE_ALPHABET,
+  LINK_CODE_LENGTH,
+  LINK_CODE_VALID_DAYS,
+  type Student,
+} from '@pesantren/contract';
+import { randomInt } from 'node:crypto';
+import { audit } from '../../platform/audit';
+import type { Work } from '../../platform/work';
+import { lockStudents } from '../records/changes';
+import { enrolledStatuses } from '../students/queries';
+
+const randomCode = () =>
+  Array.from(
+    { length: LINK_CODE_LENGTH },
+    () => LINK_CODE_ALPHABET[randomInt(LINK_CODE_ALPHABET.length)],
+  ).join('');
+
+export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 'class'> {
+  /** As printed: `K7MP-4XRA`. */
+  code: string;
+  expiresAt: string;
+}
+
+/** Gives the student a new code, which kills the old one. */
+export async function reissueCode(work: Work, studentId: string) {
+  const issued = {
+    linkCode: randomCode(),
+    linkCodeExpiresAt: later(work.now, LINK_CODE_VALID_DAYS * DAY_MS),
+  };
+  await work.db.updateTable('students').set(issued).where('id', '=', studentId).execute();
+  await audit(work, { action: 'link.code_issued', studentId });
+  return issued;
+}
+
+/** The codes of one student, one class or the school. A valid code stays as it is; a missing or expired one is issued. */
+export async function ensureCodes(
+  work: Work,
+  only: { class?: string; studentId?: string },
+): Promise<IssuedCode[]> {
+  let query = work.db
+    .selectFrom('students')
+    .select(['id', 'studentNo', 'name', 'class', 'linkCode', 'linkCodeExpiresAt'])
+    .orderBy('class')
+    .orderBy('studentNo');
+  query = only.studentId
+    ? query.where('id', '=', only.studentId)
+    : query.where('status', 'in', enrolledStatuses);
+  if (only.class) query = query.where('class', '=', only.class);
+  await lockStudents(
+    work,
+    (await query.execute()).map(({ id }) => id),
+  );
+
+  const codes: IssuedCode[] = [];
+  for (const { linkCode, linkCodeExpiresAt, ...student } of await query.execute()) {
+    const valid =
+      linkCode && linkCodeExpiresAt && linkCodeExpiresAt > work.now
+        ? { linkCode, linkCodeExpiresAt }
+        : await reissueCode(work, student.id);
+    codes.push({ ...student, code: formatLinkCode(valid.linkCode), expiresAt: valid.linkCodeExpiresAt });
+  }
+  return codes;
+}

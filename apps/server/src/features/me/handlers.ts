@@ -1,0 +1,26 @@
+import { meEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../access/handlers';
+import { readUser, renameUser } from '../auth/users';
+import { ownStudents } from '../students/queries';
+
+export const meHandlers: HandlersFor<typeof meEndpoints> = {
+  async getMe({ db, caller, school, flags, isDemo }) {
+    const user = await readUser(db, caller.id);
+    return {
+      ...user,
+      phone: user.phone ?? '',
+      roles: caller.roles,
+      students: await ownStudents(db, caller),
+      school,
+      flags,
+      isDemo,
+    };
+  },
+
+  updateMe: ({ caller, input: { name, language }, write }) =>
+    write(async (work) => {
+      if (name) await renameUser(work, caller.id, name);
+      if (language)
+        await work.db.updateTable('users').set({ language }).where('id', '=', caller.id).execute();
+    }),
+};

@@ -1,0 +1,47 @@
+import type { NoticeKind, ProfileSection, Role, Student, StudentPermission } from '@pesantren/contract';
+import { readersOf } from '../../access/readers';
+import { insertMany } from '../../platform/db/batches';
+import { newId } from '../../platform/ids';
+import type { Work } from '../../platform/work';
+
+export interface NoticeDraft {
+  kind: NoticeKind;
+  path: string;
+  /** Public words only: never a user's name or a diagnosis. */
+  subject?: string;
+  about?: { student: Pick<Student, 'id' | 'name'>; permission: StudentPermission };
+}
+
+/** Stores a notice in each user's inbox, and shows it at once to those who are connected. */
+export async function sendNotice(
+  work: Work,
+  userIds: readonly string[],
+  { kind, path, subject = '', about }: NoticeDraft,
+): Promise<void> {
+  const notice = { id: newId(), kind, path, subject, createdAt: work.now, readAt: null };
+  const access = { studentId: about?.student.id ?? null, permission: about?.permission ?? null };
+  await insertMany(
+    work.db,
+    'notices',
+    userIds.map((userId) => ({ ...notice, ...access, userId })),
+  );
+  work.emit(userIds, 'notice:new', { ...notice, studentName: about?.student.name ?? null });
+}
+
+/** Tells those of `roles` who may read the section, except whoever acted. Returns who was told. */
+export async function noticeAbout(
+  work: Work,
+  student: Pick<Student, 'id' | 'name'>,
+  section: ProfileSection,
+  kind: NoticeKind,
+  roles: readonly Role[] = ['guardian'],
+): Promise<string[]> {
+  const readers = await readersOf(work, [student.id], section, roles);
+  const userIds = readers(student.id).filter((id) => id !== work.actorId);
+  await sendNotice(work, userIds, {
+    kind,
+    path: `students/${student.id}/${section}`,
+    about: { student, permission: section },
+  });
+  return userIds;
+}

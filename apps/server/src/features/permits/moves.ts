@@ -1,0 +1,89 @@
+import { type PermitMove, type Student, canMovePermit, schoolDate } from '@pesantren/contract';
+import type { Row } from '../../platform/db/tables';
+import { Refusal, found } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import type { Work } from '../../platform/work';
+import { noticeAbout } from '../notices/send';
+import { permitOutOn } from './queries';
+import { lockPermit, recordPermit } from './requests';
+
+type PermitRow = Row<'permits'>;
+
+interface MoveRule {
+  /** The fields that the move sets. It may refuse. */
+  apply(work: Work, permit: PermitRow, note: string): Partial<PermitRow> | Promise<Partial<PermitRow>>;
+  gate?: 'in' | 'out';
+}
+
+const moveRules: Record<PermitMove, MoveRule> = {
+  approve: {
+    apply({ now, actorId }, permit) {
+      if (permit.to <= now) throw new Refusal('permit_not_current');
+      return { status: 'approved', approvedBy: actorId, decidedAt: now };
+    },
+  },
+  reject: { apply: ({ now }, _permit, note) => ({ status: 'rejected', decidedAt: now, decisionNote: note }) },
+  cancel: { apply: ({ now }) => ({ status: 'cancelled', cancelledAt: now }) },
+  checkOut: {
+    gate: 'out',
+    async apply({ db, now, today, school }, permit) {
+      // A parent may arrive early on the day, but not days ahead or after the deadline.
+      if (today < schoolDate(permit.from, school.timeZone) || now > permit.to)
+        throw new Refusal('permit_not_current');
+      if (await permitOutOn(db, permit.studentId)) throw new Refusal('already_out');
+      return { status: 'out', leftAt: now };
+    },
+  },
+  checkIn: {
+    gate: 'in',
+    apply: ({ now }, permit) => ({ status: now > permit.to ? 'late' : 'returned', returnedAt: now }),
+  },
+};
+
+export async function announceLateness(
+  work: Work,
+  student: Pick<Student, 'id' | 'name'>,
+  permitId: string,
+  kind: 'permit_overdue' | 'permit_late',
+) {
+  const told = await noticeAbout(work, student, 'permits', kind, ['guardian', 'permits']);
+  work.emit(told, 'permit:late', { studentId: student.id, permitId });
+}
+
+export async function movePermit(
+  work: Work,
+  student: Student,
+  id: string,
+  move: PermitMove,
+  note = '',
+): Promise<PermitRow> {
+  const before = await lockPermit(work, { studentId: student.id, id });
+  if (!canMovePermit(before.status, move)) {
+    const lacksApproval = move === 'checkOut' && !before.leftAt;
+    throw new Refusal(lacksApproval ? 'permit_not_approved' : 'wrong_status', { status: before.status });
+  }
+  const { apply, gate } = moveRules[move];
+  const changes = await apply(work, before, note);
+  const permit = { ...before, ...changes };
+  await work.db.updateTable('permits').set(changes).where('id', '=', id).execute();
+  if (gate) {
+    await work.db
+      .insertInto('securityLogs')
+      .values({
+        id: newId(),
+        studentId: student.id,
+        permitId: id,
+        direction: gate,
+        at: work.now,
+        note: '',
+        recordedBy: found(work.actorId),
+      })
+      .execute();
+  }
+  await recordPermit(work, permit.status, permit);
+
+  if (permit.status === 'late') await announceLateness(work, student, id, 'permit_late');
+  if (permit.status === 'approved' || permit.status === 'rejected')
+    await noticeAbout(work, student, 'permits', `permit_${permit.status}`);
+  return permit;
+}

@@ -1,0 +1,44 @@
+import type { ExpressionBuilder } from 'kysely';
+import type { Tables } from '../../platform/db/tables';
+import type { Services } from '../../platform/services';
+import { transact } from '../../platform/work';
+import { lockStudents, recordChanges } from '../records/changes';
+import { factsOf } from '../records/timelineFacts';
+import { announceLateness } from './moves';
+
+/** Tells guardians and the desk, once, about each student who is still out after the deadline. */
+export async function announceOverduePermits(services: Services): Promise<void> {
+  const isUntold = (now: string) => (eb: ExpressionBuilder<Tables, 'permits'>) =>
+    eb.and([eb('status', '=', 'out'), eb('to', '<', now), eb('overdueNotifiedAt', 'is', null)]);
+
+  const due = await services.db
+    .selectFrom('permits')
+    .select(['id', 'studentId'])
+    .where(isUntold(services.clock.now()))
+    .execute();
+  for (const { id, studentId } of due) {
+    await transact(services, null, async (work) => {
+      await lockStudents(work, [studentId]);
+      const permit = await work.db
+        .updateTable('permits')
+        .set({ overdueNotifiedAt: work.now })
+        .where('id', '=', id)
+        .where(isUntold(work.now))
+        .returningAll()
+        .executeTakeFirst();
+      if (!permit) return;
+      const student = await work.db
+        .selectFrom('students')
+        .select(['id', 'name'])
+        .where('id', '=', studentId)
+        .executeTakeFirstOrThrow();
+      await recordChanges(work, 'permits', {
+        studentId,
+        id,
+        verb: 'overdue',
+        facts: { ...factsOf.permits(permit), status: 'overdue' },
+      });
+      await announceLateness(work, student, id, 'permit_overdue');
+    });
+  }
+}

@@ -1,0 +1,15 @@
+import { profileEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../access/handlers';
+import { assembleProfile, profileTag } from './assemble';
+import { sectionsFor, timelineOf } from './timeline';
+
+export const profileHandlers: HandlersFor<typeof profileEndpoints> = {
+  async getProfile(call) {
+    const tag = profileTag(call, call.student);
+    call.reply.header('etag', tag);
+    if (call.request.headers['if-none-match']?.includes(tag)) return call.reply.code(304).send();
+    return assembleProfile(call, call.student);
+  },
+
+  listTimeline: (call) => timelineOf(call.db, call.student.id, sectionsFor(call, call.student), call.input),
+};

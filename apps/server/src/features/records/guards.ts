@@ -1,0 +1,36 @@
+import { MINUTE_MS, later } from '@pesantren/contract';
+import { sql } from 'kysely';
+import { type Caller, requireAuthor } from '../../access/caller';
+import type { Tables } from '../../platform/db/tables';
+import { found, invalidField } from '../../platform/errors';
+import type { Scope } from '../../platform/services';
+import type { Work } from '../../platform/work';
+import { lockStudents } from './changes';
+
+// A phone's clock may run a little ahead of the server's.
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
+
+export function refuseFutureDate({ today }: Scope, field: string, date: string): void {
+  if (date > today) throw invalidField(field, 'in_future');
+}
+
+export function refuseFutureInstant({ now }: Scope, field: string, instant: string): void {
+  if (instant > later(now, CLOCK_SLACK_MS)) throw invalidField(field, 'in_future');
+}
+
+/** Finds a student's record for a correction or removal, which only its author or an admin may make. */
+export async function requireOwnRecord(
+  work: Work,
+  caller: Caller,
+  table: keyof Tables,
+  authorColumn: string,
+  { studentId, id }: { studentId: string; id: string },
+): Promise<void> {
+  await lockStudents(work, [studentId]);
+  const { rows } = await sql<{
+    author: string;
+  }>`select ${sql.ref(authorColumn)} as author from ${sql.table(table)} where id = ${id} and "studentId" = ${studentId}`.execute(
+    work.db,
+  );
+  requireAuthor(caller, found(rows[0]).author);
+}

@@ -1,0 +1,4 @@
+import { staffEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../access/handlers';
+
+export const staffHandlers: HandlersFor<typeof staffEndpoints> = {};

@@ -1,0 +1,39 @@
+import type { Student, StudentStatus } from '@pesantren/contract';
+import { sql } from 'kysely';
+import type { Caller } from '../../access/caller';
+import { studentColumns } from '../../access/students';
+import { contains } from '../../platform/db/search';
+import type { Db, Row } from '../../platform/db/tables';
+import { newId } from '../../platform/ids';
+
+/** Students on leave still belong to their class; those who graduated or withdrew do not. */
+export const enrolledStatuses: readonly StudentStatus[] = ['active', 'on_leave'];
+
+export const newStudent = (
+  fields: Pick<Student, 'studentNo' | 'name'> & Partial<Row<'students'>>,
+): Row<'students'> => ({
+  id: newId(),
+  nisn: null,
+  class: '',
+  dorm: '',
+  halaqah: '',
+  status: 'active',
+  linkCode: null,
+  linkCodeExpiresAt: null,
+  version: 1,
+  ...fields,
+});
+
+export async function ownStudents(db: Db, caller: Caller): Promise<Student[]> {
+  const students = db.selectFrom('students').select(studentColumns);
+  const self = caller.studentId ? await students.where('id', '=', caller.studentId).execute() : [];
+  const children = await students
+    .innerJoin('guardianLinks', 'guardianLinks.studentId', 'students.id')
+    .where('userId', '=', caller.id)
+    .orderBy('guardianLinks.id')
+    .execute();
+  return [...self, ...children];
+}
+
+export const matchesStudent = (typed: string) =>
+  sql<boolean>`(${contains('students.name', typed)} or ${contains('students.studentNo', typed)})`;

@@ -1,0 +1,21 @@
+import type { Migrations } from '../platform/db/migrate';
+import { createSchoolTables } from './001-school';
+import { createRecordTables } from './002-records';
+import { createPublishingTables } from './003-publishing';
+import { createStaffTables } from './004-staff';
+import { createAdminTables } from './005-admin';
+import { createMoneyTables } from './006-money';
+import { createAdmissionTables } from './007-admission';
+import { createIslamicTables } from './008-islamic';
+
+/** Applied in the order of their names. A released migration never changes. */
+export const migrations: Migrations = {
+  '001-school': createSchoolTables,
+  '002-records': createRecordTables,
+  '003-publishing': createPublishingTables,
+  '004-staff': createStaffTables,
+  '005-admin': createAdminTables,
+  '006-money': createMoneyTables,
+  '007-admission': createAdmissionTables,
+  '008-islamic': createIslamicTables,
+};

@@ -1,0 +1,31 @@
+import type { CompiledQuery } from 'kysely';
+import type { Db, NewRow, Tables } from './tables';
+const BATCH_ROWS = 500;
+
+/** Keeps a statement under the engines' limits on parameters. */
+export function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
+  for (let start = 0; start < items.length; start += BATCH_ROWS) yield items.slice(start, start + BATCH_ROWS);
+}
+
+export async function inBatches<T, R>(items: readonly T[], run: (batch: T[]) => Promise<R[]>): Promise<R[]> {
+  const results: R[] = [];
+  for (const batch of batchesOf(items)) results.push(...(await run(batch)));
+  return results;
+}
+
+/** Every row must have the same keys. Full batches share one compiled statement. */
+export async function insertMany<T extends keyof Tables>(
+  db: Db,
+  table: T,
+  rows: readonly NewRow<T>[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof NewRow<T> & string)[];
+  let statement: CompiledQuery | undefined;
+  for (const batch of batchesOf(rows)) {
+    const parameters: unknown[] = [];
+    for (const row of batch) for (const column of columns) parameters.push(row[column]);
+    if (statement?.parameters.length !== parameters.length)
+      statement = db.insertInto(table).values(batch).compile();
+    await db.executeQuery({ ...statement, parameters });
+  }
+}

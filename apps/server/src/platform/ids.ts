@@ -1,0 +1,10 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { v7 } from 'uuid';
+
+/** Ids sort by creation, which keeps indexes compact and breaks ties in lists. */
+export const newId = (): string => v7();
+
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** Tokens are stored hashed, so that a copy of the database signs nobody in. */
+export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');

@@ -1,0 +1,48 @@
+import type { ServerEvents } from '@pesantren/contract';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Server as HttpServer } from 'node:http';
+import type pg from 'pg';
+import { Server } from 'socket.io';
+import { Refusal } from './errors';
+
+export type Audience = readonly string[] | 'everyone';
+
+type Authenticate = (accessToken: string) => Promise<{ userId: string; sessionId: string }>;
+
+export const SOCKET_ATTACHMENTS_TABLE = 'socket_io_attachments';
+
+/** Socket.IO with a room per user. Until it is attached to a server, as on the command line, it reaches nobody. */
+export class Realtime {
+  private readonly io = new Server({ serveClient: false, maxHttpBufferSize: 10_000 });
+
+  attach(server: HttpServer, authenticate: Authenticate, pool?: pg.Pool): void {
+    if (pool) this.io.adapter(createAdapter(pool, { tableName: SOCKET_ATTACHMENTS_TABLE }));
+    this.io.use((socket, next) => {
+      authenticate(String(socket.handshake.auth.token)).then(
+        ({ userId, sessionId }) => {
+          void socket.join([userId, sessionId]);
+          next();
+        },
+        (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
+      );
+    });
+    this.io.attach(server);
+  }
+
+  emit<E extends keyof ServerEvents>(audience: Audience, event: E, payload: ServerEvents[E]): void {
+    if (audience === 'everyone') this.io.emit<string>(event, payload);
+    // An empty list of rooms would mean everyone.
+    else if (audience.length) this.io.to([...audience]).emit<string>(event, payload);
+  }
+
+  /** Takes the ids of users or of single sessions. */
+  disconnect(ids: readonly string[]): void {
+    if (ids.length) this.io.in([...ids]).disconnectSockets(true);
+  }
+
+  async close(): Promise<void> {
+    // Closing the transports, unlike a disconnect, lets the apps reconnect by themselves.
+    this.io.engine?.close();
+    await this.io.of('/').adapter.close();
+  }
+}

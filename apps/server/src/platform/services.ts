@@ -1,0 +1,34 @@
+import { schoolDate } from '@pesantren/contract';
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Database } from './db/open';
+import type { Db } from './db/tables';
+import { Realtime } from './realtime';
+import { type SchoolState, readSchoolState } from './schoolState';
+import type { Secrets } from './secrets';
+
+/** What a running school is built from. Features that need a part of their own add it to this interface. */
+export interface Services extends Database {
+  clock: Clock;
+  secrets: Secrets;
+  realtime: Realtime;
+  log: Logger;
+}
+
+/** A database handle with the time and the school's state. Reads take this. */
+export interface Scope extends SchoolState {
+  db: Db;
+  now: string;
+  /** The date at the school. */
+  today: string;
+}
+
+export const scopeOf = (db: Db, state: SchoolState, now: string): Scope => ({
+  db,
+  ...state,
+  now,
+  today: schoolDate(now, state.school.timeZone),
+});
+
+export const readScope = async ({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<Scope> =>
+  scopeOf(db, await readSchoolState(db), clock.now());

@@ -1,0 +1,48 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { onTestFinished } from 'vitest';
+import { emptyDatabase } from './database';
+
+const entry = ['--import', 'tsx', fileURLToPath(new URL('../src/cli/main.ts', import.meta.url))];
+
+/** The real command line, in processes of its own, on a data folder and database that last for the current test. */
+export async function testCli(extraEnv) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'pesantren-'));
+  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const { postgresUrl = '' } = await emptyDatabase();
+  const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: postgresUrl, PORT: '0', ...extraEnv };
+
+  return {
+    dataDir,
+    env,
+    /** Runs a command with --json, to its end. */
+    run: (...args) =>
+      new Promise((resolve) =>
+        execFile(
+          process.execPath,
+          [...entry, ...args, '--json'],
+          { env, maxBuffer: 1e8 },
+          (error, stdout, stderr) =>
+            resolve({ exitCode: error?.code ?? 0, json: stdout ? JSON.parse(stdout) : undefined, stderr }),
+        ),
+      ),
+
+    /** Starts `serve` or `demo`, and waits for its address. */
+    async start(...args) {
+      const child = spawn(process.execPath, [...entry, ...args, '--json'], { env });
+      const exited = once(child, 'exit');
+      let log = '';
+      child.stderr.on('data', (chunk) => (log += chunk));
+      const stop = (signal = 'SIGTERM') => (child.kill(signal), exited);
+      onTestFinished(() => stop('SIGKILL'));
+      const [line] = await once(child.stdout, 'data');
+      const { address, message } = JSON.parse(line);
+      if (!address) throw new Error(message);
+      return { address, stop, log: () => log };
+    },
+  };
+}

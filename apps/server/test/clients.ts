@@ -1,0 +1,40 @@
+import { createClient } from '@pesantren/contract';
+
+/** The contract's client over `send`. A refusal rejects with its body and `httpStatus`. */
+function clientOver(send, accessToken) {
+  return createClient(async ({ endpoint, url, headers, body }) => {
+    const { status, bytes } = await send({
+      method: endpoint.method,
+      url,
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+        ...headers,
+      },
+      body: body instanceof Uint8Array ? Buffer.from(body) : JSON.stringify(body),
+    });
+    if (status === 200 && endpoint.output === 'file') return bytes;
+    const reply = JSON.parse(bytes.toString());
+    if (status !== 200) throw Object.assign(new Error(reply.message), reply, { httpStatus: status });
+    return reply;
+  });
+}
+
+export const inProcessClient = (app, accessToken) =>
+  clientOver(async (request) => {
+    const response = await app.inject(request);
+    return { status: response.statusCode, bytes: response.rawPayload };
+  }, accessToken);
+
+export const httpClient = (address, accessToken) =>
+  clientOver(async ({ url, ...request }) => {
+    const response = await fetch(address + url, request);
+    return { status: response.status, bytes: Buffer.from(await response.arrayBuffer()) };
+  }, accessToken);
+
+/** The refusal that a call ends in. A call that succeeds fails the test. */
+export const refusal = (call) =>
+  call.then(
+    (result) => Promise.reject(new Error(`Expected a refusal, got ${JSON.stringify(result)}`)),
+    (error) => error,
+  );

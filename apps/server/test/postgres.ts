@@ -1,0 +1,45 @@
+import { execFileSync } from 'node:child_process';
+import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { programs } from './programs';
+
+/** A throwaway cluster that listens only on a socket in its own folder. */
+export function startPostgres() {
+  const folder = mkdtempSync(join(tmpdir(), 'pesantren-pg-'));
+  const data = join(folder, 'data');
+  // PostgreSQL won't run as root.
+  const asNobody = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;
+  if (asNobody) chmodSync(folder, 0o777);
+  const run = (program, ...args) =>
+    execFileSync(join(programs.postgres, program), args, { ...asNobody, cwd: folder, stdio: 'ignore' });
+
+  run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  const start = () =>
+    run(
+      'pg_ctl',
+      'start',
+      '-w',
+      '-D',
+      data,
+      '-o',
+      `-k ${folder} -c listen_addresses='' -c max_connections=200`,
+    );
+  const stop = () => run('pg_ctl', 'stop', '-w', '-D', data, '-m', 'immediate');
+  start();
+  return {
+    url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
+    start,
+    stop,
+    remove() {
+      stop();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+export default function setup(project) {
+  const cluster = startPostgres();
+  project.provide('postgresUrl', cluster.url);
+  return cluster.remove;
+}
