@@ -1,0 +1,43 @@
+import type { FileReply } from '../../platform/files';
+
+/** A string is stored as text and a number as a number. */
+export type SheetCell = string | number | null;
+
+const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const WIDEST_COLUMN = 50;
+
+// The text format keeps `00123` and `=A1` as they are, also after someone edits the cell.
+const textStyle = { numFmt: '@' };
+const headerStyle = { ...textStyle, font: { bold: true } };
+const wholeNumberStyle = { numFmt: '#,##0' };
+
+/** One sheet as an .xlsx file, ready to be a handler's reply. `name` is the file's, without its extension. */
+export async function writeSpreadsheet(
+  name: string,
+  header: readonly string[],
+  rows: readonly (readonly SheetCell[])[],
+): Promise<FileReply> {
+  // Loaded on first use: most processes never touch a spreadsheet.
+  const { default: Excel } = await import('exceljs');
+  const workbook = new Excel.Workbook();
+  const sheet = workbook.addWorksheet('Data', { views: [{ state: 'frozen', ySplit: 1 }] });
+  sheet.columns = header.map((title, column) => {
+    const longest = rows.reduce(
+      (most, row) => Math.max(most, String(row[column] ?? '').length),
+      title.length,
+    );
+    return { width: Math.min(longest + 4, WIDEST_COLUMN) };
+  });
+  sheet.addRow([...header]).eachCell((cell) => (cell.style = headerStyle));
+  for (const row of rows) {
+    sheet.addRow([...row]).eachCell((cell) => {
+      if (typeof cell.value === 'string') cell.style = textStyle;
+      else if (Number.isInteger(cell.value)) cell.style = wholeNumberStyle;
+    });
+  }
+  return {
+    bytes: Buffer.from(await workbook.xlsx.writeBuffer()),
+    contentType: XLSX_TYPE,
+    fileName: `${name}.xlsx`,
+  };
+}
