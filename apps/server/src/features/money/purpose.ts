@@ -1,0 +1,31 @@
+import type { PaymentOrder } from '@pesantren/contract';
+import type { Caller } from '../../access/caller';
+import type { Row } from '../../platform/db/tables';
+import type { Work } from '../../platform/work';
+
+export type PaymentRow = Row<'payments'>;
+
+export interface Quote {
+  /** What is due. The payment is refused if the payer expects another amount. */
+  amount: number;
+  /** Public words for the history, such as a program's title. Never a person's name. */
+  subject?: string;
+  /** Tells a target's charges apart, such as an application's two fees. */
+  variant?: string;
+  studentId?: string;
+  /** Refuses this payment while another one for the same target and variant is open. Lock the target first. */
+  isExclusive?: boolean;
+}
+
+/** What a payment is for. Each step runs inside the payment's transaction. */
+export interface PurposeRules {
+  /** Checks the feature flag, the caller's access and the target's state, and prices the order. */
+  quote(work: Work, caller: Caller, order: PaymentOrder): Promise<Quote>;
+  /**
+   * The money has arrived, perhaps long after the checkout ended. Runs at most once per payment and
+   * never refuses: it returns the rupiah that it could use, and the rest goes on the refund list.
+   */
+  settle(work: Work, payment: PaymentRow): Promise<number>;
+  /** Undoes `settle`, which used `payment.appliedAmount`, more than zero. It may refuse. */
+  reverse(work: Work, payment: PaymentRow): Promise<void>;
+}

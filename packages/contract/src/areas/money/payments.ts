@@ -1,0 +1,91 @@
+import { id, instant, label, month, remark } from '../../core/fields';
+import { limits } from '../../core/limits';
+import {
+  type Infer,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  orBlank,
+  text,
+} from '../../core/schema';
+import { rupiah } from './rupiah';
+
+export const paymentPurposes = ['bill', 'topup', 'donation', 'admission'] as const;
+export type PaymentPurpose = (typeof paymentPurposes)[number];
+
+export const checkoutMethods = ['bank_transfer', 'e_wallet'] as const;
+export type CheckoutMethod = (typeof checkoutMethods)[number];
+export const paymentMethods = [...checkoutMethods, 'cash'] as const;
+export type PaymentMethod = (typeof paymentMethods)[number];
+
+export const paymentStatuses = [
+  'created',
+  'pending',
+  'paid',
+  'failed',
+  'expired',
+  'cancelled',
+  'reversed',
+] as const;
+export type PaymentStatus = (typeof paymentStatuses)[number];
+
+export const openPaymentStatuses: readonly PaymentStatus[] = ['created', 'pending'];
+
+/** The statuses from which each status can be reached. Money that arrives late is still money. */
+export const paymentMoves = {
+  paid: [...openPaymentStatuses, 'failed', 'expired', 'cancelled'],
+  failed: openPaymentStatuses,
+  expired: openPaymentStatuses,
+  cancelled: openPaymentStatuses,
+  reversed: ['paid'],
+} as const satisfies Partial<Record<PaymentStatus, readonly PaymentStatus[]>>;
+
+export const canMovePayment = (from: PaymentStatus, to: keyof typeof paymentMoves): boolean =>
+  paymentMoves[to].some((allowed) => allowed === from);
+
+export const paymentOrderFields = {
+  purpose: oneOf(paymentPurposes),
+  amount: rupiah,
+  billIds: optional(list(id, { max: limits.pageRows })),
+  /** The account of a top-up, the program of a donation, or the application of an admission fee. */
+  targetId: optional(id),
+};
+export const paymentOrder = object(paymentOrderFields);
+export type PaymentOrder = Infer<typeof paymentOrder>;
+
+export const payment = object({
+  id,
+  /** The payer. Null for cash taken at the desk. */
+  userId: nullable(id),
+  payerName: orBlank(label),
+  purpose: oneOf(paymentPurposes),
+  amount: integer(),
+  method: oneOf(paymentMethods),
+  status: oneOf(paymentStatuses),
+  /** What the payer writes on the transfer. */
+  reference: label,
+  providerRef: nullable(label),
+  /** Only for the payer, while the payment is open. */
+  checkoutUrl: nullable(text(2000)),
+  billIds: list(id),
+  bills: list(object({ id, period: month, amount: integer() })),
+  targetId: nullable(id),
+  /** Public words, such as a donation program's title. */
+  subject: remark,
+  /** Which of its target's charges this is: `pocket`, `savings`, or one of an application's fees. */
+  variant: orBlank(label),
+  studentId: nullable(id),
+  studentName: nullable(label),
+  /** The part of a paid amount that could no longer do its job. */
+  refundAmount: integer(),
+  refundedAt: nullable(instant),
+  /** Why it failed or was reversed. */
+  note: remark,
+  createdAt: instant,
+  expiresAt: instant,
+  paidAt: nullable(instant),
+});
+export type Payment = Infer<typeof payment>;
