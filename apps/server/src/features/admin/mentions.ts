@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { contains } from '../../platform/db/search';
+import type { Row, Tables } from '../../platform/db/tables';
+import { found } from '../../platform/errors';
+import type { Work } from '../../platform/work';
+
+const ERASED = '***';
+
+/** Typed text in a student's records, where a guardian may be named: "collected by Siti Rahmah, 0812…". */
+const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
+  permits: ['reason', 'collectedBy', 'decisionNote'],
+  securityLogs: ['visitorName', 'note'],
+  healthVisits: ['complaint', 'action'],
+  activities: ['title', 'note'],
+};
+const nameColumns = ['collectedBy', 'visitorName'];
+
+type Blanker = (text: string) => string;
+
+const literal = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&').replace(/\s+/g, '\\s+');
+const wholeWords = (pattern: string) => `(?<![\\p{L}\\p{N}])(?:${pattern})(?![\\p{L}\\p{N}])`;
+
+/** Blanks the name, and the number however it was typed. */
+function blanker(name: string, phone: string, studentName: string): Blanker {
+  const digits = [...phone.replace(/^\+(62)?/, '')].join('[ .()-]*');
+  const mentions = [`(?:(?:\\+?62|0|\\+)[ (-]*)?${digits}`];
+  if (name) mentions.push(literal(name));
+  // A child's name may hold the parent's, and must stay.
+  if (studentName.length >= name.length) mentions.unshift(`(${literal(studentName)})`);
+  const pattern = new RegExp(wholeWords(mentions.join('|')), 'giu');
+  return (text) =>
+    text.replace(pattern, (mention, student: unknown) => (mention === student ? mention : ERASED));
+}
+
+async function blankRecords(
+  { db }: Work,
+  user: Row<'users'>,
+  student: { id: string; name: string },
+): Promise<void> {
+  const studentId = student.id;
+  const blankName = blanker(user.name, found(user.phone), student.name);
+  // A name of one word, such as Hari or Indah, is also an everyday word, so sentences keep it.
+  const blankProse = /\s/.test(user.name) ? blankName : blanker('', found(user.phone), student.name);
+
+  for (const [table, columns] of Object.entries(typedColumns)) {
+    for (const name of columns) {
+      const column = sql.ref(name);
+      const blank = nameColumns.includes(name) ? blankName : blankProse;
+      const texts = sql<{
+        text: string | null;
+      }>`select distinct ${column} as text from ${sql.table(table)} where "studentId" = ${studentId}`;
+      for (const { text } of (await texts.execute(db)).rows) {
+        if (!text || blank(text) === text) continue;
+        await sql`update ${sql.table(table)} set ${column} = ${blank(text)} where "studentId" = ${studentId} and ${column} = ${text}`.execute(
+          db,
+        );
+      }
+    }
+  }
+  const lines = await db
+    .selectFrom('timeline')
+    .select(['id', 'facts'])
+    .where('studentId', '=', studentId)
+    .execute();
+  for (const { id, facts } of lines) {
+    const blanked = JSON.stringify(JSON.parse(facts), (key, value: unknown) =>
+      key === 'title' ? blankProse(String(value)) : value,
+    );
+    if (blanked !== facts)
+      await db
+        .updateTable('timeline')
+        .set({ facts: blanked })
+        .where((eb) => eb.and({ studentId, id }))
+        .execute();
+  }
+}
+
+/** Covers every student that the user was ever a guardian of, and visits that the gate logged under their name alone. */
+export async function eraseMentions(work: Work, user: Row<'users'>): Promise<void> {
+  const everLinked = work.db
+    .selectFrom('audit')
+    .select('studentId')
+    .where('userId', '=', user.id)
+    .where('action', '=', 'link.removed')
+    .union(work.db.selectFrom('guardianLinks').select('studentId').where('userId', '=', user.id));
+  const students = await work.db
+    .selectFrom('students')
+    .select(['id', 'name'])
+    .where('id', 'in', everLinked)
+    .execute();
+  for (const student of students) await blankRecords(work, user, student);
+
+  await work.db
+    .updateTable('securityLogs')
+    .set({ visitorName: ERASED })
+    .where('studentId', 'is', null)
+    .where(sql<boolean>`length("visitorName") = length(${user.name})`)
+    .where(contains('visitorName', user.name))
+    .execute();
+}
