@@ -38,3 +38,15 @@ export const refusal = (call) =>
     (result) => Promise.reject(new Error(`Expected a refusal, got ${JSON.stringify(result)}`)),
     (error) => error,
   );
+
+/** Makes the call `count` times at once, and counts the outcomes: `{ ok: 1, wrong_code: 3 }`. */
+export async function outcomesOf(count, call) {
+  const outcomes = {};
+  for (const { reason } of await Promise.allSettled(
+    Array.from({ length: count }, (_, index) => call(index)),
+  )) {
+    const outcome = reason ? (reason.code ?? reason.message) : 'ok';
+    outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
+  }
+  return outcomes;
+}

@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest';
 import { startSchool } from './school';
 
-export { refusal } from './clients';
+export { outcomesOf, refusal } from './clients';
 export { TEST_NOW } from './clock';
 export { startSchool };
 

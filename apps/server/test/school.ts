@@ -73,6 +73,13 @@ export async function startSchool({ demo, now, settings, webRoot, location, ...p
     anonymous: inProcessClient(app),
     withToken: (accessToken) => inProcessClient(app, accessToken),
 
+    /** The API on a new sign-in with this number, before its PIN is set or entered. */
+    async verifyPhone(phone) {
+      await inProcessClient(app).requestCode({ phone });
+      const verified = await inProcessClient(app).verifyCode({ phone, code: DEMO_CODE });
+      return { ...inProcessClient(app, verified.accessToken), ...verified };
+    },
+
     async addStudent(fields) {
       const student = newStudent({
         studentNo: `T${++serial}`,

@@ -73,6 +73,7 @@ export async function issuePinToken({ db, now }: Work, sessionId: string): Promi
 }
 
 export async function spendPinToken({ db, now }: Work, caller: Caller, token: string): Promise<void> {
+  unlessRefused(lockOn(await readUser(db, caller.id), tallies.owner, now));
   const { numDeletedRows } = await db
     .deleteFrom('pinTokens')
     .where('tokenHash', '=', hashToken(token))

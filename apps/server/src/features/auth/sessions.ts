@@ -28,13 +28,14 @@ export async function startSession({ db, now }: Work, userId: string) {
   return tokens;
 }
 
+/** Refuses a session that was ended while its request was under way. */
 export async function unlockSession({ db }: Work, sessionId: string): Promise<void> {
-  await db
+  const { numUpdatedRows } = await db
     .updateTable('sessions')
     .set({ unlocked: 1 })
     .where('id', '=', sessionId)
-    .where('unlocked', '=', 0)
-    .execute();
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new Refusal('unauthenticated');
 }
 
 export async function rotateTokens({ db, now }: Scope, refreshToken: string) {

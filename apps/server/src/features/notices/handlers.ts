@@ -1,27 +1,51 @@
-import { isPermitted, noticeEndpoints, type Notice } from '@pesantren/contract';
+import {
+  type FeatureKey,
+  isFeatureOn,
+  isPermitted,
+  type Notice,
+  noticeEndpoints,
+  type NoticeKind,
+  type Page,
+} from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import { viewStudents } from '../../access/students';
-import { readPage } from '../../platform/db/paging';
+import { type Viewer, viewStudents } from '../../access/students';
+import { type PageRequest, readPage } from '../../platform/db/paging';
+import type { Row } from '../../platform/db/tables';
+
+/** For notices that are about no student. The others follow their permission's feature. */
+const featureOfKind: Partial<Record<NoticeKind, FeatureKey>> = {
+  announcement: 'news',
+  application_decided: 'admission',
+  question_answered: 'islamic',
+};
+
+async function stillVisible(viewer: Viewer, stored: Row<'notices'>[]): Promise<Notice[]> {
+  const students = await viewStudents(
+    viewer,
+    stored.flatMap(({ studentId }) => studentId ?? []),
+  );
+  return stored.flatMap((notice): Notice[] => {
+    if (!isFeatureOn(viewer.flags, featureOfKind[notice.kind], viewer.caller.roles)) return [];
+    if (!notice.studentId || !notice.permission) return [{ ...notice, studentName: null }];
+    const student = students.get(notice.studentId);
+    return student && isPermitted(notice.permission, student.roles, viewer.flags)
+      ? [{ ...notice, studentName: student.name }]
+      : [];
+  });
+}
+
+/** Reads on past pages that are wholly hidden, which would look like an empty inbox. */
+async function readInbox(viewer: Viewer, request: PageRequest): Promise<Page<Notice>> {
+  const query = viewer.db.selectFrom('notices').selectAll().where('userId', '=', viewer.caller.id);
+  const { items: stored, nextCursor } = await readPage(query, ['id'], request);
+  const items = await stillVisible(viewer, stored);
+  return items.length || !nextCursor
+    ? { items, nextCursor }
+    : readInbox(viewer, { ...request, cursor: nextCursor });
+}
 
 export const noticeHandlers: HandlersFor<typeof noticeEndpoints> = {
-  async listNotices(call) {
-    const query = call.db.selectFrom('notices').selectAll().where('userId', '=', call.caller.id);
-    const { items, nextCursor } = await readPage(query, ['id'], call.input);
-    const students = await viewStudents(
-      call,
-      items.flatMap(({ studentId }) => studentId ?? []),
-    );
-    return {
-      nextCursor,
-      items: items.flatMap((notice): Notice[] => {
-        if (!notice.studentId || !notice.permission) return [{ ...notice, studentName: null }];
-        const student = students.get(notice.studentId);
-        return student && isPermitted(notice.permission, student.roles, call.flags)
-          ? [{ ...notice, studentName: student.name }]
-          : [];
-      }),
-    };
-  },
+  listNotices: (call) => readInbox(call, call.input),
 
   async markNoticesRead({ db, caller, input, now }) {
     await db

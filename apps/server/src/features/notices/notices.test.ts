@@ -1,0 +1,50 @@
+import { MINUTE_MS } from '@pesantren/contract';
+import { expect, test } from 'vitest';
+import { TEST_NOW, familySchool } from '../../../test';
+import { noticeAbout, sendNotice } from './send';
+
+test('the inbox pages latest first, and reading marks only what the reader had seen', async () => {
+  const { school, guardian, teacher } = await familySchool();
+  for (const subject of ['Satu', 'Dua', 'Tiga']) {
+    await school.write((work) =>
+      sendNotice(work, [guardian.id, teacher.id], { kind: 'announcement', path: 'news', subject }),
+    );
+    school.clock.advance(MINUTE_MS);
+  }
+  await guardian.markNoticesRead({ through: TEST_NOW });
+
+  const first = await guardian.listNotices({ limit: 2 });
+  expect(first.items).toMatchObject([
+    { subject: 'Tiga', readAt: null },
+    { subject: 'Dua', readAt: null },
+  ]);
+  expect(await guardian.listNotices({ cursor: first.nextCursor })).toMatchObject({
+    items: [{ subject: 'Satu', readAt: school.clock.now() }],
+    nextCursor: null,
+  });
+  expect((await teacher.listNotices()).items.filter(({ readAt }) => readAt)).toEqual([]);
+});
+
+test('a notice reaches only those who may read its subject, and hides while its feature is off', async () => {
+  const { school, student, guardian, teacher, admin } = await familySchool();
+  await school.write(async (work) => {
+    await noticeAbout(work, student, 'health', 'clinic_visit', ['guardian', 'teacher']);
+    await sendNotice(work, [guardian.id], { kind: 'announcement', path: 'news' });
+  });
+  const kinds = async (user) => (await user.listNotices()).items.map(({ kind }) => kind);
+  expect(await kinds(teacher)).toEqual([]);
+  expect(await kinds(guardian)).toEqual(['announcement', 'clinic_visit']);
+  await admin.setFlag({ key: 'health', enabled: false });
+  await admin.setFlag({ key: 'news', enabled: true, roles: ['teacher'] });
+  expect(await kinds(guardian)).toEqual([]);
+});
+
+test('hidden notices do not leave a page empty while older ones can be shown', async () => {
+  const { school, student, guardian, admin } = await familySchool();
+  await school.write(async (work) => {
+    await noticeAbout(work, student, 'reports', 'report_published');
+    for (let visit = 0; visit < 5; visit++) await noticeAbout(work, student, 'health', 'clinic_visit');
+  });
+  await admin.setFlag({ key: 'health', enabled: false });
+  expect((await guardian.listNotices({ limit: 2 })).items).toMatchObject([{ kind: 'report_published' }]);
+});
