@@ -3,11 +3,11 @@ import type { Command } from 'commander';
 import { parseRoles } from '../access/caller';
 import { resetPin } from '../features/auth/pins';
 import { findOrAddUser, readUser, setStaffRoles } from '../features/auth/users';
+import { decideIdentity } from '../features/identity/claims';
 import { createSchool } from '../features/school/createSchool';
-import { audit } from '../platform/audit';
 import { validated } from '../platform/errors';
 import { findSchoolState } from '../platform/schoolState';
-import { type Work, transact } from '../platform/work';
+import { transact, type Work } from '../platform/work';
 import { dataDirFor } from './environment';
 import { asTable, report } from './output';
 import { commandError, openServices, withSchool } from './school';
@@ -32,14 +32,7 @@ async function rescueUser(work: Work, phone: string, rescue: Rescue) {
 
   if (rescue.makeAdmin) await setStaffRoles(work, user.id, [...parseRoles(user.roles), 'admin']);
   if (rescue.resetPin) await resetPin(work, user.id);
-  if (rescue.verifyIdentity) {
-    await work.db
-      .updateTable('users')
-      .set({ identityStatus: 'verified' })
-      .where('id', '=', user.id)
-      .execute();
-    await audit(work, { action: 'identity.verified', userId: user.id });
-  }
+  if (rescue.verifyIdentity) await decideIdentity(work, user.id, 'verified');
   const { name, roles, identityStatus, pinHash } = await readUser(work.db, user.id);
   return { phone, name, roles: parseRoles(roles), identityStatus, hasPin: pinHash !== null };
 }

@@ -1,0 +1,26 @@
+import { type Application, type ApplicationMove, canMoveApplication } from '@pesantren/contract';
+import { audit } from '../../platform/audit';
+import type { Row } from '../../platform/db/tables';
+import { Refusal } from '../../platform/errors';
+import type { Work } from '../../platform/work';
+import { updateApplication } from './queries';
+
+/** The field that keeps each move's time, for the tracker. */
+const timeFields = {
+  submitted: 'submittedAt',
+  in_selection: 'selectionAt',
+  accepted: 'decidedAt',
+  rejected: 'decidedAt',
+  re_registered: 'reRegisteredAt',
+} as const satisfies Record<ApplicationMove, keyof Application>;
+
+export async function moveApplication(
+  work: Work,
+  { id, userId, status }: Application,
+  to: ApplicationMove,
+  changes: Partial<Row<'applications'>> = {},
+): Promise<void> {
+  if (!canMoveApplication(status, to)) throw new Refusal('wrong_status', { status });
+  await updateApplication(work, id, { note: '', ...changes, status: to, [timeFields[to]]: work.now });
+  await audit(work, { action: `application.${to}`, userId, recordId: id });
+}

@@ -1,0 +1,81 @@
+import { type AdmissionPeriod, type InputOf, MINUTE_MS, periodEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../access/handlers';
+import { audit } from '../../platform/audit';
+import { lockCounter } from '../../platform/counters';
+import { readPage } from '../../platform/db/paging';
+import type { Db } from '../../platform/db/tables';
+import { found, Refusal } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import type { Scope } from '../../platform/services';
+import type { Work } from '../../platform/work';
+
+const selectPeriods = (db: Db) => db.selectFrom('admissionPeriods').selectAll();
+
+/** The period that is open, or else the next one, or else the last one. */
+export const currentPeriod = async ({ db, today }: Scope): Promise<AdmissionPeriod | undefined> =>
+  (await selectPeriods(db).where('closesAt', '>=', today).orderBy('opensAt').executeTakeFirst()) ??
+  selectPeriods(db).orderBy('opensAt', 'desc').limit(1).executeTakeFirst();
+
+const readPeriod = async (db: Db, id: string) =>
+  found(await selectPeriods(db).where('id', '=', id).executeTakeFirst());
+
+async function savePeriod(work: Work, { id, information = '', ...terms }: InputOf<'changeAdmissionPeriod'>) {
+  const { db } = work;
+  // Two admins saving at once must see each other's dates.
+  await lockCounter(work, 'admission-periods', MINUTE_MS);
+  const overlapping = selectPeriods(db)
+    .where('id', '<>', id)
+    .where('opensAt', '<=', terms.closesAt)
+    .where('closesAt', '>=', terms.opensAt);
+  if (await overlapping.executeTakeFirst()) throw new Refusal('period_overlaps');
+
+  await db
+    .insertInto('admissionPeriods')
+    .values({ id, ...terms, information })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ ...terms, information }))
+    .execute();
+  await audit(work, { action: 'admission_period.saved', recordId: id, detail: terms });
+  return { id };
+}
+
+export const periodHandlers: HandlersFor<typeof periodEndpoints> = {
+  getAdmission: async (call) => ({ period: (await currentPeriod(call)) ?? null }),
+
+  listAdmissionPeriods({ db, input }) {
+    const query = selectPeriods(db).select((eb) =>
+      eb
+        .selectFrom('applications')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('periodId', '=', 'admissionPeriods.id')
+        .where('status', '<>', 'draft')
+        .$asScalar()
+        .$notNull()
+        .as('applicants'),
+    );
+    return readPage(query, ['opensAt'], input);
+  },
+
+  getAdmissionPeriod: ({ db, input }) => readPeriod(db, input.id),
+
+  addAdmissionPeriod: ({ input, write }) => write((work) => savePeriod(work, { id: newId(), ...input })),
+
+  changeAdmissionPeriod: ({ input, write }) =>
+    write(async (work) => savePeriod(work, { ...(await readPeriod(work.db, input.id)), ...input })),
+
+  removeAdmissionPeriod: ({ input: { id }, write }) =>
+    write(async (work) => {
+      const { db } = work;
+      await readPeriod(db, id);
+      if (
+        await db
+          .selectFrom('applications')
+          .select('id')
+          .where('periodId', '=', id)
+          .limit(1)
+          .executeTakeFirst()
+      )
+        throw new Refusal('period_in_use');
+      await db.deleteFrom('admissionPeriods').where('id', '=', id).execute();
+      await audit(work, { action: 'admission_period.removed', recordId: id });
+    }),
+};

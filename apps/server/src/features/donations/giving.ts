@@ -1,0 +1,32 @@
+import { donationForm, isTakingDonations } from '@pesantren/contract';
+import { requireGrant } from '../../access/caller';
+import { found, Refusal, validated } from '../../platform/errors';
+import type { Work } from '../../platform/work';
+import type { PaymentRow, PurposeRules } from '../money/purpose';
+import { readProgram } from './programs';
+
+async function addToCollected({ db }: Work, { targetId }: PaymentRow, amount: number): Promise<void> {
+  await db
+    .updateTable('donationPrograms')
+    .set((eb) => ({ collected: eb('collected', '+', amount) }))
+    .where('id', '=', targetId)
+    .execute();
+}
+
+export const donationPurpose: PurposeRules = {
+  async quote({ db, flags, today }, caller, { targetId, amount }) {
+    requireGrant({ roles: caller.roles, feature: 'donations' }, caller.roles, flags);
+    validated(donationForm, { amount });
+    const program = await readProgram(db, found(targetId));
+    if (!isTakingDonations(program, today)) throw new Refusal('donation_ended');
+    return { amount, subject: program.title };
+  },
+
+  // A donation that was started in time counts, even if the program is over when the money arrives.
+  async settle(work, payment) {
+    await addToCollected(work, payment, payment.amount);
+    return payment.amount;
+  },
+
+  reverse: (work, payment) => addToCollected(work, payment, -payment.appliedAmount),
+};

@@ -1,0 +1,56 @@
+import { donationEndpoints, type InputOf, isTakingDonations } from '@pesantren/contract';
+import { isAdmin } from '../../access/caller';
+import type { HandlersFor } from '../../access/handlers';
+import { audit } from '../../platform/audit';
+import { mapPage, readPage } from '../../platform/db/paging';
+import { invalidField, Refusal } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import type { Work } from '../../platform/work';
+import { confirmedDonations, readProgram, selectPrograms, toProgram } from './programs';
+
+async function saveProgram(work: Work, input: InputOf<'changeDonationProgram'>) {
+  const { id, title, description = '', target, endsAt, active } = input;
+  const terms = { title, description, target, endsAt, active: Number(active) };
+  await work.db
+    .insertInto('donationPrograms')
+    .values({ id, ...terms, collected: 0 })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(terms))
+    .execute();
+  await audit(work, { action: 'donation_program.saved', recordId: id, detail: { target, endsAt, active } });
+  return { id };
+}
+
+export const donationHandlers: HandlersFor<typeof donationEndpoints> = {
+  async listDonations({ db, today, input }) {
+    const running = selectPrograms(db).where('active', '=', 1).where('endsAt', '>=', today);
+    return mapPage(await readPage(running, ['endsAt', 'id'], input, 'asc'), toProgram);
+  },
+
+  async getDonationProgram({ db, today, caller, input }) {
+    const program = await readProgram(db, input.id);
+    if (!isTakingDonations(program, today) && !isAdmin(caller)) throw new Refusal('not_found');
+    const own = await confirmedDonations(db, program.id)
+      .select('amount')
+      .where('userId', '=', caller.id)
+      .execute();
+    return { ...program, ownTotal: own.reduce((sum, { amount }) => sum + amount, 0) };
+  },
+
+  listDonationPrograms: async ({ db, input }) =>
+    mapPage(await readPage(selectPrograms(db), ['id'], input), toProgram),
+
+  async addDonationProgram({ input, today, write }) {
+    if (input.endsAt < today) throw invalidField('endsAt', 'in_past');
+    return write((work) => saveProgram(work, { id: newId(), ...input }));
+  },
+
+  changeDonationProgram: ({ input, write }) =>
+    write(async (work) => saveProgram(work, { ...(await readProgram(work.db, input.id)), ...input })),
+
+  listDonors({ db, input }) {
+    const query = confirmedDonations(db, input.id)
+      .leftJoin('users', 'users.id', 'userId')
+      .select(['payments.id', 'name', 'amount', 'paidAt']);
+    return readPage(query, ['payments.id'], input);
+  },
+};

@@ -1,0 +1,31 @@
+import { limits } from '@pesantren/contract';
+import { fileTypeFromBuffer } from 'file-type';
+import { Refusal } from './errors';
+
+export const PHOTO_TYPE = 'image/jpeg';
+
+const ACCEPTED_TYPES = [PHOTO_TYPE, 'image/png', 'image/webp'];
+
+function refuseAsDamaged(): never {
+  throw new Refusal('damaged_image');
+}
+
+/** Draws an upload afresh as an upright JPEG, which leaves behind its location and every other metadata. */
+export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
+  // Checked first, so that SVG and the other formats that sharp can read never reach a decoder.
+  const type = await fileTypeFromBuffer(upload);
+  if (!type || !ACCEPTED_TYPES.includes(type.mime)) throw new Refusal('not_an_image');
+
+  // Loaded here, so that commands which handle no photo start without it.
+  const { default: sharp } = await import('sharp');
+  const image = sharp(upload, { limitInputPixels: false, autoOrient: true, failOn: 'truncated' });
+  const { width, height } = await image.metadata().catch(refuseAsDamaged);
+  if (width * height > limits.imagePixels) throw new Refusal('too_many_pixels');
+
+  return image
+    .resize(limits.photoEdgePixels, limits.photoEdgePixels, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(refuseAsDamaged);
+}

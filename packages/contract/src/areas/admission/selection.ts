@@ -1,0 +1,44 @@
+import { endpoint } from '../../core/endpoint';
+import { done, id, label, page, paging, remark } from '../../core/fields';
+import { object, oneOf, optional, orBlank } from '../../core/schema';
+import { studentFields, studentNo } from '../students';
+import { application, applicationStatuses, selectionDecisions } from './application';
+import { forAdmissionOffice } from './periods';
+
+export const selectionEndpoints = {
+  listApplicants: endpoint({
+    summary: "A period's submitted applications, by name; `search` is part of the child's name",
+    method: 'GET',
+    path: '/admission/periods/:periodId/applications',
+    ...forAdmissionOffice,
+    input: object({
+      periodId: id,
+      status: optional(oneOf(applicationStatuses)),
+      search: optional(orBlank(label)),
+      ...paging,
+    }),
+    output: page(application),
+  }),
+  decideApplication: endpoint({
+    summary: 'Start the selection, accept or reject, with a message for the family',
+    method: 'POST',
+    path: '/applications/:id/decision',
+    ...forAdmissionOffice,
+    input: object({ id, status: oneOf(selectionDecisions), note: optional(remark) }),
+    output: done,
+  }),
+  enrolApplicant: endpoint({
+    summary: 'Make a re-registered applicant a student, linked to the user who applied',
+    method: 'POST',
+    path: '/applications/:id/enrol',
+    ...forAdmissionOffice,
+    input: object({
+      id,
+      studentNo,
+      class: optional(studentFields.class),
+      dorm: optional(studentFields.dorm),
+      halaqah: optional(studentFields.halaqah),
+    }),
+    output: object({ studentId: id }),
+  }),
+};
