@@ -1,12 +1,12 @@
 import compress from '@fastify/compress';
 import { MINUTE_MS } from '@pesantren/contract';
-import type { FastifyInstance } from 'fastify';
-import Fastify from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { authenticate } from './access/caller';
 import { mountEndpoints } from './access/mount';
 import { handlers } from './features';
 import { Refusal } from './platform/errors';
-import { replyToErrors } from './platform/http/errorReplies';
+import { drainOnClose } from './platform/http/drain';
+import { replyToErrors, replyWithRefusal } from './platform/http/errorReplies';
 import { openApiDocument } from './platform/http/openApi';
 import { serveWebApp } from './platform/http/webApp';
 import type { Services } from './platform/services';
@@ -23,7 +23,12 @@ export async function buildApp(
   services: Services,
   { webRoot, trustProxy = 'loopback' }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const app = Fastify({ trustProxy, requestTimeout: 5 * MINUTE_MS });
+  const app = Fastify({
+    trustProxy,
+    requestTimeout: 5 * MINUTE_MS,
+    return503OnClosing: false,
+    frameworkErrors: replyWithRefusal(services),
+  });
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   replyToErrors(app, services);
   mountEndpoints(app, services, handlers);
@@ -39,8 +44,9 @@ export async function buildApp(
       if (!caller.unlocked) throw new Refusal('pin_required');
       return { userId: caller.id, sessionId: caller.sessionId };
     },
-    services.pool,
+    services.location,
   );
   app.addHook('preClose', () => services.realtime.close());
+  drainOnClose(app);
   return app;
 }

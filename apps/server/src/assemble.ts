@@ -9,10 +9,14 @@ import type { Services } from './platform/services';
 type Parts = Pick<Services, 'secrets' | 'otpSender'> & Partial<Services>;
 
 /** Opens and migrates the database, and fills in the parts that were not given. */
-export async function assembleServices(location: DatabaseLocation, parts: Parts): Promise<Services> {
+export async function assembleServices(
+  location: DatabaseLocation,
+  parts: Parts,
+  beforeUpgrade?: () => Promise<void>,
+): Promise<Services> {
   const database = openDatabase(location);
   try {
-    await migrate(database, migrations);
+    await migrate(database, migrations, beforeUpgrade);
   } catch (error) {
     await database.db.destroy();
     throw error;

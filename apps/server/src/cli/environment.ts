@@ -26,3 +26,8 @@ export function listeningSettings() {
     webRoot: existsSync(join(webRoot, 'index.html')) ? webRoot : undefined,
   };
 }
+
+/** Under 30, so that data which a user had deleted leaves the backups within the same deadline. */
+export const backupDays = () =>
+  validated(shape.object({ BACKUP_DAYS: shape.integer(0, 28) }), { BACKUP_DAYS: env.BACKUP_DAYS ?? 14 })
+    .BACKUP_DAYS;

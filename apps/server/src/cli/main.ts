@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { Refusal } from '../platform/errors';
 import { addOfficeCommands } from './office';
 import { wantsJson } from './output';
+import { addSafekeepingCommands } from './safekeeping';
 import { addServingCommands } from './serving';
 
 const program = new Command('pesantren')
@@ -10,6 +11,7 @@ const program = new Command('pesantren')
 
 addServingCommands(program);
 addOfficeCommands(program);
+addSafekeepingCommands(program);
 
 try {
   await program.parseAsync();

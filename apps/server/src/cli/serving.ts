@@ -11,25 +11,29 @@ import {
   demoPhone,
 } from '../demo/people';
 import { jobs } from '../features';
-import { type OtpSender, fixedCodeSender, gatewaySender, loggingSender } from '../features/auth/otpSender';
+import { fixedCodeSender, gatewaySender, loggingSender, type OtpSender } from '../features/auth/otpSender';
+import { dailyBackups } from '../platform/backup/automatic';
 import { validated } from '../platform/errors';
-import { scheduleJobs } from '../platform/jobs';
+import { type Job, scheduleJobs } from '../platform/jobs';
 import { findSchoolState, readSchoolState } from '../platform/schoolState';
 import type { Services } from '../platform/services';
-import { dataDirFor, listeningSettings } from './environment';
+import { backupDays, dataDirFor, listeningSettings } from './environment';
 import { asTable, report } from './output';
-import { commandError, openExistingSchool, openServices } from './school';
+import { commandError, openExistingSchool, openServices, storageIn } from './school';
 
-async function listen(services: Services) {
+async function listen(services: Services, slowJobs: Job[] = []) {
   const { host, port, ...options } = listeningSettings();
   const app = await buildApp(services, options);
   const address = await app.listen({ host, port });
-  const stopJobs = scheduleJobs(services, jobs);
+  const schedules = [jobs, slowJobs].map((list) => scheduleJobs(services, list));
   const stop = async () => {
-    await Promise.all([app.close(), stopJobs()]);
+    await Promise.all([app.close(), ...schedules.map((stopJobs) => stopJobs())]);
     await services.db.destroy();
+    process.exit();
   };
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+  // npm passes on a signal that the terminal or systemd has sent already, so a second one must not cut this short.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
   return {
     address,
     text: options.webRoot
@@ -61,7 +65,9 @@ export function addServingCommands(program: Command): void {
         throw commandError(
           'This is the demo\'s data, whose PINs are public. Use "demo", or another DATA_DIR.',
         );
-      const { address, text } = await listen(services);
+      const { address, text } = await listen(services, [
+        dailyBackups(storageIn(dataDirFor('real')), backupDays()),
+      ]);
       report(command, { address }, text);
     });
 

@@ -3,6 +3,8 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Server as HttpServer } from 'node:http';
 import type pg from 'pg';
 import { Server } from 'socket.io';
+import type { DatabaseLocation } from './db/open';
+import { postgresPool } from './db/postgres';
 import { Refusal } from './errors';
 
 export type Audience = readonly string[] | 'everyone';
@@ -11,14 +13,30 @@ type Authenticate = (accessToken: string) => Promise<{ userId: string; sessionId
 
 export const SOCKET_ATTACHMENTS_TABLE = 'socket_io_attachments';
 
+/** One connection listens and one sends, so that events keep their order and a burst never starves requests. */
+function eventPool(postgresUrl: string): pg.Pool {
+  const pool = postgresPool(postgresUrl, 2);
+  // The adapter never returns a listening connection that was dropped, which would leave no room for the next.
+  const lent = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_error, client) => lent.delete(client));
+  pool.on('connect', (client) => client.on('end', () => lent.has(client) && client.release(true)));
+  return pool;
+}
+
 /** Socket.IO with a room per user. Until it is attached to a server, as on the command line, it reaches nobody. */
 export class Realtime {
   private readonly io = new Server({ serveClient: false, maxHttpBufferSize: 10_000 });
+  private pool?: pg.Pool;
 
-  attach(server: HttpServer, authenticate: Authenticate, pool?: pg.Pool): void {
-    if (pool) this.io.adapter(createAdapter(pool, { tableName: SOCKET_ATTACHMENTS_TABLE }));
+  attach(server: HttpServer, authenticate: Authenticate, location: DatabaseLocation): void {
+    if ('postgresUrl' in location) {
+      this.pool = eventPool(location.postgresUrl);
+      this.io.adapter(createAdapter(this.pool, { tableName: SOCKET_ATTACHMENTS_TABLE }));
+    }
     this.io.use((socket, next) => {
-      authenticate(String(socket.handshake.auth.token)).then(
+      const token: unknown = socket.handshake.auth.token;
+      authenticate(typeof token === 'string' ? token : '').then(
         ({ userId, sessionId }) => {
           void socket.join([userId, sessionId]);
           next();
@@ -44,5 +62,7 @@ export class Realtime {
     // Closing the transports, unlike a disconnect, lets the apps reconnect by themselves.
     this.io.engine?.close();
     await this.io.of('/').adapter.close();
+    // Not awaited: if the adapter was still connecting, it keeps that connection.
+    void this.pool?.end();
   }
 }

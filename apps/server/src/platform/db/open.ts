@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
+import { postgresPool } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Db, Engine, Tables } from './tables';
 
@@ -8,21 +8,25 @@ export type DatabaseLocation = { postgresUrl: string } | { sqlitePath: string };
 export interface Database {
   db: Db;
   engine: Engine;
-  /** Only on PostgreSQL. */
-  pool?: pg.Pool;
+  location: DatabaseLocation;
 }
 
-// Counts, sums and rupiah all fit a double exactly, and SQLite returns them as numbers too.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
 export function openDatabase(location: DatabaseLocation): Database {
-  if ('sqlitePath' in location) {
-    return { engine: 'sqlite', db: new Kysely<Tables>({ dialect: sqliteDialect(location.sqlitePath) }) };
+  const isEmbedded = 'sqlitePath' in location;
+  const dialect = isEmbedded
+    ? sqliteDialect(location.sqlitePath)
+    : new PostgresDialect({ pool: postgresPool(location.postgresUrl) });
+  return { location, engine: isEmbedded ? 'sqlite' : 'postgres', db: new Kysely<Tables>({ dialect }) };
+}
+
+export async function withDatabase<T>(
+  location: DatabaseLocation,
+  run: (database: Database) => Promise<T>,
+): Promise<T> {
+  const database = openDatabase(location);
+  try {
+    return await run(database);
+  } finally {
+    await database.db.destroy();
   }
-  const pool = new pg.Pool({ connectionString: location.postgresUrl, connectionTimeoutMillis: 10_000 });
-  // A dropped connection fails the query that uses it; without listeners it would also end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
-  return { engine: 'postgres', pool, db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }) };
 }

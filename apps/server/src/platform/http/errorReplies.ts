@@ -1,11 +1,14 @@
-import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../errors';
 import { logFailure } from '../logging';
 import type { Services } from '../services';
 
-/** Socket errors, and PostgreSQL's classes for a broken connection, exhausted resources and a shutdown. */
+/** Socket errors; PostgreSQL's broken connection, exhausted resources and shutdown; SQLite's lock and disk. */
 const DATABASE_AWAY =
-  /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|08|53|57P|SQLITE_BUSY)|Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+  /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P|SQLITE_(BUSY|FULL|IOERR))|Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+
+const isDatabaseAway = ({ syscall, code, message }: NodeJS.ErrnoException) =>
+  syscall === 'connect' || syscall === 'getaddrinfo' || DATABASE_AWAY.test(code ?? message);
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
@@ -15,15 +18,19 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   }
   if (error.statusCode && error.statusCode < 500)
     return new Refusal('bad_request', { message: error.message });
-  return new Refusal(DATABASE_AWAY.test(error.code ?? error.message) ? 'unavailable' : 'server_error');
+  return new Refusal(isDatabaseAway(error) ? 'unavailable' : 'server_error');
 }
 
-export function replyToErrors(app: FastifyInstance, { log }: Services): void {
-  app.setErrorHandler((error: FastifyError, request, reply) => {
+export const replyWithRefusal =
+  ({ log }: Services) =>
+  (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const refusal = toRefusal(error, request);
     if (refusal.status >= 500) logFailure(log, `${request.method} ${request.routeOptions.url}`, error);
     return reply.code(refusal.status).type('application/json').send(refusal.body);
-  });
+  };
+
+export function replyToErrors(app: FastifyInstance, services: Services): void {
+  app.setErrorHandler(replyWithRefusal(services));
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });

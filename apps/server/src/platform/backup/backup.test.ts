@@ -1,0 +1,153 @@
+import { DAY_MS } from '@pesantren/contract';
+import { randomBytes } from 'node:crypto';
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { expect, test } from 'vitest';
+import { TEST_NOW, testSchool } from '../../../test';
+import { dumpOf } from '../../../test/dump';
+import { testFolder } from '../../../test/folders';
+import { embeddedStorage, emptyStorage } from '../../../test/storage';
+import { migrations } from '../../migrations';
+import { checkDatabase } from '../db/check';
+import { migrate } from '../db/migrate';
+import { withDatabase } from '../db/open';
+import { storeFile } from '../files';
+import { readSchoolState } from '../schoolState';
+import { loadSecrets } from '../secrets';
+import { restoreBackup, writeBackup } from './archive';
+import { backUpBeforeUpgrade, dailyBackups } from './automatic';
+
+const nextRelease = { ...migrations, '999-next': (ddl) => ddl.addColumn('students', 'nickname', 'text?') };
+
+async function schoolIn(storage, options) {
+  const school = await testSchool({
+    location: storage.location,
+    secrets: loadSecrets(storage.dataDir),
+    ...options,
+  });
+  return { storage, school, file: join(testFolder(), 'school.backup') };
+}
+
+async function restored(file, storage) {
+  await restoreBackup(storage, file);
+  return storage;
+}
+
+const contentsOf = ({ location, dataDir }) =>
+  withDatabase(location, async (database) => ({
+    ...(await dumpOf(database.db)),
+    school: { ...(await readSchoolState(database.db)), schoolVersion: undefined },
+    secret: loadSecrets(dataDir).key('pins'),
+    problems: await checkDatabase(database),
+  }));
+
+test('a restore equals the original, files and secret included, into SQLite and back', async () => {
+  const { storage, school, file } = await schoolIn(await emptyStorage(), { demo: { students: 4, years: 1 } });
+  await school.write((work) => storeFile(work, randomBytes(50_000), 'image/jpeg'));
+  const original = await contentsOf(storage);
+  expect(original.problems).toEqual([]);
+
+  await writeBackup(storage, file);
+  expect(statSync(file).mode & 0o077).toBe(0);
+  const embedded = await restored(file, embeddedStorage());
+  expect(await contentsOf(embedded)).toEqual(original);
+  expect(readdirSync(embedded.dataDir)).toEqual(['school.db', 'secret.key']);
+
+  await writeBackup(embedded, file);
+  const moved = await restored(file, await emptyStorage());
+  expect(await contentsOf(moved)).toEqual(original);
+  await withDatabase(moved.location, async ({ db }) => {
+    await expect(db.deleteFrom('students').execute()).rejects.toThrow(/foreign key/i);
+    // ETags that phones got after the backup must never match again.
+    expect((await readSchoolState(db)).schoolVersion).toBeGreaterThan(
+      (await readSchoolState(school.db)).schoolVersion + 1e6,
+    );
+  });
+});
+
+test('a backup taken amid writes holds each of them whole or not at all', async () => {
+  const { storage, school, file } = await schoolIn(await emptyStorage());
+  await school.write((work) => storeFile(work, Buffer.alloc(10_000_000), 'application/pdf'));
+  const admin = await school.addUser({ roles: ['admin'] });
+  const activity = { studentIds: [(await school.addStudent()).id], title: 'Pramuka', date: '2027-01-20' };
+  await admin.addActivity(activity);
+
+  let isDone = false;
+  const backup = writeBackup(storage, file).finally(() => (isDone = true));
+  while (!isDone) await Promise.all([admin.addActivity(activity), new Promise(setImmediate)]);
+  await backup;
+
+  await withDatabase((await restored(file, embeddedStorage())).location, async ({ db }) => {
+    const idsIn = (table) => db.selectFrom(table).select('id').orderBy('id').execute();
+    expect((await idsIn('activities')).length).toBeGreaterThan(0);
+    expect(await idsIn('timeline')).toEqual(await idsIn('activities'));
+  });
+});
+
+test('a restore never replaces a school or its secret', async () => {
+  const { storage, school, file } = await schoolIn(await emptyStorage());
+  await writeBackup(storage, file);
+  await school.addStudent();
+  const before = await contentsOf(storage);
+  await expect(restoreBackup(storage, file)).rejects.toThrow('belongs to a school already');
+  expect(await contentsOf(storage)).toEqual(before);
+
+  const other = await emptyStorage();
+  loadSecrets(other.dataDir);
+  await expect(restoreBackup(other, file)).rejects.toThrow('secret.key belongs to a school already');
+});
+
+test('a damaged or foreign file is refused, and leaves nothing behind', async () => {
+  const { storage, file } = await schoolIn(await emptyStorage());
+  await writeBackup(storage, file);
+  const good = readFileSync(file);
+  const flipped = good.map((byte, index) => (index === good.length >> 1 ? ~byte : byte));
+  const target = await emptyStorage();
+  for (const bytes of [good.subarray(0, -100), flipped, '', 'NIS;Nama', gzipSync('NIS;Nama'.repeat(100))]) {
+    writeFileSync(file, bytes);
+    await expect(restoreBackup(target, file)).rejects.toThrow('is not a backup, or is damaged');
+    expect(readdirSync(target.dataDir)).toEqual([]);
+  }
+});
+
+test('a database or a backup from a newer release is refused', async () => {
+  const { storage, school, file } = await schoolIn(await emptyStorage());
+  await migrate(school.services, nextRelease);
+  await expect(migrate(school.services, migrations)).rejects.toThrow(/newer release.*999-next/);
+  await writeBackup({ ...storage, migrations: nextRelease }, file);
+  await expect(restoreBackup(await emptyStorage(), file)).rejects.toThrow('newer release');
+});
+
+test('an upgrade first takes a backup that the earlier release can restore', async () => {
+  const { storage, school } = await schoolIn(embeddedStorage());
+  await school.addStudent();
+  const before = await contentsOf(storage);
+  const backUp = () => backUpBeforeUpgrade({ ...storage, migrations: nextRelease }, TEST_NOW);
+  await migrate(school.services, nextRelease, backUp);
+  await migrate(school.services, nextRelease, backUp);
+
+  const file = join(storage.dataDir, 'backups', '2027-01-20-before-999-next.backup');
+  expect(await contentsOf(await restored(file, await emptyStorage()))).toEqual(before);
+  const upgraded = await restored(file, { ...(await emptyStorage()), migrations: nextRelease });
+  expect(await contentsOf(upgraded)).toEqual(await contentsOf(storage));
+});
+
+test("daily backups follow the school's date, and only old automatic ones are deleted", async () => {
+  const { storage, school } = await schoolIn(embeddedStorage(), { now: '2027-02-01T00:01:00+07:00' });
+  const folder = join(storage.dataDir, 'backups');
+  mkdirSync(join(folder, '2027-02-01-daily.backup.partial-abc'), { recursive: true });
+  for (const name of ['2020-01-01-mine.backup', '2027-01-31-before-002-records.backup'])
+    writeFileSync(join(folder, name), '');
+  const job = dailyBackups(storage, 2);
+  for (let day = 0; day < 4; day++) {
+    await job(school.services);
+    school.clock.advance(DAY_MS);
+  }
+  expect(readdirSync(folder)).toEqual([
+    '2020-01-01-mine.backup',
+    '2027-02-02-daily.backup',
+    '2027-02-03-daily.backup',
+    '2027-02-04-daily.backup',
+  ]);
+});
