@@ -1,6 +1,8 @@
 import type { Row } from '../../platform/db/tables';
 import type { Work } from '../../platform/work';
+import { eraseApplications } from '../admission/forms';
 import { endSessions } from '../auth/sessions';
+import { eraseIdentity } from '../identity/claims';
 import { removeGuardian } from '../links/guardians';
 import { eraseMentions } from './mentions';
 
@@ -31,6 +33,8 @@ const eraseInbox: Eraser = async ({ db }, { id }) => {
 
 /** Run in this order, in one transaction. A feature that stores personal data adds its own at the top. */
 export const erasers: Eraser[] = [
+  eraseIdentity,
+  eraseApplications,
   eraseMentions,
   eraseLinks,
   eraseSignIns,

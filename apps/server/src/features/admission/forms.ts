@@ -6,6 +6,7 @@ import {
   formLockOf,
   limits,
 } from '@pesantren/contract';
+import type { Row } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
@@ -70,7 +71,7 @@ export async function deleteApplication(work: Work, id: string): Promise<void> {
 }
 
 /** Their payments stay, as does a student who was enrolled from one. */
-export async function eraseApplications(work: Work, userId: string): Promise<void> {
+export async function eraseApplications(work: Work, { id: userId }: Row<'users'>): Promise<void> {
   const own = await work.db.selectFrom('applications').select('id').where('userId', '=', userId).execute();
   for (const { id } of own) await deleteApplication(work, id);
 }

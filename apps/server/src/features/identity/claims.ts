@@ -77,7 +77,7 @@ export async function lockWaitingClaim(work: Work, id: string): Promise<string> 
   return (await readWaitingClaim(work.db, id)).userId;
 }
 
-export async function eraseIdentity(work: Work, userId: string): Promise<void> {
+export async function eraseIdentity(work: Work, { id: userId }: Row<'users'>): Promise<void> {
   await deletePhoto(work, userId);
   await work.db.deleteFrom('identityClaims').where('userId', '=', userId).execute();
 }
