@@ -1,18 +1,15 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { emptyDatabase } from './database';
+import { testFolder } from './folders';
 
 const entry = ['--import', 'tsx', fileURLToPath(new URL('../src/cli/main.ts', import.meta.url))];
 
 /** The real command line, in processes of its own, on a data folder and database that last for the current test. */
 export async function testCli(extraEnv) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'pesantren-'));
-  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const dataDir = testFolder();
   const { postgresUrl = '' } = await emptyDatabase();
   const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: postgresUrl, PORT: '0', ...extraEnv };
 
@@ -39,10 +36,13 @@ export async function testCli(extraEnv) {
       child.stderr.on('data', (chunk) => (log += chunk));
       const stop = (signal = 'SIGTERM') => (child.kill(signal), exited);
       onTestFinished(() => stop('SIGKILL'));
-      const [line] = await once(child.stdout, 'data');
+      const [line] = await Promise.race([
+        once(child.stdout, 'data'),
+        once(child, 'close').then(() => [JSON.stringify({ message: log })]),
+      ]);
       const { address, message } = JSON.parse(line);
       if (!address) throw new Error(message);
-      return { address, stop, log: () => log };
+      return { address, pid: child.pid, stop, log: () => log };
     },
   };
 }

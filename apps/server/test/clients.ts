@@ -1,4 +1,5 @@
 import { createClient } from '@pesantren/contract';
+import { DEMO_CODE, DEMO_PIN, demoPhone } from '../src/demo/people';
 
 /** The contract's client over `send`. A refusal rejects with its body and `httpStatus`. */
 function clientOver(send, accessToken) {
@@ -49,4 +50,14 @@ export async function outcomesOf(count, call) {
     outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
   }
   return outcomes;
+}
+
+/** Signs one of the demo's accounts in to a running server. */
+export async function demoSignIn(address, account) {
+  const phone = demoPhone(account);
+  await httpClient(address).requestCode({ phone });
+  const { accessToken } = await httpClient(address).verifyCode({ phone, code: DEMO_CODE });
+  const client = httpClient(address, accessToken);
+  await client.checkPin({ pin: DEMO_PIN });
+  return { ...client, accessToken };
 }
