@@ -10,5 +10,7 @@ export interface ServerEvents {
   'notice:new': Notice;
   'permit:late': { studentId: string; permitId: string };
   'announcement:new': { id: string };
+  /** Edited or withdrawn. */
+  'announcement:changed': { id: string };
   'payment:update': { id: string; status: string };
 }

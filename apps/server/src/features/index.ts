@@ -2,7 +2,7 @@ import type { Handlers } from '../access/handlers';
 import { dropExpiredCounters } from '../platform/counters';
 import type { Job } from '../platform/jobs';
 import { activityHandlers } from './activities/handlers';
-import { adminHandlers, adminJobs } from './admin';
+import { adminHandlers } from './admin';
 import { admissionHandlers, admissionJobs } from './admission';
 import { attendanceHandlers } from './attendance/handlers';
 import { authHandlers } from './auth/handlers';
@@ -54,7 +54,6 @@ export const jobs: Job[] = [
   dropExpiredSignIns,
   dropExpiredCounters,
   ...publishingJobs,
-  ...adminJobs,
   ...moneyJobs,
   ...admissionJobs,
 ];

@@ -62,6 +62,14 @@ export const authEndpoints = {
     input: object({ pin }),
     output: object({ pinToken: token }),
   }),
+  changePin: endpoint({
+    summary: "Change the PIN with the old one and a new one-time code, and end the user's other sign-ins",
+    method: 'POST',
+    path: '/auth/pin/change',
+    access: 'signedIn',
+    input: object({ oldPin: pin, newPin: pin, code: digits(6) }),
+    output: done,
+  }),
   signOut: endpoint({
     summary: 'End this sign-in',
     method: 'POST',

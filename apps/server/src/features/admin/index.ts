@@ -1,7 +1,15 @@
 import { adminEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import type { Job } from '../../platform/jobs';
+import { deletionHandlers } from './deletion';
+import { newsHandlers } from './news';
+import { oversightHandlers } from './oversight';
+import { rosterEditingHandlers } from './roster';
+import { userHandlers } from './users';
 
-export const adminHandlers: HandlersFor<typeof adminEndpoints> = {};
-
-export const adminJobs: Job[] = [];
+export const adminHandlers: HandlersFor<typeof adminEndpoints> = {
+  ...rosterEditingHandlers,
+  ...userHandlers,
+  ...newsHandlers,
+  ...oversightHandlers,
+  ...deletionHandlers,
+};

@@ -1,11 +1,11 @@
 import { authEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import { Refusal } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { unlessRefused } from '../../platform/work';
 import { sendCode, spendCode } from './oneTimeCodes';
-import { hashPin, issuePinToken, withPin } from './pins';
+import { hashPin, issuePinToken, replacePin, withPin } from './pins';
 import { endSessions, rotateTokens, startSession, unlockSession } from './sessions';
-import { findOrAddUser, lockUser, renameUser } from './users';
+import { findOrAddUser, lockUser, readUser, renameUser } from './users';
 
 export const authHandlers: HandlersFor<typeof authEndpoints> = {
   requestCode: ({ services, input, request }) => sendCode(services, input.phone, request.ip),
@@ -34,6 +34,15 @@ export const authHandlers: HandlersFor<typeof authEndpoints> = {
       await unlockSession(work, caller.sessionId);
       return { pinToken: await issuePinToken(work, caller.sessionId) };
     }),
+
+  async changePin({ services, caller, input }) {
+    const pinHash = await hashPin(services, input.newPin);
+    await withPin(services, caller, input.oldPin, async (work) => {
+      const { phone } = await readUser(work.db, caller.id);
+      if (!(await spendCode(services, work, found(phone), input.code))) return new Refusal('wrong_code');
+      return replacePin(work, caller, pinHash);
+    });
+  },
 
   signOut: ({ caller, write }) => write((work) => endSessions(work, 'id', caller.sessionId)),
 };

@@ -111,3 +111,34 @@ test('neither an earlier token nor a new sign-in gets round a PIN lock', async (
   const fresh = await signInAnew();
   expect((await refusal(spend(fresh, await fresh.checkPin(right)))).code).toBe('pin_locked');
 });
+
+test('changing the PIN takes the old PIN and a new one-time code, and ends other sign-ins', async () => {
+  const { school, owner, spend } = await schoolWithUser();
+  const otherPhone = await school.signIn(owner.id);
+  const token = await owner.checkPin(right);
+  const change = { oldPin: '123456', newPin: '246810', code: '000000' };
+  expect((await refusal(owner.changePin(change))).code).toBe('wrong_code');
+
+  await owner.requestCode({ phone: owner.phone });
+  expect(await refusal(owner.changePin({ ...change, oldPin: wrong.pin }))).toMatchObject({
+    code: 'wrong_pin',
+    attemptsLeft: 4,
+  });
+  await owner.changePin(change);
+
+  expect((await refusal(owner.checkPin(right))).code).toBe('wrong_pin');
+  await owner.checkPin({ pin: '246810' });
+  expect((await refusal(otherPhone.getMe())).httpStatus).toBe(401);
+  expect((await refusal(spend(owner, token))).code).toBe('pin_token_invalid');
+  expect((await refusal(owner.changePin({ ...change, oldPin: '246810' }))).code).toBe('wrong_code');
+});
+
+test('a PIN change gives no extra guesses at the code or the PIN', async () => {
+  const { owner } = await schoolWithUser();
+  const change = (fields) =>
+    owner.changePin({ oldPin: '123456', newPin: '246810', code: '000000', ...fields });
+  await owner.requestCode({ phone: owner.phone });
+  await outcomesOf(5, () => change({ code: '999999' }));
+  expect((await refusal(change())).code).toBe('wrong_code');
+  expect(await outcomesOf(6, () => change({ oldPin: wrong.pin }))).toEqual({ wrong_pin: 4, pin_locked: 2 });
+});

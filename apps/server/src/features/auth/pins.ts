@@ -83,6 +83,25 @@ export async function spendPinToken({ db, now }: Work, caller: Caller, token: st
   if (!numDeletedRows) throw new Refusal('pin_token_invalid');
 }
 
+/** Whoever knew the old PIN loses the sign-ins and PIN tokens that it gave them. */
+export async function replacePin(work: Work, { id, sessionId }: Caller, pinHash: string): Promise<void> {
+  const { db } = work;
+  await db
+    .updateTable('users')
+    .set({ ...withoutPin, pinHash })
+    .where('id', '=', id)
+    .execute();
+  await db.deleteFrom('pinTokens').where('sessionId', '=', sessionId).execute();
+  const others = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', id)
+    .where('id', '<>', sessionId)
+    .execute();
+  for (const other of others) await endSessions(work, 'id', other.id);
+  await audit(work, { action: 'user.pin_changed', userId: id });
+}
+
 /** Ends the user's sessions. Their next sign-in sets a new PIN. */
 export async function resetPin(work: Work, userId: string): Promise<void> {
   await work.db.updateTable('users').set(withoutPin).where('id', '=', userId).execute();

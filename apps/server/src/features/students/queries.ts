@@ -24,12 +24,12 @@ export const newStudent = (
   ...fields,
 });
 
-export async function ownStudents(db: Db, caller: Caller): Promise<Student[]> {
+export async function ownStudents(db: Db, user: Pick<Caller, 'id' | 'studentId'>): Promise<Student[]> {
   const students = db.selectFrom('students').select(studentColumns);
-  const self = caller.studentId ? await students.where('id', '=', caller.studentId).execute() : [];
+  const self = user.studentId ? await students.where('id', '=', user.studentId).execute() : [];
   const children = await students
     .innerJoin('guardianLinks', 'guardianLinks.studentId', 'students.id')
-    .where('userId', '=', caller.id)
+    .where('userId', '=', user.id)
     .orderBy('guardianLinks.id')
     .execute();
   return [...self, ...children];

@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+import { familySchool, outcomesOf, refusal } from '../../../test';
+
+test('an admin adds a student, who is found by part of the name or number', async () => {
+  const { admin } = await familySchool();
+  const { id } = await admin.addStudent({
+    studentNo: '00123',
+    name: 'Ma’ruf 100%',
+    class: 'VII-A',
+    nisn: '0012345678',
+  });
+  expect(await admin.getStudent({ studentId: id })).toMatchObject({
+    studentNo: '00123',
+    nisn: '0012345678',
+    status: 'active',
+    account: null,
+  });
+  for (const search of ['MA’RUF', '0012', '%'])
+    expect((await admin.searchDirectory({ search })).items).toMatchObject([{ id }]);
+});
+
+test('two students never share a number', async () => {
+  const { admin, studentId } = await familySchool();
+  expect(await outcomesOf(4, () => admin.addStudent({ studentNo: '7', name: 'Zaid' }))).toEqual({
+    ok: 1,
+    student_number_in_use: 3,
+  });
+  expect((await refusal(admin.updateStudent({ studentId, studentNo: '7' }))).code).toBe(
+    'student_number_in_use',
+  );
+});
+
+test('an edit changes only what it names, and the guardian of a student who left still reads', async () => {
+  const { admin, guardian, teacher, studentId } = await familySchool();
+  await admin.updateStudent({ studentId });
+  await admin.updateStudent({ studentId, name: 'Ahmad Fauzan', class: 'VIII-B', status: 'withdrawn' });
+
+  expect((await guardian.getProfile({ studentId })).student).toMatchObject({
+    studentNo: '0024017',
+    class: 'VIII-B',
+    status: 'withdrawn',
+  });
+  expect((await refusal(teacher.getProfile({ studentId }))).httpStatus).toBe(404);
+  expect((await admin.listAudit({ actorId: admin.id })).items).toMatchObject([
+    { action: 'student.changed', detail: '{"fields":["class","status"],"from":"active","to":"withdrawn"}' },
+  ]);
+});
+
+test("at year's end the top class graduates and the next moves up, and records keep their class", async () => {
+  const { school, admin, teacher, studentId } = await familySchool();
+  const senior = await school.addStudent({ class: 'IX-A' });
+  const leaver = await school.addStudent({ status: 'withdrawn' });
+  await school.addStudent({ status: 'on_leave' });
+  await teacher.saveGrades({ subject: 'Fikih', scores: [{ studentId, score: 88 }] });
+  const up = { from: 'VIII-A', to: 'IX-A' };
+
+  expect((await refusal(admin.moveClass(up))).code).toBe('class_not_empty');
+  expect(await admin.graduateClass({ class: 'IX-A' })).toEqual({ students: 1 });
+  expect(await admin.moveClass(up)).toEqual({ students: 2 });
+
+  expect(await admin.getStudent({ studentId })).toMatchObject({ class: 'IX-A', status: 'active' });
+  expect(await admin.getStudent({ studentId: senior.id })).toMatchObject({
+    class: 'IX-A',
+    status: 'graduated',
+  });
+  expect((await admin.getStudent({ studentId: leaver.id })).class).toBe('VIII-A');
+  expect((await admin.listGrades({ studentId })).items).toMatchObject([{ class: 'VIII-A' }]);
+});
+
+test('classes merge only when asked to, and an empty class is not found', async () => {
+  const { school, admin } = await familySchool();
+  await school.addStudent({ class: 'VIII-B' });
+  await admin.moveClass({ from: 'VIII-B', to: 'VIII-A', merge: true });
+  expect((await admin.listGroups()).items).toEqual([{ kind: 'class', name: 'VIII-A', size: 2 }]);
+  expect((await refusal(admin.graduateClass({ class: 'VIII-B' }))).httpStatus).toBe(404);
+});

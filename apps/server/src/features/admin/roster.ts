@@ -1,0 +1,119 @@
+import type { ExpressionBuilder } from 'kysely';
+import { type InputOf, rosterEditingEndpoints, type Student } from '@pesantren/contract';
+import type { HandlersFor } from '../../access/handlers';
+import { readersOf } from '../../access/readers';
+import { audit, type AuditEntry } from '../../platform/audit';
+import { onDuplicate } from '../../platform/db/duplicates';
+import type { Tables } from '../../platform/db/tables';
+import { found, Refusal } from '../../platform/errors';
+import type { Work } from '../../platform/work';
+import { lockStudents, touchStudents } from '../records/changes';
+import { enrolledStatuses, newStudent } from '../students/queries';
+
+/** Tells each family too, whose switcher shows the student's name and class. */
+async function announceChange(
+  work: Work,
+  studentIds: string[],
+  action: string,
+  detail?: AuditEntry['detail'],
+) {
+  await touchStudents(work, studentIds, 'directory');
+  await audit(
+    work,
+    studentIds.map((studentId) => ({ action, studentId, detail })),
+  );
+  const familyOf = await readersOf(work, studentIds, 'guardians', ['guardian', 'student']);
+  work.emit(studentIds.flatMap(familyOf), 'me:changed', {});
+}
+
+async function updateStudent(work: Work, { studentId, nisn, ...fields }: InputOf<'updateStudent'>) {
+  await lockStudents(work, [studentId]);
+  const stored = await work.db
+    .selectFrom('students')
+    .selectAll()
+    .where('id', '=', studentId)
+    .executeTakeFirstOrThrow();
+  const changes = { ...fields, ...(nisn !== undefined && { nisn: nisn || null }) };
+  const changed = (Object.keys(changes) as (keyof typeof changes)[]).filter(
+    (key) => changes[key] !== stored[key],
+  );
+  if (!changed.length) return;
+
+  await work.db
+    .updateTable('students')
+    .set(changes)
+    .where('id', '=', studentId)
+    .execute()
+    .catch(onDuplicate('student_number_in_use'));
+  await announceChange(work, [studentId], 'student.changed', {
+    fields: changed,
+    ...(changed.includes('status') && { from: stored.status, to: changes.status }),
+  });
+}
+
+const enrolledIn = (name: string) => (eb: ExpressionBuilder<Tables, 'students'>) =>
+  eb('class', '=', name).and('status', 'in', enrolledStatuses);
+
+async function changeClass(
+  work: Work,
+  from: string,
+  change: Pick<Student, 'class'> | Pick<Student, 'status'>,
+) {
+  const students = await work.db
+    .updateTable('students')
+    .set(change)
+    .where(enrolledIn(from))
+    .returning('id')
+    .execute();
+  found(students[0]);
+  const ids = students.map(({ id }) => id);
+  if ('class' in change) await announceChange(work, ids, 'student.moved', { from, to: change.class });
+  else await announceChange(work, ids, 'student.graduated');
+  return { students: ids.length };
+}
+
+export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> = {
+  addStudent: ({ input, write }) =>
+    write(async (work) => {
+      const student = newStudent({ ...input, nisn: input.nisn || null });
+      await work.db
+        .insertInto('students')
+        .values(student)
+        .execute()
+        .catch(onDuplicate('student_number_in_use'));
+      await announceChange(work, [student.id], 'student.added');
+      return student;
+    }),
+
+  async getStudent({ db, student }) {
+    const { nisn } = await db
+      .selectFrom('students')
+      .select('nisn')
+      .where('id', '=', student.id)
+      .executeTakeFirstOrThrow();
+    const account = await db
+      .selectFrom('users')
+      .select(['id', 'name'])
+      .where('studentId', '=', student.id)
+      .executeTakeFirst();
+    return { ...student, nisn: nisn ?? '', account: account ?? null };
+  },
+
+  updateStudent: ({ input, write }) => write((work) => updateStudent(work, input)),
+
+  moveClass: ({ input: { from, to, merge }, write }) =>
+    write(async (work) => {
+      // Moving VII up before VIII has left would mix two years, and nothing could part them again.
+      const occupant = await work.db
+        .selectFrom('students')
+        .select('id')
+        .where(enrolledIn(to))
+        .limit(1)
+        .executeTakeFirst();
+      if (occupant && !merge) throw new Refusal('class_not_empty');
+      return changeClass(work, from, { class: to });
+    }),
+
+  graduateClass: ({ input, write }) =>
+    write((work) => changeClass(work, input.class, { status: 'graduated' })),
+};

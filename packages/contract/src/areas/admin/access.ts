@@ -1,0 +1,1 @@
+export const adminsOnly = { roles: ['admin'] } as const;

@@ -1,0 +1,46 @@
+import { endpoint } from '../../core/endpoint';
+import { freeText, id, instant, label, page, paging } from '../../core/fields';
+import { type Infer, integer, list, nullable, object, oneOf, optional, orBlank } from '../../core/schema';
+import { adminsOnly } from './access';
+
+/** What a new school does, in order. */
+export const setupSteps = ['details', 'roster', 'subjects', 'teachers', 'slips', 'guardians'] as const;
+export type SetupStep = (typeof setupSteps)[number];
+
+/** Names are looked up as the log is read, so a deleted user's is blank. */
+const auditLine = object({
+  id,
+  at: instant,
+  /** `subject.verb`, such as `link.removed`. */
+  action: label,
+  /** Null for the command line and scheduled jobs. */
+  actorId: nullable(id),
+  actorName: nullable(orBlank(label)),
+  userId: nullable(id),
+  userName: nullable(orBlank(label)),
+  studentId: nullable(id),
+  studentName: nullable(label),
+  recordId: nullable(label),
+  /** A JSON object of figures and codes. */
+  detail: nullable(freeText),
+});
+export type AuditLine = Infer<typeof auditLine>;
+
+export const oversightEndpoints = {
+  getSetup: endpoint({
+    summary: 'Which first steps the school has taken, and how many enrolled students have a guardian',
+    method: 'GET',
+    path: '/school/setup',
+    access: adminsOnly,
+    input: object({}),
+    output: object({ done: list(oneOf(setupSteps)), students: integer(), linkedStudents: integer() }),
+  }),
+  listAudit: endpoint({
+    summary: 'The audit log, latest first; `actorId` is who acted, and `userId` who was acted on',
+    method: 'GET',
+    path: '/audit',
+    access: adminsOnly,
+    input: object({ studentId: optional(id), actorId: optional(id), userId: optional(id), ...paging }),
+    output: page(auditLine),
+  }),
+};

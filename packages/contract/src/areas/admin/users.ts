@@ -1,0 +1,97 @@
+import { endpoint } from '../../core/endpoint';
+import { created, done, id, instant, label, page, paging, phone } from '../../core/fields';
+import {
+  type Infer,
+  boolean,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  orBlank,
+  partial,
+} from '../../core/schema';
+import { roles, staffRoles } from '../../rules/roles';
+import { identityStatuses } from '../me';
+import { group, student } from '../students';
+import { adminsOnly } from './access';
+
+export const userKinds = ['staff', 'guardian', 'student', 'applicant'] as const;
+export type UserKind = (typeof userKinds)[number];
+
+const grantedRoles = list(oneOf(staffRoles), { max: staffRoles.length });
+
+/** The name is blank until the user or an admin gives one. */
+const listedFields = { id, name: orBlank(label), phone, roles: list(oneOf(roles)), hasPin: boolean };
+const listedUser = object(listedFields);
+export type ListedUser = Infer<typeof listedUser>;
+
+const managedUser = object({
+  ...listedFields,
+  identityStatus: oneOf(identityStatuses),
+  deletionRequestedAt: nullable(instant),
+  groups: list(group),
+  /** The student that this account belongs to. */
+  student: nullable(student),
+  children: list(student),
+});
+export type ManagedUser = Infer<typeof managedUser>;
+
+export const userEndpoints = {
+  listUsers: endpoint({
+    summary: 'Users by name; `search` is part of a name or number',
+    method: 'GET',
+    path: '/users',
+    access: adminsOnly,
+    input: object({ search: optional(orBlank(label)), kind: optional(oneOf(userKinds)), ...paging }),
+    output: page(listedUser),
+  }),
+  addUser: endpoint({
+    summary: 'Add a user by phone. A number that has an account keeps its name and gains the roles.',
+    method: 'POST',
+    path: '/users',
+    access: adminsOnly,
+    input: object({ phone, name: label, roles: grantedRoles }),
+    output: created,
+  }),
+  getUser: endpoint({
+    summary: 'One user, with their groups and students',
+    method: 'GET',
+    path: '/users/:id',
+    access: adminsOnly,
+    input: object({ id }),
+    output: managedUser,
+  }),
+  updateUser: endpoint({
+    summary: "Set a user's name, staff roles or teaching groups, or bind the account to a student",
+    method: 'PATCH',
+    path: '/users/:id',
+    access: adminsOnly,
+    input: object({
+      id,
+      ...partial({
+        name: label,
+        roles: grantedRoles,
+        groups: list(group, { max: 200 }),
+        studentId: nullable(id),
+      }),
+    }),
+    output: done,
+  }),
+  resetUserPin: endpoint({
+    summary: "Clear another user's PIN and end their sign-ins",
+    method: 'DELETE',
+    path: '/users/:id/pin',
+    access: adminsOnly,
+    input: object({ id }),
+    output: done,
+  }),
+  changeUserPhone: endpoint({
+    summary: "Move another user's account to a new number and end their sign-ins",
+    method: 'PUT',
+    path: '/users/:id/phone',
+    access: adminsOnly,
+    input: object({ id, phone }),
+    output: done,
+  }),
+};
