@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { authenticate } from './access/caller';
 import { mountEndpoints } from './access/mount';
 import { handlers } from './features';
+import { stopPublishing } from './features/publishing/publisher';
 import { Refusal } from './platform/errors';
 import { drainOnClose } from './platform/http/drain';
 import { replyToErrors, replyWithRefusal } from './platform/http/errorReplies';
@@ -48,5 +49,6 @@ export async function buildApp(
   );
   app.addHook('preClose', () => services.realtime.close());
   drainOnClose(app);
+  app.addHook('onClose', () => stopPublishing(services));
   return app;
 }

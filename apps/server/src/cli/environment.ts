@@ -17,6 +17,13 @@ export const dataDirFor = (kind: Row<'school'>['kind']) =>
 export const databaseIn = (dataDir: string): DatabaseLocation =>
   env.DATABASE_URL ? { postgresUrl: env.DATABASE_URL } : { sqlitePath: join(dataDir, 'school.db') };
 
+export function publicWebAddress(): string | undefined {
+  if (!env.PUBLIC_URL) return undefined;
+  if (!/^https?:/.test(env.PUBLIC_URL))
+    throw new Error('PUBLIC_URL must be an address such as https://portal.example.sch.id.');
+  return new URL('/app/', env.PUBLIC_URL).href;
+}
+
 export function listeningSettings() {
   const webRoot = env.WEB_ROOT ?? fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
   return {

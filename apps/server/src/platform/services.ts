@@ -13,6 +13,8 @@ export interface Services extends Database {
   secrets: Secrets;
   realtime: Realtime;
   log: Logger;
+  /** Where families reach the web version, with its last slash, if the school has said so. */
+  webAddress?: string;
 }
 
 /** A database handle with the time and the school's state. Reads take this. */

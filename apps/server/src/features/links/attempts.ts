@@ -8,10 +8,11 @@ const FAILURES_PER_ACCOUNT = 10;
 
 /** Keyed by the typed number, so that an unknown number counts like a known one. */
 export const studentCounterKey = (studentNo: string) => `link:student:${studentNo}`;
+export const accountCounterKey = (userId: string) => `link:account:${userId}`;
 
 /** Refuses if the number or the account is blocked. Both counts stay locked until the commit. */
 export async function beginAttempt(work: Work, userId: string, studentNo: string) {
-  const ofAccount = await lockCounter(work, `link:account:${userId}`, DAY_MS);
+  const ofAccount = await lockCounter(work, accountCounterKey(userId), DAY_MS);
   const ofStudent = await lockCounter(work, studentCounterKey(studentNo), DAY_MS);
   const tallies = [
     { ...ofAccount, left: FAILURES_PER_ACCOUNT - ofAccount.count },

@@ -11,7 +11,7 @@ import { randomInt } from 'node:crypto';
 import { audit } from '../../platform/audit';
 import type { Work } from '../../platform/work';
 import { lockStudents } from '../records/changes';
-import { enrolledStatuses } from '../students/queries';
+import { selectedStudents, type StudentSelection } from '../students/selection';
 
 const randomCode = () =>
   Array.from(
@@ -37,19 +37,11 @@ export async function reissueCode(work: Work, studentId: string) {
 }
 
 /** The codes of one student, one class or the school. A valid code stays as it is; a missing or expired one is issued. */
-export async function ensureCodes(
-  work: Work,
-  only: { class?: string; studentId?: string },
-): Promise<IssuedCode[]> {
-  let query = work.db
-    .selectFrom('students')
+export async function ensureCodes(work: Work, only: StudentSelection): Promise<IssuedCode[]> {
+  const query = selectedStudents(work.db, only)
     .select(['id', 'studentNo', 'name', 'class', 'linkCode', 'linkCodeExpiresAt'])
     .orderBy('class')
     .orderBy('studentNo');
-  query = only.studentId
-    ? query.where('id', '=', only.studentId)
-    : query.where('status', 'in', enrolledStatuses);
-  if (only.class) query = query.where('class', '=', only.class);
   await lockStudents(
     work,
     (await query.execute()).map(({ id }) => id),

@@ -1,7 +1,8 @@
-import { publishingEndpoints } from '@pesantren/contract';
-import type { HandlersFor } from '../../access/handlers';
 import type { Job } from '../../platform/jobs';
+import { linkDeskHandlers } from '../linkDesk/handlers';
+import { reportCardHandlers } from './handlers';
+import { resumePublishing } from './publisher';
 
-export const publishingHandlers: HandlersFor<typeof publishingEndpoints> = {};
+export const publishingHandlers = { ...linkDeskHandlers, ...reportCardHandlers };
 
-export const publishingJobs: Job[] = [];
+export const publishingJobs: Job[] = [resumePublishing];

@@ -9,12 +9,15 @@ const PACE_WEEKS = 8;
 
 type Counted = Pick<Recitation, 'date' | 'kind' | 'grade' | 'surah' | 'fromVerse' | 'toVerse'>;
 
+export const addsToMemorisation = ({ kind, grade }: Counted): boolean =>
+  kind === 'memorisation' && grade !== 'repeat';
+
 /** Replays recitations, oldest first. A verse counts in the week in which it was first passed. */
 export function replayMemorisation(recitations: readonly Counted[], knownJuz: readonly number[]) {
   let spans = mergeSpans(knownJuz.map(juzSpan));
   const versesByWeek = new Map<string, number>();
   for (const recitation of recitations) {
-    if (recitation.kind !== 'memorisation' || recitation.grade === 'repeat') continue;
+    if (!addsToMemorisation(recitation)) continue;
     const before = countVerses(spans);
     spans = mergeSpans([...spans, spanOf(recitation)]);
     const monday = mondayOf(recitation.date);

@@ -1,5 +1,14 @@
 import type { ErrorTable } from '../../core/errors';
+import { linkDeskEndpoints } from './linkDesk';
+import { reportCardEndpoints } from './reportCards';
 
-export const publishingErrors = {} as const satisfies ErrorTable;
+export * from './linkDesk';
+export * from './reportCards';
 
-export const publishingEndpoints = {};
+export const publishingErrors = {
+  no_students: [422, 'No enrolled student matches. Check the name of the class.'],
+  nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
+  not_a_pdf: [422, 'The file is not a PDF, or it is cut short.'],
+} as const satisfies ErrorTable;
+
+export const publishingEndpoints = { ...linkDeskEndpoints, ...reportCardEndpoints };

@@ -1,0 +1,11 @@
+import type { CardOutcome } from '@pesantren/contract';
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    homeroomNotes: { studentId: string; term: string; note: string; authorId: string };
+    /** A hash of what a generated card says. A report without a row here was uploaded. */
+    generatedReports: { reportId: string; fingerprint: string };
+    reportRuns: { id: string; term: string; class: string | null; startedBy: string; startedAt: string };
+    reportRunCards: { runId: string; studentId: string; outcome: CardOutcome };
+  }
+}
