@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { Refusal } from '../platform/errors';
+import { addImportCommands } from './imports';
 import { addOfficeCommands } from './office';
 import { wantsJson } from './output';
 import { addSafekeepingCommands } from './safekeeping';
@@ -11,6 +12,7 @@ const program = new Command('pesantren')
 
 addServingCommands(program);
 addOfficeCommands(program);
+addImportCommands(program);
 addSafekeepingCommands(program);
 
 try {

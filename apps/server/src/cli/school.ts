@@ -10,7 +10,7 @@ import { withDatabase } from '../platform/db/open';
 import { Refusal } from '../platform/errors';
 import { loadSecrets, SECRET_FILE } from '../platform/secrets';
 import type { Services } from '../platform/services';
-import { databaseIn, dataDirFor } from './environment';
+import { databaseIn, dataDirFor, publicWebAddress } from './environment';
 
 export const commandError = (message: string) => new Refusal('bad_request', { message });
 
@@ -35,7 +35,7 @@ async function inspectStorage({ dataDir, location }: Storage): Promise<'empty' |
 }
 
 function servicesOn(storage: Storage, otpSender = noSender): Promise<Services> {
-  const parts = { secrets: loadSecrets(storage.dataDir), otpSender };
+  const parts = { secrets: loadSecrets(storage.dataDir), otpSender, webAddress: publicWebAddress() };
   return assembleServices(storage.location, parts, () => backUpBeforeUpgrade(storage, systemClock.now()));
 }
 

@@ -21,7 +21,7 @@ export interface GradeChange {
   after?: Row<'grades'>;
 }
 
-const keyOf = (studentId: string, subject: string) => `${studentId} ${subject.toLowerCase()}`;
+export const gradeKey = (studentId: string, subject: string) => `${studentId} ${subject.toLowerCase()}`;
 
 /** What saving these entries would change. `fikih` and `Fikih` are one subject, spelt as the school spells it. */
 export async function planGrades(
@@ -34,9 +34,9 @@ export async function planGrades(
   const stored = await inBatches(studentIds, (ids) =>
     db.selectFrom('grades').selectAll().where('studentId', 'in', ids).where('term', '=', term).execute(),
   );
-  const storedByKey = new Map(stored.map((grade) => [keyOf(grade.studentId, grade.subject), grade]));
+  const storedByKey = new Map(stored.map((grade) => [gradeKey(grade.studentId, grade.subject), grade]));
   const spellings = new Map(school.subjects.map((subject) => [subject.toLowerCase(), subject]));
-  const lastEntries = new Map(entries.map((entry) => [keyOf(entry.student.id, entry.subject), entry]));
+  const lastEntries = new Map(entries.map((entry) => [gradeKey(entry.student.id, entry.subject), entry]));
 
   return [...lastEntries].flatMap(([key, { student, subject, score }]): GradeChange[] => {
     const before = storedByKey.get(key);

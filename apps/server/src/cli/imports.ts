@@ -1,0 +1,122 @@
+import { describeRemark, importEndpoints, type ImportSummary, limits } from '@pesantren/contract';
+import type { Command } from 'commander';
+import { createReadStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { importGrades } from '../features/imports/grades';
+import { refuseBadRows } from '../features/imports/remarks';
+import { importRoster } from '../features/imports/roster';
+import { drawSlips } from '../features/linkDesk/slips';
+import { ensureCodes } from '../features/links/codes';
+import { Refusal, validated } from '../platform/errors';
+import { readScope } from '../platform/services';
+import { transact } from '../platform/work';
+import { userPath } from './environment';
+import { asTable, report } from './output';
+import { commandError, withSchool } from './school';
+
+async function readLimited(path: string): Promise<Buffer> {
+  const limitBytes = limits.importBytes;
+  const bytes = await buffer(createReadStream(userPath(path), { end: limitBytes })).catch((error: Error) => {
+    throw commandError(`Cannot read ${path}: ${error.message}`);
+  });
+  if (bytes.length > limitBytes)
+    throw new Refusal('too_large', {
+      limitBytes,
+      message: `The limit for an import is ${limitBytes / 2 ** 20} MB.`,
+    });
+  return bytes;
+}
+
+/** A dry run lists its rows. Faults end the command with exit code 1, on a dry run too. */
+function reportImport(
+  command: Command,
+  result: ImportSummary,
+  what: string,
+  rows: Record<string, string>[],
+): void {
+  refuseBadRows(result);
+  const { dryRun = false } = command.opts<{ dryRun?: boolean }>();
+  const { added, changed, unchanged, usedNisn, ignoredColumns, warnings } = result;
+  const lines = [
+    dryRun && asTable(rows, ''),
+    ...warnings.map(describeRemark),
+    usedNisn && 'The file has no student numbers, so the NISN was used.',
+    ignoredColumns.length && `Columns not used: ${ignoredColumns.join(', ')}.`,
+    `${what}: ${added} new, ${changed} changed, ${unchanged} unchanged.`,
+    dryRun && 'This was a dry run. Nothing was stored.',
+  ];
+  report(command, { dryRun, ...result }, lines.filter(Boolean).join('\n'));
+}
+
+async function importStudentsCommand(path: string, options: { dryRun?: boolean }, command: Command) {
+  const bytes = await readLimited(path);
+  const result = await withSchool((services) => importRoster(services, bytes, options));
+  reportImport(command, result, 'Students', [
+    ...result.newRows.map(({ studentNo, name, ...place }) => ({
+      studentNo,
+      name,
+      change: ['new', place.class, place.dorm].filter(Boolean).join(', '),
+    })),
+    ...result.changedRows.map(({ changes, ...student }) => ({
+      ...student,
+      change: changes.map((change) => `${change.field} "${change.from}" to "${change.to}"`).join(', '),
+    })),
+  ]);
+}
+
+async function importGradesCommand(path: string, options: unknown, command: Command) {
+  const input = validated(importEndpoints.importGrades.input, options);
+  const bytes = await readLimited(path);
+  const result = await withSchool((services) => importGrades(services, bytes, input));
+  const rows = [...result.newRows, ...result.changedRows].map(({ from, to, ...grade }) => ({
+    ...grade,
+    score: from === null ? String(to) : `${from} to ${to}`,
+  }));
+  reportImport(command, result, `Grades for ${result.term} (${result.subjects.join(', ')})`, rows);
+}
+
+async function linkCodesCommand(options: { class?: string; pdf?: string }, command: Command) {
+  const codes = await withSchool(async (services) => {
+    const issued = await transact(services, null, (work) => ensureCodes(work, options));
+    if (options.class && !issued.length) throw new Refusal('no_students');
+    if (options.pdf) {
+      const slips = await drawSlips(await readScope(services), issued, services.webAddress);
+      await writeFile(userPath(options.pdf), slips, { mode: 0o600 });
+    }
+    return issued;
+  });
+  report(
+    command,
+    codes.map(({ studentNo, code }) => ({ studentNo, code })),
+    asTable(
+      codes.map(({ id: _id, ...issued }) => issued),
+      'No students yet. Add them with "import students".',
+    ),
+  );
+}
+
+export function addImportCommands(program: Command): void {
+  const importing = program
+    .command('import')
+    .description('read students or grades from a .xlsx, .csv or .txt file');
+  const dryRun = program.createOption('--dry-run', 'show what would change, and store nothing');
+  importing
+    .command('students <file>')
+    .description('add and update students, all or nothing')
+    .addOption(dryRun)
+    .action(importStudentsCommand);
+  importing
+    .command('grades <file>')
+    .description("enter a term's grades, all or nothing")
+    .requiredOption('--term <term>', 'such as 2026/2027-1')
+    .addOption(dryRun)
+    .action(importGradesCommand);
+
+  program
+    .command('link-codes')
+    .description('issue the missing link codes, and list them all')
+    .option('--class <class>', 'only this class')
+    .option('--pdf <file>', 'also write slips to print')
+    .action(linkCodesCommand);
+}

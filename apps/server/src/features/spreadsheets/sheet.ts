@@ -1,0 +1,31 @@
+export interface SheetRow {
+  /** As the spreadsheet numbers it, from 1. */
+  number: number;
+  cells: string[];
+}
+
+/** The rows that hold anything, each cell as the text that a person sees. */
+export interface Sheet {
+  name: string;
+  rows: SheetRow[];
+}
+
+/** Excel's own bounds. */
+export const LAST_ROW = 1_048_576;
+export const LAST_COLUMN = 16_384;
+
+/** Drops what can't be seen, and the two marks that make Excel keep a number as text: `'007` and `="007"`. */
+const tidy = (cell = '') =>
+  cell &&
+  cell
+    .normalize()
+    .replace(/[\p{Cf}\p{Cs}]/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(/^['‘’`](?=\d)|^="(.*)"$/, '$1');
+
+export function filledRow(number: number, raw: readonly (string | undefined)[]): SheetRow | undefined {
+  const cells = Array.from(raw.slice(0, LAST_COLUMN), tidy);
+  cells.length = cells.findLastIndex(Boolean) + 1;
+  return cells.length ? { number, cells } : undefined;
+}

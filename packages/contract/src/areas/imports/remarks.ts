@@ -1,0 +1,49 @@
+import { label, remark } from '../../core/fields';
+import { type Infer, integer, object, oneOf, optional } from '../../core/schema';
+
+/** What an import says about a row. The app translates the code; the text is for API and command-line users. */
+const remarkTexts = {
+  no_student_no: 'there is no student number',
+  no_name: 'there is no name',
+  no_subject: 'the score {value} has no subject',
+  repeated: '{column} {value} repeats row {other}',
+  scientific_notation:
+    'the spreadsheet turned {column} into scientific notation ({value}); format the column as text and type the number again',
+  zeros_lost:
+    '{value} looks like the stored number {other} without its leading zeros; format the column as text',
+  nisn_taken: 'the NISN {value} belongs to student {other}',
+  too_long: '{column} is longer than {other} characters',
+  garbled: '{column} holds a spreadsheet error or unreadable letters ({value})',
+  bad_status: 'the status "{value}" is not one of Aktif, Cuti, Lulus or Keluar',
+  unknown_student: 'there is no student {value} that you can give grades to',
+  bad_score: '{column} "{value}" is not a number from 0 to 100',
+  too_precise: '{column} {value} has more than two decimals; round it in the spreadsheet',
+  other_term: 'the row is for the term {value}, not {other}',
+  not_author: 'the grade for {column} was entered by another teacher',
+  // The rest are warnings, which stop nothing.
+  name_differs: 'the file says "{value}", but that number belongs to {other}',
+  row_skipped: 'skipped as a total, note or signature ({value})',
+  sheet_skipped: 'the sheet was skipped, since it has no row of column names',
+} as const;
+
+export type RowRemarkCode = keyof typeof remarkTexts;
+
+export const rowRemark = object({
+  /** Only in a workbook with several sheets. */
+  sheet: optional(label),
+  /** As the spreadsheet numbers it. */
+  row: integer(1),
+  code: oneOf(Object.keys(remarkTexts) as RowRemarkCode[]),
+  column: optional(remark),
+  value: optional(remark),
+  other: optional(remark),
+});
+export type RowRemark = Infer<typeof rowRemark>;
+
+export function describeRemark({ sheet, row, code, ...details }: RowRemark): string {
+  const text = remarkTexts[code].replace(
+    /\{(\w+)\}/g,
+    (_match, key: keyof typeof details) => details[key] ?? '',
+  );
+  return `Row ${row}${sheet ? ` of "${sheet}"` : ''}: ${text}.`;
+}
