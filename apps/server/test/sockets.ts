@@ -15,3 +15,16 @@ export async function connectSocket(address, token) {
   await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
   return { socket, events, next: (name) => new Promise((resolve) => socket.once(name, resolve)) };
 }
+
+/** Connects a user's socket. The result lists the payloads of one event that have been sent to it so far. */
+export async function eventsFor({ app, services }, user) {
+  if (!app.server.listening) await app.listen({ host: '127.0.0.1', port: 0 });
+  const { events, next } = await connectSocket(app.listeningOrigin, user.accessToken);
+  return async (wanted) => {
+    // Events arrive in order, so this one follows all that were sent before it.
+    const caughtUp = next('caught-up');
+    services.realtime.emit([user.id], 'caught-up', {});
+    await caughtUp;
+    return events.filter(({ name }) => name === wanted).map(({ payload }) => payload);
+  };
+}

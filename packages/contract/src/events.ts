@@ -8,6 +8,8 @@ export interface ServerEvents {
   /** Flags or school settings. */
   'flags:changed': Record<string, never>;
   'notice:new': Notice;
+  /** For the permit desk and the gate. */
+  'permits:changed': Record<string, never>;
   'permit:late': { studentId: string; permitId: string };
   'announcement:new': { id: string };
   /** Edited or withdrawn. */

@@ -8,6 +8,9 @@ export const activityFields = { title: label, date, note: optional(remark) };
 export const activity = object({ id, studentId: id, ...activityFields, note: remark, recordedBy: id });
 export type Activity = Infer<typeof activity>;
 
+const ids = list(id, { min: 1, max: limits.batchRows });
+const forTeachers = { access: { roles: ['teacher'] }, feature: 'activities' } as const;
+
 export const activityEndpoints = {
   listActivities: endpoint({
     summary: "A student's activities, latest first",
@@ -18,28 +21,27 @@ export const activityEndpoints = {
     output: page(activity),
   }),
   addActivity: endpoint({
+    ...forTeachers,
     summary: 'Record an activity for one student or many',
     method: 'POST',
     path: '/activities',
-    access: { roles: ['teacher'] },
-    feature: 'activities',
-    input: object({ studentIds: list(id, { min: 1, max: limits.batchRows }), ...activityFields }),
-    output: object({ ids: list(id) }),
+    input: object({ studentIds: ids, ...activityFields }),
+    output: object({ ids }),
   }),
   correctActivity: endpoint({
-    summary: 'Correct an activity',
+    ...forTeachers,
+    summary: "Correct an activity in these students' records",
     method: 'PUT',
-    path: '/students/:studentId/activities/:id',
-    access: { student: 'writeActivities' },
-    input: object({ studentId: id, id, ...activityFields }),
+    path: '/activities',
+    input: object({ ids, ...activityFields }),
     output: done,
   }),
   removeActivity: endpoint({
-    summary: 'Remove an activity',
-    method: 'DELETE',
-    path: '/students/:studentId/activities/:id',
-    access: { student: 'writeActivities' },
-    input: object({ studentId: id, id }),
+    ...forTeachers,
+    summary: "Remove these students' records of an activity",
+    method: 'POST',
+    path: '/activities/remove',
+    input: object({ ids }),
     output: done,
   }),
 };

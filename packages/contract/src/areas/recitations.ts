@@ -47,13 +47,17 @@ export type Recitation = Infer<typeof recitation>;
 
 const wholeJuz = list(integer(1, JUZ_COUNT), { max: JUZ_COUNT });
 
-export const memorisation = object({
-  juz: decimal(0, JUZ_COUNT),
-  verses: integer(),
+export const memorisedFields = {
   /** Memorised verses as [first, last], counted from 1 through the whole Quran. */
   spans: list(list(integer(1), { min: 2, max: 2 })) as Schema<unknown> as Schema<Span[]>,
   /** Whole juz that the student knew already. */
   knownJuz: wholeJuz,
+};
+
+export const memorisation = object({
+  juz: decimal(0, JUZ_COUNT),
+  verses: integer(),
+  ...memorisedFields,
   /** Newly memorised verses in each of the last weeks, ending with the current one. */
   weeks: list(object({ monday: date, verses: integer() })),
 });

@@ -1,12 +1,15 @@
-import { activityEndpoints } from '@pesantren/contract';
+import { type Activity, activityEndpoints } from '@pesantren/contract';
+import { type Caller, requireAuthor } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { requireStudents } from '../../access/students';
 import { insertMany } from '../../platform/db/batches';
 import { type PageRequest, readPage } from '../../platform/db/paging';
 import type { Db } from '../../platform/db/tables';
+import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { recordChanges } from '../records/changes';
-import { refuseFutureDate, requireOwnRecord } from '../records/guards';
+import type { Work } from '../../platform/work';
+import { lockStudents, recordChanges } from '../records/changes';
+import { refuseFutureDate } from '../records/guards';
 import { factsOf } from '../records/timelineFacts';
 
 export const activitiesOf = (db: Db, studentId: string, request: PageRequest) =>
@@ -15,6 +18,30 @@ export const activitiesOf = (db: Db, studentId: string, request: PageRequest) =>
     ['date', 'id'],
     request,
   );
+
+const recordActivities = (work: Work, verb: string, activities: readonly Activity[]) =>
+  recordChanges(
+    work,
+    'activities',
+    activities.map((activity) => ({
+      ...activity,
+      verb,
+      facts: verb === 'removed' ? undefined : factsOf.activities(activity),
+    })),
+  );
+
+async function requireOwnActivities(work: Work, caller: Caller, ids: readonly string[]): Promise<void> {
+  const stored = await work.db
+    .selectFrom('activities')
+    .select(['studentId', 'recordedBy'])
+    .where('id', 'in', ids)
+    .execute();
+  if (stored.length < new Set(ids).size) throw new Refusal('not_found');
+  const studentIds = stored.map(({ studentId }) => studentId);
+  await requireStudents({ ...work, caller }, studentIds, 'writeActivities');
+  for (const { recordedBy } of stored) requireAuthor(caller, recordedBy);
+  await lockStudents(work, studentIds);
+}
 
 export const activityHandlers: HandlersFor<typeof activityEndpoints> = {
   listActivities: ({ db, input }) => activitiesOf(db, input.studentId, input),
@@ -33,36 +60,28 @@ export const activityHandlers: HandlersFor<typeof activityEndpoints> = {
     }));
     await call.write(async (work) => {
       await insertMany(work.db, 'activities', activities);
-      await recordChanges(
-        work,
-        'activities',
-        activities.map((activity) => ({ ...activity, verb: 'added', facts: factsOf.activities(activity) })),
-      );
+      await recordActivities(work, 'added', activities);
     });
     return { ids: activities.map(({ id }) => id) };
   },
 
-  correctActivity: ({ caller, input, write }) =>
+  correctActivity: ({ caller, input: { ids, ...fields }, write }) =>
     write(async (work) => {
-      refuseFutureDate(work, 'date', input.date);
-      await requireOwnRecord(work, caller, 'activities', 'recordedBy', input);
-      const activity = await work.db
+      refuseFutureDate(work, 'date', fields.date);
+      await requireOwnActivities(work, caller, ids);
+      const corrected = await work.db
         .updateTable('activities')
-        .set(input)
-        .where('id', '=', input.id)
+        .set(fields)
+        .where('id', 'in', ids)
         .returningAll()
-        .executeTakeFirstOrThrow();
-      await recordChanges(work, 'activities', {
-        ...activity,
-        verb: 'corrected',
-        facts: factsOf.activities(activity),
-      });
+        .execute();
+      await recordActivities(work, 'corrected', corrected);
     }),
 
-  removeActivity: ({ caller, input, write }) =>
+  removeActivity: ({ caller, input: { ids }, write }) =>
     write(async (work) => {
-      await requireOwnRecord(work, caller, 'activities', 'recordedBy', input);
-      await work.db.deleteFrom('activities').where('id', '=', input.id).execute();
-      await recordChanges(work, 'activities', { ...input, verb: 'removed' });
+      await requireOwnActivities(work, caller, ids);
+      const removed = await work.db.deleteFrom('activities').where('id', 'in', ids).returningAll().execute();
+      await recordActivities(work, 'removed', removed);
     }),
 };

@@ -8,14 +8,16 @@ import { recordChanges } from '../records/changes';
 import { refuseFutureInstant, requireOwnRecord } from '../records/guards';
 import { factsOf } from '../records/timelineFacts';
 
+export const selectHealthVisits = (db: Db) =>
+  db
+    .selectFrom('healthVisits')
+    .innerJoin('users', 'users.id', 'healthVisits.staffId')
+    .selectAll('healthVisits')
+    .select('users.name as staffName');
+
 export const healthVisitsOf = (db: Db, studentId: string, request: PageRequest) =>
   readPage(
-    db
-      .selectFrom('healthVisits')
-      .innerJoin('users', 'users.id', 'healthVisits.staffId')
-      .selectAll('healthVisits')
-      .select('users.name as staffName')
-      .where('healthVisits.studentId', '=', studentId),
+    selectHealthVisits(db).where('healthVisits.studentId', '=', studentId),
     ['healthVisits.date', 'healthVisits.id'],
     request,
   );

@@ -1,9 +1,10 @@
-import { type PermitMove, type Student, canMovePermit, schoolDate } from '@pesantren/contract';
+import { canMovePermit, type PermitMove, schoolDate, type Student } from '@pesantren/contract';
 import type { Row } from '../../platform/db/tables';
-import { Refusal, found } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
 import { noticeAbout } from '../notices/send';
+import { announceLateness } from './notices';
 import { permitOutOn } from './queries';
 import { lockPermit, recordPermit } from './requests';
 
@@ -39,16 +40,6 @@ const moveRules: Record<PermitMove, MoveRule> = {
     apply: ({ now }, permit) => ({ status: now > permit.to ? 'late' : 'returned', returnedAt: now }),
   },
 };
-
-export async function announceLateness(
-  work: Work,
-  student: Pick<Student, 'id' | 'name'>,
-  permitId: string,
-  kind: 'permit_overdue' | 'permit_late',
-) {
-  const told = await noticeAbout(work, student, 'permits', kind, ['guardian', 'permits']);
-  work.emit(told, 'permit:late', { studentId: student.id, permitId });
-}
 
 export async function movePermit(
   work: Work,

@@ -4,7 +4,7 @@ import type { Services } from '../../platform/services';
 import { transact } from '../../platform/work';
 import { lockStudents, recordChanges } from '../records/changes';
 import { factsOf } from '../records/timelineFacts';
-import { announceLateness } from './moves';
+import { announceLateness, refreshDesks } from './notices';
 
 /** Tells guardians and the desk, once, about each student who is still out after the deadline. */
 export async function announceOverduePermits(services: Services): Promise<void> {
@@ -38,6 +38,7 @@ export async function announceOverduePermits(services: Services): Promise<void> 
         verb: 'overdue',
         facts: { ...factsOf.permits(permit), status: 'overdue' },
       });
+      await refreshDesks(work, studentId);
       await announceLateness(work, student, id, 'permit_overdue');
     });
   }

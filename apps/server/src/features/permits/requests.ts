@@ -3,10 +3,10 @@ import type { Row } from '../../platform/db/tables';
 import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
-import { noticeAbout } from '../notices/send';
 import { lockStudents, recordChanges } from '../records/changes';
 import { factsOf } from '../records/timelineFacts';
 import { enrolledStatuses } from '../students/queries';
+import { refreshDesks, tellFamilyAndDesk } from './notices';
 
 const openStatuses: readonly PermitStatus[] = ['requested', 'approved', 'out'];
 
@@ -21,8 +21,10 @@ export const untouchedPermit = {
   overdueNotifiedAt: null,
 } as const;
 
-export const recordPermit = (work: Work, verb: string, permit: Row<'permits'>) =>
-  recordChanges(work, 'permits', { ...permit, verb, facts: factsOf.permits(permit) });
+export async function recordPermit(work: Work, verb: string, permit: Row<'permits'>): Promise<void> {
+  await recordChanges(work, 'permits', { ...permit, verb, facts: factsOf.permits(permit) });
+  await refreshDesks(work, permit.studentId);
+}
 
 export async function lockPermit(
   work: Work,
@@ -69,7 +71,7 @@ export async function requestPermit(
   await checkPeriod(work, permit);
   await work.db.insertInto('permits').values(permit).execute();
   await recordPermit(work, 'added', permit);
-  await noticeAbout(work, student, 'permits', 'permit_requested', ['guardian', 'permits']);
+  await tellFamilyAndDesk(work, student, 'permit_requested');
   return permit;
 }
 

@@ -1,5 +1,11 @@
-import { type Memorisation, type Recitation, mondayOf, shiftDate } from '@pesantren/contract';
-import { type Span, countVerses, juzMemorised, juzSpan, mergeSpans, spanOf } from '@pesantren/islamic';
+import {
+  addsToMemorisation,
+  type Memorisation,
+  mondayOf,
+  type Recitation,
+  shiftDate,
+} from '@pesantren/contract';
+import { countVerses, juzMemorised, juzSpan, mergeSpans, type Span, spanOf } from '@pesantren/islamic';
 import { prepared } from '../../platform/db/prepared';
 import type { Row } from '../../platform/db/tables';
 import type { Scope } from '../../platform/services';

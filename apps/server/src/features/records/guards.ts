@@ -18,18 +18,25 @@ export function refuseFutureInstant({ now }: Scope, field: string, instant: stri
   if (instant > later(now, CLOCK_SLACK_MS)) throw invalidField(field, 'in_future');
 }
 
-/** Finds a student's record for a correction or removal, which only its author or an admin may make. */
+export interface RecordKey {
+  id: string;
+  /** The student that the caller was admitted for, where the record is a student's. */
+  studentId?: string;
+}
+
+/** Finds a record for a correction or removal, which only its author or an admin may make. */
 export async function requireOwnRecord(
   work: Work,
   caller: Caller,
   table: keyof Tables,
   authorColumn: string,
-  { studentId, id }: { studentId: string; id: string },
+  { studentId, id }: RecordKey,
 ): Promise<void> {
-  await lockStudents(work, [studentId]);
+  if (studentId) await lockStudents(work, [studentId]);
+  const ofStudent = studentId ? sql`and "studentId" = ${studentId}` : sql``;
   const { rows } = await sql<{
     author: string;
-  }>`select ${sql.ref(authorColumn)} as author from ${sql.table(table)} where id = ${id} and "studentId" = ${studentId}`.execute(
+  }>`select ${sql.ref(authorColumn)} as author from ${sql.table(table)} where id = ${id} ${ofStudent}`.execute(
     work.db,
   );
   requireAuthor(caller, found(rows[0]).author);

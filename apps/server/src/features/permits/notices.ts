@@ -1,0 +1,42 @@
+import type { NoticeKind, PermitStage, Student } from '@pesantren/contract';
+import { readersOf } from '../../access/readers';
+import type { Work } from '../../platform/work';
+import { noticeAbout, sendNotice } from '../notices/send';
+
+/** The desk may not open a profile, so its notices lead to the list that holds the permit. */
+const deskStageOf = {
+  permit_requested: 'waiting',
+  permit_overdue: 'overdue',
+  permit_late: 'closed',
+} as const satisfies Partial<Record<NoticeKind, PermitStage>>;
+
+/** Returns who was told. */
+export async function tellFamilyAndDesk(
+  work: Work,
+  student: Pick<Student, 'id' | 'name'>,
+  kind: keyof typeof deskStageOf,
+): Promise<string[]> {
+  const family = await noticeAbout(work, student, 'permits', kind);
+  const officers = await readersOf(work, [student.id], 'permits', ['permits']);
+  const desk = officers(student.id).filter((id) => id !== work.actorId && !family.includes(id));
+  await sendNotice(work, desk, {
+    kind,
+    path: `staff/permits?stage=${deskStageOf[kind]}`,
+    about: { student, permission: 'permits' },
+  });
+  return [...family, ...desk];
+}
+
+export async function announceLateness(
+  work: Work,
+  student: Pick<Student, 'id' | 'name'>,
+  permitId: string,
+  kind: 'permit_overdue' | 'permit_late',
+): Promise<void> {
+  work.emit(await tellFamilyAndDesk(work, student, kind), 'permit:late', { studentId: student.id, permitId });
+}
+
+export async function refreshDesks(work: Work, studentId: string): Promise<void> {
+  const officers = await readersOf(work, [studentId], 'passGate');
+  work.emit(officers(studentId), 'permits:changed', {});
+}

@@ -1,0 +1,22 @@
+import type { Group, StudentPermission } from '@pesantren/contract';
+import { permittedStudents, studentColumns, type Viewer } from '../../access/students';
+import { enrolledStatuses } from '../students/queries';
+
+/** The group's enrolled students over whom the caller has the permission. */
+export const selectMembers = (viewer: Viewer, { kind, name }: Group, permission: StudentPermission) =>
+  viewer.db
+    .selectFrom('students')
+    .where(`students.${kind}`, '=', name)
+    .where('students.status', 'in', enrolledStatuses)
+    .where(permittedStudents(viewer, permission));
+
+/** A group's students by name, and a subquery for their ids. */
+export async function readMembers(viewer: Viewer, group: Group, permission: StudentPermission) {
+  const members = selectMembers(viewer, group, permission);
+  return {
+    students: await members.select(studentColumns).orderBy('name').orderBy('id').execute(),
+    ids: members.select('students.id'),
+  };
+}
+
+export const studentCaption = ['students.name as studentName', 'students.class as studentClass'] as const;
