@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { Refusal } from '../platform/errors';
 import { addImportCommands } from './imports';
