@@ -11,6 +11,7 @@ export const coreErrors = {
   wrong_status: [409, 'This step is not possible in the current status.'],
   too_large: [413, 'The request is larger than the limit.'],
   invalid_input: [422, 'The input is not valid.'],
+  not_a_pdf: [422, 'The file is not a PDF, or it is cut short.'],
   server_error: [500, 'The server failed. Try again.'],
   unavailable: [503, 'The database is unreachable. Try again shortly.'],
 } as const satisfies ErrorTable;

@@ -3,6 +3,7 @@ import type { Work } from '../../platform/work';
 import { eraseApplications } from '../admission/forms';
 import { endSessions } from '../auth/sessions';
 import { eraseIdentity } from '../identity/claims';
+import { eraseQuestions } from '../islamic/questions';
 import { removeGuardian } from '../links/guardians';
 import { eraseMentions } from './mentions';
 
@@ -33,6 +34,7 @@ const eraseInbox: Eraser = async ({ db }, { id }) => {
 
 /** Run in this order, in one transaction. A feature that stores personal data adds its own at the top. */
 export const erasers: Eraser[] = [
+  eraseQuestions,
   eraseIdentity,
   eraseApplications,
   eraseMentions,

@@ -1,4 +1,11 @@
-import { islamicEndpoints } from '@pesantren/contract';
+import type { islamicEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
+import { hijriHandlers } from './hijri';
+import { questionHandlers } from './questions';
+import { writingHandlers } from './writings';
 
-export const islamicHandlers: HandlersFor<typeof islamicEndpoints> = {};
+export const islamicHandlers: HandlersFor<typeof islamicEndpoints> = {
+  ...writingHandlers,
+  ...questionHandlers,
+  ...hijriHandlers,
+};

@@ -1,0 +1,124 @@
+import {
+  MINUTE_MS,
+  OPEN_QUESTIONS_PER_USER,
+  type PublicAnswer,
+  questionEndpoints,
+} from '@pesantren/contract';
+import { isAdmin } from '../../access/caller';
+import type { HandlersFor } from '../../access/handlers';
+import { audit } from '../../platform/audit';
+import { lockCounter } from '../../platform/counters';
+import { readPage } from '../../platform/db/paging';
+import { contains } from '../../platform/db/search';
+import type { Db } from '../../platform/db/tables';
+import { found, Refusal } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import type { Work } from '../../platform/work';
+import { sendNotice } from '../notices/send';
+
+const questionsWithNames = (db: Db) =>
+  db
+    .selectFrom('questions')
+    .innerJoin('users as asker', 'asker.id', 'questions.userId')
+    .leftJoin('users as teacher', 'teacher.id', 'questions.answeredBy')
+    .selectAll('questions')
+    .select(['asker.name as askerName', 'teacher.name as teacherName']);
+
+/** Published questions go too: they were the user's to take back. */
+export async function eraseQuestions({ db }: Work, user: { id: string }): Promise<void> {
+  await db.deleteFrom('questions').where('userId', '=', user.id).execute();
+}
+
+export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
+  askQuestion: ({ caller, input: { text }, write }) =>
+    write(async (work) => {
+      // Only for its lock, so that parallel requests take turns at the limit.
+      await lockCounter(work, `questions:${caller.id}`, MINUTE_MS);
+      const open = await work.db
+        .selectFrom('questions')
+        .select(['id', 'text'])
+        .where('userId', '=', caller.id)
+        .where('answeredAt', 'is', null)
+        .execute();
+      // On a poor signal a question is sent again because its reply was lost.
+      const repeated = open.find((question) => question.text === text);
+      if (repeated) return repeated;
+      if (open.length >= OPEN_QUESTIONS_PER_USER)
+        throw new Refusal('too_many_questions', { limit: OPEN_QUESTIONS_PER_USER });
+
+      const question = { id: newId(), userId: caller.id, text, askedAt: work.now };
+      await work.db.insertInto('questions').values(question).execute();
+      return question;
+    }),
+
+  listMyQuestions: ({ db, caller, input }) =>
+    readPage(questionsWithNames(db).where('userId', '=', caller.id), ['askedAt', 'questions.id'], input),
+
+  listPublicAnswers({ db, input: { search, ...request } }) {
+    let query = db
+      .selectFrom('questions')
+      .innerJoin('users', 'users.id', 'questions.answeredBy')
+      .select(['questions.id', 'publicText as text', 'answer', 'users.name as teacherName', 'answeredAt'])
+      .where('publicText', 'is not', null)
+      .$castTo<PublicAnswer>();
+    if (search)
+      query = query.where((eb) => eb.or([contains('publicText', search), contains('answer', search)]));
+    return readPage(query, ['answeredAt', 'questions.id'], request);
+  },
+
+  listQuestionInbox: ({ db, input }) =>
+    input.status === 'open'
+      ? readPage(
+          questionsWithNames(db).where('answeredAt', 'is', null),
+          ['askedAt', 'questions.id'],
+          input,
+          'asc',
+        )
+      : readPage(
+          questionsWithNames(db).where('answeredAt', 'is not', null),
+          ['answeredAt', 'questions.id'],
+          input,
+        ),
+
+  answerQuestion: ({ caller, input: { id, answer, publicText = null }, write }) =>
+    write(async (work) => {
+      // Of two teachers who answer at once, only one finds the question unclaimed.
+      const claimed = await work.db
+        .updateTable('questions')
+        .set({ answeredBy: caller.id, answeredAt: work.now })
+        .where('id', '=', id)
+        .where('answeredBy', 'is', null)
+        .returning('userId')
+        .executeTakeFirst();
+      const stored = found(
+        await work.db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirst(),
+      );
+      if (stored.answeredBy !== caller.id && !isAdmin(caller)) throw new Refusal('already_answered');
+
+      // An answer stands under the name of whoever last worded it.
+      const answeredBy = answer === stored.answer ? stored.answeredBy : caller.id;
+      await work.db
+        .updateTable('questions')
+        .set({ answer, answeredBy, publicText })
+        .where('id', '=', id)
+        .execute();
+      await audit(work, {
+        action: 'question.answered',
+        recordId: id,
+        detail: { isPublic: publicText !== null },
+      });
+      if (claimed)
+        await sendNotice(work, [claimed.userId], {
+          kind: 'question_answered',
+          path: 'islamic/questions/mine',
+        });
+    }),
+
+  removeQuestion: ({ caller, input: { id }, write }) =>
+    write(async (work) => {
+      let removal = work.db.deleteFrom('questions').where('id', '=', id);
+      if (!isAdmin(caller)) removal = removal.where('userId', '=', caller.id);
+      found(await removal.returning('id').executeTakeFirst());
+      await audit(work, { action: 'question.removed', recordId: id });
+    }),
+};

@@ -1,0 +1,105 @@
+import { type InputOf, writingEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../access/handlers';
+import { audit } from '../../platform/audit';
+import { readPage } from '../../platform/db/paging';
+import { contains } from '../../platform/db/search';
+import type { Db, NewRow } from '../../platform/db/tables';
+import { found, invalidField } from '../../platform/errors';
+import { readStoredFile, requirePdf, storeFile } from '../../platform/files';
+import { newId } from '../../platform/ids';
+import type { Work } from '../../platform/work';
+
+export async function addWriting(work: Work, fields: Omit<NewRow<'writings'>, 'id' | 'publishedAt'>) {
+  const id = newId();
+  await work.db
+    .insertInto('writings')
+    .values({ ...fields, id, publishedAt: work.now })
+    .execute();
+  await audit(work, { action: 'writing.added', recordId: id });
+  return { id };
+}
+
+export const addPdfWriting = async (work: Work, fields: InputOf<'uploadWriting'>, pdf: Buffer) =>
+  addWriting(work, {
+    ...fields,
+    fileId: await storeFile(work, pdf, 'application/pdf'),
+    pdfBytes: pdf.length,
+  });
+
+const readWriting = async (db: Db, id: string) =>
+  found(await db.selectFrom('writings').selectAll().where('id', '=', id).executeTakeFirst());
+
+export const writingHandlers: HandlersFor<typeof writingEndpoints> = {
+  listWritings({ db, input: { kind, search, ...request } }) {
+    let query = db
+      .selectFrom('writings')
+      .select(['id', 'kind', 'title', 'source', 'publishedAt', 'pdfBytes'])
+      .where('kind', '=', kind);
+    if (search) query = query.where((eb) => eb.or([contains('title', search), contains('source', search)]));
+    return readPage(query, ['publishedAt', 'id'], request);
+  },
+
+  getWriting: ({ db, input }) => readWriting(db, input.id),
+
+  async getWritingFile({ db, input }) {
+    const { fileId, title } = await readWriting(db, input.id);
+    return readStoredFile(db, found(fileId), `${title}.pdf`);
+  },
+
+  publishWriting: ({ input, write }) => write((work) => addWriting(work, input)),
+
+  async uploadWriting({ input, file, write }) {
+    requirePdf(file);
+    return write((work) => addPdfWriting(work, input, file));
+  },
+
+  correctWriting: ({ input: { id, ...changes }, write }) =>
+    write(async (work) => {
+      if ((await readWriting(work.db, id)).fileId && changes.body)
+        throw invalidField('body', 'unknown_field');
+      await work.db.updateTable('writings').set(changes).where('id', '=', id).execute();
+      await audit(work, { action: 'writing.corrected', recordId: id });
+    }),
+
+  removeWriting: ({ input: { id }, write }) =>
+    write(async (work) => {
+      const { fileId } = found(
+        await work.db.deleteFrom('writings').where('id', '=', id).returning('fileId').executeTakeFirst(),
+      );
+      if (fileId) await work.db.deleteFrom('files').where('id', '=', fileId).execute();
+      await audit(work, { action: 'writing.removed', recordId: id });
+    }),
+
+  listDevotions: ({ db, input }) =>
+    readPage(db.selectFrom('devotions').selectAll().where('kind', '=', input.kind), ['id'], input, 'asc'),
+
+  addDevotion: ({ input, write }) =>
+    write(async (work) => {
+      const id = newId();
+      await work.db
+        .insertInto('devotions')
+        .values({ ...input, id })
+        .execute();
+      await audit(work, { action: 'devotion.added', recordId: id });
+      return { id };
+    }),
+
+  correctDevotion: ({ input: { id, ...changes }, write }) =>
+    write(async (work) => {
+      found(
+        await work.db
+          .updateTable('devotions')
+          .set(changes)
+          .where('id', '=', id)
+          .returning('id')
+          .executeTakeFirst(),
+      );
+      await audit(work, { action: 'devotion.corrected', recordId: id });
+    }),
+
+  removeDevotion: ({ input: { id }, write }) =>
+    write(async (work) => {
+      found(await work.db.deleteFrom('devotions').where('id', '=', id).returning('id').executeTakeFirst());
+      await audit(work, { action: 'devotion.removed', recordId: id });
+    }),
+};
