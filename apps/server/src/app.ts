@@ -33,6 +33,7 @@ export async function buildApp(
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   replyToErrors(app, services);
   mountEndpoints(app, services, handlers);
+  services.paymentGateway.mount(app, services);
 
   let openApi: object | undefined;
   app.get('/openapi.json', async () => (openApi ??= openApiDocument()));

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { localGateway } from './features/money/gateway/localGateway';
 import { migrations } from './migrations';
 import { systemClock } from './platform/clock';
 import { migrate } from './platform/db/migrate';
@@ -21,5 +22,12 @@ export async function assembleServices(
     await database.db.destroy();
     throw error;
   }
-  return { ...database, clock: systemClock, realtime: new Realtime(), log: pino(process.stderr), ...parts };
+  return {
+    ...database,
+    clock: systemClock,
+    realtime: new Realtime(),
+    log: pino(process.stderr),
+    paymentGateway: localGateway(parts.secrets),
+    ...parts,
+  };
 }

@@ -15,4 +15,6 @@ export interface ServerEvents {
   /** Edited or withdrawn. */
   'announcement:changed': { id: string };
   'payment:update': { id: string; status: string };
+  /** Bills, accounts or withdrawal requests that the user can read. */
+  'money:changed': Record<string, never>;
 }

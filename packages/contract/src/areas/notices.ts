@@ -12,6 +12,7 @@ export const noticeKinds = [
   'clinic_visit',
   'report_published',
   'announcement',
+  'bills_issued',
   'payment_paid',
   'payment_failed',
   'withdrawal_decided',

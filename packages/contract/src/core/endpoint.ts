@@ -25,7 +25,11 @@ export interface Endpoint<Input = unknown, Output = unknown> {
   output: Schema<Output> | 'file';
   /** The body is a file's raw bytes, and the input travels in the query. */
   upload?: { maxBytes: number };
+  /** A money call, which carries both `moneyHeaders`. */
+  money?: true;
 }
+
+export const moneyHeaders = { pinToken: 'x-pin-token', idempotencyKey: 'idempotency-key' } as const;
 
 export const endpoint = <const E extends Endpoint>(declaration: E): E => declaration;
 

@@ -5,6 +5,7 @@ import { endSessions } from '../auth/sessions';
 import { eraseIdentity } from '../identity/claims';
 import { eraseQuestions } from '../islamic/questions';
 import { removeGuardian } from '../links/guardians';
+import { eraseMoneyTraces } from '../money/erase';
 import { eraseMentions } from './mentions';
 
 /**
@@ -37,6 +38,7 @@ export const erasers: Eraser[] = [
   eraseQuestions,
   eraseIdentity,
   eraseApplications,
+  eraseMoneyTraces,
   eraseMentions,
   eraseLinks,
   eraseSignIns,

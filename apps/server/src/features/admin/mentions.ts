@@ -12,6 +12,8 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   securityLogs: ['visitorName', 'note'],
   healthVisits: ['complaint', 'action'],
   activities: ['title', 'note'],
+  accounts: ['frozenReason'],
+  payments: ['note'],
 };
 const nameColumns = ['collectedBy', 'visitorName'];
 

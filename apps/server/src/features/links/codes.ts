@@ -2,22 +2,15 @@ import {
   DAY_MS,
   formatLinkCode,
   later,
-  LINK_CODE_ALPHABET,
   LINK_CODE_LENGTH,
   LINK_CODE_VALID_DAYS,
   type Student,
 } from '@pesantren/contract';
-import { randomInt } from 'node:crypto';
 import { audit } from '../../platform/audit';
+import { readableCode } from '../../platform/ids';
 import type { Work } from '../../platform/work';
 import { lockStudents } from '../records/changes';
 import { selectedStudents, type StudentSelection } from '../students/selection';
-
-const randomCode = () =>
-  Array.from(
-    { length: LINK_CODE_LENGTH },
-    () => LINK_CODE_ALPHABET[randomInt(LINK_CODE_ALPHABET.length)],
-  ).join('');
 
 export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 'class'> {
   /** As printed: `K7MP-4XRA`. */
@@ -28,7 +21,7 @@ export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 
 /** Gives the student a new code, which kills the old one. */
 export async function reissueCode(work: Work, studentId: string) {
   const issued = {
-    linkCode: randomCode(),
+    linkCode: readableCode(LINK_CODE_LENGTH),
     linkCodeExpiresAt: later(work.now, LINK_CODE_VALID_DAYS * DAY_MS),
   };
   await work.db.updateTable('students').set(issued).where('id', '=', studentId).execute();

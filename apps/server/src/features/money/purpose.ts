@@ -1,4 +1,4 @@
-import type { PaymentOrder } from '@pesantren/contract';
+import type { PaymentMethod, PaymentOrder } from '@pesantren/contract';
 import type { Caller } from '../../access/caller';
 import type { Row } from '../../platform/db/tables';
 import type { Work } from '../../platform/work';
@@ -20,7 +20,9 @@ export interface Quote {
 /** What a payment is for. Each step runs inside the payment's transaction. */
 export interface PurposeRules {
   /** Checks the feature flag, the caller's access and the target's state, and prices the order. */
-  quote(work: Work, caller: Caller, order: PaymentOrder): Promise<Quote>;
+  quote(work: Work, caller: Caller, order: PaymentOrder & { method?: PaymentMethod }): Promise<Quote>;
+  /** Reserves what the new payment is for. */
+  hold?(work: Work, payment: PaymentRow, order: PaymentOrder): Promise<void>;
   /**
    * The money has arrived, perhaps long after the checkout ended. Runs at most once per payment and
    * never refuses: it returns the rupiah that it could use, and the rest goes on the refund list.

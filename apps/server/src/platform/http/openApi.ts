@@ -1,4 +1,12 @@
-import { type Endpoint, endpoints, errors, hasJsonBody, pathFields, shape } from '@pesantren/contract';
+import {
+  type Endpoint,
+  endpoints,
+  errors,
+  hasJsonBody,
+  moneyHeaders,
+  pathFields,
+  shape,
+} from '@pesantren/contract';
 
 interface ObjectSchema {
   properties?: Record<string, unknown>;
@@ -7,6 +15,12 @@ interface ObjectSchema {
 
 const json = (schema: unknown) => ({ 'application/json': { schema } });
 const binary = { 'application/octet-stream': {} };
+const moneyParameters = Object.values(moneyHeaders).map((name) => ({
+  name,
+  in: 'header',
+  required: true,
+  schema: { type: 'string' },
+}));
 
 function operationOf(name: string, endpoint: Endpoint) {
   const { properties = {}, required = [] } = shape.toJsonSchema(endpoint.input) as ObjectSchema;
@@ -31,7 +45,8 @@ function operationOf(name: string, endpoint: Endpoint) {
         in: inPath.includes(field) ? 'path' : 'query',
         required: required.includes(field),
         schema,
-      })),
+      }))
+      .concat(endpoint.money ? moneyParameters : []),
     requestBody: endpoint.upload
       ? { content: binary }
       : hasJsonBody(endpoint)

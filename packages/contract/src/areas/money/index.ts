@@ -1,7 +1,14 @@
 import type { ErrorTable } from '../../core/errors';
+import { billEndpoints } from './bills';
+import { financeDeskEndpoints } from './desk';
+import { paymentEndpoints } from './payments';
+import { walletEndpoints } from './wallet';
 
+export * from './bills';
+export * from './desk';
 export * from './payments';
 export * from './rupiah';
+export * from './wallet';
 
 export const moneyErrors = {
   idempotency_key_needed: [400, 'A money call needs an Idempotency-Key header of at most 200 characters.'],
@@ -22,4 +29,9 @@ export const moneyErrors = {
   checkout_not_opened: [502, 'The payment provider did not answer. Nothing was charged.'],
 } as const satisfies ErrorTable;
 
-export const moneyEndpoints = {};
+export const moneyEndpoints = {
+  ...billEndpoints,
+  ...paymentEndpoints,
+  ...walletEndpoints,
+  ...financeDeskEndpoints,
+};

@@ -1,4 +1,5 @@
-import { id, instant, label, month, remark } from '../../core/fields';
+import { endpoint } from '../../core/endpoint';
+import { done, id, instant, label, month, page, paging, remark } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
   type Infer,
@@ -89,3 +90,74 @@ export const payment = object({
   paidAt: nullable(instant),
 });
 export type Payment = Infer<typeof payment>;
+
+const destinationFields = {
+  method: oneOf(checkoutMethods),
+  /** The bank or the e-wallet. */
+  provider: label,
+  accountNumber: text(40),
+  accountName: label,
+};
+export const paymentDestination = object(destinationFields);
+export type PaymentDestination = Infer<typeof paymentDestination>;
+
+export const paymentEndpoints = {
+  createPayment: endpoint({
+    summary: 'Start a payment and open its checkout; `amount` must be what is due',
+    method: 'POST',
+    path: '/payments',
+    access: 'signedIn',
+    money: true,
+    input: object({ ...paymentOrderFields, method: oneOf(checkoutMethods) }),
+    output: payment,
+  }),
+  listPayments: endpoint({
+    summary: "The caller's payments and those for their students, latest first",
+    method: 'GET',
+    path: '/payments',
+    access: 'signedIn',
+    input: object({ purpose: optional(oneOf(paymentPurposes)), targetId: optional(id), ...paging }),
+    output: page(payment),
+  }),
+  getPayment: endpoint({
+    summary: "One payment, for its payer, its student's family and the finance desk",
+    method: 'GET',
+    path: '/payments/:id',
+    access: 'signedIn',
+    input: object({ id }),
+    output: payment,
+  }),
+  cancelPayment: endpoint({
+    summary: "Give up the caller's own checkout, which frees its bills",
+    method: 'POST',
+    path: '/payments/:id/cancel',
+    access: 'signedIn',
+    input: object({ id }),
+    output: done,
+  }),
+  listPaymentDestinations: endpoint({
+    summary: "The school's bank and e-wallet accounts",
+    method: 'GET',
+    path: '/payment-destinations',
+    access: 'signedIn',
+    input: object({}),
+    output: page(paymentDestination),
+  }),
+  setPaymentDestination: endpoint({
+    summary: 'Set the account that the checkout page shows for a method',
+    method: 'PUT',
+    path: '/payment-destinations/:method',
+    access: { roles: ['admin'] },
+    money: true,
+    input: paymentDestination,
+    output: done,
+  }),
+  removePaymentDestination: endpoint({
+    summary: 'Stop showing an account for a method',
+    method: 'DELETE',
+    path: '/payment-destinations/:method',
+    access: { roles: ['admin'] },
+    input: object({ method: destinationFields.method }),
+    output: done,
+  }),
+};

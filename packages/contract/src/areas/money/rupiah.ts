@@ -30,3 +30,6 @@ export const rupiahFrom = (min: number) =>
   schema<number>(() => amounts.number().integer().min(min).max(limits.amountRupiah).required());
 
 export const rupiah = rupiahFrom(1);
+
+export const totalOf = (items: readonly { amount: number }[]): number =>
+  items.reduce((sum, { amount }) => sum + amount, 0);

@@ -1,0 +1,75 @@
+import { billEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../../access/handlers';
+import { studentColumns } from '../../../access/students';
+import { audit } from '../../../platform/audit';
+import { mapPage, readPage, wholeList } from '../../../platform/db/paging';
+import { found, Refusal } from '../../../platform/errors';
+import { generateBills, planBills, voidBills } from './billing';
+
+export const billHandlers: HandlersFor<typeof billEndpoints> = {
+  listBills: ({ db, student }) =>
+    db
+      .selectFrom('bills')
+      .selectAll()
+      .where('studentId', '=', student.id)
+      .orderBy('period', 'desc')
+      .orderBy('id', 'desc')
+      .execute()
+      .then(wholeList),
+
+  previewBills: async ({ db, input }) => (await planBills(db, input)).outcome,
+
+  generateBills: ({ input, write }) => write((work) => generateBills(work, input)),
+
+  voidMonthBills: ({ input, write }) =>
+    write(async (work) => ({
+      count: await voidBills(work, (eb) => {
+        const ofMonth = eb('period', '=', input.period);
+        if (!input.class) return ofMonth;
+        return ofMonth.and(
+          'studentId',
+          'in',
+          eb.selectFrom('students').select('id').where('class', '=', input.class),
+        );
+      }),
+    })),
+
+  voidBill: ({ input, write }) =>
+    write(async (work) => {
+      if (await voidBills(work, (eb) => eb.and(input))) return;
+      const bill = await work.db
+        .selectFrom('bills')
+        .select('status')
+        .where((eb) => eb.and(input))
+        .executeTakeFirst();
+      throw new Refusal('wrong_status', found(bill));
+    }),
+
+  async listTuitionRates({ db, input }) {
+    const rates = db
+      .selectFrom('tuitionRates')
+      .innerJoin('students', 'students.id', 'studentId')
+      .select([...studentColumns, 'amount']);
+    return mapPage(await readPage(rates, ['name', 'id'], input, 'asc'), ({ amount, ...student }) => ({
+      id: student.id,
+      student,
+      amount,
+    }));
+  },
+
+  setTuitionRate: ({ input: { studentId, amount }, write }) =>
+    write(async (work) => {
+      await work.db
+        .insertInto('tuitionRates')
+        .values({ studentId, amount })
+        .onConflict((conflict) => conflict.column('studentId').doUpdateSet({ amount }))
+        .execute();
+      await audit(work, { action: 'tuition.set', studentId, detail: { amount } });
+    }),
+
+  removeTuitionRate: ({ input: { studentId }, write }) =>
+    write(async (work) => {
+      await work.db.deleteFrom('tuitionRates').where('studentId', '=', studentId).execute();
+      await audit(work, { action: 'tuition.removed', studentId });
+    }),
+};

@@ -1,0 +1,97 @@
+import { instantAt, schoolDate, schoolTime, shiftMonth, zoneLabel } from '@pesantren/contract';
+import { sql } from 'kysely';
+import type { Handlers } from '../../../access/handlers';
+import type { FileReply } from '../../../platform/files';
+import { type SheetCell, writeSpreadsheet } from '../../spreadsheets/write';
+import { selectPayments } from '../payments/queries';
+import { overdueBills } from './lists';
+
+// Sheets are in Indonesian, the language of the school's books.
+const words: Record<string, string> = {
+  bill: 'SPP',
+  topup: 'Setoran',
+  donation: 'Donasi',
+  admission: 'Pendaftaran',
+  bank_transfer: 'Transfer bank',
+  e_wallet: 'Dompet digital',
+  cash: 'Tunai',
+  pocket: 'Uang saku',
+  savings: 'Tabungan',
+  paid: 'Lunas',
+  reversed: 'Dikoreksi',
+  unpaid: 'Belum dibayar',
+  pending: 'Menunggu konfirmasi',
+};
+const worded = (code: string) => words[code] ?? '';
+
+function sheetOf<T>(
+  name: string,
+  rows: T[],
+  columns: Record<string, (row: T) => SheetCell>,
+): Promise<FileReply> {
+  const cells = Object.values(columns);
+  return writeSpreadsheet(
+    name,
+    Object.keys(columns),
+    rows.map((row) => cells.map((cell) => cell(row))),
+  );
+}
+
+export const deskExportHandlers = {
+  async exportPayments({ db, school: { timeZone }, input: { month } }) {
+    const startOf = (period: string) => instantAt(`${period}-01`, '00:00', timeZone);
+    const payments = await selectPayments(db)
+      .select(['studentNo', 'class'])
+      .select(
+        sql<
+          string | null
+        >`(select string_agg(b.period, ', ' order by b.period) from "paymentBills" l join bills b on b.id = l."billId" where l."paymentId" = payments.id)`.as(
+          'periods',
+        ),
+      )
+      .where('paidAt', '>=', startOf(month))
+      .where('paidAt', '<', startOf(shiftMonth(month, 1)))
+      .orderBy('paidAt')
+      .orderBy('payments.id')
+      .$narrowType<{ paidAt: string }>()
+      .execute();
+    return sheetOf(`pembayaran-${month}`, payments, {
+      Tanggal: (row) => schoolDate(row.paidAt, timeZone),
+      [`Jam (${zoneLabel(timeZone)})`]: (row) => schoolTime(row.paidAt, timeZone),
+      Kode: (row) => row.reference,
+      NIS: (row) => row.studentNo,
+      Santri: (row) => row.studentName,
+      Kelas: (row) => row.class,
+      Pembayar: (row) => row.payerName,
+      Keperluan: (row) => worded(row.purpose),
+      Rincian: (row) => row.periods ?? (row.subject || worded(row.variant)),
+      Cara: (row) => worded(row.method),
+      Status: (row) => worded(row.status),
+      // A reversed payment's money never came, so it stays out of the column that the bank statement must match.
+      Diterima: (row) => row.appliedAmount + row.refundAmount,
+      'Belum dikembalikan': (row) => (row.refundedAt ? 0 : row.refundAmount),
+      'Sudah dikembalikan': (row) => (row.refundedAt ? row.refundAmount : 0),
+      Dikoreksi: (row) => (row.status === 'reversed' ? row.amount : 0),
+      Catatan: (row) => row.note,
+    });
+  },
+
+  async exportArrears(call) {
+    const bills = await overdueBills(call)
+      .select(['studentNo', 'name', 'class', 'period', 'dueDate', 'bills.status', 'amount'])
+      .orderBy('class')
+      .orderBy('name')
+      .orderBy('studentNo')
+      .orderBy('period')
+      .execute();
+    return sheetOf(`tunggakan-${call.today}`, bills, {
+      NIS: (row) => row.studentNo,
+      Santri: (row) => row.name,
+      Kelas: (row) => row.class,
+      Bulan: (row) => row.period,
+      'Jatuh tempo': (row) => row.dueDate,
+      Status: (row) => worded(row.status),
+      Jumlah: (row) => row.amount,
+    });
+  },
+} satisfies Partial<Handlers>;

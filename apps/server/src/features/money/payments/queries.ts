@@ -1,0 +1,68 @@
+import { openPaymentStatuses, type Page, type Payment } from '@pesantren/contract';
+import { sql } from 'kysely';
+import { isAdmin } from '../../../access/caller';
+import { permittedStudents, type Viewer } from '../../../access/students';
+import { inBatches } from '../../../platform/db/batches';
+import { mapPage, type PageRequest, readPage } from '../../../platform/db/paging';
+import type { Db } from '../../../platform/db/tables';
+import { found } from '../../../platform/errors';
+import { permissionOverPayment } from './status';
+
+/** Names are joined, never copied, so a deleted user's payments stay without one. */
+export const selectPayments = (db: Db) =>
+  db
+    .selectFrom('payments')
+    .leftJoin('users', 'users.id', 'payments.userId')
+    .leftJoin('students', 'students.id', 'payments.studentId')
+    .selectAll('payments')
+    .select(['users.name as payerName', 'students.name as studentName']);
+
+type PaymentQuery = ReturnType<typeof selectPayments>;
+
+export async function readPayments(
+  { db, caller }: Viewer,
+  query: PaymentQuery,
+  request: PageRequest = {},
+): Promise<Page<Payment>> {
+  const page = await readPage(query, ['payments.createdAt', 'payments.id'], request);
+  const lines = await inBatches(
+    page.items.map(({ id }) => id),
+    (ids) =>
+      db
+        .selectFrom('paymentBills')
+        .innerJoin('bills', 'bills.id', 'billId')
+        .select(['paymentBills.paymentId', 'id', 'period', 'amount'])
+        .where('paymentBills.paymentId', 'in', ids)
+        .orderBy('period')
+        .execute(),
+  );
+  return mapPage(page, (row) => {
+    const bills = lines.filter(({ paymentId }) => paymentId === row.id);
+    const canResume = row.userId === caller.id && openPaymentStatuses.includes(row.status);
+    return {
+      ...row,
+      bills,
+      billIds: bills.map(({ id }) => id),
+      payerName: row.payerName ?? '',
+      checkoutUrl: canResume ? row.checkoutUrl : null,
+    };
+  });
+}
+
+/** What the caller paid, and what anyone paid for the caller's own students. */
+export function paidByOrFor(viewer: Viewer) {
+  const forOwnStudents = (['bill', 'topup'] as const).map((purpose) => {
+    const isOwn = permittedStudents(viewer, permissionOverPayment(purpose), ['guardian', 'student']);
+    return sql`select p.id from payments p where p.purpose = ${purpose} and p."studentId" in (select id from students where ${isOwn})`;
+  });
+  const byCaller = sql`select p.id from payments p where p."userId" = ${viewer.caller.id}`;
+  // A union, unlike an `or`, lets both engines use an index for each part.
+  return sql<boolean>`payments.id in (${sql.join([byCaller, ...forOwnStudents], sql` union all `)})`;
+}
+
+export async function readPayment(viewer: Viewer, id: string): Promise<Payment> {
+  const { db, caller } = viewer;
+  let query = selectPayments(db).where('payments.id', '=', id);
+  if (!isAdmin(caller) && !caller.roles.includes('finance')) query = query.where(paidByOrFor(viewer));
+  return found((await readPayments(viewer, query)).items[0]);
+}

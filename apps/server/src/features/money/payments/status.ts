@@ -1,0 +1,116 @@
+import {
+  canMovePayment,
+  formatRupiah,
+  openPaymentStatuses,
+  paymentMoves,
+  type PaymentPurpose,
+  type StudentPermission,
+} from '@pesantren/contract';
+import { readersOf, staffWithRoles } from '../../../access/readers';
+import { audit } from '../../../platform/audit';
+import { found, Refusal } from '../../../platform/errors';
+import type { Services } from '../../../platform/services';
+import { transact, type Work } from '../../../platform/work';
+import { sendNotice } from '../../notices/send';
+import { lockStudents } from '../../records/changes';
+import { announceMoney } from '../announce';
+import type { PaymentRow } from '../purpose';
+
+/** What lets a family read a payment that was made for their student. */
+export const permissionOverPayment = (purpose: PaymentPurpose): StudentPermission =>
+  purpose === 'bill' ? 'bills' : 'accounts';
+
+/** Locks the payment's student first, as every change to a student's money does. */
+export async function lockPayment(work: Work, id: string): Promise<PaymentRow> {
+  const { studentId } = found(
+    await work.db.selectFrom('payments').select('studentId').where('id', '=', id).executeTakeFirst(),
+  );
+  if (studentId) await lockStudents(work, [studentId]);
+  return work.db
+    .updateTable('payments')
+    .set((eb) => ({ status: eb.ref('status') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function requirePaymentMove({ status }: PaymentRow, to: keyof typeof paymentMoves): void {
+  if (!canMovePayment(status, to)) throw new Refusal('wrong_status', { status });
+}
+
+/** Stores a step, logs it, and tells the payer, the desk and the student's family. */
+export async function changePayment(
+  work: Work,
+  payment: PaymentRow,
+  changes: Partial<PaymentRow>,
+  verb?: string,
+): Promise<void> {
+  const { id, status, amount, refundAmount, purpose, studentId, userId } = { ...payment, ...changes };
+  await work.db.updateTable('payments').set(changes).where('id', '=', id).execute();
+  await audit(work, {
+    action: `payment.${verb ?? status}`,
+    recordId: id,
+    studentId: studentId ?? undefined,
+    userId: userId ?? undefined,
+    detail: { purpose, amount, refundAmount: refundAmount || undefined },
+  });
+
+  const desk = (await staffWithRoles(work.db)).filter(
+    ({ roles }) => roles.includes('finance') || roles.includes('admin'),
+  );
+  work.emit([...desk.map((clerk) => clerk.id), ...(userId ? [userId] : [])], 'payment:update', {
+    id,
+    status,
+  });
+  if (studentId) await announceMoney(work, [studentId], permissionOverPayment(purpose));
+}
+
+/** Cash has no payer on record, so its receipt goes to the student's guardians. */
+export async function tellPayer(
+  work: Work,
+  { id, userId, studentId, purpose, amount }: PaymentRow,
+  kind: 'payment_paid' | 'payment_failed',
+): Promise<void> {
+  const guardiansOf = async (child: string) =>
+    (await readersOf(work, [child], permissionOverPayment(purpose), ['guardian']))(child);
+  const userIds = userId ? [userId] : await guardiansOf(found(studentId));
+  await sendNotice(work, userIds, { kind, path: `payments/${id}`, subject: formatRupiah(amount) });
+}
+
+/** Only the bills that this payment still holds: another may have settled the rest. */
+export async function releaseBills({ db }: Work, { id }: PaymentRow): Promise<void> {
+  await db
+    .updateTable('bills')
+    .set({ status: 'unpaid', paymentId: null })
+    .where('paymentId', '=', id)
+    .execute();
+}
+
+/** Ends a locked payment's checkout without money. */
+export async function endCheckout(
+  work: Work,
+  payment: PaymentRow,
+  status: 'failed' | 'expired' | 'cancelled',
+  note = '',
+): Promise<void> {
+  requirePaymentMove(payment, status);
+  await releaseBills(work, payment);
+  await changePayment(work, payment, { status, note });
+  if (payment.userId !== work.actorId) await tellPayer(work, payment, 'payment_failed');
+}
+
+/** Goes by the stored deadline, so it needs no word from the gateway and catches up after downtime. */
+export async function expirePayments(services: Services): Promise<void> {
+  const overdue = await services.db
+    .selectFrom('payments')
+    .select('id')
+    .where('status', 'in', openPaymentStatuses)
+    .where('expiresAt', '<=', services.clock.now())
+    .execute();
+  for (const { id } of overdue) {
+    await transact(services, null, async (work) => {
+      const payment = await lockPayment(work, id);
+      if (canMovePayment(payment.status, 'expired')) await endCheckout(work, payment, 'expired');
+    });
+  }
+}

@@ -1,0 +1,45 @@
+import { walletEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../../access/handlers';
+import { mapPage, readPage, wholeList } from '../../../platform/db/paging';
+import { found } from '../../../platform/errors';
+import { onceVerified } from '../guard';
+import { accountsOf } from './accounts';
+import { moveSavingsToPocket } from './ledger';
+import { moveWithdrawal, requestWithdrawal } from './withdrawals';
+
+export const walletHandlers: HandlersFor<typeof walletEndpoints> = {
+  listAccounts: async ({ db, student }) => wholeList(Object.values(await accountsOf(db, student.id))),
+
+  async listTransactions({ db, student, input }) {
+    const account = found(
+      Object.values(await accountsOf(db, student.id)).find(({ id }) => id === input.accountId),
+    );
+    const entries = db
+      .selectFrom('transactions as entry')
+      .leftJoin('transactions as reversal', 'reversal.reversesId', 'entry.id')
+      .selectAll('entry')
+      .select('reversal.id as reversalId')
+      .where('entry.accountId', '=', account.id);
+    return mapPage(await readPage(entries, ['entry.position'], input), (entry) => ({
+      ...entry,
+      isReversed: entry.reversalId !== null,
+    }));
+  },
+
+  transferToPocket: (call) =>
+    onceVerified(call, (work) => moveSavingsToPocket(work, call.student.id, call.input.amount)),
+
+  async listWithdrawals({ db, student, input }) {
+    const { pocket } = await accountsOf(db, student.id);
+    return readPage(
+      db.selectFrom('withdrawRequests').selectAll().where('accountId', '=', pocket.id),
+      ['id'],
+      input,
+    );
+  },
+
+  requestWithdrawal: (call) => onceVerified(call, (work) => requestWithdrawal(work, call.caller, call.input)),
+
+  cancelWithdrawal: ({ caller, input, write }) =>
+    write((work) => moveWithdrawal(work, caller, input.id, 'cancelled')),
+};
