@@ -1,4 +1,5 @@
 import {
+  addsToMemorisation,
   attendanceRate,
   attendanceTotals,
   type AttendanceTotals,
@@ -20,7 +21,7 @@ import { createHash } from 'node:crypto';
 import type { Db } from '../../platform/db/tables';
 import type { Scope } from '../../platform/services';
 import { termResults } from '../grades/queries';
-import { addsToMemorisation, memorisationOf } from '../recitations/memorisation';
+import { memorisationOf } from '../recitations/memorisation';
 import { findHomeroomNote } from './homeroomNotes';
 
 /** Everything that a report card says, apart from its date. */

@@ -15,9 +15,6 @@ const PACE_WEEKS = 8;
 
 type Counted = Pick<Recitation, 'date' | 'kind' | 'grade' | 'surah' | 'fromVerse' | 'toVerse'>;
 
-export const addsToMemorisation = ({ kind, grade }: Counted): boolean =>
-  kind === 'memorisation' && grade !== 'repeat';
-
 /** Replays recitations, oldest first. A verse counts in the week in which it was first passed. */
 export function replayMemorisation(recitations: readonly Counted[], knownJuz: readonly number[]) {
   let spans = mergeSpans(knownJuz.map(juzSpan));
