@@ -1,6 +1,6 @@
 import { endpoint } from '../core/endpoint';
 import { id, label, page, paging } from '../core/fields';
-import { integer, object, oneOf, optional, orBlank, text, type Infer } from '../core/schema';
+import { boolean, integer, object, oneOf, optional, orBlank, text, type Infer } from '../core/schema';
 import { staffRoles } from '../rules/roles';
 
 export const studentStatuses = ['active', 'on_leave', 'graduated', 'withdrawn'] as const;
@@ -54,7 +54,7 @@ export const studentEndpoints = {
     method: 'GET',
     path: '/groups',
     access: { roles: staffRoles },
-    input: object({}),
+    input: object({ assignedOnly: optional(boolean) }),
     output: page(object({ ...groupFields, size: integer() })),
   }),
 };

@@ -1,7 +1,10 @@
 import type { Handlers } from '../../access/handlers';
 import { inBatches } from '../../platform/db/batches';
-import { mapPage, readPage } from '../../platform/db/paging';
-import { selectMembers } from './members';
+import { mapPage, readPage, wholeList } from '../../platform/db/paging';
+import { readMembers, selectMembers } from './members';
+
+export const listParticipants: Handlers['listParticipants'] = async (call) =>
+  wholeList((await readMembers(call, call.input, 'writeActivities')).students);
 
 const sharedColumns = ['date', 'title', 'note', 'recordedBy'] as const;
 

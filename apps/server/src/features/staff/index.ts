@@ -2,7 +2,7 @@ import { staffEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { listClinicVisits } from './clinic';
 import { gateHandlers } from './gate';
-import { listGroupActivities } from './groupActivities';
+import { listGroupActivities, listParticipants } from './groupActivities';
 import { journalHandlers } from './journals';
 import { loanHandlers } from './loans';
 import { mentoringHandlers } from './mentoring';
@@ -15,6 +15,7 @@ export const staffHandlers: HandlersFor<typeof staffEndpoints> = {
   getRollSheet,
   listReciters,
   getScoreSheet,
+  listParticipants,
   listGroupActivities,
   listDeskPermits,
   listClinicVisits,

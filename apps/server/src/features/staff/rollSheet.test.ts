@@ -65,6 +65,8 @@ test("a group's sheets hold nothing for a teacher of another class", async () =>
     marks: [],
     absences: [],
   });
+  expect((await stranger.listGroups({ assignedOnly: true })).items).toEqual([]);
+  expect((await stranger.listParticipants(group)).items).toEqual([]);
   expect((await stranger.listReciters(group)).items).toEqual([]);
   expect((await stranger.listGroupActivities(group)).items).toEqual([]);
   expect((await stranger.getScoreSheet({ ...group, subject: 'Fikih', term: '2026/2027-2' })).items).toEqual(

@@ -21,7 +21,7 @@ export const studentHandlers: HandlersFor<typeof studentEndpoints> = {
     return readPage(query, ['name', 'id'], input, 'asc');
   },
 
-  async listGroups({ db, caller }) {
+  async listGroups({ db, caller, input }) {
     const seesAll = caller.roles.some(
       (role) => role !== 'teacher' && staffRoles.some((staffRole) => staffRole === role),
     );
@@ -37,7 +37,7 @@ export const studentHandlers: HandlersFor<typeof studentEndpoints> = {
         .select((eb) => [eb.ref(kind).as('name'), eb.fn.countAll<number>().as('size')])
         .where(kind, '<>', '')
         .where('status', 'in', enrolledStatuses)
-        .$if(!seesAll, (query) => query.where(kind, 'in', assigned))
+        .$if(input.assignedOnly || !seesAll, (query) => query.where(kind, 'in', assigned))
         .groupBy(kind)
         .orderBy(kind)
         .execute();

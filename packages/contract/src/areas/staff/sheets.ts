@@ -73,6 +73,14 @@ export const groupSheetEndpoints = {
     input: object({ ...groupFields, subject: label, term }),
     output: page(scoreLine),
   }),
+  listParticipants: endpoint({
+    ...forTeachers,
+    summary: "A group's students, for choosing who took part in an activity",
+    path: '/groups/participants',
+    feature: 'activities',
+    input: object(groupFields),
+    output: page(student),
+  }),
   listGroupActivities: endpoint({
     ...forTeachers,
     summary: "A group's activities, latest first, each with the students who took part",
