@@ -4,7 +4,9 @@ import { readUser, renameUser } from '../auth/users';
 import { ownStudents } from '../students/queries';
 
 export const meHandlers: HandlersFor<typeof meEndpoints> = {
-  async getMe({ db, caller, school, flags, isDemo }) {
+  async getMe({ db, caller, school, flags, isDemo, reply, now }) {
+    // The app corrects its own clock by this.
+    reply.header('x-now', now);
     const user = await readUser(db, caller.id);
     return {
       ...user,

@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlays } from './src/components/Overlays';
+import { WindowInsetsContext } from './src/hooks/windowInsets';
+import { SignedIn } from './src/navigation/SignedIn';
+import { SignInNavigator } from './src/navigation/SignInNavigator';
+import { resumeSession } from './src/services/account';
+import { queryClient } from './src/services/answers';
+import { useSession } from './src/stores/session';
+import { colors, sizes } from './src/theme';
+
+function Stages() {
+  const stage = useSession((session) => session.stage);
+  useEffect(() => void resumeSession(), []);
+  return (
+    <WindowInsetsContext value={useSafeAreaInsets()}>
+      <GestureHandlerRootView style={styles.page}>
+        {stage === 'signedOut' && <SignInNavigator />}
+        {stage === 'signedIn' && <SignedIn />}
+        <Overlays />
+      </GestureHandlerRootView>
+    </WindowInsetsContext>
+  );
+}
+
+export function App() {
+  return (
+    <SafeAreaProvider style={styles.window}>
+      <QueryClientProvider client={queryClient}>
+        <Stages />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: colors.well },
+  page: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.pageWidth,
+    alignSelf: 'center',
+    backgroundColor: colors.page,
+  },
+});

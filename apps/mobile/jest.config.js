@@ -1,0 +1,22 @@
+const compiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'adhan',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/device.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${compiled.join('|')})`],
+  })),
+};

@@ -1,0 +1,34 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '../theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space | 'none';
+  /** Takes the room that is left. */
+  fills?: boolean;
+}
+
+export function Stack({ gap = 'm', fills, style, ...rest }: Props) {
+  return <View style={[gap !== 'none' && { gap: space[gap] }, fills && styles.fills, style]} {...rest} />;
+}
+
+export function Inline({ wraps, style, ...rest }: Props & { wraps?: boolean }) {
+  return <Stack style={[styles.inline, wraps && styles.wraps, style]} {...rest} />;
+}
+
+/** Two equal columns. */
+export function Grid({ children }: PropsWithChildren) {
+  return (
+    <Inline wraps style={styles.grid}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  fills: { flex: 1, minWidth: 0 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap' },
+  grid: { alignItems: 'stretch' },
+  cell: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+});

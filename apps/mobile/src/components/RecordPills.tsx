@@ -1,0 +1,24 @@
+import {
+  type AttendanceStatus,
+  isOverdue,
+  type PermitStatus,
+  type RecitationGrade,
+} from '@pesantren/contract';
+import { useNow } from '../hooks/useNow';
+import { t } from '../locales/translate';
+import { attendanceTones, permitTones, recitationTones } from '../utils/recordTones';
+import { Pill } from './Badges';
+
+export function AttendancePill({ status }: { status: AttendanceStatus }) {
+  return <Pill label={t(`records.attendance.${status}`)} tone={attendanceTones[status]} />;
+}
+
+export function RecitationPill({ grade }: { grade: RecitationGrade }) {
+  return <Pill label={t(`records.recitationGrade.${grade}`)} tone={recitationTones[grade]} />;
+}
+
+export function PermitPill({ permit: { status, to } }: { permit: { status: PermitStatus; to?: string } }) {
+  const now = useNow();
+  const standing = to && isOverdue({ status, to }, now) ? 'overdue' : status;
+  return <Pill label={t(`records.permit.${standing}`)} tone={permitTones[standing]} />;
+}

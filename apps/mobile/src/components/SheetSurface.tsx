@@ -1,0 +1,66 @@
+import XIcon from 'lucide-react-native/icons/x';
+import { type PropsWithChildren, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { WindowInsetsContext } from '../hooks/windowInsets';
+import { t } from '../locales/translate';
+import { colors, radii, sizes, space } from '../theme';
+import { IconButton } from './IconButton';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+export function SheetSurface({ title, onClose, children, above }: SheetProps & { above?: ReactNode }) {
+  const { top, bottom } = useContext(WindowInsetsContext);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xxl }]}>
+        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} accessible={false} tabIndex={-1} />
+        <View style={styles.sheet}>
+          <Inline style={styles.titleLine}>
+            <Stack fills>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            </Stack>
+            <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
+          </Inline>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Stack
+              style={{
+                paddingHorizontal: space.gutter,
+                paddingTop: space.xs,
+                paddingBottom: bottom + space.gutter,
+              }}
+            >
+              {children}
+            </Stack>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.pageWidth,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  titleLine: { padding: space.gutter, paddingBottom: space.m },
+});

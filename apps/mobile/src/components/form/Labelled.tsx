@@ -1,0 +1,33 @@
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import type { PropsWithChildren } from 'react';
+import { colors } from '../../theme';
+import { Inline, Stack } from '../Layout';
+import { Text } from '../Text';
+
+interface Props extends PropsWithChildren {
+  label?: string;
+  hint?: string;
+  error?: string;
+}
+
+/** An input with its label above, and its error or hint below. */
+export function Labelled({ label, hint, error, children }: Props) {
+  return (
+    <Stack gap="xs">
+      {label ? <Text variant="strong">{label}</Text> : null}
+      {children}
+      {error ? (
+        <Inline role="alert" gap="xs">
+          <CircleAlertIcon size={16} color={colors.danger} />
+          <Stack fills>
+            <Text variant="caption" color="danger">
+              {error}
+            </Text>
+          </Stack>
+        </Inline>
+      ) : hint ? (
+        <Text variant="caption">{hint}</Text>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,59 @@
+import { parseScore } from '@pesantren/contract';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import { TextBox } from '../inputs/TextBox';
+import { Labelled } from './Labelled';
+import { type FieldProps, useField } from './useField';
+
+type Props<Values extends FieldValues> = FieldProps<Values> & TextInputProps;
+
+export function TextField<Values extends FieldValues>({ form, name, label, hint, ...input }: Props<Values>) {
+  const { value, onChange, ref, frame } = useField({ form, name, label, hint }, '');
+  return (
+    <Labelled {...frame}>
+      <TextBox
+        ref={ref}
+        label={label}
+        value={value}
+        onChangeText={onChange}
+        isInvalid={Boolean(frame.error)}
+        {...input}
+      />
+    </Labelled>
+  );
+}
+
+export function PinField<Values extends FieldValues>(props: Props<Values>) {
+  return <TextField secureTextEntry inputMode="numeric" maxLength={6} autoComplete="off" {...props} />;
+}
+
+/** Keeps the text as typed, and gives the form the number that `parse` reads in it: by default `85,5` or `85.5`. */
+export function NumberField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  hint,
+  parse = parseScore,
+  ...input
+}: Props<Values> & { parse?: (typed: string) => number | undefined }) {
+  const { value, onChange, ref, frame } = useField<number | string, Values>({ form, name, label, hint }, '');
+  const [typed, setTyped] = useState('');
+  const read = (text: string) => (text.trim() ? (parse(text) ?? NaN) : '');
+  return (
+    <Labelled {...frame}>
+      <TextBox
+        ref={ref}
+        label={label}
+        inputMode="decimal"
+        value={Object.is(read(typed), value) ? typed : String(value)}
+        onChangeText={(text) => {
+          setTyped(text);
+          onChange(read(text));
+        }}
+        isInvalid={Boolean(frame.error)}
+        {...input}
+      />
+    </Labelled>
+  );
+}

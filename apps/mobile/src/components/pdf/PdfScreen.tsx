@@ -1,0 +1,54 @@
+import Share2Icon from 'lucide-react-native/icons/share-2';
+import { useCallback, useEffect, useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../locales/translate';
+import { shareFile } from '../../services/shareFile';
+import { Button } from '../Button';
+import { Callout } from '../Callout';
+import { Frame } from '../Frame';
+import { Loaded } from '../Loaded';
+import { ScrollBody } from '../Screen';
+import { TopBar, type TopBarProps } from '../TopBar';
+import { PdfPages } from './PdfPages';
+
+interface Props extends TopBarProps {
+  fileName: string;
+  /** Called when the screen opens. Wrap it in `keptFile` for a PDF that should open offline. */
+  load: () => Promise<Uint8Array>;
+}
+
+/** Shows a PDF, with a button that saves, prints or shares it. */
+export function PdfScreen({ fileName, load, ...topBar }: Props) {
+  const [bytes, setBytes] = useState<Uint8Array>();
+  const [isUnreadable, setUnreadable] = useState(false);
+  const onError = useCallback(() => setUnreadable(true), []);
+  const loading = useAction(async () => setBytes(await load()), { showsError: true });
+  const sharing = useAction(shareFile);
+  const [loadOnce] = useState(() => loading.run);
+  useEffect(() => void loadOnce(), [loadOnce]);
+
+  return (
+    <Frame
+      footer={
+        bytes && (
+          <Button
+            icon={Share2Icon}
+            label={t('common.saveOrShare')}
+            onPress={() => sharing.run(fileName, bytes)}
+          />
+        )
+      }
+    >
+      <TopBar {...topBar} />
+      {bytes && !isUnreadable ? (
+        <PdfPages bytes={bytes} onError={onError} />
+      ) : (
+        <ScrollBody>
+          <Loaded resource={{ data: bytes, error: loading.error, reload: loading.run }}>
+            {() => <Callout tone="waiting" text={t('common.unreadablePdf')} />}
+          </Loaded>
+        </ScrollBody>
+      )}
+    </Frame>
+  );
+}

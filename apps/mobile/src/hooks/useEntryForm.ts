@@ -1,0 +1,93 @@
+import { type ErrorCode, type FieldFaults, type Schema, validate, type Validated } from '@pesantren/contract';
+import { useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldErrors,
+  type FieldPath,
+  type FieldValues,
+  set,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { CallError, codeOf } from '../services/callError';
+import { errorText, faultText } from '../utils/errorText';
+import { useAction } from './useAction';
+
+interface EntryOptions<Values extends FieldValues> {
+  /** Usually `endpoints.NAME.input`, so that form and server share their rules. */
+  schema: Schema<Values>;
+  initial: NoInfer<DefaultValues<Values>>;
+  send: (values: NoInfer<Values>) => Promise<unknown>;
+  /** The field beside which each of these refusals is shown. */
+  fieldOfError?: Partial<Record<ErrorCode, FieldPath<NoInfer<Values>>>>;
+}
+
+export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  /** Validates and sends. Resolves to whether it worked. */
+  submit: () => Promise<boolean>;
+  isBusy: boolean;
+  /** What went wrong, if no field shows it. */
+  failure?: string;
+  shownFields: Set<string>;
+}
+
+/** A field that was left blank and may not be counts as left out, which suits an optional one. */
+function check<Values>(schema: Schema<Values>, typed: FieldValues): Validated<Values> {
+  const { faults } = validate(schema, typed, { everyFault: true });
+  const filled = Object.entries(typed).filter(([name, value]) => value !== '' || !faults?.[name]);
+  return validate(schema, Object.fromEntries(filled), { everyFault: true });
+}
+
+/** A form that keeps what was typed when sending fails, and shows each refusal beside its field. */
+export function useEntryForm<Values extends FieldValues>({
+  schema,
+  initial,
+  send,
+  fieldOfError,
+}: EntryOptions<Values>): EntryForm<Values> {
+  const [shownFields] = useState(() => new Set<string>());
+  const [failure, setFailure] = useState<string>();
+  const form = useForm<Values>({
+    defaultValues: initial,
+    resolver(typed) {
+      const checked = check(schema, typed);
+      if (!checked.faults) return { values: checked.value, errors: {} };
+      const errors: FieldErrors<Values> = {};
+      for (const [name, fault] of Object.entries(checked.faults))
+        set(errors, name || 'form', { type: fault.code, message: faultText(fault) });
+      return { values: {}, errors };
+    },
+  });
+
+  function show(name: string | undefined, message: string) {
+    if (name && shownFields.has(name))
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
+    else setFailure(message);
+  }
+
+  function showFaults(faults: FieldFaults = {}) {
+    for (const [name, fault] of Object.entries(faults).reverse()) show(name, faultText(fault));
+  }
+
+  const { run, isBusy } = useAction(
+    async () => {
+      setFailure(undefined);
+      try {
+        await form.handleSubmit(
+          (values) => send(values),
+          () =>
+            Promise.reject(
+              new CallError('invalid_input', 422, { fields: check(schema, form.getValues()).faults }),
+            ),
+        )();
+      } catch (error) {
+        if (error instanceof CallError && error.details.fields) showFaults(error.details.fields);
+        else show(fieldOfError?.[codeOf(error) as ErrorCode], errorText(error));
+        throw error;
+      }
+    },
+    { showsError: true },
+  );
+
+  return { ...form, submit: () => run(), isBusy, failure, shownFields };
+}

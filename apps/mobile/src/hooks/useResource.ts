@@ -1,0 +1,29 @@
+import type { EndpointName, InputOf, OutputOf } from '@pesantren/contract';
+import { useQuery } from '@tanstack/react-query';
+import { answerOf } from '../services/answers';
+
+/** Something that a screen loads. While a refresh fails, `data` still holds the last answer. */
+export interface Resource<T> {
+  data: T | undefined;
+  error: unknown;
+  /** By the phone's clock, in milliseconds. */
+  updatedAt?: number;
+  reload: () => Promise<unknown>;
+}
+
+/** Reads an endpoint through the cache. Pass `null` as the input to wait. */
+export function useResource<Name extends EndpointName>(
+  name: Name,
+  input: InputOf<Name> | null,
+): Resource<OutputOf<Name>> {
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
+    ...answerOf(name, input ?? ({} as InputOf<Name>)),
+    enabled: input !== null,
+  });
+  return {
+    data: data as OutputOf<Name> | undefined,
+    error,
+    updatedAt: data ? dataUpdatedAt : undefined,
+    reload: refetch,
+  };
+}

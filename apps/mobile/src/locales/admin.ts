@@ -1,0 +1,5 @@
+import type { Wording } from './wording';
+
+export const admin = {} satisfies Wording;
+
+export const adminErrorTexts = {} satisfies Wording;

@@ -1,0 +1,54 @@
+import type { Wording } from './wording';
+
+export const auth = {
+  welcome: ['Selamat datang', 'Welcome'],
+  welcomeText: [
+    'Ikuti kabar putra-putri Anda di pesantren, dari mana saja.',
+    'Follow your child’s life at the pesantren, from anywhere.',
+  ],
+  language: ['Bahasa', 'Language'],
+  phone: ['Nomor HP', 'Phone number'],
+  phoneHint: [
+    'Kami mengirim kode masuk lewat SMS. Nomor luar negeri diawali tanda +.',
+    'We text you a sign-in code. Start a foreign number with +.',
+  ],
+  sendCode: ['Kirim kode', 'Send code'],
+  demoTitle: ['Pesantren demo', 'Demo school'],
+  demoText: [
+    'Semua data di sini rekaan. Masuk sebagai wali dengan 081100000010, kode 000000 dan PIN 123456.',
+    'All data here is made up. Sign in as a guardian with 081100000010, code 000000 and PIN 123456.',
+  ],
+  codeTitle: ['Masukkan kode', 'Enter the code'],
+  codeText: [
+    'Enam angka dikirim ke {{phone}} dan berlaku lima menit.',
+    'Six digits were sent to {{phone}}. They last five minutes.',
+  ],
+  code: ['Kode SMS', 'One-time code'],
+  resend: ['Kirim ulang kode', 'Send a new code'],
+  resent: ['Kode baru sudah dikirim', 'A new code was sent'],
+  accountTitle: ['Buat akun', 'Create your account'],
+  accountText: [
+    'PIN melindungi data santri dan setiap transaksi Anda.',
+    'The PIN protects your child’s records and each of your transactions.',
+  ],
+  name: ['Nama lengkap', 'Full name'],
+  newPin: ['PIN baru (6 angka)', 'New PIN (6 digits)'],
+  repeatPin: ['Ulangi PIN', 'Repeat the PIN'],
+  start: ['Mulai', 'Get started'],
+  pinTitle: ['Masukkan PIN', 'Enter your PIN'],
+  pinText: [
+    'Lupa PIN? Kantor pesantren dapat mengaturnya ulang.',
+    'Forgot it? The school office can reset it.',
+  ],
+  signOut: ['Keluar', 'Sign out'],
+  signOutQuestion: ['Keluar dari akun ini?', 'Sign out of this account?'],
+  signOutEffect: [
+    'Data yang tersimpan di HP ini akan dihapus.',
+    'The data kept on this phone will be erased.',
+  ],
+  signOutUnsent: [
+    '{{count}} entri belum terkirim dan akan hilang.',
+    '{{count}} entry has not been sent and will be lost.',
+    '{{count}} entries have not been sent and will be lost.',
+  ],
+} satisfies Wording;

@@ -1,0 +1,115 @@
+import type { Wording } from './wording';
+
+/** A refusal's details fill the blanks: instants as school time, and byte counts as megabytes. */
+export const coreErrorTexts = {
+  unreachable: [
+    'Server tidak terjangkau. Periksa sinyal Anda, lalu coba lagi.',
+    'The server cannot be reached. Check your signal and try again.',
+  ],
+  unexpected: ['Terjadi kesalahan. Coba lagi.', 'Something went wrong. Try again.'],
+  bad_request: ['Permintaan tidak terbaca. Coba lagi.', 'The request could not be read. Try again.'],
+  unauthenticated: ['Silakan masuk kembali.', 'Please sign in again.'],
+  forbidden: ['Peran Anda tidak mengizinkan tindakan ini.', 'Your role does not allow this.'],
+  feature_off: ['Tidak tersedia untuk akun Anda.', 'Not available for your account.'],
+  not_author: [
+    'Hanya pencatat atau admin yang dapat mengubah catatan ini.',
+    'Only its author or an admin can change this record.',
+  ],
+  not_found: [
+    'Data tidak ditemukan, atau tidak lagi dapat Anda lihat.',
+    'This was not found, or is no longer open to you.',
+  ],
+  wrong_status: [
+    'Statusnya sudah berubah, jadi langkah ini tidak dapat dilakukan.',
+    'Its status has changed, so this step is not possible.',
+  ],
+  too_large: ['Ukurannya melebihi batas {{limitBytes}}.', 'It is larger than the limit of {{limitBytes}}.'],
+  invalid_input: ['Ada isian yang tidak sah.', 'Something that was entered is not valid.'],
+  server_error: ['Server sedang bermasalah. Coba lagi.', 'The server ran into a problem. Try again.'],
+  unavailable: [
+    'Server sedang tidak siap. Coba lagi sebentar lagi.',
+    'The server is not ready. Try again shortly.',
+  ],
+  wrong_code: ['Kode salah atau sudah kedaluwarsa.', 'The code is wrong or has expired.'],
+  pin_required: ['Masukkan PIN Anda dahulu.', 'Enter your PIN first.'],
+  pin_token_invalid: ['Masukkan PIN Anda sekali lagi.', 'Enter your PIN once more.'],
+  pin_already_set: ['Akun ini sudah memiliki PIN.', 'This account already has a PIN.'],
+  pin_not_set: ['Akun ini belum memiliki PIN.', 'This account has no PIN yet.'],
+  wrong_pin: ['PIN salah. Sisa {{attemptsLeft}} percobaan.', 'Wrong PIN. Attempts left: {{attemptsLeft}}.'],
+  pin_locked: [
+    'PIN terkunci selama 30 menit karena lima kali salah. Terbuka lagi: {{lockedUntil}}.',
+    'The PIN is locked for 30 minutes after five wrong entries. It unlocks: {{lockedUntil}}.',
+  ],
+  pin_reset_needed: [
+    'Terlalu banyak PIN salah. Minta kantor pesantren mengatur ulang PIN Anda.',
+    'Too many wrong PINs. Ask the school office to reset your PIN.',
+  ],
+  too_many_codes: [
+    'Terlalu sering meminta kode. Coba lagi: {{retryAt}}.',
+    'Too many codes were requested. Try again: {{retryAt}}.',
+  ],
+  code_not_sent: ['SMS gagal dikirim. Coba lagi.', 'The text message could not be sent. Try again.'],
+  link_blocked: [
+    'Penghubungan diblokir selama 24 jam karena terlalu sering salah. Terbuka lagi: {{blockedUntil}}. Kantor pesantren dapat membukanya lebih awal.',
+    'Linking is blocked for 24 hours after too many wrong attempts. It reopens: {{blockedUntil}}. The school office can lift the block sooner.',
+  ],
+  too_many_guardians: [
+    'Santri ini sudah terhubung dengan empat wali.',
+    'This student already has four guardians.',
+  ],
+  own_student_account: [
+    'Akun santri tidak dapat menjadi wali bagi dirinya.',
+    'A student cannot be their own guardian.',
+  ],
+  wrong_link_code: [
+    'Nomor atau kode salah, atau kode kedaluwarsa. Sisa {{attemptsLeft}} percobaan.',
+    'The number or code is wrong, or the code has expired. Attempts left: {{attemptsLeft}}.',
+  ],
+  permit_overlaps: [
+    'Sudah ada izin pada waktu itu: {{from}} sampai {{to}}.',
+    'There is already a permit at that time: {{from}} to {{to}}.',
+  ],
+  permit_not_approved: [
+    'Santri hanya boleh keluar dengan izin yang sudah disetujui.',
+    'A student can leave only on an approved permit.',
+  ],
+  permit_not_current: ['Izin ini tidak berlaku pada saat ini.', 'This permit is not valid at this time.'],
+  already_out: ['Santri masih di luar dengan izin lain.', 'The student is still out on another permit.'],
+  student_not_enrolled: ['Santri ini sudah tidak belajar di pesantren.', 'This student has left the school.'],
+} satisfies Wording;
+
+export const fault = {
+  required: ['Wajib diisi.', 'This is required.'],
+  invalid: ['Isian ini tidak sah.', 'This is not valid.'],
+  unknown_field: [
+    'Ada isian yang tidak dikenal server. Perbarui aplikasi.',
+    'The server does not know one of the fields. Update the app.',
+  ],
+  not_a_choice: ['Pilih salah satu.', 'Choose one.'],
+  not_a_number: ['Isi dengan angka.', 'Enter a number.'],
+  not_whole: ['Isi dengan bilangan bulat.', 'Enter a whole number.'],
+  too_long: ['Paling banyak {{limit}} karakter.', 'At most {{limit}} characters.'],
+  too_small: ['Paling sedikit {{limit}}.', 'At least {{limit}}.'],
+  too_large: ['Paling banyak {{limit}}.', 'At most {{limit}}.'],
+  too_few: ['Isi paling sedikit {{limit}}.', 'Enter at least {{limit}}.'],
+  too_many: ['Paling banyak {{limit}} entri.', 'At most {{limit}} entries.'],
+  too_precise: ['Paling banyak {{limit}} angka di belakang koma.', 'At most {{limit}} decimals.'],
+  repeated: ['Ada isian yang berulang.', 'An entry is repeated.'],
+  digits: ['Isi dengan {{limit}} angka.', 'Enter {{limit}} digits.'],
+  bad_phone: [
+    'Nomor telepon tidak sah. Contoh: 0812 3456 7890.',
+    'This is not a phone number. Example: 0812 3456 7890.',
+  ],
+  bad_date: ['Pilih tanggal yang sah.', 'Choose a valid date.'],
+  bad_month: ['Pilih bulan yang sah.', 'Choose a valid month.'],
+  bad_time: ['Pilih jam yang sah.', 'Choose a valid time.'],
+  bad_instant: ['Pilih tanggal dan jam.', 'Choose a date and a time.'],
+  bad_term: ['Pilih semester yang sah.', 'Choose a valid term.'],
+  bad_link_code: ['Kode terdiri atas 8 huruf dan angka.', 'The code has 8 letters and digits.'],
+  in_future: ['Tidak boleh di masa depan.', 'This cannot be in the future.'],
+  in_past: ['Waktu ini sudah lewat.', 'This time has passed.'],
+  before_start: ['Harus sesudah awalnya.', 'This must come after the start.'],
+  past_surah_end: ['Surah ini hanya {{limit}} ayat.', 'This surah has only {{limit}} verses.'],
+  consent_needed: ['Persetujuan Anda diperlukan.', 'Your consent is needed.'],
+  mismatch: ['Isian tidak sama.', 'The entries do not match.'],
+} satisfies Wording;

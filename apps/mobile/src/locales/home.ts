@@ -1,0 +1,46 @@
+import type { Wording } from './wording';
+
+export const home = {
+  tab: ['Beranda', 'Home'],
+  greeting: ['Assalamu’alaikum,', 'Assalamu’alaikum,'],
+  demo: ['Demo', 'Demo'],
+  settings: ['Pengaturan', 'Settings'],
+  hasNews: ['{{name}}, ada yang baru', '{{name}}, something new'],
+  linkPrompt: ['Belum ada santri terhubung', 'No student is linked yet'],
+  linkPromptText: [
+    'Siapkan lembar kode dari pesantren untuk melihat kabar putra-putri Anda.',
+    'Have the school’s code slip ready to see how your child is doing.',
+  ],
+  work: ['Petugas', 'Staff'],
+  noTools: ['Belum ada layanan yang aktif untuk peran Anda', 'No tool is turned on for your role'],
+  toolGroup: {
+    teaching: ['Mengajar', 'Teaching'],
+    care: ['Layanan santri', 'Student services'],
+    finance: ['Keuangan', 'Finance'],
+    admin: ['Administrasi', 'Administration'],
+  },
+  inbox: ['Pemberitahuan', 'Notices'],
+  unread: ['Baru', 'New'],
+  noNotices: ['Belum ada pemberitahuan', 'No notices yet'],
+  noNoticesText: [
+    'Kabar tentang izin, rapor dan pembayaran akan muncul di sini.',
+    'Word about permits, reports and payments will appear here.',
+  ],
+  notice: {
+    guardian_linked: ['Seorang wali baru terhubung', 'Another guardian was linked'],
+    permit_requested: ['Ada pengajuan izin', 'A permit was requested'],
+    permit_approved: ['Izin disetujui', 'Permit approved'],
+    permit_rejected: ['Izin ditolak', 'Permit rejected'],
+    permit_overdue: ['Belum kembali, batas izin sudah lewat', 'Not back yet, and the permit has run out'],
+    permit_late: ['Kembali terlambat dari izin', 'Returned late from a permit'],
+    clinic_visit: ['Ada catatan klinik baru', 'There is a new clinic record'],
+    report_published: ['Rapor sudah terbit', 'A report card was published'],
+    announcement: ['Pengumuman baru', 'New announcement'],
+    payment_paid: ['Pembayaran diterima', 'Payment received'],
+    payment_failed: ['Pembayaran tidak berhasil', 'A payment did not go through'],
+    withdrawal_decided: ['Ada keputusan atas penarikan uang saku', 'A withdrawal request was decided'],
+    identity_decided: ['Ada hasil verifikasi identitas', 'Your identity check was decided'],
+    application_decided: ['Ada kabar pendaftaran', 'There is word on your application'],
+    question_answered: ['Pertanyaan Anda sudah dijawab', 'Your question was answered'],
+  },
+} satisfies Wording;

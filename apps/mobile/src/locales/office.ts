@@ -1,0 +1,5 @@
+import type { Wording } from './wording';
+
+export const office = {} satisfies Wording;
+
+export const officeErrorTexts = {} satisfies Wording;

@@ -1,0 +1,5 @@
+import type { Wording } from './wording';
+
+export const staff = {} satisfies Wording;
+
+export const staffErrorTexts = {} satisfies Wording;

@@ -1,0 +1,33 @@
+import LockIcon from 'lucide-react-native/icons/lock';
+import type { ComponentType } from 'react';
+import { CrashGuard } from '../components/CrashGuard';
+import { Placeholder } from '../components/Placeholder';
+import { Screen } from '../components/Screen';
+import { useMe } from '../hooks/useMe';
+import { t } from '../locales/translate';
+import { usePreferences } from '../stores/preferences';
+import { type AppRoute, mayOpen } from './route';
+
+/** Shows a route's screen to those who may open it. */
+export function RouteGate({ route, params }: { route: AppRoute; params?: object }) {
+  const me = useMe();
+  const language = usePreferences((preferences) => preferences.language);
+  const RouteScreen = route.screen as ComponentType;
+  return (
+    // Words and times are read outside React's state, so a change to either draws the screen afresh.
+    <CrashGuard key={language + me.school.timeZone}>
+      {mayOpen(route, me) ? (
+        <RouteScreen {...params} />
+      ) : (
+        <Screen title={me.school.name}>
+          <Placeholder
+            icon={LockIcon}
+            tone="neutral"
+            title={t('common.notAvailable')}
+            text={t('common.notAvailableHint')}
+          />
+        </Screen>
+      )}
+    </CrashGuard>
+  );
+}

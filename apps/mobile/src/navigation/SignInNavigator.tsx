@@ -1,0 +1,22 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CodeStep } from '../screens/auth/CodeStep';
+import { NewAccountStep } from '../screens/auth/NewAccountStep';
+import { PhoneStep } from '../screens/auth/PhoneStep';
+import { PinStep } from '../screens/auth/PinStep';
+import type { SignInSteps } from '../screens/auth/steps';
+
+const Steps = createNativeStackNavigator<SignInSteps>();
+
+export function SignInNavigator() {
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Steps.Navigator screenOptions={{ headerShown: false }}>
+        <Steps.Screen name="Phone" component={PhoneStep} />
+        <Steps.Screen name="Code" component={CodeStep} />
+        <Steps.Screen name="NewAccount" component={NewAccountStep} />
+        <Steps.Screen name="Pin" component={PinStep} />
+      </Steps.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, useLayoutEffect } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { Stack } from '../components/Layout';
+import { LoadFailure } from '../components/Loaded';
+import { useResource } from '../hooks/useResource';
+import { t } from '../locales/translate';
+import { signOut } from '../services/account';
+import { forgetStudent } from '../services/answers';
+import { stayCurrent } from '../services/live';
+import { useSession } from '../stores/session';
+import { followStudents } from '../stores/switcher';
+import { colors, space } from '../theme';
+import { SchoolNavigator } from './SchoolNavigator';
+
+/** Loads the user, from the phone's copy if there is one, and keeps the app current while they are signed in. */
+export function SignedIn() {
+  const loaded = useResource('getMe', {});
+  const me = useSession((session) => session.me);
+  useEffect(stayCurrent, []);
+
+  useLayoutEffect(() => {
+    if (!loaded.data) return;
+    useSession.setState({ me: loaded.data });
+    for (const unlinked of followStudents(loaded.data.students.map(({ id }) => id)))
+      void forgetStudent(unlinked);
+  }, [loaded.data]);
+
+  if (me) return <SchoolNavigator me={me} />;
+  return (
+    <Stack fills style={styles.waiting}>
+      {loaded.error ? (
+        <>
+          <LoadFailure {...loaded} />
+          <Button kind="plain" label={t('auth.signOut')} onPress={signOut} />
+        </>
+      ) : (
+        <ActivityIndicator size="large" color={colors.accentInk} aria-label={t('common.loading')} />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { justifyContent: 'center', padding: space.gutter } });

@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { AppRoute } from '../route';
+import { adminRoutes } from './admin';
+import { admissionRoutes } from './admission';
+import { coreRoutes } from './core';
+import { islamicRoutes } from './islamic';
+import { moneyRoutes } from './money';
+import { officeRoutes } from './office';
+import { staffRoutes } from './staff';
+
+const table = {
+  ...coreRoutes,
+  ...staffRoutes,
+  ...officeRoutes,
+  ...adminRoutes,
+  ...moneyRoutes,
+  ...admissionRoutes,
+  ...islamicRoutes,
+};
+
+export const routes = Object.entries<AppRoute>(table).map(([name, route]) => ({ name, ...route }));
+
+type Table = typeof table;
+type TabName = { [Name in keyof Table]: Table[Name] extends { tab: object } ? Name : never }[keyof Table];
+type ParamsOf<Name extends keyof Table, Props = Parameters<Table[Name]['screen']>[0]> = object extends Props
+  ? Props | undefined
+  : Props;
+
+type StackParams = { [Name in Exclude<keyof Table, TabName>]: ParamsOf<Name> } & {
+  Tabs: NavigatorScreenParams<{ [Name in TabName]: ParamsOf<Name> }> | undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation takes its types from here
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

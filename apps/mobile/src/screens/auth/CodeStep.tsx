@@ -1,0 +1,50 @@
+import { endpoints } from '@pesantren/contract';
+import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { inputStyles } from '../../components/inputs/inputStyles';
+import { NightScreen } from '../../components/NightHeader';
+import { useAction } from '../../hooks/useAction';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { showToast } from '../../stores/overlays';
+import type { StepProps } from './steps';
+
+export function CodeStep({ navigation, route }: StepProps<'Code'>) {
+  const { phone } = route.params;
+  const form = useEntryForm({
+    schema: endpoints.verifyCode.input,
+    initial: { phone, code: '' },
+    fieldOfError: { wrong_code: 'code' },
+    async send(values) {
+      const { hasPin, ...locked } = await api.verifyCode(values);
+      navigation.replace(hasPin ? 'Pin' : 'NewAccount', locked);
+    },
+  });
+  const resend = useAction(async () => {
+    await api.requestCode({ phone });
+    showToast(t('auth.resent'));
+  });
+
+  return (
+    <NightScreen
+      title={t('auth.codeTitle')}
+      text={t('auth.codeText', { phone })}
+      footer={<SubmitButton form={form} label={t('common.next')} />}
+    >
+      <TextField
+        form={form}
+        name="code"
+        label={t('auth.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        maxLength={6}
+        autoFocus
+        onSubmitEditing={form.submit}
+        style={inputStyles.code}
+      />
+      <Button kind="plain" label={t('auth.resend')} isBusy={resend.isBusy} onPress={resend.run} />
+    </NightScreen>
+  );
+}

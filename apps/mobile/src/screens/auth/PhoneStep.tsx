@@ -1,0 +1,73 @@
+import { endpoints, type OutputOf } from '@pesantren/contract';
+import MoonStarIcon from 'lucide-react-native/icons/moon-star';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconTile } from '../../components/Badges';
+import { Callout } from '../../components/Callout';
+import { SubmitButton } from '../../components/form/FormScreen';
+import { Labelled } from '../../components/form/Labelled';
+import { TextField } from '../../components/form/TextFields';
+import { LanguageChips } from '../../components/inputs/LanguageChips';
+import { Inline, Stack } from '../../components/Layout';
+import { NightScreen } from '../../components/NightHeader';
+import { Text } from '../../components/Text';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { usePreferences } from '../../stores/preferences';
+import { space } from '../../theme';
+import type { StepProps } from './steps';
+
+export function PhoneStep({ navigation }: StepProps<'Phone'>) {
+  usePreferences((preferences) => preferences.language);
+  const [school, setSchool] = useState<OutputOf<'health'>>();
+  // The connection bar reports a failure, and the form works without the school's name.
+  useEffect(() => void api.health().then(setSchool, () => {}), []);
+
+  const form = useEntryForm({
+    schema: endpoints.requestCode.input,
+    initial: { phone: '' },
+    async send({ phone }) {
+      await api.requestCode({ phone });
+      navigation.navigate('Code', { phone });
+    },
+  });
+
+  const lead = (
+    <Inline style={styles.lead}>
+      <IconTile icon={MoonStarIcon} />
+      <Stack fills>
+        <Text variant="subtitle" color="white">
+          {school?.schoolName}
+        </Text>
+      </Stack>
+    </Inline>
+  );
+  return (
+    <NightScreen
+      lead={lead}
+      title={t('auth.welcome')}
+      text={t('auth.welcomeText')}
+      footer={<SubmitButton form={form} label={t(form.failure ? 'common.retry' : 'auth.sendCode')} />}
+    >
+      <Stack gap="xl">
+        <TextField
+          form={form}
+          name="phone"
+          label={t('auth.phone')}
+          hint={t('auth.phoneHint')}
+          placeholder="0812 3456 7890"
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={form.submit}
+        />
+        <Labelled label={t('auth.language')}>
+          <LanguageChips />
+        </Labelled>
+        {school?.isDemo && <Callout tone="waiting" title={t('auth.demoTitle')} text={t('auth.demoText')} />}
+      </Stack>
+    </NightScreen>
+  );
+}
+
+const styles = StyleSheet.create({ lead: { marginBottom: space.xl } });

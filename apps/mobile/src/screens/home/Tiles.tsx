@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { Grid } from '../../components/Layout';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useMenu } from '../../hooks/useMenu';
+import { t } from '../../locales/translate';
+import { colors, radii, space } from '../../theme';
+
+const SHORTCUTS = 2;
+
+export function Tiles() {
+  // Staff get their first tools here too, ahead of what every user has.
+  const tiles = [...useMenu('tool').slice(0, SHORTCUTS), ...useMenu('tile')];
+  return (
+    <Grid>
+      {tiles.map(({ label, icon: Icon, open }, index) => (
+        <Tappable key={label} onPress={open} style={[styles.tile, index === 0 && styles.first]}>
+          <View style={styles.disc}>
+            <Icon size={20} color={colors.accentInk} />
+          </View>
+          <Text variant="subtitle" color={index === 0 ? 'white' : 'ink'}>
+            {t(label)}
+          </Text>
+        </Tappable>
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    gap: space.m,
+    padding: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentTint,
+  },
+  first: { backgroundColor: colors.accentInk },
+  disc: {
+    width: 40,
+    height: 40,
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.white,
+  },
+});

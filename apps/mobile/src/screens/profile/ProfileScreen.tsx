@@ -1,0 +1,102 @@
+import { type NavigationProp, type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
+import { type ComponentType, useEffect, useState } from 'react';
+import { Monogram } from '../../components/Badges';
+import { Frame } from '../../components/Frame';
+import { LoadFailure, Skeleton } from '../../components/Loaded';
+import { ScrollBody } from '../../components/Screen';
+import { TabStrip } from '../../components/TabStrip';
+import { TopBar } from '../../components/TopBar';
+import { useMe, useSelectedStudent } from '../../hooks/useMe';
+import { useResource } from '../../hooks/useResource';
+import { t } from '../../locales/translate';
+import { selectStudent, unseenSections, useSwitcher } from '../../stores/switcher';
+import { dotted } from '../../utils/recordText';
+import { AcademicTab } from './academic/AcademicTab';
+import { ActivitiesTab } from './ActivitiesTab';
+import { AttendanceTab } from './attendance/AttendanceTab';
+import { HealthTab } from './HealthTab';
+import { PermitRequestButton } from './permits/PermitRequestScreen';
+import { PermitsTab } from './permits/PermitsTab';
+import { RecitationTab } from './recitation/RecitationTab';
+import { ReportsTab } from './reports/ReportsTab';
+import { SiblingSwitch } from './SiblingSwitch';
+import { SummaryTab } from './summary/SummaryTab';
+import type { ProfileTab, TabProps } from './tabs';
+import { useSeenMarks } from './useSeenMarks';
+
+const tabViews: Record<ProfileTab, ComponentType<TabProps>> = {
+  summary: SummaryTab,
+  academic: AcademicTab,
+  attendance: AttendanceTab,
+  recitation: RecitationTab,
+  permits: PermitsTab,
+  health: HealthTab,
+  activities: ActivitiesTab,
+  reports: ReportsTab,
+};
+
+export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string; tab?: ProfileTab }) {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const own = useMe().students.find(({ id }) => id === studentId);
+  const resource = useResource('getProfile', { studentId });
+  const profile = resource.data;
+  const student = profile?.student ?? own;
+  const switcher = useSwitcher();
+  const unseen: ProfileTab[] = profile ? unseenSections(profile, switcher) : [];
+
+  // The tab is state, not a param: a change of params would render the whole navigator again.
+  const [chosenTab, openTab] = useState(askedTab);
+  const { params } = useRoute();
+  useEffect(() => {
+    if (askedTab) openTab(askedTab);
+  }, [askedTab, params]);
+  const tabs: ProfileTab[] = ['summary', ...(profile?.sections ?? [])];
+  const tab = tabs.find((candidate) => candidate === chosenTab) ?? 'summary';
+  const TabView = tabViews[tab];
+  useSeenMarks(profile, tab);
+
+  function switchTo(siblingId: string) {
+    selectStudent(siblingId);
+    navigation.setParams({ studentId: siblingId, tab });
+  }
+
+  return (
+    <Frame
+      updatedAt={resource.updatedAt}
+      footer={
+        tab === 'permits' && profile?.canRequestPermit && <PermitRequestButton student={profile.student} />
+      }
+    >
+      <TopBar
+        title={student?.name ?? t('profile.title')}
+        subtitle={dotted(student?.class, student?.dorm)}
+        leading={student && <Monogram name={student.name} />}
+        action={own && <SiblingSwitch currentId={studentId} onSwitch={switchTo} />}
+        below={
+          profile && (
+            <TabStrip
+              value={tab}
+              onChange={openTab}
+              tabs={tabs.map((value) => ({
+                value,
+                label: t(value === 'summary' ? 'profile.summary' : `records.section.${value}`),
+                hasDot: value !== tab && unseen.includes(value),
+              }))}
+            />
+          )
+        }
+      />
+      {profile ? (
+        <TabView key={studentId} profile={profile} resource={resource} openTab={openTab} />
+      ) : (
+        <ScrollBody>{resource.error ? <LoadFailure {...resource} /> : <Skeleton />}</ScrollBody>
+      )}
+    </Frame>
+  );
+}
+
+/** The profile of whichever student the switcher has chosen. */
+export function SelectedProfileScreen({ tab }: { tab?: ProfileTab }) {
+  const student = useSelectedStudent();
+  return student && <ProfileScreen studentId={student.id} tab={tab} />;
+}

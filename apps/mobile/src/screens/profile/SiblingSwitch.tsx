@@ -1,0 +1,53 @@
+import CheckIcon from 'lucide-react-native/icons/check';
+import ChevronsUpDownIcon from 'lucide-react-native/icons/chevrons-up-down';
+import { useState } from 'react';
+import { Monogram } from '../../components/Badges';
+import { Rows } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { useMe } from '../../hooks/useMe';
+import { t } from '../../locales/translate';
+import { colors } from '../../theme';
+import { dotted } from '../../utils/recordText';
+
+export function SiblingSwitch({
+  currentId,
+  onSwitch,
+}: {
+  currentId: string;
+  onSwitch: (studentId: string) => void;
+}) {
+  const { students } = useMe();
+  const [isOpen, setOpen] = useState(false);
+  if (students.length < 2) return null;
+  return (
+    <>
+      <IconButton
+        look="plain"
+        icon={ChevronsUpDownIcon}
+        label={t('profile.switchStudent')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('profile.switchStudent')} onClose={() => setOpen(false)}>
+          <Rows>
+            {students.map((student) => (
+              <Row
+                key={student.id}
+                leading={<Monogram name={student.name} />}
+                title={student.name}
+                caption={dotted(student.studentNo, student.class)}
+                trailing={student.id === currentId && <CheckIcon size={20} color={colors.accentInk} />}
+                onPress={() => {
+                  setOpen(false);
+                  onSwitch(student.id);
+                }}
+              />
+            ))}
+          </Rows>
+        </Sheet>
+      )}
+    </>
+  );
+}

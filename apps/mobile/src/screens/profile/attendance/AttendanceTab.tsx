@@ -1,0 +1,108 @@
+import {
+  attendanceRate,
+  type AttendanceRecord,
+  attendanceStatuses,
+  attendanceTotals,
+  dayStatus,
+  monthOf,
+  shiftMonth,
+} from '@pesantren/contract';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Pill } from '../../../components/Badges';
+import { Card } from '../../../components/Card';
+import { Inline } from '../../../components/Layout';
+import { Loaded } from '../../../components/Loaded';
+import { MonthGrid, MonthStepper } from '../../../components/MonthGrid';
+import { ScrollBody } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useResource } from '../../../hooks/useResource';
+import { t } from '../../../locales/translate';
+import { space } from '../../../theme';
+import { attendanceTones } from '../../../utils/recordTones';
+import { monthText } from '../../../utils/timeText';
+import { BelowTheFold } from '../BelowTheFold';
+import type { TabProps } from '../tabs';
+import { DayCell } from './DayCell';
+import { DaySessions } from './DaySessions';
+
+function Totals({ records }: { records: AttendanceRecord[] }) {
+  const totals = attendanceTotals(records);
+  const rate = attendanceRate(totals);
+  if (!rate)
+    return (
+      <Text variant="caption" isCentred>
+        {t('profile.attendance.empty')}
+      </Text>
+    );
+  return (
+    <>
+      <Inline wraps gap="s" style={styles.totals}>
+        {attendanceStatuses.map((status) => (
+          <Pill
+            key={status}
+            tone={attendanceTones[status]}
+            label={`${t(`records.attendance.${status}`)} ${totals[status]}`}
+          />
+        ))}
+      </Inline>
+      <Text variant="caption" isCentred>
+        {t('profile.attendance.rate', { percent: rate.percent, count: rate.recorded })}
+      </Text>
+    </>
+  );
+}
+
+export function AttendanceTab({ profile, resource }: TabProps) {
+  const thisMonth = monthOf(profile.today);
+  const [month, setMonth] = useState(thisMonth);
+  const [chosenDate, setChosenDate] = useState(profile.today);
+  const pastMonth = useResource(
+    'getAttendance',
+    month === thisMonth ? null : { studentId: profile.student.id, month },
+  );
+  const shown = month === thisMonth ? { ...resource, data: profile.attendance } : pastMonth;
+  const recordsOn = (day: string) => shown.data?.items.filter(({ date }) => date === day) ?? [];
+
+  return (
+    <ScrollBody resource={shown}>
+      <Card style={styles.calendar}>
+        <MonthStepper
+          title={monthText(month)}
+          onPrevious={() => setMonth(shiftMonth(month, -1))}
+          onNext={month < thisMonth ? () => setMonth(shiftMonth(month, 1)) : undefined}
+        />
+        <Loaded resource={shown}>
+          {({ items }) => (
+            <>
+              <MonthGrid
+                firstDate={`${month}-01`}
+                endDate={`${shiftMonth(month, 1)}-01`}
+                renderDay={(date, dayNumber) => (
+                  <DayCell
+                    date={date}
+                    dayNumber={dayNumber}
+                    status={dayStatus(recordsOn(date))}
+                    isChosen={date === chosenDate}
+                    onPress={setChosenDate}
+                  />
+                )}
+              />
+              <Totals records={items} />
+            </>
+          )}
+        </Loaded>
+      </Card>
+      {shown.data && monthOf(chosenDate) === month && (
+        <BelowTheFold>
+          <DaySessions date={chosenDate} records={recordsOn(chosenDate)} causes={shown.data.causes} />
+        </BelowTheFold>
+      )}
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { padding: space.s, paddingBottom: space.l, gap: space.s },
+  totals: { justifyContent: 'center' },
+});

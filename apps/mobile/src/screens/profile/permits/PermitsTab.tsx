@@ -1,0 +1,60 @@
+import { canMovePermit, type Permit, schoolDate } from '@pesantren/contract';
+import DoorOpenIcon from 'lucide-react-native/icons/door-open';
+import { useState } from 'react';
+import { Rows, Section } from '../../../components/Card';
+import { Placeholder } from '../../../components/Placeholder';
+import { PermitPill } from '../../../components/RecordPills';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { t } from '../../../locales/translate';
+import { schoolZone } from '../../../services/clock';
+import { dotted } from '../../../utils/recordText';
+import { dayText } from '../../../utils/timeText';
+import { HistoryBody, useHistory } from '../History';
+import { emptyTab, type TabProps } from '../tabs';
+import { PermitCard } from './PermitCard';
+import { latenessText } from './steps';
+
+const isOpen = ({ status }: Permit) => canMovePermit(status, 'cancel') || status === 'out';
+
+export function PermitsTab({ profile, resource }: TabProps) {
+  const history = useHistory('listPermits', profile.student.id, profile.permits);
+  const [detailId, setDetailId] = useState<string>();
+  const { outOn } = profile;
+  const open = [
+    ...(outOn ? [outOn] : []),
+    ...history.data.filter((permit) => isOpen(permit) && permit.id !== outOn?.id),
+  ];
+  const ended = history.data.filter((permit) => !isOpen(permit));
+  const detail = ended.find(({ id }) => id === detailId);
+
+  return (
+    <HistoryBody resource={resource} history={history}>
+      {!history.data.length && <Placeholder {...emptyTab('permits')} />}
+      {open.map((permit) => (
+        <PermitCard key={permit.id} permit={permit} mayCancel={profile.canRequestPermit} />
+      ))}
+      {ended.length > 0 && (
+        <Section title={t('profile.permits.history')}>
+          <Rows>
+            {ended.map((permit) => (
+              <Row
+                key={permit.id}
+                icon={DoorOpenIcon}
+                title={permit.reason}
+                caption={dotted(dayText(schoolDate(permit.from, schoolZone())), latenessText(permit))}
+                trailing={<PermitPill permit={permit} />}
+                onPress={() => setDetailId(permit.id)}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
+      {detail && (
+        <Sheet title={t('profile.permits.details')} onClose={() => setDetailId(undefined)}>
+          <PermitCard permit={detail} mayCancel={false} />
+        </Sheet>
+      )}
+    </HistoryBody>
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  type AttendanceMonth,
+  attendanceRate,
+  attendanceTotals,
+  type Memorisation,
+  type ProfileSection,
+  type TermResult,
+} from '@pesantren/contract';
+import { roundJuz } from '@pesantren/islamic';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Grid } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { t } from '../../../locales/translate';
+import { typeScale } from '../../../theme';
+import { numberText, scoreText, termText } from '../../../utils/recordText';
+import { monthName } from '../../../utils/timeText';
+import { changeText, termStandings } from '../academic/standings';
+import type { TabProps } from '../tabs';
+
+interface Figure {
+  section: ProfileSection;
+  label: string;
+  /** Missing when nothing was recorded. */
+  value?: string;
+  note?: string;
+}
+
+function attendanceFigure({ month, items }: AttendanceMonth): Figure {
+  const rate = attendanceRate(attendanceTotals(items));
+  return {
+    section: 'attendance',
+    label: t('profile.figures.attendance', { month: monthName(month) }),
+    value: rate && `${rate.percent}%`,
+    note: rate && t('profile.figures.sessions', { present: rate.present, count: rate.recorded }),
+  };
+}
+
+function academicFigure(results: TermResult[]): Figure {
+  const standing = termStandings(results)[0];
+  return {
+    section: 'academic',
+    label: t('profile.figures.average'),
+    value: standing && scoreText(standing.average),
+    note: standing && (standing.change === undefined ? termText(standing.term) : changeText(standing.change)),
+  };
+}
+
+function recitationFigure({ juz, verses, weeks }: Memorisation): Figure {
+  const figure = { section: 'recitation', label: t('profile.figures.memorised') } as const;
+  if (!verses) return figure;
+  return {
+    ...figure,
+    value: t('profile.figures.juz', { juz: numberText(roundJuz(juz)) }),
+    note: t('profile.figures.versesThisWeek', { count: weeks[weeks.length - 1]?.verses ?? 0 }),
+  };
+}
+
+const healthFigure = (count: number): Figure => ({
+  section: 'health',
+  label: t('records.section.health'),
+  value: t('profile.figures.visits', { count }),
+  note: t('profile.figures.last30Days'),
+});
+
+export function Figures({ profile, openTab }: Pick<TabProps, 'profile' | 'openTab'>) {
+  const { attendance, academic, memorisation, health, visitsInLast30Days = 0 } = profile;
+  const figures = [
+    attendance && attendanceFigure(attendance),
+    academic && academicFigure(academic),
+    memorisation && recitationFigure(memorisation),
+    health && healthFigure(visitsInLast30Days),
+  ];
+  return (
+    <Grid>
+      {figures.map(
+        (figure) =>
+          figure && (
+            <Card key={figure.section} onPress={() => openTab(figure.section)} style={styles.figure}>
+              <Text variant="caption">{figure.label}</Text>
+              <Text variant={(figure.value?.length ?? 0) > 8 ? 'heading' : 'title'} style={styles.value}>
+                {figure.value ?? '–'}
+              </Text>
+              <Text variant="caption">{figure.note ?? t('profile.notRecorded')}</Text>
+            </Card>
+          ),
+      )}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, gap: 0, padding: 14 },
+  value: { lineHeight: typeScale.title.lineHeight },
+});

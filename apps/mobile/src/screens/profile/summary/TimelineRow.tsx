@@ -1,0 +1,77 @@
+import {
+  type AttendanceStatus,
+  type PermitStatus,
+  type ProfileSection,
+  type RecitationGrade,
+  schoolDate,
+  type SchoolSettings,
+  type TimelineEntry,
+} from '@pesantren/contract';
+import { AttendancePill, PermitPill, RecitationPill } from '../../../components/RecordPills';
+import { Row, type RowProps } from '../../../components/Row';
+import { useMe } from '../../../hooks/useMe';
+import { t } from '../../../locales/translate';
+import { dotted, passageText, scoreText, termText } from '../../../utils/recordText';
+import { dayText, momentText } from '../../../utils/timeText';
+import { sessionName } from '../../../utils/whereaboutsText';
+import { CorrectionPill } from '../reports/ReportsTab';
+import { sectionIcons } from '../tabs';
+
+function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
+  const { title = '', term = '', date = '', score = 0, surah = 1, fromVerse = 1, toVerse = 1 } = entry;
+  const recordedAt = momentText(entry.at);
+  // A record entered days later shows the day that it is about.
+  const heldOn = !date || date === schoolDate(entry.at, school.timeZone) ? recordedAt : dayText(date);
+
+  switch (entry.section) {
+    case 'academic':
+      return {
+        title: t('profile.timeline.grade', { subject: title, score: scoreText(score) }),
+        caption: dotted(termText(term), recordedAt),
+      };
+    case 'attendance':
+      return {
+        title: sessionName(entry.session ?? '', school),
+        caption: heldOn,
+        trailing: <AttendancePill status={entry.status as AttendanceStatus} />,
+      };
+    case 'recitation':
+      return {
+        title: passageText({ surah, fromVerse, toVerse }),
+        caption: dotted(entry.kind && t(`records.recitationKind.${entry.kind}`), heldOn),
+        trailing: <RecitationPill grade={entry.status as RecitationGrade} />,
+      };
+    case 'permits':
+      return {
+        title: t('profile.timeline.permit', { reason: title }),
+        caption: recordedAt,
+        trailing: <PermitPill permit={{ status: entry.status as PermitStatus }} />,
+      };
+    case 'health':
+      return { title, caption: dotted(t('profile.timeline.clinic'), recordedAt) };
+    case 'activities':
+      return { title, caption: heldOn };
+    case 'reports':
+      return {
+        title: t('profile.reports.title', { term: termText(term) }),
+        caption: recordedAt,
+        trailing: <CorrectionPill revision={entry.revision} />,
+      };
+  }
+}
+
+export function TimelineRow({
+  entry,
+  onOpen,
+}: {
+  entry: TimelineEntry;
+  onOpen: (section: ProfileSection) => void;
+}) {
+  return (
+    <Row
+      icon={sectionIcons[entry.section]}
+      onPress={() => onOpen(entry.section)}
+      {...describe(entry, useMe().school)}
+    />
+  );
+}

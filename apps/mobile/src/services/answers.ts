@@ -1,0 +1,73 @@
+import { describeCall, type EndpointName, type InputOf, type OutputOf } from '@pesantren/contract';
+import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { type Query, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
+import { ANSWER_PREFIX, answerStorage, removeStoredAnswers } from './answerStorage';
+import { isDenial } from './callError';
+import { sendSigned } from './credentials';
+import { fileStore } from './fileStore';
+
+const { persisterFn } = experimental_createQueryPersister({
+  storage: answerStorage,
+  prefix: ANSWER_PREFIX,
+  maxAge: Infinity,
+  refetchOnRestore: 'always',
+  filters: { predicate: ({ queryKey }) => !(queryKey[1] as { search?: string } | undefined)?.search },
+});
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (!isDenial(error)) return;
+      query.setState({ data: undefined });
+      void removeStoredAnswers(query.queryHash);
+    },
+  }),
+  // Retrying is left to the live connection, which polls while it is down and refreshes when it is back.
+  defaultOptions: {
+    queries: {
+      persister: persisterFn,
+      networkMode: 'always',
+      retry: false,
+      staleTime: 5_000,
+      refetchOnReconnect: false,
+    },
+  },
+});
+
+type Tagged = { etag?: string } | undefined;
+
+/** An endpoint's answer: painted from the phone's copy at once, then asked for with its ETag. */
+export const answerOf = <Name extends EndpointName>(name: Name, input: InputOf<Name>) =>
+  queryOptions({
+    queryKey: [name, input] as readonly unknown[],
+    async queryFn({ queryKey }) {
+      const known = queryClient.getQueryData<Tagged>(queryKey);
+      const headers = known?.etag ? { 'if-none-match': known.etag } : undefined;
+      const { data, etag, isUnchanged } = await sendSigned(describeCall(name, input as object, { headers }));
+      return (isUnchanged ? known : etag ? { ...(data as object), etag } : data) as OutputOf<Name>;
+    },
+  });
+
+export type AnswerFilter = (name: EndpointName, input: { studentId?: string }) => boolean;
+
+const BATCH_MS = 20;
+let outdated: AnswerFilter[] = [];
+
+/** Asks again for the answers on screen, and for the rest when they are next shown. A burst counts as one. */
+export function refreshAnswers(filter: AnswerFilter = () => true): void {
+  if (outdated.push(filter) > 1) return;
+  setTimeout(async () => {
+    const filters = outdated;
+    outdated = [];
+    const predicate = ({ queryKey }: Query) =>
+      filters.some((matches) => matches(...(queryKey as Parameters<AnswerFilter>)));
+    // An answer that is under way may predate the change.
+    await queryClient.cancelQueries({ predicate, type: 'active' });
+    await queryClient.invalidateQueries({ predicate });
+  }, BATCH_MS);
+}
+
+export async function forgetStudent(studentId: string): Promise<void> {
+  await Promise.all([removeStoredAnswers(studentId), fileStore.removeAll(studentId)]);
+  await queryClient.resetQueries({ predicate: ({ queryHash }) => queryHash.includes(studentId) });
+}

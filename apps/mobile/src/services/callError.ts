@@ -1,0 +1,18 @@
+import type { ErrorCode, ErrorDetails } from '@pesantren/contract';
+
+export class CallError extends Error {
+  constructor(
+    readonly code: ErrorCode | 'unreachable',
+    /** The HTTP status, or 0 when no answer came. */
+    readonly status = 0,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(code);
+  }
+}
+
+export const codeOf = (error: unknown) => (error instanceof CallError ? error.code : undefined);
+
+/** The caller may not see this, or no longer. */
+export const isDenial = (error: unknown): boolean =>
+  error instanceof CallError && (error.status === 403 || error.status === 404);

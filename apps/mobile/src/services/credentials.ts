@@ -1,0 +1,55 @@
+import { describeCall, type HttpCall, type OutputOf } from '@pesantren/contract';
+import { createStore } from 'zustand';
+import { codeOf } from './callError';
+import { secretStore } from './secretStore';
+import { exchange } from './transport';
+
+export type Credentials = Omit<OutputOf<'verifyCode'>, 'hasPin'>;
+
+/** `isRevoked` turns true when the server has ended this sign-in. */
+export const credentials = createStore<{ current?: Credentials; isRevoked?: boolean }>(() => ({}));
+
+export const storedCredentials = async () =>
+  JSON.parse((await secretStore.read('credentials')) ?? 'null') as Credentials | null;
+
+export async function keepCredentials(current: Credentials): Promise<void> {
+  // Stored before use, since the first use of new tokens ends the old ones.
+  await secretStore.write('credentials', JSON.stringify(current));
+  credentials.setState({ current }, true);
+}
+
+export async function dropCredentials(): Promise<void> {
+  credentials.setState({}, true);
+  await secretStore.remove('credentials');
+}
+
+async function renew(expired: Credentials): Promise<void> {
+  const isStillCurrent = () => credentials.getState().current === expired;
+  // Another browser tab may have rotated the tokens already.
+  const stored = await storedCredentials();
+  const { refreshToken } = stored?.userId === expired.userId ? stored : expired;
+  try {
+    const { data } = await exchange(describeCall('refreshTokens', { refreshToken }));
+    if (isStillCurrent()) await keepCredentials({ ...expired, ...(data as OutputOf<'refreshTokens'>) });
+  } catch (error) {
+    if (codeOf(error) === 'unauthenticated' && isStillCurrent()) credentials.setState({ isRevoked: true });
+    throw error;
+  }
+}
+
+let renewal: Promise<void> | undefined;
+
+/** Sends a call as the signed-in user, and again with a new access token if that one has expired. */
+export async function sendSigned(call: HttpCall) {
+  const used = credentials.getState().current;
+  try {
+    return await exchange(call, used?.accessToken);
+  } catch (error) {
+    if (!used || codeOf(error) !== 'unauthenticated') throw error;
+    if (credentials.getState().current === used)
+      await (renewal ??= renew(used).finally(() => (renewal = undefined)));
+    const renewed = credentials.getState().current;
+    if (renewed?.userId !== used.userId) throw error;
+    return exchange(call, renewed.accessToken);
+  }
+}

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import { fileStore } from './fileStore';
+import { secretStore } from './secretStore';
+
+const PREFIX = 'vault/';
+
+let openKey: AESEncryptionKey | undefined;
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+/** Encrypting takes time, so without a line an older value could land last, or after a wipe. */
+function inTurn(write: () => Promise<void>): Promise<void> {
+  const turn = lastWrite.then(write);
+  lastWrite = turn.catch(() => {});
+  return turn;
+}
+
+function currentKey(): AESEncryptionKey {
+  if (!openKey) throw new Error('The vault is closed.');
+  return openKey;
+}
+
+export const seal = async (bytes: Uint8Array, key = currentKey()) =>
+  (await aesEncryptAsync(bytes, key)).combined();
+
+export const unseal = (sealed: Uint8Array) =>
+  aesDecryptAsync(AESSealedData.fromCombined(sealed), currentKey());
+
+const storedKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+
+/** One user's data on this phone, encrypted with a key that the keychain holds. */
+export const vault = {
+  async getItem(name: string): Promise<string | null> {
+    const stored = await AsyncStorage.getItem(PREFIX + name);
+    return stored && new TextDecoder().decode(await unseal(toByteArray(stored)));
+  },
+  async setItem(name: string, value: string): Promise<void> {
+    const key = currentKey();
+    await inTurn(async () =>
+      AsyncStorage.setItem(PREFIX + name, fromByteArray(await seal(new TextEncoder().encode(value), key))),
+    );
+  },
+  removeItem: (name: string) => inTurn(() => AsyncStorage.removeItem(PREFIX + name)),
+  async sizes(): Promise<[name: string, length: number][]> {
+    const entries = await AsyncStorage.multiGet(await storedKeys());
+    return entries.map(([key, value]) => [key.slice(PREFIX.length), value?.length ?? 0]);
+  },
+};
+
+export function closeVault(): void {
+  openKey = undefined;
+}
+
+export const wipeVault = () =>
+  inTurn(async () => {
+    await secretStore.remove('vault');
+    await AsyncStorage.multiRemove(await storedKeys());
+    await fileStore.removeAll();
+  });
+
+/** Whatever another user left behind is wiped first. */
+export async function openVault(userId: string): Promise<void> {
+  const [owner, storedKey] = (await secretStore.read('vault'))?.split(' ') ?? [];
+  if (owner === userId && storedKey) {
+    openKey = await AESEncryptionKey.import(storedKey, 'hex');
+    return;
+  }
+  await wipeVault();
+  openKey = await AESEncryptionKey.generate();
+  await secretStore.write('vault', `${userId} ${await openKey.encoded('hex')}`);
+}

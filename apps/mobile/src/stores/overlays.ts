@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+
+interface Confirmation {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+interface ToastMessage {
+  text: string;
+  isFailure?: boolean;
+  onPress?: () => void;
+}
+
+export const useOverlays = create<{
+  confirmation?: Confirmation & { answer: (isConfirmed: boolean) => void };
+  toast?: ToastMessage;
+  openSheets: string[];
+}>(() => ({ openSheets: [] }));
+
+export const showToast = (text: string, options?: Omit<ToastMessage, 'text'>) =>
+  useOverlays.setState({ toast: { text, ...options } });
+
+/** Asks in a sheet, since `Alert.alert` does nothing on the web. */
+export const askToConfirm = (question: Confirmation) =>
+  new Promise<boolean>((resolve) => {
+    const answer = (isConfirmed: boolean) => {
+      useOverlays.setState({ confirmation: undefined });
+      resolve(isConfirmed);
+    };
+    useOverlays.setState({ confirmation: { ...question, answer } });
+  });

@@ -1,0 +1,28 @@
+import type { FieldFault } from '@pesantren/contract';
+import { hasText, t } from '../locales/translate';
+import { CallError, codeOf } from '../services/callError';
+import { numberText } from './recordText';
+import { momentText } from './timeText';
+
+const MEGABYTE = 1024 * 1024;
+
+function detailText(name: string, value: unknown): string {
+  if (typeof value === 'number') return name.endsWith('Bytes') ? `${value / MEGABYTE} MB` : numberText(value);
+  return /^\d{4}-\d\d-\d\dT.*Z$/.test(String(value)) ? momentText(String(value)) : String(value);
+}
+
+export const faultText = ({ code, limit }: FieldFault): string => {
+  const key = `fault.${code}`;
+  return t(hasText(key) ? key : 'fault.invalid', { limit: detailText('limit', limit) });
+};
+
+/** Any failure as a sentence in the user's language. A newer server may send a code that this app lacks. */
+export function errorText(error: unknown): string {
+  const key = `error.${codeOf(error)}`;
+  if (!(error instanceof CallError) || !hasText(key)) return t('error.unexpected');
+  const details = Object.entries(error.details).map(
+    ([name, value]) => [name, detailText(name, value)] as const,
+  );
+  const [firstFault] = Object.values(error.details.fields ?? {});
+  return [t(key, Object.fromEntries(details)), firstFault && faultText(firstFault)].filter(Boolean).join(' ');
+}

@@ -1,0 +1,27 @@
+import { type AttendanceStatus, formatScore, termParts } from '@pesantren/contract';
+import { type Passage, surahName } from '@pesantren/islamic';
+import { currentLanguage, t } from '../locales/translate';
+
+/** `1.250` and `3,4` in Indonesian. */
+export const numberText = (value: number): string => value.toLocaleString(currentLanguage());
+
+export const scoreText = (score: number): string => formatScore(score, currentLanguage());
+
+/** The parts that are there, with dots between. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export const semesterText = (term: string): string =>
+  t(termParts(term).isOdd ? 'records.oddTerm' : 'records.evenTerm');
+
+/** `2026/2027 Ganjil` */
+export const termText = (term: string): string => `${termParts(term).year} ${semesterText(term)}`;
+
+export const versesText = ({ fromVerse, toVerse }: Passage): string =>
+  fromVerse === toVerse ? `${fromVerse}` : `${fromVerse}–${toVerse}`;
+
+/** `Al-Baqarah 60–64` */
+export const passageText = (passage: Passage): string => `${surahName(passage.surah)} ${versesText(passage)}`;
+
+export const attendanceLetter = (status: AttendanceStatus): string =>
+  t(`records.attendance.${status}`).charAt(0);

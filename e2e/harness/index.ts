@@ -1,0 +1,2 @@
+export { launchChromium, openPhone } from './phone';
+export { servedDemo, servedSchool } from './school';

@@ -1,0 +1,26 @@
+/** Stands between a page and the API, which it can cut off or make fail. The app's own files always load. */
+export async function switchableNetwork(context) {
+  let state = 'online';
+  const sockets = new Set();
+
+  await context.route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => {
+      if (state === 'offline') return route.abort();
+      return state === 'failing'
+        ? route.fulfill({ status: 500, json: { code: 'server_error' } })
+        : route.fallback();
+    },
+  );
+  await context.routeWebSocket(/socket\.io/, (socket) => {
+    if (state !== 'online') return socket.close();
+    sockets.add(socket).add(socket.connectToServer());
+  });
+
+  return async (next) => {
+    state = next;
+    if (next === 'online') return;
+    await Promise.all([...sockets].map((socket) => socket.close()));
+    sockets.clear();
+  };
+}
