@@ -1,4 +1,4 @@
-import { nearestCity } from './cities';
+import { cities, type City, nearestCity } from './cities';
 import type { Position } from './position';
 
 /** Where prayer times are computed for. A position far from every listed city has no name. */
@@ -26,4 +26,18 @@ export function placeAt({ latitude, longitude }: Position, deviceZone: string): 
     neighbouringZones.includes(deviceZone) ? IN_TOWN_KM : NEARBY_KM,
   );
   return { latitude, longitude, name: city?.name, timeZone: city?.timeZone ?? deviceZone };
+}
+
+const asWords = (text: string) => ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
+
+/** The last city that an address names, or else the one that its Indonesian zone is named after. */
+export function cityOfAddress(address: string, timeZone: string): City {
+  const words = asWords(`${timeZone} ${address}`);
+  const offsetOf = (name: string) => words.lastIndexOf(asWords(name));
+  const named = cities.filter((city) => city.timeZone === timeZone && offsetOf(city.name) >= 0);
+  const isClear = (city: City) =>
+    offsetOf(city.province) >= 0 || named.filter(({ name }) => name === city.name).length === 1;
+  const [last] = named.filter(isClear).sort((a, b) => offsetOf(b.name) - offsetOf(a.name));
+  if (!last) throw new RangeError(`${timeZone} is not one of Indonesia's zones.`);
+  return last;
 }

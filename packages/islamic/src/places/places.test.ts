@@ -1,5 +1,15 @@
 import { expect, test } from 'vitest';
-import { cities, citiesIn, distanceKm, KAABA, placeAt, provinces, qiblaBearing, turnBetween } from '..';
+import {
+  cities,
+  citiesIn,
+  cityOfAddress,
+  distanceKm,
+  KAABA,
+  placeAt,
+  provinces,
+  qiblaBearing,
+  turnBetween,
+} from '..';
 
 test.each([
   ['Jakarta', -6.1823, 106.8429, 295.14],
@@ -39,4 +49,14 @@ test.each([
   ['Singapore, next to Batam', 1.29, 103.85, 'Asia/Singapore', undefined, 'Asia/Singapore'],
 ])('a position in %s gets the local zone', (_where, latitude, longitude, deviceZone, name, timeZone) =>
   expect(placeAt({ latitude, longitude }, deviceZone)).toEqual({ latitude, longitude, name, timeZone }),
+);
+
+test.each([
+  ['Jl. Raya Bogor 5, KAB. GARUT 44151', 'Asia/Jakarta', 'Garut', 'Jawa Barat'],
+  ['Depok, Jawa Barat', 'Asia/Jakarta', 'Depok', 'Jawa Barat'],
+  ['Depok', 'Asia/Jakarta', 'Jakarta', 'DKI Jakarta'],
+  ['', 'Asia/Makassar', 'Makassar', 'Sulawesi Selatan'],
+  ['Jl. Bandung 1', 'Asia/Jayapura', 'Jayapura', 'Papua'],
+])('the address "%s" in %s stands for %s', (address, timeZone, name, province) =>
+  expect(cityOfAddress(address, timeZone)).toMatchObject({ name, province }),
 );

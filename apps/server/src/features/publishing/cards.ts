@@ -1,7 +1,6 @@
 import type { Student } from '@pesantren/contract';
 import type { Db } from '../../platform/db/tables';
-import { Refusal } from '../../platform/errors';
-import { readStoredFile } from '../../platform/files';
+import { readStoredFile, requirePdf } from '../../platform/files';
 import type { Scope } from '../../platform/services';
 import type { Work } from '../../platform/work';
 import { lockStudents } from '../records/changes';
@@ -53,8 +52,7 @@ export async function publishCard(
 
 /** The file is kept byte for byte, since it may carry a digital signature. Sending it twice publishes it once. */
 export async function publishUpload(work: Work, student: Student, term: string, pdf: Buffer) {
-  if (pdf.toString('latin1', 0, 5) !== '%PDF-' || !pdf.subarray(-1024).includes('%%EOF'))
-    throw new Refusal('not_a_pdf');
+  requirePdf(pdf);
   await lockStudents(work, [student.id]);
   const current = await currentReport(work.db, student.id, term);
   if (current && pdf.equals((await readStoredFile(work.db, current.fileId, '')).bytes))

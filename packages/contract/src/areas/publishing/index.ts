@@ -8,7 +8,6 @@ export * from './reportCards';
 export const publishingErrors = {
   no_students: [422, 'No enrolled student matches. Check the name of the class.'],
   nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
-  not_a_pdf: [422, 'The file is not a PDF, or it is cut short.'],
 } as const satisfies ErrorTable;
 
 export const publishingEndpoints = { ...linkDeskEndpoints, ...reportCardEndpoints };
