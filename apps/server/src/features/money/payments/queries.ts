@@ -51,11 +51,14 @@ export async function readPayments(
 
 /** What the caller paid, and what anyone paid for the caller's own students. */
 export function paidByOrFor(viewer: Viewer) {
+  const { id, studentId } = viewer.caller;
+  // Spares testing the permission on every student of the school.
+  const nearby = sql`select "studentId" from "guardianLinks" where "userId" = ${id} union all select ${studentId}`;
   const forOwnStudents = (['bill', 'topup'] as const).map((purpose) => {
     const isOwn = permittedStudents(viewer, permissionOverPayment(purpose), ['guardian', 'student']);
-    return sql`select p.id from payments p where p.purpose = ${purpose} and p."studentId" in (select id from students where ${isOwn})`;
+    return sql`select p.id from payments p where p.purpose = ${purpose} and p."studentId" in (select id from students where id in (${nearby}) and ${isOwn})`;
   });
-  const byCaller = sql`select p.id from payments p where p."userId" = ${viewer.caller.id}`;
+  const byCaller = sql`select p.id from payments p where p."userId" = ${id}`;
   // A union, unlike an `or`, lets both engines use an index for each part.
   return sql<boolean>`payments.id in (${sql.join([byCaller, ...forOwnStudents], sql` union all `)})`;
 }
