@@ -11,10 +11,16 @@ export const profileSections = [
 ] as const;
 export type ProfileSection = (typeof profileSections)[number];
 
+export const featureGroups = {
+  profile: profileSections,
+  staff: ['journals', 'mentoring', 'security', 'library'],
+  services: ['bills', 'wallet', 'donations', 'admission', 'news', 'islamic'],
+} as const;
+
 export const featureKeys = [
-  ...profileSections,
-  ...(['journals', 'mentoring', 'security', 'library'] as const),
-  ...(['bills', 'wallet', 'donations', 'admission', 'news', 'islamic'] as const),
+  ...featureGroups.profile,
+  ...featureGroups.staff,
+  ...featureGroups.services,
 ] as const;
 export type FeatureKey = (typeof featureKeys)[number];
 

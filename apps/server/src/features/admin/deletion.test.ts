@@ -1,9 +1,9 @@
 import { DAY_MS, later } from '@pesantren/contract';
-import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { TEST_NOW, familySchool, refusal, testSchool } from '../../../test';
+import { expect, test } from 'vitest';
+import { familySchool, refusal, TEST_NOW, testSchool } from '../../../test';
+import { emptyStorage } from '../../../test/storage';
 
 /** The tables that hold a match, in any column or stored file. */
 async function tablesHolding(db, pattern) {
@@ -28,10 +28,7 @@ async function erase(admin, user) {
 }
 
 test("after a deletion the name and phone are nowhere in the database or its files, and the student's records are whole", async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'pesantren-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const location =
-    process.env.TEST_ENGINE === 'postgres' ? undefined : { sqlitePath: join(folder, 'school.db') };
+  const { dataDir, location } = await emptyStorage();
   const school = await testSchool({ demo: { students: 4, years: 1 }, location });
   const { users, firstChild } = school.demo;
   const studentId = firstChild.id;
@@ -49,7 +46,7 @@ test("after a deletion the name and phone are nowhere in the database or its fil
 
   const trace = /siti rahmah|811-?0000-?0010/i;
   const filesHolding = () =>
-    readdirSync(folder).filter((name) => trace.test(readFileSync(join(folder, name), 'latin1')));
+    readdirSync(dataDir).filter((name) => trace.test(readFileSync(join(dataDir, name), 'latin1')));
   const { guardians: _both, ...before } = await father.getProfile({ studentId });
   expect(await tablesHolding(school.db, trace)).toEqual(
     expect.arrayContaining(['users', 'oneTimeCodes', 'permits', 'timeline']),

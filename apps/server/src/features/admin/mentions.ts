@@ -12,6 +12,8 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   securityLogs: ['visitorName', 'note'],
   healthVisits: ['complaint', 'action'],
   activities: ['title', 'note'],
+  mentoringNotes: ['note'],
+  homeroomNotes: ['note'],
   accounts: ['frozenReason'],
   payments: ['note'],
 };

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { TEST_NOW, familySchool, refusal } from '../../../test';
+import { eventsFor } from '../../../test/sockets';
 
 const post = { type: 'announcement', title: 'Libur semester', body: 'Baris satu\n\n<b>Baris dua</b>' };
 
@@ -56,4 +57,19 @@ test('turning News off refuses its calls', async () => {
   await admin.setFlag({ key: 'news', enabled: false });
   expect(await refusal(guardian.listNews())).toMatchObject({ httpStatus: 403, code: 'feature_off' });
   expect((await refusal(admin.publishAnnouncement(post))).code).toBe('feature_off');
+});
+
+test('open apps hear of every item and of a flag, and get a notice only for a pushed item', async () => {
+  const { school, admin, guardian } = await familySchool();
+  const heard = await eventsFor(school, guardian);
+  const quiet = await admin.publishAnnouncement(post);
+  const pushed = await admin.publishAnnouncement({ ...post, push: true });
+  await admin.withdrawAnnouncement(quiet);
+  await admin.setFlag({ key: 'news', enabled: true, roles: ['teacher'] });
+  await admin.publishAnnouncement({ ...post, push: true });
+
+  expect(await heard('announcement:new')).toEqual([quiet, pushed]);
+  expect(await heard('announcement:changed')).toEqual([quiet]);
+  expect(await heard('notice:new')).toMatchObject([{ path: `news/${pushed.id}` }]);
+  expect(await heard('flags:changed')).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import { mapPage, readPage } from '../../platform/db/paging';
 import type { Row } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
 import { newId } from '../../platform/ids';
+import type { Audience } from '../../platform/realtime';
 import type { Work } from '../../platform/work';
 import { sendNotice } from '../notices/send';
 import { isGuardian } from './userQueries';
@@ -29,6 +30,9 @@ async function newsReaders({ db, flags }: Work): Promise<string[]> {
     .map(({ id }) => id);
 }
 
+const audienceOf = async (work: Work): Promise<Audience> =>
+  work.flags.news?.roles.length ? newsReaders(work) : 'everyone';
+
 export async function publishAnnouncement(
   work: Work,
   { push, eventDate = null, ...wording }: InputOf<'publishAnnouncement'>,
@@ -40,10 +44,9 @@ export async function publishAnnouncement(
     .execute();
   await audit(work, { action: 'news.published', recordId: id });
 
-  const readers = await newsReaders(work);
-  work.emit(readers, 'announcement:new', { id });
+  work.emit(await audienceOf(work), 'announcement:new', { id });
   if (push) {
-    const others = readers.filter((reader) => reader !== work.actorId);
+    const others = (await newsReaders(work)).filter((reader) => reader !== work.actorId);
     await sendNotice(work, others, { kind: 'announcement', path: pathOf(id), subject: wording.title });
   }
   return { id };
@@ -51,7 +54,7 @@ export async function publishAnnouncement(
 
 async function recordRevision(work: Work, id: string, action: string): Promise<void> {
   await audit(work, { action, recordId: id });
-  work.emit(await newsReaders(work), 'announcement:changed', { id });
+  work.emit(await audienceOf(work), 'announcement:changed', { id });
 }
 
 export const newsHandlers: HandlersFor<typeof newsEndpoints> = {

@@ -1,4 +1,5 @@
 import { type OutputOf, oversightEndpoints, type SetupStep, setupSteps } from '@pesantren/contract';
+import { sql } from 'kysely';
 import type { HandlersFor } from '../../access/handlers';
 import { readPage } from '../../platform/db/paging';
 import type { Scope } from '../../platform/services';
@@ -39,10 +40,13 @@ export const oversightHandlers: HandlersFor<typeof oversightEndpoints> = {
       .leftJoin('students', 'students.id', 'audit.studentId')
       .selectAll('audit')
       .select(['actor.name as actorName', 'users.name as userName', 'students.name as studentName']);
-    for (const column of ['studentId', 'actorId', 'userId'] as const) {
-      const wanted = input[column];
-      if (wanted) query = query.where(`audit.${column}`, '=', wanted);
-    }
+    // Narrowest first. Only that one may use its index, or SQLite walks a teacher's every entry to find one student's.
+    const [narrowest, ...others] = (['userId', 'studentId', 'actorId'] as const).filter(
+      (column) => input[column],
+    );
+    if (narrowest) query = query.where(sql.ref(`audit.${narrowest}`), '=', input[narrowest]);
+    for (const column of others)
+      query = query.where(sql`${sql.ref(`audit.${column}`)} || ''`, '=', input[column]);
     return readPage(query, ['audit.id'], input);
   },
 };

@@ -23,11 +23,9 @@ test('two students never share a number', async () => {
   const { admin, studentId } = await familySchool();
   expect(await outcomesOf(4, () => admin.addStudent({ studentNo: '7', name: 'Zaid' }))).toEqual({
     ok: 1,
-    student_number_in_use: 3,
+    student_no_taken: 3,
   });
-  expect((await refusal(admin.updateStudent({ studentId, studentNo: '7' }))).code).toBe(
-    'student_number_in_use',
-  );
+  expect((await refusal(admin.updateStudent({ studentId, studentNo: '7' }))).code).toBe('student_no_taken');
 });
 
 test('an edit changes only what it names, and the guardian of a student who left still reads', async () => {

@@ -44,7 +44,7 @@ async function updateStudent(work: Work, { studentId, nisn, ...fields }: InputOf
     .set(changes)
     .where('id', '=', studentId)
     .execute()
-    .catch(onDuplicate('student_number_in_use'));
+    .catch(onDuplicate('student_no_taken'));
   await announceChange(work, [studentId], 'student.changed', {
     fields: changed,
     ...(changed.includes('status') && { from: stored.status, to: changes.status }),
@@ -76,11 +76,7 @@ export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> =
   addStudent: ({ input, write }) =>
     write(async (work) => {
       const student = newStudent({ ...input, nisn: input.nisn || null });
-      await work.db
-        .insertInto('students')
-        .values(student)
-        .execute()
-        .catch(onDuplicate('student_number_in_use'));
+      await work.db.insertInto('students').values(student).execute().catch(onDuplicate('student_no_taken'));
       await announceChange(work, [student.id], 'student.added');
       return student;
     }),

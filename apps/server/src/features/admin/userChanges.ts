@@ -29,7 +29,6 @@ export async function refuseLastAdmin({ db }: Work, user: Row<'users'>): Promise
 }
 
 async function assignGroups(work: Work, userId: string, groups: readonly Group[]): Promise<void> {
-  await work.db.deleteFrom('assignments').where('userId', '=', userId).execute();
   for (const group of groups)
     await work.db
       .insertInto('assignments')
@@ -58,10 +57,11 @@ async function bindStudent(work: Work, user: Row<'users'>, studentId: string | n
   if (studentId) await audit(work, { action: 'user.bound', userId: user.id, studentId });
 }
 
-export async function addUser(work: Work, { phone, name, roles }: InputOf<'addUser'>) {
+export async function addUser(work: Work, { phone, name, roles, groups }: InputOf<'addUser'>) {
   const user = await lockUser(work, (await findOrAddUser(work, phone)).id);
   if (!user.name) await renameUser(work, user.id, name);
   await setStaffRoles(work, user.id, [...parseRoles(user.roles), ...roles]);
+  if (groups?.length) await assignGroups(work, user.id, groups);
   return user;
 }
 
@@ -75,7 +75,13 @@ export async function updateUser(work: Work, { id, name, roles, groups, studentI
     if (!roles.includes('admin')) await refuseLastAdmin(work, user);
     await setStaffRoles(work, id, roles);
   }
-  if (groups) await assignGroups(work, id, groups);
+  if (groups) {
+    const { numDeletedRows } = await work.db
+      .deleteFrom('assignments')
+      .where('userId', '=', id)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows || groups.length) await assignGroups(work, id, groups);
+  }
   if (studentId !== undefined && studentId !== user.studentId) await bindStudent(work, user, studentId);
   work.emit([id], 'me:changed', {});
 }

@@ -21,6 +21,8 @@ export type UserKind = (typeof userKinds)[number];
 
 const grantedRoles = list(oneOf(staffRoles), { max: staffRoles.length });
 
+const taughtGroups = list(group, { max: 200 });
+
 /** The name is blank until the user or an admin gives one. */
 const listedFields = { id, name: orBlank(label), phone, roles: list(oneOf(roles)), hasPin: boolean };
 const listedUser = object(listedFields);
@@ -47,11 +49,11 @@ export const userEndpoints = {
     output: page(listedUser),
   }),
   addUser: endpoint({
-    summary: 'Add a user by phone. A number that has an account keeps its name and gains the roles.',
+    summary: 'Add a user by phone. A number that has an account keeps its name and gains the rest.',
     method: 'POST',
     path: '/users',
     access: adminsOnly,
-    input: object({ phone, name: label, roles: grantedRoles }),
+    input: object({ phone, name: label, roles: grantedRoles, groups: optional(taughtGroups) }),
     output: created,
   }),
   getUser: endpoint({
@@ -72,7 +74,7 @@ export const userEndpoints = {
       ...partial({
         name: label,
         roles: grantedRoles,
-        groups: list(group, { max: 200 }),
+        groups: taughtGroups,
         studentId: nullable(id),
       }),
     }),
