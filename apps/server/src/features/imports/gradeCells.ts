@@ -14,7 +14,7 @@ export interface GradeCell {
 
 /**
  * Either one score column beside a subject column, or a ledger with a column for each subject. There,
- * a column counts if the school has that subject, or if it stands after the student's number and holds a score.
+ * a column counts if the school has that subject, or if it holds a number and is no total, rank or the like.
  */
 export function scoreColumns(
   { sheet, columns, byKind, key, rows }: Table,
@@ -25,8 +25,8 @@ export function scoreColumns(
     return [byKind.score];
   }
   const known = new Set(subjects.map(plainWords));
-  const holdsScores = ({ index }: Column) =>
-    index > key.index && rows.some(({ cells }) => (parseScore(cells[index] ?? '') ?? Infinity) < 1000);
+  const holdsScores = ({ index, heading }: Column) =>
+    (heading || index > key.index) && rows.some(({ cells }) => /^\p{Nd}/u.test(cells[index] ?? ''));
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), columns.length);
   const ledger = Array.from(
     { length: width },

@@ -28,7 +28,7 @@ const patterns = Object.entries(headings).map(
 );
 
 /** A hint in brackets is left out, as in `Nama (sesuai ijazah)`. */
-const headingKey = (heading: string) => plainWords(heading.slice(0, 200).replace(/\(.*\)|\[.*\]/, ''));
+export const headingKey = (heading: string) => plainWords(heading.slice(0, 200).replace(/\(.*\)|\[.*\]/, ''));
 
 export function columnKindOf(heading: string): ColumnKind | undefined {
   const key = headingKey(heading);
@@ -37,7 +37,7 @@ export function columnKindOf(heading: string): ColumnKind | undefined {
 
 const BESIDE_THE_SUBJECTS = new RegExp(
   `^(${[
-    '(no|nomor|nomer)(urut|absen|presensi|hp|peserta|ujian)?|number|id|index|nik|tingkat|umur|usia|age',
+    '(no|nomor|nomer)(urut|absen|presensi|hp|peserta|ujian)?|number|id|index|nik|hp|wa|telp|telepon|phone|alamat|tingkat|umur|usia|age',
     'jk|lp|jeniskelamin|gender|sex|(tanggal|tgl|tempat|tahun).*|date|year',
     '(nilai)?(jumlah|jml|total|ratarata|rata2|rerata|average|avg|mean|sum)(nilai|score)?',
     'rank|rang?king|peringkat.*|predikat|kkm|ket|keterangan|catatan|deskripsi|notes?|remarks?|comments?',

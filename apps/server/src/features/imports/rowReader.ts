@@ -43,7 +43,9 @@ export class RowReader {
 
   /** A student number or NISN. Every NISN has ten digits, so zeros that a spreadsheet dropped can be put back. */
   identifier(column: Column | undefined): string {
-    const value = this.text(column, NUMBER_LENGTH).replace(/^(\d+)[.,]0$/, '$1');
+    const value = this.text(column, NUMBER_LENGTH)
+      .normalize('NFKC')
+      .replace(/^(\d+)[.,]0$/, '$1');
     if (SCIENTIFIC.test(value)) this.fault('scientific_notation', { column: column?.heading, value });
     if (column?.kind !== 'nisn') return value;
     return /^0+$/.test(value)

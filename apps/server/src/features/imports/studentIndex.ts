@@ -6,7 +6,8 @@ import { RowReader } from './rowReader';
 
 export type StoredStudent = Student & { nisn: string | null };
 
-const withoutZeros = (studentNo: string) => studentNo.replace(/^0+/, '');
+/** What is left of a number once a spreadsheet has dropped its zeros or grouped its thousands. */
+const bareDigits = (studentNo: string) => plainWords(studentNo).replace(/^0+/, '');
 
 function groupBy(students: readonly StoredStudent[], keyOf: (student: StoredStudent) => string | null) {
   const groups = new Map<string, StoredStudent[]>();
@@ -21,17 +22,17 @@ export const selectStoredStudents = (db: Db) => db.selectFrom('students').select
 
 /** Finds the stored student that a row means. */
 export function indexStudents(students: readonly StoredStudent[]) {
-  const withDigits = groupBy(students, ({ studentNo }) => withoutZeros(studentNo));
+  const withDigits = groupBy(students, ({ studentNo }) => bareDigits(studentNo));
   const withNisn = groupBy(students, ({ nisn }) => nisn);
 
   /** Excel saves `0024017` as `24017`. The name decides whether that is the same student. */
   function byNumber(row: RowReader, value: string): StoredStudent | undefined {
-    const alike = withDigits(withoutZeros(value));
+    const alike = withDigits(bareDigits(value));
     const name = plainWords(row.raw(row.table.byKind.name));
     const match =
       alike.find(({ studentNo }) => studentNo === value) ??
       alike.find((student) => plainWords(student.name) === name);
-    const longer = alike.find(({ studentNo }) => studentNo.length > value.length);
+    const longer = alike.find(({ studentNo }) => studentNo.endsWith(value));
     return match ?? (longer && row.fault('zeros_lost', { value, other: longer.studentNo }));
   }
 

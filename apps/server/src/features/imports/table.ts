@@ -2,14 +2,16 @@ import { limits, parseScore, type RowRemark } from '@pesantren/contract';
 import { Refusal } from '../../platform/errors';
 import { readSheets } from '../spreadsheets/read';
 import type { Sheet, SheetRow } from '../spreadsheets/sheet';
-import { type ColumnKind, columnKindOf, plainWords } from './headings';
+import { type ColumnKind, columnKindOf, headingKey, plainWords } from './headings';
 import { clipped, Remarks } from './remarks';
 
 const HEADER_SEARCH_ROWS = 30;
 
 /** How the totals, notes and signatures under a table begin. */
 const CLOSING_LINE =
-  /^(#\s|\*|((sub|grand )?total|jumlah|jml|rata[- ]?rata|rerata|average|nilai ter\w+|mengetahui|catatan|keterangan|notes?|sumber|source|dicetak|generated|wali kelas|kepala|nip)\b|[\p{L} ]+, \d\d? \p{L}+ \d{4}$)/iu;
+  /^(#\s|\*|((sub|grand )?total|jumlah|jml|rata[- ]?rata|rerata|average|nilai ter\w+|mengetahui|catatan|keterangan|notes?|sumber|source|dicetak|generated|wali kelas|kepala|nip|kkm)\b|[\p{L} ]+, \d\d? \p{L}+ \d{4}$)/iu;
+const TOTAL = /^((sub|grand )?total|jumlah)\b/i;
+const STUDENT_NO = /^\S*\d\d\d\S*$/;
 
 export interface Column {
   index: number;
@@ -67,7 +69,10 @@ function readHeader(
   upper: readonly string[],
   next: readonly string[] = [],
 ): { columns: Column[]; height: number } {
-  const columns = upper.map((heading, index) => ({ index, heading, kind: columnKindOf(heading) }));
+  const columns = Array.from({ length: Math.max(upper.length, next.length) }, (_, index) => {
+    const heading = upper[index] ?? '';
+    return { index, heading, kind: columnKindOf(heading) };
+  });
   const lower = next.map((cell, index) => (cell === upper[index] ? '' : cell));
   const identifying = columns.filter(
     ({ kind }) => kind === 'studentNo' || kind === 'nisn' || kind === 'name' || kind === 'class',
@@ -76,9 +81,11 @@ function readHeader(
     return { columns, height: 1 };
 
   lower.forEach((heading, index) => {
-    if (heading && columnKindOf(heading) !== 'score') columns[index] = { index, heading, kind: undefined };
+    const isOverSubjects = [undefined, 'subject', 'score'].includes(columns[index]?.kind);
+    if (isOverSubjects && headingKey(heading) && columnKindOf(heading) !== 'score')
+      columns[index] = { index, heading, kind: undefined };
   });
-  return { columns: columns.filter(Boolean), height: 2 };
+  return { columns, height: 2 };
 }
 
 function columnsByKind(columns: readonly Column[]): Table['byKind'] {
@@ -102,9 +109,8 @@ function dataRows({ sheet, key, rows }: Table, remarks: Remarks): SheetRow[] {
   return rows.filter((row) => {
     if (isHeaderAgain(row, key)) return false;
     const value = row.cells.find(Boolean) ?? '';
-    if (CLOSING_LINE.test(value) && row.cells.indexOf(value) <= key.index) isBelowTable = true;
-    else if (/^\S*\d\d\d\S*$/.test(clipped(row.cells[key.index] ?? ''))) isBelowTable = false;
-    else isBelowTable ||= CLOSING_LINE.test(value);
+    const isStudent = STUDENT_NO.test(clipped(row.cells[key.index] ?? '')) && !TOTAL.test(value);
+    isBelowTable = !isStudent && (isBelowTable || CLOSING_LINE.test(value));
     if (isBelowTable) remarks.warn({ sheet, row: row.number, code: 'row_skipped', value });
     return !isBelowTable;
   });
@@ -128,7 +134,7 @@ function tableOf({ rows }: Sheet, sheet: string | undefined, remarks: Remarks): 
 
 /** A dash is how offices write "none". */
 export const valueIn = (cells: readonly string[], index: number): string =>
-  (cells[index] ?? '').replace(/^([-–—]+|n\/a|null)$/i, '');
+  (cells[index] ?? '').replace(/^([-–—]+|n\/a|nan|null)$/i, '');
 
 export interface ImportFile {
   tables: Table[];

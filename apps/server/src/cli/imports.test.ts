@@ -1,0 +1,34 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { testCli } from '../../test/cli';
+import { pdfQrCodes, samplePath } from '../../test/documents';
+
+test('a school starts from its own files on the command line', { timeout: 180_000 }, async () => {
+  const { run, dataDir } = await testCli({ PUBLIC_URL: 'https://portal.example.sch.id' });
+  await run('init', '--name', 'Pesantren Uji', '--admin-phone', '081234567890');
+  const [huge, slips] = [join(dataDir, 'huge.csv'), join(dataDir, 'slips.pdf')];
+  writeFileSync(huge, Buffer.alloc(11 * 2 ** 20, 'a'));
+
+  const [dry, faulty, tooLarge] = await Promise.all([
+    run('import', 'students', samplePath('roster-formatted-numbers.xlsx'), '--dry-run'),
+    run('import', 'students', samplePath('roster-faults.csv')),
+    run('import', 'students', huge),
+  ]);
+  expect(dry).toMatchObject({ exitCode: 0, json: { added: 5, dryRun: true } });
+  expect(faulty).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/Row 3.*\nRow 4.*\nRow 5/) });
+  expect(tooLarge).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('10 MB') });
+
+  expect((await run('import', 'students', samplePath('roster-excel-indonesia.csv'))).json.added).toBe(5);
+  const [grades, codes] = await Promise.all([
+    run('import', 'grades', samplePath('grades-ledger.csv'), '--term', '2026/2027-1'),
+    run('link-codes', '--class', 'VII-B', '--pdf', slips),
+  ]);
+  expect(grades.json.added).toBe(7);
+  expect(codes.json.map(({ studentNo }) => studentNo)).toEqual(['0025001', '0025002']);
+  expect(await pdfQrCodes(readFileSync(slips))).toEqual(
+    codes.json.map(
+      ({ studentNo, code }) => `https://portal.example.sch.id/app/link?studentNo=${studentNo}&code=${code}`,
+    ),
+  );
+});
