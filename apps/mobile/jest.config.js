@@ -8,6 +8,7 @@ const compiled = [
   '@shopify/flash-list',
   'standard-navigation',
   'adhan',
+  'uuid',
 ];
 
 module.exports = {

@@ -8,6 +8,8 @@ import { t } from '../locales/translate';
 import { signOut } from '../services/account';
 import { forgetStudent } from '../services/answers';
 import { stayCurrent } from '../services/live';
+import { keepRosters } from '../services/rosters';
+import { keepSending } from '../services/sendQueue';
 import { useSession } from '../stores/session';
 import { followStudents } from '../stores/switcher';
 import { colors, space } from '../theme';
@@ -18,6 +20,8 @@ export function SignedIn() {
   const loaded = useResource('getMe', {});
   const me = useSession((session) => session.me);
   useEffect(stayCurrent, []);
+  useEffect(keepSending, []);
+  useEffect(() => keepRosters(me), [me]);
 
   useLayoutEffect(() => {
     if (!loaded.data) return;

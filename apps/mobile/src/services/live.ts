@@ -16,6 +16,7 @@ const isDeskList = (name: EndpointName) => typeof endpoints[name].access === 'ob
 onServerEvent('student:changed', ({ studentId }) =>
   refreshAnswers((name, input) => (input.studentId ? input.studentId === studentId : isDeskList(name))),
 );
+onServerEvent('permits:changed', () => refreshAnswers(isDeskList));
 for (const event of ['me:changed', 'flags:changed', 'payment:update', 'permit:late'] as const)
   onServerEvent(event, () => refreshAnswers());
 for (const event of ['notice:new', 'announcement:new'] as const)

@@ -1,3 +1,123 @@
+import { studentGrants } from '@pesantren/contract';
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
+import DoorOpenIcon from 'lucide-react-native/icons/door-open';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
+import LibraryIcon from 'lucide-react-native/icons/library';
+import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
+import TentIcon from 'lucide-react-native/icons/tent';
+import {
+  ActivitiesScreen,
+  ActivityCorrectionScreen,
+  NewActivityScreen,
+} from '../../screens/staff/ActivityScreens';
+import { ClinicFormScreen, ClinicScreen } from '../../screens/staff/ClinicScreens';
+import { GateFormScreen, GateLogScreen } from '../../screens/staff/GateScreens';
+import { JournalFormScreen, JournalScreen } from '../../screens/staff/JournalScreens';
+import { KnownJuzScreen } from '../../screens/staff/KnownJuzScreen';
+import { LoanFormScreen, LoansScreen } from '../../screens/staff/LoanScreens';
+import { MentoringFormScreen, MentoringScreen } from '../../screens/staff/MentoringScreens';
+import { OutboxPrompt } from '../../screens/staff/OutboxPrompt';
+import { OutboxScreen } from '../../screens/staff/OutboxScreen';
+import { PermitDeskScreen } from '../../screens/staff/PermitDeskScreen';
+import { DeskPermitFormScreen, PermitRejectionScreen } from '../../screens/staff/PermitFormScreens';
+import { RecitationFormScreen } from '../../screens/staff/RecitationFormScreen';
+import { RecitationLogScreen } from '../../screens/staff/RecitationLogScreen';
+import { RecitersScreen } from '../../screens/staff/RecitersScreen';
+import { RollScreen } from '../../screens/staff/RollScreen';
+import { ScoreSheetScreen } from '../../screens/staff/ScoreSheetScreen';
 import type { RouteTable } from '../route';
 
-export const staffRoutes = {} satisfies RouteTable;
+const { writeAttendance, writeRecitation, writeAcademic, writeActivities, mentor } = studentGrants;
+const { passGate, decidePermit, writeHealth, logGate, lend } = studentGrants;
+const writeJournal = { roles: ['teacher'], feature: 'journals' } as const;
+
+export const staffRoutes = {
+  Roll: {
+    ...writeAttendance,
+    screen: RollScreen,
+    path: 'staff/roll',
+    tool: { group: 'teaching', label: 'staff.roll.title', icon: ClipboardCheckIcon, order: 10 },
+  },
+
+  Reciters: {
+    ...writeRecitation,
+    screen: RecitersScreen,
+    path: 'staff/recitations',
+    tool: { group: 'teaching', label: 'staff.recitation.title', icon: BookOpenIcon, order: 20 },
+  },
+  RecitationForm: { ...writeRecitation, screen: RecitationFormScreen },
+  RecitationLog: { ...writeRecitation, screen: RecitationLogScreen },
+  KnownJuz: { ...writeRecitation, screen: KnownJuzScreen },
+
+  ScoreSheet: {
+    ...writeAcademic,
+    screen: ScoreSheetScreen,
+    path: 'staff/scores',
+    tool: { group: 'teaching', label: 'staff.scores.title', icon: GraduationCapIcon, order: 30 },
+  },
+
+  GroupActivities: {
+    ...writeActivities,
+    screen: ActivitiesScreen,
+    path: 'staff/activities',
+    tool: { group: 'teaching', label: 'staff.activity.title', icon: TentIcon, order: 40 },
+  },
+  NewActivity: { ...writeActivities, screen: NewActivityScreen },
+  ActivityCorrection: { ...writeActivities, screen: ActivityCorrectionScreen },
+
+  Journal: {
+    ...writeJournal,
+    screen: JournalScreen,
+    path: 'staff/journal',
+    tool: { group: 'teaching', label: 'staff.journal.title', icon: NotebookPenIcon, order: 50 },
+  },
+  JournalForm: { ...writeJournal, screen: JournalFormScreen },
+
+  Mentoring: {
+    ...mentor,
+    screen: MentoringScreen,
+    path: 'staff/mentoring',
+    tool: { group: 'teaching', label: 'staff.mentoring.title', icon: HeartHandshakeIcon, order: 60 },
+  },
+  MentoringForm: { ...mentor, screen: MentoringFormScreen },
+
+  PermitDesk: {
+    ...passGate,
+    screen: PermitDeskScreen,
+    path: 'staff/permits',
+    tool: { group: 'care', label: 'staff.permit.title', icon: DoorOpenIcon, order: 10 },
+  },
+  DeskPermitForm: { ...decidePermit, screen: DeskPermitFormScreen },
+  PermitRejection: { ...decidePermit, screen: PermitRejectionScreen },
+
+  Clinic: {
+    ...writeHealth,
+    screen: ClinicScreen,
+    path: 'staff/clinic',
+    tool: { group: 'care', label: 'staff.clinic.title', icon: StethoscopeIcon, order: 20 },
+  },
+  ClinicForm: { ...writeHealth, screen: ClinicFormScreen },
+
+  GateLog: {
+    ...logGate,
+    screen: GateLogScreen,
+    path: 'staff/gate',
+    tool: { group: 'care', label: 'staff.gate.title', icon: ShieldCheckIcon, order: 30 },
+  },
+  GateForm: { ...logGate, screen: GateFormScreen },
+
+  Loans: {
+    ...lend,
+    screen: LoansScreen,
+    path: 'staff/loans',
+    tool: { group: 'care', label: 'staff.loan.title', icon: LibraryIcon, order: 40 },
+  },
+  LoanForm: { ...lend, screen: LoanFormScreen },
+
+  // Open to everyone: entries can outlast the role that they were made in.
+  Outbox: { screen: OutboxScreen, path: 'staff/unsent', homeCard: { component: OutboxPrompt, order: -100 } },
+} satisfies RouteTable;

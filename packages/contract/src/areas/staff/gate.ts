@@ -6,12 +6,13 @@ import { searchable } from './fields';
 
 export const gateDirections = ['in', 'out'] as const;
 
-const passingFields = {
-  studentId: optional(id),
-  visitorName: optional(label),
-  direction: oneOf(gateDirections),
-  at: instant,
-  note: optional(remark),
+const movement = { direction: oneOf(gateDirections), at: instant, note: optional(remark) };
+const passingFields = { studentId: optional(id), visitorName: optional(label), ...movement };
+
+/** The two forms that an entry takes. */
+export const gatePassing = {
+  ofStudent: object({ studentId: id, ...movement }),
+  ofVisitor: object({ visitorName: label, ...movement }),
 };
 
 function namesOnePerson<T extends { studentId?: string; visitorName?: string }>(entry: T): T {

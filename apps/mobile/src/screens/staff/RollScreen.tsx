@@ -1,0 +1,175 @@
+import {
+  type AttendanceStatus,
+  attendanceStatuses,
+  attendanceTotals,
+  isCalendarDate,
+  rollMoment,
+  sessionAt,
+} from '@pesantren/contract';
+import CheckCheckIcon from 'lucide-react-native/icons/check-check';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import { useCallback, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Rows } from '../../components/Card';
+import { Labelled } from '../../components/form/Labelled';
+import { DateInput } from '../../components/inputs/DateInput';
+import { Select } from '../../components/inputs/Select';
+import { Grid } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { useMe } from '../../hooks/useMe';
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { schoolToday, serverNow } from '../../services/clock';
+import { enqueue } from '../../services/sendQueue';
+import { useEntriesAfter } from '../../stores/outbox';
+import { attendanceLetter, dotted } from '../../utils/recordText';
+import { weekdayDateText } from '../../utils/timeText';
+import { OutboxPrompt } from './OutboxPrompt';
+import { RemoveButton } from './RemoveButton';
+import { type RollDraft, type RollLine, rollLines } from './rollLines';
+import { RollRow } from './RollRow';
+import { useDraftGuard } from './useDraftGuard';
+import { type OwnGroups, useGroupChoice } from './useGroupChoice';
+import { useMayCorrect } from './useMayCorrect';
+import { useRollSheet } from './useRollSheet';
+import { WithGroups } from './WithGroups';
+
+const untouched: RollDraft = { taps: {} };
+
+/** `28 hadir, 1 sakit, 1 izin` */
+function tallyText(lines: readonly RollLine[]): string {
+  const totals = attendanceTotals(lines.flatMap(({ status }) => (status ? { status } : [])));
+  return attendanceStatuses
+    .filter((status) => totals[status])
+    .map((status) => `${totals[status]} ${t(`records.attendance.${status}`).toLowerCase()}`)
+    .join(', ');
+}
+
+function dateFaultOf(date: string): string | undefined {
+  if (!isCalendarDate(date)) return t('fault.bad_date');
+  return date > schoolToday() ? t('fault.in_future') : undefined;
+}
+
+function Roll({ groups }: { groups: OwnGroups }) {
+  const { school } = useMe();
+  const now = useNow();
+  const mayCorrect = useMayCorrect();
+  // The roll follows the clock until the teacher chooses or marks something.
+  const [pinned, pin] = useState<{ date: string; sessionKey?: string }>();
+  const { date, sessionKey } = pinned ?? { date: schoolToday(), sessionKey: sessionAt(now, school)?.key };
+  const [draft, setDraft] = useState(untouched);
+  if (!pinned && draft !== untouched) pin({ date, sessionKey });
+
+  const session = school.sessions.find(({ key }) => key === sessionKey);
+  const isHalaqah = /halaqah/i.test(session?.name ?? '');
+  const { group, picker } = useGroupChoice(groups, `roll ${sessionKey}`, isHalaqah ? 'halaqah' : 'class');
+
+  const dateFault = dateFaultOf(date);
+  const sheet = useRollSheet(group, dateFault ? undefined : date);
+  const queued = useEntriesAfter(sheet.updatedAt).flatMap((entry) =>
+    entry.kind === 'roll' ? entry.marks : [],
+  );
+  const roll = session &&
+    !dateFault && { date, session: session.key, moment: rollMoment(date, session, now, school) };
+  const lines =
+    roll && sheet.data ? rollLines(sheet.data, [...sheet.data.marks, ...queued], roll, draft, now) : [];
+  const marks = lines.flatMap(({ student, change }) =>
+    change ? { ...change, studentName: student.name } : [],
+  );
+  const ownMarks =
+    sheet.data?.marks.filter((mark) => mark.session === sessionKey && mayCorrect(mark.recordedBy)) ?? [];
+  const leavingDraft = useDraftGuard(draft !== untouched && marks.length > 0, () => setDraft(untouched));
+
+  const tally = tallyText(lines);
+
+  const tap = useCallback((studentId: string, status: AttendanceStatus) => {
+    const markedAt = serverNow();
+    setDraft((before) => ({ ...before, taps: { ...before.taps, [studentId]: { status, markedAt } } }));
+  }, []);
+
+  const save = useAction(() => {
+    setDraft(untouched);
+    return enqueue({ kind: 'roll', groupName: group.name, marks });
+  });
+
+  return (
+    <Screen
+      title={t('staff.roll.of', { name: group.name })}
+      subtitle={dotted(session?.name, !dateFault && weekdayDateText(date))}
+      resource={sheet}
+      footer={
+        marks.length ? (
+          <Button label={dotted(t('common.save'), tally)} onPress={save.run} />
+        ) : (
+          tally !== '' && <Callout icon={CircleCheckIcon} text={dotted(t('common.saved'), tally)} />
+        )
+      }
+    >
+      <OutboxPrompt />
+      <Grid>
+        <Select {...picker} onChange={leavingDraft(picker.onChange)} />
+        <Select
+          label={t('staff.roll.session')}
+          choices={school.sessions.map(({ key, name }) => ({ value: key, label: name }))}
+          value={sessionKey}
+          onChange={leavingDraft((key: string) => pin({ date, sessionKey: key }))}
+        />
+      </Grid>
+      <Labelled error={dateFault}>
+        <DateInput
+          label={t('staff.date')}
+          mode="date"
+          value={date}
+          onChange={leavingDraft((day: string) => pin({ date: day, sessionKey }))}
+        />
+      </Labelled>
+      {roll && (
+        <Loaded resource={sheet}>
+          {() => (
+            <>
+              {sheet.lacksMarks && <Callout tone="waiting" text={t('staff.roll.lacksMarks')} />}
+              <Button
+                kind="outline"
+                icon={CheckCheckIcon}
+                label={t('staff.roll.allPresent')}
+                disabled={lines.every(({ status }) => status)}
+                onPress={() => setDraft({ ...draft, allPresentAt: serverNow() })}
+              />
+              <Rows>
+                {lines.map(({ change, ...line }) => (
+                  <RollRow key={line.student.id} {...line} onTap={tap} />
+                ))}
+              </Rows>
+              <Text variant="caption" isCentred>
+                {dotted(
+                  ...attendanceStatuses.map(
+                    (status) => `${attendanceLetter(status)} = ${t(`records.attendance.${status}`)}`,
+                  ),
+                )}
+              </Text>
+              {ownMarks.length > 0 && (
+                <RemoveButton
+                  label={t('staff.roll.remove', { count: ownMarks.length })}
+                  remove={() =>
+                    Promise.all(
+                      ownMarks.map(({ studentId }) =>
+                        api.removeMark({ studentId, date, session: roll.session }),
+                      ),
+                    )
+                  }
+                />
+              )}
+            </>
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}
+
+export const RollScreen = () => <WithGroups title={t('staff.roll.title')} tool={Roll} />;

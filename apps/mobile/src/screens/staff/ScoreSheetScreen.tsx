@@ -1,0 +1,187 @@
+import {
+  activeTerm,
+  parseScore,
+  previousTerm,
+  score,
+  type ScoreLine,
+  shape,
+  validate,
+} from '@pesantren/contract';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { Pill } from '../../components/Badges';
+import { Button } from '../../components/Button';
+import { Rows } from '../../components/Card';
+import { Labelled } from '../../components/form/Labelled';
+import { Select } from '../../components/inputs/Select';
+import { TextBox } from '../../components/inputs/TextBox';
+import { Grid } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Placeholder } from '../../components/Placeholder';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useMe } from '../../hooks/useMe';
+import { useOpener } from '../../hooks/useMenu';
+import { useResource } from '../../hooks/useResource';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { schoolToday } from '../../services/clock';
+import { showToast } from '../../stores/overlays';
+import { radii, sizes, space } from '../../theme';
+import { faultText } from '../../utils/errorText';
+import { dotted, scoreText, termText } from '../../utils/recordText';
+import { useDraftGuard } from './useDraftGuard';
+import { type OwnGroups, useGroupChoice, useRememberedChoice } from './useGroupChoice';
+import { useMayCorrect } from './useMayCorrect';
+import { WithGroups } from './WithGroups';
+
+const scoreOrNone = shape.nullable(score);
+
+/** A cleared box removes the score. */
+const readScore = (typed: string) => validate(scoreOrNone, typed.trim() ? (parseScore(typed) ?? NaN) : null);
+
+function ScoreSheet({ groups }: { groups: OwnGroups }) {
+  const { school } = useMe();
+  const mayCorrect = useMayCorrect();
+  const { group, picker } = useGroupChoice(groups, 'scores');
+  const [chosenSubject, chooseSubject] = useRememberedChoice('subject');
+  const subject = school.subjects.find((name) => name === chosenSubject) ?? school.subjects[0];
+  const thisTerm = activeTerm(school, schoolToday());
+  const [term, setTerm] = useState(thisTerm);
+  const sheet = useResource('getScoreSheet', subject ? { ...group, subject, term } : null);
+
+  const [typed, setTyped] = useState<Record<string, string>>({});
+  const boxes = useRef<(TextInput | null)[]>([]);
+  const lines = sheet.data?.items ?? [];
+  const textOf = (line: ScoreLine) =>
+    typed[line.student.id] ?? (line.score === null ? '' : scoreText(line.score));
+  const changed = lines.filter((line) => readScore(textOf(line)).value !== line.score);
+  const leavingDraft = useDraftGuard(changed.length > 0, () => setTyped({}));
+
+  const save = useAction(async (savedSubject: string) => {
+    const faulty = lines.findIndex((line) => readScore(textOf(line)).faults);
+    if (faulty >= 0) {
+      boxes.current[faulty]?.focus();
+      return showToast(t('common.checkFields'), { isFailure: true });
+    }
+    const scores = changed.map((line) => ({
+      studentId: line.student.id,
+      score: readScore(textOf(line)).value ?? null,
+    }));
+    await api.saveGrades({ subject: savedSubject, term, scores });
+    await sheet.reload();
+    // What was typed meanwhile is still to be saved.
+    setTyped((now) => Object.fromEntries(Object.entries(now).filter(([id, text]) => text !== typed[id])));
+    showToast(t('common.saved'));
+  });
+
+  function renderLine(line: ScoreLine, index: number) {
+    const { id, name, studentNo } = line.student;
+    const [fault] = Object.values(readScore(textOf(line)).faults ?? {});
+    const isOwn = !line.teacherId || mayCorrect(line.teacherId);
+    const box = (
+      <TextBox
+        ref={(input) => void (boxes.current[index] = input)}
+        label={name}
+        value={textOf(line)}
+        onChangeText={(text) => setTyped((before) => ({ ...before, [id]: text }))}
+        onSubmitEditing={() =>
+          boxes.current
+            .slice(index + 1)
+            .find(Boolean)
+            ?.focus()
+        }
+        submitBehavior="submit"
+        enterKeyHint="next"
+        inputMode="decimal"
+        selectTextOnFocus
+        isInvalid={Boolean(fault)}
+        style={styles.box}
+      />
+    );
+    return (
+      <View key={id} style={fault && styles.faulty}>
+        <Labelled error={fault && faultText(fault)}>
+          <Row
+            title={name}
+            caption={isOwn ? studentNo : t('staff.scores.byColleague')}
+            trailing={isOwn ? box : <Pill tone="neutral" label={textOf(line)} />}
+          />
+        </Labelled>
+      </View>
+    );
+  }
+
+  const terms = [thisTerm, previousTerm(thisTerm), previousTerm(previousTerm(thisTerm))];
+  return (
+    <Screen
+      title={t('staff.scores.title')}
+      subtitle={dotted(group.name, subject, termText(term))}
+      resource={subject ? sheet : undefined}
+      footer={
+        subject &&
+        changed.length > 0 && (
+          <Button
+            label={t('staff.scores.save', { count: changed.length })}
+            isBusy={save.isBusy}
+            onPress={() => save.run(subject)}
+          />
+        )
+      }
+    >
+      <Grid>
+        <Select {...picker} onChange={leavingDraft(picker.onChange)} />
+        <Select
+          label={t('staff.scores.subject')}
+          choices={school.subjects.map((name) => ({ value: name, label: name }))}
+          value={subject}
+          onChange={leavingDraft(chooseSubject)}
+        />
+      </Grid>
+      <Select
+        label={t('staff.scores.term')}
+        choices={terms.map((value) => ({ value, label: termText(value) }))}
+        value={term}
+        onChange={leavingDraft<string>(setTerm)}
+      />
+      <AssessmentLinks />
+      {subject ? (
+        <Loaded resource={sheet}>{() => <Rows>{lines.map(renderLine)}</Rows>}</Loaded>
+      ) : (
+        <Placeholder
+          icon={GraduationCapIcon}
+          title={t('staff.scores.noSubjects')}
+          text={t('staff.scores.noSubjectsHint')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function AssessmentLinks() {
+  const openImport = useOpener('GradeImport');
+  const openNotes = useOpener('HomeroomNotes');
+  return (
+    <Grid>
+      {openImport && <Button kind="outline" isSmall label={t('staff.scores.import')} onPress={openImport} />}
+      {openNotes && (
+        <Button kind="outline" isSmall label={t('staff.scores.homeroomNotes')} onPress={openNotes} />
+      )}
+    </Grid>
+  );
+}
+
+export const ScoreSheetScreen = () => <WithGroups title={t('staff.scores.title')} tool={ScoreSheet} />;
+
+const styles = StyleSheet.create({
+  faulty: { paddingBottom: space.m },
+  box: {
+    width: 88,
+    minHeight: sizes.target,
+    paddingHorizontal: space.s,
+    borderRadius: radii.tile,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,61 @@
+import {
+  type AttendanceStatus,
+  later,
+  type Mark,
+  type RollSheet,
+  type Student,
+  suggestedStatus,
+} from '@pesantren/contract';
+
+export type Tap = Pick<Mark, 'status' | 'markedAt'>;
+export type RollKey = Pick<Mark, 'date' | 'session'>;
+
+/** What the teacher has done since the last save. */
+export interface RollDraft {
+  taps: Record<string, Tap>;
+  /** Kept apart from the taps, so that a mark or suggestion that arrives afterwards still goes first. */
+  allPresentAt?: string;
+}
+
+export interface RollLine {
+  student: Student;
+  status?: AttendanceStatus;
+  isSuggested: boolean;
+  /** What a save would send for this student. */
+  change?: Mark;
+}
+
+export function rollLines(
+  { students, absences }: RollSheet,
+  marks: readonly Mark[],
+  roll: RollKey & { moment: string },
+  { taps, allPresentAt }: RollDraft,
+  now: string,
+): RollLine[] {
+  const { date, session, moment } = roll;
+  const inTapOrder = marks
+    .filter((mark) => mark.date === date && mark.session === session)
+    .sort((a, b) => Date.parse(a.markedAt) - Date.parse(b.markedAt));
+  const saved = new Map(inTapOrder.map((mark) => [mark.studentId, mark]));
+
+  return students.map((student): RollLine => {
+    const [mark, tap] = [saved.get(student.id), taps[student.id]];
+    const changeTo = (status: AttendanceStatus, markedAt: string, isSuggested = false) => ({
+      student,
+      status,
+      isSuggested,
+      change: { studentId: student.id, date, session, status, markedAt },
+    });
+    // A tap that corrects the mark on screen came after it, whatever two phones' clocks say.
+    if (tap && tap.status !== mark?.status)
+      return changeTo(
+        tap.status,
+        mark && mark.markedAt >= tap.markedAt ? later(mark.markedAt, 1) : tap.markedAt,
+      );
+    if (mark) return { student, status: mark.status, isSuggested: false };
+
+    const suggestion = suggestedStatus(student, absences, moment);
+    if (suggestion) return changeTo(suggestion, now, true);
+    return allPresentAt ? changeTo('present', allPresentAt) : { student, isSuggested: false };
+  });
+}

@@ -1,0 +1,23 @@
+import type { Group, RollSheet } from '@pesantren/contract';
+import { type Resource, useResource } from '../../hooks/useResource';
+
+/**
+ * A group's sheet for a date. The latest sheet is always on the phone, so without signal its students
+ * stand in for those of any other day; `lacksMarks` then says that the server's marks are unknown.
+ */
+export function useRollSheet(
+  group: Group,
+  date: string | undefined,
+): Resource<RollSheet> & { lacksMarks?: boolean } {
+  const latest = useResource('getRollSheet', group);
+  const isOtherDay = date !== undefined && latest.data !== undefined && latest.data.date !== date;
+  const dated = useResource('getRollSheet', isOtherDay ? { ...group, date } : null);
+  if (!isOtherDay || !latest.data) return latest;
+  // A new day need not wait for a request that may take long to fail.
+  if (dated.data || (!dated.error && date < latest.data.date)) return dated;
+  return {
+    ...dated,
+    data: { ...latest.data, date, marks: [] },
+    lacksMarks: Boolean(dated.error),
+  };
+}

@@ -1,0 +1,142 @@
+import { DAY_MS } from '@pesantren/contract';
+import { getRandomBytes } from 'expo-crypto';
+import { v7 } from 'uuid';
+import { t } from '../locales/translate';
+import { useConnection } from '../stores/connection';
+import { countRefused, isUnsent, type OutboxEntry, type Submission, useOutbox } from '../stores/outbox';
+import { showToast } from '../stores/overlays';
+import { api } from './api';
+import { CallError } from './callError';
+import { serverNow } from './clock';
+
+const RETRY_MS = 30_000;
+const KEEP_SENT_MS = 2 * DAY_MS;
+// With good signal an entry is gone by then, and the bar never pushes the screen down.
+const COUNT_DELAY_MS = 700;
+
+const entries = () => useOutbox.getState().entries;
+
+let lastIdMs = 0;
+
+/** Ids sort in the order of entry, even if the clock is put back, since they order the recitations of one day. */
+function newEntryId(): string {
+  lastIdMs = Math.max(lastIdMs + 1, Date.parse(serverNow()));
+  return v7({ msecs: lastIdMs, random: getRandomBytes(16) });
+}
+
+async function store(all: OutboxEntry[]): Promise<void> {
+  const kept = all.filter(({ sentAtMs = Infinity }) => sentAtMs > Date.now() - KEEP_SENT_MS);
+  // A phone that can't store them can still send them from memory.
+  await Promise.allSettled([useOutbox.setState({ entries: kept })]);
+}
+
+async function replace(id: string, successors: OutboxEntry[]): Promise<void> {
+  // Its user may have signed out while it was on its way.
+  if (entries().some((entry) => entry.id === id))
+    await store(entries().flatMap((entry) => (entry.id === id ? successors : entry)));
+}
+
+/** Both are safe to repeat: a mark carries the time of its tap, and a recitation its id. */
+const post = (entry: OutboxEntry) =>
+  entry.kind === 'roll'
+    ? api.markAttendance({ marks: entry.marks.map(({ studentName, ...mark }) => mark) })
+    : api.addRecitation({ ...entry.recitation, id: entry.id });
+
+/** An expired sign-in or a busy server says nothing about the entry. */
+const isRefusal = (error: unknown): error is CallError =>
+  error instanceof CallError &&
+  error.status >= 400 &&
+  error.status < 500 &&
+  ![401, 408, 429].includes(error.status);
+
+/** A student who has changed class since the roll was taken must not hold back the others' marks. */
+function afterRefusal(entry: OutboxEntry, { code, status, details }: CallError): OutboxEntry[] {
+  const refusal = { code, status, details };
+  if (entry.kind !== 'roll' || !details.studentId) return [{ ...entry, refusal }];
+  return [
+    { ...entry, refusal, marks: entry.marks.filter(({ studentId }) => studentId === details.studentId) },
+    {
+      ...entry,
+      id: newEntryId(),
+      marks: entry.marks.filter(({ studentId }) => studentId !== details.studentId),
+    },
+  ].filter(({ marks }) => marks.length);
+}
+
+async function sendInOrder(): Promise<void> {
+  const tried = new Set<string>();
+  const next = () => entries().find((entry) => isUnsent(entry) && !entry.refusal && !tried.has(entry.id));
+  for (let entry = next(); entry; entry = next()) {
+    tried.add(entry.id);
+    try {
+      await post(entry);
+      await replace(entry.id, [{ ...entry, sentAtMs: Date.now() }]);
+    } catch (error) {
+      if (isRefusal(error)) {
+        await replace(entry.id, afterRefusal(entry, error));
+        showToast(t('staff.outbox.refused', { count: countRefused(entries()) }), { isFailure: true });
+      } else if (!useConnection.getState().isOnline) return;
+    }
+  }
+}
+
+let round: Promise<void> | undefined;
+let isRoundDue = false;
+
+/** One round runs at a time. A call during it earns another, since the signal may have returned meanwhile. */
+export function sendWaiting(): Promise<void> {
+  isRoundDue = true;
+  return (round ??= (async () => {
+    while (isRoundDue) {
+      isRoundDue = false;
+      await sendInOrder();
+    }
+    round = undefined;
+  })());
+}
+
+/** Tries the refused entries too: the office may have put right what stood in their way. */
+export async function sendEverything(): Promise<void> {
+  await store(entries().map(({ refusal, ...entry }) => entry));
+  await sendWaiting();
+  if (entries().some((entry) => isUnsent(entry) && !entry.refusal))
+    showToast(t('staff.outbox.stillWaiting'), { isFailure: true });
+}
+
+/** Resolves once the entry is safe on the phone. Sending follows by itself. */
+export async function enqueue(submission: Submission): Promise<void> {
+  await store([...entries(), { ...submission, id: newEntryId() }]);
+  showToast(t(useConnection.getState().isOnline ? 'common.saved' : 'staff.outbox.savedOnPhone'));
+  void sendWaiting();
+}
+
+export const discardEntry = (id: string) => replace(id, []);
+
+/** Sends what waits whenever the server can be reached, and keeps its count. Returns the function that stops. */
+export function keepSending(): () => void {
+  let delay: ReturnType<typeof setTimeout> | undefined;
+  const unsentCount = () => entries().filter(isUnsent).length;
+  const publishCount = () =>
+    useConnection.setState({ unsent: { count: unsentCount(), send: sendEverything } });
+
+  const stopCounting = useOutbox.subscribe(() => {
+    const { isOnline, unsent } = useConnection.getState();
+    clearTimeout(delay);
+    if (isOnline && !unsent?.count) delay = setTimeout(publishCount, COUNT_DELAY_MS);
+    else publishCount();
+  });
+  const stopWatching = useConnection.subscribe((now, before) => {
+    if (now.isOnline && !before.isOnline) void sendWaiting();
+  });
+  const retries = setInterval(sendWaiting, RETRY_MS);
+  publishCount();
+  void sendWaiting();
+
+  return () => {
+    stopCounting();
+    stopWatching();
+    clearTimeout(delay);
+    clearInterval(retries);
+    useConnection.setState({ unsent: undefined });
+  };
+}
