@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { testSchool } from '.';
+import { moneySchool } from './money';
 
 export const blankImage = (width = 64, height = 40) =>
   sharp({ create: { width, height, channels: 3, background: 'steelblue' } });
@@ -39,15 +39,23 @@ export async function submitForm(parent, fields) {
 
 /** A school whose admission is open, with a verified parent who has no child there yet. */
 export async function admissionSchool(period) {
-  const school = await testSchool();
-  const admin = await school.addUser({ roles: ['admin'] });
+  const { school, admin, finance, addPayer, pay } = await moneySchool();
   const { id: periodId } = await admin.addAdmissionPeriod({ ...january, ...period });
-  return {
-    school,
-    admin,
-    periodId,
-    parent: await school.addUser({ name: 'Lilis Suryani', identityStatus: 'verified' }),
-  };
+  const parent = await addPayer({ name: 'Lilis Suryani' });
+  const startFee = (targetId, amount, payer = parent) =>
+    pay({ purpose: 'admission', targetId, amount }, payer);
+  const confirm = ({ id }) => finance.confirmPayment({ id }).then(() => finance.getPayment({ id }));
+  const payFee = async (...fee) => confirm(await startFee(...fee));
+
+  async function acceptForm(fields) {
+    const id = await submitForm(parent, fields);
+    await payFee(id, january.fee);
+    for (const status of ['in_selection', 'accepted']) await admin.decideApplication({ id, status });
+    return id;
+  }
+  return { school, admin, finance, periodId, parent, addPayer, startFee, confirm, payFee, acceptForm };
 }
+
+export const program = { title: 'Wakaf asrama', target: 1_000_000, endsAt: '2027-01-31', active: true };
 
 export const storedFiles = ({ db }) => db.selectFrom('files').select('id').execute();

@@ -72,14 +72,15 @@ async function changeClass(
   return { students: ids.length };
 }
 
+export async function addStudent(work: Work, input: InputOf<'addStudent'>) {
+  const student = newStudent({ ...input, nisn: input.nisn || null });
+  await work.db.insertInto('students').values(student).execute().catch(onDuplicate('student_no_taken'));
+  await announceChange(work, [student.id], 'student.added');
+  return student;
+}
+
 export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> = {
-  addStudent: ({ input, write }) =>
-    write(async (work) => {
-      const student = newStudent({ ...input, nisn: input.nisn || null });
-      await work.db.insertInto('students').values(student).execute().catch(onDuplicate('student_no_taken'));
-      await announceChange(work, [student.id], 'student.added');
-      return student;
-    }),
+  addStudent: ({ input, write }) => write((work) => addStudent(work, input)),
 
   async getStudent({ db, student }) {
     const { nisn } = await db

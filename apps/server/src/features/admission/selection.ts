@@ -7,7 +7,7 @@ import { found, Refusal } from '../../platform/errors';
 import type { Work } from '../../platform/work';
 import { addGuardian } from '../links/guardians';
 import { sendNotice } from '../notices/send';
-import { addStudent } from '../students/add';
+import { addStudent } from '../admin/roster';
 import { moveApplication } from './moves';
 import { lockApplication, selectApplications, updateApplication, withDetails } from './queries';
 

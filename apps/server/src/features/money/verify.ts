@@ -49,6 +49,14 @@ const checks = {
     where not case when p.id is null then b.status in ('unpaid', 'void')
       when ${isOpen} then b.status = 'pending'
       else p.status = 'paid' and b.status = 'paid' end`,
+
+  'Donation program ID shows a total that is not the sum of its donations.': sql`
+    select id from "donationPrograms" d
+    where collected <> (select coalesce(sum("appliedAmount"), 0) from payments p where p."targetId" = d.id)`,
+
+  'Application ID has a fee that was taken twice.': sql`
+    select "targetId" as id from payments where purpose = 'admission' and "appliedAmount" > 0
+    group by "targetId", variant having count(*) > 1`,
 };
 
 /** What is wrong in the school's money, as sentences. Empty when every rupiah is accounted for. */

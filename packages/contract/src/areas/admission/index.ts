@@ -23,7 +23,6 @@ export const admissionErrors = {
   fee_unpaid: [409, 'A fee has not been paid yet.'],
   no_fee_due: [409, 'This application has no fee to pay now.'],
   already_enrolled: [409, 'The applicant is already enrolled as a student.'],
-  student_no_taken: [409, 'Another student has this number.'],
   period_overlaps: [409, 'These dates overlap another admission period.'],
   period_in_use: [409, 'A period that has applications cannot be removed.'],
   donation_ended: [409, 'This program no longer takes donations.'],

@@ -1,2 +1,0 @@
-export { donationPurpose } from '../donations/giving';
-export { admissionPurpose } from './fees';
