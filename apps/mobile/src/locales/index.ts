@@ -1,6 +1,9 @@
 import type { ErrorCode } from '@pesantren/contract';
 import { admin, adminErrorTexts } from './admin';
 import { admission, admissionErrorTexts } from './admission';
+import { audit } from './audit';
+import { news } from './news';
+import { settings } from './settings';
 import { auth } from './auth';
 import { common } from './common';
 import { coreErrorTexts, fault } from './errors';
@@ -36,6 +39,9 @@ export const wording = {
   office,
   staff,
   admin,
+  audit,
+  news,
+  settings,
   money,
   admission,
   islamic,

@@ -19,7 +19,7 @@ onServerEvent('student:changed', ({ studentId }) =>
 onServerEvent('permits:changed', () => refreshAnswers(isDeskList));
 for (const event of ['me:changed', 'flags:changed', 'payment:update', 'permit:late'] as const)
   onServerEvent(event, () => refreshAnswers());
-for (const event of ['notice:new', 'announcement:new'] as const)
+for (const event of ['notice:new', 'announcement:new', 'announcement:changed'] as const)
   onServerEvent(event, () => refreshAnswers((_name, input) => !input.studentId));
 
 /** Unlike `refreshAnswers`, this lets a slow request finish. */

@@ -7,6 +7,9 @@ export const numberText = (value: number): string => value.toLocaleString(curren
 
 export const scoreText = (score: number): string => formatScore(score, currentLanguage());
 
+/** `0812…` for an Indonesian number. */
+export const phoneText = (phone: string): string => phone.replace(/^\+62/, '0');
+
 /** The parts that are there, with dots between. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

@@ -1,3 +1,116 @@
+import type { LucideIcon } from 'lucide-react-native';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import HistoryIcon from 'lucide-react-native/icons/history';
+import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
+import NewspaperIcon from 'lucide-react-native/icons/newspaper';
+import SchoolIcon from 'lucide-react-native/icons/school';
+import ToggleRightIcon from 'lucide-react-native/icons/toggle-right';
+import UserCogIcon from 'lucide-react-native/icons/user-cog';
+import UserXIcon from 'lucide-react-native/icons/user-x';
+import UsersIcon from 'lucide-react-native/icons/users';
+import type { TextKey } from '../../locales/translate';
+import { AuditTrailScreen } from '../../screens/admin/AuditTrailScreen';
+import { DeletionRequestsScreen, DeletionsDueCard } from '../../screens/admin/DeletionRequestsScreen';
+import { FeaturesScreen } from '../../screens/admin/FeaturesScreen';
+import { FirstStepsCard, FirstStepsScreen } from '../../screens/admin/FirstStepsScreen';
+import { RosterEntryFormScreen } from '../../screens/admin/RosterEntryFormScreen';
+import { RosterEntryScreen } from '../../screens/admin/RosterEntryScreen';
+import { RosterScreen } from '../../screens/admin/RosterScreen';
+import { SchoolDetailsScreen } from '../../screens/admin/SchoolDetailsScreen';
+import { SchoolSessionsScreen } from '../../screens/admin/SchoolSessionsScreen';
+import { SchoolSettingsScreen } from '../../screens/admin/SchoolSettingsScreen';
+import { SchoolSubjectsScreen } from '../../screens/admin/SchoolSubjectsScreen';
+import { UserFormScreen } from '../../screens/admin/UserFormScreen';
+import { UserScreen } from '../../screens/admin/UserScreen';
+import { UsersScreen } from '../../screens/admin/UsersScreen';
+import { YearEndScreen } from '../../screens/admin/YearEndScreen';
+import { AnnouncementScreen } from '../../screens/news/AnnouncementScreen';
+import { LatestNews } from '../../screens/news/LatestNews';
+import { NewsScreen } from '../../screens/news/NewsScreen';
+import { WriteAnnouncementScreen } from '../../screens/news/WriteAnnouncementScreen';
+import { ChangePinScreen } from '../../screens/settings/ChangePinScreen';
+import { OwnDeletionScreen } from '../../screens/settings/OwnDeletionScreen';
+import { OwnNameScreen } from '../../screens/settings/OwnNameScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { RouteTable } from '../route';
 
-export const adminRoutes = {} satisfies RouteTable;
+const roles = ['admin'] as const;
+
+const tool = (label: TextKey, icon: LucideIcon, order: number) =>
+  ({ group: 'admin', label, icon, order }) as const;
+
+export const adminRoutes = {
+  News: {
+    screen: NewsScreen,
+    path: 'news',
+    feature: 'news',
+    tab: { label: 'news.tab', icon: NewspaperIcon, order: 30 },
+    homeCard: { component: LatestNews, order: 10 },
+  },
+  Announcement: { screen: AnnouncementScreen, path: 'news/:id', feature: 'news' },
+  WriteAnnouncement: {
+    screen: WriteAnnouncementScreen,
+    roles,
+    feature: 'news',
+    tool: tool('news.write', MegaphoneIcon, 45),
+  },
+
+  Settings: { screen: SettingsScreen, path: 'settings' },
+  OwnName: { screen: OwnNameScreen, path: 'settings/name' },
+  ChangePin: { screen: ChangePinScreen, path: 'settings/pin' },
+  OwnDeletion: { screen: OwnDeletionScreen, path: 'settings/deletion' },
+
+  Roster: {
+    screen: RosterScreen,
+    path: 'admin/students',
+    roles,
+    tool: tool('admin.roster.title', UsersIcon, 5),
+  },
+  RosterEntry: { screen: RosterEntryScreen, path: 'admin/students/:studentId', roles },
+  RosterEntryForm: { screen: RosterEntryFormScreen, roles },
+  YearEnd: {
+    screen: YearEndScreen,
+    path: 'admin/year-end',
+    roles,
+    tool: tool('admin.yearEnd.title', GraduationCapIcon, 100),
+  },
+
+  Users: {
+    screen: UsersScreen,
+    path: 'admin/users',
+    roles,
+    tool: tool('admin.users.title', UserCogIcon, 35),
+  },
+  User: { screen: UserScreen, path: 'admin/users/:id', roles },
+  UserForm: { screen: UserFormScreen, roles },
+
+  FirstSteps: {
+    screen: FirstStepsScreen,
+    path: 'admin/first-steps',
+    roles,
+    homeCard: { component: FirstStepsCard, order: -100 },
+  },
+  SchoolSettings: {
+    screen: SchoolSettingsScreen,
+    path: 'admin/school',
+    roles,
+    tool: tool('admin.school.title', SchoolIcon, 110),
+  },
+  SchoolDetails: { screen: SchoolDetailsScreen, path: 'admin/school/details', roles },
+  SchoolSubjects: { screen: SchoolSubjectsScreen, path: 'admin/school/subjects', roles },
+  SchoolSessions: { screen: SchoolSessionsScreen, path: 'admin/school/sessions', roles },
+  Features: {
+    screen: FeaturesScreen,
+    path: 'admin/features',
+    roles,
+    tool: tool('admin.features.title', ToggleRightIcon, 120),
+  },
+  AuditTrail: { screen: AuditTrailScreen, roles, tool: tool('audit.title', HistoryIcon, 130) },
+  DeletionRequests: {
+    screen: DeletionRequestsScreen,
+    path: 'admin/deletions',
+    roles,
+    tool: tool('admin.deletion.title', UserXIcon, 140),
+    homeCard: { component: DeletionsDueCard, order: -90 },
+  },
+} satisfies RouteTable;

@@ -1,0 +1,44 @@
+import type { Wording } from './wording';
+
+export const settings = {
+  account: ['Akun', 'Account'],
+  numberHint: [
+    'Berganti nomor? Kantor pesantren dapat memindahkan akun Anda.',
+    'New number? The school office can move your account to it.',
+  ],
+  linkStudent: ['Hubungkan santri', 'Link a student'],
+  changePin: ['Ganti PIN', 'Change PIN'],
+  codeFirst: ['Pastikan ini Anda', 'Show that it is you'],
+  codeFirstText: [
+    'Siapkan PIN lama Anda. Kami juga mengirim kode lewat SMS ke {{phone}}.',
+    'Have your old PIN ready. We also text a code to {{phone}}.',
+  ],
+  oldPin: ['PIN lama', 'Old PIN'],
+  newPinHint: ['Akun Anda akan keluar dari HP lain.', 'Your other phones will be signed out.'],
+  banners: ['Tampilkan saat tiba', 'Show as they arrive'],
+  bannersHint: [
+    'Semua pemberitahuan tetap tersimpan di lonceng Beranda. HP tidak berbunyi saat aplikasi tertutup.',
+    'Every notice is kept under the bell on Home either way. The phone does not ring while the app is closed.',
+  ],
+  privacy: ['Privasi', 'Privacy'],
+  deletion: ['Hapus data saya', 'Delete my data'],
+  deletionText: [
+    'Pesantren menghapus data Anda dalam 30 hari. Selama belum dihapus, permintaan dapat dibatalkan.',
+    'The school deletes your data within 30 days. Until it has, you can take the request back.',
+  ],
+  erased: ['Yang dihapus', 'What is deleted'],
+  erasedText: [
+    'Akun, nama, nomor HP, data identitas, berkas, pemberitahuan dan hubungan Anda dengan santri.',
+    'Your account, name, phone number, identity details, files, notices and links to students.',
+  ],
+  kept: ['Yang tetap disimpan', 'What is kept'],
+  keptText: [
+    'Catatan dan uang santri tetap milik santri. Catatan pembayaran disimpan tanpa nama Anda.',
+    'A student’s records and money stay with the student. Payment records stay, without your name.',
+  ],
+  requestDeletion: ['Minta penghapusan', 'Request deletion'],
+  deletionQuestion: ['Minta data Anda dihapus?', 'Ask for your data to be deleted?'],
+  deletionRequested: ['Permintaan sudah diterima', 'Your request was received'],
+  deletionDue: ['Data Anda dihapus paling lambat {{date}}.', 'Your data will be deleted by {{date}}.'],
+  cancelDeletion: ['Batalkan permintaan', 'Take the request back'],
+} satisfies Wording;

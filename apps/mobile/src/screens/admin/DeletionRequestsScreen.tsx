@@ -1,0 +1,95 @@
+import { type DeletionRequest, schoolDate } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import UserXIcon from 'lucide-react-native/icons/user-x';
+import { Pill } from '../../components/Badges';
+import { Button } from '../../components/Button';
+import { Card, Rows } from '../../components/Card';
+import { Inline } from '../../components/Layout';
+import { ListScreen } from '../../components/ListScreen';
+import { Row } from '../../components/Row';
+import { useAction } from '../../hooks/useAction';
+import { usePages } from '../../hooks/usePages';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { schoolZone, serverNow } from '../../services/clock';
+import { askToConfirm, showToast } from '../../stores/overlays';
+import { dotted, phoneText } from '../../utils/recordText';
+import { dateText, inlineMomentText } from '../../utils/timeText';
+import { nameOfUser } from './words';
+
+function deadlineOf({ dueAt }: DeletionRequest) {
+  const date = dateText(schoolDate(dueAt, schoolZone()));
+  return dueAt < serverNow()
+    ? { tone: 'bad' as const, label: t('admin.deletion.overdue', { date }) }
+    : { tone: 'waiting' as const, label: t('admin.deletion.due', { date }) };
+}
+
+/** On Home while any request is open, so that its deadline is not missed. */
+export function DeletionsDueCard() {
+  const navigation = useNavigation();
+  const [nearest] = usePages('listDeletionRequests', {}).data ?? [];
+  if (!nearest) return null;
+  const { tone, label } = deadlineOf(nearest);
+  return (
+    <Rows>
+      <Row
+        icon={UserXIcon}
+        tone={tone}
+        title={t('admin.deletion.title')}
+        caption={label}
+        onPress={() => navigation.navigate('DeletionRequests')}
+      />
+    </Rows>
+  );
+}
+
+function RequestCard({ request }: { request: DeletionRequest }) {
+  const navigation = useNavigation();
+  const { id } = request;
+  const complete = useAction(async () => {
+    const question = {
+      title: t('admin.deletion.question', { name: nameOfUser(request) }),
+      text: t('admin.deletion.effect'),
+      confirmLabel: t('admin.deletion.complete'),
+      isDestructive: true,
+    };
+    if (!(await askToConfirm(question))) return;
+    await api.completeDeletion({ id });
+    showToast(t('admin.deletion.completed'));
+  });
+  return (
+    <Card>
+      <Inline>
+        <Pill {...deadlineOf(request)} />
+      </Inline>
+      <Row
+        title={nameOfUser(request)}
+        caption={dotted(
+          phoneText(request.phone),
+          t('admin.deletion.askedAt', { when: inlineMomentText(request.requestedAt) }),
+        )}
+        onPress={() => navigation.navigate('User', { id })}
+      />
+      <Button
+        kind="danger"
+        isSmall
+        label={t('admin.deletion.complete')}
+        isBusy={complete.isBusy}
+        onPress={complete.run}
+      />
+    </Card>
+  );
+}
+
+export function DeletionRequestsScreen() {
+  return (
+    <ListScreen
+      title={t('admin.deletion.title')}
+      pages={usePages('listDeletionRequests', {})}
+      hasCards
+      renderItem={(request) => <RequestCard request={request} />}
+      empty={{ icon: ShieldCheckIcon, title: t('admin.deletion.empty'), text: t('admin.deletion.emptyText') }}
+    />
+  );
+}

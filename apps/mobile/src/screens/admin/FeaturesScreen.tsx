@@ -1,0 +1,89 @@
+import { endpoints, featureGroups, type FeatureKey, type Flag, roles } from '@pesantren/contract';
+import UsersIcon from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { Rows, Section } from '../../components/Card';
+import { ChoiceField } from '../../components/form/ChoiceFields';
+import { SubmitButton } from '../../components/form/FormScreen';
+import { IconButton } from '../../components/IconButton';
+import { SwitchRow } from '../../components/inputs/Toggles';
+import { Inline, Stack } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useMe } from '../../hooks/useMe';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { roleChoices, rolesText } from './words';
+
+const openToAll: Flag = { enabled: true, roles: [] };
+
+const featureName = (key: FeatureKey) => t(`admin.features.name.${key}`);
+
+function RolesSheet({ featureKey, onClose }: { featureKey: FeatureKey; onClose: () => void }) {
+  const form = useEntryForm({
+    schema: endpoints.setFlag.input,
+    initial: { key: featureKey, ...(useMe().flags[featureKey] ?? openToAll) },
+    send: (flag) => api.setFlag(flag).then(onClose),
+  });
+  return (
+    <Sheet title={featureName(featureKey)} onClose={onClose}>
+      <ChoiceField
+        form={form}
+        name="roles"
+        label={t('admin.features.onlyFor')}
+        hint={t('admin.features.onlyForHint')}
+        choices={roleChoices(roles)}
+      />
+      <SubmitButton form={form} />
+    </Sheet>
+  );
+}
+
+function FeatureSwitch({ featureKey, onRoles }: { featureKey: FeatureKey; onRoles: () => void }) {
+  const flag = useMe().flags[featureKey] ?? openToAll;
+  const toggle = useAction((enabled: boolean) => api.setFlag({ key: featureKey, enabled }));
+  const name = featureName(featureKey);
+  return (
+    <Inline gap="xs">
+      <Stack fills>
+        <SwitchRow
+          label={name}
+          caption={
+            flag.enabled ? rolesText(flag.roles) || t('admin.features.everyone') : t('admin.features.off')
+          }
+          value={flag.enabled}
+          disabled={toggle.isBusy}
+          onChange={toggle.run}
+        />
+      </Stack>
+      <IconButton
+        look="plain"
+        icon={UsersIcon}
+        label={t('admin.features.rolesOf', { name })}
+        disabled={!flag.enabled}
+        onPress={onRoles}
+      />
+    </Inline>
+  );
+}
+
+export function FeaturesScreen() {
+  const [limiting, setLimiting] = useState<FeatureKey>();
+  return (
+    <Screen title={t('admin.features.title')}>
+      <Text color="inkSoft">{t('admin.features.hint')}</Text>
+      {(['profile', 'staff', 'services'] as const).map((group) => (
+        <Section key={group} title={t(`admin.features.group.${group}`)}>
+          <Rows>
+            {featureGroups[group].map((key) => (
+              <FeatureSwitch key={key} featureKey={key} onRoles={() => setLimiting(key)} />
+            ))}
+          </Rows>
+        </Section>
+      ))}
+      {limiting && <RolesSheet featureKey={limiting} onClose={() => setLimiting(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { type Infer, studentForm } from '@pesantren/contract';
+import { ChoiceField } from '../../components/form/ChoiceFields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { GroupNameField } from './GroupFields';
+import { statusChoices } from './words';
+
+type Entry = Infer<typeof studentForm> & { id?: string };
+
+const blankEntry: Entry = {
+  studentNo: '',
+  name: '',
+  nisn: '',
+  class: '',
+  dorm: '',
+  halaqah: '',
+  status: 'active',
+};
+
+export function RosterEntryFormScreen({ student: { id, ...initial } = blankEntry }: { student?: Entry }) {
+  const form = useEntryForm({
+    schema: studentForm,
+    initial,
+    fieldOfError: { student_no_taken: 'studentNo' },
+    send: (values) => (id ? api.updateStudent({ studentId: id, ...values }) : api.addStudent(values)),
+  });
+  return (
+    <FormScreen title={t(id ? 'admin.roster.edit' : 'admin.roster.add')} form={form}>
+      <TextField form={form} name="name" label={t('auth.name')} autoCapitalize="words" autoCorrect={false} />
+      <TextField
+        form={form}
+        name="studentNo"
+        label={t('admin.roster.studentNo')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField form={form} name="nisn" label={t('admin.roster.nisn')} inputMode="numeric" />
+      <GroupNameField form={form} name="class" kind="class" label={t('admin.roster.class')} />
+      <TextField form={form} name="dorm" label={t('admin.roster.dorm')} autoCapitalize="words" />
+      <GroupNameField form={form} name="halaqah" kind="halaqah" label={t('admin.roster.halaqah')} />
+      <ChoiceField form={form} name="status" label={t('admin.roster.status')} choices={statusChoices()} />
+    </FormScreen>
+  );
+}

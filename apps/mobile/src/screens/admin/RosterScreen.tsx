@@ -1,0 +1,113 @@
+import type { Student, StudentStatus } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import SearchIcon from 'lucide-react-native/icons/search';
+import UsersIcon from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { Monogram, Pill } from '../../components/Badges';
+import { IconButton } from '../../components/IconButton';
+import { Select } from '../../components/inputs/Select';
+import { SearchBox } from '../../components/inputs/TextBox';
+import { Inline } from '../../components/Layout';
+import { ListScreen } from '../../components/ListScreen';
+import { Row } from '../../components/Row';
+import { TabStrip } from '../../components/TabStrip';
+import { usePages } from '../../hooks/usePages';
+import { useSettled } from '../../hooks/useSettled';
+import { t } from '../../locales/translate';
+import { dotted } from '../../utils/recordText';
+import { useGroupsOfKind } from './useGroupsOfKind';
+import { statusChoices } from './words';
+
+export function RosterRow({ student }: { student: Student }) {
+  const navigation = useNavigation();
+  const { id, name, status } = student;
+  return (
+    <Row
+      leading={<Monogram name={name} />}
+      title={name}
+      caption={dotted(student.studentNo, student.class, student.dorm)}
+      trailing={
+        status !== 'active' && (
+          <Pill
+            tone={status === 'on_leave' ? 'waiting' : 'neutral'}
+            label={t(`records.studentStatus.${status}`)}
+          />
+        )
+      }
+      onPress={() => navigation.navigate('RosterEntry', { studentId: id })}
+    />
+  );
+}
+
+export function RosterScreen() {
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState('');
+  const [status, setStatus] = useState<StudentStatus | ''>('');
+  const [inClass, setClass] = useState('');
+  const search = useSettled(typed.trim());
+  const students = usePages('searchDirectory', {
+    search,
+    status: status || undefined,
+    class: inClass || undefined,
+    limit: 60,
+  });
+  const classes = useGroupsOfKind('class');
+  const openImport = () => navigation.navigate('RosterImport');
+
+  return (
+    <ListScreen
+      title={t('admin.roster.title')}
+      action={
+        <Inline gap="s">
+          <IconButton
+            icon={FileSpreadsheetIcon}
+            label={t('admin.roster.importOrExport')}
+            onPress={openImport}
+          />
+          <IconButton
+            icon={PlusIcon}
+            label={t('admin.roster.add')}
+            onPress={() => navigation.navigate('RosterEntryForm')}
+          />
+        </Inline>
+      }
+      below={
+        <TabStrip
+          tabs={[{ value: '' as const, label: t('common.all') }, ...statusChoices()]}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      header={
+        <>
+          <SearchBox label={t('common.findStudent')} value={typed} onChangeText={setTyped} />
+          <Select
+            label={t('admin.roster.class')}
+            choices={[{ value: '', label: t('admin.roster.allClasses') }, ...classes.choices]}
+            value={inClass}
+            onChange={setClass}
+          />
+        </>
+      }
+      pages={students}
+      renderItem={(student) => <RosterRow student={student} />}
+      empty={
+        search || status || inClass
+          ? {
+              icon: SearchIcon,
+              tone: 'neutral',
+              title: t('common.noStudentFound'),
+              text: t('admin.widenSearch'),
+            }
+          : {
+              icon: UsersIcon,
+              title: t('admin.roster.empty'),
+              text: t('admin.roster.emptyText'),
+              action: { label: t('admin.setup.step.roster'), onPress: openImport },
+            }
+      }
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import { endpoints, type ManagedUser, type Student } from '@pesantren/contract';
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Rows, Section } from '../../components/Card';
+import { SubmitButton } from '../../components/form/FormScreen';
+import { Labelled } from '../../components/form/Labelled';
+import { TextField } from '../../components/form/TextFields';
+import { StudentChooser } from '../../components/inputs/StudentSearch';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { useAction } from '../../hooks/useAction';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { askToConfirm, showToast } from '../../stores/overlays';
+import { RosterRow } from './RosterScreen';
+import { nameOfUser } from './words';
+
+function NewNumberSheet({ user, onClose }: { user: ManagedUser; onClose: () => void }) {
+  const form = useEntryForm({
+    schema: endpoints.changeUserPhone.input,
+    initial: { id: user.id, phone: '' },
+    fieldOfError: { phone_taken: 'phone' },
+    async send(change) {
+      await api.changeUserPhone(change);
+      onClose();
+      showToast(t('common.saved'));
+    },
+  });
+  return (
+    <Sheet title={t('admin.users.changePhone')} onClose={onClose}>
+      <TextField
+        form={form}
+        name="phone"
+        label={t('admin.users.newPhone')}
+        hint={t('admin.users.changePhoneEffect')}
+        inputMode="tel"
+        autoComplete="off"
+        autoFocus
+      />
+      <SubmitButton form={form} />
+    </Sheet>
+  );
+}
+
+/** What the office does for someone who can't sign in. */
+export function SignInHelp({ user }: { user: ManagedUser }) {
+  const [isChangingNumber, setChangingNumber] = useState(false);
+  const reset = useAction(async () => {
+    const question = {
+      title: t('admin.users.resetQuestion', { name: nameOfUser(user) }),
+      text: t('admin.users.resetEffect'),
+      confirmLabel: t('admin.users.reset'),
+      isDestructive: true,
+    };
+    if (!(await askToConfirm(question))) return;
+    await api.resetUserPin({ id: user.id });
+    showToast(t('admin.users.wasReset'));
+  });
+  return (
+    <Section title={t('admin.users.signIn')}>
+      <Rows>
+        {user.hasPin ? (
+          <Row icon={KeyRoundIcon} title={t('admin.users.reset')} onPress={reset.run} />
+        ) : (
+          <Row
+            icon={KeyRoundIcon}
+            tone="waiting"
+            title={t('admin.users.noPin')}
+            caption={t('admin.users.noPinText')}
+          />
+        )}
+        <Row
+          icon={SmartphoneIcon}
+          title={t('admin.users.changePhone')}
+          onPress={() => setChangingNumber(true)}
+        />
+      </Rows>
+      {isChangingNumber && <NewNumberSheet user={user} onClose={() => setChangingNumber(false)} />}
+    </Section>
+  );
+}
+
+/** Makes the account a student's own, or undoes that. */
+export function StudentBinding({ user }: { user: ManagedUser }) {
+  const bind = useAction(async (student: Student | null) => {
+    const question = student
+      ? {
+          title: t('admin.users.bindQuestion', { name: student.name }),
+          text: t('admin.users.bindEffect'),
+          confirmLabel: t('admin.users.bind'),
+        }
+      : {
+          title: t('admin.users.unbindQuestion'),
+          confirmLabel: t('admin.users.unbind'),
+          isDestructive: true,
+        };
+    if (await askToConfirm(question)) await api.updateUser({ id: user.id, studentId: student?.id ?? null });
+  });
+  return (
+    <Section title={t('admin.roster.account')}>
+      {user.student ? (
+        <>
+          <Rows>
+            <RosterRow student={user.student} />
+          </Rows>
+          <Button
+            kind="danger"
+            isSmall
+            label={t('admin.users.unbind')}
+            isBusy={bind.isBusy}
+            onPress={() => bind.run(null)}
+          />
+        </>
+      ) : (
+        <Labelled hint={t('admin.users.bindHint')}>
+          <StudentChooser label={t('admin.users.bind')} onChoose={bind.run} />
+        </Labelled>
+      )}
+    </Section>
+  );
+}

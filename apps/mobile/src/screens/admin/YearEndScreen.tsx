@@ -1,0 +1,101 @@
+import { endpoints } from '@pesantren/contract';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import UsersIcon from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { SubmitButton } from '../../components/form/FormScreen';
+import { ListScreen } from '../../components/ListScreen';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { useAction } from '../../hooks/useAction';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { codeOf } from '../../services/callError';
+import { askToConfirm, showToast } from '../../stores/overlays';
+import { dotted } from '../../utils/recordText';
+import { GroupNameField } from './GroupFields';
+import { useGroupsOfKind } from './useGroupsOfKind';
+
+interface SheetProps {
+  name: string;
+  size: number;
+  onClose: () => void;
+}
+
+function ClassSheet({ name, size: count, onClose }: SheetProps) {
+  function finish(text: string) {
+    onClose();
+    showToast(text);
+  }
+
+  async function move(to: string, merge = false): Promise<void> {
+    try {
+      const { students } = await api.moveClass({ from: name, to, merge });
+      finish(t('admin.yearEnd.moved', { count: students, to }));
+    } catch (error) {
+      if (codeOf(error) !== 'class_not_empty') throw error;
+      const question = {
+        title: t('admin.yearEnd.mergeQuestion', { to }),
+        text: t('admin.yearEnd.mergeEffect', { to }),
+        confirmLabel: t('admin.yearEnd.merge'),
+        isDestructive: true,
+      };
+      if (await askToConfirm(question)) await move(to, true);
+    }
+  }
+
+  const form = useEntryForm({
+    schema: endpoints.moveClass.input,
+    initial: { from: name, to: '' },
+    send: ({ to }) => move(to),
+  });
+  const graduate = useAction(async () => {
+    const question = {
+      title: t('admin.yearEnd.graduateQuestion', { count, name }),
+      text: t('admin.yearEnd.graduateEffect'),
+      confirmLabel: t('admin.yearEnd.graduate'),
+    };
+    if (!(await askToConfirm(question))) return;
+    const { students } = await api.graduateClass({ class: name });
+    finish(t('admin.yearEnd.graduated', { count: students }));
+  });
+
+  return (
+    <Sheet title={dotted(name, t('admin.studentCount', { count }))} onClose={onClose}>
+      <GroupNameField form={form} name="to" kind="class" label={t('admin.yearEnd.to')} />
+      <SubmitButton form={form} label={t('admin.yearEnd.move')} />
+      <Button
+        kind="outline"
+        icon={GraduationCapIcon}
+        label={t('admin.yearEnd.graduate')}
+        isBusy={graduate.isBusy}
+        onPress={graduate.run}
+      />
+    </Sheet>
+  );
+}
+
+export function YearEndScreen() {
+  const [chosen, setChosen] = useState<Omit<SheetProps, 'onClose'>>();
+  return (
+    <>
+      <ListScreen
+        title={t('admin.yearEnd.title')}
+        header={<Callout text={t('admin.yearEnd.hint')} />}
+        pages={useGroupsOfKind('class')}
+        renderItem={({ name, size }) => (
+          <Row
+            icon={UsersIcon}
+            title={name}
+            caption={t('admin.studentCount', { count: size })}
+            onPress={() => setChosen({ name, size })}
+          />
+        )}
+        empty={{ icon: UsersIcon, title: t('admin.yearEnd.empty'), text: t('admin.users.noGroups') }}
+      />
+      {chosen && <ClassSheet {...chosen} onClose={() => setChosen(undefined)} />}
+    </>
+  );
+}

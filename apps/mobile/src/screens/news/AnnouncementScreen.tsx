@@ -1,0 +1,74 @@
+import type { Announcement } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { Stack } from '../../components/Layout';
+import { LoadedScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { useMe } from '../../hooks/useMe';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { askToConfirm, showToast } from '../../stores/overlays';
+import { dotted } from '../../utils/recordText';
+import { inlineMomentText, momentText, weekdayDateText } from '../../utils/timeText';
+import { useAnnouncement } from './feed';
+
+function EditorsButtons({ item }: { item: Announcement }) {
+  const navigation = useNavigation();
+  const withdraw = useAction(async () => {
+    const question = {
+      title: t('news.withdrawQuestion'),
+      text: t('news.withdrawEffect'),
+      confirmLabel: t('news.withdraw'),
+      isDestructive: true,
+    };
+    if (!(await askToConfirm(question))) return;
+    await api.withdrawAnnouncement({ id: item.id });
+    showToast(t('news.withdrawn'));
+    navigation.goBack();
+  });
+  return (
+    <>
+      <Button
+        kind="outline"
+        icon={PencilIcon}
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('WriteAnnouncement', { item })}
+      />
+      <Button kind="danger" label={t('news.withdraw')} isBusy={withdraw.isBusy} onPress={withdraw.run} />
+    </>
+  );
+}
+
+export function AnnouncementScreen({ id }: { id: string }) {
+  const announcement = useAnnouncement(id);
+  const mayEdit = useMe().roles.includes('admin');
+  return (
+    <LoadedScreen title={t(`news.type.${announcement.data?.type ?? 'news'}`)} resource={announcement}>
+      {(item) => (
+        <>
+          <Card>
+            <Stack gap="xs">
+              <Text role="heading" aria-level={2} variant="title">
+                {item.title}
+              </Text>
+              <Text variant="caption">
+                {dotted(
+                  momentText(item.publishedAt),
+                  item.editedAt && t('news.edited', { when: inlineMomentText(item.editedAt) }),
+                )}
+              </Text>
+            </Stack>
+            {item.eventDate && <Callout icon={CalendarDaysIcon} title={weekdayDateText(item.eventDate)} />}
+            <Text selectable>{item.body}</Text>
+          </Card>
+          {mayEdit && <EditorsButtons item={item} />}
+        </>
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { field, shape } from '@pesantren/contract';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
+import { Callout } from '../../components/Callout';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useMe } from '../../hooks/useMe';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { phoneText } from '../../utils/recordText';
+
+const ownName = shape.object({ name: field.label });
+
+export function OwnNameScreen() {
+  const { name, phone } = useMe();
+  const form = useEntryForm({ schema: ownName, initial: { name }, send: api.updateMe });
+  return (
+    <FormScreen title={t('settings.account')} form={form}>
+      <TextField form={form} name="name" label={t('auth.name')} autoComplete="name" autoCapitalize="words" />
+      <Callout icon={SmartphoneIcon} title={phoneText(phone)} text={t('settings.numberHint')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import BellIcon from 'lucide-react-native/icons/bell';
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
+import LogOutIcon from 'lucide-react-native/icons/log-out';
+import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
+import { Monogram } from '../../components/Badges';
+import { Button } from '../../components/Button';
+import { Rows, Section } from '../../components/Card';
+import { LanguageChips } from '../../components/inputs/LanguageChips';
+import { SwitchRow } from '../../components/inputs/Toggles';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useMe } from '../../hooks/useMe';
+import { t } from '../../locales/translate';
+import { signOut } from '../../services/account';
+import { api } from '../../services/api';
+import { usePreferences } from '../../stores/preferences';
+import { dotted, phoneText } from '../../utils/recordText';
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  const me = useMe();
+  const showsNotices = usePreferences((preferences) => preferences.showsNotices);
+  return (
+    <Screen title={t('home.settings')}>
+      <Rows>
+        <Row
+          leading={<Monogram name={me.name} />}
+          title={me.name}
+          caption={phoneText(me.phone)}
+          onPress={() => navigation.navigate('OwnName')}
+        />
+      </Rows>
+
+      <Section title={t('settings.account')}>
+        <Rows>
+          <Row
+            icon={KeyRoundIcon}
+            title={t('settings.changePin')}
+            onPress={() => navigation.navigate('ChangePin')}
+          />
+          <Row
+            icon={UserPlusIcon}
+            title={t('settings.linkStudent')}
+            onPress={() => navigation.navigate('LinkStudent')}
+          />
+        </Rows>
+      </Section>
+
+      <Section title={t('auth.language')}>
+        {/* The phone's choice is what counts, so it holds without signal too. */}
+        <LanguageChips onChange={(language) => api.updateMe({ language }).catch(() => {})} />
+      </Section>
+
+      <Section title={t('home.inbox')}>
+        <Rows>
+          <SwitchRow
+            icon={BellIcon}
+            label={t('settings.banners')}
+            value={showsNotices}
+            onChange={(isOn) => usePreferences.setState({ showsNotices: isOn })}
+          />
+        </Rows>
+        <Text variant="caption">{t('settings.bannersHint')}</Text>
+      </Section>
+
+      <Section title={t('settings.privacy')}>
+        <Rows>
+          <Row
+            icon={Trash2Icon}
+            tone="bad"
+            title={t('settings.deletion')}
+            caption={me.deletionRequestedAt ? t('settings.deletionRequested') : undefined}
+            onPress={() => navigation.navigate('OwnDeletion')}
+          />
+        </Rows>
+      </Section>
+
+      <Button kind="outline" icon={LogOutIcon} label={t('auth.signOut')} onPress={signOut} />
+      <Text variant="caption" isCentred>
+        {dotted(me.school.name, me.school.address)}
+      </Text>
+    </Screen>
+  );
+}
