@@ -43,7 +43,9 @@ export async function openPhone(
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error.stack));
 
-  const shown = (locator) => locator.filter({ visible: true });
+  // A tab that was left stays laid out behind the current one.
+  const shown = (locator) =>
+    locator.and(page.locator(':not([aria-hidden=true] *)')).filter({ visible: true });
   const text = (words) => shown(page.getByText(words, { exact: true }));
   const input = (label) => shown(page.getByLabel(label, { exact: true })).last();
   const shoot = (name) => page.screenshot({ path: `e2e/screenshots/${name}.png` });

@@ -13,6 +13,7 @@ export const news = {
     'Pengumuman, berita dan jadwal dari pesantren akan muncul di sini.',
     'The school’s announcements, news and schedules will appear here.',
   ],
+  posted: ['Terbit: {{day}}', 'Posted: {{day}}'],
   edited: ['diubah {{when}}', 'edited {{when}}'],
   write: ['Tulis pengumuman', 'Write an announcement'],
   edit: ['Ubah tulisan', 'Edit this item'],

@@ -1,17 +1,8 @@
-import SearchIcon from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Rows } from '../../components/Card';
-import { MorePages } from '../../components/Freshness';
 import { Chips } from '../../components/inputs/Chips';
+import { Finder } from '../../components/inputs/Finder';
 import { StudentSearch } from '../../components/inputs/StudentSearch';
-import { SearchBox } from '../../components/inputs/TextBox';
-import { Stack } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
-import { Placeholder } from '../../components/Placeholder';
 import { Sheet } from '../../components/Sheet';
-import { usePages } from '../../hooks/usePages';
-import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales/translate';
 import { UserRow } from './UsersScreen';
 import { nameOfUser } from './words';
@@ -29,26 +20,13 @@ export interface AuditFilter {
 }
 
 function UserSearch({ onChoose }: { onChoose: (user: Named) => void }) {
-  const [typed, setTyped] = useState('');
-  const found = usePages('listUsers', { search: useSettled(typed.trim()), limit: 8 });
   return (
-    <Stack style={styles.search}>
-      <SearchBox label={t('admin.users.find')} value={typed} onChangeText={setTyped} autoFocus />
-      <Loaded resource={found}>
-        {(users) =>
-          users.length ? (
-            <Rows>
-              {users.map((user) => (
-                <UserRow key={user.id} user={user} onPress={() => onChoose(user)} />
-              ))}
-            </Rows>
-          ) : (
-            <Placeholder icon={SearchIcon} tone="neutral" title={t('admin.users.notFound')} />
-          )
-        }
-      </Loaded>
-      <MorePages pages={found} />
-    </Stack>
+    <Finder
+      list="listUsers"
+      label={t('admin.users.find')}
+      nothingFound={t('admin.users.notFound')}
+      renderItem={(user) => <UserRow key={user.id} user={user} onPress={() => onChoose(user)} />}
+    />
   );
 }
 
@@ -97,5 +75,3 @@ export function AuditFilters({
     </>
   );
 }
-
-const styles = StyleSheet.create({ search: { minHeight: 420 } });

@@ -13,6 +13,7 @@ import { Inline } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { TabStrip } from '../../components/TabStrip';
+import { useOpener } from '../../hooks/useMenu';
 import { usePages } from '../../hooks/usePages';
 import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales/translate';
@@ -54,7 +55,7 @@ export function RosterScreen() {
     limit: 60,
   });
   const classes = useGroupsOfKind('class');
-  const openImport = () => navigation.navigate('RosterImport');
+  const openImport = useOpener('RosterImport') ?? (() => {});
 
   return (
     <ListScreen

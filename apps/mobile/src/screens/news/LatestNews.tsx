@@ -19,7 +19,9 @@ export function LatestNews() {
             key={item.id}
             {...typeLooks[item.type]}
             title={item.title}
-            caption={item.eventDate ? weekdayDateText(item.eventDate) : publishedDay(item)}
+            caption={
+              item.eventDate ? weekdayDateText(item.eventDate) : t('news.posted', { day: publishedDay(item) })
+            }
             onPress={() => navigation.navigate('Announcement', { id: item.id })}
           />
         ))}
