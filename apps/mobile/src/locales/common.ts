@@ -42,6 +42,8 @@ export const common = {
   student: ['Santri', 'Student'],
   findStudent: ['Cari nama atau nomor induk', 'Search by name or number'],
   noStudentFound: ['Santri tidak ditemukan', 'No student found'],
+  noMatch: ['Tidak ada yang cocok', 'Nothing matches'],
+  noMatchHint: ['Coba ketik sebagian nama saja.', 'Try typing only part of the name.'],
   pinDigits: ['{{count}} dari 6 angka terisi', '{{count}} of 6 digits entered'],
   eraseDigit: ['Hapus angka', 'Erase digit'],
   today: ['Hari ini', 'Today'],

@@ -20,8 +20,6 @@ export const staff = {
     'Ask an admin to assign you a class or halaqah that has students.',
   ],
   emptyGroup: ['Belum ada santri di kelompok ini', 'This group has no students'],
-  noMatch: ['Tidak ada yang cocok', 'Nothing matches'],
-  noMatchHint: ['Coba ketik sebagian nama saja.', 'Try typing only part of the name.'],
   removeQuestion: ['Hapus catatan ini?', 'Remove this?'],
   removeEffect: ['Catatan yang dihapus tidak dapat dikembalikan.', 'It cannot be brought back.'],
   confirmRemoval: ['Ya, hapus', 'Yes, remove'],

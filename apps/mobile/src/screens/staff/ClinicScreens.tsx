@@ -13,7 +13,7 @@ import { serverNow } from '../../services/clock';
 import { dotted } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { useListSearch } from './useListSearch';
+import { useListSearch } from '../../hooks/useListSearch';
 
 export function ClinicScreen() {
   const navigation = useNavigation();

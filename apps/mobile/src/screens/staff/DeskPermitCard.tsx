@@ -15,7 +15,7 @@ import { api } from '../../services/api';
 import { askToConfirm } from '../../stores/overlays';
 import { dotted } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
-import { StepButton } from './StepButton';
+import { StepButton } from '../../components/StepButton';
 
 interface Props {
   permit: DeskPermit;

@@ -17,7 +17,7 @@ import { serverNow } from '../../services/clock';
 import { dotted } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { useListSearch } from './useListSearch';
+import { useListSearch } from '../../hooks/useListSearch';
 
 const looks = { in: { icon: LogInIcon, tone: 'good' }, out: { icon: LogOutIcon, tone: 'info' } } as const;
 

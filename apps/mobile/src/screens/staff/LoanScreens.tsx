@@ -22,8 +22,8 @@ import { schoolToday } from '../../services/clock';
 import { dotted } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { StepButton } from './StepButton';
-import { useListSearch } from './useListSearch';
+import { StepButton } from '../../components/StepButton';
+import { useListSearch } from '../../hooks/useListSearch';
 
 const USUAL_LOAN_DAYS = 14;
 

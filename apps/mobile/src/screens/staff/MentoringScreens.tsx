@@ -13,7 +13,7 @@ import { schoolToday } from '../../services/clock';
 import { dotted } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { useListSearch } from './useListSearch';
+import { useListSearch } from '../../hooks/useListSearch';
 
 export function MentoringScreen() {
   const navigation = useNavigation();

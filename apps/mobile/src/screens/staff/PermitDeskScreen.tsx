@@ -9,7 +9,7 @@ import { useMe } from '../../hooks/useMe';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { DeskPermitCard } from './DeskPermitCard';
-import { useListSearch } from './useListSearch';
+import { useListSearch } from '../../hooks/useListSearch';
 
 /** The permit desk's lists. The gate gets those that it checks students out and in from. */
 export function PermitDeskScreen({ stage: asked }: { stage?: PermitStage }) {

@@ -1,6 +1,6 @@
-import { Button, type ButtonProps } from '../../components/Button';
-import { useAction } from '../../hooks/useAction';
-import { showToast } from '../../stores/overlays';
+import { Button, type ButtonProps } from './Button';
+import { useAction } from '../hooks/useAction';
+import { showToast } from '../stores/overlays';
 
 interface Props extends Omit<ButtonProps, 'onPress'> {
   /** Takes the step, and resolves to the words that confirm it. */

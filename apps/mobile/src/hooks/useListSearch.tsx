@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { SearchBox } from '../../components/inputs/TextBox';
-import type { PlaceholderProps } from '../../components/Placeholder';
-import { useSettled } from '../../hooks/useSettled';
-import { t } from '../../locales/translate';
+import { SearchBox } from '../components/inputs/TextBox';
+import type { PlaceholderProps } from '../components/Placeholder';
+import { useSettled } from './useSettled';
+import { t } from '../locales/translate';
 
 /** The box above a list, the settled text to search for, and the list's empty state for either case. */
 export function useListSearch(whenEmpty: PlaceholderProps, label = t('common.findStudent')) {
@@ -11,8 +11,8 @@ export function useListSearch(whenEmpty: PlaceholderProps, label = t('common.fin
   const noMatch: PlaceholderProps = {
     icon: whenEmpty.icon,
     tone: 'neutral',
-    title: t('staff.noMatch'),
-    text: t('staff.noMatchHint'),
+    title: t('common.noMatch'),
+    text: t('common.noMatchHint'),
   };
   return {
     search,
