@@ -1,21 +1,14 @@
 import type { Mark } from '@pesantren/contract';
-import type { ExpressionBuilder } from 'kysely';
 import { type Caller, requireAuthor } from '../../access/caller';
-import type { Tables } from '../../platform/db/tables';
 import { found, invalidField } from '../../platform/errors';
 import type { Work } from '../../platform/work';
-import { lockStudents, type RecordChange, recordChanges } from '../records/changes';
+import { lockStudents, recordChanges } from '../records/changes';
 import { refuseFutureDate } from '../records/guards';
 import { factsOf } from '../records/timelineFacts';
 
 type MarkKey = Pick<Mark, 'studentId' | 'date' | 'session'>;
 
 export const markId = ({ date, session }: MarkKey) => `${date} ${session}`;
-
-const isMark =
-  ({ studentId, date, session }: MarkKey) =>
-  (eb: ExpressionBuilder<Tables, 'attendance'>) =>
-    eb.and({ studentId, date, session });
 
 function checkMarks(work: Work, marks: readonly Mark[]): void {
   marks.forEach(({ date, session }, index) => {
@@ -24,6 +17,29 @@ function checkMarks(work: Work, marks: readonly Mark[]): void {
       throw invalidField(`marks.${index}.session`, 'not_a_choice');
   });
 }
+
+const slotOf = (key: MarkKey) => `${key.studentId} ${markId(key)}`;
+
+/** One query for each roll that the marks belong to. */
+async function storedMarks({ db }: Work, marks: readonly Mark[]): Promise<Map<string, Mark>> {
+  const stored = new Map<string, Mark>();
+  for (const [roll, { date, session }] of new Map(marks.map((mark) => [markId(mark), mark]))) {
+    const studentIds = marks.filter((mark) => markId(mark) === roll).map(({ studentId }) => studentId);
+    const rows = await db
+      .selectFrom('attendance')
+      .selectAll()
+      .where('studentId', 'in', studentIds)
+      .where((eb) => eb.and({ date, session }))
+      .execute();
+    for (const row of rows) stored.set(slotOf(row), row);
+  }
+  return stored;
+}
+
+const outvotes = (mark: Mark, stored: Mark | undefined) =>
+  !stored ||
+  mark.markedAt > stored.markedAt ||
+  (mark.markedAt === stored.markedAt && mark.status !== stored.status);
 
 /** The last tap wins, whichever phone uploads first. Returns how many marks changed. */
 export async function saveMarks(
@@ -37,49 +53,52 @@ export async function saveMarks(
     marks.map(({ studentId }) => studentId),
   );
 
-  const changes = new Map<string, RecordChange>();
+  const stored = await storedMarks(work, marks);
   const byTapTime = [...marks].sort((a, b) => Date.parse(a.markedAt) - Date.parse(b.markedAt));
-  for (const mark of byTapTime) {
-    const { studentId, date, session, status } = mark;
+  const lastTaps = new Map(byTapTime.map((mark) => [slotOf(mark), mark]));
+  const winners = [...lastTaps.values()]
     // Capped, or a phone whose clock runs ahead would outvote every later correction.
-    const tap = {
-      status,
-      markedAt: mark.markedAt < work.now ? mark.markedAt : work.now,
-      recordedBy: found(work.actorId),
-    };
-    const stored = await work.db
-      .selectFrom('attendance')
-      .select(['status', 'markedAt'])
-      .where(isMark(mark))
-      .executeTakeFirst();
-    if (
-      stored &&
-      (stored.markedAt > tap.markedAt || (stored.markedAt === tap.markedAt && stored.status === status))
-    )
-      continue;
+    .map((mark) => (mark.markedAt < work.now ? mark : { ...mark, markedAt: work.now }))
+    .filter((mark) => outvotes(mark, stored.get(slotOf(mark))));
+  if (!winners.length) return 0;
 
-    if (stored) await work.db.updateTable('attendance').set(tap).where(isMark(mark)).execute();
-    else
-      await work.db
-        .insertInto('attendance')
-        .values({ studentId, date, session, class: classOf(studentId), ...tap })
-        .execute();
-    const id = markId(mark);
-    changes.set(`${studentId} ${id}`, {
-      studentId,
-      id,
-      verb: stored ? 'corrected' : 'added',
-      facts: factsOf.attendance(mark),
-      detail: { from: stored?.status, to: status },
-    });
-  }
-  await recordChanges(work, 'attendance', [...changes.values()]);
-  return changes.size;
+  const recordedBy = found(work.actorId);
+  await work.db
+    .insertInto('attendance')
+    .values(winners.map((mark) => ({ ...mark, class: classOf(mark.studentId), recordedBy })))
+    // A corrected mark keeps the class that it was made in.
+    .onConflict((conflict) =>
+      conflict.columns(['studentId', 'date', 'session']).doUpdateSet((eb) => ({
+        status: eb.ref('excluded.status'),
+        markedAt: eb.ref('excluded.markedAt'),
+        recordedBy,
+      })),
+    )
+    .execute();
+  await recordChanges(
+    work,
+    'attendance',
+    winners.map((mark) => {
+      const from = stored.get(slotOf(mark))?.status;
+      return {
+        studentId: mark.studentId,
+        id: markId(mark),
+        verb: from ? 'corrected' : 'added',
+        facts: factsOf.attendance(mark),
+        detail: { from, to: mark.status },
+      };
+    }),
+  );
+  return winners.length;
 }
 
 export async function removeMark(work: Work, caller: Caller, key: MarkKey): Promise<void> {
   const removed = found(
-    await work.db.deleteFrom('attendance').where(isMark(key)).returningAll().executeTakeFirst(),
+    await work.db
+      .deleteFrom('attendance')
+      .where((eb) => eb.and(key))
+      .returningAll()
+      .executeTakeFirst(),
   );
   requireAuthor(caller, removed.recordedBy);
   await recordChanges(work, 'attendance', {
