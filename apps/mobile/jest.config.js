@@ -13,6 +13,7 @@ const compiled = [
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/startDemo.js',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],

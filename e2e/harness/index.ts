@@ -1,2 +1,3 @@
+export { keptOnPhone, linkByTyping, recordEverything, servedFamily, signUp } from './family';
 export { launchChromium, openPhone } from './phone';
 export { servedDemo, servedSchool } from './school';

@@ -1,6 +1,5 @@
 /** Stands between a page and the API, which it can cut off or make fail. The app's own files always load. */
-export async function switchableNetwork(context) {
-  let state = 'online';
+export async function switchableNetwork(context, state = 'online') {
   const sockets = new Set();
 
   await context.route(

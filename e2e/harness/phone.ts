@@ -28,7 +28,7 @@ function storageOf(user, language) {
  */
 export async function openPhone(
   { address },
-  { user, path = '', language = 'id', width = 390, ownBrowser, ...options } = {},
+  { user, path = '', language = 'id', width = 390, network, ownBrowser, ...options } = {},
 ) {
   const context = await (ownBrowser ?? (await (browser ??= launchChromium()))).newContext({
     viewport: { width, height: 844 },
@@ -38,7 +38,7 @@ export async function openPhone(
     ...options,
   });
   context.setDefaultTimeout(45_000);
-  const setNetwork = await switchableNetwork(context);
+  const setNetwork = await switchableNetwork(context, network);
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error.stack));

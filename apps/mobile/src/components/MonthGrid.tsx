@@ -59,7 +59,7 @@ export function MonthGrid({ firstDate, endDate, renderDay }: GridProps) {
             key={name}
             variant="caption"
             isCentred
-            style={styles.cell}
+            style={[styles.cell, styles.weekday]}
             maxFontSizeMultiplier={1.3}
             aria-hidden
           >
@@ -81,4 +81,5 @@ export function MonthGrid({ firstDate, endDate, renderDay }: GridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '14.28%', padding: 1.5 },
+  weekday: { fontSize: 12, paddingHorizontal: 0 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales/translate';
 import { colors, space } from '../theme';
@@ -31,11 +31,13 @@ export function BackButton({ look }: { look?: 'onDark' }) {
 export function TopBar({ title, subtitle, leading, action, below }: TopBarProps) {
   const { top } = useSafeAreaInsets();
   const isTab = useIsTab();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLeading = width / fontScale >= 340;
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
       <Inline style={styles.titleLine}>
         {!isTab && <BackButton />}
-        {leading}
+        {hasRoomForLeading && leading}
         <Stack fills gap="none" style={isTab && styles.tabTitle}>
           <Text
             role="heading"

@@ -3,6 +3,7 @@ import type { Wording } from './wording';
 export const common = {
   back: ['Kembali', 'Back'],
   close: ['Tutup', 'Close'],
+  dismiss: ['Abaikan', 'Dismiss'],
   cancel: ['Batal', 'Cancel'],
   save: ['Simpan', 'Save'],
   saved: ['Tersimpan', 'Saved'],

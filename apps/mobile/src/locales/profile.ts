@@ -41,7 +41,7 @@ export const profile = {
       '+{{count}} verse this week',
       '+{{count}} verses this week',
     ],
-    visits: ['{{count}} kunjungan', '{{count}} visit', '{{count}} visits'],
+    visits: ['{{count}} kali', '{{count}} visit', '{{count}} visits'],
     last30Days: ['ke klinik, 30 hari terakhir', 'to the clinic in 30 days'],
   },
   timeline: {

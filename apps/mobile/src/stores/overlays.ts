@@ -7,7 +7,7 @@ interface Confirmation {
   isDestructive?: boolean;
 }
 
-interface ToastMessage {
+export interface ToastMessage {
   text: string;
   isFailure?: boolean;
   onPress?: () => void;

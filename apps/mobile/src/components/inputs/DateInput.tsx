@@ -1,16 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import CalendarIcon from 'lucide-react-native/icons/calendar';
-import ClockIcon from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { currentLanguage, t } from '../../locales/translate';
 import { schoolToday } from '../../services/clock';
-import { clockText, dateText } from '../../utils/timeText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
-import { Opener } from './Opener';
+import { dateFace, Opener } from './Opener';
 
 export interface DateInputProps {
   label: string;
@@ -40,12 +37,7 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps) {
 
   return (
     <>
-      <Opener
-        label={label}
-        text={value && (isDate ? dateText : clockText)(value)}
-        icon={isDate ? CalendarIcon : ClockIcon}
-        onPress={open}
-      />
+      <Opener label={label} {...dateFace(mode, value)} onPress={open} />
       {draft && (
         <Sheet title={label} onClose={() => setDraft(undefined)}>
           <DateTimePicker

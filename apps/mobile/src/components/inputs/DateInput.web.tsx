@@ -1,25 +1,33 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { colors, sizes, space } from '../../theme';
+import { colors } from '../../theme';
 import type { DateInputProps } from './DateInput';
 import { inputStyles } from './inputStyles';
+import { dateFace, OpenerFace } from './Opener';
 
+/** The browser's own picker lies invisible over our wording, since it would spell 4 March as 03/04 or 04/03. */
 export function DateInput({ label, mode, value, onChange }: DateInputProps) {
+  const [hasFocus, setFocus] = useState(false);
   return (
-    <View style={[inputStyles.box, { paddingHorizontal: space.m }]}>
+    <View style={[inputStyles.box, hasFocus && { borderColor: colors.accentInk }]}>
+      <OpenerFace {...dateFace(mode, value)} />
       <input
         type={mode}
         aria-label={label}
         value={value}
+        max={mode === 'date' ? '2999-12-31' : undefined}
         onChange={({ target }) => onChange(target.value)}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
         style={{
-          height: sizes.control - 2,
+          position: 'absolute',
+          inset: 0,
           width: '100%',
+          height: '100%',
           padding: 0,
           border: 0,
-          outline: 0,
-          background: 'none',
-          font: '16px system-ui',
-          color: colors.ink,
+          opacity: 0,
         }}
       />
     </View>

@@ -1,30 +1,46 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import ClockIcon from 'lucide-react-native/icons/clock';
 import { t } from '../../locales/translate';
 import { colors } from '../../theme';
+import { clockText, dateText } from '../../utils/timeText';
 import { Inline, Stack } from '../Layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { inputStyles } from './inputStyles';
 
-interface Props {
-  label: string;
+interface FaceProps {
   /** What is chosen now, in words. */
   text?: string;
   icon?: LucideIcon;
-  onPress: () => void;
 }
 
-/** Looks like a field, and opens a chooser. */
-export function Opener({ label, text, icon: Icon = ChevronDownIcon, onPress }: Props) {
+export function OpenerFace({ text, icon: Icon = ChevronDownIcon }: FaceProps) {
   return (
-    <Tappable aria-label={text ? `${label}: ${text}` : label} onPress={onPress} style={inputStyles.box}>
-      <Inline gap="s">
-        <Stack fills>
-          <Text color={text ? 'ink' : 'inkSoft'}>{text || t('common.choose')}</Text>
-        </Stack>
-        <Icon size={20} color={colors.inkSoft} />
-      </Inline>
+    <Inline gap="s">
+      <Stack fills>
+        <Text color={text ? 'ink' : 'inkSoft'}>{text || t('common.choose')}</Text>
+      </Stack>
+      <Icon size={20} color={colors.inkSoft} />
+    </Inline>
+  );
+}
+
+export const dateFace = (mode: 'date' | 'time', value: string): FaceProps =>
+  mode === 'date'
+    ? { text: value && dateText(value), icon: CalendarIcon }
+    : { text: clockText(value), icon: ClockIcon };
+
+/** Looks like a field, and opens a chooser. */
+export function Opener({ label, onPress, ...face }: FaceProps & { label: string; onPress: () => void }) {
+  return (
+    <Tappable
+      aria-label={face.text ? `${label}: ${face.text}` : label}
+      onPress={onPress}
+      style={inputStyles.box}
+    >
+      <OpenerFace {...face} />
     </Tappable>
   );
 }

@@ -12,7 +12,6 @@ import { Card } from '../../../components/Card';
 import { Grid } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
-import { typeScale } from '../../../theme';
 import { numberText, scoreText, termText } from '../../../utils/recordText';
 import { monthName } from '../../../utils/timeText';
 import { changeText, termStandings } from '../academic/standings';
@@ -78,9 +77,7 @@ export function Figures({ profile, openTab }: Pick<TabProps, 'profile' | 'openTa
           figure && (
             <Card key={figure.section} onPress={() => openTab(figure.section)} style={styles.figure}>
               <Text variant="caption">{figure.label}</Text>
-              <Text variant={(figure.value?.length ?? 0) > 8 ? 'heading' : 'title'} style={styles.value}>
-                {figure.value ?? '–'}
-              </Text>
+              <Text variant="title">{figure.value ?? '–'}</Text>
               <Text variant="caption">{figure.note ?? t('profile.notRecorded')}</Text>
             </Card>
           ),
@@ -91,5 +88,4 @@ export function Figures({ profile, openTab }: Pick<TabProps, 'profile' | 'openTa
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, gap: 0, padding: 14 },
-  value: { lineHeight: typeScale.title.lineHeight },
 });

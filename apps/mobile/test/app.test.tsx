@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../App';
+import { queryClient } from '../src/services/answers';
+
+configure({ asyncUtilTimeout: 30_000 });
+afterAll(() => queryClient.clear());
+
+const tap = async (text) => fireEvent.press((await screen.findAllByText(text))[0]);
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a new guardian signs in, links a student and reads the seven tabs', async () => {
+  // A real server decides when the updates come, so they cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  render(<App />);
+  await type('Nomor HP', process.env.EXPO_OS === 'ios' ? '081234567001' : '081234567002');
+  await tap('Kirim kode');
+  await type('Kode SMS', '000000');
+  await tap('Lanjut');
+  await type('Nama lengkap', 'Nur Aini');
+  await type('PIN baru (6 angka)', '123456');
+  await type('Ulangi PIN', '123456');
+  await tap('Mulai');
+
+  await tap('Hubungkan santri');
+  await type('Nomor induk santri', '0024099');
+  await type('Kode penghubung', 'k7mp 4xra');
+  await tap('Ibu');
+  await tap(/^Saya wali santri ini/);
+  await tap('Hubungkan');
+  await tap('Profil santri');
+
+  const landmarks = {
+    Akademik: /batas tuntas 75/,
+    Kehadiran: 'Ahd',
+    Hafalan: 'Peta 30 juz',
+    Perizinan: 'Ajukan izin',
+    Kesehatan: 'Telepon klinik',
+    Kegiatan: /^\w+ 20\d\d$/,
+    Rapor: /^Rapor 20/,
+  };
+  for (const [tab, landmark] of Object.entries(landmarks)) {
+    await tap(tab);
+    expect(await screen.findAllByText(landmark)).not.toHaveLength(0);
+  }
+
+  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(stored).toContain('getProfile');
+  expect(stored).not.toContain('Nur Aini');
+});

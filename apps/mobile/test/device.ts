@@ -1,0 +1,26 @@
+// What a phone provides and jest's presets do not.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// The library's web version does real AES, which its mock does not.
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('expo-crypto/build/aes/ExpoCryptoAES.web'));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (name) => keychain.get(name) ?? null,
+    setItemAsync: async (name, value) => void keychain.set(name, value),
+    deleteItemAsync: async (name) => void keychain.delete(name),
+  };
+});
+
+// The presets have no network, so Node's stands in.
+jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
+globalThis.WebSocket = require('ws');
+jest.mock('../src/config/server', () => ({ serverUrl: process.env.DEMO_ADDRESS }));
