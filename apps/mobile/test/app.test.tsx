@@ -32,7 +32,7 @@ test('a new guardian signs in, links a student and reads the seven tabs', async 
 
   const landmarks = {
     Akademik: /batas tuntas 75/,
-    Kehadiran: 'Ahd',
+    Kehadiran: /^Hadir \d+$|^Belum ada absensi/,
     Hafalan: 'Peta 30 juz',
     Perizinan: 'Ajukan izin',
     Kesehatan: 'Telepon klinik',

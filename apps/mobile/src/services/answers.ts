@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { describeCall, type EndpointName, type InputOf, type OutputOf } from '@pesantren/contract';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { type Query, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
@@ -10,6 +11,8 @@ const { persisterFn } = experimental_createQueryPersister({
   storage: answerStorage,
   prefix: ANSWER_PREFIX,
   maxAge: Infinity,
+  // A new release may expect fields that an old answer lacks.
+  buster: Constants.expoConfig?.version,
   refetchOnRestore: 'always',
   filters: { predicate: ({ queryKey }) => !(queryKey[1] as { search?: string } | undefined)?.search },
 });

@@ -1,6 +1,6 @@
 import { describeCall, type HttpCall, type OutputOf } from '@pesantren/contract';
 import { createStore } from 'zustand';
-import { codeOf } from './callError';
+import { CallError, codeOf } from './callError';
 import { secretStore } from './secretStore';
 import { exchange } from './transport';
 
@@ -39,17 +39,25 @@ async function renew(expired: Credentials): Promise<void> {
 
 let renewal: Promise<void> | undefined;
 
+/** A slow answer for someone who has signed out since must not reach the next user's cache. */
+async function exchangeAs({ userId, accessToken }: Credentials, call: HttpCall) {
+  const answer = await exchange(call, accessToken);
+  if (credentials.getState().current?.userId !== userId) throw new CallError('unauthenticated', 401);
+  return answer;
+}
+
 /** Sends a call as the signed-in user, and again with a new access token if that one has expired. */
 export async function sendSigned(call: HttpCall) {
   const used = credentials.getState().current;
+  if (!used) return exchange(call);
   try {
-    return await exchange(call, used?.accessToken);
+    return await exchangeAs(used, call);
   } catch (error) {
-    if (!used || codeOf(error) !== 'unauthenticated') throw error;
+    if (codeOf(error) !== 'unauthenticated') throw error;
     if (credentials.getState().current === used)
       await (renewal ??= renew(used).finally(() => (renewal = undefined)));
     const renewed = credentials.getState().current;
     if (renewed?.userId !== used.userId) throw error;
-    return exchange(call, renewed.accessToken);
+    return exchangeAs(renewed, call);
   }
 }
