@@ -19,6 +19,10 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (name) => void keychain.delete(name),
   };
 });
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`, () => ({
+    open: jest.fn(),
+  }));
 
 // The presets have no network, so Node's stands in.
 jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
