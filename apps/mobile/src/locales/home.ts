@@ -36,6 +36,7 @@ export const home = {
     clinic_visit: ['Ada catatan klinik baru', 'There is a new clinic record'],
     report_published: ['Rapor sudah terbit', 'A report card was published'],
     announcement: ['Pengumuman baru', 'New announcement'],
+    bills_issued: ['Ada tagihan baru', 'There is a new bill'],
     payment_paid: ['Pembayaran diterima', 'Payment received'],
     payment_failed: ['Pembayaran tidak berhasil', 'A payment did not go through'],
     withdrawal_decided: ['Ada keputusan atas penarikan uang saku', 'A withdrawal request was decided'],

@@ -7,6 +7,7 @@ import { settings } from './settings';
 import { auth } from './auth';
 import { common } from './common';
 import { coreErrorTexts, fault } from './errors';
+import { finance } from './finance';
 import { home } from './home';
 import { islamic, islamicErrorTexts } from './islamic';
 import { linking } from './linking';
@@ -43,6 +44,7 @@ export const wording = {
   news,
   settings,
   money,
+  finance,
   admission,
   islamic,
 };

@@ -1,4 +1,4 @@
-import { type EndpointName, endpoints } from '@pesantren/contract';
+import { type EndpointName, endpoints, moneyEndpoints } from '@pesantren/contract';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { serverUrl } from '../config/server';
@@ -17,6 +17,7 @@ onServerEvent('student:changed', ({ studentId }) =>
   refreshAnswers((name, input) => (input.studentId ? input.studentId === studentId : isDeskList(name))),
 );
 onServerEvent('permits:changed', () => refreshAnswers(isDeskList));
+onServerEvent('money:changed', () => refreshAnswers((name) => name in moneyEndpoints));
 for (const event of ['me:changed', 'flags:changed', 'payment:update', 'permit:late'] as const)
   onServerEvent(event, () => refreshAnswers());
 for (const event of ['notice:new', 'announcement:new', 'announcement:changed'] as const)

@@ -1,4 +1,4 @@
-import type { FieldFault } from '@pesantren/contract';
+import { type FieldFault, formatRupiah } from '@pesantren/contract';
 import { hasText, t } from '../locales/translate';
 import { CallError, codeOf } from '../services/callError';
 import { numberText } from './recordText';
@@ -6,7 +6,10 @@ import { momentText } from './timeText';
 
 const MEGABYTE = 1024 * 1024;
 
+const rupiahDetails = ['available', 'due'];
+
 function detailText(name: string, value: unknown): string {
+  if (rupiahDetails.includes(name)) return formatRupiah(Number(value));
   if (typeof value === 'number') return name.endsWith('Bytes') ? `${value / MEGABYTE} MB` : numberText(value);
   return /^\d{4}-\d\d-\d\dT.*Z$/.test(String(value)) ? momentText(String(value)) : String(value);
 }

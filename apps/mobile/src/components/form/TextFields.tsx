@@ -1,7 +1,8 @@
-import { parseScore } from '@pesantren/contract';
+import { formatRupiah, parseRupiah, parseScore } from '@pesantren/contract';
 import { useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
+import { dotted } from '../../utils/recordText';
 import { TextBox } from '../inputs/TextBox';
 import { Labelled } from './Labelled';
 import { type FieldProps, useField } from './useField';
@@ -55,5 +56,20 @@ export function NumberField<Values extends FieldValues>({
         {...input}
       />
     </Labelled>
+  );
+}
+
+/** Takes `50000`, `50.000` or `Rp 50.000`, and shows how it was read, since a zero too many is easy to miss. */
+export function RupiahField<Values extends FieldValues>({ hint, ...props }: Props<Values>) {
+  const amount: unknown = useWatch({ control: props.form.control, name: props.name });
+  const reading = Number.isSafeInteger(amount) && formatRupiah(amount as number);
+  return (
+    <NumberField
+      parse={parseRupiah}
+      inputMode="numeric"
+      placeholder="Rp"
+      hint={dotted(reading, hint)}
+      {...props}
+    />
   );
 }

@@ -7,7 +7,7 @@ import { Select } from '../../components/inputs/Select';
 import { TextBox } from '../../components/inputs/TextBox';
 import { t } from '../../locales/translate';
 import { errorText } from '../../utils/errorText';
-import { useGroupsOfKind } from './useGroupsOfKind';
+import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
 
 const SUGGESTIONS = 6;
 

@@ -18,7 +18,7 @@ import { usePages } from '../../hooks/usePages';
 import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
-import { useGroupsOfKind } from './useGroupsOfKind';
+import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
 import { statusChoices } from './words';
 
 export function RosterRow({ student }: { student: Student }) {

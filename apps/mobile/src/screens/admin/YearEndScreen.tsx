@@ -16,7 +16,7 @@ import { codeOf } from '../../services/callError';
 import { askToConfirm, showToast } from '../../stores/overlays';
 import { dotted } from '../../utils/recordText';
 import { GroupNameField } from './GroupFields';
-import { useGroupsOfKind } from './useGroupsOfKind';
+import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
 
 interface SheetProps {
   name: string;

@@ -19,7 +19,7 @@ import { PermitRequestButton } from './permits/PermitRequestScreen';
 import { PermitsTab } from './permits/PermitsTab';
 import { RecitationTab } from './recitation/RecitationTab';
 import { ReportsTab } from './reports/ReportsTab';
-import { SiblingSwitch } from './SiblingSwitch';
+import { SiblingSwitch } from '../../components/SiblingSwitch';
 import { SummaryTab } from './summary/SummaryTab';
 import type { ProfileTab, TabProps } from './tabs';
 import { useSeenMarks } from './useSeenMarks';

@@ -1,6 +1,6 @@
 import type { GroupKind } from '@pesantren/contract';
 import { useMemo } from 'react';
-import { usePages } from '../../hooks/usePages';
+import { usePages } from './usePages';
 
 /** The classes or halaqah groups that have enrolled students. */
 export function useGroupsOfKind(kind: GroupKind) {

@@ -1,15 +1,15 @@
 import CheckIcon from 'lucide-react-native/icons/check';
 import ChevronsUpDownIcon from 'lucide-react-native/icons/chevrons-up-down';
 import { useState } from 'react';
-import { Monogram } from '../../components/Badges';
-import { Rows } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
-import { useMe } from '../../hooks/useMe';
-import { t } from '../../locales/translate';
-import { colors } from '../../theme';
-import { dotted } from '../../utils/recordText';
+import { Monogram } from './Badges';
+import { Rows } from './Card';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+import { useMe } from '../hooks/useMe';
+import { t } from '../locales/translate';
+import { colors } from '../theme';
+import { dotted } from '../utils/recordText';
 
 export function SiblingSwitch({
   currentId,

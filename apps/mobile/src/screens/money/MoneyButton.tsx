@@ -1,0 +1,114 @@
+import { endpoints, formatRupiah, type InputOf, type OutputOf, type Schema } from '@pesantren/contract';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Stack } from '../../components/Layout';
+import { PinPad } from '../../components/PinPad';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { type EntryForm, useEntryForm } from '../../hooks/useEntryForm';
+import { askToDiscard } from '../../hooks/useLeaveGuard';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { useIsOnline } from '../../stores/connection';
+import { showToast } from '../../stores/overlays';
+import { type MoneyCallName, moneySender } from './moneySender';
+
+type Values<Name extends MoneyCallName> = InputOf<Name> & FieldValues;
+
+interface Props<Name extends MoneyCallName> extends Omit<ButtonProps, 'onPress'> {
+  name: Name;
+  initial: NoInfer<Partial<InputOf<Name>>>;
+  /** What is about to happen, shown at each step. */
+  summary: string;
+  /** Asked for before the PIN. */
+  fields?: (form: EntryForm<Values<Name>>) => ReactNode;
+  /** By default, a toast. */
+  onDone?: (result: OutputOf<Name>) => void;
+}
+
+function MoneySheet<Name extends MoneyCallName>({
+  name,
+  label,
+  initial,
+  summary,
+  fields,
+  sender,
+  onClose,
+  onDone = () => showToast(t('common.saved')),
+}: Props<Name> & { sender: ReturnType<typeof moneySender<Name>>; onClose: () => void }) {
+  const [isAtPin, setAtPin] = useState(!fields);
+  const pinToken = useRef('');
+  const amountField = 'amount' as FieldPath<NoInfer<Values<Name>>>;
+  const form = useEntryForm({
+    schema: endpoints[name].input as Schema<Values<Name>>,
+    initial: initial as DefaultValues<Values<Name>>,
+    fieldOfError: { exceeds_balance: amountField, exceeds_daily_limit: amountField },
+    async send(values) {
+      const result = await sender.send(values, pinToken.current);
+      onClose();
+      onDone(result);
+    },
+  });
+  const { isDirty } = form.formState;
+  const typedAmount: unknown = fields && form.getValues().amount;
+
+  async function sendWith(pin: string) {
+    pinToken.current = (await api.checkPin({ pin })).pinToken;
+    if (!(await form.submit()) && fields && !sender.isInDoubt()) setAtPin(false);
+  }
+
+  async function close() {
+    if (!form.isBusy && (!isDirty || (await askToDiscard()))) onClose();
+  }
+
+  return (
+    <Sheet title={label} onClose={close}>
+      <Text color="inkOnTint">{summary}</Text>
+      {form.failure ? (
+        <Callout tone="bad" text={sender.isInDoubt() ? t('money.unanswered') : form.failure} />
+      ) : null}
+      {/* The fields stay mounted, so that a refusal can be shown beside its own. */}
+      <Stack gap="l" style={isAtPin && styles.hidden}>
+        {fields?.(form)}
+        <Button
+          label={t('common.next')}
+          onPress={form.handleSubmit(() => {
+            Keyboard.dismiss();
+            setAtPin(true);
+          })}
+        />
+      </Stack>
+      {isAtPin && (
+        <>
+          {typeof typedAmount === 'number' && (
+            <Text variant="title" isCentred>
+              {formatRupiah(typedAmount)}
+            </Text>
+          )}
+          <Text variant="subtitle" isCentred>
+            {t('money.enterPin')}
+          </Text>
+          <PinPad onEntered={sendWith} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+/** Every money call starts here: its fields, then the PIN. It is disabled offline. */
+export function MoneyButton<Name extends MoneyCallName>(props: Props<Name>) {
+  const isOnline = useIsOnline();
+  const [isOpen, setOpen] = useState(false);
+  const sender = useMemo(() => moneySender(props.name), [props.name]);
+  return (
+    <>
+      <Button {...props} disabled={props.disabled || !isOnline} onPress={() => setOpen(true)} />
+      {isOpen && <MoneySheet {...props} sender={sender} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

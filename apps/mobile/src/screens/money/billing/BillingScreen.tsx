@@ -1,0 +1,130 @@
+import { type BillingRun, endpoints, formatRupiah, monthOf, shiftMonth, validate } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import BadgePercentIcon from 'lucide-react-native/icons/badge-percent';
+import BanIcon from 'lucide-react-native/icons/ban';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import { Callout } from '../../../components/Callout';
+import { Rows } from '../../../components/Card';
+import { SelectField } from '../../../components/form/ChoiceFields';
+import { DateField } from '../../../components/form/DateFields';
+import { SubmitButton } from '../../../components/form/FormScreen';
+import { RupiahField } from '../../../components/form/TextFields';
+import { Loaded } from '../../../components/Loaded';
+import { MonthStepper } from '../../../components/MonthGrid';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { useAction } from '../../../hooks/useAction';
+import { useEntryForm } from '../../../hooks/useEntryForm';
+import { useGroupsOfKind } from '../../../hooks/useGroupsOfKind';
+import { useResource } from '../../../hooks/useResource';
+import { useSettled } from '../../../hooks/useSettled';
+import { t } from '../../../locales/translate';
+import { api } from '../../../services/api';
+import { schoolToday } from '../../../services/clock';
+import { useIsOnline } from '../../../stores/connection';
+import { askToConfirm, showToast } from '../../../stores/overlays';
+import { dotted } from '../../../utils/recordText';
+import { monthText } from '../../../utils/timeText';
+
+const USUAL_DUE_DAY = '10';
+
+function BillingPreview({ run }: { run: BillingRun }) {
+  return (
+    <Loaded resource={useResource('previewBills', run)}>
+      {({ count, total, ...others }) => (
+        <Callout
+          tone={count ? 'good' : 'neutral'}
+          icon={ReceiptTextIcon}
+          title={dotted(t('finance.billCount', { count }), formatRupiah(total))}
+          text={dotted(
+            ...(['atOwnRate', 'exempt', 'alreadyBilled'] as const).map(
+              (key) => others[key] > 0 && t(`finance.preview.${key}`, { count: others[key] }),
+            ),
+          )}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+export function BillingScreen() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const classes = useGroupsOfKind('class');
+  const thisMonth = monthOf(schoolToday());
+  const schema = endpoints.generateBills.input;
+  const form = useEntryForm({
+    schema,
+    initial: { period: thisMonth, dueDate: `${thisMonth}-${USUAL_DUE_DAY}`, class: '' },
+    async send(run) {
+      const { count, total } = await api.previewBills(run);
+      if (!count) return showToast(t('finance.nothingToBill'));
+      const question = {
+        title: t('finance.generateQuestion', { count }),
+        text: t('finance.generateEffect', { month: monthText(run.period), total: formatRupiah(total) }),
+        confirmLabel: t('finance.yesGenerate'),
+      };
+      if (await askToConfirm(question)) showToast(t('finance.generated', await api.generateBills(run)));
+    },
+  });
+  const values = form.watch();
+  const { period } = values;
+  // Compared as text, since the form gives a new object at each render.
+  const settledRun = validate(schema, JSON.parse(useSettled(JSON.stringify(values)))).value;
+
+  function stepMonth(by: number) {
+    const next = shiftMonth(period, by);
+    form.setValue('period', next);
+    form.setValue('dueDate', `${next}-${USUAL_DUE_DAY}`);
+  }
+
+  const voiding = useAction(async () => {
+    const scope = dotted(monthText(period), values.class || t('finance.allClasses'));
+    const question = {
+      title: `${t('finance.voidMonth')}?`,
+      text: t('finance.voidMonthEffect', { scope }),
+      confirmLabel: t('money.yesCancel'),
+    };
+    if (await askToConfirm({ ...question, isDestructive: true }))
+      showToast(t('finance.voided', await api.voidMonthBills({ period, class: values.class })));
+  });
+
+  return (
+    <Screen
+      title={t('finance.billing')}
+      footer={<SubmitButton form={form} label={t('finance.generate')} disabled={!isOnline} />}
+    >
+      <Rows>
+        <MonthStepper
+          title={monthText(period)}
+          onPrevious={() => stepMonth(-1)}
+          onNext={() => stepMonth(1)}
+        />
+      </Rows>
+      <RupiahField form={form} name="amount" label={t('finance.perStudent')} />
+      <DateField form={form} name="dueDate" label={t('finance.dueDate')} />
+      <SelectField
+        form={form}
+        name="class"
+        label={t('finance.class')}
+        choices={[{ value: '', label: t('finance.allClasses') }, ...classes.choices]}
+      />
+      {settledRun && <BillingPreview run={settledRun} />}
+      <Rows>
+        <Row
+          icon={BadgePercentIcon}
+          title={t('finance.rates')}
+          caption={t('finance.ratesText')}
+          onPress={() => navigation.navigate('TuitionRates')}
+        />
+        <Row
+          icon={BanIcon}
+          tone="bad"
+          title={t('finance.voidMonth')}
+          caption={t('finance.voidMonthText')}
+          onPress={voiding.run}
+        />
+      </Rows>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { accountTypes, formatRupiah, owedBillStatuses, totalOf } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import { NightFigure } from '../../../components/NightFigure';
+import { useResource } from '../../../hooks/useResource';
+import { t } from '../../../locales/translate';
+
+export function BalanceFigures({ studentId }: { studentId: string }) {
+  const navigation = useNavigation();
+  const accounts = useResource('listAccounts', { studentId }).data?.items;
+  return accountTypes.map((type) => {
+    const account = accounts?.find((one) => one.type === type);
+    return (
+      <NightFigure
+        key={type}
+        label={t(`money.account.${type}`)}
+        value={account && formatRupiah(account.balance)}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Wallet', params: { account: type } })}
+      />
+    );
+  });
+}
+
+export function OwedFigure({ studentId }: { studentId: string }) {
+  const navigation = useNavigation();
+  const owed = useResource('listBills', { studentId }).data?.items.filter(({ status }) =>
+    owedBillStatuses.includes(status),
+  );
+  return (
+    <NightFigure
+      label={t('money.unpaidTotal')}
+      value={owed && formatRupiah(totalOf(owed))}
+      onPress={() => navigation.navigate('Bills')}
+    />
+  );
+}
