@@ -7,15 +7,27 @@ import { queryClient, refreshAnswers } from './answers';
 import { onServerEvent, socket } from './socket';
 
 const POLL_MS = 15_000;
+const DESK_REFRESH_MS = 2_000;
 
 // By default NetInfo would probe a Google address.
 NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRun: () => false });
 
 const isDeskList = (name: EndpointName) => typeof endpoints[name].access === 'object';
 
-onServerEvent('student:changed', ({ studentId }) =>
-  refreshAnswers((name, input) => (input.studentId ? input.studentId === studentId : isDeskList(name))),
-);
+let desksRefreshAt = 0;
+
+/** An admin hears of every card in a publishing run. Refreshing for each would cancel every answer on its way. */
+function refreshDesksSoon(): void {
+  const now = performance.now();
+  if (desksRefreshAt > now) return;
+  desksRefreshAt = Math.max(now, desksRefreshAt + DESK_REFRESH_MS);
+  setTimeout(() => refreshAnswers((name, input) => !input.studentId && isDeskList(name)), desksRefreshAt - now);
+}
+
+onServerEvent('student:changed', ({ studentId }) => {
+  refreshAnswers((_name, input) => input.studentId === studentId);
+  refreshDesksSoon();
+});
 onServerEvent('permits:changed', () => refreshAnswers(isDeskList));
 onServerEvent('money:changed', () => refreshAnswers((name) => name in moneyEndpoints));
 for (const event of ['me:changed', 'flags:changed', 'payment:update', 'permit:late'] as const)

@@ -10,6 +10,7 @@ export const limits = {
   importBytes: 10 * MEGABYTE,
   importUnpackedBytes: 100 * MEGABYTE,
   importRows: 50_000,
+  importGrades: 100_000,
   nameLength: 120,
   textLength: 5_000,
   articleLength: 50_000,

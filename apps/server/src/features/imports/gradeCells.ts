@@ -1,4 +1,5 @@
 import { isTerm, limits, parseScore, roundScore } from '@pesantren/contract';
+import { Refusal } from '../../platform/errors';
 import { isBesideTheSubjects, plainWords } from './headings';
 import { clipped, Remarks } from './remarks';
 import { RowReader } from './rowReader';
@@ -87,6 +88,7 @@ export function readGradeCells(
   const spellings = new Map(subjects.map((subject) => [plainWords(subject), subject]));
   const claims = new Map<string, RowReader>();
   const cells: GradeCell[] = [];
+  let count = 0;
 
   function readSubject(row: RowReader, column: Column): string | undefined {
     const typed = row.table.byKind.subject ? row.raw(row.table.byKind.subject) : column.heading;
@@ -104,6 +106,8 @@ export function readGradeCells(
       const row = new RowReader(table, source, remarks);
       const filled = columns.filter((column) => row.raw(column));
       if (!filled.length) continue;
+      if ((count += filled.length) > limits.importGrades)
+        throw new Refusal('too_many_grades', { limit: limits.importGrades });
 
       const student = readStudent(row, index);
       const statedTerm = row.raw(table.byKind.term);

@@ -3,7 +3,7 @@ import type { HandlersFor } from '../../access/handlers';
 import { studentColumns } from '../../access/students';
 import { audit, type AuditEntry } from '../../platform/audit';
 import { readPage, wholeList } from '../../platform/db/paging';
-import { found } from '../../platform/errors';
+import { Refusal } from '../../platform/errors';
 import type { Work } from '../../platform/work';
 import { accountCounterKey, FAILURES_PER_STUDENT, studentCounterKey } from '../links/attempts';
 import { ensureCodes, reissueCode } from '../links/codes';
@@ -84,9 +84,12 @@ export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
     write((work) => liftBlock(work, studentCounterKey(student.studentNo), { studentId: student.id })),
 
   async liftAccountBlock({ db, input, write }) {
-    const user = found(
-      await db.selectFrom('users').select('id').where('phone', '=', input.phone).executeTakeFirst(),
-    );
+    const user = await db
+      .selectFrom('users')
+      .select('id')
+      .where('phone', '=', input.phone)
+      .executeTakeFirst();
+    if (!user) throw new Refusal('unknown_phone');
     await write((work) => liftBlock(work, accountCounterKey(user.id), { userId: user.id }));
   },
 };

@@ -10,9 +10,10 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-/** Excel's own bounds. */
+/** Excel's own last row. */
 export const LAST_ROW = 1_048_576;
-export const LAST_COLUMN = 16_384;
+/** Far past any roster or ledger, and it keeps a stray cell at the sheet's edge from costing memory. */
+const LAST_COLUMN = 500;
 
 /** Drops what can't be seen, and the two marks that make Excel keep a number as text: `'007` and `="007"`. */
 const tidy = (cell = '') =>

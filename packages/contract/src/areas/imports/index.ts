@@ -22,6 +22,7 @@ export * from './remarks';
 
 export const importErrors = {
   too_many_rows: [413, `An import takes at most ${limits.importRows} rows.`],
+  too_many_grades: [413, `An import takes at most ${limits.importGrades} grades.`],
   unpacks_too_large: [
     413,
     `The spreadsheet unpacks to more than ${limits.importUnpackedBytes / 2 ** 20} MB.`,

@@ -7,6 +7,7 @@ export * from './reportCards';
 
 export const publishingErrors = {
   no_students: [422, 'No enrolled student matches. Check the name of the class.'],
+  unknown_phone: [422, 'No account has this number.'],
   nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
 } as const satisfies ErrorTable;
 

@@ -1,0 +1,92 @@
+import { endpoints, type HomeroomNote } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import CheckIcon from 'lucide-react-native/icons/check';
+import EyeIcon from 'lucide-react-native/icons/eye';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { ListScreen } from '../../components/ListScreen';
+import { Fact, Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { usePages } from '../../hooks/usePages';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { dotted, termText } from '../../utils/recordText';
+import { useClassPicker, useTermPicker } from './choices';
+import { useNoStudents } from './useNoStudents';
+
+const EXCERPT_LENGTH = 90;
+
+const excerptOf = (note: string) =>
+  note.length > EXCERPT_LENGTH ? `${note.slice(0, EXCERPT_LENGTH).trimEnd()}…` : note;
+
+export function HomeroomNotesScreen() {
+  const navigation = useNavigation();
+  const { term, termPicker } = useTermPicker();
+  const { inClass, classPicker } = useClassPicker();
+  return (
+    <ListScreen
+      title={t('office.notes.title')}
+      pages={usePages('listHomeroomNotes', { term, class: inClass, limit: 50 })}
+      empty={useNoStudents()}
+      header={
+        <>
+          {termPicker}
+          {classPicker}
+        </>
+      }
+      renderItem={(student) => (
+        <Row
+          icon={student.note ? CheckIcon : PencilIcon}
+          tone={student.note ? 'good' : 'neutral'}
+          title={student.name}
+          caption={excerptOf(student.note) || dotted(student.class, t('office.notes.none'))}
+          onPress={() => navigation.navigate('HomeroomNoteForm', { student, term })}
+        />
+      )}
+    />
+  );
+}
+
+export function HomeroomNoteFormScreen({ student, term }: { student: HomeroomNote; term: string }) {
+  const navigation = useNavigation();
+  const form = useEntryForm({
+    schema: endpoints.saveHomeroomNote.input,
+    initial: { studentId: student.id, term, note: student.note },
+    send: (values) => api.saveHomeroomNote(values),
+  });
+  const topBar = { title: student.name, subtitle: dotted(student.class, termText(term)) };
+  const draftButton = (
+    <Button
+      kind="outline"
+      icon={EyeIcon}
+      label={t('office.cards.viewDraft')}
+      onPress={() => navigation.navigate('ReportCardProof', { student, term })}
+    />
+  );
+
+  return student.mayEdit ? (
+    <FormScreen form={form} {...topBar}>
+      <TextField
+        form={form}
+        name="note"
+        label={t('office.notes.label')}
+        hint={t('office.notes.hint')}
+        multiline
+      />
+      {draftButton}
+    </FormScreen>
+  ) : (
+    <Screen {...topBar}>
+      <Card>
+        <Fact label={t('office.notes.label')} value={student.note} />
+      </Card>
+      <Callout tone="neutral" text={t('error.not_author')} />
+      {draftButton}
+    </Screen>
+  );
+}

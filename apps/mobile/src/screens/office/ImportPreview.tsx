@@ -1,0 +1,97 @@
+import { IMPORT_PREVIEW_ROWS, type ImportSummary, type RowRemark } from '@pesantren/contract';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { Callout } from '../../components/Callout';
+import { Rows } from '../../components/Card';
+import { Row, type RowProps } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { TabStrip } from '../../components/TabStrip';
+import { Text } from '../../components/Text';
+import type { TopBarProps } from '../../components/TopBar';
+import { t } from '../../locales/translate';
+import { dotted, numberText } from '../../utils/recordText';
+
+export interface PreviewedImport extends ImportSummary {
+  newRows: RowProps[];
+  changedRows: RowProps[];
+  /** Anything else that was read from the file. */
+  remark?: string;
+}
+
+const remarkRow = ({ sheet, row, code, ...details }: RowRemark): RowProps => ({
+  title: dotted(t('office.import.row', { row }), sheet),
+  caption: t(`office.remark.${code}`, details),
+});
+
+function listsOf({ wrong, faults, warnings, added, newRows, changed, changedRows }: PreviewedImport) {
+  const lists = [
+    { kind: 'wrong', count: wrong, rows: faults.map(remarkRow), icon: CircleAlertIcon, tone: 'bad' },
+    {
+      kind: 'warnings',
+      count: warnings.length,
+      rows: warnings.map(remarkRow),
+      icon: TriangleAlertIcon,
+      tone: 'waiting',
+    },
+    { kind: 'changed', count: changed, rows: changedRows, icon: PencilIcon, tone: 'info' },
+    { kind: 'added', count: added, rows: newRows, icon: PlusIcon, tone: 'good' },
+  ] as const;
+  return lists.filter(({ count }) => count);
+}
+
+interface Props extends TopBarProps {
+  preview: PreviewedImport;
+  footer: ReactNode;
+}
+
+/** What a file would do. The list that most needs a look comes first. */
+export function ImportPreview({ preview, ...screen }: Props) {
+  const { wrong, added, changed, unchanged, usedNisn, ignoredColumns, remark } = preview;
+  const lists = listsOf(preview);
+  const [chosen, choose] = useState<string>();
+  const shown = lists.find(({ kind }) => kind === chosen) ?? lists[0];
+  const tabs = lists.map(({ kind, count }) => ({
+    value: kind,
+    label: `${t(`office.import.list.${kind}`)} ${numberText(count)}`,
+  }));
+
+  return (
+    <Screen {...screen} below={shown && <TabStrip tabs={tabs} value={shown.kind} onChange={choose} />}>
+      {wrong ? (
+        <Callout
+          tone="bad"
+          title={t('office.import.wrongRows', { count: wrong })}
+          text={t('office.import.fixAndRetry')}
+        />
+      ) : (
+        <Callout
+          tone="info"
+          title={t(added + changed ? 'office.import.checkFirst' : 'office.import.nothingNew')}
+          text={t('office.import.counts', { added, changed, unchanged })}
+        />
+      )}
+      {usedNisn && <Callout tone="waiting" text={t('office.import.usedNisn')} />}
+      {remark ? <Text variant="caption">{remark}</Text> : null}
+      {ignoredColumns.length > 0 && (
+        <Text variant="caption">
+          {t('office.import.ignoredColumns', { columns: ignoredColumns.join(', ') })}
+        </Text>
+      )}
+      {shown && (
+        <Rows>
+          {shown.rows.map((row, index) => (
+            <Row key={index} icon={shown.icon} tone={shown.tone} {...row} />
+          ))}
+        </Rows>
+      )}
+      {shown?.rows.length === IMPORT_PREVIEW_ROWS && (
+        <Text variant="caption" isCentred>
+          {t('office.import.firstRowsOnly', { rows: IMPORT_PREVIEW_ROWS })}
+        </Text>
+      )}
+    </Screen>
+  );
+}

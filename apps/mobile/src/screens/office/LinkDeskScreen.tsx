@@ -1,0 +1,188 @@
+import { endpoints, type InputOf, LINK_CODE_VALID_DAYS } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import LockOpenIcon from 'lucide-react-native/icons/lock-open';
+import PrinterIcon from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { Pill } from '../../components/Badges';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { IconButton } from '../../components/IconButton';
+import { Checkbox } from '../../components/inputs/Toggles';
+import { Inline, Stack } from '../../components/Layout';
+import { ListScreen } from '../../components/ListScreen';
+import { Meter } from '../../components/Meter';
+import { PdfScreen } from '../../components/pdf/PdfScreen';
+import { Row } from '../../components/Row';
+import { TabStrip } from '../../components/TabStrip';
+import { Text } from '../../components/Text';
+import type { TopBarProps } from '../../components/TopBar';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useListSearch } from '../../hooks/useListSearch';
+import { type ItemOf, usePages } from '../../hooks/usePages';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { dotted } from '../../utils/recordText';
+import { useClassPicker } from './choices';
+import { fileNameOf } from './fileName';
+import { useNoStudents } from './useNoStudents';
+
+const views = ['classes', 'unlinked', 'everyone'] as const;
+
+function ClassSlips(topBar: TopBarProps) {
+  const navigation = useNavigation();
+  const classes = usePages('listLinkProgress', {});
+  const [withoutGuardian, setWithoutGuardian] = useState(false);
+  const print = (inClass?: string) => navigation.navigate('LinkSlips', { class: inClass, withoutGuardian });
+  const hasSlips = ({ students, linked }: ItemOf<'listLinkProgress'>) =>
+    !withoutGuardian || linked < students;
+
+  function renderClass(progress: ItemOf<'listLinkProgress'>) {
+    const { students, linked } = progress;
+    const name = progress.class || t('office.links.noClass');
+    return (
+      <Card>
+        <Inline>
+          <Stack fills gap="xs">
+            <Text variant="subtitle">{name}</Text>
+            <Meter share={linked / students} />
+            <Text variant="caption">{t('office.links.progress', { linked, students })}</Text>
+          </Stack>
+          <IconButton
+            icon={PrinterIcon}
+            label={t('office.links.printFor', { name })}
+            disabled={!hasSlips(progress)}
+            onPress={() => print(progress.class)}
+          />
+        </Inline>
+      </Card>
+    );
+  }
+
+  return (
+    <ListScreen
+      {...topBar}
+      pages={classes}
+      hasCards
+      renderItem={renderClass}
+      empty={useNoStudents()}
+      header={
+        Boolean(classes.data?.length) && (
+          <>
+            <Callout text={t('office.links.slipsHint', { days: LINK_CODE_VALID_DAYS })} />
+            <Checkbox
+              label={t('office.links.onlyUnlinked')}
+              value={withoutGuardian}
+              onChange={setWithoutGuardian}
+            />
+          </>
+        )
+      }
+      footer={
+        classes.data?.some(hasSlips) && (
+          <Button icon={PrinterIcon} label={t('office.links.printAll')} onPress={() => print()} />
+        )
+      }
+    />
+  );
+}
+
+function StudentsByLink({ withoutGuardian, ...topBar }: TopBarProps & { withoutGuardian: boolean }) {
+  const navigation = useNavigation();
+  const noStudents = useNoStudents();
+  const { search, header, empty } = useListSearch(
+    withoutGuardian ? { icon: CircleCheckIcon, title: t('office.links.noneUnlinked') } : noStudents,
+  );
+  const { inClass, classPicker } = useClassPicker();
+  return (
+    <ListScreen
+      {...topBar}
+      pages={usePages('listLinkDeskStudents', { search, class: inClass, withoutGuardian })}
+      header={
+        <>
+          {header}
+          {classPicker}
+        </>
+      }
+      empty={empty}
+      renderItem={({ guardians, ...student }) => (
+        <Row
+          title={student.name}
+          caption={dotted(student.studentNo, student.class)}
+          trailing={
+            <Pill
+              tone={guardians ? 'good' : 'waiting'}
+              label={t('office.links.guardianCount', { count: guardians })}
+            />
+          }
+          onPress={() => navigation.navigate('StudentLinks', { studentId: student.id })}
+        />
+      )}
+    />
+  );
+}
+
+export function LinkDeskScreen() {
+  const navigation = useNavigation();
+  const [view, setView] = useState<(typeof views)[number]>('classes');
+  const topBar = {
+    title: t('office.links.title'),
+    action: (
+      <IconButton
+        icon={LockOpenIcon}
+        label={t('office.links.unblockAccount')}
+        onPress={() => navigation.navigate('LinkUnblock')}
+      />
+    ),
+    below: (
+      <TabStrip
+        tabs={views.map((value) => ({ value, label: t(`office.links.view.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    ),
+  };
+  return view === 'classes' ? (
+    <ClassSlips {...topBar} />
+  ) : (
+    <StudentsByLink {...topBar} withoutGuardian={view === 'unlinked'} />
+  );
+}
+
+export function LinkSlipsScreen({
+  studentName,
+  ...selection
+}: InputOf<'printLinkSlips'> & { studentName?: string }) {
+  const subject = studentName ?? selection.class;
+  return (
+    <PdfScreen
+      title={t('office.links.slips')}
+      subtitle={subject}
+      fileName={fileNameOf('pdf', 'kode', subject)}
+      load={() => api.printLinkSlips(selection)}
+    />
+  );
+}
+
+export function LinkUnblockScreen() {
+  const form = useEntryForm({
+    schema: endpoints.liftAccountBlock.input,
+    initial: { phone: '' },
+    send: (values) => api.liftAccountBlock(values),
+    fieldOfError: { unknown_phone: 'phone' },
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t('office.links.unblockAccount')}
+      submitLabel={t('office.links.lift')}
+      doneText={t('office.links.lifted')}
+    >
+      <Text color="inkSoft">{t('office.links.unblockText')}</Text>
+      <TextField form={form} name="phone" label={t('office.links.guardianPhone')} inputMode="tel" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,107 @@
+import type { CardStatus, Student } from '@pesantren/contract';
+import { useState } from 'react';
+import { Pill } from '../../components/Badges';
+import { ListScreen } from '../../components/ListScreen';
+import { PdfScreen } from '../../components/pdf/PdfScreen';
+import { Row } from '../../components/Row';
+import { StepButton } from '../../components/StepButton';
+import { useListSearch } from '../../hooks/useListSearch';
+import { usePages } from '../../hooks/usePages';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { askToConfirm } from '../../stores/overlays';
+import { dotted, termText } from '../../utils/recordText';
+import { CardActions } from './CardActions';
+import { useClassPicker, useTermPicker } from './choices';
+import { fileNameOf } from './fileName';
+import { RunProgress } from './RunProgress';
+import { useNoStudents } from './useNoStudents';
+
+function CardPill({ report }: Pick<CardStatus, 'report'>) {
+  if (!report) return <Pill tone="neutral" label={t('office.cards.notPublished')} />;
+  if (report.isUploaded) return <Pill tone="info" label={t('office.cards.uploaded')} />;
+  return (
+    <Pill
+      label={
+        report.revision > 1
+          ? t('office.cards.revision', { number: report.revision })
+          : t('office.cards.published')
+      }
+    />
+  );
+}
+
+export function ReportPublishingScreen() {
+  const { term, termPicker } = useTermPicker();
+  const { inClass, classPicker } = useClassPicker();
+  const { search, header, empty } = useListSearch(useNoStudents());
+  const cards = usePages('listCardStatuses', { term, class: inClass, search });
+  const [opened, setOpened] = useState<CardStatus>();
+  const label = inClass ? t('office.cards.publishClass', { name: inClass }) : t('office.cards.publishAll');
+
+  async function publishAll() {
+    const text = `${t('office.cards.publishEffect', { term: termText(term) })} ${t('office.cards.runEffect')}`;
+    if (await askToConfirm({ title: `${label}?`, text, confirmLabel: t('office.cards.publish') }))
+      await api.startReportRun({ term, class: inClass });
+    return undefined;
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('office.cards.title')}
+        pages={cards}
+        empty={empty}
+        header={
+          <>
+            {termPicker}
+            {classPicker}
+            <RunProgress term={term} />
+            {header}
+          </>
+        }
+        footer={
+          !search &&
+          Boolean(cards.data?.length) && <StepButton isSmall={false} label={label} take={publishAll} />
+        }
+        renderItem={(student) => (
+          <Row
+            title={student.name}
+            caption={dotted(
+              student.class,
+              t('office.cards.gradeCount', { count: student.grades }),
+              !student.hasNote && t('office.cards.noNote'),
+            )}
+            trailing={<CardPill report={student.report} />}
+            onPress={() => setOpened(student)}
+          />
+        )}
+      />
+      {opened && <CardActions student={opened} term={term} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}
+
+/** A published card or, without `reportId`, a draft from today's records. Neither is kept on the phone. */
+export function ReportCardProofScreen({
+  student,
+  term,
+  reportId,
+}: {
+  student: Student;
+  term: string;
+  reportId?: string;
+}) {
+  return (
+    <PdfScreen
+      title={student.name}
+      subtitle={dotted(!reportId && t('office.cards.draft'), termText(term))}
+      fileName={fileNameOf('pdf', reportId ? 'rapor' : 'draf', student.studentNo, term)}
+      load={() =>
+        reportId
+          ? api.getReportFile({ id: reportId })
+          : api.previewReportCard({ studentId: student.id, term })
+      }
+    />
+  );
+}

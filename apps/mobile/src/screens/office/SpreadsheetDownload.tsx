@@ -1,0 +1,31 @@
+import DownloadIcon from 'lucide-react-native/icons/download';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../locales/translate';
+import { shareFile } from '../../services/shareFile';
+import { useClassPicker } from './choices';
+import { fileNameOf } from './fileName';
+
+interface Props {
+  title: string;
+  text: string;
+  name: string;
+  download: (inClass: string | undefined) => Promise<Uint8Array>;
+}
+
+export function SpreadsheetDownload({ title, text, name, download }: Props) {
+  const { inClass, classPicker } = useClassPicker();
+  const { run, isBusy } = useAction(async () =>
+    shareFile(fileNameOf('xlsx', name, inClass), await download(inClass)),
+  );
+  return (
+    <Card>
+      <Text variant="subtitle">{title}</Text>
+      <Text color="inkSoft">{text}</Text>
+      {classPicker}
+      <Button kind="outline" icon={DownloadIcon} label={t('office.download')} isBusy={isBusy} onPress={run} />
+    </Card>
+  );
+}
