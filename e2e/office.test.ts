@@ -94,8 +94,10 @@ test('a teacher imports a ledger for an earlier term and writes a homeroom note,
   await phone.tap('Save');
   await phone.control('Tekun dan santun.').waitFor();
   await review(phone, 'notes');
-  await phone.tap('Ahmad Fauzan', 'View a draft of the card');
-  expect(await pdfText(await download(phone, 'Save or share'))).toMatch(/DRAF.*Tekun dan santun/);
+  await phone.tap('Sukarno');
+  await phone.fill({ 'Note for the report card': 'Suka menolong.' });
+  await phone.tap('Save and view the draft');
+  expect(await pdfText(await download(phone, 'Save or share'))).toMatch(/DRAF.*Suka menolong/);
 });
 
 test('the linking desk prints slips, finds students without a guardian, lifts blocks, reissues and unlinks', async () => {

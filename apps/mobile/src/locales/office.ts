@@ -263,6 +263,7 @@ export const office = {
   },
   notes: {
     title: ['Catatan wali kelas', 'Homeroom notes'],
+    saveAndView: ['Simpan dan lihat draf', 'Save and view the draft'],
     none: ['Belum ada catatan', 'No note yet'],
     label: ['Catatan untuk rapor', 'Note for the report card'],
     hint: [

@@ -59,13 +59,21 @@ export function HomeroomNoteFormScreen({ student, term }: { student: HomeroomNot
     initial: { studentId: student.id, term, note: student.note },
     send: (values) => api.saveHomeroomNote(values),
   });
+  const { isDirty } = form.formState;
+
+  async function viewDraft() {
+    if (isDirty && !(await form.submit())) return;
+    form.reset(form.getValues());
+    navigation.navigate('ReportCardProof', { student, term });
+  }
+
   const topBar = { title: student.name, subtitle: dotted(student.class, termText(term)) };
   const draftButton = (
     <Button
       kind="outline"
       icon={EyeIcon}
-      label={t('office.cards.viewDraft')}
-      onPress={() => navigation.navigate('ReportCardProof', { student, term })}
+      label={t(isDirty ? 'office.notes.saveAndView' : 'office.cards.viewDraft')}
+      onPress={viewDraft}
     />
   );
 

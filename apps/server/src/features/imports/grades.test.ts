@@ -145,3 +145,10 @@ test("a ledger's two-row header names its subjects, and its totals and ranks are
   ]);
   expect(await grades()).toEqual(['0024017 Al-Qur’an 83.33', '0024017 Fikih 0']);
 });
+
+test("the ledger to fill in lists only the teacher's students, and imports back unchanged", async () => {
+  const { admin, teacher } = await rosteredSchool({ settings: { subjects: ['Nahwu'] } });
+  await admin.importGrades({ term }, csvUpload('NIS;Fikih', '0024017;74,99', '0024019;0', '0025001;90'));
+  const file = await teacher.exportGrades({ term });
+  expect(await admin.importGrades({ term }, { file })).toMatchObject({ added: 0, changed: 0, unchanged: 2 });
+});

@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import { constants, deflateRawSync } from 'node:zlib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { refusal } from '../../../test';
-import { sampleUpload } from '../../../test/documents';
+import { csvUpload, sampleUpload } from '../../../test/documents';
 import { startSchool } from '../../../test/school';
 
 const MEGABYTE = 2 ** 20;
@@ -46,6 +46,12 @@ test('50,000 rows are read, with a short preview; one more, or over 10 MB, is re
   expect([added, newRows.length]).toEqual([50_000, 200]);
   expect((await refusal(preview(rosterOf(50_001)))).code).toBe('too_many_rows');
   expect((await refusal(preview(Buffer.alloc(10 * MEGABYTE + 1, 'a')))).code).toBe('too_large');
+});
+
+test('a ledger with too many grades is refused', async () => {
+  const subjects = Array.from({ length: 100 }, (_, index) => `Kitab ${index}`);
+  const upload = csvUpload(`NIS,${subjects}`, ...Array(1001).fill(`101${',80'.repeat(100)}`));
+  expect((await refusal(admin.importGrades({ term: '2026/2027-1' }, upload))).code).toBe('too_many_grades');
 });
 
 test('a workbook with too many rows is refused', async () => {
