@@ -30,7 +30,13 @@ export async function buildApp(
     return503OnClosing: false,
     frameworkErrors: replyWithRefusal(services),
   });
-  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    zlibOptions: { level: 4 },
+    // Setting up a stream costs several times as much as compressing a whole profile.
+    syncThreshold: 64 * 1024,
+  });
   replyToErrors(app, services);
   mountEndpoints(app, services, handlers);
   services.paymentGateway.mount(app, services);

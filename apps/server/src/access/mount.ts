@@ -35,10 +35,10 @@ async function admit(
   const roles = typeof access === 'object' && 'roles' in access ? access.roles : caller.roles;
   requireGrant({ roles, feature }, caller.roles, scope.flags);
 
-  const viewer = { ...scope, caller };
+  const viewer = Object.assign(scope, { caller });
   if (typeof access === 'string' || 'roles' in access) return viewer;
   const studentId = validated(field.id, (request.params as { studentId?: string }).studentId);
-  return { ...viewer, student: await requireStudent(viewer, studentId, access.student) };
+  return Object.assign(viewer, { student: await requireStudent(viewer, studentId, access.student) });
 }
 
 function inputOf(endpoint: Endpoint, request: FastifyRequest): unknown {
@@ -78,13 +78,13 @@ function mountEndpoint(
     async handler(request, reply) {
       const admission = admissions.get(request);
       const result = await handler({
-        ...admission,
         services,
         request,
         reply,
         input: inputOf(endpoint, request),
         file: endpoint.upload && uploadOf(request),
         write: <T>(run: (work: Work) => Promise<T>) => transact(services, admission?.caller?.id ?? null, run),
+        ...admission,
       });
       if (reply.sent) return reply;
       if (endpoint.output === 'file') {

@@ -88,7 +88,7 @@ export async function viewStudents(
   const views = new Map<string, StudentView>();
   for (const { guardian, teacher, student, ...row } of rows) {
     const roles = rolesOver(caller.roles, { guardian, teacher, student });
-    if (roles.length) views.set(row.id, { ...row, roles });
+    if (roles.length) views.set(row.id, { roles, ...row });
   }
   return views;
 }

@@ -3,8 +3,7 @@ import { type Caller, requireAuthor } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { requireStudents } from '../../access/students';
 import { insertMany } from '../../platform/db/batches';
-import { type PageRequest, readPage } from '../../platform/db/paging';
-import type { Db } from '../../platform/db/tables';
+import { studentPages } from '../../platform/db/paging';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
@@ -12,12 +11,10 @@ import { lockStudents, recordChanges } from '../records/changes';
 import { refuseFutureDate } from '../records/guards';
 import { factsOf } from '../records/timelineFacts';
 
-export const activitiesOf = (db: Db, studentId: string, request: PageRequest) =>
-  readPage(
-    db.selectFrom('activities').selectAll().where('studentId', '=', studentId),
-    ['date', 'id'],
-    request,
-  );
+export const activitiesOf = studentPages(
+  (db, studentId) => db.selectFrom('activities').selectAll().where('studentId', '=', studentId),
+  ['date', 'id'],
+);
 
 const recordActivities = (work: Work, verb: string, activities: readonly Activity[]) =>
   recordChanges(

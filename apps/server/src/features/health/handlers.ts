@@ -1,6 +1,6 @@
 import { healthEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import { type PageRequest, readPage } from '../../platform/db/paging';
+import { studentPages } from '../../platform/db/paging';
 import type { Db } from '../../platform/db/tables';
 import { newId } from '../../platform/ids';
 import { noticeAbout } from '../notices/send';
@@ -15,12 +15,10 @@ export const selectHealthVisits = (db: Db) =>
     .selectAll('healthVisits')
     .select('users.name as staffName');
 
-export const healthVisitsOf = (db: Db, studentId: string, request: PageRequest) =>
-  readPage(
-    selectHealthVisits(db).where('healthVisits.studentId', '=', studentId),
-    ['healthVisits.date', 'healthVisits.id'],
-    request,
-  );
+export const healthVisitsOf = studentPages(
+  (db, studentId) => selectHealthVisits(db).where('healthVisits.studentId', '=', studentId),
+  ['healthVisits.date', 'healthVisits.id'],
+);
 
 export const healthHandlers: HandlersFor<typeof healthEndpoints> = {
   listHealthVisits: ({ db, input }) => healthVisitsOf(db, input.studentId, input),

@@ -1,21 +1,24 @@
-import { type Relation, type Student, limits } from '@pesantren/contract';
+import { limits, type Relation, type Student } from '@pesantren/contract';
 import { audit } from '../../platform/audit';
+import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
-import { Refusal, found } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
 import { sendNotice } from '../notices/send';
 import { lockStudents, touchStudents } from '../records/changes';
 import { reissueCode } from './codes';
 
-export const guardiansOf = (db: Db, studentId: string) =>
+const selectGuardians = prepared(['studentId'], (db, { studentId }) =>
   db
     .selectFrom('guardianLinks')
     .innerJoin('users', 'users.id', 'guardianLinks.userId')
     .select(['userId', 'name', 'relation'])
     .where('guardianLinks.studentId', '=', studentId)
-    .orderBy('guardianLinks.id')
-    .execute();
+    .orderBy('guardianLinks.id'),
+);
+
+export const guardiansOf = (db: Db, studentId: string) => selectGuardians(db, { studentId });
 
 /** Returns false, and changes nothing, if the user is linked already. */
 export async function addGuardian(

@@ -1,6 +1,6 @@
 import type { Permit } from '@pesantren/contract';
 import { sql } from 'kysely';
-import { type PageRequest, readPage } from '../../platform/db/paging';
+import { studentPages } from '../../platform/db/paging';
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 
@@ -12,8 +12,10 @@ const selectPermits = (db: Db, studentId: string) =>
     .select('users.name as requestedByName')
     .where('permits.studentId', '=', studentId);
 
-export const permitsOf = (db: Db, studentId: string, request: PageRequest) =>
-  readPage(selectPermits(db, studentId), ['permits.from', 'permits.id'], request);
+export const permitsOf = studentPages(
+  (db, studentId) => selectPermits(db, studentId),
+  ['permits.from', 'permits.id'],
+);
 
 const selectOutOn = prepared(['studentId'], (db, { studentId }) =>
   selectPermits(db, studentId).where('status', '=', sql.lit('out')),

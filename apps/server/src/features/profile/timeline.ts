@@ -7,14 +7,33 @@ import {
   type TimelineFacts,
 } from '@pesantren/contract';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { StudentView } from '../../access/students';
-import { mapPage, type PageRequest, readPage, wholeList } from '../../platform/db/paging';
+import { mapPage, type PageRequest, studentPages, wholeList } from '../../platform/db/paging';
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 import type { Scope } from '../../platform/services';
 
 export const sectionsFor = ({ flags }: Scope, student: StudentView): ProfileSection[] =>
   profileSections.filter((section) => isPermitted(section, student.roles, flags));
+
+// The concatenation keeps SQLite off the per-section index, which would make it sort the whole history.
+const pagesOfSections = (sections: string[]) =>
+  studentPages(
+    (db, studentId) =>
+      db
+        .selectFrom('timeline')
+        .select(['section', 'id', 'at', 'facts'])
+        .where('studentId', '=', studentId)
+        .where(sql`section || ''`, 'in', sections),
+    ['at', 'id'],
+  );
+
+/** One list for each set of sections that a reader may see. */
+const timelinePages = new LRUCache<string, ReturnType<typeof pagesOfSections>>({
+  max: 2 ** profileSections.length,
+  memoMethod: (sections) => pagesOfSections(sections.split(',')),
+});
 
 export async function timelineOf(
   db: Db,
@@ -23,18 +42,15 @@ export async function timelineOf(
   request: PageRequest,
 ): Promise<Page<TimelineEntry>> {
   if (!sections.length) return wholeList([]);
-  // The concatenation keeps SQLite off the per-section index, which would make it sort the whole history.
-  const query = db
-    .selectFrom('timeline')
-    .selectAll()
-    .where('studentId', '=', studentId)
-    .where(sql`section || ''`, 'in', sections);
-  return mapPage(await readPage(query, ['at', 'id'], request), ({ section, id, at, facts }) => ({
-    section,
-    id,
-    at,
-    ...(JSON.parse(facts) as TimelineFacts),
-  }));
+  return mapPage(
+    await timelinePages.memo(sections.join())(db, studentId, request),
+    ({ section, id, at, facts }) => ({
+      section,
+      id,
+      at,
+      ...(JSON.parse(facts) as TimelineFacts),
+    }),
+  );
 }
 
 const selectLatest = prepared(['studentId'], (db, { studentId }) =>

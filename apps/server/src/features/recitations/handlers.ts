@@ -1,8 +1,7 @@
 import { type Recitation, recitationEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
-import { type PageRequest, readPage } from '../../platform/db/paging';
-import type { Db } from '../../platform/db/tables';
+import { studentPages } from '../../platform/db/paging';
 import { invalidField } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
@@ -11,12 +10,10 @@ import { refuseFutureDate, requireOwnRecord } from '../records/guards';
 import { factsOf } from '../records/timelineFacts';
 import { memorisationOf, recountMemorisation } from './memorisation';
 
-export const recitationsOf = (db: Db, studentId: string, request: PageRequest) =>
-  readPage(
-    db.selectFrom('recitations').selectAll().where('studentId', '=', studentId),
-    ['date', 'id'],
-    request,
-  );
+export const recitationsOf = studentPages(
+  (db, studentId) => db.selectFrom('recitations').selectAll().where('studentId', '=', studentId),
+  ['date', 'id'],
+);
 
 async function afterChange(work: Work, verb: string, recitation: Recitation): Promise<void> {
   const { studentId, id } = recitation;

@@ -2,18 +2,19 @@ import { reportEndpoints } from '@pesantren/contract';
 import { isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { requireStudent } from '../../access/students';
-import { type PageRequest, mapPage, readPage } from '../../platform/db/paging';
+import { mapPage, type PageRequest, studentPages } from '../../platform/db/paging';
 import type { Db } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import { readStoredFile } from '../../platform/files';
 
+const currentReportsOf = studentPages(
+  (db, studentId) =>
+    db.selectFrom('reports').selectAll().where('studentId', '=', studentId).where('replacedAt', 'is', null),
+  ['term'],
+);
+
 export async function reportsOf(db: Db, studentId: string, request: PageRequest) {
-  const query = db
-    .selectFrom('reports')
-    .selectAll()
-    .where('studentId', '=', studentId)
-    .where('replacedAt', 'is', null);
-  return mapPage(await readPage(query, ['term'], request), (report) => ({
+  return mapPage(await currentReportsOf(db, studentId, request), (report) => ({
     ...report,
     fileUrl: `/reports/${report.id}/file`,
   }));

@@ -1,10 +1,11 @@
 import type { CompiledQuery } from 'kysely';
 import type { Db, NewRow, Tables } from './tables';
+
 const BATCH_ROWS = 500;
 
 /** Keeps a statement under the engines' limits on parameters. */
-export function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
-  for (let start = 0; start < items.length; start += BATCH_ROWS) yield items.slice(start, start + BATCH_ROWS);
+export function* batchesOf<T>(items: readonly T[], size = BATCH_ROWS): Generator<T[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
 export async function inBatches<T, R>(items: readonly T[], run: (batch: T[]) => Promise<R[]>): Promise<R[]> {

@@ -1,6 +1,8 @@
 import type { Page } from '@pesantren/contract';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { invalidField } from '../errors';
+import { prepared } from './prepared';
+import type { Db } from './tables';
 
 const DEFAULT_PAGE_ROWS = 30;
 
@@ -15,26 +17,23 @@ function readCursor(cursor: string, length: number): string[] {
   return values;
 }
 
-/**
- * One page of a query, by keyset. `order` names selected text columns that together are unique, with
- * their table where a join needs it: `['permits.from', 'permits.id']`.
- */
-export async function readPage<Schema, From extends keyof Schema, Item>(
-  query: SelectQueryBuilder<Schema, From, Item>,
-  order: readonly ((keyof Item & string) | `${string}.${keyof Item & string}`)[],
-  { cursor, limit = DEFAULT_PAGE_ROWS }: PageRequest,
-  direction: 'asc' | 'desc' = 'desc',
-): Promise<Page<Item>> {
-  const columns = order.map((name) => sql.ref(name));
-  if (cursor) {
-    const after = sql.join(readCursor(cursor, order.length));
-    query = query.where(
-      sql<boolean>`(${sql.join(columns)}) ${sql.raw(direction === 'desc' ? '<' : '>')} (${after})`,
-    );
-  }
-  for (const column of columns) query = query.orderBy(column, direction);
+/** Selected text columns that together are unique, with their table where a join needs it: `['permits.from', 'permits.id']`. */
+type Order<Item> = readonly ((keyof Item & string) | `${string}.${keyof Item & string}`)[];
+type Direction = 'asc' | 'desc';
 
-  const rows = (await query.limit(limit + 1).execute()) as Item[];
+/** One row more than the page shows whether another page follows. */
+function withOneSpare<Schema, From extends keyof Schema, Item>(
+  query: SelectQueryBuilder<Schema, From, Item>,
+  order: Order<Item>,
+  limit: number | string,
+  direction: Direction,
+) {
+  for (const name of order) query = query.orderBy(sql.ref(name), direction);
+  // Added in SQL, because SQLite plans the statement again on every call if the limit is a bare parameter.
+  return query.limit(sql<number>`${limit} + 1`);
+}
+
+function pageOf<Item>(rows: Item[], order: Order<Item>, limit: number): Page<Item> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const position =
     last && order.map((name) => last[name.slice(name.indexOf('.') + 1) as keyof Item]).join('\0');
@@ -42,6 +41,35 @@ export async function readPage<Schema, From extends keyof Schema, Item>(
     items: rows.slice(0, limit),
     nextCursor: position ? Buffer.from(position).toString('base64url') : null,
   };
+}
+
+/** One page of a query, by keyset. */
+export async function readPage<Schema, From extends keyof Schema, Item>(
+  query: SelectQueryBuilder<Schema, From, Item>,
+  order: Order<Item>,
+  { cursor, limit = DEFAULT_PAGE_ROWS }: PageRequest,
+  direction: Direction = 'desc',
+): Promise<Page<Item>> {
+  if (cursor) {
+    const columns = sql.join(order.map((name) => sql.ref(name)));
+    const after = sql.join(readCursor(cursor, order.length));
+    query = query.where(sql<boolean>`(${columns}) ${sql.raw(direction === 'desc' ? '<' : '>')} (${after})`);
+  }
+  return pageOf((await withOneSpare(query, order, limit, direction).execute()) as Item[], order, limit);
+}
+
+/** `readPage`, latest first, for a student's list. Its first page, which every profile reads, is compiled once. */
+export function studentPages<Schema, From extends keyof Schema, Item>(
+  build: (db: Db, studentId: string) => SelectQueryBuilder<Schema, From, Item>,
+  order: Order<Item>,
+) {
+  const selectFirst = prepared(['studentId', 'limit'], (db, { studentId, limit }) =>
+    withOneSpare(build(db, studentId), order, limit, 'desc'),
+  );
+  return async (db: Db, studentId: string, { cursor, limit = DEFAULT_PAGE_ROWS }: PageRequest) =>
+    cursor
+      ? readPage(build(db, studentId), order, { cursor, limit })
+      : pageOf((await selectFirst(db, { studentId, limit })) as Item[], order, limit);
 }
 
 export const mapPage = <A, B>({ items, nextCursor }: Page<A>, convert: (item: A) => B): Page<B> => ({

@@ -11,7 +11,7 @@ export function prepared<Name extends string, Result>(
   const slots = Object.fromEntries(names.map((name) => [name, SLOT + name])) as Record<Name, string>;
   const compiled = new WeakMap<Db, CompiledQuery<Result>>();
 
-  return async (db: Db, values: Record<Name, string>): Promise<Result[]> => {
+  return async (db: Db, values: Record<Name, string | number>): Promise<Result[]> => {
     let query = compiled.get(db);
     if (!query) compiled.set(db, (query = build(db, slots).compile()));
     const parameters = query.parameters.map((value) =>

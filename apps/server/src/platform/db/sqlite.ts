@@ -7,6 +7,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type SqliteDialectConfig,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
@@ -24,6 +25,28 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Rows are built here from arrays: the driver's own objects take half as long again to make and to read. */
+function withQuickRows(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
+  if (!statement.reader) return statement;
+  statement.raw();
+  let names: string[] = [];
+  const toRow = (values: unknown[]) => {
+    // A migration can add a column to `select *`.
+    if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 export function sqliteDialect(path: string): Dialect {
   const database = new Sqlite(path, { timeout: 30_000 });
   database.pragma('journal_mode = WAL');
@@ -31,9 +54,11 @@ export function sqliteDialect(path: string): Dialect {
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (text) => database.prepare(text),
+  const statements = new LRUCache<string, SqliteStatement>({
+    // By length of SQL, since a batch insert compiles to hundreds of times the memory of a read.
+    maxSize: 500_000,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => withQuickRows(database.prepare(text)),
   });
   const config: SqliteDialectConfig = {
     database: { prepare: (text) => statements.memo(text), close: () => database.close() },
