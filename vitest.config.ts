@@ -15,7 +15,11 @@ export default defineConfig(({ mode }) => {
     name,
     // The bad-input test runs in both modes, and tries more in the long one.
     include: (isLong ? ['*.long', 'badInput'] : ['*']).map((stem) => `${folder}/**/${stem}.test.ts`),
-    exclude: ['**/node_modules', ...(isLong ? [] : ['**/*.long.test.ts'])],
+    exclude: [
+      '**/node_modules',
+      ...(isLong ? [] : ['**/*.long.test.ts']),
+      ...(name === 'sqlite' ? ['**/postgres.*'] : []),
+    ],
     // The process's own zone is far from the school's, so that code which leans on it fails.
     env: { TZ: 'America/Los_Angeles', TEST_LONG: String(isLong), ...env },
     testTimeout: isLong ? 1_200_000 : 120_000,

@@ -19,5 +19,5 @@ await build({
   external: Object.keys(dependencies),
   // CommonJS libraries require Node's own modules.
   banner: { js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);` },
-  logLevel: 'warning',
+  logLevel: 'error',
 });

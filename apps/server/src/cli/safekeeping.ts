@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { existsSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { ledgerFaults } from '../features/money/verify';
 import { restoreBackup, writeBackup } from '../platform/backup/archive';
 import { checkDatabase } from '../platform/db/check';
 import { readSchoolState } from '../platform/schoolState';
@@ -37,7 +38,10 @@ export function addSafekeepingCommands(program: Command): void {
     .command('verify')
     .description('check the database, its files and the ledger')
     .action(async (_options: unknown, command: Command) => {
-      const problems = await withSchool(checkDatabase);
+      const problems = await withSchool(async (services) => [
+        ...(await checkDatabase(services)),
+        ...(await ledgerFaults(services.db)),
+      ]);
       report(command, { ok: !problems.length, problems }, problems.join('\n') || 'Nothing is wrong.');
       if (problems.length) process.exitCode = 1;
     });
