@@ -178,8 +178,12 @@ test('the mark of a student who has moved class is refused visibly, and the rest
   await expect.poll(() => storedMarks(school)).toEqual({ 'Bilal Akbar': 'present' });
   await phone.screenshot('staff-outbox');
 
+  await phone.open('settings');
+  await phone.tap('Keluar');
+  await phone.see(/1 entri belum terkirim/);
+
   await moveTo('VIII-A');
-  await phone.tap('Kirim');
-  await phone.see('Semua sudah terkirim');
+  await phone.tap('Batal', 'Kirim');
+  await phone.seeNo(/entri menunggu/);
   expect(await storedMarks(school)).toEqual({ 'Ahmad Fauzan': 'present', 'Bilal Akbar': 'present' });
 });

@@ -70,6 +70,7 @@ test("a teacher's scores and activities reach the profile, and the journal and n
     term: '2026/2027-2',
   });
   expect(items.map(({ score }) => score)).toEqual([85.5, 70.25, null, null]);
+  await phone.tap('Catatan wali kelas', 'Kembali', 'Impor nilai', 'Kembali');
 
   await phone.tap('Kembali', 'Kegiatan santri', 'Catat kegiatan');
   await phone.fill({ 'Nama kegiatan': 'Pramuka' });
@@ -97,6 +98,9 @@ test("a teacher's scores and activities reach the profile, and the journal and n
   await phone.tap('Hapus', 'Ya, hapus');
   await phone.see('Belum ada catatan pembinaan');
   await phone.screenshot('staff-mentoring-empty');
+
+  await phone.tap('Kembali', 'Rekam jejak santri', 'Ahmad Fauzan', /^Kegiatan/);
+  await phone.see('Latihan panahan');
 });
 
 test('the desk files, rejects and approves permits, and the gate checks out and in without seeing why', async () => {

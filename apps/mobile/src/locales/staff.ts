@@ -14,6 +14,7 @@ export const staff = {
     'Guardians can read what you record here.',
   ],
   privateToAuthor: ['Hanya Anda dan admin yang dapat membacanya.', 'Only you and the admins can read it.'],
+  studentRecords: ['Rekam jejak santri', 'Student records'],
   noGroups: ['Belum ada kelas untuk Anda', 'You have no class yet'],
   noGroupsHint: [
     'Minta admin menugaskan Anda ke kelas atau halaqah yang sudah berisi santri.',
@@ -65,8 +66,6 @@ export const staff = {
     term: ['Semester', 'Term'],
     save: ['Simpan {{count}} nilai', 'Save {{count}} score', 'Save {{count}} scores'],
     byColleague: ['Diisi guru lain', 'Entered by another teacher'],
-    import: ['Impor dari berkas', 'Import a file'],
-    homeroomNotes: ['Catatan wali kelas', 'Homeroom notes'],
     noSubjects: ['Belum ada mata pelajaran', 'There are no subjects yet'],
     noSubjectsHint: [
       'Admin dapat menambahkannya di pengaturan pesantren.',

@@ -9,6 +9,7 @@ import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import TentIcon from 'lucide-react-native/icons/tent';
+import UsersIcon from 'lucide-react-native/icons/users';
 import {
   ActivitiesScreen,
   ActivityCorrectionScreen,
@@ -29,6 +30,7 @@ import { RecitationLogScreen } from '../../screens/staff/RecitationLogScreen';
 import { RecitersScreen } from '../../screens/staff/RecitersScreen';
 import { RollScreen } from '../../screens/staff/RollScreen';
 import { ScoreSheetScreen } from '../../screens/staff/ScoreSheetScreen';
+import { StudentRecordsScreen } from '../../screens/staff/StudentRecordsScreen';
 import type { RouteTable } from '../route';
 
 const { writeAttendance, writeRecitation, writeAcademic, writeActivities, mentor } = studentGrants;
@@ -84,6 +86,13 @@ export const staffRoutes = {
     tool: { group: 'teaching', label: 'staff.mentoring.title', icon: HeartHandshakeIcon, order: 60 },
   },
   MentoringForm: { ...mentor, screen: MentoringFormScreen },
+
+  StudentRecords: {
+    roles: ['teacher'],
+    screen: StudentRecordsScreen,
+    path: 'staff/students',
+    tool: { group: 'teaching', label: 'staff.studentRecords', icon: UsersIcon, order: 90 },
+  },
 
   PermitDesk: {
     ...passGate,

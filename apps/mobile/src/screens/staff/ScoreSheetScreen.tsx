@@ -165,10 +165,8 @@ function AssessmentLinks() {
   const openNotes = useOpener('HomeroomNotes');
   return (
     <Grid>
-      {openImport && <Button kind="outline" isSmall label={t('staff.scores.import')} onPress={openImport} />}
-      {openNotes && (
-        <Button kind="outline" isSmall label={t('staff.scores.homeroomNotes')} onPress={openNotes} />
-      )}
+      {openImport && <Button kind="outline" isSmall label={t('office.grades.title')} onPress={openImport} />}
+      {openNotes && <Button kind="outline" isSmall label={t('office.notes.title')} onPress={openNotes} />}
     </Grid>
   );
 }

@@ -1,0 +1,42 @@
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../App';
+import { queryClient } from '../src/services/answers';
+import { useOutbox } from '../src/stores/outbox';
+
+configure({ asyncUtilTimeout: 30_000 });
+afterAll(() => queryClient.clear());
+
+const tap = async (text) => fireEvent.press((await screen.findAllByText(text))[0]);
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test("a teacher's roll and recitation pass through the send queue to the server", async () => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  render(<App />);
+  await type('Nomor HP', '081100000002');
+  await tap('Kirim kode');
+  await type('Kode SMS', '000000');
+  await tap('Lanjut');
+  for (const digit of '123456') await tap(digit);
+  await tap('Petugas');
+
+  // The two platforms share one server, so each marks a student of its own.
+  const seat = process.env.EXPO_OS === 'ios' ? 0 : 1;
+  await tap('Absensi');
+  fireEvent.press((await screen.findAllByLabelText('Alpa'))[seat]);
+  await tap(/^Simpan · /);
+  fireEvent.press(await screen.findByLabelText('Kembali'));
+
+  await tap('Setoran hafalan');
+  await tap('Ahmad Fauzan');
+  await tap('A');
+  await tap('Simpan');
+  await screen.findAllByText('Hari ini · A');
+
+  const sent = { sentAtMs: expect.any(Number) };
+  await waitFor(() =>
+    expect(useOutbox.getState().entries).toMatchObject([
+      { kind: 'roll', ...sent },
+      { kind: 'recitation', ...sent },
+    ]),
+  );
+});
