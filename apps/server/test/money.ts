@@ -33,8 +33,8 @@ export const billOrder = (bills) => ({
 export const topupOrder = (account, amount) => ({ purpose: 'topup', amount, targetId: account.id });
 
 /** A student with bills of 500,000 and 450,000 and an empty wallet. The test ends by checking the ledger. */
-export async function moneySchool(options) {
-  const school = await testSchool(options);
+export async function moneySchool(options, start = testSchool) {
+  const school = await start(options);
   const addPayer = async (fields) =>
     withPinEntered(school, await school.addUser({ identityStatus: 'verified', ...fields }));
   const student = await school.addStudent({ studentNo: '0024017', name: 'Ahmad Fauzan' });

@@ -7,12 +7,11 @@ import {
   signedAmount,
 } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownLeftIcon from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRightIcon from 'lucide-react-native/icons/arrow-up-right';
 import LockIcon from 'lucide-react-native/icons/lock';
 import SnowflakeIcon from 'lucide-react-native/icons/snowflake';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { Card, Section } from '../../components/Card';
 import { Stack } from '../../components/Layout';
@@ -24,8 +23,7 @@ import { usePages } from '../../hooks/usePages';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
-import { momentText } from '../../utils/timeText';
-import { signedRupiah } from './words';
+import { dayOfText, signedRupiah } from './words';
 
 interface Props extends TopBarProps {
   studentId: string;
@@ -56,18 +54,15 @@ function EntryRow({ entry }: { entry: LedgerEntry }) {
   const isCredit = signedAmount(entry) > 0;
   return (
     <Row
-      icon={isCredit ? ArrowDownLeftIcon : ArrowUpRightIcon}
-      tone={isCredit ? 'good' : 'neutral'}
       title={dotted(t(`money.entry.${entry.kind}`), entry.isReversed && t('money.wasReversed'))}
-      caption={dotted(
-        entry.note,
-        momentText(entry.createdAt),
-        t('money.balanceIs', { amount: formatRupiah(entry.balanceAfter) }),
-      )}
+      caption={[entry.note, dayOfText(entry.createdAt)].join('\n').trim()}
       trailing={
-        <Text variant="strong" color={isCredit ? 'accentInk' : 'ink'}>
-          {signedRupiah(entry)}
-        </Text>
+        <View style={styles.figures}>
+          <Text variant="strong" color={isCredit ? 'accentInk' : 'ink'}>
+            {signedRupiah(entry)}
+          </Text>
+          <Text variant="caption">{t('money.balanceIs', { amount: formatRupiah(entry.balanceAfter) })}</Text>
+        </View>
       }
       onPress={paymentId ? () => navigation.navigate('Payment', { id: paymentId }) : undefined}
     />
@@ -117,3 +112,5 @@ export function Passbook({ studentId, type, renderActions, renderEntryAction, ..
     />
   );
 }
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', marginLeft: 'auto' } });

@@ -4,8 +4,7 @@ import { Pill } from '../../components/Badges';
 import { Row } from '../../components/Row';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
-import { momentText } from '../../utils/timeText';
-import { paymentTitle, paymentTones } from './words';
+import { dayOfText, paymentTitle, paymentTones } from './words';
 
 export function PaymentRow({ payment }: { payment: Payment }) {
   const navigation = useNavigation();
@@ -13,7 +12,7 @@ export function PaymentRow({ payment }: { payment: Payment }) {
   return (
     <Row
       title={dotted(formatRupiah(amount), payment.studentName ?? payment.payerName)}
-      caption={`${paymentTitle(payment)}\n${dotted(payment.reference, momentText(payment.createdAt))}`}
+      caption={`${paymentTitle(payment)}\n${dotted(dayOfText(payment.createdAt), payment.reference)}`}
       trailing={
         refundAmount && !refundedAt ? (
           <Pill tone="info" label={t('money.refundOf', { amount: formatRupiah(refundAmount) })} />

@@ -4,13 +4,15 @@ import {
   type LedgerEntry,
   type Payment,
   type PaymentStatus,
+  schoolDate,
   signedAmount,
   type WithdrawalStatus,
 } from '@pesantren/contract';
 import { hasText, t } from '../../locales/translate';
+import { schoolZone } from '../../services/clock';
 import type { Tone } from '../../theme';
 import { dotted } from '../../utils/recordText';
-import { monthText } from '../../utils/timeText';
+import { dayText, monthText } from '../../utils/timeText';
 
 export const billTones = {
   unpaid: 'neutral',
@@ -55,3 +57,5 @@ export function paymentTitle({ purpose, bills, subject, variant }: Payment): str
 
 export const signedRupiah = (entry: LedgerEntry): string =>
   `${signedAmount(entry) > 0 ? '+' : '−'}${formatRupiah(entry.amount)}`;
+
+export const dayOfText = (instant: string): string => dayText(schoolDate(instant, schoolZone()));

@@ -1,0 +1,156 @@
+import { DAY_MS, MINUTE_MS } from '@pesantren/contract';
+import { expect, test } from 'vitest';
+import { openPhone, servedDemo } from './harness';
+import { servedMoneySchool } from './harness/money';
+
+const smallDemo = () => servedDemo({ demo: { students: 4, years: 0.05 } });
+
+test('check 4: two bills total 950,000, show as paid after confirmation, and appear in the history', async () => {
+  const school = await smallDemo();
+  const phone = await openPhone(school, { user: await school.demoUser(10) });
+  await phone.see('Rp30.000', 'Rp750.000', 'Rp950.000');
+  await phone.screenshot('money-home');
+  await phone.tap('Tagihan', /Januari 2027/, /Desember 2026/);
+  await phone.see('Total 2 tagihan', 'Rp950.000');
+  await phone.screenshot('money-bills');
+  expect(await phone.accessFaults()).toEqual([]);
+
+  await phone.tap('Bayar', 'Dompet digital');
+  await phone.screenshot('money-pay');
+  await phone.tap('Bayar Rp950.000');
+  await phone.screenshot('money-pin');
+  const [checkout] = await Promise.all([phone.page.waitForEvent('popup'), phone.enterPin()]);
+  await phone.see('Menunggu');
+  await phone.screenshot('money-pending');
+  await checkout.getByText('Dompet Contoh').waitFor();
+  await checkout.getByRole('button', { name: 'Simulasikan berhasil' }).click();
+  await checkout.getByText('Pembayaran diterima').waitFor();
+  await checkout.close();
+
+  await phone.see('Diterima');
+  await phone.tap('Kembali');
+  await phone.see('Semua tagihan lunas');
+  for (const bill of [/Januari 2027.*Lunas/, /Desember 2026.*Lunas/]) await phone.control(bill).waitFor();
+  await phone.tap('Riwayat pembayaran');
+  await phone.control(/Rp950\.000.*Diterima/).waitFor();
+  await phone.screenshot('money-history');
+});
+
+test('check 5: a payment left unconfirmed for 24 hours frees its bills, which polling shows without a socket', async () => {
+  const { school, mother } = await servedMoneySchool();
+  const phone = await openPhone(school, { user: mother, language: 'en' });
+  await phone.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await phone.page.route(/socket\.io/, (route) => route.abort());
+  await phone.page.clock.install();
+  await phone.open('bills');
+  await phone.tap('Select all', 'Pay', 'Pay Rp950.000');
+  await phone.enterPin();
+  await phone.see('Payment reference', 'Pending');
+  await phone.tap('Back');
+  await phone.control(/January 2027.*Pending/).waitFor();
+
+  school.clock.advance(DAY_MS);
+  await school.runJobs();
+  await phone.page.clock.fastForward(15_000);
+  await phone.see('Unpaid', 'Overdue');
+  await phone.tap('Payment history');
+  await phone.see('Expired');
+});
+
+test('check 6: withdrawing 40,000 of 30,000 exceeds the balance and makes no transaction', async () => {
+  const { school, studentId, pocket, deposit, addPayer, entriesOf } = await servedMoneySchool();
+  await deposit(pocket, 30_000);
+  const child = await addPayer({ studentId });
+  const phone = await openPhone(school, { user: child, language: 'en', width: 320 });
+  await phone.tap('Wallet', 'Withdraw');
+  await phone.fill({ Amount: 'Rp 40.000' });
+  await phone.tap('Continue');
+  await phone.enterPin();
+  await phone.see('The amount exceeds balance. Available: Rp30.000.');
+  await phone.screenshot('money-exceeds');
+  expect(await entriesOf(pocket)).toHaveLength(1);
+  expect((await child.listWithdrawals({ studentId })).items).toEqual([]);
+
+  await phone.fill({ Amount: '20.000' });
+  await phone.tap('Continue');
+  await phone.enterPin();
+  await phone.see('Rp20.000 not collected yet');
+  await phone.screenshot('money-student-wallet');
+  await phone.tap('Withdrawal requests');
+  await phone.see('Requested');
+  await phone.screenshot('money-requests');
+  await phone.tap('Cancel the request', 'Yes, cancel');
+  await phone.see('Cancelled');
+});
+
+test('check 7: a frozen account shows its reason and disables the actions, as being offline does', async () => {
+  const school = await smallDemo();
+  const phone = await openPhone(school, { user: await school.demoUser(10) });
+  const disabled = () =>
+    Promise.all(['Setor', 'Kirim ke santri', 'Tarik tunai'].map((name) => phone.control(name).isDisabled()));
+  await phone.tap(/^Aisyah/, 'Dompet');
+  await phone.see('Uang saku dibekukan', /Kartu santri hilang/, 'Dari tabungan');
+  expect(await disabled()).toEqual([true, true, true]);
+  await phone.screenshot('money-frozen');
+
+  await phone.tap('Ganti santri', 'Ahmad Fauzan');
+  await expect.poll(disabled).toEqual([false, false, false]);
+  await phone.see('Dari tabungan');
+  await phone.screenshot('money-wallet');
+  expect(await phone.accessFaults()).toEqual([]);
+  await phone.setNetwork('offline');
+  await phone.see('Transaksi tidak dapat dilakukan selama luring.', 'Rp30.000');
+  expect(await disabled()).toEqual([true, true, true]);
+});
+
+test('check 8: five wrong PINs on Pay lock PIN actions for 30 minutes', async () => {
+  const { school, mother } = await servedMoneySchool();
+  const phone = await openPhone(school, { user: mother, language: 'en', path: 'wallet/savings' });
+  await phone.tap('Deposit');
+  await phone.fill({ Amount: '50000' });
+  await phone.screenshot('money-deposit');
+  await phone.tap('Continue', 'Pay Rp50.000');
+  for (const left of [4, 3, 2, 1]) {
+    await phone.enterPin('000000');
+    await phone.see(`Wrong PIN. Attempts left: ${left}.`);
+  }
+  for (const pin of ['000000', '123456']) {
+    const [reply] = await Promise.all([phone.page.waitForResponse(/pin\/check/), phone.enterPin(pin)]);
+    expect(reply.status()).toBe(423);
+    await phone.see(/locked for 30 minutes.*10:30 WIB/);
+  }
+  expect((await mother.listPayments()).items).toEqual([]);
+
+  school.clock.advance(30 * MINUTE_MS);
+  await phone.enterPin();
+  await phone.see('Savings deposit', 'Pending');
+  await phone.tap('Cancel the payment', 'Yes, cancel');
+  await phone.see('Cancelled');
+});
+
+test('a transfer whose answer was lost is retried, and moves the money once', async () => {
+  const { school, mother, savings, deposit, balances } = await servedMoneySchool();
+  await deposit(savings, 100_000);
+  const phone = await openPhone(school, { user: mother, language: 'en', path: 'wallet', width: 320 });
+  await phone.page.route(/transfers$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.tap('Transfer to student');
+  await phone.fill({ Amount: '25.000' });
+  await phone.tap('Continue');
+  await phone.enterPin();
+  await phone.see(/will not be counted twice/);
+  await phone.screenshot('money-unanswered');
+  await phone.enterPin();
+  await phone.see('Moved to pocket money');
+  expect(await balances()).toEqual([25_000, 75_000]);
+});
+
+test('an unverified guardian is told why paying is locked', async () => {
+  const { school, student, addPayer } = await servedMoneySchool();
+  const user = await addPayer({ children: [student], identityStatus: 'none' });
+  const phone = await openPhone(school, { user, path: 'bills', width: 320 });
+  await phone.tap('Pilih semua');
+  await phone.screenshot('money-unverified');
+  await phone.tap('Bayar');
+  expect(await phone.control('Bayar Rp950.000').isDisabled()).toBe(true);
+  await phone.see(/Verifikasi identitas Anda dahulu/);
+});

@@ -1,0 +1,98 @@
+import { expect, test } from 'vitest';
+import { openPhone } from './harness';
+import { billOrder } from '../apps/server/test/money';
+import { servedMoneySchool } from './harness/money';
+
+/** Presses a money button, fills in its fields and enters the PIN. */
+async function sign(phone, button, fields) {
+  await phone.tap(button);
+  if (fields) {
+    await phone.fill(fields);
+    await phone.tap('Continue');
+  }
+  await phone.enterPin();
+  await phone.seeNo('Enter your PIN');
+}
+
+test('the desk takes cash for a pending bill, confirms the late transfer, refunds the rest and exports the month', async () => {
+  const { school, finance, bills, pay, billStatuses } = await servedMoneySchool();
+  const { reference } = await pay(billOrder(bills));
+  const desk = await openPhone(school, { user: finance, language: 'en' });
+  await desk.tap('1 payment to confirm', /Rp950\.000/);
+  await desk.see(reference);
+  await desk.screenshot('desk-payment');
+  await desk.tap('Back', 'Back', 'Staff', 'Arrears');
+  await desk.see('Rp450.000');
+  await desk.screenshot('desk-arrears');
+  await desk.tap('Ahmad Fauzan', /December 2026/);
+  await desk.screenshot('desk-bills');
+  await sign(desk, 'Take cash');
+  await desk.see('Cash', 'Paid');
+
+  await desk.tap('Back', 'Back', 'Back', 'Confirm payments', 'Lapsed');
+  await desk.fill({ 'Search by reference or name': reference });
+  await desk.see('Cancelled');
+  await desk.screenshot('desk-payments');
+  await desk.tap(/Rp950\.000/);
+  await sign(desk, 'The money arrived');
+  await desk.see('Refund Rp450.000');
+  await sign(desk, 'Mark as refunded');
+  await desk.see(/^Given back/);
+  expect(await billStatuses()).toEqual(['paid', 'paid']);
+
+  await desk.tap('Back', 'Back', 'Totals and export');
+  const [download] = await Promise.all([desk.page.waitForEvent('download'), desk.tap('Export to Excel')]);
+  expect(download.suggestedFilename()).toBe('pembayaran-2027-01.xlsx');
+  await desk.screenshot('desk-totals');
+});
+
+test('the desk pays out a withdrawal, undoes a mistaken spend and freezes the account', async () => {
+  const { school, mother, finance, pocket, deposit, balances } = await servedMoneySchool();
+  await deposit(pocket, 90_000);
+  const desk = await openPhone(school, { user: finance, language: 'en', path: 'work', width: 320 });
+  await desk.tap('Withdrawal requests');
+  await desk.see('No request is waiting');
+  await mother.requestWithdrawal({ accountId: pocket.id, amount: 20_000 });
+  await sign(desk, 'Approve');
+  await desk.see('Approved');
+  await desk.screenshot('desk-withdrawals');
+  await sign(desk, 'Pay out');
+
+  await desk.tap('Back', 'A student’s bills and balances', 'Ahmad Fauzan', 'Pocket money');
+  await sign(desk, 'Add spending', { Amount: '15.000', 'What for': 'Kantin' });
+  await desk.see('Rp55.000', '−Rp15.000');
+  await sign(desk, 'Reverse', { Reason: 'Wrong student' });
+  await desk.see('Spending · reversed');
+  await desk.screenshot('desk-account');
+  await sign(desk, 'Freeze', { Reason: 'Card lost' });
+  await desk.see('Pocket money: frozen', 'Card lost');
+  expect(await balances()).toEqual([70_000, 0]);
+});
+
+test('an admin sets the bank account and one student’s rate, then previews, generates and voids a month', async () => {
+  const { school, studentId, admin } = await servedMoneySchool();
+  await school.addStudent();
+  const office = await openPhone(school, { user: admin, language: 'en', path: 'work' });
+  await office.tap('School’s accounts');
+  await sign(office, 'Add', { Bank: 'BSI', 'Account number': '007 123', 'Account holder': 'Yayasan Uji' });
+  await office.see('007 123');
+  await office.screenshot('desk-destinations');
+
+  await office.tap('Back', 'Monthly bills', 'Own tuition rates', 'Add', /^Student/, 'Ahmad Fauzan');
+  await office.fill({ 'Tuition per month': '200.000' });
+  await office.screenshot('desk-rate');
+  await office.tap('Save');
+  await office.see('Rp200.000');
+  await office.tap('Back', 'Next month');
+  await office.fill({ 'Tuition per student': '500000' });
+  await office.see('2 bills · Rp700.000', '1 at their own rate');
+  await office.screenshot('desk-billing');
+  await office.tap('Generate bills', 'Yes, generate');
+  await office.see('2 already billed');
+  expect((await admin.listBills({ studentId })).items[0]).toMatchObject({
+    amount: 200_000,
+    dueDate: '2027-02-10',
+  });
+  await office.tap('Void this month’s bills', 'Yes, cancel');
+  await office.see('2 bills voided');
+});
