@@ -5,10 +5,12 @@ import { onTestFinished } from 'vitest';
 import { emptyDatabase } from './database';
 import { testFolder } from './folders';
 
-const entry = ['--import', 'tsx', fileURLToPath(new URL('../src/cli/main.ts', import.meta.url))];
+const fromSource = ['--import', 'tsx', fileURLToPath(new URL('../src/cli/main.ts', import.meta.url))];
+
+export const smallDemo = ['demo', '--students', '4', '--years', '1'];
 
 /** The real command line, in processes of its own, on a data folder and database that last for the current test. */
-export async function testCli(extraEnv) {
+export async function testCli(extraEnv, { entry = fromSource, cwd } = {}) {
   const dataDir = testFolder();
   const { postgresUrl = '' } = await emptyDatabase();
   const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: postgresUrl, PORT: '0', ...extraEnv };
@@ -22,7 +24,7 @@ export async function testCli(extraEnv) {
         execFile(
           process.execPath,
           [...entry, ...args, '--json'],
-          { env, maxBuffer: 1e8 },
+          { env, cwd, maxBuffer: 1e8 },
           (error, stdout, stderr) =>
             resolve({ exitCode: error?.code ?? 0, json: stdout ? JSON.parse(stdout) : undefined, stderr }),
         ),
@@ -30,7 +32,7 @@ export async function testCli(extraEnv) {
 
     /** Starts `serve` or `demo`, and waits for its address. */
     async start(...args) {
-      const child = spawn(process.execPath, [...entry, ...args, '--json'], { env });
+      const child = spawn(process.execPath, [...entry, ...args, '--json'], { env, cwd });
       const exited = once(child, 'exit');
       let log = '';
       child.stderr.on('data', (chunk) => (log += chunk));

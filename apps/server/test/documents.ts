@@ -1,3 +1,5 @@
+import JSZip from 'jszip';
+import { constants, deflateRawSync } from 'node:zlib';
 import Excel from 'exceljs';
 import jsQR from 'jsqr';
 import { readFileSync } from 'node:fs';
@@ -59,4 +61,16 @@ export async function pdfQrCodes(pdf) {
       return jsQR(new Uint8ClampedArray(pixels), 300, 300)?.data;
     }),
   );
+}
+
+/** A small workbook whose sheet unpacks to this many megabytes, while its header claims a few. */
+export async function swollenWorkbook(megabytes) {
+  const block = deflateRawSync(Buffer.alloc(2 ** 20, ' '), { finishFlush: constants.Z_FULL_FLUSH });
+  const packed = Buffer.concat([...Array(megabytes).fill(block), deflateRawSync('')]);
+  const zip = await new JSZip()
+    .file('xl/worksheets/sheet1.xml', packed, { createFolders: false })
+    .generateAsync({ type: 'nodebuffer' });
+  // Mark the stored bytes as deflated, in the entry's header and in the directory.
+  zip[8] = zip[zip.lastIndexOf('PK\x01\x02') + 10] = 8;
+  return zip;
 }

@@ -1,13 +1,12 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { refusal } from '../../test';
-import { testCli } from '../../test/cli';
+import { smallDemo, testCli } from '../../test/cli';
 import { sql } from 'kysely';
 import { demoSignIn, httpClient } from '../../test/clients';
 import { startPostgres } from '../../test/postgres';
 import { connectSocket } from '../../test/sockets';
 import { withDatabase } from '../platform/db/open';
 
-const smallDemo = ['demo', '--students', '4', '--years', '1'];
 const activityFor = (studentId) => ({ studentIds: [studentId], title: 'Pramuka', date: '2026-01-01' });
 
 test('two processes on one PostgreSQL behave as one', async () => {

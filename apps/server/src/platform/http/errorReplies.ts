@@ -26,6 +26,8 @@ export const replyWithRefusal =
   (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const refusal = toRefusal(error, request);
     if (refusal.status >= 500) logFailure(log, `${request.method} ${request.routeOptions.url}`, error);
+    // Fastify would hang up on a sender who is still uploading, who then sees a network error and not the limit.
+    if (refusal.code === 'too_large') reply.removeHeader('connection');
     return reply.code(refusal.status).type('application/json').send(refusal.body);
   };
 
