@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Pages } from '../hooks/usePages';
 import { colors, radii, space } from '../theme';
@@ -55,6 +55,7 @@ export function ListScreen<Item>({
         onEndReached={pages.loadMore}
         refreshControl={usePullToRefresh(pages)}
         keyboardShouldPersistTaps="handled"
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: bottom + space.l }}
         ListHeaderComponent={

@@ -10,17 +10,24 @@ import { Text } from './Text';
 
 interface StepperProps {
   title: string;
+  /** For a step other than a month. */
+  labels?: [previous: string, next: string];
   onPrevious?: () => void;
   onNext?: () => void;
 }
 
-export function MonthStepper({ title, onPrevious, onNext }: StepperProps) {
+export function MonthStepper({
+  title,
+  labels = [t('common.previousMonth'), t('common.nextMonth')],
+  onPrevious,
+  onNext,
+}: StepperProps) {
   return (
     <Inline gap="none">
       <IconButton
         look="plain"
         icon={ChevronLeftIcon}
-        label={t('common.previousMonth')}
+        label={labels[0]}
         disabled={!onPrevious}
         onPress={() => onPrevious?.()}
       />
@@ -32,7 +39,7 @@ export function MonthStepper({ title, onPrevious, onNext }: StepperProps) {
       <IconButton
         look="plain"
         icon={ChevronRightIcon}
-        label={t('common.nextMonth')}
+        label={labels[1]}
         disabled={!onNext}
         onPress={() => onNext?.()}
       />

@@ -3,24 +3,26 @@ import { type PropsWithChildren, type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { colors, gradients, radii, space } from '../theme';
+import { colors, gradients, radii, type Sky, space } from '../theme';
 import { Frame } from './Frame';
 import { Stack } from './Layout';
 import { ScrollBody } from './Screen';
 import { Text } from './Text';
 import { BackButton } from './TopBar';
 
-/** The dark green header, with its soft glow. */
-export function NightHeader({ children }: PropsWithChildren) {
+const darkGreen: Sky = { gradient: gradients.night, glow: colors.accent };
+
+/** The dark header, with its soft glow. */
+export function NightHeader({ sky = darkGreen, children }: PropsWithChildren<{ sky?: Sky }>) {
   const { top } = useSafeAreaInsets();
   const glowId = useId();
   return (
-    <LinearGradient colors={gradients.night} style={styles.header}>
+    <LinearGradient colors={sky.gradient} style={[styles.header, { backgroundColor: sky.gradient[0] }]}>
       <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" aria-hidden>
         <Defs>
           <RadialGradient id={glowId} cx="100%" cy="0%" r="80%">
-            <Stop offset={0} stopColor={colors.accent} stopOpacity={0.3} />
-            <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
+            <Stop offset={0} stopColor={sky.glow} stopOpacity={0.3} />
+            <Stop offset={1} stopColor={sky.glow} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${glowId})`} />
@@ -60,7 +62,6 @@ export function NightScreen({ title, text, lead = <BackButton look="onDark" />, 
 
 const styles = StyleSheet.create({
   header: {
-    backgroundColor: gradients.night[0],
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
     overflow: 'hidden',

@@ -27,6 +27,20 @@ export const gradients = {
   night: ['#123F2E', '#04140D'],
 } as const;
 
+export interface Sky {
+  gradient: readonly [string, string];
+  glow: string;
+}
+
+/** The sky in the hours before each prayer, dark enough for white text. */
+export const skiesBefore = {
+  fajr: { gradient: ['#0A1230', '#1B2A5B'], glow: '#6C7FD8' },
+  dhuhr: { gradient: ['#0B5A8F', '#1372A8'], glow: '#8FB8C9' },
+  asr: { gradient: ['#124A9C', '#1C64C4'], glow: '#5EA2EE' },
+  maghrib: { gradient: ['#7C3A0C', '#A85310'], glow: '#F0A53C' },
+  isha: { gradient: ['#2E1A52', '#7A2E46'], glow: '#D9664A' },
+} as const satisfies Record<string, Sky>;
+
 /** A status's text colour, and the tint that it sits on. */
 export const tones = {
   good: { ink: colors.accentInk, tint: colors.accentTint },

@@ -10,6 +10,8 @@ export const scoreText = (score: number): string => formatScore(score, currentLa
 /** `0812…` for an Indonesian number. */
 export const phoneText = (phone: string): string => phone.replace(/^\+62/, '0');
 
+export const pdfSizeText = (bytes: number): string => `PDF ${numberText(Math.ceil(bytes / 1000))} kB`;
+
 /** The parts that are there, with dots between. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

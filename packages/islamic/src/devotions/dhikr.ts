@@ -13,7 +13,7 @@ export const dhikr: readonly DevotionEntry[] = [
     title: { id: 'Memohon keselamatan', en: 'Asking for peace' },
     collection: 'Muslim',
     number: 591,
-    arabic: 'اللَّهُمَّ أَنْتَ السَّلاَمُ وَمِنْكَ السَّلاَمُ تَبَارَكْتَ ذَا الْجَلاَلِ وَالإِكْرَامِ',
+    arabic: 'اللَّهُمَّ أَنْتَ السَّلَامُ وَمِنْكَ السَّلَامُ تَبَارَكْتَ ذَا الْجَلَالِ وَالْإِكْرَامِ',
     meaning: {
       id: 'Ya Allah, Engkaulah Yang Mahasejahtera dan dari-Mu datang kesejahteraan. Mahaberkah Engkau, Pemilik keagungan dan kemuliaan.',
       en: 'O Allah, You are Peace and from You comes peace. Blessed are You, Owner of majesty and honour.',
@@ -24,7 +24,7 @@ export const dhikr: readonly DevotionEntry[] = [
     collection: 'Bukhari',
     number: 844,
     arabic:
-      'لاَ إِلَهَ إِلاَّ اللَّهُ وَحْدَهُ لاَ شَرِيكَ لَهُ لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ وَهْوَ عَلَى كُلِّ شَىْءٍ قَدِيرٌ اللَّهُمَّ لاَ مَانِعَ لِمَا أَعْطَيْتَ وَلاَ مُعْطِيَ لِمَا مَنَعْتَ وَلاَ يَنْفَعُ ذَا الْجَدِّ مِنْكَ الْجَدُّ',
+      'لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ اللَّهُمَّ لَا مَانِعَ لِمَا أَعْطَيْتَ وَلَا مُعْطِيَ لِمَا مَنَعْتَ وَلَا يَنْفَعُ ذَا الْجَدِّ مِنْكَ الْجَدُّ',
     meaning: {
       id: 'Tiada tuhan selain Allah semata, tiada sekutu bagi-Nya. Milik-Nya kerajaan dan pujian, dan Dia berkuasa atas segala sesuatu. Ya Allah, tiada yang dapat menahan pemberian-Mu, tiada yang dapat memberi apa yang Engkau tahan, dan kekayaan tidak menolong pemiliknya di hadapan-Mu.',
       en: 'There is no god but Allah alone, who has no partner. His are the kingdom and the praise, and He has power over everything. O Allah, none can withhold what You give, none can give what You withhold, and no fortune helps its owner against You.',

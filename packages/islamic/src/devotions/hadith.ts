@@ -5,7 +5,7 @@ export const hadith: readonly DevotionEntry[] = [
     title: { id: 'Niat', en: 'Intention' },
     collection: 'Bukhari',
     number: 1,
-    arabic: 'إِنَّمَا الأَعْمَالُ بِالنِّيَّاتِ وَإِنَّمَا لِكُلِّ امْرِئٍ مَا نَوَى',
+    arabic: 'إِنَّمَا الْأَعْمَالُ بِالنِّيَّاتِ وَإِنَّمَا لِكُلِّ امْرِئٍ مَا نَوَى',
     meaning: {
       id: 'Setiap amal bergantung pada niatnya, dan setiap orang memperoleh apa yang ia niatkan.',
       en: 'Deeds depend on intentions, and each person gets what they intended.',
@@ -16,7 +16,7 @@ export const hadith: readonly DevotionEntry[] = [
     collection: 'Bukhari',
     number: 8,
     arabic:
-      'بُنِيَ الإِسْلاَمُ عَلَى خَمْسٍ شَهَادَةِ أَنْ لاَ إِلَهَ إِلاَّ اللَّهُ وَأَنَّ مُحَمَّدًا رَسُولُ اللَّهِ وَإِقَامِ الصَّلاَةِ وَإِيتَاءِ الزَّكَاةِ وَالْحَجِّ وَصَوْمِ رَمَضَانَ',
+      'بُنِيَ الْإِسْلَامُ عَلَى خَمْسٍ شَهَادَةِ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَأَنَّ مُحَمَّدًا رَسُولُ اللَّهِ وَإِقَامِ الصَّلَاةِ وَإِيتَاءِ الزَّكَاةِ وَالْحَجِّ وَصَوْمِ رَمَضَانَ',
     meaning: {
       id: 'Islam dibangun di atas lima perkara: bersaksi bahwa tiada tuhan selain Allah dan Muhammad utusan Allah, menegakkan salat, menunaikan zakat, berhaji, dan berpuasa Ramadan.',
       en: 'Islam is built on five things: testifying that there is no god but Allah and that Muhammad is His messenger, keeping the prayer, giving zakat, the pilgrimage, and fasting in Ramadan.',
@@ -63,14 +63,14 @@ export const hadith: readonly DevotionEntry[] = [
     title: { id: 'Bersuci', en: 'Purity' },
     collection: 'Muslim',
     number: 223,
-    arabic: 'الطُّهُورُ شَطْرُ الإِيمَانِ',
+    arabic: 'الطُّهُورُ شَطْرُ الْإِيمَانِ',
     meaning: { id: 'Bersuci adalah separuh iman.', en: 'Purification is half of faith.' },
   },
   {
     title: { id: 'Salat berjamaah', en: 'Praying together' },
     collection: 'Bukhari',
     number: 645,
-    arabic: 'صَلاَةُ الْجَمَاعَةِ تَفْضُلُ صَلاَةَ الْفَذِّ بِسَبْعٍ وَعِشْرِينَ دَرَجَةً',
+    arabic: 'صَلَاةُ الْجَمَاعَةِ تَفْضُلُ صَلَاةَ الْفَذِّ بِسَبْعٍ وَعِشْرِينَ دَرَجَةً',
     meaning: {
       id: 'Salat berjamaah lebih utama dua puluh tujuh derajat daripada salat sendirian.',
       en: 'Prayer in congregation excels prayer alone by twenty-seven degrees.',
@@ -80,7 +80,7 @@ export const hadith: readonly DevotionEntry[] = [
     title: { id: 'Mencintai saudara', en: 'Love for one another' },
     collection: 'Bukhari',
     number: 13,
-    arabic: 'لا يُؤْمِنُ أَحَدُكُمْ حَتَّى يُحِبَّ لأَخِيهِ مَا يُحِبُّ لِنَفْسِهِ',
+    arabic: 'لَا يُؤْمِنُ أَحَدُكُمْ حَتَّى يُحِبَّ لِأَخِيهِ مَا يُحِبُّ لِنَفْسِهِ',
     meaning: {
       id: 'Belum sempurna iman seorang dari kalian sampai ia mencintai bagi saudaranya apa yang ia cintai bagi dirinya.',
       en: 'None of you fully believes until he loves for his brother what he loves for himself.',
@@ -100,7 +100,7 @@ export const hadith: readonly DevotionEntry[] = [
     title: { id: 'Berkata baik', en: 'Good speech' },
     collection: 'Bukhari',
     number: 6475,
-    arabic: 'مَنْ كَانَ يُؤْمِنُ بِاللَّهِ وَالْيَوْمِ الآخِرِ فَلْيَقُلْ خَيْرًا أَوْ لِيَصْمُتْ',
+    arabic: 'مَنْ كَانَ يُؤْمِنُ بِاللَّهِ وَالْيَوْمِ الْآخِرِ فَلْيَقُلْ خَيْرًا أَوْ لِيَصْمُتْ',
     meaning: {
       id: 'Siapa yang beriman kepada Allah dan hari akhir, hendaklah ia berkata baik atau diam.',
       en: 'Whoever believes in Allah and the Last Day should say what is good or stay silent.',
@@ -110,7 +110,7 @@ export const hadith: readonly DevotionEntry[] = [
     title: { id: 'Tanda orang munafik', en: 'The signs of a hypocrite' },
     collection: 'Bukhari',
     number: 33,
-    arabic: 'آيَةُ الْمُنَافِقِ ثَلاَثٌ إِذَا حَدَّثَ كَذَبَ وَإِذَا وَعَدَ أَخْلَفَ وَإِذَا اؤْتُمِنَ خَانَ',
+    arabic: 'آيَةُ الْمُنَافِقِ ثَلَاثٌ إِذَا حَدَّثَ كَذَبَ وَإِذَا وَعَدَ أَخْلَفَ وَإِذَا اؤْتُمِنَ خَانَ',
     meaning: {
       id: 'Tanda orang munafik ada tiga: bila berbicara ia berdusta, bila berjanji ia ingkar, dan bila dipercaya ia berkhianat.',
       en: 'A hypocrite has three signs: he lies when he speaks, breaks his word when he promises, and betrays when he is trusted.',
@@ -127,7 +127,7 @@ export const hadith: readonly DevotionEntry[] = [
     title: { id: 'Memudahkan', en: 'Making things easy' },
     collection: 'Bukhari',
     number: 69,
-    arabic: 'يَسِّرُوا وَلاَ تُعَسِّرُوا وَبَشِّرُوا وَلاَ تُنَفِّرُوا',
+    arabic: 'يَسِّرُوا وَلَا تُعَسِّرُوا وَبَشِّرُوا وَلَا تُنَفِّرُوا',
     meaning: {
       id: 'Mudahkanlah dan jangan mempersulit; gembirakanlah dan jangan membuat orang menjauh.',
       en: 'Make things easy, not hard; bring good news, and do not drive people away.',
@@ -164,7 +164,7 @@ export const hadith: readonly DevotionEntry[] = [
     title: { id: 'Adab makan', en: 'Table manners' },
     collection: 'Bukhari',
     number: 5376,
-    arabic: 'يَا غُلاَمُ سَمِّ اللَّهَ وَكُلْ بِيَمِينِكَ وَكُلْ مِمَّا يَلِيكَ',
+    arabic: 'يَا غُلَامُ سَمِّ اللَّهَ وَكُلْ بِيَمِينِكَ وَكُلْ مِمَّا يَلِيكَ',
     meaning: {
       id: 'Nak, sebutlah nama Allah, makanlah dengan tangan kananmu, dan makanlah yang dekat denganmu.',
       en: 'Young man, say the name of Allah, eat with your right hand, and eat from what is near you.',

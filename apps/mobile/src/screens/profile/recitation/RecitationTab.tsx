@@ -1,4 +1,5 @@
 import { type Recitation, recitationGrades, type RecitationKind } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import BookOpenTextIcon from 'lucide-react-native/icons/book-open-text';
@@ -12,6 +13,7 @@ import { RecitationPill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useIsFeatureOn } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { dotted, passageText } from '../../../utils/recordText';
 import { dayText } from '../../../utils/timeText';
@@ -58,13 +60,16 @@ function GradeMeanings() {
 }
 
 function RecitationRow({ recitation }: { recitation: Recitation }) {
-  const { kind, date, grade } = recitation;
+  const { navigate } = useNavigation();
+  const hasReader = useIsFeatureOn('islamic');
+  const { kind, date, grade, surah, fromVerse, toVerse } = recitation;
   return (
     <Row
       icon={kindIcons[kind]}
       title={passageText(recitation)}
       caption={dotted(dayText(date), t(`records.recitationKind.${kind}`))}
       trailing={<RecitationPill grade={grade} />}
+      onPress={hasReader ? () => navigate('QuranReader', { surah, verse: fromVerse, toVerse }) : undefined}
     />
   );
 }

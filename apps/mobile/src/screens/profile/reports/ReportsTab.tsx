@@ -7,7 +7,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
-import { dotted, numberText, termText } from '../../../utils/recordText';
+import { dotted, pdfSizeText, termText } from '../../../utils/recordText';
 import { dateText } from '../../../utils/timeText';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, sectionIcons, type TabProps } from '../tabs';
@@ -35,7 +35,7 @@ export function ReportsTab({ profile, resource }: TabProps) {
                   t('profile.reports.published', {
                     date: dateText(schoolDate(report.publishedAt, schoolZone())),
                   }),
-                  `PDF ${numberText(Math.ceil(report.sizeBytes / 1000))} kB`,
+                  pdfSizeText(report.sizeBytes),
                 )}
                 trailing={report.revision > 1 && <CorrectionPill revision={report.revision} />}
                 onPress={() => navigation.navigate('ReportCard', { report, student: profile.student })}

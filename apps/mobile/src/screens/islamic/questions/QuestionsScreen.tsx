@@ -1,0 +1,98 @@
+import { endpoints, type PublicAnswer, type Question } from '@pesantren/contract';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import LockIcon from 'lucide-react-native/icons/lock';
+import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextFields';
+import { SearchBox } from '../../../components/inputs/TextBox';
+import { Inline } from '../../../components/Layout';
+import { ListScreen } from '../../../components/ListScreen';
+import { TabStrip } from '../../../components/TabStrip';
+import { Text } from '../../../components/Text';
+import { useEntryForm } from '../../../hooks/useEntryForm';
+import { usePages } from '../../../hooks/usePages';
+import { useSettled } from '../../../hooks/useSettled';
+import { t } from '../../../locales/translate';
+import { api } from '../../../services/api';
+import { RemoveButton } from '../RemoveButton';
+import { AnswerCard, QuestionPill } from './AnswerCard';
+
+const lists = ['public', 'mine'] as const;
+
+function MyQuestion({ question }: { question: Question }) {
+  const { id, text, publicText } = question;
+  return (
+    <AnswerCard {...question}>
+      {publicText ? (
+        <Text variant="caption">{t('islamic.questions.shownAs', { text: publicText })}</Text>
+      ) : null}
+      <Inline style={styles.status}>
+        <QuestionPill question={question} />
+        <RemoveButton name={text} remove={() => api.removeQuestion({ id })} />
+      </Inline>
+    </AnswerCard>
+  );
+}
+
+export function QuestionsScreen({ list = 'public' }: { list?: (typeof lists)[number] }) {
+  const { navigate, dispatch } = useNavigation();
+  const [typed, setTyped] = useState('');
+  const search = useSettled(typed.trim()) || undefined;
+  const isMine = list === 'mine';
+  const published = usePages('listPublicAnswers', isMine ? null : { search });
+  const mine = usePages('listMyQuestions', isMine ? {} : null);
+  const nothingPublic = search ? 'islamic.nothingFound' : 'islamic.questions.nonePublic';
+  return (
+    <ListScreen<Question | PublicAnswer>
+      title={t('islamic.questions.title')}
+      below={
+        <TabStrip
+          tabs={lists.map((value) => ({ value, label: t(`islamic.questions.${value}`) }))}
+          value={list}
+          onChange={(chosen) => dispatch(CommonActions.setParams({ list: chosen }))}
+        />
+      }
+      header={
+        !isMine && <SearchBox label={t('islamic.questions.search')} value={typed} onChangeText={setTyped} />
+      }
+      pages={isMine ? mine : published}
+      hasCards
+      renderItem={(item) => ('userId' in item ? <MyQuestion question={item} /> : <AnswerCard {...item} />)}
+      empty={{
+        icon: MessagesSquareIcon,
+        title: t(isMine ? 'islamic.questions.noneMine' : nothingPublic),
+        text: t('islamic.questions.noneHint'),
+      }}
+      footer={
+        <Button icon={PlusIcon} label={t('islamic.questions.ask')} onPress={() => navigate('AskQuestion')} />
+      }
+    />
+  );
+}
+
+export function AskQuestionScreen() {
+  const { dispatch } = useNavigation();
+  const form = useEntryForm({
+    schema: endpoints.askQuestion.input,
+    initial: { text: '' },
+    send: api.askQuestion,
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t('islamic.questions.ask')}
+      submitLabel={t('common.send')}
+      onDone={() => dispatch(StackActions.popTo('Questions', { list: 'mine' }))}
+    >
+      <TextField form={form} name="text" label={t('islamic.questions.yours')} multiline autoFocus />
+      <Callout icon={LockIcon} text={t('islamic.questions.privacy')} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ status: { justifyContent: 'space-between' } });

@@ -1,0 +1,64 @@
+import { schoolDate, type WritingKind } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { PdfScreen } from '../../../components/pdf/PdfScreen';
+import { LoadedScreen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useMe } from '../../../hooks/useMe';
+import { useResource } from '../../../hooks/useResource';
+import { t } from '../../../locales/translate';
+import { api } from '../../../services/api';
+import { schoolZone } from '../../../services/clock';
+import { keptFile } from '../../../services/keptFiles';
+import { dotted } from '../../../utils/recordText';
+import { dateText } from '../../../utils/timeText';
+import { RemoveButton } from '../RemoveButton';
+
+export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
+  const { navigate, goBack } = useNavigation();
+  const mayEdit = useMe().roles.includes('admin');
+  const resource = useResource('getWriting', { id });
+  const writing = resource.data;
+  const action = writing && mayEdit && (
+    <>
+      <IconButton
+        icon={PencilIcon}
+        label={t('common.edit')}
+        onPress={() => navigate('WritingForm', { kind, writing })}
+      />
+      <RemoveButton name={writing.title} remove={() => api.removeWriting({ id }).then(() => goBack())} />
+    </>
+  );
+
+  if (writing?.pdfBytes) {
+    return (
+      <PdfScreen
+        title={writing.title}
+        subtitle={writing.source}
+        action={action}
+        fileName={`${writing.title}.pdf`}
+        load={() => keptFile(`writing-${id}`, () => api.getWritingFile({ id }))}
+      />
+    );
+  }
+  return (
+    <LoadedScreen title={t(`islamic.${kind}.title`)} action={action} resource={resource}>
+      {({ title, source, publishedAt, body }) => (
+        <Card>
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          <Text variant="caption">{dotted(source, dateText(schoolDate(publishedAt, schoolZone())))}</Text>
+          {/* Apart, so that an Arabic paragraph runs right to left between Indonesian ones. */}
+          {body?.split(/\s*\n\s*/).map((paragraph, index) => (
+            <Text key={index} selectable>
+              {paragraph}
+            </Text>
+          ))}
+        </Card>
+      )}
+    </LoadedScreen>
+  );
+}

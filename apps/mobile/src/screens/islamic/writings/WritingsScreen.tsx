@@ -1,0 +1,71 @@
+import { schoolDate, type WritingKind } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import LibraryBigIcon from 'lucide-react-native/icons/library-big';
+import MicIcon from 'lucide-react-native/icons/mic';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import SearchIcon from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { SearchBox } from '../../../components/inputs/TextBox';
+import { ListScreen } from '../../../components/ListScreen';
+import { Row } from '../../../components/Row';
+import { useMe } from '../../../hooks/useMe';
+import { usePages } from '../../../hooks/usePages';
+import { useSettled } from '../../../hooks/useSettled';
+import { t } from '../../../locales/translate';
+import { schoolZone } from '../../../services/clock';
+import { dotted, pdfSizeText } from '../../../utils/recordText';
+import { dayText } from '../../../utils/timeText';
+
+export const writingIcons: Record<WritingKind, LucideIcon> = { sermon: MicIcon, book: LibraryBigIcon };
+
+export function WritingsScreen({ kind }: { kind: WritingKind }) {
+  const { navigate } = useNavigation();
+  const mayAdd = useMe().roles.includes('admin');
+  const [typed, setTyped] = useState('');
+  const search = useSettled(typed.trim()) || undefined;
+  return (
+    <ListScreen
+      title={t(`islamic.${kind}.title`)}
+      header={<SearchBox label={t(`islamic.${kind}.search`)} value={typed} onChangeText={setTyped} />}
+      pages={usePages('listWritings', { kind, search })}
+      renderItem={({ id, title, source, publishedAt, pdfBytes }) => (
+        <Row
+          icon={pdfBytes ? FileTextIcon : writingIcons[kind]}
+          title={title}
+          caption={dotted(
+            source,
+            dayText(schoolDate(publishedAt, schoolZone())),
+            pdfBytes !== null && pdfSizeText(pdfBytes),
+          )}
+          onPress={() => navigate('Writing', { kind, id })}
+        />
+      )}
+      empty={
+        search
+          ? {
+              icon: SearchIcon,
+              tone: 'neutral',
+              title: t('islamic.nothingFound'),
+              text: t('islamic.tryOtherWords'),
+            }
+          : {
+              icon: writingIcons[kind],
+              title: t(`islamic.${kind}.none`),
+              text: t('islamic.writings.noneHint'),
+            }
+      }
+      footer={
+        mayAdd && (
+          <Button
+            icon={PlusIcon}
+            label={t(`islamic.${kind}.add`)}
+            onPress={() => navigate('WritingForm', { kind })}
+          />
+        )
+      }
+    />
+  );
+}
