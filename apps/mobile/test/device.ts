@@ -11,6 +11,7 @@ jest.mock(
 );
 // The library's web version does real AES, which its mock does not.
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('expo-crypto/build/aes/ExpoCryptoAES.web'));
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

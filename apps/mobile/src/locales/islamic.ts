@@ -9,8 +9,6 @@ export const islamic = {
     school: ['Dari pesantren', 'From the school'],
   },
   titleField: ['Judul', 'Title'],
-  nothingFound: ['Tidak ditemukan', 'Nothing found'],
-  tryOtherWords: ['Coba kata lain.', 'Try other words.'],
   removeQuestion: ['Hapus untuk selamanya?', 'Remove this for good?'],
   quran: {
     title: ["Al-Qur'an", 'Quran'],

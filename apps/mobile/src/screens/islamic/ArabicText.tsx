@@ -1,5 +1,6 @@
 import { Platform, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
+import { space } from '../../theme';
 import { ARABIC_FONT } from './bundledTexts';
 
 export function ArabicText({ isSmall, children }: { isSmall?: boolean; children: string }) {
@@ -20,8 +21,9 @@ const styles = StyleSheet.create({
     fontFamily: ARABIC_FONT,
     fontSize: 26,
     lineHeight: 64,
+    paddingVertical: space.xs,
     textAlign: 'right',
     writingDirection: 'rtl',
   },
-  small: { fontSize: 20, lineHeight: 44 },
+  small: { fontSize: 20, lineHeight: 44, paddingVertical: 0 },
 });

@@ -78,7 +78,7 @@ export function DevotionsScreen({ kind }: { kind: DevotionKind }) {
       hasCards
       header={<Text variant="caption">{t('islamic.devotions.unreviewed')}</Text>}
       renderItem={(devotion) => <DevotionCard devotion={devotion} />}
-      empty={{ icon: devotionIcons[kind], title: t('islamic.nothingFound') }}
+      empty={{ icon: devotionIcons[kind], title: t('common.noMatch') }}
       footer={
         mayAdd && (
           <Button

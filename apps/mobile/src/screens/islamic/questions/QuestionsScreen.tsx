@@ -3,20 +3,18 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 import LockIcon from 'lucide-react-native/icons/lock';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextFields';
-import { SearchBox } from '../../../components/inputs/TextBox';
 import { Inline } from '../../../components/Layout';
 import { ListScreen } from '../../../components/ListScreen';
 import { TabStrip } from '../../../components/TabStrip';
 import { Text } from '../../../components/Text';
 import { useEntryForm } from '../../../hooks/useEntryForm';
+import { useListSearch } from '../../../hooks/useListSearch';
 import { usePages } from '../../../hooks/usePages';
-import { useSettled } from '../../../hooks/useSettled';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { RemoveButton } from '../RemoveButton';
@@ -41,12 +39,15 @@ function MyQuestion({ question }: { question: Question }) {
 
 export function QuestionsScreen({ list = 'public' }: { list?: (typeof lists)[number] }) {
   const { navigate, dispatch } = useNavigation();
-  const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim()) || undefined;
   const isMine = list === 'mine';
+  const none = {
+    icon: MessagesSquareIcon,
+    title: t(isMine ? 'islamic.questions.noneMine' : 'islamic.questions.nonePublic'),
+    text: t('islamic.questions.noneHint'),
+  };
+  const { search, ...searching } = useListSearch(none, t('islamic.questions.search'));
   const published = usePages('listPublicAnswers', isMine ? null : { search });
   const mine = usePages('listMyQuestions', isMine ? {} : null);
-  const nothingPublic = search ? 'islamic.nothingFound' : 'islamic.questions.nonePublic';
   return (
     <ListScreen<Question | PublicAnswer>
       title={t('islamic.questions.title')}
@@ -57,17 +58,9 @@ export function QuestionsScreen({ list = 'public' }: { list?: (typeof lists)[num
           onChange={(chosen) => dispatch(CommonActions.setParams({ list: chosen }))}
         />
       }
-      header={
-        !isMine && <SearchBox label={t('islamic.questions.search')} value={typed} onChangeText={setTyped} />
-      }
-      pages={isMine ? mine : published}
+      {...(isMine ? { pages: mine, empty: none } : { pages: published, ...searching })}
       hasCards
       renderItem={(item) => ('userId' in item ? <MyQuestion question={item} /> : <AnswerCard {...item} />)}
-      empty={{
-        icon: MessagesSquareIcon,
-        title: t(isMine ? 'islamic.questions.noneMine' : nothingPublic),
-        text: t('islamic.questions.noneHint'),
-      }}
       footer={
         <Button icon={PlusIcon} label={t('islamic.questions.ask')} onPress={() => navigate('AskQuestion')} />
       }

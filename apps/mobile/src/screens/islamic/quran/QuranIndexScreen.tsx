@@ -94,7 +94,7 @@ export function QuranIndexScreen() {
       empty={{
         icon: SearchIcon,
         tone: 'neutral',
-        title: t('islamic.nothingFound'),
+        title: t('common.noMatch'),
         text: t('islamic.quran.searchHint'),
       }}
     />

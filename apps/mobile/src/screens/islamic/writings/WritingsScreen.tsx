@@ -5,15 +5,12 @@ import FileTextIcon from 'lucide-react-native/icons/file-text';
 import LibraryBigIcon from 'lucide-react-native/icons/library-big';
 import MicIcon from 'lucide-react-native/icons/mic';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import SearchIcon from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { SearchBox } from '../../../components/inputs/TextBox';
 import { ListScreen } from '../../../components/ListScreen';
 import { Row } from '../../../components/Row';
+import { useListSearch } from '../../../hooks/useListSearch';
 import { useMe } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
-import { useSettled } from '../../../hooks/useSettled';
 import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
 import { dotted, pdfSizeText } from '../../../utils/recordText';
@@ -24,12 +21,14 @@ export const writingIcons: Record<WritingKind, LucideIcon> = { sermon: MicIcon, 
 export function WritingsScreen({ kind }: { kind: WritingKind }) {
   const { navigate } = useNavigation();
   const mayAdd = useMe().roles.includes('admin');
-  const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim()) || undefined;
+  const { search, ...searching } = useListSearch(
+    { icon: writingIcons[kind], title: t(`islamic.${kind}.none`), text: t('islamic.writings.noneHint') },
+    t(`islamic.${kind}.search`),
+  );
   return (
     <ListScreen
       title={t(`islamic.${kind}.title`)}
-      header={<SearchBox label={t(`islamic.${kind}.search`)} value={typed} onChangeText={setTyped} />}
+      {...searching}
       pages={usePages('listWritings', { kind, search })}
       renderItem={({ id, title, source, publishedAt, pdfBytes }) => (
         <Row
@@ -43,20 +42,6 @@ export function WritingsScreen({ kind }: { kind: WritingKind }) {
           onPress={() => navigate('Writing', { kind, id })}
         />
       )}
-      empty={
-        search
-          ? {
-              icon: SearchIcon,
-              tone: 'neutral',
-              title: t('islamic.nothingFound'),
-              text: t('islamic.tryOtherWords'),
-            }
-          : {
-              icon: writingIcons[kind],
-              title: t(`islamic.${kind}.none`),
-              text: t('islamic.writings.noneHint'),
-            }
-      }
       footer={
         mayAdd && (
           <Button
