@@ -1,5 +1,4 @@
 import { attendanceRate, averageScore, formatScore, hasPassed } from '@pesantren/contract';
-import type { Scope } from '../../platform/services';
 import { Flow, type FlowCell } from '../printing/flow';
 import { Paper } from '../printing/paper';
 import { ink } from '../printing/theme';
@@ -138,12 +137,15 @@ const sections = {
   'E. Catatan wali kelas': drawNote,
 };
 
-/** A draft and a correction say so in their title. */
-export async function drawCard(
-  { now, today }: Scope,
-  content: CardContent,
-  revision: number | 'draft',
-): Promise<Buffer> {
+export interface CardOrder {
+  content: CardContent;
+  /** A draft and a correction say so in their title. */
+  revision: number | 'draft';
+  now: string;
+  today: string;
+}
+
+export async function drawCard({ content, revision, now, today }: CardOrder): Promise<Buffer> {
   const title = `Rapor ${printedTerm(content.term)} · ${content.student.studentNo} · ${content.student.name}`;
   const paper = await Paper.open(title, now);
   const flow = new Flow(paper);

@@ -6,7 +6,6 @@ import type { Work } from '../../platform/work';
 import { lockStudents } from '../records/changes';
 import { publishReport } from '../reports/publish';
 import { cardFingerprint, readCardContent } from './cardContent';
-import { drawCard } from './cardLayout';
 
 /** The reports that families see, each with its fingerprint if it was generated. */
 export const currentReports = (db: Db, term: string) =>
@@ -31,7 +30,7 @@ export async function reviewCard(scope: Scope, student: Student, term: string) {
     fingerprint,
     current,
     isUnchanged: current?.fingerprint === fingerprint,
-    draw: () => drawCard(scope, content, (current?.revision ?? 0) + 1),
+    order: { content, revision: (current?.revision ?? 0) + 1, now: scope.now, today: scope.today },
   };
 }
 

@@ -6,9 +6,9 @@ import { permittedStudents } from '../../access/students';
 import { inBatches } from '../../platform/db/batches';
 import { mapPage, readPage } from '../../platform/db/paging';
 import { Refusal } from '../../platform/errors';
-import { isEmptyCard, readCardContent } from './cardContent';
-import { drawCard } from './cardLayout';
+import { isEmptyCard } from './cardContent';
 import { currentReports, publishCard, publishUpload, reviewCard } from './cards';
+import { cardThread } from './cardThread';
 import { saveHomeroomNote, studentsWithNotes } from './homeroomNotes';
 import { publishWaitingCards } from './publisher';
 import { queueRun, withProgress } from './runs';
@@ -28,8 +28,9 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
 
   async previewReportCard(call) {
     const { student, input } = call;
+    const { order } = await reviewCard(call, student, input.term);
     return {
-      bytes: await drawCard(call, await readCardContent(call, student, input.term), 'draft'),
+      bytes: await cardThread.draw({ ...order, revision: 'draft' }),
       contentType: 'application/pdf',
       fileName: `Draf rapor ${student.name} ${input.term}.pdf`,
     };
@@ -61,7 +62,7 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
       const review = await reviewCard(call, call.student, call.input.term);
       if (review.current && review.isUnchanged) return { ...review.current, isNew: false };
       if (isEmptyCard(review.content)) throw new Refusal('nothing_to_report');
-      const pdf = await review.draw();
+      const pdf = await cardThread.draw(review.order);
       const report = await call.write((work) => publishCard(work, review, pdf));
       if (report) return { ...report, isNew: true };
     }

@@ -1,17 +1,18 @@
 import type { CardOutcome } from '@pesantren/contract';
 import { sql } from 'kysely';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { studentColumns } from '../../access/students';
 import type { Db } from '../../platform/db/tables';
 import { logFailure } from '../../platform/logging';
 import { readScope, type Services } from '../../platform/services';
 import { transact } from '../../platform/work';
+import { lockStudents } from '../records/changes';
 import { isEmptyCard } from './cardContent';
 import { type CardReview, publishCard, reviewCard } from './cards';
+import { cardThread } from './cardThread';
 
-const CARDS_PER_PICK = 25;
-// Long enough for the requests that arrived during one card to be answered before the next.
-const PAUSE_MS = 4;
+// Readers wait while SQLite commits: few enough for a short transaction, enough for few syncs to disk.
+const CARDS_PER_COMMIT = 10;
 
 /** Picked at random within the oldest run, so that two processes share the work and rarely draw the same card. */
 const pickWaitingCards = (db: Db) =>
@@ -23,7 +24,7 @@ const pickWaitingCards = (db: Db) =>
     .where('outcome', '=', 'waiting')
     .orderBy('runId')
     .orderBy(sql`random()`)
-    .limit(CARDS_PER_PICK)
+    .limit(CARDS_PER_COMMIT)
     .execute();
 
 type WaitingCard = Awaited<ReturnType<typeof pickWaitingCards>>[number];
@@ -34,21 +35,35 @@ function reasonToSkip({ current, content, isUnchanged }: CardReview): CardOutcom
   return isEmptyCard(content) ? 'empty' : undefined;
 }
 
-/** A card and its outcome commit together, so that neither a crash nor a second process publishes it twice. */
-async function settleCard(services: Services, { runId, term, startedBy, ...student }: WaitingCard) {
+async function prepareCard(services: Services, { runId, term, startedBy, ...student }: WaitingCard) {
   const review = await reviewCard(await readScope(services), student, term);
   const skipped = reasonToSkip(review);
   const pdf = skipped
-    ? undefined
-    : await review.draw().catch((error: unknown) => logFailure(services.log, 'drawCard', error));
+    ? await letOthersRun()
+    : await cardThread
+        .draw(review.order)
+        .catch((error: unknown) => logFailure(services.log, 'drawCard', error));
+  return { runId, startedBy, review, pdf, outcome: skipped ?? (pdf ? 'published' : 'failed') };
+}
 
-  await transact(services, startedBy, async (work) => {
-    if (pdf && !(await publishCard(work, review, pdf))) return;
-    await work.db
-      .updateTable('reportRunCards')
-      .set({ outcome: skipped ?? (pdf ? 'published' : 'failed') })
-      .where((eb) => eb.and({ runId, studentId: student.id, outcome: 'waiting' }))
-      .execute();
+/** A card and its outcome commit together, so that neither a crash nor a second process publishes it twice. */
+async function settleCards(services: Services, waiting: readonly WaitingCard[]): Promise<void> {
+  const cards: Awaited<ReturnType<typeof prepareCard>>[] = [];
+  for (const card of waiting) cards.push(await prepareCard(services, card));
+
+  await transact(services, null, async (work) => {
+    await lockStudents(
+      work,
+      waiting.map(({ id }) => id),
+    );
+    for (const { runId, startedBy, review, pdf, outcome } of cards) {
+      if (pdf && !(await publishCard({ ...work, actorId: startedBy }, review, pdf))) continue;
+      await work.db
+        .updateTable('reportRunCards')
+        .set({ outcome })
+        .where((eb) => eb.and({ runId, studentId: review.student.id, outcome: 'waiting' }))
+        .execute();
+    }
   });
 }
 
@@ -56,17 +71,14 @@ const passes = new WeakMap<Services, Promise<void>>();
 const stopped = new WeakSet<Services>();
 
 async function settleWaitingCards(services: Services): Promise<void> {
-  let picked: WaitingCard[] = [];
   while (!stopped.has(services)) {
-    if (!picked.length) picked = await pickWaitingCards(services.db);
-    const card = picked.shift();
-    if (!card) return;
-    await settleCard(services, card);
-    await pause(PAUSE_MS);
+    const waiting = await pickWaitingCards(services.db);
+    if (!waiting.length) return;
+    await settleCards(services, waiting);
   }
 }
 
-/** Works through every waiting card, one at a time in this process. Never rejects: the next call tries again. */
+/** Works through every waiting card, one pass at a time in this process. Never rejects: the next call tries again. */
 export function publishWaitingCards(services: Services): Promise<void> {
   const pass = Promise.resolve(passes.get(services))
     .then(() => settleWaitingCards(services))
@@ -80,7 +92,7 @@ export async function resumePublishing(services: Services): Promise<void> {
   void publishWaitingCards(services);
 }
 
-/** Finishes the card in hand. The rest stay waiting in the database. */
+/** Finishes the cards in hand. The rest stay waiting in the database. */
 export async function stopPublishing(services: Services): Promise<void> {
   stopped.add(services);
   await passes.get(services);

@@ -2,7 +2,7 @@ import { DAY_MS } from '@pesantren/contract';
 import { expect, test, vi } from 'vitest';
 import { familySchool, refusal, testSchool } from '../../../test';
 import { pdfText } from '../../../test/documents';
-import { Paper } from '../printing/paper';
+import { cardThread } from './cardThread';
 import { publishWaitingCards, resumePublishing, stopPublishing } from './publisher';
 
 const term = '2026/2027-1';
@@ -51,16 +51,16 @@ test('a run publishes a class, keeps uploads, skips empty cards, and a second ru
 });
 
 test('a run that a restart cut short is finished by two servers, each card once', async () => {
-  const { school, admin, outcomes, revisions } = await gradedClass(12);
-  expect(await admin.startReportRun({ term })).toMatchObject({ total: 12, outcomes: { waiting: 12 } });
+  const { school, admin, outcomes, revisions } = await gradedClass(22);
+  expect(await admin.startReportRun({ term })).toMatchObject({ total: 22, outcomes: { waiting: 22 } });
   await stopPublishing(school.services);
   expect((await outcomes()).waiting).toBeGreaterThan(0);
 
   const servers = [{ ...school.services }, { ...school.services }];
   for (const server of servers) await resumePublishing(server);
-  await expect.poll(outcomes, { timeout: 50_000 }).toEqual({ ...none, published: 12 });
+  await expect.poll(outcomes, { timeout: 50_000 }).toEqual({ ...none, published: 22 });
   await Promise.all(servers.map(stopPublishing));
-  expect(await revisions()).toEqual(Array(12).fill(1));
+  expect(await revisions()).toEqual(Array(22).fill(1));
 });
 
 test('tapping Publish twice publishes once', async () => {
@@ -72,7 +72,8 @@ test('tapping Publish twice publishes once', async () => {
 test('a card that cannot be drawn is counted as failed, and the run goes on', async () => {
   const { school, publish } = await gradedClass(3);
   const logged = vi.spyOn(school.services.log, 'error').mockReturnValue();
-  vi.spyOn(Paper, 'open').mockRejectedValueOnce(new Error('No font'));
+  const { draw } = cardThread;
+  vi.spyOn(cardThread, 'draw').mockImplementationOnce((order) => draw({ ...order, today: 'no date' }));
   expect(await publish()).toEqual({ ...none, published: 2, failed: 1 });
   expect(logged).toHaveBeenCalledOnce();
   expect(await publish()).toEqual({ ...none, published: 1, unchanged: 2 });
