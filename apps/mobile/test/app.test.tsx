@@ -1,13 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '../App';
-import { queryClient } from '../src/services/answers';
-
-configure({ asyncUtilTimeout: 30_000 });
-afterAll(() => queryClient.clear());
-
-const tap = async (text) => fireEvent.press((await screen.findAllByText(text))[0]);
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { tap, type } from './gestures';
 
 test('a new guardian signs in, links a student and reads the seven tabs', async () => {
   // A real server decides when the updates come, so they cannot be wrapped in `act`.

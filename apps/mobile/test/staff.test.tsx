@@ -1,13 +1,7 @@
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../App';
-import { queryClient } from '../src/services/answers';
 import { useOutbox } from '../src/stores/outbox';
-
-configure({ asyncUtilTimeout: 30_000 });
-afterAll(() => queryClient.clear());
-
-const tap = async (text) => fireEvent.press((await screen.findAllByText(text))[0]);
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { tap, type } from './gestures';
 
 test("a teacher's roll and recitation pass through the send queue to the server", async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

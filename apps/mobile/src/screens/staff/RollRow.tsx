@@ -6,26 +6,29 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { t } from '../../locales/translate';
 import { colors, radii, sizes, space, tones } from '../../theme';
-import { attendanceLetter } from '../../utils/recordText';
+import { attendanceLetter, dotted } from '../../utils/recordText';
 import { attendanceTones } from '../../utils/recordTones';
 import type { RollLine } from './rollLines';
 
 interface Props extends Omit<RollLine, 'change'> {
+  /** The student's number then tells the two apart. */
+  hasNamesake: boolean;
   onTap: (studentId: string, status: AttendanceStatus) => void;
 }
 
-export const RollRow = memo(function RollRow({ student, status, isSuggested, onTap }: Props) {
+export const RollRow = memo(function RollRow({ student, status, isSuggested, hasNamesake, onTap }: Props) {
+  const name = dotted(student.name, hasNamesake && student.studentNo);
   return (
     <Inline wraps gap="xs" style={styles.row}>
       <View style={styles.name}>
-        <Text variant="strong">{student.name}</Text>
+        <Text variant="strong">{name}</Text>
         {isSuggested && (
           <Text variant="caption">
             {t(status === 'sick' ? 'staff.roll.seenAtClinic' : 'staff.roll.onPermit')}
           </Text>
         )}
       </View>
-      <Inline role="radiogroup" aria-label={student.name} gap="xs" style={styles.keys}>
+      <Inline role="radiogroup" aria-label={name} gap="xs" style={styles.keys}>
         {attendanceStatuses.map((choice) => (
           <Tappable
             key={choice}

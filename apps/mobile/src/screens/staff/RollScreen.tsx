@@ -5,6 +5,7 @@ import {
   isCalendarDate,
   rollMoment,
   sessionAt,
+  type Student,
 } from '@pesantren/contract';
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
@@ -85,6 +86,8 @@ function Roll({ groups }: { groups: OwnGroups }) {
     sheet.data?.marks.filter((mark) => mark.session === sessionKey && mayCorrect(mark.recordedBy)) ?? [];
   const leavingDraft = useDraftGuard(draft !== untouched && marks.length > 0, () => setDraft(untouched));
 
+  const hasNamesake = ({ id, name }: Student) =>
+    lines.some(({ student }) => student.name === name && student.id !== id);
   const tally = tallyText(lines);
 
   const tap = useCallback((studentId: string, status: AttendanceStatus) => {
@@ -142,7 +145,12 @@ function Roll({ groups }: { groups: OwnGroups }) {
               />
               <Rows>
                 {lines.map(({ change, ...line }) => (
-                  <RollRow key={line.student.id} {...line} onTap={tap} />
+                  <RollRow
+                    key={line.student.id}
+                    {...line}
+                    hasNamesake={hasNamesake(line.student)}
+                    onTap={tap}
+                  />
                 ))}
               </Rows>
               <Text variant="caption" isCentred>

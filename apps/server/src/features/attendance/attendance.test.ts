@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '@pesantren/contract';
+import { DAY_MS, HOUR_MS, later, MINUTE_MS, shiftDate } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { refusal, TEST_NOW } from '../../../test';
 import { staffedSchool } from '../../../test/staffed';
@@ -110,4 +110,14 @@ test('only its author or an admin removes a mark', async () => {
   await at.teacher.removeMark(key);
   await at.admin.removeMark({ ...key, session: 'madrasah' });
   expect(await calendar()).toEqual([]);
+});
+
+test('an upload takes up to 1,000 marks, new or corrected', async () => {
+  const days = (count, status) =>
+    Array.from({ length: count }, (_, ago) => mark(status, { date: shiftDate('2027-01-20', -ago) }));
+  for (const status of ['absent', 'sick'])
+    expect(await send(at.teacher, ...days(1000, status))).toEqual({ changed: 1000 });
+  expect((await refusal(send(at.teacher, ...days(1001, 'present')))).fields).toEqual({
+    marks: { code: 'too_many', limit: 1000 },
+  });
 });
