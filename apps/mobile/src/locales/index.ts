@@ -8,6 +8,9 @@ import { auth } from './auth';
 import { common } from './common';
 import { coreErrorTexts, fault } from './errors';
 import { finance } from './finance';
+import { donations } from './donations';
+import { identity, photo } from './identity';
+import { selection } from './selection';
 import { home } from './home';
 import { islamic, islamicErrorTexts } from './islamic';
 import { linking } from './linking';
@@ -45,6 +48,10 @@ export const wording = {
   settings,
   money,
   finance,
+  photo,
+  identity,
   admission,
+  selection,
+  donations,
   islamic,
 };

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { CallError } from './callError';
+import { fileStore } from './fileStore';
 
 export interface ChosenFile {
   name: string;
@@ -13,6 +14,10 @@ export async function chooseFile(limitBytes: number, mimeTypes = ['*/*']): Promi
   if (!asset) return undefined;
   // Only a browser gives `file`.
   const file = asset.file ?? new File(asset.uri);
-  if (file.size > limitBytes) throw new CallError('too_large', 413, { limitBytes });
-  return { name: asset.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+  try {
+    if (file.size > limitBytes) throw new CallError('too_large', 413, { limitBytes });
+    return { name: asset.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+  } finally {
+    fileStore.dropCopy(asset.uri);
+  }
 }

@@ -9,6 +9,9 @@ function folder(parent: Directory, name: string): Directory {
 const kept = () => folder(Paths.document, 'kept');
 const scratch = () => folder(Paths.cache, 'scratch');
 
+/** Where plain copies lie: ours, and the pickers' if the app was killed before it could drop them. */
+const copyFolders = ['scratch', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
 /** Files that are too large for AsyncStorage. */
 export const fileStore = {
   async read(name: string): Promise<Uint8Array | undefined> {
@@ -20,7 +23,12 @@ export const fileStore = {
   },
   async removeAll(namePart = ''): Promise<void> {
     for (const entry of kept().list()) if (entry.name.includes(namePart)) entry.delete();
-    scratch().delete();
+    for (const name of copyFolders) folder(Paths.cache, name).delete();
+  },
+  /** Deletes the plain copy that a picker made, since it may be an ID card or the school's roster. */
+  dropCopy(uri: string): void {
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
   },
 };
 

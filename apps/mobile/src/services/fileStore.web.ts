@@ -12,4 +12,5 @@ export const fileStore = {
     const cache = await kept();
     for (const request of await cache.keys()) if (request.url.includes(namePart)) await cache.delete(request);
   },
+  dropCopy: (uri: string): void => URL.revokeObjectURL(uri),
 };

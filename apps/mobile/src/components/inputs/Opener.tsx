@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ClockIcon from 'lucide-react-native/icons/clock';
+import { Keyboard } from 'react-native';
 import { t } from '../../locales/translate';
 import { colors } from '../../theme';
 import { clockText, dateText } from '../../utils/timeText';
@@ -34,10 +35,15 @@ export const dateFace = (mode: 'date' | 'time', value: string): FaceProps =>
 
 /** Looks like a field, and opens a chooser. */
 export function Opener({ label, onPress, ...face }: FaceProps & { label: string; onPress: () => void }) {
+  function open() {
+    // The keyboard of the field before would otherwise come back over the form when the chooser closes.
+    Keyboard.dismiss();
+    onPress();
+  }
   return (
     <Tappable
       aria-label={face.text ? `${label}: ${face.text}` : label}
-      onPress={onPress}
+      onPress={open}
       style={inputStyles.box}
     >
       <OpenerFace {...face} />

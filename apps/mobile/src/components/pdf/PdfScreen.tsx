@@ -1,6 +1,7 @@
 import Share2Icon from 'lucide-react-native/icons/share-2';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { useDownload } from '../../hooks/useDownload';
 import { t } from '../../locales/translate';
 import { shareFile } from '../../services/shareFile';
 import { Button } from '../Button';
@@ -19,13 +20,11 @@ interface Props extends TopBarProps {
 
 /** Shows a PDF, with a button that saves, prints or shares it. */
 export function PdfScreen({ fileName, load, ...topBar }: Props) {
-  const [bytes, setBytes] = useState<Uint8Array>();
+  const download = useDownload(load);
+  const bytes = download.data;
   const [isUnreadable, setUnreadable] = useState(false);
   const onError = useCallback(() => setUnreadable(true), []);
-  const loading = useAction(async () => setBytes(await load()), { showsError: true });
   const sharing = useAction(shareFile);
-  const [loadOnce] = useState(() => loading.run);
-  useEffect(() => void loadOnce(), [loadOnce]);
 
   return (
     <Frame
@@ -44,7 +43,7 @@ export function PdfScreen({ fileName, load, ...topBar }: Props) {
         <PdfPages bytes={bytes} onError={onError} />
       ) : (
         <ScrollBody>
-          <Loaded resource={{ data: bytes, error: loading.error, reload: loading.run }}>
+          <Loaded resource={download}>
             {() => <Callout tone="waiting" text={t('common.unreadablePdf')} />}
           </Loaded>
         </ScrollBody>

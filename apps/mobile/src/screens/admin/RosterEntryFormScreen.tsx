@@ -5,7 +5,7 @@ import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { GroupNameField } from './GroupFields';
+import { GroupNameField } from '../../components/form/GroupFields';
 import { statusChoices } from './words';
 
 type Entry = Infer<typeof studentForm> & { id?: string };

@@ -5,7 +5,7 @@ import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { AssignedGroupsField } from './GroupFields';
+import { AssignedGroupsField } from '../../components/form/GroupFields';
 import { roleChoices } from './words';
 
 export function UserFormScreen({ user }: { user?: ManagedUser }) {

@@ -15,7 +15,7 @@ import { api } from '../../services/api';
 import { codeOf } from '../../services/callError';
 import { askToConfirm, showToast } from '../../stores/overlays';
 import { dotted } from '../../utils/recordText';
-import { GroupNameField } from './GroupFields';
+import { GroupNameField } from '../../components/form/GroupFields';
 import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
 
 interface SheetProps {

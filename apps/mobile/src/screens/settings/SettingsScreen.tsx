@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellIcon from 'lucide-react-native/icons/bell';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
@@ -36,6 +37,12 @@ export function SettingsScreen() {
 
       <Section title={t('settings.account')}>
         <Rows>
+          <Row
+            icon={IdCardIcon}
+            title={t('identity.title')}
+            caption={t(`identity.${me.identityStatus}`)}
+            onPress={() => navigation.navigate('Identity')}
+          />
           <Row
             icon={KeyRoundIcon}
             title={t('settings.changePin')}

@@ -50,7 +50,8 @@ export const donationHandlers: HandlersFor<typeof donationEndpoints> = {
   listDonors({ db, input }) {
     const query = confirmedDonations(db, input.id)
       .leftJoin('users', 'users.id', 'userId')
-      .select(['payments.id', 'name', 'amount', 'paidAt']);
+      .select(['payments.id', 'name', 'amount', 'paidAt'])
+      .$narrowType<{ paidAt: string }>();
     return readPage(query, ['payments.id'], input);
   },
 };

@@ -73,11 +73,14 @@ export const application = object({
 });
 export type Application = Infer<typeof application>;
 
-export const missingDocuments = ({ documents }: Application): DocumentKind[] =>
-  requiredDocuments.filter((required) => !documents.some(({ kind }) => kind === required));
+export const hasDocument = ({ documents }: Application, kind: DocumentKind): boolean =>
+  documents.some((document) => document.kind === kind);
+
+export const missingDocuments = (form: Application): DocumentKind[] =>
+  requiredDocuments.filter((kind) => !hasDocument(form, kind));
 
 /** Why the form can't be changed, if it can't. The window locks nothing else. */
-export function formLockOf({ status, period }: Application, today: string) {
+export function formLockOf({ status, period }: Pick<Application, 'status' | 'period'>, today: string) {
   if (admissionPhase(period, today) !== 'open') return 'admission_closed';
   return status === 'draft' || status === 'submitted' ? undefined : 'selection_started';
 }

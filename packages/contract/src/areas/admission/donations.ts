@@ -72,8 +72,6 @@ export const donationEndpoints = {
     path: '/donation-programs/:id/donors',
     ...forOrganisers,
     input: object({ id, ...paging }),
-    output: page(
-      object({ id, name: nullable(orBlank(label)), amount: integer(), paidAt: nullable(instant) }),
-    ),
+    output: page(object({ id, name: nullable(orBlank(label)), amount: integer(), paidAt: instant })),
   }),
 };

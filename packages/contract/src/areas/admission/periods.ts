@@ -1,6 +1,7 @@
 import { endpoint } from '../../core/endpoint';
 import { created, date, done, id, page, paging, remark } from '../../core/fields';
 import { Fault, type Infer, integer, nullable, object, optional, refine } from '../../core/schema';
+import { monthOf, shiftMonth } from '../../rules/schoolTime';
 import { rupiahFrom } from '../money/rupiah';
 
 const periodFields = {
@@ -22,6 +23,9 @@ export function admissionPhase({ opensAt, closesAt }: Window, today: string): Ad
   if (today < opensAt) return 'upcoming';
   return today <= closesAt ? 'open' : 'closed';
 }
+
+/** New students start in July. */
+export const nextIntakeYear = (today: string): number => Number(shiftMonth(monthOf(today), 6).slice(0, 4));
 
 function closesAfterOpening<T extends Window>(period: T): T {
   if (period.closesAt < period.opensAt) throw new Fault('before_start', { field: 'closesAt' });

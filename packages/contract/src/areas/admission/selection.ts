@@ -37,7 +37,6 @@ export const selectionEndpoints = {
       studentNo,
       class: optional(studentFields.class),
       dorm: optional(studentFields.dorm),
-      halaqah: optional(studentFields.halaqah),
     }),
     output: object({ studentId: id }),
   }),

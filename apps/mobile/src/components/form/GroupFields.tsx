@@ -1,10 +1,10 @@
 import type { Group, GroupKind } from '@pesantren/contract';
 import type { FieldValues } from 'react-hook-form';
-import { Labelled } from '../../components/form/Labelled';
-import { type FieldProps, useField } from '../../components/form/useField';
-import { Chips } from '../../components/inputs/Chips';
-import { Select } from '../../components/inputs/Select';
-import { TextBox } from '../../components/inputs/TextBox';
+import { Labelled } from './Labelled';
+import { type FieldProps, useField } from './useField';
+import { Chips } from '../inputs/Chips';
+import { Select } from '../inputs/Select';
+import { TextBox } from '../inputs/TextBox';
 import { t } from '../../locales/translate';
 import { errorText } from '../../utils/errorText';
 import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';

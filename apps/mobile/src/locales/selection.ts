@@ -1,0 +1,38 @@
+import type { Wording } from './wording';
+
+export const selection = {
+  title: ['Penerimaan santri baru', 'Admissions office'],
+  noPeriodHint: ['Tambahkan periode agar keluarga dapat mendaftar.', 'Add one so that families can apply.'],
+  addPeriod: ['Tambah periode', 'Add a period'],
+  editPeriod: ['Ubah periode', 'Edit the period'],
+  removePeriod: ['Hapus periode', 'Remove the period'],
+  year: ['Tahun masuk', 'Year of entry'],
+  yearHint: ['2027 berarti tahun ajaran 2027/2028.', '2027 means the school year 2027/2028.'],
+  opensAt: ['Hari pertama', 'First day'],
+  closesAt: ['Hari terakhir', 'Last day'],
+  feeHint: ['Isi 0 jika gratis.', 'Enter 0 if it is free.'],
+  informationHint: ['Syarat, jadwal dan cara seleksi.', 'Requirements, dates and how the selection works.'],
+  applicants: ['Pendaftar', 'Applicants'],
+  applicantCount: ['{{count}} pendaftar', '{{count}} applicant', '{{count}} applicants'],
+  search: ['Cari nama calon santri', 'Search by the child’s name'],
+  status: ['Status', 'Status'],
+  noApplicants: ['Belum ada pendaftar', 'No applicants yet'],
+  guardian: ['Didaftarkan oleh', 'Applied by'],
+  decide: {
+    in_selection: ['Mulai seleksi', 'Start selection'],
+    accepted: ['Terima', 'Accept'],
+    rejected: ['Tolak', 'Reject'],
+  },
+  note: ['Pesan untuk keluarga (opsional)', 'Message for the family (optional)'],
+  noteHint: {
+    in_selection: ['Misalnya waktu dan tempat tes.', 'Such as the time and place of the test.'],
+    accepted: ['Misalnya batas waktu daftar ulang.', 'Such as the deadline for re-registration.'],
+    rejected: ['Misalnya alasannya.', 'Such as the reason.'],
+  },
+  familyTold: ['Tersimpan. Keluarga sudah diberi tahu.', 'Saved. The family has been told.'],
+  enrol: ['Jadikan santri', 'Enrol as a student'],
+  enrolHint: [
+    'Santri baru langsung terhubung dengan akun yang mendaftarkannya.',
+    'The new student is linked at once to the account that applied.',
+  ],
+} satisfies Wording;

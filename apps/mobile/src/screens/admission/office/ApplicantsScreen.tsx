@@ -1,0 +1,66 @@
+import { type ApplicationStatus, applicationStatuses } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import ClipboardPenIcon from 'lucide-react-native/icons/clipboard-pen';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { IconButton } from '../../../components/IconButton';
+import { Chips } from '../../../components/inputs/Chips';
+import { ListScreen } from '../../../components/ListScreen';
+import { useListSearch } from '../../../hooks/useListSearch';
+import { usePages } from '../../../hooks/usePages';
+import { useResource } from '../../../hooks/useResource';
+import { t } from '../../../locales/translate';
+import { yearText } from '../admissionText';
+import { ApplicationRow } from '../ApplicationRow';
+
+const submittedStatuses = applicationStatuses.filter((status) => status !== 'draft');
+
+export function ApplicantsScreen({ periodId }: { periodId: string }) {
+  const navigation = useNavigation();
+  const [status, setStatus] = useState<ApplicationStatus | ''>('');
+  const period = useResource('getAdmissionPeriod', { id: periodId }).data;
+  const { search, header, empty } = useListSearch(
+    { icon: ClipboardPenIcon, title: t(status ? 'common.noMatch' : 'selection.noApplicants') },
+    t('selection.search'),
+  );
+
+  return (
+    <ListScreen
+      title={t('selection.applicants')}
+      subtitle={period && yearText(period)}
+      action={
+        period && (
+          <IconButton
+            icon={PencilIcon}
+            label={t('selection.editPeriod')}
+            onPress={() => navigation.navigate('AdmissionPeriodForm', { period })}
+          />
+        )
+      }
+      header={
+        <>
+          {header}
+          <Chips<ApplicationStatus | ''>
+            scrolls
+            label={t('selection.status')}
+            choices={[
+              { value: '', label: t('common.all') },
+              ...submittedStatuses.map((value) => ({ value, label: t(`admission.standing.${value}`) })),
+            ]}
+            value={status}
+            onPress={setStatus}
+          />
+        </>
+      }
+      pages={usePages('listApplicants', { periodId, search, status: status || undefined })}
+      empty={empty}
+      renderItem={(application) => (
+        <ApplicationRow
+          application={application}
+          caption={application.priorSchool}
+          onPress={() => navigation.navigate('ApplicantReview', { id: application.id })}
+        />
+      )}
+    />
+  );
+}
