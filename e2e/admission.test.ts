@@ -78,9 +78,10 @@ test('the office opens a period, and a family goes from the form to an enrolled 
     await phone.tap('Transfer bank', button);
     await phone.enterPin();
     await phone.see('Menunggu');
-    await admin.confirmPayment({ id: (await parent.listPayments()).items[0].id });
-    await phone.see('Diterima');
     await phone.tap('Kembali');
+    await phone.see('Pembayaran menunggu');
+    await admin.confirmPayment({ id: (await parent.listPayments()).items[0].id });
+    await phone.seeNo('Pembayaran menunggu');
   }
   await payFee('Bayar Rp250.000');
 

@@ -1,4 +1,12 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native';
 import { App } from '../App';
@@ -15,7 +23,7 @@ const isIos = Platform.OS === 'ios';
 const emit = (event, payload) => act(async () => DeviceEventEmitter.emit(event, payload));
 const openLink = (url) =>
   act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
-const tap = async (text) => fireEvent.press((await screen.findAllByText(text)).at(-1));
+const tap = async (text) => fireEventAsync.press((await screen.findAllByText(text)).at(-1));
 
 test('a link that arrives before sign-in, the keyboard, going back, and the checkout in the system’s browser', async () => {
   render(<App />);

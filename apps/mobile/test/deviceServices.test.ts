@@ -79,7 +79,7 @@ describe('photos', () => {
     };
     const context = { resize: jest.fn(), renderAsync: jest.fn(async () => image), release() {} };
     launch.mockResolvedValueOnce({ canceled: false, assets: [{ uri: original.uri, ...size }] });
-    ImageManipulator.manipulate.mockReturnValueOnce(context);
+    ImageManipulator.manipulate.mockReturnValue(context);
     return { original, shrunk, context };
   }
 
@@ -92,6 +92,12 @@ describe('photos', () => {
     expect(await takePhoto('camera')).toEqual(bytes);
     expect(context.resize.mock.calls).toEqual(resizes);
     expect([original.exists, shrunk.exists]).toEqual([false, false]);
+  });
+
+  test('a photo of more than 50 megapixels is refused before it is decoded', async () => {
+    const { context } = stage(launchCameraAsync, { width: 12_000, height: 9_000 });
+    await expect(takePhoto('camera')).rejects.toMatchObject({ code: 'too_many_pixels' });
+    expect(context.renderAsync).not.toHaveBeenCalled();
   });
 
   test('backing out gives nothing, and a file that the phone cannot draw is not an image', async () => {

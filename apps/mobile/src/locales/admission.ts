@@ -115,6 +115,7 @@ export const admission = {
   reRegistrationPaid: ['Daftar ulang lunas', 'Re-registration paid'],
   note: ['Pesan dari pesantren', 'Message from the school'],
   pay: ['Bayar {{amount}}', 'Pay {{amount}}'],
+  paymentWaiting: ['Pembayaran menunggu', 'Payment pending'],
   reRegister: ['Konfirmasi daftar ulang', 'Confirm re-registration'],
 } satisfies Wording;
 

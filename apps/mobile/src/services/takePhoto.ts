@@ -32,9 +32,14 @@ export async function takePhoto(source: PhotoSource): Promise<Uint8Array | undef
   const original = (await launch({ mediaTypes: 'images' })).assets?.[0];
   if (!original) return undefined;
 
-  const shrunk = await shrink(original).catch(() => undefined);
-  fileStore.dropCopy(original.uri);
-  if (!shrunk?.base64) throw new CallError('not_an_image');
-  fileStore.dropCopy(shrunk.uri);
-  return toByteArray(shrunk.base64);
+  try {
+    // Decoding such a photo takes more memory than a cheap phone has.
+    if (original.width * original.height > limits.imagePixels) throw new CallError('too_many_pixels');
+    const shrunk = await shrink(original).catch(() => undefined);
+    if (!shrunk?.base64) throw new CallError('not_an_image');
+    fileStore.dropCopy(shrunk.uri);
+    return toByteArray(shrunk.base64);
+  } finally {
+    fileStore.dropCopy(original.uri);
+  }
 }

@@ -1,5 +1,6 @@
 import { type AdmissionFee, feeDueOn, formatRupiah, formLockOf } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
+import ClockIcon from 'lucide-react-native/icons/clock';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { LoadedScreen, Screen } from '../../components/Screen';
@@ -18,6 +19,18 @@ function FeeButton({ id, fee: { kind, amount } }: { id: string; fee: AdmissionFe
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { run, isBusy } = useAction(() => api.reRegisterForFree({ id }));
+  const waiting = useResource('listPayments', { targetId: id }).data?.items.find(
+    ({ checkoutUrl }) => checkoutUrl,
+  );
+  if (waiting)
+    return (
+      <Button
+        kind="outline"
+        icon={ClockIcon}
+        label={t('admission.paymentWaiting')}
+        onPress={() => navigation.navigate('Payment', { id: waiting.id })}
+      />
+    );
   if (!amount) return <Button label={t('admission.reRegister')} isBusy={isBusy} onPress={run} />;
   return (
     <Button

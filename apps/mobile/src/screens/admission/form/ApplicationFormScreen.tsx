@@ -6,6 +6,7 @@ import { type Resource, useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { schoolToday } from '../../../services/clock';
+import { answersOf } from '../admissionText';
 import { ChildStep } from './ChildStep';
 import { DocumentsStep } from './DocumentsStep';
 import { LockedForm } from './LockedForm';
@@ -37,7 +38,8 @@ export function ApplicationFormScreen({ id: savedId }: { id?: string }) {
   async function save(child: Applicant) {
     if (id) await api.changeApplication({ id, ...child });
     else setId((await api.startApplication(child)).id);
-    goTo('documents');
   }
-  return <ChildStep saved={application} save={save} />;
+  // The phone's copy is painted first, and may be older than what the server has.
+  const version = JSON.stringify(answersOf(application));
+  return <ChildStep key={version} saved={application} save={save} onSaved={() => goTo('documents')} />;
 }

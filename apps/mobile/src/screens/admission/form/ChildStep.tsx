@@ -5,15 +5,15 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextFields';
 import { useEntryForm } from '../../../hooks/useEntryForm';
 import { t } from '../../../locales/translate';
-import { showToast } from '../../../stores/overlays';
 import { stepBar } from './stepBar';
 
 interface Props {
   saved?: Applicant;
   save: (child: Applicant) => Promise<void>;
+  onSaved: () => void;
 }
 
-export function ChildStep({ saved, save }: Props) {
+export function ChildStep({ saved, save, onSaved }: Props) {
   const { applicantName, birthDate, gender, relation, priorSchool, address } = saved ?? {};
   const form = useEntryForm({
     schema: endpoints.startApplication.input,
@@ -27,7 +27,7 @@ export function ChildStep({ saved, save }: Props) {
       {...stepBar('child')}
       form={form}
       submitLabel={t('admission.saveAndContinue')}
-      onDone={() => showToast(t('common.saved'))}
+      onDone={onSaved}
     >
       <TextField {...field('applicantName')} hint={t('admission.nameHint')} autoCapitalize="words" />
       <DateField {...field('birthDate')} />
