@@ -57,9 +57,10 @@ test('a link that arrives before sign-in, the keyboard, going back, and the chec
     'Rp25.000',
     'Lanjut ke pembayaran',
     'Bayar Rp25.000',
-    ...'123456',
+    ...'12345',
   ])
     await tap(text);
+  fireEvent.press(screen.getByText('6'));
   await waitFor(() =>
     expect(openBrowserAsync.mock.calls).toEqual([[expect.stringContaining(process.env.DEMO_ADDRESS)]]),
   );
