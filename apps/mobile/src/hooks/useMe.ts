@@ -11,6 +11,8 @@ export function useMe(): Me {
   return me;
 }
 
+export const useIsAdmin = (): boolean => useMe().roles.includes('admin');
+
 export function useIsFeatureOn(feature: FeatureKey): boolean {
   const { flags, roles } = useMe();
   return isFeatureOn(flags, feature, roles);

@@ -9,7 +9,7 @@ import { Stack } from '../../components/Layout';
 import { LoadedScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
-import { useMe } from '../../hooks/useMe';
+import { useIsAdmin } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { askToConfirm, showToast } from '../../stores/overlays';
@@ -46,7 +46,7 @@ function EditorsButtons({ item }: { item: Announcement }) {
 
 export function AnnouncementScreen({ id }: { id: string }) {
   const announcement = useAnnouncement(id);
-  const mayEdit = useMe().roles.includes('admin');
+  const mayEdit = useIsAdmin();
   return (
     <LoadedScreen title={t(`news.type.${announcement.data?.type ?? 'news'}`)} resource={announcement}>
       {(item) => (

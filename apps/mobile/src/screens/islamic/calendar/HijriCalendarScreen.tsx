@@ -17,7 +17,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useMe } from '../../../hooks/useMe';
+import { useIsAdmin } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { colors, radii, sizes, space, tones } from '../../../theme';
 import { dotted } from '../../../utils/recordText';
@@ -80,7 +80,7 @@ function Certainty({ month, today }: { month: HijriMonth; today: string }) {
 }
 
 export function HijriCalendarScreen() {
-  const isAdmin = useMe().roles.includes('admin');
+  const isAdmin = useIsAdmin();
   const { today } = usePrayerClock();
   const { months, announced } = useHijriMonths();
   const [index, setIndex] = useState(() => monthIndexOf(months, today));

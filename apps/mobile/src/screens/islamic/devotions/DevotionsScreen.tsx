@@ -15,7 +15,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Inline, Stack } from '../../../components/Layout';
 import { ListScreen } from '../../../components/ListScreen';
 import { Text } from '../../../components/Text';
-import { useMe } from '../../../hooks/useMe';
+import { useIsAdmin } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { currentLanguage, t } from '../../../locales/translate';
 import { api } from '../../../services/api';
@@ -31,7 +31,7 @@ export const devotionIcons: Record<DevotionKind, LucideIcon> = {
 
 function DevotionCard({ devotion }: { devotion: Devotion | SchoolDevotion }) {
   const { navigate } = useNavigation();
-  const mayEdit = useMe().roles.includes('admin');
+  const mayEdit = useIsAdmin();
   const { title, arabic, meaning, source } = devotion;
   const isSchools = 'id' in devotion;
   return (
@@ -65,7 +65,7 @@ function DevotionCard({ devotion }: { devotion: Devotion | SchoolDevotion }) {
 
 export function DevotionsScreen({ kind }: { kind: DevotionKind }) {
   const { navigate } = useNavigation();
-  const mayAdd = useMe().roles.includes('admin');
+  const mayAdd = useIsAdmin();
   const bundled = useBundledTexts(
     useCallback(({ loadDevotions }: Texts) => loadDevotions(kind, currentLanguage()), [kind]),
   );

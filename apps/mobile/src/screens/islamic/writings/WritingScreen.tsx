@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { PdfScreen } from '../../../components/pdf/PdfScreen';
 import { LoadedScreen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useMe } from '../../../hooks/useMe';
+import { useIsAdmin } from '../../../hooks/useMe';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
@@ -18,7 +18,7 @@ import { RemoveButton } from '../RemoveButton';
 
 export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
   const { navigate, goBack } = useNavigation();
-  const mayEdit = useMe().roles.includes('admin');
+  const mayEdit = useIsAdmin();
   const resource = useResource('getWriting', { id });
   const writing = resource.data;
   const action = writing && mayEdit && (

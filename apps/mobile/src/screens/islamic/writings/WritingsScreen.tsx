@@ -9,7 +9,7 @@ import { Button } from '../../../components/Button';
 import { ListScreen } from '../../../components/ListScreen';
 import { Row } from '../../../components/Row';
 import { useListSearch } from '../../../hooks/useListSearch';
-import { useMe } from '../../../hooks/useMe';
+import { useIsAdmin } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
@@ -20,7 +20,7 @@ export const writingIcons: Record<WritingKind, LucideIcon> = { sermon: MicIcon, 
 
 export function WritingsScreen({ kind }: { kind: WritingKind }) {
   const { navigate } = useNavigation();
-  const mayAdd = useMe().roles.includes('admin');
+  const mayAdd = useIsAdmin();
   const { search, ...searching } = useListSearch(
     { icon: writingIcons[kind], title: t(`islamic.${kind}.none`), text: t('islamic.writings.noneHint') },
     t(`islamic.${kind}.search`),

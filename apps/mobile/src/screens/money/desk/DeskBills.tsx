@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { LoadedScreen } from '../../../components/Screen';
 import type { TopBarProps } from '../../../components/TopBar';
 import { useAction } from '../../../hooks/useAction';
-import { useMe } from '../../../hooks/useMe';
+import { useIsAdmin } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { useIsOnline } from '../../../stores/connection';
@@ -19,7 +19,7 @@ export function DeskBills({ student, ...topBar }: TopBarProps & { student: Stude
   const studentId = student.id;
   const choice = useBillChoice(studentId);
   const { chosen, order } = choice;
-  const isAdmin = useMe().roles.includes('admin');
+  const isAdmin = useIsAdmin();
   const isOnline = useIsOnline();
   const voiding = useAction(async () => {
     const question = {
