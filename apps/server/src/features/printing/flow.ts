@@ -37,7 +37,7 @@ export class Flow {
     this.y = MARGIN;
   }
 
-  skip(height: number): void {
+  moveDown(height: number): void {
     this.y += height;
   }
 
@@ -60,16 +60,16 @@ export class Flow {
 
     this.keepTogether(Math.min(count, 3) * step + 2 * padding);
     if (fill) this.paper.pdf.rect(MARGIN, this.y, WIDTH, count * step + 2 * padding).fill(fill);
-    this.skip(padding);
+    this.moveDown(padding);
     for (let index = 0; index < count; index++) {
       this.keepTogether(step);
       for (const { lines, style, x, width } of columns) {
         const line = lines[index];
         if (line?.text) this.paper.drawLine(line, { x, y: this.y, width }, style);
       }
-      this.skip(step);
+      this.moveDown(step);
     }
-    this.skip(padding);
+    this.moveDown(padding);
     if (ruled) this.rule();
   }
 

@@ -12,7 +12,7 @@ function drawHeading(flow: Flow, { school, student, term }: CardContent, edition
   flow.row([{ text: school.name }], { size: 16, bold: true, color: ink.accent, align: 'center', padding: 0 });
   if (school.address)
     flow.row([{ text: school.address }], { size: 9, color: ink.muted, align: 'center', padding: 0 });
-  flow.skip(6);
+  flow.moveDown(6);
   flow.rule(ink.accent, 1.5);
   flow.row([{ text: `LAPORAN HASIL BELAJAR SANTRI${edition}` }], {
     size: 12,
@@ -30,7 +30,7 @@ function drawHeading(flow: Flow, { school, student, term }: CardContent, edition
 }
 
 function startSection(flow: Flow, title: string): void {
-  flow.skip(8);
+  flow.moveDown(8);
   flow.keepTogether(66);
   flow.row([{ text: title }], { size: 10.5, bold: true, color: ink.accent });
 }
@@ -121,11 +121,11 @@ function drawSignatures(flow: Flow, date: string): void {
       texts.map((text) => ({ text })),
       { align: 'center', padding: 0 },
     );
-  flow.skip(12);
+  flow.moveDown(12);
   flow.keepTogether(80);
   row(['', '', printedDate(date)]);
   row(signers);
-  flow.skip(36);
+  flow.moveDown(36);
   row(signers.map(() => `(${'.'.repeat(48)})`));
 }
 
