@@ -1,5 +1,5 @@
 import { LINK_CODE_ALPHABET } from '@pesantren/contract';
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 import { v7 } from 'uuid';
 
 /** Ids sort by creation, which keeps indexes compact and breaks ties in lists. */
@@ -8,7 +8,7 @@ export const newId = (): string => v7();
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
 /** Tokens are stored hashed, so that a copy of the database signs nobody in. */
-export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
+export const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
 /** Random characters that a person can copy from paper. */
 export const readableCode = (length: number): string =>

@@ -1,8 +1,8 @@
 import { deletionDeadline, deletionEndpoints } from '@pesantren/contract';
-import { sql } from 'kysely';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
 import { mapPage, readPage } from '../../platform/db/paging';
+import { emptyWriteAheadLog } from '../../platform/db/sqlite';
 import { Refusal } from '../../platform/errors';
 import { touchSchool } from '../../platform/schoolState';
 import type { Work } from '../../platform/work';
@@ -31,7 +31,8 @@ async function eraseUser(work: Work, userId: string): Promise<void> {
   for (const erase of erasers) await erase(work, user);
   await work.db
     .updateTable('users')
-    .set({ ...newUser('', user.createdAt), id: userId, phone: null })
+    // Writing the id, even unchanged, makes SQLite search every table that refers to users.
+    .set({ ...newUser('', user.createdAt), id: undefined, phone: null })
     .where('id', '=', userId)
     .execute();
   // Cached profiles name guardians and staff.
@@ -59,6 +60,6 @@ export const deletionHandlers: HandlersFor<typeof deletionEndpoints> = {
   async completeDeletion({ services, input, write }) {
     await write((work) => eraseUser(work, input.id));
     // SQLite zeroes what is deleted, but its write-ahead log still holds the old pages.
-    if (services.engine === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(services.db);
+    if (services.engine === 'sqlite') await emptyWriteAheadLog(services.db);
   },
 };

@@ -1,3 +1,7 @@
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import { batchesOf } from '../../platform/db/batches';
 import type { FileReply } from '../../platform/files';
 
 /** A string is stored as text and a number as a number. */
@@ -19,7 +23,9 @@ export async function writeSpreadsheet(
 ): Promise<FileReply> {
   // Loaded on first use: most processes never touch a spreadsheet.
   const { default: Excel } = await import('exceljs');
-  const workbook = new Excel.Workbook();
+  const stream = new PassThrough();
+  const bytes = buffer(stream);
+  const workbook = new Excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
   const sheet = workbook.addWorksheet('Data', { views: [{ state: 'frozen', ySplit: 1 }] });
   sheet.columns = header.map((title, column) => {
     const longest = rows.reduce(
@@ -29,14 +35,21 @@ export async function writeSpreadsheet(
     return { width: Math.min(longest + 4, WIDEST_COLUMN) };
   });
   sheet.addRow([...header]).eachCell((cell) => (cell.style = headerStyle));
-  for (const row of rows) {
-    sheet.addRow([...row]).eachCell((cell) => {
-      if (typeof cell.value === 'string') cell.style = textStyle;
-      else if (Number.isInteger(cell.value)) cell.style = wholeNumberStyle;
-    });
+  for (const batch of batchesOf(rows, 100)) {
+    for (const cells of batch) {
+      const row = sheet.addRow([...cells]);
+      row.eachCell((cell) => {
+        if (typeof cell.value === 'string') cell.style = textStyle;
+        else if (Number.isInteger(cell.value)) cell.style = wholeNumberStyle;
+      });
+      row.commit();
+    }
+    // Readers are served between batches.
+    await setImmediate();
   }
+  await workbook.commit();
   return {
-    bytes: Buffer.from(await workbook.xlsx.writeBuffer()),
+    bytes: await bytes,
     contentType: XLSX_TYPE,
     fileName: `${name}.xlsx`,
   };

@@ -1,15 +1,19 @@
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
   type SqliteDialectConfig,
+  SqliteDriver,
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { Db } from './tables';
+
+const BUSY_TIMEOUT_MS = 30_000;
 
 class ImmediateDriver extends SqliteDriver {
   // Taking the write lock first makes a second process wait, where upgrading a read would fail.
@@ -48,11 +52,12 @@ function withQuickRows(statement: Sqlite.Statement<unknown[], unknown[]>): Sqlit
 }
 
 export function sqliteDialect(path: string): Dialect {
-  const database = new Sqlite(path, { timeout: 30_000 });
+  const database = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  database.pragma(`journal_size_limit = ${64 * 2 ** 20}`);
 
   const statements = new LRUCache<string, SqliteStatement>({
     // By length of SQL, since a batch insert compiles to hundreds of times the memory of a read.
@@ -68,3 +73,11 @@ export function sqliteDialect(path: string): Dialect {
     createAdapter: () => new TransactionalAdapter(),
   });
 }
+
+/** Gives up quickly while a backup is reading, since waiting would stop the whole process. */
+export const emptyWriteAheadLog = (db: Db): Promise<void> =>
+  db.connection().execute(async (connection) => {
+    const pragma = (text: string) => sql.raw(`pragma ${text}`).execute(connection);
+    await pragma('busy_timeout = 100');
+    await pragma('wal_checkpoint(truncate)').finally(() => pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`));
+  });
