@@ -141,6 +141,12 @@ test("a parent opens a child's recitation in English, and reads the bundled hadi
   await phone.tap('Back', 'Sources and licences');
   await phone.see(/CC BY-SA 4\.0/, /non-commercial/, /GeoNames/);
   await phone.screenshot('islamic-sources');
+
+  await admin.setFlag({ key: 'islamic', enabled: false });
+  await phone.setNetwork('online');
+  await phone.open(`students/${student.id}/recitation`);
+  await phone.see('Al-Mulk 12–13');
+  await expect.poll(() => phone.control('Al-Mulk 12–13').count()).toBe(0);
 });
 
 test('a question is answered in private, and published in the words of the teacher', async () => {

@@ -26,6 +26,7 @@ export async function createIslamicTables({ table, index }: Ddl): Promise<void> 
   });
   await index('questions', ['userId', 'askedAt', 'id']);
   await index('questions', ['answeredAt', 'id']);
+  await index('questions', ['answeredAt', 'id', 'answeredBy'], { where: '"publicText" is not null' });
 
   await table(
     'hijriMonthStarts',
