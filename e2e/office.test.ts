@@ -1,20 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { pdfQrCodes, pdfText, samplePath, sampleUpload } from '../apps/server/test/documents';
-import { openPhone, servedSchool } from './harness';
+import { download, openPhone, pickFile, servedSchool } from './harness';
 
 const term = '2026/2027-1';
 const typedFile = (name, text) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
-
-async function pickFile(phone, button, file) {
-  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap(button)]);
-  await chooser.setFiles(file);
-}
-
-async function download(phone, button) {
-  const [saved] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
-  return readFileSync(await saved.path());
-}
 
 async function review(phone, name) {
   await phone.screenshot(`office-${name}`);

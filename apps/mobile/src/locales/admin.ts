@@ -3,7 +3,7 @@ import type { Wording } from './wording';
 
 export const admin = {
   studentCount: ['{{count}} santri', '{{count}} student', '{{count}} students'],
-  widenSearch: ['Coba kata atau saringan lain.', 'Try another word or filter.'],
+  otherFilter: ['Coba saringan lain.', 'Try another filter.'],
   setup: {
     title: ['Langkah awal', 'First steps'],
     aim: ['Sampai wali dapat membaca kabar anaknya', 'Until guardians can read about their children'],

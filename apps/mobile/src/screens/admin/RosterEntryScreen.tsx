@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import HistoryIcon from 'lucide-react-native/icons/history';
+import LinkIcon from 'lucide-react-native/icons/link';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
@@ -39,6 +40,11 @@ export function RosterEntryScreen({ studentId }: { studentId: string }) {
               icon={UserRoundIcon}
               title={t('admin.roster.profile')}
               onPress={() => navigation.navigate('Profile', { studentId })}
+            />
+            <Row
+              icon={LinkIcon}
+              title={t('admin.roster.guardians')}
+              onPress={() => navigation.navigate('StudentLinks', { studentId })}
             />
             <Row
               icon={SmartphoneIcon}

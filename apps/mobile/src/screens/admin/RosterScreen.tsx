@@ -2,23 +2,20 @@ import type { Student, StudentStatus } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import SearchIcon from 'lucide-react-native/icons/search';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Monogram, Pill } from '../../components/Badges';
 import { IconButton } from '../../components/IconButton';
 import { Select } from '../../components/inputs/Select';
-import { SearchBox } from '../../components/inputs/TextBox';
 import { Inline } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { TabStrip } from '../../components/TabStrip';
-import { useOpener } from '../../hooks/useMenu';
+import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
+import { useListSearch } from '../../hooks/useListSearch';
 import { usePages } from '../../hooks/usePages';
-import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
-import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
 import { statusChoices } from './words';
 
 export function RosterRow({ student }: { student: Student }) {
@@ -44,10 +41,23 @@ export function RosterRow({ student }: { student: Student }) {
 
 export function RosterScreen() {
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
   const [status, setStatus] = useState<StudentStatus | ''>('');
   const [inClass, setClass] = useState('');
-  const search = useSettled(typed.trim());
+  const openImport = () => navigation.navigate('RosterImport');
+  const {
+    search,
+    header: searchBox,
+    empty,
+  } = useListSearch(
+    status || inClass
+      ? { icon: UsersIcon, tone: 'neutral', title: t('common.noStudentFound'), text: t('admin.otherFilter') }
+      : {
+          icon: UsersIcon,
+          title: t('admin.roster.empty'),
+          text: t('admin.roster.emptyText'),
+          action: { label: t('admin.setup.step.roster'), onPress: openImport },
+        },
+  );
   const students = usePages('searchDirectory', {
     search,
     status: status || undefined,
@@ -55,7 +65,6 @@ export function RosterScreen() {
     limit: 60,
   });
   const classes = useGroupsOfKind('class');
-  const openImport = useOpener('RosterImport') ?? (() => {});
 
   return (
     <ListScreen
@@ -83,7 +92,7 @@ export function RosterScreen() {
       }
       header={
         <>
-          <SearchBox label={t('common.findStudent')} value={typed} onChangeText={setTyped} />
+          {searchBox}
           <Select
             label={t('admin.roster.class')}
             choices={[{ value: '', label: t('admin.roster.allClasses') }, ...classes.choices]}
@@ -94,21 +103,7 @@ export function RosterScreen() {
       }
       pages={students}
       renderItem={(student) => <RosterRow student={student} />}
-      empty={
-        search || status || inClass
-          ? {
-              icon: SearchIcon,
-              tone: 'neutral',
-              title: t('common.noStudentFound'),
-              text: t('admin.widenSearch'),
-            }
-          : {
-              icon: UsersIcon,
-              title: t('admin.roster.empty'),
-              text: t('admin.roster.emptyText'),
-              action: { label: t('admin.setup.step.roster'), onPress: openImport },
-            }
-      }
+      empty={empty}
     />
   );
 }

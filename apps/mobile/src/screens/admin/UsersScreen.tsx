@@ -1,16 +1,15 @@
 import { type ListedUser, type UserKind, userKinds } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import SearchIcon from 'lucide-react-native/icons/search';
+import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Monogram } from '../../components/Badges';
 import { IconButton } from '../../components/IconButton';
-import { SearchBox } from '../../components/inputs/TextBox';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { TabStrip } from '../../components/TabStrip';
+import { useListSearch } from '../../hooks/useListSearch';
 import { usePages } from '../../hooks/usePages';
-import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales/translate';
 import { dotted, phoneText } from '../../utils/recordText';
 import { nameOfUser, rolesText } from './words';
@@ -28,9 +27,12 @@ export function UserRow({ user, onPress }: { user: ListedUser; onPress: () => vo
 
 export function UsersScreen() {
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
+  const { search, ...searching } = useListSearch(
+    { icon: UsersIcon, tone: 'neutral', title: t('admin.users.notFound'), text: t('admin.otherFilter') },
+    t('admin.users.find'),
+  );
   const [kind, setKind] = useState<UserKind | ''>('');
-  const users = usePages('listUsers', { search: useSettled(typed.trim()), kind: kind || undefined });
+  const users = usePages('listUsers', { search, kind: kind || undefined });
   const tabs = [
     { value: '' as const, label: t('common.all') },
     ...userKinds.map((value) => ({
@@ -49,17 +51,11 @@ export function UsersScreen() {
         />
       }
       below={<TabStrip tabs={tabs} value={kind} onChange={setKind} />}
-      header={<SearchBox label={t('admin.users.find')} value={typed} onChangeText={setTyped} />}
       pages={users}
       renderItem={(user) => (
         <UserRow user={user} onPress={() => navigation.navigate('User', { id: user.id })} />
       )}
-      empty={{
-        icon: SearchIcon,
-        tone: 'neutral',
-        title: t('admin.users.notFound'),
-        text: t('admin.widenSearch'),
-      }}
+      {...searching}
     />
   );
 }
