@@ -51,16 +51,24 @@ test('Home shows the latest three, and News filters and opens them without signa
   await phone.see(/Akhir Wakaf kitab\.$/, /^Luring/);
 });
 
-test('a feature that is turned off leaves tabs and profile at once, and its deep link and calls are refused', async () => {
+test('a feature that is turned off leaves tiles, tabs and profile at once, and its deep link and calls are refused', async () => {
   const { school, admin, mother } = await servedFamily();
   const [office, home] = await Promise.all([admin, mother].map((user) => openPhone(school, { user })));
-  await home.see('Berita', 'Pengumuman terbaru');
+  await home.see('Pendaftaran', 'Berita', 'Pengumuman terbaru');
 
-  await office.tap('Petugas', 'Fitur', 'Berita', 'Atur peran untuk Kesehatan', 'Klinik', 'Simpan');
+  await office.tap(
+    'Petugas',
+    'Fitur',
+    'Pendaftaran',
+    'Berita',
+    'Atur peran untuk Kesehatan',
+    'Klinik',
+    'Simpan',
+  );
   await office.seeNo('Hanya untuk');
-  await home.seeNo('Berita');
-  await home.seeNo('Pengumuman terbaru');
-  expect(await refusal(mother.listNews())).toMatchObject({ httpStatus: 403, code: 'feature_off' });
+  for (const hidden of ['Pendaftaran', 'Berita', 'Pengumuman terbaru']) await home.seeNo(hidden);
+  for (const call of [mother.listNews, mother.listOwnApplications])
+    expect(await refusal(call())).toMatchObject({ httpStatus: 403, code: 'feature_off' });
 
   await home.tap('Profil santri');
   await home.see('Akademik');

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ComponentType, createContext, useContext } from 'react';
 import type { TextKey } from '../locales/translate';
 
-export const toolGroups = ['teaching', 'care', 'finance', 'admin'] as const;
+export const toolGroups = ['admin', 'teaching', 'care', 'finance'] as const;
 
 export interface MenuEntry {
   label: TextKey;

@@ -1,11 +1,21 @@
 import Constants from 'expo-constants';
 import { describeCall, type EndpointName, type InputOf, type OutputOf } from '@pesantren/contract';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { type Query, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
+import { type InfiniteData, type Query, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
 import { ANSWER_PREFIX, answerStorage, removeStoredAnswers } from './answerStorage';
 import { isDenial } from './callError';
 import { sendSigned } from './credentials';
 import { fileStore } from './fileStore';
+
+const KEPT_PAGES = 5;
+
+/** Cuts a list that was scrolled far, whose every page would be read again when it is next shown. */
+function firstPagesOf(answer: unknown): unknown {
+  const { pages, pageParams } = (answer ?? {}) as Partial<InfiniteData<unknown>>;
+  return pages && pageParams
+    ? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) }
+    : answer;
+}
 
 const { persisterFn } = experimental_createQueryPersister({
   storage: answerStorage,
@@ -13,6 +23,8 @@ const { persisterFn } = experimental_createQueryPersister({
   maxAge: Infinity,
   // A new release may expect fields that an old answer lacks.
   buster: Constants.expoConfig?.version,
+  serialize: (stored) =>
+    JSON.stringify({ ...stored, state: { ...stored.state, data: firstPagesOf(stored.state.data) } }),
   refetchOnRestore: 'always',
   filters: { predicate: ({ queryKey }) => !(queryKey[1] as { search?: string } | undefined)?.search },
 });
@@ -35,6 +47,11 @@ export const queryClient = new QueryClient({
       refetchOnReconnect: false,
     },
   },
+});
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && !query.getObserversCount())
+    query.setState({ data: firstPagesOf(query.state.data) });
 });
 
 type Tagged = { etag?: string } | undefined;

@@ -12,7 +12,11 @@ const DESK_REFRESH_MS = 2_000;
 // By default NetInfo would probe a Google address.
 NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRun: () => false });
 
-const isDeskList = (name: EndpointName) => typeof endpoints[name].access === 'object';
+// These are scrolled far, and a refresh reads every page again: too much for each grade that someone enters.
+const browsedLists: EndpointName[] = ['searchDirectory', 'listUsers', 'listAudit'];
+
+const isDeskList = (name: EndpointName) =>
+  typeof endpoints[name].access === 'object' && !browsedLists.includes(name);
 
 let desksRefreshAt = 0;
 
@@ -21,7 +25,10 @@ function refreshDesksSoon(): void {
   const now = performance.now();
   if (desksRefreshAt > now) return;
   desksRefreshAt = Math.max(now, desksRefreshAt + DESK_REFRESH_MS);
-  setTimeout(() => refreshAnswers((name, input) => !input.studentId && isDeskList(name)), desksRefreshAt - now);
+  setTimeout(
+    () => refreshAnswers((name, input) => !input.studentId && isDeskList(name)),
+    desksRefreshAt - now,
+  );
 }
 
 onServerEvent('student:changed', ({ studentId }) => {

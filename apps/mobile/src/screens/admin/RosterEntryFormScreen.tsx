@@ -24,7 +24,7 @@ export function RosterEntryFormScreen({ student: { id, ...initial } = blankEntry
   const form = useEntryForm({
     schema: studentForm,
     initial,
-    fieldOfError: { student_no_taken: 'studentNo' },
+    fieldOfError: { student_no_taken: 'studentNo', nisn_taken: 'nisn' },
     send: (values) => (id ? api.updateStudent({ studentId: id, ...values }) : api.addStudent(values)),
   });
   return (

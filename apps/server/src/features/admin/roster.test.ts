@@ -28,6 +28,15 @@ test('two students never share a number', async () => {
   expect((await refusal(admin.updateStudent({ studentId, studentNo: '7' }))).code).toBe('student_no_taken');
 });
 
+test("another student's NISN is refused", async () => {
+  const { admin, studentId } = await familySchool();
+  const zaid = { studentNo: '7', name: 'Zaid', nisn: '0012345678' };
+  const { id } = await admin.addStudent(zaid);
+  await admin.updateStudent({ ...zaid, studentId: id, dorm: 'Al-Fatih' });
+  expect((await refusal(admin.addStudent({ ...zaid, studentNo: '8' }))).code).toBe('nisn_taken');
+  expect((await refusal(admin.updateStudent({ studentId, nisn: zaid.nisn }))).code).toBe('nisn_taken');
+});
+
 test('an edit changes only what it names, and the guardian of a student who left still reads', async () => {
   const { admin, guardian, teacher, studentId } = await familySchool();
   await admin.updateStudent({ studentId });

@@ -26,6 +26,12 @@ async function announceChange(
   work.emit(studentIds.flatMap(familyOf), 'me:changed', {});
 }
 
+/** An import may match students by NISN alone. */
+async function refuseTakenNisn({ db }: Work, nisn: string | undefined): Promise<void> {
+  if (nisn && (await db.selectFrom('students').select('id').where('nisn', '=', nisn).executeTakeFirst()))
+    throw new Refusal('nisn_taken');
+}
+
 async function updateStudent(work: Work, { studentId, nisn, ...fields }: InputOf<'updateStudent'>) {
   await lockStudents(work, [studentId]);
   const stored = await work.db
@@ -38,6 +44,7 @@ async function updateStudent(work: Work, { studentId, nisn, ...fields }: InputOf
     (key) => changes[key] !== stored[key],
   );
   if (!changed.length) return;
+  if (changed.includes('nisn')) await refuseTakenNisn(work, nisn);
 
   await work.db
     .updateTable('students')
@@ -73,6 +80,7 @@ async function changeClass(
 }
 
 export async function addStudent(work: Work, input: InputOf<'addStudent'>) {
+  await refuseTakenNisn(work, input.nisn);
   const student = newStudent({ ...input, nisn: input.nisn || null });
   await work.db.insertInto('students').values(student).execute().catch(onDuplicate('student_no_taken'));
   await announceChange(work, [student.id], 'student.added');

@@ -16,6 +16,7 @@ export const adminErrors = {
   last_admin: [409, "The school's last admin cannot be removed."],
   phone_taken: [409, 'Another account uses this number.'],
   student_no_taken: [409, 'Another student has this number.'],
+  nisn_taken: [409, 'Another student has this NISN.'],
   student_has_account: [409, 'Another account is bound to this student.'],
   class_not_empty: [409, 'That class still has students. Move it first, or merge the two.'],
   deletion_not_requested: [409, 'This user has no open deletion request.'],
