@@ -242,6 +242,7 @@ export const adminErrorTexts = {
     'This is the last admin. Make someone else an admin first.',
   ],
   phone_taken: ['Nomor ini sudah dipakai akun lain.', 'Another account uses this number.'],
+  student_no_taken: ['Nomor induk ini sudah dipakai santri lain.', 'Another student has this number.'],
   nisn_taken: ['NISN ini sudah dipakai santri lain.', 'Another student has this NISN.'],
   student_has_account: ['Santri ini sudah punya akun lain.', 'This student already has another account.'],
   class_not_empty: ['Kelas tujuan masih berisi santri.', 'That class still has students.'],
