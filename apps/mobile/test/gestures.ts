@@ -6,3 +6,18 @@ afterAll(() => queryClient.clear());
 
 export const tap = async (text) => fireEvent.press((await screen.findAllByText(text))[0]);
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** The two platforms share one server, so the other may spend this account's one-time code first. */
+export async function signInAs(phone) {
+  await type('Nomor HP', phone);
+  await tap('Kirim kode');
+  await type('Kode SMS', '000000');
+  await tap('Lanjut');
+  await screen.findByText(/^Masukkan PIN$|^Kode salah/);
+  if (!screen.queryByText('Masukkan PIN')) {
+    await tap('Kirim ulang kode');
+    await screen.findByText('Kode baru sudah dikirim');
+    await tap('Lanjut');
+  }
+  for (const digit of '123456') await tap(digit);
+}

@@ -1,16 +1,12 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../App';
 import { useOutbox } from '../src/stores/outbox';
-import { tap, type } from './gestures';
+import { signInAs, tap } from './gestures';
 
 test("a teacher's roll and recitation pass through the send queue to the server", async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App />);
-  await type('Nomor HP', '081100000002');
-  await tap('Kirim kode');
-  await type('Kode SMS', '000000');
-  await tap('Lanjut');
-  for (const digit of '123456') await tap(digit);
+  await signInAs('081100000002');
   await tap('Petugas');
 
   // The two platforms share one server, so each marks a student of its own.
