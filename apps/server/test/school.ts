@@ -24,9 +24,10 @@ let sharedPinHash;
 
 /**
  * The real server on an empty database, with a clock that the test moves. Every user's PIN is 123456
- * and every one-time code 000000. `demo: {students, years}` fills it with the demo school.
+ * and every one-time code 000000. `demo: {students, years}` fills it with the demo school, and
+ * `isStored` opens the school that `location` holds.
  */
-export async function startSchool({ demo, now, settings, webRoot, location, ...parts } = {}) {
+export async function startSchool({ demo, now, settings, webRoot, location, isStored, ...parts } = {}) {
   const clock = parts.clock ?? testClock(now);
   const log = pino({ level: 'error' });
   const services = await assembleServices(location ?? (await emptyDatabase()), {
@@ -38,12 +39,13 @@ export async function startSchool({ demo, now, settings, webRoot, location, ...p
   });
   const seeded = demo
     ? await createDemoSchool(services, demo)
-    : await createSchool(
+    : !isStored &&
+      (await createSchool(
         services,
         'real',
         { name: 'Pesantren Uji', timeZone: 'Asia/Jakarta', ...settings },
         async () => {},
-      );
+      ));
   const app = await buildApp(services, { webRoot });
   const { db } = services;
   const write = (run) => transact(services, null, run);

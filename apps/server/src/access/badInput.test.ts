@@ -103,7 +103,7 @@ function senderFor(name) {
   };
 }
 
-/** An account that may make the call, and an input whose ids the server finds. */
+/** An account that may make the call, and an input that succeeds or at least names records that exist. */
 async function usualCall({ input: schema }, send) {
   const { firstChild, users } = school.demo;
   const inputWith = (id) =>
@@ -111,14 +111,16 @@ async function usualCall({ input: schema }, send) {
   const inputs = [
     ...new Map(recordIds.map(inputWith).map((input) => [JSON.stringify(input), input])).values(),
   ];
+  let nearest = { account: 'admin', input: inputs[0] };
   for (const account of ['mother', 'admin']) {
     for (const input of inputs) {
       const status = await send(account, input);
       if (status === 403) break;
-      if (status !== 404) return { account, input };
+      if (status === 200) return { account, input };
+      if (status !== 404) nearest = { account, input };
     }
   }
-  return { account: 'admin', input: inputs[0] };
+  return nearest;
 }
 
 test.each(Object.keys(endpoints))('%s answers bad input with a refusal, and stores nothing', async (name) => {
