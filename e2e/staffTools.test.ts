@@ -4,7 +4,7 @@ import { TEST_NOW } from '../apps/server/test';
 import { servedClassroom } from './harness/classroom';
 
 async function chooseAhmad(phone) {
-  await phone.tap('Santri');
+  await phone.tap(/^Santri: /);
   await phone.fill({ 'Cari nama atau nomor induk': 'fauz' });
   await phone.seeNo('Bilal Akbar');
   await phone.tap('Ahmad Fauzan');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales/translate';
 import { useConnection } from '../stores/connection';
-import { colors, space } from '../theme';
+import { colors, sizes, space } from '../theme';
 import { dotted } from '../utils/recordText';
 import { updatedText } from '../utils/timeText';
 import { Button } from './Button';
@@ -43,5 +43,5 @@ export function ConnectionBar({ updatedAt }: { updatedAt?: number }) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.charcoal },
-  content: { minHeight: 40, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  content: { minHeight: sizes.connectionBar, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 });

@@ -9,7 +9,7 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'm', fills, style, ...rest }: Props) {
-  return <View style={[gap !== 'none' && { gap: space[gap] }, fills && styles.fills, style]} {...rest} />;
+  return <View style={[gaps[gap], fills && styles.fills, style]} {...rest} />;
 }
 
 export function Inline({ wraps, style, ...rest }: Props & { wraps?: boolean }) {
@@ -25,6 +25,9 @@ export function Grid({ children }: PropsWithChildren) {
   );
 }
 
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 const styles = StyleSheet.create({
   fills: { flex: 1, minWidth: 0 },
   inline: { flexDirection: 'row', alignItems: 'center' },

@@ -15,12 +15,13 @@ export function Text({
   ...rest
 }: Props) {
   return (
-    <NativeText
-      style={[variants[variant], { color: colors[color] }, isCentred && styles.centred, style]}
-      {...rest}
-    />
+    <NativeText style={[variants[variant], inks[color], isCentred && styles.centred, style]} {...rest} />
   );
 }
 
+// Registered styles, unlike inline ones, are converted only once on the web.
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { WindowInsetsContext } from '../hooks/windowInsets';
 import { t } from '../locales/translate';
 import { type ToastMessage, useOverlays } from '../stores/overlays';
-import { colors, radii, shadows, space } from '../theme';
+import { colors, radii, shadows, sizes, space } from '../theme';
+import { useHasConnectionBar } from './ConnectionBar';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
 import { Tappable } from './Tappable';
@@ -20,6 +21,7 @@ const dismiss = () => useOverlays.setState({ toast: undefined });
 export function Toast({ toast }: { toast: ToastMessage }) {
   const { text, isFailure, onPress } = toast;
   const { top } = useContext(WindowInsetsContext);
+  const hasBar = useHasConnectionBar();
   useEffect(() => {
     const timer = setTimeout(dismiss, toast.isFailure || toast.onPress ? 2 * TOAST_MS : TOAST_MS);
     return () => clearTimeout(timer);
@@ -34,7 +36,12 @@ export function Toast({ toast }: { toast: ToastMessage }) {
   return (
     <Inline
       role="alert"
-      style={[styles.toast, isFailure && styles.failure, !onPress && styles.untouchable, { top: top + 76 }]}
+      style={[
+        styles.toast,
+        isFailure && styles.failure,
+        !onPress && styles.untouchable,
+        { top: top + sizes.topBar + (hasBar ? sizes.connectionBar : 0) + space.s },
+      ]}
     >
       <Icon size={20} color={colors.white} />
       {onPress ? (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales/translate';
-import { colors, space } from '../theme';
+import { colors, sizes, space } from '../theme';
 import { useIsTab } from './Frame';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
@@ -62,6 +62,6 @@ export function TopBar({ title, subtitle, leading, action, below }: TopBarProps)
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.white, borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  titleLine: { minHeight: 68, paddingHorizontal: space.l, paddingVertical: space.s },
+  titleLine: { minHeight: sizes.topBar, paddingHorizontal: space.l, paddingVertical: space.s },
   tabTitle: { paddingLeft: space.xs },
 });

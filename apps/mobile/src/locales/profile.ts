@@ -69,7 +69,10 @@ export const profile = {
     trend: ['Rata-rata tiap semester: {{points}}', 'Average by term: {{points}}'],
     subjects: ['Mata pelajaran · batas tuntas {{passMark}}', 'Subjects · pass mark {{passMark}}'],
     notPassed: ['Belum tuntas', 'Not passed'],
-    comparedWith: ['Panah membandingkan dengan {{term}}.', 'The arrows compare with {{term}}.'],
+    comparedWith: [
+      'Tanda + dan − membandingkan dengan {{term}}.',
+      'The + and − figures compare with {{term}}.',
+    ],
     empty: ['Belum ada nilai', 'No grades yet'],
     emptyText: ['Nilai muncul begitu guru memasukkannya.', 'Grades appear as soon as a teacher enters them.'],
   },

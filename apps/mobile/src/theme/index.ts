@@ -55,7 +55,7 @@ export const radii = { tile: 14, card: 20, sheet: 28, header: 36, full: 999 } as
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 
-export const sizes = { target: 44, control: 54, pageWidth: 560 } as const;
+export const sizes = { target: 44, control: 54, topBar: 68, connectionBar: 44, pageWidth: 560 } as const;
 
 export const typeScale = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800' },

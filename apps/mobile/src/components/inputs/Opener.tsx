@@ -42,7 +42,7 @@ export function Opener({ label, onPress, ...face }: FaceProps & { label: string;
   }
   return (
     <Tappable
-      aria-label={face.text ? `${label}: ${face.text}` : label}
+      aria-label={`${label}: ${face.text || t('common.choose')}`}
       onPress={open}
       style={inputStyles.box}
     >

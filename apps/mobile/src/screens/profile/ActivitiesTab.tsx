@@ -4,19 +4,21 @@ import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { dotted } from '../../utils/recordText';
 import { monthText, weekdayDateText } from '../../utils/timeText';
+import { useFirstScreenful } from './BelowTheFold';
 import { HistoryBody, useHistory } from './History';
 import { emptyTab, sectionIcons, type TabProps } from './tabs';
 
 export function ActivitiesTab({ profile, resource }: TabProps) {
   const history = useHistory('listActivities', profile.student.id, profile.activities);
-  const months = new Set(history.data.map(({ date }) => monthOf(date)));
+  const activities = useFirstScreenful(history.data, 6);
+  const months = new Set(activities.map(({ date }) => monthOf(date)));
   return (
     <HistoryBody resource={resource} history={history}>
       {!months.size && <Placeholder {...emptyTab('activities')} />}
       {[...months].map((month) => (
         <Section key={month} title={monthText(month)}>
           <Rows>
-            {history.data
+            {activities
               .filter(({ date }) => monthOf(date) === month)
               .map(({ id, title, date, note }) => (
                 <Row

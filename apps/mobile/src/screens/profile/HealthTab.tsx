@@ -11,12 +11,14 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { momentText } from '../../utils/timeText';
+import { useFirstScreenful } from './BelowTheFold';
 import { HistoryBody, useHistory } from './History';
 import { emptyTab, sectionIcons, type TabProps } from './tabs';
 
 export function HealthTab({ profile, resource }: TabProps) {
   const { clinicPhone } = useMe().school;
   const history = useHistory('listHealthVisits', profile.student.id, profile.health);
+  const visits = useFirstScreenful(history.data, 3);
   const call = useAction(() => openURL(`tel:${clinicPhone}`));
   return (
     <HistoryBody resource={resource} history={history}>
@@ -24,7 +26,7 @@ export function HealthTab({ profile, resource }: TabProps) {
         <Button kind="outline" icon={PhoneIcon} label={t('profile.health.call')} onPress={call.run} />
       ) : null}
       {!history.data.length && <Placeholder {...emptyTab('health')} />}
-      {history.data.map(({ id, date, complaint, action, staffName }) => (
+      {visits.map(({ id, date, complaint, action, staffName }) => (
         <Card key={id}>
           <Inline>
             <IconTile icon={sectionIcons.health} />

@@ -13,9 +13,9 @@ import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { space } from '../../../theme';
 import { scoreText, termText } from '../../../utils/recordText';
-import { BelowTheFold } from '../BelowTheFold';
+import { useFirstScreenful } from '../BelowTheFold';
 import { emptyTab, type TabProps } from '../tabs';
-import { arrowText, changeText, type TermStanding, termStandings } from './standings';
+import { changeText, signedText, type TermStanding, termStandings } from './standings';
 import { TrendChart } from './TrendChart';
 
 const TERMS_IN_CHART = 4;
@@ -34,7 +34,7 @@ function SubjectRow({ subject, score, change }: TermStanding['subjects'][number]
         </Inline>
         {change !== undefined && (
           <Text variant="caption" role="img" aria-label={changeText(change)}>
-            {arrowText(change)}
+            {signedText(change)}
           </Text>
         )}
         <Text variant="subtitle">{scoreText(score)}</Text>
@@ -49,6 +49,7 @@ export function AcademicTab({ profile, resource }: TabProps) {
   const standings = termStandings(profile.academic ?? []);
   const [chosenTerm, setChosenTerm] = useState<string>();
   const shown = standings.find(({ term }) => term === chosenTerm) ?? standings[0];
+  const subjects = useFirstScreenful(shown?.subjects ?? [], 5);
   if (!shown)
     return (
       <ScrollBody resource={resource}>
@@ -78,25 +79,23 @@ export function AcademicTab({ profile, resource }: TabProps) {
             </Text>
           </Stack>
           {shown.change !== undefined && (
-            <Pill tone={shown.change < 0 ? 'waiting' : 'good'} label={arrowText(shown.change)} />
+            <Pill tone={shown.change < 0 ? 'waiting' : 'good'} label={signedText(shown.change)} />
           )}
         </Inline>
         {charted.length > 1 && <TrendChart standings={charted} chosenTerm={shown.term} />}
       </Card>
-      <BelowTheFold>
-        <Section title={t('profile.academic.subjects', { passMark: scoreText(passMark) })}>
-          <Rows>
-            {shown.subjects.map((subject) => (
-              <SubjectRow key={subject.subject} {...subject} />
-            ))}
-          </Rows>
-          {shown.change !== undefined && (
-            <Text variant="caption">
-              {t('profile.academic.comparedWith', { term: termText(previousTerm(shown.term)) })}
-            </Text>
-          )}
-        </Section>
-      </BelowTheFold>
+      <Section title={t('profile.academic.subjects', { passMark: scoreText(passMark) })}>
+        <Rows>
+          {subjects.map((subject) => (
+            <SubjectRow key={subject.subject} {...subject} />
+          ))}
+        </Rows>
+        {shown.change !== undefined && (
+          <Text variant="caption">
+            {t('profile.academic.comparedWith', { term: termText(previousTerm(shown.term)) })}
+          </Text>
+        )}
+      </Section>
     </ScrollBody>
   );
 }

@@ -33,5 +33,5 @@ export const changeText = (change: number): string =>
     ? t(change > 0 ? 'profile.figures.up' : 'profile.figures.down', { change: scoreText(Math.abs(change)) })
     : t('profile.figures.same');
 
-export const arrowText = (change: number): string =>
-  change ? `${change > 0 ? '▲' : '▼'} ${scoreText(Math.abs(change))}` : '=';
+export const signedText = (change: number): string =>
+  change ? `${change > 0 ? '+' : '−'}${scoreText(Math.abs(change))}` : '=';

@@ -10,6 +10,7 @@ import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
 import { dotted } from '../../../utils/recordText';
 import { dayText } from '../../../utils/timeText';
+import { useFirstScreenful } from '../BelowTheFold';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, type TabProps } from '../tabs';
 import { PermitCard } from './PermitCard';
@@ -25,7 +26,10 @@ export function PermitsTab({ profile, resource }: TabProps) {
     ...(outOn ? [outOn] : []),
     ...history.data.filter((permit) => isOpen(permit) && permit.id !== outOn?.id),
   ];
-  const ended = history.data.filter((permit) => !isOpen(permit));
+  const ended = useFirstScreenful(
+    history.data.filter((permit) => !isOpen(permit)),
+    6,
+  );
   const detail = ended.find(({ id }) => id === detailId);
 
   return (
