@@ -144,7 +144,7 @@ test('a transfer whose answer was lost is retried, and moves the money once', as
   expect(await balances()).toEqual([25_000, 75_000]);
 });
 
-test('an unverified guardian is told why paying is locked', async () => {
+test('an unverified guardian is told why paying is locked, and is led to verification', async () => {
   const { school, student, addPayer } = await servedMoneySchool();
   const user = await addPayer({ children: [student], identityStatus: 'none' });
   const phone = await openPhone(school, { user, path: 'bills', width: 320 });
@@ -153,4 +153,6 @@ test('an unverified guardian is told why paying is locked', async () => {
   await phone.tap('Bayar');
   expect(await phone.control('Bayar Rp950.000').isDisabled()).toBe(true);
   await phone.see(/Verifikasi identitas Anda dahulu/);
+  await phone.tap('Verifikasi identitas');
+  await phone.page.waitForURL(/identity/);
 });

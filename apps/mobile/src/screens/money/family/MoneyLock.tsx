@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { useMe } from '../../../hooks/useMe';
-import { useOpener } from '../../../hooks/useMenu';
 import { t } from '../../../locales/translate';
 import { useIsOnline } from '../../../stores/connection';
 
@@ -16,13 +16,17 @@ export function useMayMoveMoney(): boolean {
 export function MoneyLock() {
   const { identityStatus } = useMe();
   const isOnline = useIsOnline();
-  const openIdentity = useOpener('Identity');
+  const navigation = useNavigation();
   if (!isOnline) return <Callout tone="neutral" icon={WifiOffIcon} text={t('money.offline')} />;
   if (identityStatus === 'verified') return null;
   return (
     <>
       <Callout tone="waiting" icon={IdCardIcon} text={t(`money.unverified.${identityStatus}`)} />
-      <Button kind="outline" label={t('money.verifyIdentity')} onPress={() => openIdentity?.()} />
+      <Button
+        kind="outline"
+        label={t('money.verifyIdentity')}
+        onPress={() => navigation.navigate('Identity')}
+      />
     </>
   );
 }
