@@ -1,6 +1,6 @@
 import { DAY_MS } from '@pesantren/contract';
 import { expect, test } from 'vitest';
-import { keptOnPhone, openPhone, servedFamily, servedSchool, signUp } from './harness';
+import { keptOnPhone, openPhone, recordEverything, servedFamily, servedSchool, signUp } from './harness';
 
 test('acceptance check 1: a new user signs in, sets a PIN and sees the Link prompt', async () => {
   const school = await servedSchool();
@@ -50,4 +50,34 @@ test('a sign-in that the server ends returns to the start, and keeps no answers'
   await admin.resetUserPin({ id: mother.id });
   await phone.see('Selamat datang');
   expect(await keptOnPhone(phone)).not.toMatch(/answer|credentials/);
+});
+
+test('after signing out, nothing of that user is left for the next one, even offline', async () => {
+  const family = await servedFamily();
+  const { school, mother, studentId } = family;
+  await recordEverything(family);
+  const phone = await openPhone(school, { user: mother, path: 'profile/reports' });
+  await phone.tap('Rapor 2026/2027 Ganjil');
+  await phone.see('Simpan atau bagikan');
+  await phone.tap('Kembali', 'Kembali', 'Pengaturan', 'Keluar', 'Keluar');
+  await signUp(phone);
+  await phone.see('Nur Aini', 'Belum ada santri terhubung');
+  await expect.poll(() => keptOnPhone(phone)).toContain('getMe');
+
+  await phone.setNetwork('offline');
+  await phone.open(`students/${studentId}/health`);
+  await phone.see('Tidak tersedia untuk akun Anda');
+  expect(await phone.page.content()).not.toMatch(/Ahmad|Siti|Demam/);
+  expect(await keptOnPhone(phone)).not.toMatch(new RegExp(`${studentId}|${mother.id}`));
+  await expect(mother.getMe()).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('two browser tabs share what the app has stored', async () => {
+  const { school, mother } = await servedFamily();
+  const phone = await openPhone(school, { user: mother });
+  await phone.see('Ahmad Fauzan');
+  const otherTab = await phone.page.context().newPage();
+  await otherTab.goto(school.address);
+  await otherTab.getByRole('radio', { name: 'Aisyah' }).click();
+  await phone.see('Aisyah Zahra');
 });

@@ -1,4 +1,5 @@
-import type { Wording } from './wording';
+import type { FaultCode } from '@pesantren/contract';
+import type { Phrase, Wording } from './wording';
 
 /** A refusal's details fill the blanks: instants as school time, and byte counts as megabytes. */
 export const coreErrorTexts = {
@@ -113,4 +114,4 @@ export const fault = {
   past_surah_end: ['Surah ini hanya {{limit}} ayat.', 'This surah has only {{limit}} verses.'],
   consent_needed: ['Persetujuan Anda diperlukan.', 'Your consent is needed.'],
   mismatch: ['Isian tidak sama.', 'The entries do not match.'],
-} satisfies Wording;
+} satisfies Record<FaultCode, Phrase>;

@@ -29,7 +29,7 @@ const error = {
   ...moneyErrorTexts,
   ...admissionErrorTexts,
   ...islamicErrorTexts,
-} satisfies Partial<Record<ErrorCode, Phrase>>;
+} satisfies Record<ErrorCode, Phrase>;
 
 export const wording = {
   common,

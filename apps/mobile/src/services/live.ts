@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import { serverUrl } from '../config/server';
 import { useConnection } from '../stores/connection';
 import { queryClient, refreshAnswers } from './answers';
+import { api } from './api';
+import { credentials } from './credentials';
 import { onServerEvent, socket } from './socket';
 
 const POLL_MS = 15_000;
@@ -46,6 +48,10 @@ for (const event of ['notice:new', 'announcement:new', 'announcement:changed'] a
 const catchUp = () => queryClient.invalidateQueries(undefined, { cancelRefetch: false });
 
 socket.on('connect', catchUp);
+// A call renews an expired token, or finds that the sign-in has ended.
+socket.on('connect_error', ({ message }) => {
+  if (message === 'unauthenticated') api.getMe().catch(() => {});
+});
 
 /** Keeps the screens current: by socket, and by polling while that is down. Returns the function that stops. */
 export function stayCurrent(): () => void {
@@ -55,7 +61,7 @@ export function stayCurrent(): () => void {
     // One request can fail while the socket stays up.
     if (socket.connected && useConnection.getState().isOnline) return;
     await catchUp();
-    // The socket retries a lost connection by itself, but not a refused token, which polling has now renewed.
+    // The socket retries a lost connection by itself, but not one that the server refused or ended.
     if (isRunning && !socket.active) socket.connect();
   }
 
@@ -65,6 +71,9 @@ export function stayCurrent(): () => void {
     if (isConnected === false) useConnection.setState({ isOnline: false });
     else if (!useConnection.getState().isOnline) void catchUp();
   });
+  const stopWatchingTokens = credentials.subscribe(({ current }, before) => {
+    if (current && current !== before.current && !socket.active) socket.connect();
+  });
   socket.on('disconnect', poll).connect();
 
   return () => {
@@ -72,6 +81,7 @@ export function stayCurrent(): () => void {
     clearInterval(timer);
     foreground.remove();
     stopNetInfo();
+    stopWatchingTokens();
     socket.off('disconnect', poll).disconnect();
   };
 }

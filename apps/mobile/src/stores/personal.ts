@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { vault } from '../services/vault';
@@ -14,6 +15,12 @@ export function personalStore<State extends object>(name: string, initial: State
     }),
   );
   stores.push({ load: store.persist.rehydrate, reset: () => store.setState(initial, true) });
+  // Browser tabs share the storage, and one would otherwise overwrite the other's unsent entries.
+  if (Platform.OS === 'web')
+    window.addEventListener(
+      'storage',
+      ({ key }) => key?.endsWith(`store/${name}`) && store.persist.rehydrate(),
+    );
   return store;
 }
 
