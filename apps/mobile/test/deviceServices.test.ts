@@ -1,3 +1,4 @@
+import { field, validate } from '@pesantren/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -123,4 +124,11 @@ test('counts are worded in both languages without Intl.PluralRules, which Hermes
   expect(days('id')).toEqual(['0 hari', '1 hari', '2 hari']);
   expect(days('en')).toEqual(['0 days', '1 day', '2 days']);
   expect(plurals).toHaveBeenCalled();
+});
+
+test('an hour that does not exist is refused, although Hermes’s Date.parse takes it', () => {
+  const parse = jest.spyOn(Date, 'parse').mockReturnValue(0);
+  const { faults } = validate(field.instant, '2027-01-31T25:45Z');
+  parse.mockRestore();
+  expect(faults).toEqual({ '': { code: 'bad_instant' } });
 });

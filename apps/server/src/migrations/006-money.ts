@@ -26,7 +26,8 @@ export async function createMoneyTables({ table, index }: Ddl): Promise<void> {
   for (const column of ['userId', 'studentId', 'status'])
     await index('payments', [column, 'createdAt', 'id']);
   await index('payments', ['createdAt', 'id']);
-  await index('payments', ['targetId']);
+  await index('payments', ['targetId', 'id']);
+  await index('payments', ['targetId', 'userId', 'createdAt', 'id']);
   await index('payments', ['paidAt']);
   await index('payments', ['refundedAt', 'id'], { where: '"refundAmount" > 0' });
 

@@ -47,7 +47,8 @@ export const timeOfDay = matching(/^([01]\d|2[0-3]):[0-5]\d$/, 'bad_time');
 
 /** Takes any offset and yields UTC, so that instants compare as text. */
 export const instant = refine(
-  matching(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/, 'bad_instant'),
+  // The ranges are spelled out, since Hermes would read 25:45 as the next day.
+  matching(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/, 'bad_instant'),
   (value) => {
     if (!isCalendarDate(value.slice(0, 10)) || Number.isNaN(Date.parse(value)))
       throw new Fault('bad_instant');
