@@ -19,7 +19,7 @@ export const selection = {
   noApplicants: ['Belum ada pendaftar', 'No applicants yet'],
   guardian: ['Didaftarkan oleh', 'Applied by'],
   decide: {
-    in_selection: ['Mulai seleksi', 'Start selection'],
+    in_selection: ['Seleksi', 'Start selection'],
     accepted: ['Terima', 'Accept'],
     rejected: ['Tolak', 'Reject'],
   },
