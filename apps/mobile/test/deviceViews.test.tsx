@@ -55,7 +55,7 @@ test('the picker, which deals in text, gives back the choice’s own value', () 
       onChange={onChange}
     />,
   );
-  if (isIos) fireEvent.press(screen.getByLabelText('Surah'));
+  if (isIos) fireEvent.press(screen.getByLabelText(/^Surah/));
   const wheel = screen.UNSAFE_getByType(Picker).find(({ type }) => /^RNC/.test(type));
   fireEvent(wheel, isIos ? 'change' : 'select', {
     nativeEvent: isIos ? { newValue: '2', newIndex: 1 } : { position: 1 },
