@@ -17,7 +17,10 @@ await build({
   target: 'node20',
   format: 'esm',
   external: Object.keys(dependencies),
-  // CommonJS libraries require Node's own modules.
-  banner: { js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);` },
+  // CommonJS libraries require Node's own modules, and their deprecations are nothing that a school can act on.
+  banner: {
+    js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);
+process.noDeprecation = true;`,
+  },
   logLevel: 'error',
 });
