@@ -1,16 +1,16 @@
 import {
+  enrolledStatuses,
+  isPermitted,
   type Role,
   type Student,
-  type StudentPermission,
-  isPermitted,
   studentGrants,
+  type StudentPermission,
 } from '@pesantren/contract';
-import type { SqlBool } from 'kysely';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { inBatches } from '../platform/db/batches';
 import { prepared } from '../platform/db/prepared';
 import type { Db } from '../platform/db/tables';
-import { Refusal, found } from '../platform/errors';
+import { found, Refusal } from '../platform/errors';
 import type { Scope } from '../platform/services';
 import { type Caller, requireGrant } from './caller';
 
@@ -45,8 +45,9 @@ interface Ties {
 const tiedRoles = ['guardian', 'teacher', 'student'] as const;
 const isTied = (role: Role): role is keyof Ties => tiedRoles.some((tied) => tied === role);
 
-/** Whether the assignment aliased `a` covers the row of `students`. */
-export const coversStudent = sql<SqlBool>`((a.kind = 'class' and a.name = students.class) or (a.kind = 'halaqah' and a.name = students.halaqah))`;
+/** Whether the assignment aliased `a` covers the row of `students`. A leaver keeps the name of a class that others now fill. */
+export const coversStudent = sql<SqlBool>`((a.kind = 'class' and a.name = students.class) or (a.kind = 'halaqah' and a.name = students.halaqah))
+  and students.status in (${sql.join(enrolledStatuses.map(sql.lit))})`;
 
 /** The one definition of whose students are whose, as conditions on the `students` table. */
 const tiesTo = (userId: string) => ({

@@ -17,6 +17,9 @@ export async function lockCounter({ db, now }: Work, key: string, windowMs: numb
   return stored.count > 0 && stored.expiresAt > now ? stored : fresh;
 }
 
+/** Makes every other transaction that takes this name wait until the commit. */
+export const takeTurn = (work: Work, name: string): Promise<unknown> => lockCounter(work, name, 0);
+
 export async function saveCounter({ db }: Work, { key, count, expiresAt }: Counter): Promise<void> {
   await db.updateTable('counters').set({ count, expiresAt }).where('key', '=', key).execute();
 }

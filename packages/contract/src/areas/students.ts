@@ -6,6 +6,11 @@ import { staffRoles } from '../rules/roles';
 export const studentStatuses = ['active', 'on_leave', 'graduated', 'withdrawn'] as const;
 export type StudentStatus = (typeof studentStatuses)[number];
 
+/** Students on leave still belong to their class; those who graduated or withdrew do not. */
+export const enrolledStatuses: readonly StudentStatus[] = ['active', 'on_leave'];
+export const isEnrolled = ({ status }: { status: StudentStatus }): boolean =>
+  enrolledStatuses.includes(status);
+
 export const studentNo = text(40);
 
 export const studentFields = {

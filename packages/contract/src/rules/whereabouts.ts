@@ -1,8 +1,8 @@
 import type { AttendanceRecord } from '../areas/attendance';
-import { type Permit, isOverdue } from '../areas/permits';
+import { isOverdue, type Permit } from '../areas/permits';
 import type { Profile } from '../areas/profile';
 import type { SchoolSettings } from '../areas/school';
-import type { StudentStatus } from '../areas/students';
+import { isEnrolled, type StudentStatus } from '../areas/students';
 import { instantAt, schoolDate } from './schoolTime';
 
 export type Whereabouts =
@@ -18,7 +18,7 @@ export type Whereabouts =
  */
 export function whereaboutsOf(profile: Profile, now: string, school: SchoolSettings): Whereabouts {
   const { outOn, student } = profile;
-  if (outOn) return { kind: isOverdue(outOn, now) ? 'overdue' : 'out', permit: outOn };
+  if (outOn && isEnrolled(student)) return { kind: isOverdue(outOn, now) ? 'overdue' : 'out', permit: outOn };
   if (student.status !== 'active') return { kind: 'not_enrolled', status: student.status };
 
   const zone = school.timeZone;

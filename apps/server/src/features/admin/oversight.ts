@@ -1,9 +1,14 @@
-import { type OutputOf, oversightEndpoints, type SetupStep, setupSteps } from '@pesantren/contract';
+import {
+  enrolledStatuses,
+  type OutputOf,
+  oversightEndpoints,
+  type SetupStep,
+  setupSteps,
+} from '@pesantren/contract';
 import { sql } from 'kysely';
 import type { HandlersFor } from '../../access/handlers';
 import { readPage } from '../../platform/db/paging';
 import type { Scope } from '../../platform/services';
-import { enrolledStatuses } from '../students/queries';
 
 async function readSetup({ db, school }: Scope): Promise<OutputOf<'getSetup'>> {
   const { students, withCode, linkedStudents } = await db

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { familySchool, outcomesOf, refusal } from '../../../test';
+import { csvUpload } from '../../../test/documents';
+import { eventsFor } from '../../../test/sockets';
 
 test('an admin adds a student, who is found by part of the name or number', async () => {
   const { admin } = await familySchool();
@@ -80,4 +82,30 @@ test('classes merge only when asked to, and an empty class is not found', async 
   await admin.moveClass({ from: 'VIII-B', to: 'VIII-A', merge: true });
   expect((await admin.listGroups()).items).toEqual([{ kind: 'class', name: 'VIII-A', size: 2 }]);
   expect((await refusal(admin.graduateClass({ class: 'VIII-B' }))).httpStatus).toBe(404);
+});
+
+test("a class's teacher does not get the graduates who once sat in it", async () => {
+  const { admin, guardian, teacher, studentId } = await familySchool();
+  await admin.graduateClass({ class: 'VIII-A' });
+  expect((await refusal(teacher.getProfile({ studentId }))).httpStatus).toBe(404);
+  expect((await teacher.searchDirectory()).items).toEqual([]);
+  expect((await guardian.getProfile({ studentId })).student.status).toBe('graduated');
+});
+
+test('an import and the form, used at once, add a student once', async () => {
+  const { admin } = await familySchool();
+  const nisn = '0012345678';
+  const outcomes = await outcomesOf(6, (index) =>
+    index
+      ? admin.addStudent({ studentNo: `10${index}`, name: 'Zaid', nisn })
+      : admin.importStudents({}, csvUpload('NIS,NISN,Nama', `100,${nisn},Zaid`)),
+  );
+  expect(outcomes.ok).toBe(1);
+});
+
+test("an import that moves a student refreshes the family's switcher", async () => {
+  const { school, admin, guardian } = await familySchool();
+  const eventsOf = await eventsFor(school, guardian);
+  await admin.importStudents({}, csvUpload('NIS,Nama,Kelas', '0024017,Ahmad Fauzan,IX-A'));
+  expect(await eventsOf('me:changed')).toHaveLength(1);
 });

@@ -1,30 +1,12 @@
+import { enrolledStatuses, type InputOf, rosterEditingEndpoints, type Student } from '@pesantren/contract';
 import type { ExpressionBuilder } from 'kysely';
-import { type InputOf, rosterEditingEndpoints, type Student } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import { readersOf } from '../../access/readers';
-import { audit, type AuditEntry } from '../../platform/audit';
 import { onDuplicate } from '../../platform/db/duplicates';
 import type { Tables } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import type { Work } from '../../platform/work';
-import { lockStudents, touchStudents } from '../records/changes';
-import { enrolledStatuses, newStudent } from '../students/queries';
-
-/** Tells each family too, whose switcher shows the student's name and class. */
-async function announceChange(
-  work: Work,
-  studentIds: string[],
-  action: string,
-  detail?: AuditEntry['detail'],
-) {
-  await touchStudents(work, studentIds, 'directory');
-  await audit(
-    work,
-    studentIds.map((studentId) => ({ action, studentId, detail })),
-  );
-  const familyOf = await readersOf(work, studentIds, 'guardians', ['guardian', 'student']);
-  work.emit(studentIds.flatMap(familyOf), 'me:changed', {});
-}
+import { lockRoster, recordRosterChanges } from '../students/changes';
+import { newStudent } from '../students/queries';
 
 /** An import may match students by NISN alone. */
 async function refuseTakenNisn({ db }: Work, nisn: string | undefined): Promise<void> {
@@ -33,7 +15,7 @@ async function refuseTakenNisn({ db }: Work, nisn: string | undefined): Promise<
 }
 
 async function updateStudent(work: Work, { studentId, nisn, ...fields }: InputOf<'updateStudent'>) {
-  await lockStudents(work, [studentId]);
+  await lockRoster(work);
   const stored = await work.db
     .selectFrom('students')
     .selectAll()
@@ -52,10 +34,16 @@ async function updateStudent(work: Work, { studentId, nisn, ...fields }: InputOf
     .where('id', '=', studentId)
     .execute()
     .catch(onDuplicate('student_no_taken'));
-  await announceChange(work, [studentId], 'student.changed', {
-    fields: changed,
-    ...(changed.includes('status') && { from: stored.status, to: changes.status }),
-  });
+  await recordRosterChanges(work, [
+    {
+      action: 'student.changed',
+      studentId,
+      detail: {
+        fields: changed,
+        ...(changed.includes('status') && { from: stored.status, to: changes.status }),
+      },
+    },
+  ]);
 }
 
 const enrolledIn = (name: string) => (eb: ExpressionBuilder<Tables, 'students'>) =>
@@ -73,17 +61,23 @@ async function changeClass(
     .returning('id')
     .execute();
   found(students[0]);
-  const ids = students.map(({ id }) => id);
-  if ('class' in change) await announceChange(work, ids, 'student.moved', { from, to: change.class });
-  else await announceChange(work, ids, 'student.graduated');
-  return { students: ids.length };
+  const entry =
+    'class' in change
+      ? { action: 'student.moved', detail: { from, to: change.class } }
+      : { action: 'student.graduated' };
+  await recordRosterChanges(
+    work,
+    students.map(({ id }) => ({ ...entry, studentId: id })),
+  );
+  return { students: students.length };
 }
 
 export async function addStudent(work: Work, input: InputOf<'addStudent'>) {
+  await lockRoster(work);
   await refuseTakenNisn(work, input.nisn);
   const student = newStudent({ ...input, nisn: input.nisn || null });
   await work.db.insertInto('students').values(student).execute().catch(onDuplicate('student_no_taken'));
-  await announceChange(work, [student.id], 'student.added');
+  await recordRosterChanges(work, [{ action: 'student.added', studentId: student.id }]);
   return student;
 }
 
@@ -108,6 +102,7 @@ export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> =
 
   moveClass: ({ input: { from, to, merge }, write }) =>
     write(async (work) => {
+      await lockRoster(work);
       // Moving VII up before VIII has left would mix two years, and nothing could part them again.
       const occupant = await work.db
         .selectFrom('students')

@@ -1,7 +1,7 @@
-import { type AdmissionPeriod, type InputOf, MINUTE_MS, periodEndpoints } from '@pesantren/contract';
+import { type AdmissionPeriod, type InputOf, periodEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
-import { lockCounter } from '../../platform/counters';
+import { takeTurn } from '../../platform/counters';
 import { readPage } from '../../platform/db/paging';
 import type { Db } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
@@ -22,7 +22,7 @@ const readPeriod = async (db: Db, id: string) =>
 async function savePeriod(work: Work, { id, information = '', ...terms }: InputOf<'changeAdmissionPeriod'>) {
   const { db } = work;
   // Two admins saving at once must see each other's dates.
-  await lockCounter(work, 'admission-periods', MINUTE_MS);
+  await takeTurn(work, 'admission-periods');
   const overlapping = selectPeriods(db)
     .where('id', '<>', id)
     .where('opensAt', '<=', terms.closesAt)

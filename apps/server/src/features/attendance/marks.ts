@@ -93,6 +93,7 @@ export async function saveMarks(
 }
 
 export async function removeMark(work: Work, caller: Caller, key: MarkKey): Promise<void> {
+  await lockStudents(work, [key.studentId]);
   const removed = found(
     await work.db
       .deleteFrom('attendance')

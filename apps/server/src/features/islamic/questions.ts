@@ -1,13 +1,8 @@
-import {
-  MINUTE_MS,
-  OPEN_QUESTIONS_PER_USER,
-  type PublicAnswer,
-  questionEndpoints,
-} from '@pesantren/contract';
+import { OPEN_QUESTIONS_PER_USER, type PublicAnswer, questionEndpoints } from '@pesantren/contract';
 import { isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
-import { lockCounter } from '../../platform/counters';
+import { takeTurn } from '../../platform/counters';
 import { readPage } from '../../platform/db/paging';
 import { contains } from '../../platform/db/search';
 import type { Db } from '../../platform/db/tables';
@@ -32,8 +27,7 @@ export async function eraseQuestions({ db }: Work, user: { id: string }): Promis
 export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
   askQuestion: ({ caller, input: { text }, write }) =>
     write(async (work) => {
-      // Only for its lock, so that parallel requests take turns at the limit.
-      await lockCounter(work, `questions:${caller.id}`, MINUTE_MS);
+      await takeTurn(work, `questions:${caller.id}`);
       const open = await work.db
         .selectFrom('questions')
         .select(['id', 'text'])

@@ -4,6 +4,7 @@ import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
 import { noticeAbout } from '../notices/send';
+import { requireEnrolled } from '../records/guards';
 import { announceLateness } from './notices';
 import { permitOutOn } from './queries';
 import { lockPermit, recordPermit } from './requests';
@@ -53,6 +54,7 @@ export async function movePermit(
     const lacksApproval = move === 'checkOut' && !before.leftAt;
     throw new Refusal(lacksApproval ? 'permit_not_approved' : 'wrong_status', { status: before.status });
   }
+  if (move === 'approve' || move === 'checkOut') requireEnrolled(student);
   const { apply, gate } = moveRules[move];
   const changes = await apply(work, before, note);
   const permit = { ...before, ...changes };

@@ -1,3 +1,4 @@
+import { enrolledStatuses } from '@pesantren/contract';
 import type { ExpressionBuilder } from 'kysely';
 import type { Tables } from '../../platform/db/tables';
 import type { Services } from '../../platform/services';
@@ -9,14 +10,16 @@ import { announceLateness, refreshDesks } from './notices';
 /** Tells guardians and the desk, once, about each student who is still out after the deadline. */
 export async function announceOverduePermits(services: Services): Promise<void> {
   const isUntold = (now: string) => (eb: ExpressionBuilder<Tables, 'permits'>) =>
-    eb.and([eb('status', '=', 'out'), eb('to', '<', now), eb('overdueNotifiedAt', 'is', null)]);
+    eb.and([eb('permits.status', '=', 'out'), eb('to', '<', now), eb('overdueNotifiedAt', 'is', null)]);
 
   const due = await services.db
     .selectFrom('permits')
-    .select(['id', 'studentId'])
+    .innerJoin('students', 'students.id', 'studentId')
+    .select(['permits.id', 'studentId', 'name'])
+    .where('students.status', 'in', enrolledStatuses)
     .where(isUntold(services.clock.now()))
     .execute();
-  for (const { id, studentId } of due) {
+  for (const { id, studentId, name } of due) {
     await transact(services, null, async (work) => {
       await lockStudents(work, [studentId]);
       const permit = await work.db
@@ -27,11 +30,6 @@ export async function announceOverduePermits(services: Services): Promise<void> 
         .returningAll()
         .executeTakeFirst();
       if (!permit) return;
-      const student = await work.db
-        .selectFrom('students')
-        .select(['id', 'name'])
-        .where('id', '=', studentId)
-        .executeTakeFirstOrThrow();
       await recordChanges(work, 'permits', {
         studentId,
         id,
@@ -39,7 +37,7 @@ export async function announceOverduePermits(services: Services): Promise<void> 
         facts: { ...factsOf.permits(permit), status: 'overdue' },
       });
       await refreshDesks(work, studentId);
-      await announceLateness(work, student, id, 'permit_overdue');
+      await announceLateness(work, { id: studentId, name }, id, 'permit_overdue');
     });
   }
 }

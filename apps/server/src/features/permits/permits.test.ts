@@ -1,4 +1,4 @@
-import { HOUR_MS, later, MINUTE_MS } from '@pesantren/contract';
+import { HOUR_MS, later, MINUTE_MS, whereaboutsOf } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { refusal, TEST_NOW } from '../../../test';
 import { eventsFor } from '../../../test/sockets';
@@ -167,4 +167,19 @@ test('the gate log can neither bypass a check-in nor alter a check-out', async (
   const [{ id }] = await gateLog();
   expect((await refusal(at.security.correctGateEntry({ id, ...passing }))).code).toBe('written_by_permit');
   expect((await refusal(at.security.removeGateEntry({ id }))).code).toBe('written_by_permit');
+});
+
+test('the permits of a student who has left the school are closed, and raise no alarm', async () => {
+  const [gone, unused, undecided] = [await out(1, 2), await approved(3, 8), await requested(9, 10)];
+  await at.admin.updateStudent({ studentId: at.studentId, status: 'withdrawn' });
+  at.school.clock.set(inHours(4));
+  await at.school.runJobs();
+
+  expect(await kindsTold(at.guardian)).not.toContain('permit_overdue');
+  for (const permit of [gone, unused, undecided]) expect(await stagesOf(permit)).toEqual(['closed']);
+  expect((await refusal(at.security.checkOut(unused))).code).toBe('student_not_enrolled');
+  expect((await refusal(at.permits.approvePermit(undecided))).code).toBe('student_not_enrolled');
+  const profile = await at.guardian.getProfile({ studentId: at.studentId });
+  const { school } = await at.guardian.getMe();
+  expect(whereaboutsOf(profile, inHours(4), school)).toEqual({ kind: 'not_enrolled', status: 'withdrawn' });
 });

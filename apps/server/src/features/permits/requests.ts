@@ -4,8 +4,8 @@ import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
 import { lockStudents, recordChanges } from '../records/changes';
+import { requireEnrolled } from '../records/guards';
 import { factsOf } from '../records/timelineFacts';
-import { enrolledStatuses } from '../students/queries';
 import { refreshDesks, tellFamilyAndDesk } from './notices';
 
 const openStatuses: readonly PermitStatus[] = ['requested', 'approved', 'out'];
@@ -59,7 +59,7 @@ export async function requestPermit(
   student: Student,
   request: InputOf<'requestPermit'>,
 ): Promise<Row<'permits'>> {
-  if (!enrolledStatuses.includes(student.status)) throw new Refusal('student_not_enrolled');
+  requireEnrolled(student);
   const permit = {
     id: newId(),
     ...request,

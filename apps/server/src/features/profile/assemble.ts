@@ -1,9 +1,10 @@
 import {
-  type Profile,
-  type ProfileSection,
   instantAt,
+  isEnrolled,
   isPermitted,
   monthOf,
+  type Profile,
+  type ProfileSection,
   shiftDate,
 } from '@pesantren/contract';
 import type { StudentView } from '../../access/students';
@@ -19,7 +20,6 @@ import { permitOutOn, permitsOf } from '../permits/queries';
 import { recitationsOf } from '../recitations/handlers';
 import { memorisationOf } from '../recitations/memorisation';
 import { reportsOf } from '../reports/handlers';
-import { enrolledStatuses } from '../students/queries';
 import { latestBySection, sectionsFor, timelineOf } from './timeline';
 
 const FIRST_PAGE = { limit: 10 };
@@ -71,8 +71,7 @@ export async function assembleProfile(scope: Scope, student: StudentView): Promi
     student,
     today,
     sections,
-    canRequestPermit:
-      isPermitted('requestPermit', student.roles, flags) && enrolledStatuses.includes(student.status),
+    canRequestPermit: isPermitted('requestPermit', student.roles, flags) && isEnrolled(student),
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
     timeline: await timelineOf(db, student.id, sections, LONGER_FIRST_PAGE),
     latest: await latestBySection(db, student.id, sections),

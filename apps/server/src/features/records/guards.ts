@@ -1,8 +1,8 @@
-import { MINUTE_MS, later } from '@pesantren/contract';
+import { isEnrolled, later, MINUTE_MS, type Student, termOf } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { type Caller, requireAuthor } from '../../access/caller';
 import type { Tables } from '../../platform/db/tables';
-import { found, invalidField } from '../../platform/errors';
+import { found, invalidField, Refusal } from '../../platform/errors';
 import type { Scope } from '../../platform/services';
 import type { Work } from '../../platform/work';
 import { lockStudents } from './changes';
@@ -16,6 +16,14 @@ export function refuseFutureDate({ today }: Scope, field: string, date: string):
 
 export function refuseFutureInstant({ now }: Scope, field: string, instant: string): void {
   if (instant > later(now, CLOCK_SLACK_MS)) throw invalidField(field, 'in_future');
+}
+
+export function refuseFutureTerm({ today, school }: Scope, term: string): void {
+  if (term > termOf(today) && term !== school.currentTerm) throw invalidField('term', 'in_future');
+}
+
+export function requireEnrolled(student: Student): void {
+  if (!isEnrolled(student)) throw new Refusal('student_not_enrolled');
 }
 
 export interface RecordKey {

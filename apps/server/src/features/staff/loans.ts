@@ -7,8 +7,8 @@ import { found, invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Work } from '../../platform/work';
 import { lockStudents } from '../records/changes';
-import { refuseFutureDate } from '../records/guards';
-import { enrolledStatuses, matchesStudent } from '../students/queries';
+import { refuseFutureDate, requireEnrolled } from '../records/guards';
+import { matchesStudent } from '../students/queries';
 import { logbook } from './logbook';
 import { studentCaption } from './members';
 
@@ -48,7 +48,7 @@ export const loanHandlers: HandlersFor<typeof loanEndpoints> = {
 
   addLoan: ({ caller, student, input, write }) =>
     write((work) => {
-      if (!enrolledStatuses.includes(student.status)) throw new Refusal('student_not_enrolled');
+      requireEnrolled(student);
       refuseFutureDate(work, 'loanedAt', input.loanedAt);
       return loans.add(work, { id: newId(), ...input, returnedAt: null, recordedBy: caller.id });
     }),

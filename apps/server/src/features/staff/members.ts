@@ -1,6 +1,5 @@
-import type { Group, StudentPermission } from '@pesantren/contract';
+import { enrolledStatuses, type Group, type StudentPermission } from '@pesantren/contract';
 import { permittedStudents, studentColumns, type Viewer } from '../../access/students';
-import { enrolledStatuses } from '../students/queries';
 
 /** The group's enrolled students over whom the caller has the permission. */
 export const selectMembers = (viewer: Viewer, { kind, name }: Group, permission: StudentPermission) =>

@@ -1,4 +1,10 @@
-import { gateStages, isPermitted, type PermitStage } from '@pesantren/contract';
+import {
+  enrolledStatuses,
+  gateStages,
+  isPermitted,
+  type PermitStage,
+  type PermitStatus,
+} from '@pesantren/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Handlers } from '../../access/handlers';
 import { mapPage, readPage } from '../../platform/db/paging';
@@ -7,17 +13,23 @@ import { Refusal } from '../../platform/errors';
 import { matchesStudent } from '../students/queries';
 import { studentCaption } from './members';
 
-type Condition = (eb: ExpressionBuilder<Tables, 'permits'>, now: string) => Expression<SqlBool>;
+type Condition = (eb: ExpressionBuilder<Tables, 'permits' | 'students'>, now: string) => Expression<SqlBool>;
+
+const openAs =
+  (status: PermitStatus, deadline: '>=' | '<'): Condition =>
+  (eb, now) =>
+    eb('permits.status', '=', status).and('to', deadline, now).and('students.status', 'in', enrolledStatuses);
+
+const openStages = {
+  waiting: openAs('requested', '>='),
+  approved: openAs('approved', '>='),
+  out: openAs('out', '>='),
+  overdue: openAs('out', '<'),
+};
 
 const atStage: Record<PermitStage, Condition> = {
-  waiting: (eb, now) => eb('permits.status', '=', 'requested').and('to', '>=', now),
-  approved: (eb, now) => eb('permits.status', '=', 'approved').and('to', '>=', now),
-  out: (eb, now) => eb('permits.status', '=', 'out').and('to', '>=', now),
-  overdue: (eb, now) => eb('permits.status', '=', 'out').and('to', '<', now),
-  closed: (eb, now) =>
-    eb('permits.status', '<>', 'out').and(
-      eb('permits.status', 'not in', ['requested', 'approved']).or('to', '<', now),
-    ),
+  ...openStages,
+  closed: (eb, now) => eb.not(eb.or(Object.values(openStages).map((isOpen) => isOpen(eb, now)))),
 };
 
 export const listDeskPermits: Handlers['listDeskPermits'] = async ({ db, now, flags, caller, input }) => {
@@ -26,8 +38,8 @@ export const listDeskPermits: Handlers['listDeskPermits'] = async ({ db, now, fl
 
   let query = db
     .selectFrom('permits')
-    .where((eb) => atStage[input.stage](eb, now))
     .innerJoin('students', 'students.id', 'permits.studentId')
+    .where((eb) => atStage[input.stage](eb, now))
     .selectAll('permits')
     .select(studentCaption);
   if (input.search) query = query.where(matchesStudent(input.search));

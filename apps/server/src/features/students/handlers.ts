@@ -1,8 +1,8 @@
-import { groupKinds, staffRoles, studentEndpoints } from '@pesantren/contract';
+import { enrolledStatuses, groupKinds, staffRoles, studentEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { permittedStudents, studentColumns } from '../../access/students';
 import { readPage, wholeList } from '../../platform/db/paging';
-import { enrolledStatuses, matchesStudent, ownStudents } from './queries';
+import { matchesStudent, ownStudents } from './queries';
 
 export const studentHandlers: HandlersFor<typeof studentEndpoints> = {
   listOwnStudents: async ({ db, caller }) => wholeList(await ownStudents(db, caller)),

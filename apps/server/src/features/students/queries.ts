@@ -1,13 +1,10 @@
-import type { Student, StudentStatus } from '@pesantren/contract';
+import type { Student } from '@pesantren/contract';
 import { sql } from 'kysely';
 import type { Caller } from '../../access/caller';
 import { studentColumns } from '../../access/students';
 import { contains } from '../../platform/db/search';
 import type { Db, Row } from '../../platform/db/tables';
 import { newId } from '../../platform/ids';
-
-/** Students on leave still belong to their class; those who graduated or withdrew do not. */
-export const enrolledStatuses: readonly StudentStatus[] = ['active', 'on_leave'];
 
 export const newStudent = (
   fields: Pick<Student, 'studentNo' | 'name'> & Partial<Row<'students'>>,

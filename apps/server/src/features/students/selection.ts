@@ -1,6 +1,7 @@
+import { enrolledStatuses } from '@pesantren/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/tables';
-import { enrolledStatuses, matchesStudent } from './queries';
+import { matchesStudent } from './queries';
 
 export interface StudentSelection {
   studentId?: string;

@@ -7,7 +7,7 @@ import { aboutStudent, searchable } from './fields';
 /** The lists that the gate may read too. */
 export const gateStages = ['approved', 'out', 'overdue'] as const;
 
-/** Each permit is in exactly one. `closed` also holds those whose period passed unused. */
+/** Each permit is in exactly one. `closed` also holds those whose period passed unused, and a leaver's. */
 export const permitStages = ['waiting', ...gateStages, 'closed'] as const;
 export type PermitStage = (typeof permitStages)[number];
 

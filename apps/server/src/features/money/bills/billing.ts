@@ -1,15 +1,20 @@
-import { type Bill, type BillingOutcome, type BillingRun, MINUTE_MS, totalOf } from '@pesantren/contract';
+import {
+  type Bill,
+  type BillingOutcome,
+  type BillingRun,
+  enrolledStatuses,
+  totalOf,
+} from '@pesantren/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { readersOf } from '../../../access/readers';
 import { audit } from '../../../platform/audit';
-import { lockCounter } from '../../../platform/counters';
+import { takeTurn } from '../../../platform/counters';
 import { insertMany } from '../../../platform/db/batches';
 import type { Db, Tables } from '../../../platform/db/tables';
 import { newId } from '../../../platform/ids';
 import type { Work } from '../../../platform/work';
 import { sendNotice } from '../../notices/send';
 import { lockStudents } from '../../records/changes';
-import { enrolledStatuses } from '../../students/queries';
 import { announceMoney } from '../announce';
 /** The bills that a run would add, and what it would skip. */
 export async function planBills(db: Db, { period, amount, dueDate, class: className }: BillingRun) {
@@ -54,7 +59,7 @@ export const newBill = (fields: Pick<Bill, 'studentId' | 'period' | 'amount' | '
 
 export async function generateBills(work: Work, run: BillingRun): Promise<BillingOutcome> {
   // A second run for the month waits here, and then finds these students billed.
-  await lockCounter(work, `billing:${run.period}`, MINUTE_MS);
+  await takeTurn(work, `billing:${run.period}`);
   const { bills, outcome } = await planBills(work.db, run);
   if (!bills.length) return outcome;
 

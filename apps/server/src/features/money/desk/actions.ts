@@ -1,9 +1,8 @@
-import { openWithdrawalStatuses, type Student, type WithdrawalStep } from '@pesantren/contract';
+import { isEnrolled, type Student, type WithdrawalStep } from '@pesantren/contract';
 import type { Caller } from '../../../access/caller';
 import type { Call, Handlers } from '../../../access/handlers';
 import { found, Refusal } from '../../../platform/errors';
 import type { Work } from '../../../platform/work';
-import { enrolledStatuses } from '../../students/queries';
 import { onceWithPin, requireDeskStudent } from '../guard';
 import { startPayment } from '../payments/create';
 import { readPayment } from '../payments/queries';
@@ -18,7 +17,7 @@ import {
   requirePocket,
 } from '../wallet/accounts';
 import { appendEntry, reverseMove } from '../wallet/ledger';
-import { annulPayout, moveWithdrawal } from '../wallet/withdrawals';
+import { annulPayout, cancelOpenWithdrawals, moveWithdrawal } from '../wallet/withdrawals';
 
 type DeskCall = Call<'confirmPayment'>;
 
@@ -95,17 +94,12 @@ export const deskActionHandlers = {
   closeAccount: (call) =>
     onAccount(call, async (work, account, student) => {
       const { amount } = call.input;
-      if (enrolledStatuses.includes(student.status)) throw new Refusal('student_still_enrolled');
+      if (isEnrolled(student)) throw new Refusal('student_still_enrolled');
       requireActiveAccount(account);
       // The clerk hands over the sum on their screen, which a late deposit may have outdated.
       if (amount !== account.balance) throw new Refusal('amount_mismatch', { due: account.balance });
       if (amount) await appendEntry(work, account.id, { kind: 'withdraw', amount });
-      await work.db
-        .updateTable('withdrawRequests')
-        .set({ status: 'cancelled' })
-        .where('accountId', '=', account.id)
-        .where('status', 'in', openWithdrawalStatuses)
-        .execute();
+      await cancelOpenWithdrawals(work, account);
       await changeAccount(work, account, { status: 'closed' });
     }),
 

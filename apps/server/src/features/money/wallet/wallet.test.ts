@@ -145,7 +145,7 @@ test('a mistake is undone once, by entries that say why', async () => {
 });
 
 test('a leaver’s account is closed by paying out its whole balance', async () => {
-  const { school, studentId, mother, finance, pocket, ask, deposit } = await walletSchool(300_000);
+  const { school, studentId, mother, finance, admin, pocket, ask, deposit } = await walletSchool(300_000);
   const close = (amount) => finance.closeAccount({ id: pocket.id, amount });
   await ask(1_000);
   expect((await refusal(close(300_000))).code).toBe('student_still_enrolled');
@@ -154,6 +154,7 @@ test('a leaver’s account is closed by paying out its whole balance', async () 
   await close(300_000);
   expect((await mother.listAccounts({ studentId })).items[0]).toMatchObject({ status: 'closed', balance: 0 });
   expect((await finance.listDeskWithdrawals()).items).toEqual([]);
+  expect((await admin.listAudit()).items.map(({ action }) => action)).toContain('withdrawal.cancelled');
   expect((await refusal(deposit(pocket, 1))).code).toBe('account_closed');
 });
 
@@ -178,4 +179,13 @@ test('history pages in order, and another family finds nothing of the account', 
       pay(topupOrder(pocket, 1), stranger),
     ]),
   ).toEqual({ not_found: 4 });
+});
+
+test('an admin who asks for a withdrawal can neither approve it nor pay it out', async () => {
+  const { finance, pocket, addPayer } = await walletSchool(30_000);
+  const admin = await addPayer({ roles: ['admin'] });
+  const { id } = await admin.requestWithdrawal({ accountId: pocket.id, amount: 30_000 });
+  expect((await refusal(admin.approveWithdrawal({ id }))).code).toBe('own_money');
+  await finance.approveWithdrawal({ id });
+  expect((await refusal(admin.payWithdrawal({ id }))).code).toBe('own_money');
 });

@@ -98,6 +98,7 @@ export async function moveWithdrawal(
       ? await requireStudent({ ...work, caller }, account.studentId, 'requestWithdrawal')
       : await requireDeskStudent({ ...work, caller }, account.studentId, 'accounts');
   const request = await stored.executeTakeFirstOrThrow();
+  if (status !== 'cancelled' && request.requestedBy === caller.id) throw new Refusal('own_money');
   if (!withdrawalMoves[status].includes(request.status))
     throw new Refusal('wrong_status', { status: request.status });
 
@@ -130,6 +131,17 @@ async function tellRequester(work: Work, student: Student, { requestedBy, amount
       about: { student, permission: 'accounts' },
     },
   );
+}
+
+export async function cancelOpenWithdrawals(work: Work, account: AccountRow): Promise<void> {
+  const cancelled = await work.db
+    .updateTable('withdrawRequests')
+    .set({ status: 'cancelled' })
+    .where('accountId', '=', account.id)
+    .where('status', 'in', openWithdrawalStatuses)
+    .returningAll()
+    .execute();
+  for (const request of cancelled) await recordWithdrawal(work, account, request);
 }
 
 /** A reversed payout never happened, so it stops counting against the day's limit. */
