@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { refusal } from '../../../test';
+import { csvUpload } from '../../../test/documents';
 import { staffedSchool } from '../../../test/staffed';
 
 const at = staffedSchool();
@@ -66,4 +67,20 @@ test("the score sheet holds the group's enrolled students with that subject's sc
     { student: { id: at.studentId }, score: 85.5, teacherId: at.teacher.id },
     { student: { name: 'Bilal' }, score: null, teacherId: null },
   ]);
+});
+
+test("a late grade joins the class of that term's other grades, after the student has moved up", async () => {
+  const term = '2026/2027-1';
+  await save(at.teacher, 80, { term });
+  await at.admin.updateStudent({ studentId: at.studentId, class: 'IX-Z' });
+  await save(at.admin, 90, { term, subject: 'Akidah' });
+  const { academic } = await at.guardian.getProfile({ studentId: at.studentId });
+  expect(academic).toMatchObject([{ term, class: at.group.name }]);
+});
+
+test("a term that has not begun can't be graded through an import either", async () => {
+  const ledger = csvUpload('NIS,Fikih', `${at.student.studentNo},80`);
+  expect((await refusal(at.teacher.importGrades({ term: '2027/2028-1' }, ledger))).fields).toEqual({
+    term: { code: 'in_future' },
+  });
 });

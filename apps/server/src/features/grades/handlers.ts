@@ -1,8 +1,8 @@
-import { activeTerm, gradeEndpoints, termOf } from '@pesantren/contract';
+import { activeTerm, gradeEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { requireStudents } from '../../access/students';
 import { mapPage, readPage } from '../../platform/db/paging';
-import { invalidField } from '../../platform/errors';
+import { refuseFutureTerm } from '../records/guards';
 import { saveGrades } from './save';
 
 export const gradeHandlers: HandlersFor<typeof gradeEndpoints> = {
@@ -17,8 +17,7 @@ export const gradeHandlers: HandlersFor<typeof gradeEndpoints> = {
 
   async saveGrades(call) {
     const { subject, scores, term = activeTerm(call.school, call.today) } = call.input;
-    if (term > termOf(call.today) && term !== call.school.currentTerm)
-      throw invalidField('term', 'in_future');
+    refuseFutureTerm(call, term);
     const studentOf = await requireStudents(
       call,
       scores.map(({ studentId }) => studentId),

@@ -1,4 +1,4 @@
-import { type Student, toHundredths } from '@pesantren/contract';
+import { type Student, termOf, toHundredths } from '@pesantren/contract';
 import { type Caller, requireAuthor } from '../../access/caller';
 import { inBatches, insertMany } from '../../platform/db/batches';
 import type { Row } from '../../platform/db/tables';
@@ -25,7 +25,7 @@ export const gradeKey = (studentId: string, subject: string) => `${studentId} ${
 
 /** What saving these entries would change. `fikih` and `Fikih` are one subject, spelt as the school spells it. */
 export async function planGrades(
-  { db, school }: Scope,
+  { db, school, today }: Scope,
   term: string,
   entries: readonly GradeEntry[],
   teacherId: string | null,
@@ -35,6 +35,10 @@ export async function planGrades(
     db.selectFrom('grades').selectAll().where('studentId', 'in', ids).where('term', '=', term).execute(),
   );
   const storedByKey = new Map(stored.map((grade) => [gradeKey(grade.studentId, grade.subject), grade]));
+  // The student may have moved up since a past term.
+  const pastClasses = new Map(
+    term < termOf(today) ? stored.map((grade) => [grade.studentId, grade.class]) : [],
+  );
   const spellings = new Map(school.subjects.map((subject) => [subject.toLowerCase(), subject]));
   const lastEntries = new Map(entries.map((entry) => [gradeKey(entry.student.id, entry.subject), entry]));
 
@@ -55,7 +59,7 @@ export async function planGrades(
           term,
           subject: spelling,
           scoreHundredths,
-          class: student.class,
+          class: pastClasses.get(student.id) ?? student.class,
           teacherId,
         },
       },

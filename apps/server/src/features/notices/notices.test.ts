@@ -30,11 +30,12 @@ test('a notice reaches only those who may read its subject, and hides while its 
   await school.write(async (work) => {
     await noticeAbout(work, student, 'health', 'clinic_visit', ['guardian', 'teacher']);
     await sendNotice(work, [guardian.id], { kind: 'announcement', path: 'news' });
+    await sendNotice(work, [guardian.id], { kind: 'bills_issued', path: 'bills' });
   });
   const kinds = async (user) => (await user.listNotices()).items.map(({ kind }) => kind);
   expect(await kinds(teacher)).toEqual([]);
-  expect(await kinds(guardian)).toEqual(['announcement', 'clinic_visit']);
-  await admin.setFlag({ key: 'health', enabled: false });
+  expect(await kinds(guardian)).toEqual(['bills_issued', 'announcement', 'clinic_visit']);
+  for (const key of ['health', 'bills']) await admin.setFlag({ key, enabled: false });
   await admin.setFlag({ key: 'news', enabled: true, roles: ['teacher'] });
   expect(await kinds(guardian)).toEqual([]);
 });
