@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { familySchool, refusal, TEST_NOW, testSchool } from '../../../test';
+import { moneySchool } from '../../../test/money';
 import { emptyStorage } from '../../../test/storage';
 
 /** The tables that hold a match, in any column or stored file. */
@@ -133,3 +134,22 @@ test.each([
     expect(await wording(namesakesChild.id)).toEqual([collectedBy, reason]);
   },
 );
+
+test("a deletion reaches the notes in the child's ledger, and a number left at the gate", async () => {
+  const { school, admin, mother, finance, pocket, studentId, addPayer, deposit } = await moneySchool();
+  const reason = 'Atas permintaan Siti Rahmah';
+  await deposit(pocket, 50_000);
+  await finance.reversePayment({ id: (await deposit(pocket, 10_000)).id, reason });
+  const child = await addPayer({ studentId });
+  const { id } = await child.requestWithdrawal({ accountId: pocket.id, amount: 5_000 });
+  await finance.rejectWithdrawal({ id, reason });
+  await admin.addGateEntry({
+    visitorName: 'Siti Rahmah',
+    direction: 'in',
+    at: TEST_NOW,
+    note: `HP ${mother.phone}`,
+  });
+
+  await erase(admin, mother);
+  expect(await tablesHolding(school.db, new RegExp(`Siti Rahmah|${mother.phone.slice(3)}`))).toEqual([]);
+});

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { contains } from '../../platform/db/search';
-import type { Row, Tables } from '../../platform/db/tables';
+import type { Db, Row, Tables } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
 import type { Work } from '../../platform/work';
 
@@ -16,7 +16,10 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   homeroomNotes: ['note'],
   accounts: ['frozenReason'],
   payments: ['note'],
+  transactions: ['note'],
+  withdrawRequests: ['decisionNote'],
 };
+const tablesByAccount = ['transactions', 'withdrawRequests'];
 const nameColumns = ['collectedBy', 'visitorName'];
 
 type Blanker = (text: string) => string;
@@ -25,15 +28,32 @@ const literal = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&').r
 const wholeWords = (pattern: string) => `(?<![\\p{L}\\p{N}])(?:${pattern})(?![\\p{L}\\p{N}])`;
 
 /** Blanks the name, and the number however it was typed. */
-function blanker(name: string, phone: string, studentName: string): Blanker {
+function blanker(phone: string, name = '', studentName = ''): Blanker {
   const digits = [...phone.replace(/^\+(62)?/, '')].join('[ .()-]*');
   const mentions = [`(?:(?:\\+?62|0|\\+)[ (-]*)?${digits}`];
   if (name) mentions.push(literal(name));
   // A child's name may hold the parent's, and must stay.
-  if (studentName.length >= name.length) mentions.unshift(`(${literal(studentName)})`);
+  if (name && studentName.length >= name.length) mentions.unshift(`(${literal(studentName)})`);
   const pattern = new RegExp(wholeWords(mentions.join('|')), 'giu');
   return (text) =>
     text.replace(pattern, (mention, student: unknown) => (mention === student ? mention : ERASED));
+}
+
+async function blankColumn(
+  db: Db,
+  tableName: string,
+  columnName: string,
+  rows: RawBuilder<unknown>,
+  blank: Blanker,
+) {
+  const [table, column] = [sql.table(tableName), sql.ref(columnName)];
+  const texts = sql<{ text: string | null }>`select distinct ${column} as text from ${table} where ${rows}`;
+  for (const { text } of (await texts.execute(db)).rows) {
+    if (text && blank(text) !== text)
+      await sql`update ${table} set ${column} = ${blank(text)} where ${rows} and ${column} = ${text}`.execute(
+        db,
+      );
+  }
 }
 
 async function blankRecords(
@@ -42,24 +62,16 @@ async function blankRecords(
   student: { id: string; name: string },
 ): Promise<void> {
   const studentId = student.id;
-  const blankName = blanker(user.name, found(user.phone), student.name);
+  const blankName = blanker(found(user.phone), user.name, student.name);
   // A name of one word, such as Hari or Indah, is also an everyday word, so sentences keep it.
-  const blankProse = /\s/.test(user.name) ? blankName : blanker('', found(user.phone), student.name);
+  const blankProse = /\s/.test(user.name) ? blankName : blanker(found(user.phone));
 
   for (const [table, columns] of Object.entries(typedColumns)) {
-    for (const name of columns) {
-      const column = sql.ref(name);
-      const blank = nameColumns.includes(name) ? blankName : blankProse;
-      const texts = sql<{
-        text: string | null;
-      }>`select distinct ${column} as text from ${sql.table(table)} where "studentId" = ${studentId}`;
-      for (const { text } of (await texts.execute(db)).rows) {
-        if (!text || blank(text) === text) continue;
-        await sql`update ${sql.table(table)} set ${column} = ${blank(text)} where "studentId" = ${studentId} and ${column} = ${text}`.execute(
-          db,
-        );
-      }
-    }
+    const rows = tablesByAccount.includes(table)
+      ? sql`"accountId" in (select id from accounts where "studentId" = ${studentId})`
+      : sql`"studentId" = ${studentId}`;
+    for (const column of columns)
+      await blankColumn(db, table, column, rows, nameColumns.includes(column) ? blankName : blankProse);
   }
   const lines = await db
     .selectFrom('timeline')
@@ -79,7 +91,7 @@ async function blankRecords(
   }
 }
 
-/** Covers every student that the user was ever a guardian of, and visits that the gate logged under their name alone. */
+/** Covers every student that the user was ever a guardian of, and visitors with exactly their name, or their number. */
 export async function eraseMentions(work: Work, user: Row<'users'>): Promise<void> {
   const everLinked = work.db
     .selectFrom('audit')
@@ -101,4 +113,6 @@ export async function eraseMentions(work: Work, user: Row<'users'>): Promise<voi
     .where(sql<boolean>`length("visitorName") = length(${user.name})`)
     .where(contains('visitorName', user.name))
     .execute();
+  for (const column of ['visitorName', 'note'])
+    await blankColumn(work.db, 'securityLogs', column, sql`"studentId" is null`, blanker(found(user.phone)));
 }
