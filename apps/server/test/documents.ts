@@ -4,6 +4,8 @@ import Excel from 'exceljs';
 import jsQR from 'jsqr';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import PdfDocument from 'pdfkit';
+import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
@@ -26,6 +28,14 @@ export async function xlsxUpload(rows, adjust) {
   sheet.addRows(rows);
   adjust?.(sheet, workbook);
   return { file: Buffer.from(await workbook.xlsx.writeBuffer()) };
+}
+
+/** A page that says "Rapor", with Halimah as the author in its properties and its XMP packet. */
+export function authoredPdf(options, adjust) {
+  const pdf = new PdfDocument({ pdfVersion: '1.4', info: { Author: 'Halimah' }, ...options });
+  adjust?.(pdf);
+  pdf.text('Rapor').end();
+  return buffer(pdf);
 }
 
 /** Each page's text, as a PDF reader finds it, on one line. */

@@ -7,7 +7,11 @@ export const coreErrorTexts = {
     'Server tidak terjangkau. Periksa sinyal Anda, lalu coba lagi.',
     'The server cannot be reached. Check your signal and try again.',
   ],
-  not_a_pdf: ['Berkas ini bukan PDF, atau tidak utuh.', 'This file is not a PDF, or it is cut short.'],
+  not_a_pdf: ['Berkas ini bukan PDF, atau tidak utuh.', 'This file is not a PDF, or it is damaged.'],
+  pdf_too_heavy: [
+    'PDF ini terlalu berat untuk dibaca. Pecah, atau cetak ulang menjadi PDF baru.',
+    'This PDF is too heavy to read. Split it, or print it to a new PDF.',
+  ],
   unexpected: ['Terjadi kesalahan. Coba lagi.', 'Something went wrong. Try again.'],
   bad_request: ['Permintaan tidak terbaca. Coba lagi.', 'The request could not be read. Try again.'],
   unauthenticated: ['Silakan masuk kembali.', 'Please sign in again.'],

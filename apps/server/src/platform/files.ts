@@ -1,5 +1,5 @@
 import type { Db } from './db/tables';
-import { found, Refusal } from './errors';
+import { found } from './errors';
 import { newId } from './ids';
 import type { Work } from './work';
 
@@ -27,10 +27,4 @@ export async function readStoredFile(db: Db, id: string, fileName: string): Prom
     .where('id', '=', id)
     .executeTakeFirst();
   return { ...found(file), fileName };
-}
-
-/** A whole PDF opens with its header, and has its end marker within the last kilobyte. */
-export function requirePdf(upload: Buffer): void {
-  if (upload.toString('latin1', 0, 5) !== '%PDF-' || !upload.includes('%%EOF', -1024))
-    throw new Refusal('not_a_pdf');
 }

@@ -1,5 +1,8 @@
+import type { ErrorCode } from '@pesantren/contract';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
+import { Refusal } from './errors';
 
 /**
  * Starts the module of that name beside `moduleUrl`. The package has every `*Worker.ts` built beside
@@ -10,4 +13,34 @@ export function startWorker(moduleUrl: string, name: `${string}Worker`, options?
   if (!moduleUrl.endsWith('.ts')) return new Worker(resolve(`./${name}.js`), options);
   const loads = ['tsx/cjs', `./${name}.ts`].map((path) => `require(${JSON.stringify(resolve(path))});`);
   return new Worker(loads.join(''), { ...options, eval: true, execArgv: [] });
+}
+
+const HEAP_MB = 768;
+const TIME_LIMIT_MS = 60_000;
+
+/**
+ * Reads an upload on a thread with its own limits, so that no file can stall the readers. The worker
+ * posts one answer, or the code to refuse with.
+ */
+export async function askWorker<Answer extends object>(
+  moduleUrl: string,
+  name: `${string}Worker`,
+  workerData: unknown,
+  tooHeavy: ErrorCode,
+): Promise<Answer> {
+  const worker = startWorker(moduleUrl, name, {
+    workerData,
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+  });
+  try {
+    const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+    const [answer] = (await once(worker, 'message', { signal })) as [Answer | ErrorCode];
+    if (typeof answer === 'string') throw new Refusal(answer);
+    return answer;
+  } catch (error) {
+    const { code } = error as { code?: string };
+    throw code === 'ABORT_ERR' || code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(tooHeavy) : error;
+  } finally {
+    await worker.terminate();
+  }
 }

@@ -10,8 +10,9 @@ export const coreErrors = {
   not_found: [404, 'Not found.'],
   wrong_status: [409, 'This step is not possible in the current status.'],
   too_large: [413, 'The request is larger than the limit.'],
+  pdf_too_heavy: [413, 'The PDF takes too much time or memory to read. Split it, or print it to a new PDF.'],
   invalid_input: [422, 'The input is not valid.'],
-  not_a_pdf: [422, 'The file is not a PDF, or it is cut short.'],
+  not_a_pdf: [422, 'The file is not a PDF, or it is damaged.'],
   server_error: [500, 'The server failed. Try again.'],
   unavailable: [503, 'The database is unreachable. Try again shortly.'],
 } as const satisfies ErrorTable;

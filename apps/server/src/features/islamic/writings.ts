@@ -5,8 +5,9 @@ import { readPage } from '../../platform/db/paging';
 import { contains } from '../../platform/db/search';
 import type { Db, NewRow } from '../../platform/db/tables';
 import { found, invalidField } from '../../platform/errors';
-import { readStoredFile, requirePdf, storeFile } from '../../platform/files';
+import { readStoredFile, storeFile } from '../../platform/files';
 import { newId } from '../../platform/ids';
+import { cleanPdf } from '../../platform/pdfs';
 import type { Work } from '../../platform/work';
 
 export async function addWriting(work: Work, fields: Omit<NewRow<'writings'>, 'id' | 'publishedAt'>) {
@@ -49,8 +50,8 @@ export const writingHandlers: HandlersFor<typeof writingEndpoints> = {
   publishWriting: ({ input, write }) => write((work) => addWriting(work, input)),
 
   async uploadWriting({ input, file, write }) {
-    requirePdf(file);
-    return write((work) => addPdfWriting(work, input, file));
+    const pdf = await cleanPdf(file);
+    return write((work) => addPdfWriting(work, input, pdf));
   },
 
   correctWriting: ({ input: { id, ...changes }, write }) =>

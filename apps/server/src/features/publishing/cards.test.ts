@@ -1,10 +1,9 @@
 import { limits } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { familySchool, refusal } from '../../../test';
-import { pdfPages, pdfText } from '../../../test/documents';
+import { authoredPdf, pdfPages, pdfText } from '../../../test/documents';
 
 const term = '2026/2027-1';
-const pdfUpload = (text) => ({ file: Buffer.from(`%PDF-1.4\n% ${text}\n%%EOF\n`) });
 
 test("a card holds that term's records, in the class of that term; 74.99 is not passed and 75 is", async () => {
   const { school, admin, teacher, guardian, studentId } = await familySchool({
@@ -87,16 +86,19 @@ test('a correction replaces the card visibly, and leaves the earlier file as it 
   expect(await admin.getReportFile({ id: attempts[0].id })).toEqual(firstFile);
 });
 
-test('an upload is checked by its content, and published once', async () => {
+test('an upload is checked by its content, loses its metadata, and is published once', async () => {
   const { admin, guardian, studentId } = await familySchool();
   const upload = (options) => admin.uploadReport({ studentId, term }, options);
   for (const text of ['<html>%PDF-1.4 %%EOF', '%PDF-1.4 cut short'])
     expect((await refusal(upload({ file: Buffer.from(text) }))).code).toBe('not_a_pdf');
   expect((await refusal(upload({ file: Buffer.alloc(limits.pdfBytes + 1) }))).code).toBe('too_large');
 
-  const { id } = await upload(pdfUpload('a'));
-  expect(await upload(pdfUpload('a'))).toEqual({ id, revision: 1, isNew: false });
-  expect(await guardian.getReportFile({ id })).toEqual(pdfUpload('a').file);
+  const file = await authoredPdf();
+  const { id } = await upload({ file });
+  expect(await upload({ file })).toEqual({ id, revision: 1, isNew: false });
+  const stored = await guardian.getReportFile({ id });
+  expect(await pdfText(stored)).toBe('Rapor');
+  expect([file, stored].map((pdf) => pdf.includes('Halimah'))).toEqual([true, false]);
   expect((await admin.listCardStatuses({ term })).items).toMatchObject([
     { grades: 0, hasNote: false, report: { id, isUploaded: true } },
   ]);

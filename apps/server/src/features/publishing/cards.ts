@@ -1,6 +1,6 @@
 import type { Student } from '@pesantren/contract';
 import type { Db } from '../../platform/db/tables';
-import { readStoredFile, requirePdf } from '../../platform/files';
+import { readStoredFile } from '../../platform/files';
 import type { Scope } from '../../platform/services';
 import type { Work } from '../../platform/work';
 import { lockStudents } from '../records/changes';
@@ -49,9 +49,8 @@ export async function publishCard(
   return report;
 }
 
-/** The file is kept byte for byte, since it may carry a digital signature. Sending it twice publishes it once. */
+/** Sending a file twice publishes it once. */
 export async function publishUpload(work: Work, student: Student, term: string, pdf: Buffer) {
-  requirePdf(pdf);
   await lockStudents(work, [student.id]);
   const current = await currentReport(work.db, student.id, term);
   if (current && pdf.equals((await readStoredFile(work.db, current.fileId, '')).bytes))

@@ -6,6 +6,7 @@ import { permittedStudents } from '../../access/students';
 import { inBatches } from '../../platform/db/batches';
 import { mapPage, readPage } from '../../platform/db/paging';
 import { Refusal } from '../../platform/errors';
+import { cleanPdf } from '../../platform/pdfs';
 import { isEmptyCard } from './cardContent';
 import { currentReports, publishCard, publishUpload, reviewCard } from './cards';
 import { cardThread } from './cardThread';
@@ -68,8 +69,10 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
     }
   },
 
-  uploadReport: ({ student, input, file, write }) =>
-    write((work) => publishUpload(work, student, input.term, file)),
+  async uploadReport({ student, input, file, write }) {
+    const pdf = await cleanPdf(file);
+    return write((work) => publishUpload(work, student, input.term, pdf));
+  },
 
   async startReportRun({ services, caller, input, write }) {
     const run = await write(async (work) => withProgress(work.db, await queueRun(work, caller.id, input)));

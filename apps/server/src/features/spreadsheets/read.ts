@@ -3,8 +3,9 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { Refusal } from '../../platform/errors';
+import { askWorker } from '../../platform/threads';
 import { filledRow, LAST_ROW, type Sheet, type SheetRow } from './sheet';
-import { readWorkbook } from './workbook';
+import type { WorkbookRequest } from './workbookWorker';
 
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
@@ -55,9 +56,14 @@ function readText(bytes: Buffer, isHeading: IsHeading): Sheet {
   return { name: '', rows };
 }
 
+function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  const request: WorkbookRequest = { bytes, maxRows: MAX_ROWS, maxUnpackedBytes: limits.importUnpackedBytes };
+  return askWorker(import.meta.url, 'workbookWorker', request, 'sheet_too_heavy');
+}
+
 /** Reads .xlsx, .csv or .txt by what the file holds, whatever its name says. */
 export async function readSheets(bytes: Buffer, isHeading: IsHeading): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === OLD_OFFICE_SIGNATURE) throw new Refusal('old_spreadsheet');
-  return signature === ZIP_SIGNATURE ? readWorkbook(bytes, MAX_ROWS) : [readText(bytes, isHeading)];
+  return signature === ZIP_SIGNATURE ? readWorkbook(bytes) : [readText(bytes, isHeading)];
 }

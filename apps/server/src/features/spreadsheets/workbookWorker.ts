@@ -1,4 +1,4 @@
-// Runs on a thread of its own: see workbook.ts.
+// Runs on a thread of its own: see read.ts.
 import type { ErrorCode } from '@pesantren/contract';
 import Excel from 'exceljs';
 import JSZip from 'jszip';
@@ -12,7 +12,7 @@ export interface WorkbookRequest {
   maxUnpackedBytes: number;
   maxRows: number;
 }
-export type WorkbookAnswer = Sheet[] | ErrorCode;
+type WorkbookAnswer = Sheet[] | ErrorCode;
 
 const PARTS_WITH_CELLS = /^\/?xl\/(workbook|styles|sharedStrings|worksheets\/\w+|_rels\/workbook)\.xml/;
 

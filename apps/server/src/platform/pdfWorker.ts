@@ -1,0 +1,61 @@
+// Runs on a thread of its own: see pdfs.ts.
+import {
+  ParseSpeeds,
+  PDFArray,
+  type PDFContext,
+  PDFDict,
+  PDFDocument,
+  PDFInvalidObject,
+  PDFName,
+  type PDFObject,
+  PDFRef,
+  PDFStream,
+} from '@cantoo/pdf-lib';
+import type { ErrorCode } from '@pesantren/contract';
+import { parentPort, workerData } from 'node:worker_threads';
+
+/** XMP packets and an editor's private data, which the document, a page or a picture may carry. */
+const METADATA_KEYS = [PDFName.of('Metadata'), PDFName.of('PieceInfo')];
+const SIGNED_BYTES = PDFName.of('ByteRange');
+
+function partsOf(context: PDFContext, object: PDFObject | undefined): (PDFObject | undefined)[] {
+  if (object instanceof PDFRef) return [context.lookup(object)];
+  if (object instanceof PDFStream) return [object.dict];
+  if (object instanceof PDFDict) return object.values();
+  return object instanceof PDFArray ? object.asArray() : [];
+}
+
+function objectsInUse(context: PDFContext): Set<PDFObject | undefined> {
+  const used = new Set([context.trailerInfo.Root, context.trailerInfo.ID]);
+  for (const object of used) for (const part of partsOf(context, object)) used.add(part);
+  return used;
+}
+
+async function withoutMetadata(upload: Uint8Array): Promise<Uint8Array | ErrorCode> {
+  const pdf = await PDFDocument.load(upload, {
+    ignoreEncryption: true,
+    updateMetadata: false,
+    parseSpeed: ParseSpeeds.Fastest,
+  });
+  const { context } = pdf;
+  const dictionaries = [...objectsInUse(context)].filter((object) => object instanceof PDFDict);
+  // Saving would break a signature or the encryption.
+  if (pdf.isEncrypted || dictionaries.some((dictionary) => dictionary.has(SIGNED_BYTES))) return upload;
+
+  const removed = METADATA_KEYS.flatMap((key) => dictionaries.filter((dictionary) => dictionary.delete(key)));
+  if (!removed.length && !context.trailerInfo.Info) return upload;
+  delete context.trailerInfo.Info;
+
+  // pdf-lib saves every object that it has read, also those that nothing refers to any more.
+  const used = objectsInUse(context);
+  for (const [reference, object] of context.enumerateIndirectObjects()) {
+    // What it refers to is unknown, so pages could be lost.
+    if (object instanceof PDFInvalidObject) return 'not_a_pdf';
+    if (!used.has(reference)) context.delete(reference);
+  }
+  return pdf.save({ addDefaultPage: false, updateFieldAppearances: false, objectsPerTick: Infinity });
+}
+
+void withoutMetadata(workerData as Uint8Array)
+  .catch((): ErrorCode => 'not_a_pdf')
+  .then((answer) => parentPort?.postMessage(answer));
