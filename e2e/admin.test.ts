@@ -9,7 +9,17 @@ async function openOffice(path) {
 }
 
 test('an admin adds and edits a student, reads that in the audit log, and moves classes up', async () => {
-  const { office, admin } = await openOffice('work');
+  const { office, admin, studentId } = await openOffice('work');
+  await admin.setTuitionRate({ studentId, amount: 250_000 });
+  await admin.addRecitation({
+    studentId,
+    surah: 2,
+    fromVerse: 1,
+    toVerse: 5,
+    grade: 'repeat',
+    date: '2027-01-19',
+  });
+  await admin.saveGrades({ term: '2026/2027-1', subject: 'Fikih', scores: [{ studentId, score: 85.5 }] });
   await office.tap('Data santri', 'Tambah santri');
   await office.fill({ 'Nama lengkap': 'Zaid Ma’ruf', 'Nomor induk': '0024017', Kelas: 'IX-A' });
   await office.tap('Simpan');
@@ -17,6 +27,12 @@ test('an admin adds and edits a student, reads that in the audit log, and moves 
   await office.fill({ 'Nomor induk': '00123' });
   await office.tap('Simpan', 'Zaid Ma’ruf', 'Ubah data atau status', 'Cuti', 'Simpan', 'Riwayat perubahan');
   await office.see('Santri: ditambahkan', /dari: Aktif · menjadi: Cuti/);
+  await office.tap(/^Zaid Ma’ruf\s+×/);
+  await office.see(
+    /jumlah: Rp250\.000/,
+    /surah: Al-Baqarah .* jenis: Hafalan baru · tanggal: 19 Januari 2027 · status: Ulang/,
+    /semester: 2026\/2027 Ganjil .*menjadi: 85,5/,
+  );
   await office.tap('Pilih pengguna', 'Ustadz Hasan');
   await office.see('Tidak ada catatan');
 

@@ -58,7 +58,7 @@ test('the desk pays out a withdrawal, undoes a mistaken spend and freezes the ac
   await desk.screenshot('desk-withdrawals');
   await sign(desk, 'Pay out');
 
-  await desk.tap('Back', 'A student’s bills and balances', 'Ahmad Fauzan', 'Pocket money');
+  await desk.tap('Back', 'Bills and balances', 'Ahmad Fauzan', 'Pocket money');
   await sign(desk, 'Add spending', { Amount: '15.000', 'What for': 'Kantin' });
   await desk.see('Rp55.000', '−Rp15.000');
   await sign(desk, 'Reverse', { Reason: 'Wrong student' });
@@ -78,14 +78,18 @@ test('an admin sets the bank account and one student’s rate, then previews, ge
   await office.see('007 123');
   await office.screenshot('desk-destinations');
 
-  await office.tap('Back', 'Monthly bills', 'Own tuition rates', 'Add', /^Student/, 'Ahmad Fauzan');
+  await office.tap('Back', 'Monthly bills', 'Special tuition rates', 'Add', /^Student/, 'Ahmad Fauzan');
   await office.fill({ 'Tuition per month': '200.000' });
   await office.screenshot('desk-rate');
   await office.tap('Save');
   await office.see('Rp200.000');
-  await office.tap('Back', 'Next month');
+  await office.tap('Back');
+  await office.see('27 January 2027');
+  await office.tap('Previous month');
+  await office.see('10 December 2026', /in arrears at once/);
+  await office.tap('Next month', 'Next month');
   await office.fill({ 'Tuition per student': '500000' });
-  await office.see('2 bills · Rp700.000', '1 at their own rate');
+  await office.see('2 bills · Rp700.000', '1 at a special rate');
   await office.screenshot('desk-billing');
   await office.tap('Generate bills', 'Yes, generate');
   await office.see('2 already billed');
@@ -93,6 +97,6 @@ test('an admin sets the bank account and one student’s rate, then previews, ge
     amount: 200_000,
     dueDate: '2027-02-10',
   });
-  await office.tap('Void this month’s bills', 'Yes, cancel');
+  await office.tap('Void the bills for February 2027', 'Yes, cancel');
   await office.see('2 bills voided');
 });

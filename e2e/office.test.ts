@@ -28,7 +28,10 @@ async function rosteredSchool() {
 test('an admin previews a roster, is told what is wrong, stores it and exports it', async () => {
   const school = await servedSchool();
   const admin = await school.addUser({ roles: ['admin'] });
-  const phone = await openPhone(school, { user: admin, path: 'office/links' });
+  const phone = await openPhone(school, { user: admin, path: 'work' });
+  await phone.tap('Absensi');
+  await phone.see('Belum ada kelas', 'Impor santri');
+  await phone.tap('Kembali', 'Kode dan wali');
   await phone.see('Belum ada santri');
   await phone.tap('Impor santri');
   await pickFile(phone, 'Pilih berkas', typedFile('kelas.csv', 'Nama,Kelas\nUmar,VII'));
@@ -154,7 +157,9 @@ test("an admin publishes a class's cards, sees the run finish, and uploads a PDF
   await phone.select('Semester', '2026/2027 Ganjil');
   await phone.select('Kelas', 'VIII-A');
   await phone.see('VIII-A · 3 nilai · tanpa catatan');
-  await phone.tap('Terbitkan kelas VIII-A', 'Terbitkan');
+  await phone.tap('Terbitkan kelas VIII-A');
+  await phone.see(/^Ada santri yang belum punya nilai/);
+  await phone.tap('Terbitkan');
   await phone.see('Selesai: 4 dari 4', '3 terbit', '1 tanpa data');
   await expect.poll(() => phone.text('Terbit').count()).toBe(3);
   await review(phone, 'publishing');

@@ -99,7 +99,7 @@ test("a teacher's scores and activities reach the profile, and the journal and n
   await phone.see('Belum ada catatan pembinaan');
   await phone.screenshot('staff-mentoring-empty');
 
-  await phone.tap('Kembali', 'Rekam jejak santri', 'Ahmad Fauzan', /^Kegiatan/);
+  await phone.tap('Kembali', 'Profil santri', 'Ahmad Fauzan', /^Kegiatan/);
   await phone.see('Latihan panahan');
 });
 
@@ -121,19 +121,23 @@ test('the desk files, rejects and approves permits, and the gate checks out and 
   await desk.fill({ 'Alasan penolakan': 'Pekan ujian' });
   await desk.tap('Tolak izin', 'Buat izin');
   await chooseAhmad(desk);
-  await desk.fill({ Alasan: 'Periksa gigi', Penjemput: 'Ayah' });
+  await desk.fill({ Keperluan: 'Periksa gigi', 'Dijemput oleh': 'Ayah' });
   await desk.screenshot('staff-permit-form');
   await desk.tap('Simpan');
   await desk.see('Periksa gigi');
   await inspect(desk, 'permit-desk');
+  // While the list is slow to follow, the card must not offer the step again.
+  await desk.page.route(/stage=waiting/, () => {});
   await desk.tap('Setujui');
+  await desk.see('Ahmad Fauzan · Disetujui', 'Periksa gigi');
+  await desk.seeNo('Setujui');
 
   await gate.tap('Catat keluar');
   await gate.see('Ahmad Fauzan · Di luar');
   school.clock.advance(DAY_MS + 8 * HOUR_MS);
   await school.runJobs();
-  await gate.tap(/^Lewat batas/);
-  await gate.see('Catat kembali');
+  await gate.tap('Belum kembali');
+  await gate.see('Catat kembali', /^Lewat batas \d/);
   await gate.seeNo('Periksa gigi');
   await gate.screenshot('staff-permit-gate');
   await gate.tap('Catat kembali');

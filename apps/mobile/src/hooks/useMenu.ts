@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ComponentType, createContext, useContext } from 'react';
 import type { TextKey } from '../locales/translate';
 
-export const toolGroups = ['admin', 'teaching', 'care', 'finance'] as const;
+/** A tool's order counts on across the groups, from 100 for the first: Home shows the lowest. */
+export const toolGroups = ['students', 'families', 'finance', 'school', 'teaching', 'care'] as const;
 
 export interface MenuEntry {
   label: TextKey;

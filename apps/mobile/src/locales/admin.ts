@@ -1,12 +1,16 @@
 import { records } from './records';
+import { staff } from './staff';
 import type { Wording } from './wording';
 
 export const admin = {
-  studentCount: ['{{count}} santri', '{{count}} student', '{{count}} students'],
-  otherFilter: ['Coba saringan lain.', 'Try another filter.'],
+  noClasses: ['Belum ada kelas', 'No classes yet'],
+  otherFilter: ['Coba filter lain.', 'Try another filter.'],
   setup: {
     title: ['Langkah awal', 'First steps'],
-    aim: ['Sampai wali dapat membaca kabar anaknya', 'Until guardians can read about their children'],
+    aim: [
+      'Persiapan agar wali dapat membaca kabar anaknya',
+      'Set up so that guardians can follow their children',
+    ],
     finished: ['Pesantren Anda siap', 'Your school is ready'],
     progress: ['{{done}} dari {{all}} langkah selesai', '{{done}} of {{all}} steps done'],
     next: ['Berikutnya: {{step}}', 'Next: {{step}}'],
@@ -38,7 +42,7 @@ export const admin = {
     zone: ['Zona waktu', 'Time zone'],
     clinicPhone: ['Telepon klinik', 'Clinic phone'],
     clinicPhoneHint: [
-      'Wali melihatnya di tab Kesehatan. Boleh kosong.',
+      'Wali melihatnya di tab Kesehatan. Boleh dikosongkan.',
       'Guardians see it on the Health tab. It may be left blank.',
     ],
     term: ['Semester berjalan', 'Current term'],
@@ -68,11 +72,11 @@ export const admin = {
   features: {
     title: ['Fitur', 'Features'],
     hint: [
-      'Fitur yang dimatikan langsung hilang dari semua HP, dan datanya tetap tersimpan. Administrasi dan Pengaturan selalu aktif.',
+      'Fitur yang dinonaktifkan langsung hilang dari semua HP, dan datanya tetap tersimpan. Administrasi dan Pengaturan selalu aktif.',
       'A feature that is turned off leaves every phone at once, and keeps its data. Administration and Settings are always on.',
     ],
     everyone: ['Semua peran', 'Every role'],
-    off: ['Mati', 'Off'],
+    off: ['Nonaktif', 'Off'],
     rolesOf: ['Atur peran untuk {{name}}', 'Choose roles for {{name}}'],
     onlyFor: ['Hanya untuk', 'Only for'],
     onlyForHint: [
@@ -86,10 +90,10 @@ export const admin = {
     },
     name: {
       ...records.section,
-      journals: ['Jurnal mengajar', 'Teaching journals'],
-      mentoring: ['Pembinaan', 'Mentoring'],
-      security: ['Buku gerbang', 'Gate log'],
-      library: ['Perpustakaan', 'Library'],
+      journals: staff.journal.title,
+      mentoring: staff.mentoring.title,
+      security: staff.gate.title,
+      library: staff.loan.title,
       bills: ['Tagihan', 'Bills'],
       wallet: ['Dompet', 'Wallet'],
       donations: ['Donasi', 'Donations'],
@@ -103,21 +107,20 @@ export const admin = {
     add: ['Tambah santri', 'Add a student'],
     edit: ['Ubah data atau status', 'Edit details or status'],
     importOrExport: ['Impor atau ekspor', 'Import or export'],
-    allClasses: ['Semua kelas', 'All classes'],
     empty: ['Belum ada santri', 'No students yet'],
     emptyText: [
-      'Impor dari berkas Excel atau CSV, atau tambahkan satu per satu.',
-      'Import an Excel or CSV file, or add them one by one.',
+      'Impor dari berkas Excel atau CSV, atau tambahkan satu per satu di Data santri.',
+      'Import an Excel or CSV file, or add them one by one under Students.',
     ],
     studentNo: ['Nomor induk', 'Student number'],
     nisn: ['NISN', 'NISN'],
+    name: ['Nama', 'Name'],
     class: ['Kelas', 'Class'],
     dorm: ['Asrama', 'Dorm'],
     halaqah: ['Halaqah', 'Halaqah'],
     status: ['Status', 'Status'],
     suggestions: ['Yang sudah ada', 'Existing names'],
     profile: ['Buka profil', 'Open the profile'],
-    guardians: ['Wali dan kode penghubung', 'Guardians and link code'],
     account: ['Akun milik santri', 'Student’s own account'],
     noAccount: [
       'Belum ada. Tambahkan penggunanya, lalu pilih santri ini.',
@@ -130,7 +133,6 @@ export const admin = {
       'Terbitkan rapor lebih dulu. Lalu mulai dari kelas tertinggi: luluskan, kemudian naikkan kelas di bawahnya.',
       'Publish the report cards first. Then start at the top: graduate the highest class, and move up the one below.',
     ],
-    empty: ['Belum ada kelas', 'No classes yet'],
     to: ['Kelas tujuan', 'New class'],
     move: ['Naikkan', 'Move up'],
     moved: [

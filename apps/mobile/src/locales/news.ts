@@ -27,6 +27,7 @@ export const news = {
     'Goes to every reader’s inbox. Phones do not ring while the app is closed.',
   ],
   publish: ['Terbitkan', 'Publish'],
+  published: ['Sudah terbit di tab Berita', 'Published on the News tab'],
   withdraw: ['Tarik tulisan', 'Withdraw'],
   withdrawQuestion: ['Tarik tulisan ini?', 'Withdraw this item?'],
   withdrawEffect: [

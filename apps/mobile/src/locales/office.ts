@@ -67,18 +67,7 @@ const remark = {
 export const office = {
   term: ['Semester', 'Term'],
   allClasses: ['Semua kelas', 'All classes'],
-  download: ['Unduh Excel', 'Download for Excel'],
-  noStudents: ['Belum ada santri', 'No students yet'],
-  importFirst: ['Impor daftar santri terlebih dahulu.', 'Import the roster first.'],
-  field: {
-    studentNo: ['NIS', 'Number'],
-    nisn: ['NISN', 'NISN'],
-    name: ['Nama', 'Name'],
-    class: ['Kelas', 'Class'],
-    dorm: ['Asrama', 'Dorm'],
-    halaqah: ['Halaqah', 'Halaqah'],
-    status: ['Status', 'Status'],
-  },
+  download: ['Unduh Excel', 'Export to Excel'],
   remark,
   import: {
     chooseFile: ['Pilih berkas', 'Choose a file'],
@@ -101,7 +90,7 @@ export const office = {
       '{{added}} new, {{changed}} changed, {{unchanged}} unchanged',
     ],
     usedNisn: [
-      'Berkas ini tidak memuat NIS, jadi NISN dipakai sebagai nomor santri.',
+      'Berkas ini tidak memuat NIS, jadi NISN dipakai sebagai nomor induk.',
       'This file has no student numbers, so the NISN is used.',
     ],
     ignoredColumns: ['Kolom yang tidak dipakai: {{columns}}', 'Columns not used: {{columns}}'],
@@ -209,7 +198,7 @@ export const office = {
     lifted: ['Blokir sudah dibuka', 'The block was lifted'],
     unblockAccount: ['Buka blokir akun', 'Unblock an account'],
     unblockText: [
-      'Akun yang sepuluh kali salah memasukkan kode diblokir selama 24 jam. Blokir pada nomor santri dibuka di halaman santri itu.',
+      'Akun yang sepuluh kali salah memasukkan kode diblokir selama 24 jam. Blokir pada nomor induk dibuka di halaman santri itu.',
       'An account that enters ten wrong codes is blocked for 24 hours. A block on a student’s number is lifted on that student’s page.',
     ],
     guardianPhone: ['Nomor HP wali', 'Guardian’s phone number'],
@@ -229,6 +218,10 @@ export const office = {
     replaceEffect: [
       'Rapor {{term}} yang sudah terbit diganti, dan wali melihatnya sebagai revisi.',
       'The published report for {{term}} is replaced, and guardians see it as a revision.',
+    ],
+    gradesMissing: [
+      'Ada santri yang belum punya nilai pada semester ini.',
+      'Some students have no grades for this term.',
     ],
     runEffect: [
       'Rapor yang isinya berubah terbit sebagai revisi. PDF unggahan tidak diganti.',

@@ -15,9 +15,12 @@ export const selection = {
   applicants: ['Pendaftar', 'Applicants'],
   applicantCount: ['{{count}} pendaftar', '{{count}} applicant', '{{count}} applicants'],
   search: ['Cari nama calon santri', 'Search by the child’s name'],
-  status: ['Status', 'Status'],
   noApplicants: ['Belum ada pendaftar', 'No applicants yet'],
   guardian: ['Didaftarkan oleh', 'Applied by'],
+  awaitsFee: [
+    'Seleksi dapat dimulai setelah biaya pendaftaran lunas.',
+    'Selection can start once the registration fee is paid.',
+  ],
   decide: {
     in_selection: ['Seleksi', 'Start selection'],
     accepted: ['Terima', 'Accept'],

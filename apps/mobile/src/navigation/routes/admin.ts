@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
@@ -8,7 +7,6 @@ import ToggleRightIcon from 'lucide-react-native/icons/toggle-right';
 import UserCogIcon from 'lucide-react-native/icons/user-cog';
 import UserXIcon from 'lucide-react-native/icons/user-x';
 import UsersIcon from 'lucide-react-native/icons/users';
-import type { TextKey } from '../../locales/translate';
 import { AuditTrailScreen } from '../../screens/admin/AuditTrailScreen';
 import { DeletionRequestsScreen, DeletionsDueCard } from '../../screens/admin/DeletionRequestsScreen';
 import { FeaturesScreen } from '../../screens/admin/FeaturesScreen';
@@ -36,9 +34,6 @@ import type { RouteTable } from '../route';
 
 const roles = ['admin'] as const;
 
-const tool = (label: TextKey, icon: LucideIcon, order: number) =>
-  ({ group: 'admin', label, icon, order }) as const;
-
 export const adminRoutes = {
   News: {
     screen: NewsScreen,
@@ -52,7 +47,7 @@ export const adminRoutes = {
     screen: WriteAnnouncementScreen,
     roles,
     feature: 'news',
-    tool: tool('news.write', MegaphoneIcon, 45),
+    tool: { group: 'families', label: 'news.write', icon: MegaphoneIcon, order: 200 },
   },
 
   Settings: { screen: SettingsScreen, path: 'settings' },
@@ -64,7 +59,7 @@ export const adminRoutes = {
     screen: RosterScreen,
     path: 'admin/students',
     roles,
-    tool: tool('admin.roster.title', UsersIcon, 5),
+    tool: { group: 'students', label: 'admin.roster.title', icon: UsersIcon, order: 100 },
   },
   RosterEntry: { screen: RosterEntryScreen, path: 'admin/students/:studentId', roles },
   RosterEntryForm: { screen: RosterEntryFormScreen, roles },
@@ -72,14 +67,14 @@ export const adminRoutes = {
     screen: YearEndScreen,
     path: 'admin/year-end',
     roles,
-    tool: tool('admin.yearEnd.title', GraduationCapIcon, 100),
+    tool: { group: 'students', label: 'admin.yearEnd.title', icon: GraduationCapIcon, order: 140 },
   },
 
   Users: {
     screen: UsersScreen,
     path: 'admin/users',
     roles,
-    tool: tool('admin.users.title', UserCogIcon, 35),
+    tool: { group: 'school', label: 'admin.users.title', icon: UserCogIcon, order: 400 },
   },
   User: { screen: UserScreen, path: 'admin/users/:id', roles },
   UserForm: { screen: UserFormScreen, roles },
@@ -94,7 +89,7 @@ export const adminRoutes = {
     screen: SchoolSettingsScreen,
     path: 'admin/school',
     roles,
-    tool: tool('admin.school.title', SchoolIcon, 110),
+    tool: { group: 'school', label: 'admin.school.title', icon: SchoolIcon, order: 410 },
   },
   SchoolDetails: { screen: SchoolDetailsScreen, path: 'admin/school/details', roles },
   SchoolSubjects: { screen: SchoolSubjectsScreen, path: 'admin/school/subjects', roles },
@@ -103,14 +98,18 @@ export const adminRoutes = {
     screen: FeaturesScreen,
     path: 'admin/features',
     roles,
-    tool: tool('admin.features.title', ToggleRightIcon, 120),
+    tool: { group: 'school', label: 'admin.features.title', icon: ToggleRightIcon, order: 420 },
   },
-  AuditTrail: { screen: AuditTrailScreen, roles, tool: tool('audit.title', HistoryIcon, 130) },
+  AuditTrail: {
+    screen: AuditTrailScreen,
+    roles,
+    tool: { group: 'school', label: 'audit.title', icon: HistoryIcon, order: 430 },
+  },
   DeletionRequests: {
     screen: DeletionRequestsScreen,
     path: 'admin/deletions',
     roles,
-    tool: tool('admin.deletion.title', UserXIcon, 140),
+    tool: { group: 'school', label: 'admin.deletion.title', icon: UserXIcon, order: 440 },
     homeCard: { component: DeletionsDueCard, order: -90 },
   },
 } satisfies RouteTable;

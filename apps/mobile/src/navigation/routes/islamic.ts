@@ -57,14 +57,14 @@ export const islamicRoutes = {
     screen: QuestionInboxScreen,
     path: 'islamic/inbox',
     ...forTeachers,
-    tool: { label: 'islamic.questions.inbox', icon: MessagesSquareIcon, group: 'teaching', order: 70 },
+    tool: { group: 'teaching', label: 'islamic.questions.inbox', icon: MessagesSquareIcon, order: 580 },
   },
   AnswerQuestion: { screen: AnswerQuestionScreen, ...forTeachers },
   IslamicContent: {
     screen: IslamicContentScreen,
     path: 'islamic/content',
     ...forAdmins,
-    tool: { label: 'islamic.content', icon: MoonStarIcon, group: 'admin', order: 80 },
+    tool: { group: 'families', label: 'islamic.content', icon: MoonStarIcon, order: 240 },
   },
   IslamicSources: { screen: SourcesScreen, path: 'islamic/sources', feature },
 } satisfies RouteTable;

@@ -2,9 +2,9 @@ import { studentGrants } from '@pesantren/contract';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
-import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
 import LibraryIcon from 'lucide-react-native/icons/library';
+import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
@@ -23,7 +23,7 @@ import { LoanFormScreen, LoansScreen } from '../../screens/staff/LoanScreens';
 import { MentoringFormScreen, MentoringScreen } from '../../screens/staff/MentoringScreens';
 import { OutboxPrompt } from '../../screens/staff/OutboxPrompt';
 import { OutboxScreen } from '../../screens/staff/OutboxScreen';
-import { PermitDeskScreen } from '../../screens/staff/PermitDeskScreen';
+import { OverduePrompt, PermitDeskScreen } from '../../screens/staff/PermitDeskScreen';
 import { DeskPermitFormScreen, PermitRejectionScreen } from '../../screens/staff/PermitFormScreens';
 import { RecitationFormScreen } from '../../screens/staff/RecitationFormScreen';
 import { RecitationLogScreen } from '../../screens/staff/RecitationLogScreen';
@@ -42,14 +42,14 @@ export const staffRoutes = {
     ...writeAttendance,
     screen: RollScreen,
     path: 'staff/roll',
-    tool: { group: 'teaching', label: 'staff.roll.title', icon: ClipboardCheckIcon, order: 10 },
+    tool: { group: 'teaching', label: 'staff.roll.title', icon: ClipboardCheckIcon, order: 500 },
   },
 
   Reciters: {
     ...writeRecitation,
     screen: RecitersScreen,
     path: 'staff/recitations',
-    tool: { group: 'teaching', label: 'staff.recitation.title', icon: BookOpenIcon, order: 20 },
+    tool: { group: 'teaching', label: 'staff.recitation.title', icon: BookOpenIcon, order: 510 },
   },
   RecitationForm: { ...writeRecitation, screen: RecitationFormScreen },
   RecitationLog: { ...writeRecitation, screen: RecitationLogScreen },
@@ -59,14 +59,14 @@ export const staffRoutes = {
     ...writeAcademic,
     screen: ScoreSheetScreen,
     path: 'staff/scores',
-    tool: { group: 'teaching', label: 'staff.scores.title', icon: GraduationCapIcon, order: 30 },
+    tool: { group: 'teaching', label: 'staff.scores.title', icon: ListOrderedIcon, order: 550 },
   },
 
   GroupActivities: {
     ...writeActivities,
     screen: ActivitiesScreen,
     path: 'staff/activities',
-    tool: { group: 'teaching', label: 'staff.activity.title', icon: TentIcon, order: 40 },
+    tool: { group: 'teaching', label: 'staff.activity.title', icon: TentIcon, order: 530 },
   },
   NewActivity: { ...writeActivities, screen: NewActivityScreen },
   ActivityCorrection: { ...writeActivities, screen: ActivityCorrectionScreen },
@@ -75,7 +75,7 @@ export const staffRoutes = {
     ...writeJournal,
     screen: JournalScreen,
     path: 'staff/journal',
-    tool: { group: 'teaching', label: 'staff.journal.title', icon: NotebookPenIcon, order: 50 },
+    tool: { group: 'teaching', label: 'staff.journal.title', icon: NotebookPenIcon, order: 520 },
   },
   JournalForm: { ...writeJournal, screen: JournalFormScreen },
 
@@ -83,7 +83,7 @@ export const staffRoutes = {
     ...mentor,
     screen: MentoringScreen,
     path: 'staff/mentoring',
-    tool: { group: 'teaching', label: 'staff.mentoring.title', icon: HeartHandshakeIcon, order: 60 },
+    tool: { group: 'teaching', label: 'staff.mentoring.title', icon: HeartHandshakeIcon, order: 540 },
   },
   MentoringForm: { ...mentor, screen: MentoringFormScreen },
 
@@ -91,14 +91,15 @@ export const staffRoutes = {
     roles: ['teacher'],
     screen: StudentRecordsScreen,
     path: 'staff/students',
-    tool: { group: 'teaching', label: 'staff.studentRecords', icon: UsersIcon, order: 90 },
+    tool: { group: 'teaching', label: 'staff.studentRecords', icon: UsersIcon, order: 590 },
   },
 
   PermitDesk: {
     ...passGate,
     screen: PermitDeskScreen,
     path: 'staff/permits',
-    tool: { group: 'care', label: 'staff.permit.title', icon: DoorOpenIcon, order: 10 },
+    tool: { group: 'care', label: 'staff.permit.title', icon: DoorOpenIcon, order: 600 },
+    homeCard: { component: OverduePrompt, order: -95 },
   },
   DeskPermitForm: { ...decidePermit, screen: DeskPermitFormScreen },
   PermitRejection: { ...decidePermit, screen: PermitRejectionScreen },
@@ -107,7 +108,7 @@ export const staffRoutes = {
     ...writeHealth,
     screen: ClinicScreen,
     path: 'staff/clinic',
-    tool: { group: 'care', label: 'staff.clinic.title', icon: StethoscopeIcon, order: 20 },
+    tool: { group: 'care', label: 'staff.clinic.title', icon: StethoscopeIcon, order: 620 },
   },
   ClinicForm: { ...writeHealth, screen: ClinicFormScreen },
 
@@ -115,7 +116,7 @@ export const staffRoutes = {
     ...logGate,
     screen: GateLogScreen,
     path: 'staff/gate',
-    tool: { group: 'care', label: 'staff.gate.title', icon: ShieldCheckIcon, order: 30 },
+    tool: { group: 'care', label: 'staff.gate.title', icon: ShieldCheckIcon, order: 610 },
   },
   GateForm: { ...logGate, screen: GateFormScreen },
 
@@ -123,7 +124,7 @@ export const staffRoutes = {
     ...lend,
     screen: LoansScreen,
     path: 'staff/loans',
-    tool: { group: 'care', label: 'staff.loan.title', icon: LibraryIcon, order: 40 },
+    tool: { group: 'care', label: 'staff.loan.title', icon: LibraryIcon, order: 630 },
   },
   LoanForm: { ...lend, screen: LoanFormScreen },
 

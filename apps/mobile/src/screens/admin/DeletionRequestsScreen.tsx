@@ -3,17 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import UserXIcon from 'lucide-react-native/icons/user-x';
 import { Pill } from '../../components/Badges';
-import { Button } from '../../components/Button';
 import { Card, Rows } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Inline } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
-import { useAction } from '../../hooks/useAction';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolZone, serverNow } from '../../services/clock';
-import { askToConfirm, showToast } from '../../stores/overlays';
 import { dotted, phoneText } from '../../utils/recordText';
 import { dateText, inlineMomentText } from '../../utils/timeText';
 import { nameOfUser } from './words';
@@ -47,17 +45,7 @@ export function DeletionsDueCard() {
 function RequestCard({ request }: { request: DeletionRequest }) {
   const navigation = useNavigation();
   const { id } = request;
-  const complete = useAction(async () => {
-    const question = {
-      title: t('admin.deletion.question', { name: nameOfUser(request) }),
-      text: t('admin.deletion.effect'),
-      confirmLabel: t('admin.deletion.complete'),
-      isDestructive: true,
-    };
-    if (!(await askToConfirm(question))) return;
-    await api.completeDeletion({ id });
-    showToast(t('admin.deletion.completed'));
-  });
+
   return (
     <Card>
       <Inline>
@@ -71,12 +59,12 @@ function RequestCard({ request }: { request: DeletionRequest }) {
         )}
         onPress={() => navigation.navigate('User', { id })}
       />
-      <Button
-        kind="danger"
-        isSmall
+      <DestructiveButton
         label={t('admin.deletion.complete')}
-        isBusy={complete.isBusy}
-        onPress={complete.run}
+        question={t('admin.deletion.question', { name: nameOfUser(request) })}
+        effect={t('admin.deletion.effect')}
+        act={() => api.completeDeletion({ id })}
+        doneText={t('admin.deletion.completed')}
       />
     </Card>
   );

@@ -43,26 +43,34 @@ function RolesSheet({ featureKey, onClose }: { featureKey: FeatureKey; onClose: 
 
 function FeatureSwitch({ featureKey, onRoles }: { featureKey: FeatureKey; onRoles: () => void }) {
   const flag = useMe().flags[featureKey] ?? openToAll;
-  const toggle = useAction((enabled: boolean) => api.setFlag({ key: featureKey, enabled }));
+  // Shown until the server's flags agree, or on a slow connection the switch stands still for two round trips.
+  const [wanted, setWanted] = useState<boolean>();
+  if (wanted === flag.enabled) setWanted(undefined);
+  const isOn = wanted ?? flag.enabled;
+  const saving = useAction((enabled: boolean) => api.setFlag({ key: featureKey, enabled }));
+
+  async function toggle(enabled: boolean) {
+    setWanted(enabled);
+    if (!(await saving.run(enabled))) setWanted(undefined);
+  }
+
   const name = featureName(featureKey);
   return (
     <Inline gap="xs">
       <Stack fills>
         <SwitchRow
           label={name}
-          caption={
-            flag.enabled ? rolesText(flag.roles) || t('admin.features.everyone') : t('admin.features.off')
-          }
-          value={flag.enabled}
-          disabled={toggle.isBusy}
-          onChange={toggle.run}
+          caption={isOn ? rolesText(flag.roles) || t('admin.features.everyone') : t('admin.features.off')}
+          value={isOn}
+          disabled={saving.isBusy}
+          onChange={toggle}
         />
       </Stack>
       <IconButton
         look="plain"
         icon={UsersIcon}
         label={t('admin.features.rolesOf', { name })}
-        disabled={!flag.enabled}
+        disabled={!isOn || !flag.enabled}
         onPress={onRoles}
       />
     </Inline>

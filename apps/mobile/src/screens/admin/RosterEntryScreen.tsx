@@ -43,7 +43,7 @@ export function RosterEntryScreen({ studentId }: { studentId: string }) {
             />
             <Row
               icon={LinkIcon}
-              title={t('admin.roster.guardians')}
+              title={t('office.links.title')}
               onPress={() => navigation.navigate('StudentLinks', { studentId })}
             />
             <Row

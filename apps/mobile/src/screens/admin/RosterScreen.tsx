@@ -11,9 +11,10 @@ import { Inline } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { TabStrip } from '../../components/TabStrip';
-import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
 import { useListSearch } from '../../hooks/useListSearch';
+import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
+import { useClassPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
 import { statusChoices } from './words';
@@ -42,8 +43,8 @@ export function RosterRow({ student }: { student: Student }) {
 export function RosterScreen() {
   const navigation = useNavigation();
   const [status, setStatus] = useState<StudentStatus | ''>('');
-  const [inClass, setClass] = useState('');
-  const openImport = () => navigation.navigate('RosterImport');
+  const { inClass, classPicker } = useClassPicker();
+  const noStudents = useNoStudents();
   const {
     search,
     header: searchBox,
@@ -51,20 +52,14 @@ export function RosterScreen() {
   } = useListSearch(
     status || inClass
       ? { icon: UsersIcon, tone: 'neutral', title: t('common.noStudentFound'), text: t('admin.otherFilter') }
-      : {
-          icon: UsersIcon,
-          title: t('admin.roster.empty'),
-          text: t('admin.roster.emptyText'),
-          action: { label: t('admin.setup.step.roster'), onPress: openImport },
-        },
+      : noStudents,
   );
   const students = usePages('searchDirectory', {
     search,
     status: status || undefined,
-    class: inClass || undefined,
+    class: inClass,
     limit: 60,
   });
-  const classes = useGroupsOfKind('class');
 
   return (
     <ListScreen
@@ -74,7 +69,7 @@ export function RosterScreen() {
           <IconButton
             icon={FileSpreadsheetIcon}
             label={t('admin.roster.importOrExport')}
-            onPress={openImport}
+            onPress={() => navigation.navigate('RosterImport')}
           />
           <IconButton
             icon={PlusIcon}
@@ -93,12 +88,7 @@ export function RosterScreen() {
       header={
         <>
           {searchBox}
-          <Select
-            label={t('admin.roster.class')}
-            choices={[{ value: '', label: t('admin.roster.allClasses') }, ...classes.choices]}
-            value={inClass}
-            onChange={setClass}
-          />
+          <Select {...classPicker} />
         </>
       }
       pages={students}

@@ -2,8 +2,8 @@ import { endpoints, type ManagedUser, type Student } from '@pesantren/contract';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { Rows, Section } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { SubmitButton } from '../../components/form/FormScreen';
 import { Labelled } from '../../components/form/Labelled';
 import { TextField } from '../../components/form/TextFields';
@@ -85,19 +85,13 @@ export function SignInHelp({ user }: { user: ManagedUser }) {
 
 /** Makes the account a student's own, or undoes that. */
 export function StudentBinding({ user }: { user: ManagedUser }) {
-  const bind = useAction(async (student: Student | null) => {
-    const question = student
-      ? {
-          title: t('admin.users.bindQuestion', { name: student.name }),
-          text: t('admin.users.bindEffect'),
-          confirmLabel: t('admin.users.bind'),
-        }
-      : {
-          title: t('admin.users.unbindQuestion'),
-          confirmLabel: t('admin.users.unbind'),
-          isDestructive: true,
-        };
-    if (await askToConfirm(question)) await api.updateUser({ id: user.id, studentId: student?.id ?? null });
+  const bind = useAction(async (student: Student) => {
+    const question = {
+      title: t('admin.users.bindQuestion', { name: student.name }),
+      text: t('admin.users.bindEffect'),
+      confirmLabel: t('admin.users.bind'),
+    };
+    if (await askToConfirm(question)) await api.updateUser({ id: user.id, studentId: student.id });
   });
   return (
     <Section title={t('admin.roster.account')}>
@@ -106,12 +100,10 @@ export function StudentBinding({ user }: { user: ManagedUser }) {
           <Rows>
             <RosterRow student={user.student} />
           </Rows>
-          <Button
-            kind="danger"
-            isSmall
+          <DestructiveButton
             label={t('admin.users.unbind')}
-            isBusy={bind.isBusy}
-            onPress={() => bind.run(null)}
+            question={t('admin.users.unbindQuestion')}
+            act={() => api.updateUser({ id: user.id, studentId: null })}
           />
         </>
       ) : (

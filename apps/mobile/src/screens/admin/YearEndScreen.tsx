@@ -5,18 +5,19 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { SubmitButton } from '../../components/form/FormScreen';
+import { GroupNameField } from '../../components/form/GroupFields';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/useAction';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
+import { useNoGroups } from '../../hooks/useNoStudents';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { codeOf } from '../../services/callError';
 import { askToConfirm, showToast } from '../../stores/overlays';
 import { dotted } from '../../utils/recordText';
-import { GroupNameField } from '../../components/form/GroupFields';
-import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
 
 interface SheetProps {
   name: string;
@@ -63,7 +64,7 @@ function ClassSheet({ name, size: count, onClose }: SheetProps) {
   });
 
   return (
-    <Sheet title={dotted(name, t('admin.studentCount', { count }))} onClose={onClose}>
+    <Sheet title={dotted(name, t('staff.studentCount', { count }))} onClose={onClose}>
       <GroupNameField form={form} name="to" kind="class" label={t('admin.yearEnd.to')} />
       <SubmitButton form={form} label={t('admin.yearEnd.move')} />
       <Button
@@ -89,11 +90,11 @@ export function YearEndScreen() {
           <Row
             icon={UsersIcon}
             title={name}
-            caption={t('admin.studentCount', { count: size })}
+            caption={t('staff.studentCount', { count: size })}
             onPress={() => setChosen({ name, size })}
           />
         )}
-        empty={{ icon: UsersIcon, title: t('admin.yearEnd.empty'), text: t('admin.users.noGroups') }}
+        empty={useNoGroups()}
       />
       {chosen && <ClassSheet {...chosen} onClose={() => setChosen(undefined)} />}
     </>

@@ -5,42 +5,36 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
-import { Stack } from '../../components/Layout';
+import { DestructiveButton } from '../../components/DestructiveButton';
+import { Grid, Stack } from '../../components/Layout';
 import { LoadedScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useAction } from '../../hooks/useAction';
 import { useIsAdmin } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { askToConfirm, showToast } from '../../stores/overlays';
 import { dotted } from '../../utils/recordText';
 import { inlineMomentText, momentText, weekdayDateText } from '../../utils/timeText';
 import { useAnnouncement } from './feed';
 
 function EditorsButtons({ item }: { item: Announcement }) {
   const navigation = useNavigation();
-  const withdraw = useAction(async () => {
-    const question = {
-      title: t('news.withdrawQuestion'),
-      text: t('news.withdrawEffect'),
-      confirmLabel: t('news.withdraw'),
-      isDestructive: true,
-    };
-    if (!(await askToConfirm(question))) return;
-    await api.withdrawAnnouncement({ id: item.id });
-    showToast(t('news.withdrawn'));
-    navigation.goBack();
-  });
   return (
-    <>
+    <Grid>
+      <DestructiveButton
+        label={t('news.withdraw')}
+        question={t('news.withdrawQuestion')}
+        effect={t('news.withdrawEffect')}
+        act={() => api.withdrawAnnouncement({ id: item.id }).then(() => navigation.goBack())}
+        doneText={t('news.withdrawn')}
+      />
       <Button
         kind="outline"
+        isSmall
         icon={PencilIcon}
         label={t('common.edit')}
         onPress={() => navigation.navigate('WriteAnnouncement', { item })}
       />
-      <Button kind="danger" label={t('news.withdraw')} isBusy={withdraw.isBusy} onPress={withdraw.run} />
-    </>
+    </Grid>
   );
 }
 

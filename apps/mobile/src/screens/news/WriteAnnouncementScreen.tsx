@@ -25,6 +25,7 @@ export function WriteAnnouncementScreen({ item }: { item?: Announcement }) {
       title={t(item ? 'news.edit' : 'news.write')}
       form={form}
       submitLabel={t(item ? 'common.save' : 'news.publish')}
+      doneText={t(item ? 'common.saved' : 'news.published')}
     >
       <ChoiceField
         form={form}

@@ -1,10 +1,11 @@
 import type { GradeImport } from '@pesantren/contract';
 import { Labelled } from '../../components/form/Labelled';
+import { Select } from '../../components/inputs/Select';
 import type { RowProps } from '../../components/Row';
+import { useTermPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { scoreText, termText } from '../../utils/recordText';
-import { useTermPicker } from './choices';
 import { ImportFlow } from './ImportFlow';
 import type { PreviewedImport } from './ImportPreview';
 import { SampleSheet } from './SampleSheet';
@@ -37,7 +38,9 @@ export function GradeImportScreen() {
 
   return (
     <ImportFlow title={t('office.grades.title')} target={termText(term)} send={send}>
-      <Labelled label={t('office.term')}>{termPicker}</Labelled>
+      <Labelled label={t('office.term')}>
+        <Select {...termPicker} />
+      </Labelled>
       <SampleSheet title={t('office.grades.fileTitle')} text={t('office.grades.fileText')} rows={SAMPLE} />
       <SpreadsheetDownload
         title={t('office.grades.exportTitle')}

@@ -8,16 +8,17 @@ import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
+import { Select } from '../../components/inputs/Select';
 import { ListScreen } from '../../components/ListScreen';
 import { Fact, Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
+import { useClassPicker, useTermPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { dotted, termText } from '../../utils/recordText';
-import { useClassPicker, useTermPicker } from './choices';
-import { useNoStudents } from './useNoStudents';
 
 const EXCERPT_LENGTH = 90;
 
@@ -35,8 +36,8 @@ export function HomeroomNotesScreen() {
       empty={useNoStudents()}
       header={
         <>
-          {termPicker}
-          {classPicker}
+          <Select {...termPicker} />
+          <Select {...classPicker} />
         </>
       }
       renderItem={(student) => (

@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { IconButton } from '../../components/IconButton';
+import { Select } from '../../components/inputs/Select';
 import { Checkbox } from '../../components/inputs/Toggles';
 import { Inline, Stack } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
@@ -22,13 +23,13 @@ import { Text } from '../../components/Text';
 import type { TopBarProps } from '../../components/TopBar';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useListSearch } from '../../hooks/useListSearch';
+import { useNoStudents } from '../../hooks/useNoStudents';
 import { type ItemOf, usePages } from '../../hooks/usePages';
+import { useClassPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { dotted } from '../../utils/recordText';
-import { useClassPicker } from './choices';
 import { fileNameOf } from './fileName';
-import { useNoStudents } from './useNoStudents';
 
 const views = ['classes', 'unlinked', 'everyone'] as const;
 
@@ -104,7 +105,7 @@ function StudentsByLink({ withoutGuardian, ...topBar }: TopBarProps & { withoutG
       header={
         <>
           {header}
-          {classPicker}
+          <Select {...classPicker} />
         </>
       }
       empty={empty}

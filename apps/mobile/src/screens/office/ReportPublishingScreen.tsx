@@ -1,21 +1,22 @@
 import type { CardStatus, Student } from '@pesantren/contract';
 import { useState } from 'react';
 import { Pill } from '../../components/Badges';
+import { Select } from '../../components/inputs/Select';
 import { ListScreen } from '../../components/ListScreen';
 import { PdfScreen } from '../../components/pdf/PdfScreen';
 import { Row } from '../../components/Row';
 import { StepButton } from '../../components/StepButton';
 import { useListSearch } from '../../hooks/useListSearch';
+import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
+import { useClassPicker, useTermPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { askToConfirm } from '../../stores/overlays';
 import { dotted, termText } from '../../utils/recordText';
 import { CardActions } from './CardActions';
-import { useClassPicker, useTermPicker } from './choices';
 import { fileNameOf } from './fileName';
 import { RunProgress } from './RunProgress';
-import { useNoStudents } from './useNoStudents';
 
 function CardPill({ report }: Pick<CardStatus, 'report'>) {
   if (!report) return <Pill tone="neutral" label={t('office.cards.notPublished')} />;
@@ -40,7 +41,9 @@ export function ReportPublishingScreen() {
   const label = inClass ? t('office.cards.publishClass', { name: inClass }) : t('office.cards.publishAll');
 
   async function publishAll() {
-    const text = `${t('office.cards.publishEffect', { term: termText(term) })} ${t('office.cards.runEffect')}`;
+    const lacksGrades = cards.data?.some(({ grades }) => !grades);
+    const effect = `${t('office.cards.publishEffect', { term: termText(term) })} ${t('office.cards.runEffect')}`;
+    const text = lacksGrades ? `${t('office.cards.gradesMissing')}\n\n${effect}` : effect;
     if (await askToConfirm({ title: `${label}?`, text, confirmLabel: t('office.cards.publish') }))
       await api.startReportRun({ term, class: inClass });
     return undefined;
@@ -54,8 +57,8 @@ export function ReportPublishingScreen() {
         empty={empty}
         header={
           <>
-            {termPicker}
-            {classPicker}
+            <Select {...termPicker} />
+            <Select {...classPicker} />
             <RunProgress term={term} />
             {header}
           </>

@@ -31,7 +31,7 @@ async function sendRoster(file: Uint8Array, dryRun: boolean): Promise<PreviewedI
       caption: changes
         .map(
           ({ field, from, to }) =>
-            `${t(`office.field.${field}`)}: ${valueText(field, from)} → ${valueText(field, to)}`,
+            `${t(`admin.roster.${field}`)}: ${valueText(field, from)} → ${valueText(field, to)}`,
         )
         .join('\n'),
     })),

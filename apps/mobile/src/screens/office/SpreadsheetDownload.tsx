@@ -1,11 +1,12 @@
 import DownloadIcon from 'lucide-react-native/icons/download';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Select } from '../../components/inputs/Select';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { useClassPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { shareFile } from '../../services/shareFile';
-import { useClassPicker } from './choices';
 import { fileNameOf } from './fileName';
 
 interface Props {
@@ -24,7 +25,7 @@ export function SpreadsheetDownload({ title, text, name, download }: Props) {
     <Card>
       <Text variant="subtitle">{title}</Text>
       <Text color="inkSoft">{text}</Text>
-      {classPicker}
+      <Select {...classPicker} />
       <Button kind="outline" icon={DownloadIcon} label={t('office.download')} isBusy={isBusy} onPress={run} />
     </Card>
   );

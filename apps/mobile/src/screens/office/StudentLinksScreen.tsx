@@ -6,6 +6,7 @@ import { Monogram } from '../../components/Badges';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card, Section } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Inline, Stack } from '../../components/Layout';
 import { LoadedScreen } from '../../components/Screen';
 import { StepButton } from '../../components/StepButton';
@@ -14,7 +15,7 @@ import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { askToConfirm } from '../../stores/overlays';
-import { dotted } from '../../utils/recordText';
+import { dotted, phoneText } from '../../utils/recordText';
 import { inlineMomentText } from '../../utils/timeText';
 
 function CodeCard({ student, code }: StudentLinks) {
@@ -64,18 +65,6 @@ function CodeCard({ student, code }: StudentLinks) {
 }
 
 function LinkedGuardians({ student, guardians }: StudentLinks) {
-  async function unlink(userId: string, name: string) {
-    const question = {
-      title: t('office.links.unlinkQuestion', { name }),
-      text: t('office.links.unlinkEffect', { student: student.name }),
-      confirmLabel: t('office.links.unlink'),
-      isDestructive: true,
-    };
-    if (!(await askToConfirm(question))) return undefined;
-    await api.unlinkGuardian({ studentId: student.id, userId });
-    return t('office.links.unlinked');
-  }
-
   if (!guardians.length) return <Callout tone="waiting" text={t('office.links.noGuardian')} />;
   return guardians.map(({ userId, name, phone, relation, linkedAt }) => (
     <Card key={userId}>
@@ -84,12 +73,18 @@ function LinkedGuardians({ student, guardians }: StudentLinks) {
         <Stack fills gap="none">
           <Text variant="strong">{name}</Text>
           <Text variant="caption" selectable>
-            {dotted(t(`records.relation.${relation}`), phone)}
+            {dotted(t(`records.relation.${relation}`), phone && phoneText(phone))}
           </Text>
           <Text variant="caption">{t('office.links.linkedAt', { when: inlineMomentText(linkedAt) })}</Text>
         </Stack>
       </Inline>
-      <StepButton kind="danger" label={t('office.links.unlink')} take={() => unlink(userId, name)} />
+      <DestructiveButton
+        label={t('office.links.unlink')}
+        question={t('office.links.unlinkQuestion', { name })}
+        effect={t('office.links.unlinkEffect', { student: student.name })}
+        act={() => api.unlinkGuardian({ studentId: student.id, userId })}
+        doneText={t('office.links.unlinked')}
+      />
     </Card>
   ));
 }

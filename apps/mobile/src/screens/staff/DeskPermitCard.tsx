@@ -1,46 +1,40 @@
-import { canMovePermit, type DeskPermit, type PermitStage } from '@pesantren/contract';
+import { canMovePermit } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
-import { View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/Badges';
-import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Grid, Inline, Stack } from '../../components/Layout';
+import { Inline, Stack } from '../../components/Layout';
 import { PermitPill } from '../../components/RecordPills';
 import { Fact } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
 import { t } from '../../locales/translate';
-import { api } from '../../services/api';
-import { askToConfirm } from '../../stores/overlays';
+import { space } from '../../theme';
 import { dotted } from '../../utils/recordText';
-import { momentText } from '../../utils/timeText';
-import { StepButton } from '../../components/StepButton';
+import { durationText, momentText } from '../../utils/timeText';
+import { PermitSteps } from './PermitSteps';
 
-interface Props {
-  permit: DeskPermit;
-  stage: PermitStage;
-  /** False for the gate. */
-  decides: boolean;
+function Moment({ label, at }: { label: string; at: string }) {
+  return (
+    <Inline wraps gap="none" style={styles.moment}>
+      <Text variant="caption">{label}</Text>
+      <Text>{momentText(at)}</Text>
+    </Inline>
+  );
 }
 
-export function DeskPermitCard({ permit, stage, decides }: Props) {
+function Lateness({ deadline }: { deadline: string }) {
+  const duration = durationText(Date.parse(useNow()) - Date.parse(deadline));
+  return <Callout tone="bad" text={t('staff.permit.overdueBy', { duration })} />;
+}
+
+export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof PermitSteps>) {
   const navigation = useNavigation();
-  const { studentId, id, studentName, leftAt, returnedAt } = permit;
-
-  const moving = (move: typeof api.approvePermit) => async () => {
-    const { status } = await move({ studentId, id });
-    return dotted(studentName, t(`records.permit.${status}`));
-  };
-
-  async function cancel() {
-    const question = {
-      title: t('staff.permit.cancelQuestion', { name: studentName }),
-      confirmLabel: t('staff.permit.confirmCancel'),
-      isDestructive: true,
-    };
-    return (await askToConfirm(question)) ? moving(api.cancelPermit)() : undefined;
-  }
+  const { studentName, leftAt, returnedAt } = permit;
 
   return (
     <View role="group" aria-label={studentName}>
@@ -49,7 +43,7 @@ export function DeskPermitCard({ permit, stage, decides }: Props) {
           <Stack fills gap="none">
             <Text variant="subtitle">{studentName}</Text>
             <Text variant="caption">
-              {dotted(permit.studentClass, `${t('staff.permit.collectedBy')}: ${permit.collectedBy}`)}
+              {dotted(permit.studentClass, `${t('profile.permits.collectedBy')} ${permit.collectedBy}`)}
             </Text>
           </Stack>
           {decides && stage !== 'closed' ? (
@@ -65,38 +59,22 @@ export function DeskPermitCard({ permit, stage, decides }: Props) {
           )}
         </Inline>
         {permit.reason ? <Text>{permit.reason}</Text> : null}
-        <Grid>
-          <Fact
-            label={t(leftAt ? 'staff.permit.leftAt' : 'staff.permit.from')}
-            value={momentText(leftAt ?? permit.from)}
+        <Stack gap="xs">
+          <Moment
+            label={t(leftAt ? 'staff.permit.leftAt' : 'profile.permits.from')}
+            at={leftAt ?? permit.from}
           />
-          <Fact label={t('staff.permit.to')} value={momentText(permit.to)} />
-        </Grid>
-        {returnedAt && <Fact label={t('staff.permit.returnedAt')} value={momentText(returnedAt)} />}
+          <Moment label={t('profile.permits.to')} at={permit.to} />
+          {returnedAt && <Moment label={t('staff.permit.returnedAt')} at={returnedAt} />}
+        </Stack>
+        {stage === 'overdue' && <Lateness deadline={permit.to} />}
         {permit.decisionNote ? (
           <Fact label={t('staff.permit.rejection')} value={permit.decisionNote} />
         ) : null}
-        {stage === 'waiting' && (
-          <Grid>
-            <Button
-              kind="danger"
-              isSmall
-              label={t('staff.permit.reject')}
-              onPress={() => navigation.navigate('PermitRejection', permit)}
-            />
-            <StepButton label={t('staff.permit.approve')} take={moving(api.approvePermit)} />
-          </Grid>
-        )}
-        {stage === 'approved' && (
-          <Grid>
-            {decides && <StepButton kind="danger" label={t('staff.permit.cancel')} take={cancel} />}
-            <StepButton label={t('staff.permit.checkOut')} take={moving(api.checkOut)} />
-          </Grid>
-        )}
-        {permit.status === 'out' && (
-          <StepButton label={t('staff.permit.checkIn')} take={moving(api.checkIn)} />
-        )}
+        <PermitSteps key={permit.status} permit={permit} stage={stage} decides={decides} />
       </Card>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ moment: { justifyContent: 'space-between', columnGap: space.s } });

@@ -6,6 +6,7 @@ import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useNoGroups } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
@@ -56,6 +57,7 @@ export function JournalFormScreen({
   notes = '',
 }: Partial<Journal>) {
   const groups = useOwnGroups().data;
+  const noGroups = useNoGroups();
   const names = new Set([...(groups ?? []).map(({ name }) => name), group].filter(Boolean));
   const form = useEntryForm({
     schema: endpoints.addJournal.input,
@@ -68,7 +70,7 @@ export function JournalFormScreen({
         form={form}
         name="class"
         label={t('staff.group')}
-        hint={groups?.length === 0 ? t('staff.noGroupsHint') : undefined}
+        hint={groups?.length === 0 ? noGroups.text : undefined}
         choices={[...names].map((name) => ({ value: name, label: name }))}
       />
       <DateField form={form} name="date" label={t('staff.date')} />

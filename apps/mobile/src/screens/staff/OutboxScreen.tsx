@@ -4,6 +4,7 @@ import CloudUploadIcon from 'lucide-react-native/icons/cloud-upload';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -17,7 +18,6 @@ import { errorText } from '../../utils/errorText';
 import { dotted, passageText } from '../../utils/recordText';
 import { dayText } from '../../utils/timeText';
 import { sessionName } from '../../utils/whereaboutsText';
-import { RemoveButton } from './RemoveButton';
 
 const NAMED_MARKS = 3;
 
@@ -74,7 +74,12 @@ export function OutboxScreen() {
         <Card key={entry.id}>
           <Row icon={CloudUploadIcon} tone={entry.refusal ? 'bad' : 'waiting'} {...wordsFor(entry, school)} />
           {entry.refusal && <Callout tone="bad" text={reasonText(entry.refusal)} />}
-          <RemoveButton label={t('common.discard')} remove={() => discardEntry(entry.id)} />
+          <DestructiveButton
+            label={t('common.discard')}
+            question={t('staff.outbox.discardQuestion')}
+            effect={t('staff.outbox.discardEffect')}
+            act={() => discardEntry(entry.id)}
+          />
         </Card>
       ))}
     </Screen>

@@ -39,10 +39,13 @@ export function ParticipantsField({ form, group }: { form: EntryForm<NewActivity
               value={chosen.length === items.length}
               onChange={(isAll) => onChange(isAll ? items.map(({ id }) => id) : [])}
             />
-            {items.filter(matches).map(({ id, name }) => (
+            {items.filter(matches).map(({ id, name, studentNo }) => (
               <Checkbox
                 key={id}
                 label={name}
+                caption={
+                  items.some((other) => other.name === name && other.id !== id) ? studentNo : undefined
+                }
                 value={chosen.includes(id)}
                 onChange={(isIn) => onChange(isIn ? [...chosen, id] : chosen.filter((other) => other !== id))}
               />

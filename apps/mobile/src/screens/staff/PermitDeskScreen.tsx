@@ -1,15 +1,40 @@
 import { gateStages, isPermitted, type PermitStage, permitStages } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
+import ClockAlertIcon from 'lucide-react-native/icons/clock-alert';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
+import { Rows } from '../../components/Card';
 import { ListScreen } from '../../components/ListScreen';
+import { Row } from '../../components/Row';
 import { TabStrip } from '../../components/TabStrip';
+import { useListSearch } from '../../hooks/useListSearch';
 import { useMe } from '../../hooks/useMe';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { DeskPermitCard } from './DeskPermitCard';
-import { useListSearch } from '../../hooks/useListSearch';
+
+const NAMES_SHOWN = 3;
+
+const useOverduePermits = () => usePages('listDeskPermits', { stage: 'overdue' }).data ?? [];
+
+/** On Home and above the desk's other lists, while a student is overdue. */
+export function OverduePrompt() {
+  const navigation = useNavigation();
+  const names = useOverduePermits().map(({ studentName }) => studentName);
+  if (!names.length) return null;
+  return (
+    <Rows>
+      <Row
+        icon={ClockAlertIcon}
+        tone="bad"
+        title={t('staff.permit.someOverdue')}
+        caption={`${names.slice(0, NAMES_SHOWN).join(', ')}${names.length > NAMES_SHOWN ? ', …' : ''}`}
+        onPress={() => navigation.navigate('PermitDesk', { stage: 'overdue' })}
+      />
+    </Rows>
+  );
+}
 
 /** The permit desk's lists. The gate gets those that it checks students out and in from. */
 export function PermitDeskScreen({ stage: asked }: { stage?: PermitStage }) {
@@ -18,11 +43,11 @@ export function PermitDeskScreen({ stage: asked }: { stage?: PermitStage }) {
   const decides = isPermitted('decidePermit', roles, flags);
   const stages = decides ? permitStages : gateStages;
   const stage = stages.find((candidate) => candidate === asked) ?? stages[0];
-  const { search, ...searching } = useListSearch({
+  const { search, header, empty } = useListSearch({
     icon: DoorOpenIcon,
     title: t(`staff.permit.none.${stage}`),
   });
-  const isAnyOverdue = Boolean(usePages('listDeskPermits', { stage: 'overdue' }).data?.length);
+  const isAnyOverdue = useOverduePermits().length > 0;
   const show = (wanted: PermitStage) => navigation.navigate('PermitDesk', { stage: wanted });
 
   function fileNew() {
@@ -32,7 +57,13 @@ export function PermitDeskScreen({ stage: asked }: { stage?: PermitStage }) {
 
   return (
     <ListScreen
-      {...searching}
+      empty={empty}
+      header={
+        <>
+          {stage !== 'overdue' && <OverduePrompt />}
+          {header}
+        </>
+      }
       title={t('staff.permit.title')}
       below={
         <TabStrip

@@ -32,15 +32,15 @@ export function DeskPermitFormScreen({
       subtitle={studentName}
     >
       {!id && <StudentField form={form} name="studentId" label={t('common.student')} />}
-      <TextField form={form} name="reason" label={t('staff.permit.reason')} />
+      <TextField form={form} name="reason" label={t('profile.permits.reason')} />
       <TextField
         form={form}
         name="collectedBy"
-        label={t('staff.permit.collectedBy')}
+        label={t('profile.permits.collectedBy')}
         autoCapitalize="words"
       />
-      <InstantField form={form} name="from" label={t('staff.permit.from')} />
-      <InstantField form={form} name="to" label={t('staff.permit.to')} />
+      <InstantField form={form} name="from" label={t('profile.permits.from')} />
+      <InstantField form={form} name="to" label={t('profile.permits.to')} />
     </FormScreen>
   );
 }

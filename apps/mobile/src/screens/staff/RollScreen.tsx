@@ -89,6 +89,7 @@ function Roll({ groups }: { groups: OwnGroups }) {
   const hasNamesake = ({ id, name }: Student) =>
     lines.some(({ student }) => student.name === name && student.id !== id);
   const tally = tallyText(lines);
+  const unmarked = lines.filter(({ status }) => !status).length;
 
   const tap = useCallback((studentId: string, status: AttendanceStatus) => {
     const markedAt = serverNow();
@@ -109,7 +110,14 @@ function Roll({ groups }: { groups: OwnGroups }) {
         marks.length ? (
           <Button label={dotted(t('common.save'), tally)} onPress={save.run} />
         ) : (
-          tally !== '' && <Callout icon={CircleCheckIcon} text={dotted(t('common.saved'), tally)} />
+          tally !== '' && (
+            <Callout
+              icon={CircleCheckIcon}
+              tone={unmarked ? 'waiting' : 'good'}
+              title={unmarked ? t('staff.roll.unmarked', { count: unmarked }) : undefined}
+              text={dotted(t('common.saved'), tally)}
+            />
+          )
         )
       }
     >

@@ -1,12 +1,4 @@
-import {
-  activeTerm,
-  parseScore,
-  previousTerm,
-  score,
-  type ScoreLine,
-  shape,
-  validate,
-} from '@pesantren/contract';
+import { parseScore, score, type ScoreLine, shape, validate } from '@pesantren/contract';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -24,10 +16,10 @@ import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useOpener } from '../../hooks/useMenu';
+import { useTermPicker } from '../../hooks/usePickers';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { schoolToday } from '../../services/clock';
 import { showToast } from '../../stores/overlays';
 import { radii, sizes, space } from '../../theme';
 import { faultText } from '../../utils/errorText';
@@ -48,8 +40,8 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
   const { group, picker } = useGroupChoice(groups, 'scores');
   const [chosenSubject, chooseSubject] = useRememberedChoice('subject');
   const subject = school.subjects.find((name) => name === chosenSubject) ?? school.subjects[0];
-  const thisTerm = activeTerm(school, schoolToday());
-  const [term, setTerm] = useState(thisTerm);
+  const { term, termPicker } = useTermPicker();
+  const openSubjects = useOpener('SchoolSubjects');
   const sheet = useResource('getScoreSheet', subject ? { ...group, subject, term } : null);
 
   const [typed, setTyped] = useState<Record<string, string>>({});
@@ -114,7 +106,6 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
     );
   }
 
-  const terms = [thisTerm, previousTerm(thisTerm), previousTerm(previousTerm(thisTerm))];
   return (
     <Screen
       title={t('staff.scores.title')}
@@ -140,12 +131,7 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
           onChange={leavingDraft(chooseSubject)}
         />
       </Grid>
-      <Select
-        label={t('staff.scores.term')}
-        choices={terms.map((value) => ({ value, label: termText(value) }))}
-        value={term}
-        onChange={leavingDraft<string>(setTerm)}
-      />
+      <Select {...termPicker} onChange={leavingDraft<string>(termPicker.onChange)} />
       <AssessmentLinks />
       {subject ? (
         <Loaded resource={sheet}>{() => <Rows>{lines.map(renderLine)}</Rows>}</Loaded>
@@ -154,6 +140,7 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
           icon={GraduationCapIcon}
           title={t('staff.scores.noSubjects')}
           text={t('staff.scores.noSubjectsHint')}
+          action={openSubjects && { label: t('admin.setup.step.subjects'), onPress: openSubjects }}
         />
       )}
     </Screen>

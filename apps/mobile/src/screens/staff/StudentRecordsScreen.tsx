@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import UsersIcon from 'lucide-react-native/icons/users';
 import { Monogram } from '../../components/Badges';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { useListSearch } from '../../hooks/useListSearch';
+import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
@@ -11,11 +11,7 @@ import { dotted } from '../../utils/recordText';
 /** A teacher's way to the profiles of their students. */
 export function StudentRecordsScreen() {
   const navigation = useNavigation();
-  const { search, ...searching } = useListSearch({
-    icon: UsersIcon,
-    title: t('staff.noGroups'),
-    text: t('staff.noGroupsHint'),
-  });
+  const { search, ...searching } = useListSearch(useNoStudents());
   return (
     <ListScreen
       {...searching}
@@ -25,7 +21,7 @@ export function StudentRecordsScreen() {
         <Row
           leading={<Monogram name={student.name} />}
           title={student.name}
-          caption={dotted(student.studentNo, student.class, student.halaqah)}
+          caption={dotted(student.studentNo, student.class)}
           onPress={() => navigation.navigate('Profile', { studentId: student.id })}
         />
       )}

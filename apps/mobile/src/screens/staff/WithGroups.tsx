@@ -1,8 +1,7 @@
-import UsersIcon from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
 import { Placeholder } from '../../components/Placeholder';
 import { LoadedScreen } from '../../components/Screen';
-import { t } from '../../locales/translate';
+import { useNoGroups } from '../../hooks/useNoStudents';
 import { type OwnGroups, useOwnGroups } from './useGroupChoice';
 
 interface Props {
@@ -13,11 +12,12 @@ interface Props {
 /** Shows a teacher's tool once their groups are known, and says so if there are none. */
 export function WithGroups({ title, tool: Tool }: Props) {
   const groups = useOwnGroups();
+  const noGroups = useNoGroups();
   const [first, ...others] = groups.data ?? [];
   if (first) return <Tool groups={[first, ...others]} />;
   return (
     <LoadedScreen title={title} resource={groups}>
-      {() => <Placeholder icon={UsersIcon} title={t('staff.noGroups')} text={t('staff.noGroupsHint')} />}
+      {() => <Placeholder {...noGroups} />}
     </LoadedScreen>
   );
 }

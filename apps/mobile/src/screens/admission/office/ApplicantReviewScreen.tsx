@@ -1,6 +1,7 @@
 import { type Application, canMoveApplication, selectionDecisions } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { Card, Section } from '../../../components/Card';
 import { Grid } from '../../../components/Layout';
 import { Fact } from '../../../components/Row';
@@ -51,6 +52,9 @@ export function ApplicantReviewScreen({ id }: { id: string }) {
     >
       {(application) => (
         <>
+          {standingOf(application) === 'fee_due' && (
+            <Callout tone="waiting" text={t('selection.awaitsFee')} />
+          )}
           <ApplicationProgress application={application} />
           <ApplicationDetails application={application} />
           <Section title={t('selection.guardian')}>

@@ -4,8 +4,8 @@ import ClipboardPenIcon from 'lucide-react-native/icons/clipboard-pen';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
-import { Chips } from '../../../components/inputs/Chips';
 import { ListScreen } from '../../../components/ListScreen';
+import { TabStrip } from '../../../components/TabStrip';
 import { useListSearch } from '../../../hooks/useListSearch';
 import { usePages } from '../../../hooks/usePages';
 import { useResource } from '../../../hooks/useResource';
@@ -19,7 +19,7 @@ export function ApplicantsScreen({ periodId }: { periodId: string }) {
   const navigation = useNavigation();
   const [status, setStatus] = useState<ApplicationStatus | ''>('');
   const period = useResource('getAdmissionPeriod', { id: periodId }).data;
-  const { search, header, empty } = useListSearch(
+  const { search, ...searching } = useListSearch(
     { icon: ClipboardPenIcon, title: t(status ? 'common.noMatch' : 'selection.noApplicants') },
     t('selection.search'),
   );
@@ -37,23 +37,18 @@ export function ApplicantsScreen({ periodId }: { periodId: string }) {
           />
         )
       }
-      header={
-        <>
-          {header}
-          <Chips<ApplicationStatus | ''>
-            scrolls
-            label={t('selection.status')}
-            choices={[
-              { value: '', label: t('common.all') },
-              ...submittedStatuses.map((value) => ({ value, label: t(`admission.standing.${value}`) })),
-            ]}
-            value={status}
-            onPress={setStatus}
-          />
-        </>
+      below={
+        <TabStrip
+          tabs={[
+            { value: '' as const, label: t('common.all') },
+            ...submittedStatuses.map((value) => ({ value, label: t(`admission.standing.${value}`) })),
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
       }
       pages={usePages('listApplicants', { periodId, search, status: status || undefined })}
-      empty={empty}
+      {...searching}
       renderItem={(application) => (
         <ApplicationRow
           application={application}

@@ -1,25 +1,21 @@
 import { type AdmissionPeriod, endpoints, nextIntakeYear } from '@pesantren/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { DateField } from '../../../components/form/DateFields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { NumberField, RupiahField, TextField } from '../../../components/form/TextFields';
-import { useAction } from '../../../hooks/useAction';
 import { useEntryForm } from '../../../hooks/useEntryForm';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { schoolToday } from '../../../services/clock';
-import { askToConfirm } from '../../../stores/overlays';
 
 function RemovePeriodButton({ id }: { id: string }) {
   const navigation = useNavigation();
-  const label = t('selection.removePeriod');
-  const { run, isBusy } = useAction(async () => {
-    if (!(await askToConfirm({ title: `${label}?`, confirmLabel: label, isDestructive: true }))) return;
+  async function remove() {
     await api.removeAdmissionPeriod({ id });
     navigation.dispatch(StackActions.popTo('AdmissionPeriods'));
-  });
-  return <Button kind="danger" label={label} isBusy={isBusy} onPress={run} />;
+  }
+  return <DestructiveButton label={t('selection.removePeriod')} act={remove} />;
 }
 
 export function PeriodFormScreen({ period }: { period?: AdmissionPeriod }) {

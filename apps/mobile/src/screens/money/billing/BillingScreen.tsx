@@ -1,4 +1,12 @@
-import { type BillingRun, endpoints, formatRupiah, monthOf, shiftMonth, validate } from '@pesantren/contract';
+import {
+  type BillingRun,
+  endpoints,
+  formatRupiah,
+  monthOf,
+  shiftDate,
+  shiftMonth,
+  validate,
+} from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import BadgePercentIcon from 'lucide-react-native/icons/badge-percent';
 import BanIcon from 'lucide-react-native/icons/ban';
@@ -27,6 +35,13 @@ import { dotted } from '../../../utils/recordText';
 import { monthText } from '../../../utils/timeText';
 
 const USUAL_DUE_DAY = '10';
+const DAYS_TO_PAY = 7;
+
+/** This month's bills must not be overdue as they are issued. An earlier month's are arrears anyway. */
+function usualDueDate(period: string): string {
+  const [usual, today] = [`${period}-${USUAL_DUE_DAY}`, schoolToday()];
+  return period === monthOf(today) && usual <= today ? shiftDate(today, DAYS_TO_PAY) : usual;
+}
 
 function BillingPreview({ run }: { run: BillingRun }) {
   return (
@@ -55,7 +70,7 @@ export function BillingScreen() {
   const schema = endpoints.generateBills.input;
   const form = useEntryForm({
     schema,
-    initial: { period: thisMonth, dueDate: `${thisMonth}-${USUAL_DUE_DAY}`, class: '' },
+    initial: { period: thisMonth, dueDate: usualDueDate(thisMonth), class: '' },
     async send(run) {
       const { count, total } = await api.previewBills(run);
       if (!count) return showToast(t('finance.nothingToBill'));
@@ -75,13 +90,14 @@ export function BillingScreen() {
   function stepMonth(by: number) {
     const next = shiftMonth(period, by);
     form.setValue('period', next);
-    form.setValue('dueDate', `${next}-${USUAL_DUE_DAY}`);
+    form.setValue('dueDate', usualDueDate(next));
   }
 
+  const voidLabel = t('finance.voidMonth', { month: monthText(period) });
   const voiding = useAction(async () => {
-    const scope = dotted(monthText(period), values.class || t('finance.allClasses'));
+    const scope = values.class || t('office.allClasses');
     const question = {
-      title: `${t('finance.voidMonth')}?`,
+      title: `${voidLabel}?`,
       text: t('finance.voidMonthEffect', { scope }),
       confirmLabel: t('money.yesCancel'),
     };
@@ -102,12 +118,17 @@ export function BillingScreen() {
         />
       </Rows>
       <RupiahField form={form} name="amount" label={t('finance.perStudent')} />
-      <DateField form={form} name="dueDate" label={t('finance.dueDate')} />
+      <DateField
+        form={form}
+        name="dueDate"
+        label={t('finance.dueDate')}
+        hint={values.dueDate && values.dueDate < schoolToday() ? t('finance.duePassed') : undefined}
+      />
       <SelectField
         form={form}
         name="class"
-        label={t('finance.class')}
-        choices={[{ value: '', label: t('finance.allClasses') }, ...classes.choices]}
+        label={t('admin.roster.class')}
+        choices={[{ value: '', label: t('office.allClasses') }, ...classes.choices]}
       />
       {settledRun && <BillingPreview run={settledRun} />}
       <Rows>
@@ -120,7 +141,7 @@ export function BillingScreen() {
         <Row
           icon={BanIcon}
           tone="bad"
-          title={t('finance.voidMonth')}
+          title={voidLabel}
           caption={t('finance.voidMonthText')}
           onPress={voiding.run}
         />

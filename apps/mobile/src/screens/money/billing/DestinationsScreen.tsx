@@ -1,17 +1,15 @@
 import { type CheckoutMethod, checkoutMethods, type PaymentDestination } from '@pesantren/contract';
-import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card, Section } from '../../../components/Card';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { TextField } from '../../../components/form/TextFields';
 import { Grid } from '../../../components/Layout';
 import { Fact } from '../../../components/Row';
 import { LoadedScreen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useAction } from '../../../hooks/useAction';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { askToConfirm } from '../../../stores/overlays';
 import { MoneyButton } from '../MoneyButton';
 
 function DestinationCard({ method, saved }: { method: CheckoutMethod; saved?: PaymentDestination }) {
@@ -21,16 +19,7 @@ function DestinationCard({ method, saved }: { method: CheckoutMethod; saved?: Pa
     accountName: t('finance.accountName'),
   };
   const names = Object.keys(labels) as (keyof typeof labels)[];
-  const removal = useAction(async () => {
-    if (
-      await askToConfirm({
-        title: t('finance.removeDestination'),
-        confirmLabel: t('common.remove'),
-        isDestructive: true,
-      })
-    )
-      await api.removePaymentDestination({ method });
-  });
+
   return (
     <Section title={t(`money.methods.${method}`)}>
       <Card>
@@ -41,12 +30,10 @@ function DestinationCard({ method, saved }: { method: CheckoutMethod; saved?: Pa
         )}
         <Grid>
           {saved && (
-            <Button
-              kind="danger"
-              isSmall
+            <DestructiveButton
               label={t('common.remove')}
-              isBusy={removal.isBusy}
-              onPress={removal.run}
+              question={t('finance.removeDestination')}
+              act={() => api.removePaymentDestination({ method })}
             />
           )}
           <MoneyButton
@@ -55,7 +42,7 @@ function DestinationCard({ method, saved }: { method: CheckoutMethod; saved?: Pa
             isSmall
             label={t(saved ? 'common.edit' : 'common.add')}
             initial={saved ?? { method }}
-            summary={t('finance.destinationsText')}
+            summary={`${t(`money.methods.${method}`)}. ${t('finance.destinationsText')}`}
             fields={(form) =>
               names.map((name) => <TextField key={name} form={form} name={name} label={labels[name]} />)
             }

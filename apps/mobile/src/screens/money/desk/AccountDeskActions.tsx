@@ -46,7 +46,7 @@ export function AccountDeskActions({ student, account }: { student: Student; acc
                 form={form}
                 name="note"
                 label={t('finance.spentOn')}
-                hint={t('finance.familySees')}
+                hint={t('staff.shownToFamily')}
               />
             </>
           )}

@@ -1,14 +1,12 @@
 import { formatRupiah, type Student } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { LoadedScreen } from '../../../components/Screen';
 import type { TopBarProps } from '../../../components/TopBar';
-import { useAction } from '../../../hooks/useAction';
 import { useIsAdmin } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { useIsOnline } from '../../../stores/connection';
-import { askToConfirm } from '../../../stores/overlays';
 import { dotted } from '../../../utils/recordText';
 import { BillChooser, ChosenTotal, useBillChoice } from '../BillChooser';
 import { MoneyButton } from '../MoneyButton';
@@ -21,15 +19,9 @@ export function DeskBills({ student, ...topBar }: TopBarProps & { student: Stude
   const { chosen, order } = choice;
   const isAdmin = useIsAdmin();
   const isOnline = useIsOnline();
-  const voiding = useAction(async () => {
-    const question = {
-      title: `${t('finance.void')}?`,
-      text: billsText(chosen),
-      confirmLabel: t('money.yesCancel'),
-    };
-    if (!(await askToConfirm({ ...question, isDestructive: true }))) return;
+  async function voidChosen() {
     for (const { id } of chosen) await api.voidBill({ studentId, id });
-  });
+  }
 
   return (
     <LoadedScreen
@@ -53,13 +45,12 @@ export function DeskBills({ student, ...topBar }: TopBarProps & { student: Stude
               onDone={({ id }) => navigation.navigate('Payment', { id })}
             />
             {isAdmin && (
-              <Button
-                kind="danger"
-                isSmall
+              <DestructiveButton
                 label={t('finance.void')}
+                effect={billsText(chosen)}
+                confirmLabel={t('money.yesCancel')}
                 disabled={!isOnline || !chosen.length || chosen.some(({ status }) => status !== 'unpaid')}
-                isBusy={voiding.isBusy}
-                onPress={voiding.run}
+                act={voidChosen}
               />
             )}
           </>

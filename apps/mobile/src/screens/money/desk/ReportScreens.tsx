@@ -89,7 +89,7 @@ export function FinanceTotalsScreen() {
               <Button
                 kind="outline"
                 icon={FileSpreadsheetIcon}
-                label={t('finance.exportPayments')}
+                label={t('office.download')}
                 isBusy={sheet.isBusy}
                 onPress={sheet.run}
               />

@@ -12,5 +12,5 @@ export function useIsClerkFor(owner?: { studentId: string | null; userId?: strin
 }
 
 export const reasonField = (form: EntryForm<{ id: string; reason: string }>) => (
-  <TextField form={form} name="reason" label={t('money.reason')} hint={t('finance.familySees')} />
+  <TextField form={form} name="reason" label={t('money.reason')} hint={t('staff.shownToFamily')} />
 );

@@ -1,0 +1,25 @@
+import UsersIcon from 'lucide-react-native/icons/users';
+import type { PlaceholderProps } from '../components/Placeholder';
+import { t } from '../locales/translate';
+import { useIsAdmin } from './useMe';
+import { useOpener } from './useMenu';
+
+/** What a tool shows while it has no students: an admin is offered the import, and a teacher told whom to ask. */
+export function useNoStudents(): PlaceholderProps {
+  const openImport = useOpener('RosterImport');
+  if (!openImport) return { icon: UsersIcon, title: t('staff.noGroups'), text: t('staff.noGroupsHint') };
+  return {
+    icon: UsersIcon,
+    title: t('admin.roster.empty'),
+    text: t('admin.roster.emptyText'),
+    action: { label: t('office.roster.title'), onPress: openImport },
+  };
+}
+
+/** The same for a tool that needs a class or halaqah, which an admin's students may still lack. */
+export function useNoGroups(): PlaceholderProps {
+  const noStudents = useNoStudents();
+  return useIsAdmin()
+    ? { ...noStudents, title: t('admin.noClasses'), text: t('admin.users.noGroups') }
+    : noStudents;
+}

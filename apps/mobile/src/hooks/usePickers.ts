@@ -1,0 +1,34 @@
+import { activeTerm, previousTerm } from '@pesantren/contract';
+import { useState } from 'react';
+import { t } from '../locales/translate';
+import { schoolToday } from '../services/clock';
+import { groupsToRecord } from '../services/rosters';
+import { termText } from '../utils/recordText';
+import { useMe } from './useMe';
+import { useResource } from './useResource';
+
+const TERMS_OFFERED = 12;
+
+/** The chosen term, at first the current one, and the props for the `Select` that changes it. */
+export function useTermPicker() {
+  const current = activeTerm(useMe().school, schoolToday());
+  const [term, onChange] = useState(current);
+  const choices = [];
+  for (let value = current; choices.length < TERMS_OFFERED; value = previousTerm(value))
+    choices.push({ value, label: termText(value) });
+  return { term, termPicker: { label: t('office.term'), choices, value: term, onChange } };
+}
+
+/** The chosen class, or none for all of the user's classes, and the props for the `Select` that changes it. */
+export function useClassPicker() {
+  const [value, onChange] = useState('');
+  const groups = useResource('listGroups', groupsToRecord(useMe())).data?.items ?? [];
+  const choices = [
+    { value: '', label: t('office.allClasses') },
+    ...groups.flatMap(({ kind, name }) => (kind === 'class' ? { value: name, label: name } : [])),
+  ];
+  return {
+    inClass: value || undefined,
+    classPicker: { label: t('admin.roster.class'), choices, value, onChange },
+  };
+}
