@@ -3,22 +3,28 @@ import { adminEndpoints, adminErrors } from './areas/admin';
 import { admissionEndpoints, admissionErrors } from './areas/admission';
 import { attendanceEndpoints } from './areas/attendance';
 import { authEndpoints, authErrors } from './areas/auth';
+import { deletionEndpoints } from './areas/deletion';
+import { donationEndpoints, donationErrors } from './areas/donations';
 import { gradeEndpoints } from './areas/grades';
 import { healthEndpoints } from './areas/health';
+import { identityEndpoints, identityErrors } from './areas/identity';
 import { importEndpoints, importErrors } from './areas/imports';
 import { islamicEndpoints, islamicErrors } from './areas/islamic';
+import { linkDeskEndpoints, linkDeskErrors } from './areas/linkDesk';
 import { linkEndpoints, linkErrors } from './areas/links';
 import { meEndpoints } from './areas/me';
 import { moneyEndpoints, moneyErrors } from './areas/money';
+import { newsEndpoints } from './areas/news';
 import { noticeEndpoints } from './areas/notices';
 import { permitEndpoints, permitErrors } from './areas/permits';
 import { profileEndpoints } from './areas/profile';
-import { publishingEndpoints, publishingErrors } from './areas/publishing';
 import { recitationEndpoints } from './areas/recitations';
+import { reportCardEndpoints, reportCardErrors } from './areas/reportCards';
 import { reportEndpoints } from './areas/reports';
 import { schoolEndpoints } from './areas/school';
-import { staffEndpoints, staffErrors } from './areas/staff';
-import { studentEndpoints } from './areas/students';
+import { staffEndpoints } from './areas/staff';
+import { gateErrors } from './areas/staff/gate';
+import { studentEndpoints, studentErrors } from './areas/students';
 import { coreErrors } from './core/errors';
 import type { FieldFaults } from './core/faults';
 import type { Infer } from './core/schema';
@@ -39,25 +45,34 @@ export const endpoints = {
   ...profileEndpoints,
   ...noticeEndpoints,
   ...importEndpoints,
-  ...publishingEndpoints,
+  ...linkDeskEndpoints,
+  ...reportCardEndpoints,
   ...staffEndpoints,
   ...adminEndpoints,
+  ...newsEndpoints,
+  ...deletionEndpoints,
   ...moneyEndpoints,
+  ...identityEndpoints,
   ...admissionEndpoints,
+  ...donationEndpoints,
   ...islamicEndpoints,
 };
 
 export const errors = {
   ...coreErrors,
   ...authErrors,
+  ...studentErrors,
   ...linkErrors,
   ...permitErrors,
   ...importErrors,
-  ...publishingErrors,
-  ...staffErrors,
+  ...linkDeskErrors,
+  ...reportCardErrors,
+  ...gateErrors,
   ...adminErrors,
   ...moneyErrors,
+  ...identityErrors,
   ...admissionErrors,
+  ...donationErrors,
   ...islamicErrors,
 };
 

@@ -7,6 +7,7 @@ import {
   type Role,
   type StaffRole,
 } from '@pesantren/contract';
+import { sql } from 'kysely';
 import { prepared } from '../platform/db/prepared';
 import { Refusal } from '../platform/errors';
 import { hashToken } from '../platform/ids';
@@ -25,6 +26,9 @@ export interface Caller {
 }
 
 export const parseRoles = (stored: string) => JSON.parse(stored) as StaffRole[];
+
+/** A condition on the `users` table. */
+export const hasChildren = sql<boolean>`exists (select 1 from "guardianLinks" l where l."userId" = users.id)`;
 
 export function allRolesOf(user: { roles: string; studentId: string | null }, isGuardian: boolean): Role[] {
   const held: Role[] = parseRoles(user.roles);
@@ -47,9 +51,7 @@ const selectSession = prepared(['accessHash', 'now'], (db, { accessHash, now }) 
       'identityStatus',
     ])
     .select((eb) => [
-      eb
-        .exists(eb.selectFrom('guardianLinks').select('userId').whereRef('userId', '=', 'users.id'))
-        .as('isGuardian'),
+      hasChildren.as('isGuardian'),
       eb.selectFrom('school').select('version').$asScalar().as('schoolVersion'),
     ])
     .where('accessHash', '=', accessHash)

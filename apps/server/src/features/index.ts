@@ -3,22 +3,29 @@ import { dropExpiredCounters } from '../platform/counters';
 import type { Job } from '../platform/jobs';
 import { activityHandlers } from './activities/handlers';
 import { adminHandlers } from './admin';
-import { admissionHandlers, admissionJobs } from './admission';
+import { admissionHandlers } from './admission';
 import { attendanceHandlers } from './attendance/handlers';
 import { authHandlers } from './auth/handlers';
 import { dropExpiredSignIns } from './auth/sessions';
+import { deletionHandlers } from './deletion/handlers';
+import { donationHandlers } from './donations/handlers';
 import { gradeHandlers } from './grades/handlers';
 import { healthHandlers } from './health/handlers';
+import { identityHandlers } from './identity/handlers';
+import { dropUnsubmittedPhotos } from './identity/photos';
 import { importHandlers } from './imports';
 import { islamicHandlers } from './islamic';
+import { linkDeskHandlers } from './linkDesk/handlers';
 import { linkHandlers } from './links/handlers';
 import { meHandlers } from './me/handlers';
 import { moneyHandlers, moneyJobs } from './money';
+import { newsHandlers } from './news/handlers';
 import { noticeHandlers } from './notices/handlers';
 import { permitHandlers } from './permits/handlers';
 import { announceOverduePermits } from './permits/overdue';
 import { profileHandlers } from './profile/handlers';
-import { publishingHandlers, publishingJobs } from './publishing';
+import { reportCardHandlers } from './publishing/handlers';
+import { resumePublishing } from './publishing/publisher';
 import { recitationHandlers } from './recitations/handlers';
 import { reportHandlers } from './reports/handlers';
 import { schoolHandlers } from './school/handlers';
@@ -41,11 +48,16 @@ export const handlers: Handlers = {
   ...profileHandlers,
   ...noticeHandlers,
   ...importHandlers,
-  ...publishingHandlers,
+  ...linkDeskHandlers,
+  ...reportCardHandlers,
   ...staffHandlers,
   ...adminHandlers,
+  ...newsHandlers,
+  ...deletionHandlers,
   ...moneyHandlers,
+  ...identityHandlers,
   ...admissionHandlers,
+  ...donationHandlers,
   ...islamicHandlers,
 };
 
@@ -53,7 +65,7 @@ export const jobs: Job[] = [
   announceOverduePermits,
   dropExpiredSignIns,
   dropExpiredCounters,
-  ...publishingJobs,
+  resumePublishing,
   ...moneyJobs,
-  ...admissionJobs,
+  dropUnsubmittedPhotos,
 ];

@@ -28,7 +28,7 @@ export class Refusal extends Error {
   }
 }
 
-export const invalidInput = (fields: FieldFaults) =>
+const invalidInput = (fields: FieldFaults) =>
   new Refusal('invalid_input', { fields, message: describeFaults(fields) });
 
 export const invalidField = (field: string, code: FaultCode, limit?: number | string) =>

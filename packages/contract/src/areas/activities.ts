@@ -3,7 +3,7 @@ import { date, done, id, label, page, paging, remark } from '../core/fields';
 import { limits } from '../core/limits';
 import { list, object, optional, type Infer } from '../core/schema';
 
-export const activityFields = { title: label, date, note: optional(remark) };
+const activityFields = { title: label, date, note: optional(remark) };
 
 export const activity = object({ id, studentId: id, ...activityFields, note: remark, recordedBy: id });
 export type Activity = Infer<typeof activity>;

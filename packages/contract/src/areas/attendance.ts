@@ -20,7 +20,7 @@ export const attendanceRecord = object({ ...markFields, class: orBlank(label), r
 export type AttendanceRecord = Infer<typeof attendanceRecord>;
 
 /** What may explain an absence. A reader who may not see health records gets no clinic visits. */
-export const absenceCause = object({
+const absenceCause = object({
   kind: oneOf(['permit', 'clinic']),
   from: instant,
   to: instant,

@@ -2,7 +2,7 @@ import { endpoint } from '../core/endpoint';
 import { done, id, instant, label, page, paging, remark, token } from '../core/fields';
 import { nullable, object, oneOf, type Infer } from '../core/schema';
 
-export const noticeKinds = [
+const noticeKinds = [
   'guardian_linked',
   'permit_requested',
   'permit_approved',

@@ -3,19 +3,11 @@ import type { ErrorTable } from '../core/errors';
 import { created, done, freeText, id, instant, label, page, paging, remark } from '../core/fields';
 import { Fault, nullable, object, oneOf, orBlank, refine, type Infer } from '../core/schema';
 
-export const permitStatuses = [
-  'requested',
-  'approved',
-  'rejected',
-  'cancelled',
-  'out',
-  'returned',
-  'late',
-] as const;
+const permitStatuses = ['requested', 'approved', 'rejected', 'cancelled', 'out', 'returned', 'late'] as const;
 export type PermitStatus = (typeof permitStatuses)[number];
 
 /** The statuses from which each move is allowed. */
-export const permitMoves = {
+const permitMoves = {
   approve: ['requested'],
   reject: ['requested'],
   cancel: ['requested', 'approved'],
@@ -60,7 +52,6 @@ export const permitErrors = {
   permit_not_approved: [409, 'A student can leave only on an approved permit.'],
   permit_not_current: [409, 'The permit is not valid at this time.'],
   already_out: [409, 'The student is still out on another permit.'],
-  student_not_enrolled: [409, 'The student has left the school.'],
 } as const satisfies ErrorTable;
 
 const onePermit = { studentId: id, id };

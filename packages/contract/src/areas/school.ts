@@ -1,11 +1,10 @@
-import { endpoint } from '../core/endpoint';
+import { adminsOnly, endpoint } from '../core/endpoint';
 import { label, phone, term, timeOfDay } from '../core/fields';
 import {
-  Fault,
-  type Infer,
-  type Schema,
   boolean,
   dictionary,
+  Fault,
+  type Infer,
   list,
   nullable,
   object,
@@ -14,9 +13,10 @@ import {
   orBlank,
   partial,
   refine,
+  type Schema,
   text,
 } from '../core/schema';
-import { type Flags, featureKeys } from '../rules/features';
+import { featureKeys, type Flags } from '../rules/features';
 import { roles } from '../rules/roles';
 import { schoolZones } from '../rules/schoolTime';
 import { score } from './grades';
@@ -61,7 +61,7 @@ export const schoolEndpoints = {
     summary: "Change some of the school's settings",
     method: 'PATCH',
     path: '/school',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object(partial(schoolFields)),
     output: schoolSettings,
   }),
@@ -69,7 +69,7 @@ export const schoolEndpoints = {
     summary: 'Turn a feature on or off, or limit it to some roles',
     method: 'PUT',
     path: '/flags/:key',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object({ key: oneOf(featureKeys), enabled: boolean, roles: optional(flagFields.roles) }),
     output: object({ key: oneOf(featureKeys), ...flagFields }),
   }),

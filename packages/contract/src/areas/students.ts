@@ -1,6 +1,7 @@
 import { endpoint } from '../core/endpoint';
+import type { ErrorTable } from '../core/errors';
 import { id, label, page, paging } from '../core/fields';
-import { boolean, integer, object, oneOf, optional, orBlank, text, type Infer } from '../core/schema';
+import { boolean, type Infer, integer, object, oneOf, optional, orBlank, text } from '../core/schema';
 import { staffRoles } from '../rules/roles';
 
 export const studentStatuses = ['active', 'on_leave', 'graduated', 'withdrawn'] as const;
@@ -30,6 +31,11 @@ export type GroupKind = (typeof groupKinds)[number];
 export const groupFields = { kind: oneOf(groupKinds), name: label };
 export const group = object(groupFields);
 export type Group = Infer<typeof group>;
+
+export const studentErrors = {
+  student_not_enrolled: [409, 'The student has left the school.'],
+  no_students: [422, 'No enrolled student matches. Check the name of the class.'],
+} as const satisfies ErrorTable;
 
 export const studentEndpoints = {
   listOwnStudents: endpoint({

@@ -2,7 +2,7 @@ import type { FeatureKey } from '../rules/features';
 import type { Role, StudentPermission } from '../rules/roles';
 import type { Schema } from './schema';
 
-export type Access =
+type Access =
   /** No sign-in. */
   | 'public'
   /** A verified phone whose PIN has not been set or entered yet. */
@@ -12,6 +12,8 @@ export type Access =
   | { roles: readonly Role[] }
   /** This permission over the student named by the `studentId` input. */
   | { student: StudentPermission };
+
+export const adminsOnly = { roles: ['admin'] } as const;
 
 export interface Endpoint<Input = unknown, Output = unknown> {
   summary: string;

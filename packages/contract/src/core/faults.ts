@@ -1,5 +1,5 @@
 /** Why a field was refused. The app translates the code; the text is for API and command-line users. */
-export const faultTexts = {
+const faultTexts = {
   required: 'is required',
   invalid: 'has the wrong type or form',
   unknown_field: 'is not a known field',

@@ -25,7 +25,7 @@ export const scheduleEntries = [
 export type ScheduleEntry = (typeof scheduleEntries)[number];
 
 export const dailyPrayers = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
-export type DailyPrayer = (typeof dailyPrayers)[number];
+type DailyPrayer = (typeof dailyPrayers)[number];
 
 /** How far the sun is below the horizon, in degrees, in Kemenag's method. */
 const depressions: Record<Terrain, { fajr: number; horizon: number; isha: number }> = {

@@ -1,6 +1,6 @@
 import type { InputOf, ListedUser, ManagedUser, Page, UserKind } from '@pesantren/contract';
 import { sql } from 'kysely';
-import { allRolesOf } from '../../access/caller';
+import { allRolesOf, hasChildren } from '../../access/caller';
 import { mapPage, readPage } from '../../platform/db/paging';
 import { contains } from '../../platform/db/search';
 import type { Db, Row } from '../../platform/db/tables';
@@ -8,13 +8,12 @@ import { found } from '../../platform/errors';
 import { ownStudents } from '../students/queries';
 
 const isStaff = sql<boolean>`users.roles <> '[]'`;
-export const isGuardian = sql<boolean>`exists (select 1 from "guardianLinks" l where l."userId" = users.id)`;
 const isStudent = sql<boolean>`users."studentId" is not null`;
 const isOfKind: Record<UserKind, typeof isStaff> = {
   staff: isStaff,
-  guardian: isGuardian,
+  guardian: hasChildren,
   student: isStudent,
-  applicant: sql`not (${isStaff} or ${isGuardian} or ${isStudent})`,
+  applicant: sql`not (${isStaff} or ${hasChildren} or ${isStudent})`,
 };
 
 /** A deleted user has no phone, and is listed nowhere. */
@@ -22,7 +21,7 @@ const selectUsers = (db: Db) =>
   db
     .selectFrom('users')
     .selectAll()
-    .select(isGuardian.as('isGuardian'))
+    .select(hasChildren.as('isGuardian'))
     .where('phone', 'is not', null)
     .$narrowType<{ phone: string }>();
 

@@ -1,13 +1,13 @@
 import { feeDueOn } from '@pesantren/contract';
-import { requireGrant } from '../../access/caller';
 import { found, Refusal } from '../../platform/errors';
 import type { PurposeRules } from '../money/purpose';
 import { moveApplication } from './moves';
 import { lockApplication, lockOwnApplication, updateApplication } from './queries';
 
 export const admissionPurpose: PurposeRules = {
-  async quote(work, caller, { targetId }) {
-    requireGrant({ roles: caller.roles, feature: 'admission' }, caller.roles, work.flags);
+  feature: 'admission',
+
+  async quote(work, _caller, { targetId }) {
     const due = feeDueOn(await lockOwnApplication(work, found(targetId)));
     if (!due?.amount) throw new Refusal('no_fee_due');
     return { amount: due.amount, variant: due.kind, isExclusive: true };

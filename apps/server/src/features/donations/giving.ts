@@ -1,5 +1,4 @@
 import { donationForm, isTakingDonations } from '@pesantren/contract';
-import { requireGrant } from '../../access/caller';
 import { found, Refusal, validated } from '../../platform/errors';
 import type { Work } from '../../platform/work';
 import type { PaymentRow, PurposeRules } from '../money/purpose';
@@ -14,8 +13,9 @@ async function addToCollected({ db }: Work, { targetId }: PaymentRow, amount: nu
 }
 
 export const donationPurpose: PurposeRules = {
-  async quote({ db, flags, today }, caller, { targetId, amount }) {
-    requireGrant({ roles: caller.roles, feature: 'donations' }, caller.roles, flags);
+  feature: 'donations',
+
+  async quote({ db, today }, _caller, { targetId, amount }) {
     validated(donationForm, { amount });
     const program = await readProgram(db, found(targetId));
     if (!isTakingDonations(program, today)) throw new Refusal('donation_ended');

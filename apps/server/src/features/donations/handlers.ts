@@ -1,4 +1,4 @@
-import { donationEndpoints, type InputOf, isTakingDonations } from '@pesantren/contract';
+import { donationEndpoints, type InputOf, isTakingDonations, totalOf } from '@pesantren/contract';
 import { isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
@@ -33,7 +33,7 @@ export const donationHandlers: HandlersFor<typeof donationEndpoints> = {
       .select('amount')
       .where('userId', '=', caller.id)
       .execute();
-    return { ...program, ownTotal: own.reduce((sum, { amount }) => sum + amount, 0) };
+    return { ...program, ownTotal: totalOf(own) };
   },
 
   listDonationPrograms: async ({ db, input }) =>

@@ -36,7 +36,7 @@ const statusOfWord = new Map(
 );
 
 /** What a row says. A blank cell, like a missing column, says nothing. */
-export type RosterValues = Partial<Pick<StoredStudent, RosterField>>;
+type RosterValues = Partial<Pick<StoredStudent, RosterField>>;
 
 export interface RosterPlan {
   additions: Row<'students'>[];

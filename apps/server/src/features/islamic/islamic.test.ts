@@ -1,7 +1,7 @@
 import { limits } from '@pesantren/contract';
 import { describe, expect, test } from 'vitest';
 import { familySchool, refusal } from '../../../test';
-import { erasers } from '../admin/erasers';
+import { erasers } from '../deletion/erasers';
 
 const pdf = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\n%%EOF\n');
 const sermon = {

@@ -1,19 +1,13 @@
 import { formatLinkCode, linkDeskEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { studentColumns } from '../../access/students';
-import { audit, type AuditEntry } from '../../platform/audit';
 import { readPage, wholeList } from '../../platform/db/paging';
 import { Refusal } from '../../platform/errors';
-import type { Work } from '../../platform/work';
-import { accountCounterKey, FAILURES_PER_STUDENT, studentCounterKey } from '../links/attempts';
+import { accountCounterKey, liftBlock, studentBlockedUntil, studentCounterKey } from '../links/attempts';
 import { ensureCodes, reissueCode } from '../links/codes';
+import { guardiansOf } from '../links/guardians';
 import { guardianCount, selectedStudents } from '../students/selection';
 import { drawSlips } from './slips';
-
-async function liftBlock(work: Work, counterKey: string, subject: Pick<AuditEntry, 'studentId' | 'userId'>) {
-  await work.db.deleteFrom('counters').where('key', '=', counterKey).execute();
-  await audit(work, { action: 'link.block_lifted', ...subject });
-}
 
 export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
   listLinkProgress: ({ db }) =>
@@ -45,7 +39,8 @@ export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
     };
   },
 
-  async getStudentLinks({ db, now, student }) {
+  async getStudentLinks(call) {
+    const { db, now, student } = call;
     const issued = await db
       .selectFrom('students')
       .select(['linkCode', 'linkCodeExpiresAt as expiresAt'])
@@ -53,25 +48,11 @@ export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
       .where('linkCodeExpiresAt', '>', now)
       .$narrowType<{ linkCode: string; expiresAt: string }>()
       .executeTakeFirst();
-    const block = await db
-      .selectFrom('counters')
-      .select('expiresAt')
-      .where('key', '=', studentCounterKey(student.studentNo))
-      .where('count', '>=', FAILURES_PER_STUDENT)
-      .where('expiresAt', '>', now)
-      .executeTakeFirst();
-    const guardians = await db
-      .selectFrom('guardianLinks')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['userId', 'name', 'phone', 'relation', 'guardianLinks.createdAt as linkedAt'])
-      .where('guardianLinks.studentId', '=', student.id)
-      .orderBy('guardianLinks.id')
-      .execute();
     return {
       student,
-      guardians,
+      guardians: await guardiansOf(db, student.id),
       code: issued ? { text: formatLinkCode(issued.linkCode), expiresAt: issued.expiresAt } : null,
-      blockedUntil: block?.expiresAt ?? null,
+      blockedUntil: await studentBlockedUntil(call, student.studentNo),
     };
   },
 

@@ -1,9 +1,11 @@
 import { DAY_MS, later } from '@pesantren/contract';
+import { audit, type AuditEntry } from '../../platform/audit';
 import { lockCounter, saveCounter } from '../../platform/counters';
 import { Refusal } from '../../platform/errors';
+import type { Scope } from '../../platform/services';
 import type { Work } from '../../platform/work';
 
-export const FAILURES_PER_STUDENT = 5;
+const FAILURES_PER_STUDENT = 5;
 const FAILURES_PER_ACCOUNT = 10;
 
 /** Keyed by the typed number, so that an unknown number counts like a known one. */
@@ -41,4 +43,24 @@ export async function beginAttempt(work: Work, userId: string, studentNo: string
     /** One parent's typing mistakes are not held against the next. */
     succeed: () => saveCounter(work, { ...ofStudent, count: 0 }),
   };
+}
+
+export async function studentBlockedUntil({ db, now }: Scope, studentNo: string): Promise<string | null> {
+  const block = await db
+    .selectFrom('counters')
+    .select('expiresAt')
+    .where('key', '=', studentCounterKey(studentNo))
+    .where('count', '>=', FAILURES_PER_STUDENT)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return block?.expiresAt ?? null;
+}
+
+export async function liftBlock(
+  work: Work,
+  counterKey: string,
+  subject: Pick<AuditEntry, 'studentId' | 'userId'>,
+) {
+  await work.db.deleteFrom('counters').where('key', '=', counterKey).execute();
+  await audit(work, { action: 'link.block_lifted', ...subject });
 }

@@ -13,7 +13,7 @@ const selectGuardians = prepared(['studentId'], (db, { studentId }) =>
   db
     .selectFrom('guardianLinks')
     .innerJoin('users', 'users.id', 'guardianLinks.userId')
-    .select(['userId', 'name', 'relation'])
+    .select(['userId', 'name', 'phone', 'relation', 'guardianLinks.createdAt as linkedAt'])
     .where('guardianLinks.studentId', '=', studentId)
     .orderBy('guardianLinks.id'),
 );

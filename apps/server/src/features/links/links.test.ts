@@ -32,9 +32,9 @@ test('a phone-verified guardian links with the slip, reads the profile, and the 
   expect(linked.student).not.toHaveProperty('linkCode');
   expect((await father.listOwnStudents()).items).toEqual([linked.student]);
   expect(await father.getMe()).toMatchObject({ roles: ['guardian'], identityStatus: 'none' });
-  expect((await father.getProfile({ studentId })).guardians).toMatchObject([
-    { name: 'Siti Rahmah' },
-    { name: 'Budi Santoso', relation: 'father' },
+  expect((await father.getProfile({ studentId })).guardians).toEqual([
+    { userId: guardian.id, name: 'Siti Rahmah', relation: 'mother' },
+    { userId: father.id, name: 'Budi Santoso', relation: 'father' },
   ]);
   expect(
     await school.db

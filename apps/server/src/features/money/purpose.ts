@@ -1,11 +1,11 @@
-import type { PaymentMethod, PaymentOrder } from '@pesantren/contract';
+import type { FeatureKey, PaymentMethod, PaymentOrder } from '@pesantren/contract';
 import type { Caller } from '../../access/caller';
 import type { Row } from '../../platform/db/tables';
 import type { Work } from '../../platform/work';
 
 export type PaymentRow = Row<'payments'>;
 
-export interface Quote {
+interface Quote {
   /** What is due. The payment is refused if the payer expects another amount. */
   amount: number;
   /** Public words for the history, such as a program's title. Never a person's name. */
@@ -19,7 +19,9 @@ export interface Quote {
 
 /** What a payment is for. Each step runs inside the payment's transaction. */
 export interface PurposeRules {
-  /** Checks the feature flag, the caller's access and the target's state, and prices the order. */
+  /** Needed to start a payment, where no permission over a student brings its own. */
+  feature?: FeatureKey;
+  /** Checks the caller's access and the target's state, and prices the order. */
   quote(work: Work, caller: Caller, order: PaymentOrder & { method?: PaymentMethod }): Promise<Quote>;
   /** Reserves what the new payment is for. */
   hold?(work: Work, payment: PaymentRow, order: PaymentOrder): Promise<void>;

@@ -17,7 +17,7 @@ import {
   roundJuz,
   spanOf,
 } from '@pesantren/islamic';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Db } from '../../platform/db/tables';
 import type { Scope } from '../../platform/services';
 import { termResults } from '../grades/queries';
@@ -118,4 +118,4 @@ export const isEmptyCard = ({ scores, attendance, memorisation, activities, note
   !scores.length && !attendanceRate(attendance) && !memorisation.sittings && !activities.length && !note;
 
 export const cardFingerprint = (content: CardContent): string =>
-  createHash('sha256').update(JSON.stringify(content)).digest('base64url');
+  hash('sha256', JSON.stringify(content), 'base64url');

@@ -16,7 +16,7 @@ const PACE_WEEKS = 8;
 type Counted = Pick<Recitation, 'date' | 'kind' | 'grade' | 'surah' | 'fromVerse' | 'toVerse'>;
 
 /** Replays recitations, oldest first. A verse counts in the week in which it was first passed. */
-export function replayMemorisation(recitations: readonly Counted[], knownJuz: readonly number[]) {
+function replayMemorisation(recitations: readonly Counted[], knownJuz: readonly number[]) {
   let spans = mergeSpans(knownJuz.map(juzSpan));
   const versesByWeek = new Map<string, number>();
   for (const recitation of recitations) {

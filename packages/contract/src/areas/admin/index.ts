@@ -1,12 +1,8 @@
 import type { ErrorTable } from '../../core/errors';
-import { deletionEndpoints } from './deletion';
-import { newsEndpoints } from './news';
 import { oversightEndpoints } from './oversight';
 import { rosterEditingEndpoints } from './roster';
 import { userEndpoints } from './users';
 
-export * from './deletion';
-export * from './news';
 export * from './oversight';
 export * from './roster';
 export * from './users';
@@ -25,7 +21,5 @@ export const adminErrors = {
 export const adminEndpoints = {
   ...rosterEditingEndpoints,
   ...userEndpoints,
-  ...newsEndpoints,
   ...oversightEndpoints,
-  ...deletionEndpoints,
 };

@@ -1,7 +1,6 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { freeText, id, instant, label, page, paging } from '../../core/fields';
 import { type Infer, integer, list, nullable, object, oneOf, optional, orBlank } from '../../core/schema';
-import { adminsOnly } from './access';
 
 /** What a new school does, in order. */
 export const setupSteps = ['details', 'roster', 'subjects', 'teachers', 'slips', 'guardians'] as const;

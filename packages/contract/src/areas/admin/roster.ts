@@ -1,8 +1,8 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { created, done, id, label } from '../../core/fields';
 import {
-  Fault,
   boolean,
+  Fault,
   integer,
   nullable,
   object,
@@ -13,7 +13,6 @@ import {
   text,
 } from '../../core/schema';
 import { studentFields } from '../students';
-import { adminsOnly } from './access';
 
 /** `nisn` is the national student number. */
 const editedFields = { ...studentFields, nisn: orBlank(text(40)) };

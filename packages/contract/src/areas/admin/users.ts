@@ -1,8 +1,8 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { created, done, id, instant, label, page, paging, phone } from '../../core/fields';
 import {
-  type Infer,
   boolean,
+  type Infer,
   list,
   nullable,
   object,
@@ -14,7 +14,6 @@ import {
 import { roles, staffRoles } from '../../rules/roles';
 import { identityStatuses } from '../me';
 import { group, student } from '../students';
-import { adminsOnly } from './access';
 
 export const userKinds = ['staff', 'guardian', 'student', 'applicant'] as const;
 export type UserKind = (typeof userKinds)[number];

@@ -1,5 +1,5 @@
 import { date, id, instant, label, phone, remark } from '../../core/fields';
-import { type Infer, list, nullable, object, oneOf, text } from '../../core/schema';
+import { type Infer, list, nullable, object, type ObjectOf, oneOf, text } from '../../core/schema';
 import { relations } from '../links';
 import { admissionPeriod, admissionPhase } from './periods';
 
@@ -48,8 +48,7 @@ export const applicantFields = {
   priorSchool: label,
   address: text(300),
 };
-export const applicant = object(applicantFields);
-export type Applicant = Infer<typeof applicant>;
+export type Applicant = ObjectOf<typeof applicantFields>;
 
 export const application = object({
   id,

@@ -1,20 +1,14 @@
 import type { ErrorTable } from '../../core/errors';
 import { applyingEndpoints } from './applying';
-import { donationEndpoints } from './donations';
-import { identityEndpoints } from './identity';
 import { periodEndpoints } from './periods';
 import { selectionEndpoints } from './selection';
 
 export * from './application';
 export * from './applying';
-export * from './donations';
-export * from './identity';
 export * from './periods';
 export * from './selection';
 
 export const admissionErrors = {
-  own_identity: [403, 'Another admin must approve your identity.'],
-  identity_photo_needed: [409, 'Send a photo of the card first.'],
   admission_closed: [409, 'The form can be changed only while its admission period is open.'],
   selection_started: [409, 'The selection has started, so the form can no longer be changed.'],
   already_applied: [409, 'You already have an application for this child in this period.'],
@@ -25,16 +19,10 @@ export const admissionErrors = {
   already_enrolled: [409, 'The applicant is already enrolled as a student.'],
   period_overlaps: [409, 'These dates overlap another admission period.'],
   period_in_use: [409, 'A period that has applications cannot be removed.'],
-  donation_ended: [409, 'This program no longer takes donations.'],
-  too_many_pixels: [413, 'The image is larger than 50 megapixels.'],
-  not_an_image: [422, 'The file is not a JPEG, PNG or WebP image.'],
-  damaged_image: [422, 'The image is damaged or incomplete.'],
 } as const satisfies ErrorTable;
 
 export const admissionEndpoints = {
-  ...identityEndpoints,
   ...periodEndpoints,
   ...applyingEndpoints,
   ...selectionEndpoints,
-  ...donationEndpoints,
 };

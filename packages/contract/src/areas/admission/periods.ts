@@ -1,4 +1,4 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { created, date, done, id, page, paging, remark } from '../../core/fields';
 import { Fault, type Infer, integer, nullable, object, optional, refine } from '../../core/schema';
 import { monthOf, shiftMonth } from '../../rules/schoolTime';
@@ -35,7 +35,7 @@ function closesAfterOpening<T extends Window>(period: T): T {
 const periodInput = { ...periodFields, information: optional(remark) };
 
 export const forApplicants = { access: 'signedIn', feature: 'admission' } as const;
-export const forAdmissionOffice = { access: { roles: ['admin'] }, feature: 'admission' } as const;
+export const forAdmissionOffice = { access: adminsOnly, feature: 'admission' } as const;
 
 export const periodEndpoints = {
   getAdmission: endpoint({

@@ -1,15 +1,15 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
 import { label, term } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
-  type Infer,
-  type ObjectOf,
   boolean,
+  type Infer,
   integer,
   list,
   nullable,
   object,
+  type ObjectOf,
   oneOf,
   optional,
   orBlank,
@@ -86,7 +86,7 @@ export const importEndpoints = {
       'Add and update students from a .xlsx, .csv or .txt file, all or nothing; `dryRun` only previews',
     method: 'POST',
     path: '/imports/students',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     upload: { maxBytes: limits.importBytes },
     input: object({ dryRun: optional(boolean) }),
     output: rosterImport,
@@ -106,7 +106,7 @@ export const importEndpoints = {
     summary: 'The roster as a spreadsheet, in the layout that the import reads',
     method: 'GET',
     path: '/exports/students',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object({ class: optional(label) }),
     output: 'file',
   }),

@@ -1,4 +1,4 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { date, done, page } from '../../core/fields';
 import { integer, object } from '../../core/schema';
 
@@ -19,7 +19,7 @@ export const hijriEndpoints = {
     summary: "Enter a Hijri month's announced first day",
     method: 'PUT',
     path: '/hijri-months/:year/:month',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     feature: 'islamic',
     input: monthStart,
     output: done,
@@ -28,7 +28,7 @@ export const hijriEndpoints = {
     summary: "Go back to a Hijri month's computed first day",
     method: 'DELETE',
     path: '/hijri-months/:year/:month',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     feature: 'islamic',
     input: object(hijriMonth),
     output: done,

@@ -1,4 +1,4 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { created, done, freeText, id, instant, label, page, paging } from '../../core/fields';
 import { limits } from '../../core/limits';
 import { type Infer, integer, nullable, object, oneOf, optional, text } from '../../core/schema';
@@ -15,7 +15,6 @@ export const writingFields = { title: label, source: label };
 /** A writing is a text, or a PDF of `pdfBytes` bytes. */
 const summaryFields = { id, kind, ...writingFields, publishedAt: instant, pdfBytes: nullable(integer()) };
 const writingSummary = object(summaryFields);
-export type WritingSummary = Infer<typeof writingSummary>;
 
 const writing = object({ ...summaryFields, body: nullable(article) });
 export type Writing = Infer<typeof writing>;
@@ -29,7 +28,7 @@ const schoolDevotion = object({ id, kind: oneOf(devotionKinds), ...devotionField
 export type SchoolDevotion = Infer<typeof schoolDevotion>;
 
 const forReaders = { access: 'signedIn', feature: 'islamic', method: 'GET' } as const;
-const forAdmins = { access: { roles: ['admin'] }, feature: 'islamic' } as const;
+const forAdmins = { access: adminsOnly, feature: 'islamic' } as const;
 
 export const writingEndpoints = {
   listWritings: endpoint({

@@ -1,4 +1,4 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { date, done, id, label, month, page, paging } from '../../core/fields';
 import {
   Fault,
@@ -14,7 +14,7 @@ import {
 import { student } from '../students';
 import { rupiah, rupiahFrom } from './rupiah';
 
-export const billStatuses = ['unpaid', 'pending', 'paid', 'void'] as const;
+const billStatuses = ['unpaid', 'pending', 'paid', 'void'] as const;
 export type BillStatus = (typeof billStatuses)[number];
 
 /** A pending bill is still owed: its money has not been confirmed. */
@@ -51,7 +51,7 @@ const billingOutcome = object({
 });
 export type BillingOutcome = Infer<typeof billingOutcome>;
 
-const billingOffice = { access: { roles: ['admin'] }, feature: 'bills' } as const;
+const billingOffice = { access: adminsOnly, feature: 'bills' } as const;
 const studentBilling = { access: { student: 'manage' }, feature: 'bills' } as const;
 
 export const billEndpoints = {

@@ -1,4 +1,4 @@
-import { endpoint } from '../../core/endpoint';
+import { adminsOnly, endpoint } from '../../core/endpoint';
 import { done, id, instant, label, month, page, paging, remark } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
@@ -7,6 +7,7 @@ import {
   list,
   nullable,
   object,
+  type ObjectOf,
   oneOf,
   optional,
   orBlank,
@@ -14,23 +15,15 @@ import {
 } from '../../core/schema';
 import { rupiah } from './rupiah';
 
-export const paymentPurposes = ['bill', 'topup', 'donation', 'admission'] as const;
+const paymentPurposes = ['bill', 'topup', 'donation', 'admission'] as const;
 export type PaymentPurpose = (typeof paymentPurposes)[number];
 
 export const checkoutMethods = ['bank_transfer', 'e_wallet'] as const;
 export type CheckoutMethod = (typeof checkoutMethods)[number];
-export const paymentMethods = [...checkoutMethods, 'cash'] as const;
+const paymentMethods = [...checkoutMethods, 'cash'] as const;
 export type PaymentMethod = (typeof paymentMethods)[number];
 
-export const paymentStatuses = [
-  'created',
-  'pending',
-  'paid',
-  'failed',
-  'expired',
-  'cancelled',
-  'reversed',
-] as const;
+const paymentStatuses = ['created', 'pending', 'paid', 'failed', 'expired', 'cancelled', 'reversed'] as const;
 export type PaymentStatus = (typeof paymentStatuses)[number];
 
 export const openPaymentStatuses: readonly PaymentStatus[] = ['created', 'pending'];
@@ -54,8 +47,7 @@ export const paymentOrderFields = {
   /** The account of a top-up, the program of a donation, or the application of an admission fee. */
   targetId: optional(id),
 };
-export const paymentOrder = object(paymentOrderFields);
-export type PaymentOrder = Infer<typeof paymentOrder>;
+export type PaymentOrder = ObjectOf<typeof paymentOrderFields>;
 
 export const payment = object({
   id,
@@ -98,7 +90,7 @@ const destinationFields = {
   accountNumber: text(40),
   accountName: label,
 };
-export const paymentDestination = object(destinationFields);
+const paymentDestination = object(destinationFields);
 export type PaymentDestination = Infer<typeof paymentDestination>;
 
 export const paymentEndpoints = {
@@ -147,7 +139,7 @@ export const paymentEndpoints = {
     summary: 'Set the account that the checkout page shows for a method',
     method: 'PUT',
     path: '/payment-destinations/:method',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     money: true,
     input: paymentDestination,
     output: done,
@@ -156,7 +148,7 @@ export const paymentEndpoints = {
     summary: 'Stop showing an account for a method',
     method: 'DELETE',
     path: '/payment-destinations/:method',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object({ method: destinationFields.method }),
     output: done,
   }),

@@ -20,14 +20,7 @@ const account = object({
 export type Account = Infer<typeof account>;
 
 export const creditKinds = ['deposit', 'transfer_in', 'reversal_in'] as const;
-export const transactionKinds = [
-  ...creditKinds,
-  'transfer_out',
-  'withdraw',
-  'spend',
-  'reversal_out',
-] as const;
-export type TransactionKind = (typeof transactionKinds)[number];
+const transactionKinds = [...creditKinds, 'transfer_out', 'withdraw', 'spend', 'reversal_out'] as const;
 
 const transaction = object({
   id,
@@ -47,7 +40,7 @@ export type LedgerEntry = Infer<typeof transaction>;
 export const signedAmount = ({ kind, amount }: Pick<LedgerEntry, 'kind' | 'amount'>): number =>
   creditKinds.some((credit) => credit === kind) ? amount : -amount;
 
-export const withdrawalStatuses = ['requested', 'approved', 'rejected', 'paid', 'cancelled'] as const;
+const withdrawalStatuses = ['requested', 'approved', 'rejected', 'paid', 'cancelled'] as const;
 export type WithdrawalStatus = (typeof withdrawalStatuses)[number];
 
 export const openWithdrawalStatuses: readonly WithdrawalStatus[] = ['requested', 'approved'];

@@ -1,5 +1,5 @@
 import { clinicEndpoints } from './clinic';
-import { gateEndpoints, gateErrors } from './gate';
+import { gateEndpoints } from './gate';
 import { journalEndpoints } from './journals';
 import { loanEndpoints } from './loans';
 import { mentoringEndpoints } from './mentoring';
@@ -13,8 +13,6 @@ export * from './loans';
 export * from './mentoring';
 export * from './permitDesk';
 export * from './sheets';
-
-export const staffErrors = gateErrors;
 
 export const staffEndpoints = {
   ...groupSheetEndpoints,

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  isFeatureOn,
   later,
   openPaymentStatuses,
   type PaymentMethod,
@@ -59,6 +60,7 @@ export async function startPayment(
   if (purpose !== 'bill' && order.billIds?.length) throw invalidField('billIds', 'too_many', 0);
 
   const rules = purposeRules[purpose];
+  if (!isFeatureOn(work.flags, rules.feature, caller.roles)) throw new Refusal('feature_off');
   const {
     amount,
     subject = '',

@@ -1,18 +1,7 @@
-import { endpoint } from '../../core/endpoint';
-import { created, date, done, id, instant, label, page, paging } from '../../core/fields';
-import { limits } from '../../core/limits';
-import {
-  Fault,
-  type Infer,
-  boolean,
-  nullable,
-  object,
-  oneOf,
-  optional,
-  refine,
-  text,
-} from '../../core/schema';
-import { adminsOnly } from './access';
+import { adminsOnly, endpoint } from '../core/endpoint';
+import { created, date, done, id, instant, label, page, paging } from '../core/fields';
+import { limits } from '../core/limits';
+import { boolean, Fault, type Infer, nullable, object, oneOf, optional, refine, text } from '../core/schema';
 
 export const announcementTypes = ['announcement', 'news', 'schedule'] as const;
 export type AnnouncementType = (typeof announcementTypes)[number];

@@ -1,8 +1,9 @@
-import { endpoint } from '../../core/endpoint';
-import { done, id, instant, label, page, paging, phone, token } from '../../core/fields';
+import { adminsOnly, endpoint } from '../core/endpoint';
+import type { ErrorTable } from '../core/errors';
+import { done, id, instant, label, page, paging, phone, token } from '../core/fields';
 import {
-  type Infer,
   boolean,
+  type Infer,
   integer,
   list,
   nullable,
@@ -10,9 +11,9 @@ import {
   oneOf,
   optional,
   orBlank,
-} from '../../core/schema';
-import { relations } from '../links';
-import { student, studentFields } from '../students';
+} from '../core/schema';
+import { relations } from './links';
+import { student, studentFields } from './students';
 
 const studentLinks = object({
   student,
@@ -34,12 +35,16 @@ export type StudentLinks = Infer<typeof studentLinks>;
 /** A blank class means the students who have none. */
 const selection = { class: optional(orBlank(label)), withoutGuardian: optional(boolean) };
 
+export const linkDeskErrors = {
+  unknown_phone: [422, 'No account has this number.'],
+} as const satisfies ErrorTable;
+
 export const linkDeskEndpoints = {
   listLinkProgress: endpoint({
     summary: 'For each class, how many enrolled students it has and how many of them have a guardian',
     method: 'GET',
     path: '/link-desk/classes',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object({}),
     output: page(object({ class: orBlank(label), students: integer(), linked: integer() })),
   }),
@@ -47,7 +52,7 @@ export const linkDeskEndpoints = {
     summary: 'Enrolled students by name, each with their number of guardians',
     method: 'GET',
     path: '/link-desk/students',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object({ ...selection, search: optional(orBlank(label)), ...paging }),
     output: page(object({ id, ...studentFields, guardians: integer() })),
   }),
@@ -56,7 +61,7 @@ export const linkDeskEndpoints = {
       'Link slips as a PDF, for a student, a class or the school; missing and expired codes are issued',
     method: 'POST',
     path: '/link-desk/slips',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object({ ...selection, studentId: optional(id) }),
     output: 'file',
   }),
@@ -88,7 +93,7 @@ export const linkDeskEndpoints = {
     summary: 'Forget the wrong linking attempts that one account has made',
     method: 'POST',
     path: '/link-desk/unblock',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     input: object({ phone }),
     output: done,
   }),

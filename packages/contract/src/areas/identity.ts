@@ -1,8 +1,9 @@
-import { endpoint } from '../../core/endpoint';
-import { done, freeText, id, instant, label, page, paging, phone, remark } from '../../core/fields';
-import { limits } from '../../core/limits';
-import { Fault, type Infer, boolean, nullable, object, oneOf, refine, text } from '../../core/schema';
-import { identityStatuses } from '../me';
+import { adminsOnly, endpoint } from '../core/endpoint';
+import type { ErrorTable } from '../core/errors';
+import { done, freeText, id, instant, label, page, paging, phone, remark } from '../core/fields';
+import { limits } from '../core/limits';
+import { boolean, Fault, nullable, object, oneOf, refine, text } from '../core/schema';
+import { identityStatuses } from './me';
 
 /** An adult shows a KTP. A minor shows a child's card (KIA) or the family card. */
 export const identityCards = ['ktp', 'kia', 'family_card'] as const;
@@ -25,7 +26,6 @@ const ownIdentity = object({
   /** Why it was rejected. */
   reason: remark,
 });
-export type OwnIdentity = Infer<typeof ownIdentity>;
 
 /** `id` names one submission, so that a decision can't land on a later one. */
 const claimFields = { id, userId: id, name: label, phone, card: oneOf(identityCards), submittedAt: instant };
@@ -35,9 +35,11 @@ const identityClaim = object({
   /** Whether another account was verified with the same number. */
   isNumberInUse: boolean,
 });
-export type IdentityClaim = Infer<typeof identityClaim>;
 
-const adminsOnly = { roles: ['admin'] } as const;
+export const identityErrors = {
+  own_identity: [403, 'Another admin must approve your identity.'],
+  identity_photo_needed: [409, 'Send a photo of the card first.'],
+} as const satisfies ErrorTable;
 
 export const identityEndpoints = {
   getIdentity: endpoint({

@@ -1,8 +1,9 @@
-import { endpoint } from '../../core/endpoint';
-import { done, id, instant, label, page, paging, remark, term } from '../../core/fields';
-import { limits } from '../../core/limits';
-import { type Infer, boolean, integer, nullable, object, optional, orBlank } from '../../core/schema';
-import { studentFields } from '../students';
+import { adminsOnly, endpoint } from '../core/endpoint';
+import type { ErrorTable } from '../core/errors';
+import { done, id, instant, label, page, paging, remark, term } from '../core/fields';
+import { limits } from '../core/limits';
+import { boolean, type Infer, integer, nullable, object, optional, orBlank } from '../core/schema';
+import { studentFields } from './students';
 
 /** How many of a run's students have ended each way. */
 const runOutcomes = object({
@@ -45,6 +46,10 @@ const oneCard = object({ studentId: id, term });
 /** `isNew` is false if the same card was published already. */
 const publication = object({ id, revision: integer(1), isNew: boolean });
 
+export const reportCardErrors = {
+  nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
+} as const satisfies ErrorTable;
+
 export const reportCardEndpoints = {
   listHomeroomNotes: endpoint({
     summary: "The caller's enrolled students by name, each with the term's homeroom note",
@@ -76,7 +81,7 @@ export const reportCardEndpoints = {
       "Students by name, with what the term's card would hold and what is published; `search` finds leavers too",
     method: 'GET',
     path: '/report-cards',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     feature: 'reports',
     input: studentsInTerm,
     output: page(cardStatus),
@@ -102,7 +107,7 @@ export const reportCardEndpoints = {
     summary: "Start publishing a term's cards for a class or, without one, the school",
     method: 'POST',
     path: '/report-runs',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     feature: 'reports',
     input: object({ term, class: optional(label) }),
     output: reportRun,
@@ -111,7 +116,7 @@ export const reportCardEndpoints = {
     summary: "A term's publishing runs with their progress, latest first",
     method: 'GET',
     path: '/report-runs',
-    access: { roles: ['admin'] },
+    access: adminsOnly,
     feature: 'reports',
     input: object({ term, ...paging }),
     output: page(reportRun),

@@ -1,6 +1,6 @@
 import { type Announcement, type InputOf, isFeatureOn, newsEndpoints } from '@pesantren/contract';
 import { sql } from 'kysely';
-import { allRolesOf } from '../../access/caller';
+import { allRolesOf, hasChildren } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
 import { mapPage, readPage } from '../../platform/db/paging';
@@ -10,7 +10,6 @@ import { newId } from '../../platform/ids';
 import type { Audience } from '../../platform/realtime';
 import type { Work } from '../../platform/work';
 import { sendNotice } from '../notices/send';
-import { isGuardian } from './userQueries';
 
 const toAnnouncement = (row: Row<'announcements'>): Announcement => ({ ...row, push: row.push === 1 });
 
@@ -22,7 +21,7 @@ const isNoticeOf = (id: string) => sql<boolean>`kind = 'announcement' and path =
 async function newsReaders({ db, flags }: Work): Promise<string[]> {
   const users = await db
     .selectFrom('users')
-    .select(['id', 'roles', 'studentId', isGuardian.as('isGuardian')])
+    .select(['id', 'roles', 'studentId', hasChildren.as('isGuardian')])
     .where('phone', 'is not', null)
     .execute();
   return users

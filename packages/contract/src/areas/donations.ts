@@ -1,7 +1,8 @@
-import { endpoint } from '../../core/endpoint';
-import { created, date, done, id, instant, label, page, paging, remark } from '../../core/fields';
-import { type Infer, boolean, integer, nullable, object, optional, orBlank } from '../../core/schema';
-import { rupiahFrom } from '../money/rupiah';
+import { adminsOnly, endpoint } from '../core/endpoint';
+import type { ErrorTable } from '../core/errors';
+import { created, date, done, id, instant, label, page, paging, remark } from '../core/fields';
+import { boolean, type Infer, integer, nullable, object, optional, orBlank } from '../core/schema';
+import { rupiahFrom } from './money/rupiah';
 
 export const MIN_DONATION_RUPIAH = 10_000;
 
@@ -23,7 +24,11 @@ export const isTakingDonations = (program: DonationProgram, today: string): bool
   program.active && today <= program.endsAt;
 
 const forDonors = { access: 'signedIn', feature: 'donations' } as const;
-const forOrganisers = { access: { roles: ['admin'] }, feature: 'donations' } as const;
+const forOrganisers = { access: adminsOnly, feature: 'donations' } as const;
+
+export const donationErrors = {
+  donation_ended: [409, 'This program no longer takes donations.'],
+} as const satisfies ErrorTable;
 
 export const donationEndpoints = {
   listDonations: endpoint({

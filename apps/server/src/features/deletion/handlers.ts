@@ -8,7 +8,7 @@ import { touchSchool } from '../../platform/schoolState';
 import type { Work } from '../../platform/work';
 import { newUser } from '../auth/users';
 import { erasers } from './erasers';
-import { lockLivingUser, refuseLastAdmin } from './userChanges';
+import { lockLivingUser, refuseLastAdmin } from '../admin/userChanges';
 
 async function setRequested(work: Work, userId: string, isRequested: boolean): Promise<void> {
   const user = await lockLivingUser(work, userId);

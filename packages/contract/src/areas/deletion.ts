@@ -1,8 +1,7 @@
-import { endpoint } from '../../core/endpoint';
-import { done, id, instant, label, page, paging, phone } from '../../core/fields';
-import { type Infer, object, orBlank } from '../../core/schema';
-import { DAY_MS, later } from '../../rules/schoolTime';
-import { adminsOnly } from './access';
+import { adminsOnly, endpoint } from '../core/endpoint';
+import { done, id, instant, label, page, paging, phone } from '../core/fields';
+import { type Infer, object, orBlank } from '../core/schema';
+import { DAY_MS, later } from '../rules/schoolTime';
 
 export const deletionDeadline = (requestedAt: string): string => later(requestedAt, 30 * DAY_MS);
 

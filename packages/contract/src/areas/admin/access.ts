@@ -1,1 +1,0 @@
-export const adminsOnly = { roles: ['admin'] } as const;
