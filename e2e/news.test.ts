@@ -75,4 +75,13 @@ test('a feature that is turned off leaves tiles, tabs and profile at once, and i
   await home.seeNo('Kesehatan');
   await home.open('news');
   await home.see('Tidak tersedia untuk akun Anda');
+
+  // A switch moves before the server answers, and goes back if the answer never comes.
+  const held = [];
+  await office.page.route('**/flags/news', (route) => held.push(route));
+  await office.tap('Berita');
+  await expect.poll(() => office.input('Berita').isChecked()).toBe(true);
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].abort();
+  await expect.poll(() => office.input('Berita').isChecked()).toBe(false);
 });

@@ -80,6 +80,8 @@ test('"mark all present" leaves marks and suggestions alone, a future roll is re
   await phone.tap('Remove 3 marks from this session', 'Yes, remove');
   await phone.see('Save · 1 sick, 1 leave, 1 absent');
   expect(await storedMarks(school)).toEqual({ 'Daffa Hidayat': 'absent' });
+  await phone.tap(/^Save · /);
+  await phone.see('1 student has no mark');
 });
 
 test('acceptance 10: a roll taken in airplane mode reaches the attendance calendar', async () => {

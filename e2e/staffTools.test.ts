@@ -70,7 +70,11 @@ test("a teacher's scores and activities reach the profile, and the journal and n
     term: '2026/2027-2',
   });
   expect(items.map(({ score }) => score)).toEqual([85.5, 70.25, null, null]);
-  await phone.tap('Catatan wali kelas', 'Kembali', 'Impor nilai', 'Kembali');
+  await phone.select('Semester', '2026/2027 Ganjil');
+  await phone.tap('Catatan wali kelas', 'Kembali', 'Impor nilai');
+  await phone.see('Pilih berkas');
+  expect(await phone.input('Semester').locator(':checked').textContent()).toBe('2026/2027 Ganjil');
+  await phone.tap('Kembali');
 
   await phone.tap('Kembali', 'Kegiatan santri', 'Catat kegiatan');
   await phone.fill({ 'Nama kegiatan': 'Pramuka' });

@@ -9,13 +9,14 @@ import { useResource } from './useResource';
 
 const TERMS_OFFERED = 12;
 
-/** The chosen term, at first the current one, and the props for the `Select` that changes it. */
-export function useTermPicker() {
+/** The chosen term, at first the given or the current one, and the props for the `Select` that changes it. */
+export function useTermPicker(initial?: string) {
   const current = activeTerm(useMe().school, schoolToday());
-  const [term, onChange] = useState(current);
+  const [chosen, onChange] = useState(initial ?? current);
   const choices = [];
   for (let value = current; choices.length < TERMS_OFFERED; value = previousTerm(value))
     choices.push({ value, label: termText(value) });
+  const term = choices.some(({ value }) => value === chosen) ? chosen : current;
   return { term, termPicker: { label: t('office.term'), choices, value: term, onChange } };
 }
 

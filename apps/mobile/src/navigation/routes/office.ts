@@ -6,8 +6,11 @@ import MessageSquareTextIcon from 'lucide-react-native/icons/message-square-text
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { GradeImportScreen } from '../../screens/office/GradeImportScreen';
 import { HomeroomNoteFormScreen, HomeroomNotesScreen } from '../../screens/office/HomeroomNoteScreens';
-import { LinkDeskScreen, LinkSlipsScreen, LinkUnblockScreen } from '../../screens/office/LinkDeskScreen';
-import { ReportCardProofScreen, ReportPublishingScreen } from '../../screens/office/ReportPublishingScreen';
+import { LinkDeskScreen } from '../../screens/office/LinkDeskScreen';
+import { LinkSlipsScreen } from '../../screens/office/LinkSlipsScreen';
+import { LinkUnblockScreen } from '../../screens/office/LinkUnblockScreen';
+import { ReportCardProofScreen } from '../../screens/office/ReportCardProofScreen';
+import { ReportPublishingScreen } from '../../screens/office/ReportPublishingScreen';
 import { RosterImportScreen } from '../../screens/office/RosterImportScreen';
 import { StudentLinksScreen } from '../../screens/office/StudentLinksScreen';
 import type { RouteTable } from '../route';

@@ -22,8 +22,8 @@ const gradeRow = ({ name, subject, from, to }: GradeImport['newRows'][number]): 
   caption: `${subject}: ${from === null ? '' : `${scoreText(from)} → `}${scoreText(to)}`,
 });
 
-export function GradeImportScreen() {
-  const { term, termPicker } = useTermPicker();
+export function GradeImportScreen({ term: asked }: { term?: string }) {
+  const { term, termPicker } = useTermPicker(asked);
 
   async function send(file: Uint8Array, dryRun: boolean): Promise<PreviewedImport> {
     const result = await api.importGrades({ term, dryRun }, { file });

@@ -25,9 +25,9 @@ const EXCERPT_LENGTH = 90;
 const excerptOf = (note: string) =>
   note.length > EXCERPT_LENGTH ? `${note.slice(0, EXCERPT_LENGTH).trimEnd()}…` : note;
 
-export function HomeroomNotesScreen() {
+export function HomeroomNotesScreen({ term: asked }: { term?: string }) {
   const navigation = useNavigation();
-  const { term, termPicker } = useTermPicker();
+  const { term, termPicker } = useTermPicker(asked);
   const { inClass, classPicker } = useClassPicker();
   return (
     <ListScreen

@@ -1,4 +1,4 @@
-import { endpoints, type InputOf, LINK_CODE_VALID_DAYS } from '@pesantren/contract';
+import { LINK_CODE_VALID_DAYS } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import LockOpenIcon from 'lucide-react-native/icons/lock-open';
@@ -8,28 +8,22 @@ import { Pill } from '../../components/Badges';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
-import { FormScreen } from '../../components/form/FormScreen';
-import { TextField } from '../../components/form/TextFields';
 import { IconButton } from '../../components/IconButton';
 import { Select } from '../../components/inputs/Select';
 import { Checkbox } from '../../components/inputs/Toggles';
 import { Inline, Stack } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Meter } from '../../components/Meter';
-import { PdfScreen } from '../../components/pdf/PdfScreen';
 import { Row } from '../../components/Row';
 import { TabStrip } from '../../components/TabStrip';
 import { Text } from '../../components/Text';
 import type { TopBarProps } from '../../components/TopBar';
-import { useEntryForm } from '../../hooks/useEntryForm';
 import { useListSearch } from '../../hooks/useListSearch';
 import { useNoStudents } from '../../hooks/useNoStudents';
 import { type ItemOf, usePages } from '../../hooks/usePages';
 import { useClassPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
-import { api } from '../../services/api';
 import { dotted } from '../../utils/recordText';
-import { fileNameOf } from './fileName';
 
 const views = ['classes', 'unlinked', 'everyone'] as const;
 
@@ -150,40 +144,5 @@ export function LinkDeskScreen() {
     <ClassSlips {...topBar} />
   ) : (
     <StudentsByLink {...topBar} withoutGuardian={view === 'unlinked'} />
-  );
-}
-
-export function LinkSlipsScreen({
-  studentName,
-  ...selection
-}: InputOf<'printLinkSlips'> & { studentName?: string }) {
-  const subject = studentName ?? selection.class;
-  return (
-    <PdfScreen
-      title={t('office.links.slips')}
-      subtitle={subject}
-      fileName={fileNameOf('pdf', 'kode', subject)}
-      load={() => api.printLinkSlips(selection)}
-    />
-  );
-}
-
-export function LinkUnblockScreen() {
-  const form = useEntryForm({
-    schema: endpoints.liftAccountBlock.input,
-    initial: { phone: '' },
-    send: (values) => api.liftAccountBlock(values),
-    fieldOfError: { unknown_phone: 'phone' },
-  });
-  return (
-    <FormScreen
-      form={form}
-      title={t('office.links.unblockAccount')}
-      submitLabel={t('office.links.lift')}
-      doneText={t('office.links.lifted')}
-    >
-      <Text color="inkSoft">{t('office.links.unblockText')}</Text>
-      <TextField form={form} name="phone" label={t('office.links.guardianPhone')} inputMode="tel" />
-    </FormScreen>
   );
 }

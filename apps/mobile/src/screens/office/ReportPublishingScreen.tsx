@@ -1,9 +1,8 @@
-import type { CardStatus, Student } from '@pesantren/contract';
+import type { CardStatus } from '@pesantren/contract';
 import { useState } from 'react';
 import { Pill } from '../../components/Badges';
 import { Select } from '../../components/inputs/Select';
 import { ListScreen } from '../../components/ListScreen';
-import { PdfScreen } from '../../components/pdf/PdfScreen';
 import { Row } from '../../components/Row';
 import { StepButton } from '../../components/StepButton';
 import { useListSearch } from '../../hooks/useListSearch';
@@ -15,7 +14,6 @@ import { api } from '../../services/api';
 import { askToConfirm } from '../../stores/overlays';
 import { dotted, termText } from '../../utils/recordText';
 import { CardActions } from './CardActions';
-import { fileNameOf } from './fileName';
 import { RunProgress } from './RunProgress';
 
 function CardPill({ report }: Pick<CardStatus, 'report'>) {
@@ -59,7 +57,7 @@ export function ReportPublishingScreen() {
           <>
             <Select {...termPicker} />
             <Select {...classPicker} />
-            <RunProgress term={term} />
+            <RunProgress term={term} onFinished={cards.reload} />
             {header}
           </>
         }
@@ -82,29 +80,5 @@ export function ReportPublishingScreen() {
       />
       {opened && <CardActions student={opened} term={term} onClose={() => setOpened(undefined)} />}
     </>
-  );
-}
-
-/** A published card or, without `reportId`, a draft from today's records. Neither is kept on the phone. */
-export function ReportCardProofScreen({
-  student,
-  term,
-  reportId,
-}: {
-  student: Student;
-  term: string;
-  reportId?: string;
-}) {
-  return (
-    <PdfScreen
-      title={student.name}
-      subtitle={dotted(!reportId && t('office.cards.draft'), termText(term))}
-      fileName={fileNameOf('pdf', reportId ? 'rapor' : 'draf', student.studentNo, term)}
-      load={() =>
-        reportId
-          ? api.getReportFile({ id: reportId })
-          : api.previewReportCard({ studentId: student.id, term })
-      }
-    />
   );
 }

@@ -53,7 +53,7 @@ function RunCard({ outcomes, total, startedAt, ...run }: ReportRun) {
 }
 
 /** The term's latest run, and any earlier one that is still going. */
-export function RunProgress({ term }: { term: string }) {
+export function RunProgress({ term, onFinished }: { term: string; onFinished: () => unknown }) {
   const { data, error, updatedAt, reload } = useResource('listReportRuns', { term, limit: 5 });
   const runs = data?.items.filter(({ outcomes }, index) => index === 0 || outcomes.waiting) ?? [];
   const isRunning = runs.some(({ outcomes }) => outcomes.waiting);
@@ -62,5 +62,11 @@ export function RunProgress({ term }: { term: string }) {
     const timer = isRunning ? setTimeout(() => void reload(), POLL_MS) : undefined;
     return () => clearTimeout(timer);
   }, [isRunning, updatedAt, error, reload]);
+  // The live events about each card come in batches, which would leave the list behind the "finished" line.
+  const finishedId = isRunning ? undefined : runs[0]?.id;
+  useEffect(() => {
+    if (finishedId) onFinished();
+  }, [finishedId, onFinished]);
+
   return runs.map((run) => <RunCard key={run.id} {...run} />);
 }

@@ -13,16 +13,15 @@ import { Fact } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../locales/translate';
-import { space } from '../../theme';
 import { dotted } from '../../utils/recordText';
 import { durationText, momentText } from '../../utils/timeText';
 import { PermitSteps } from './PermitSteps';
 
 function Moment({ label, at }: { label: string; at: string }) {
   return (
-    <Inline wraps gap="none" style={styles.moment}>
+    <Inline gap="s" style={styles.moment}>
       <Text variant="caption">{label}</Text>
-      <Text>{momentText(at)}</Text>
+      <Text style={styles.time}>{momentText(at)}</Text>
     </Inline>
   );
 }
@@ -77,4 +76,7 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
   );
 }
 
-const styles = StyleSheet.create({ moment: { justifyContent: 'space-between', columnGap: space.s } });
+const styles = StyleSheet.create({
+  moment: { alignItems: 'baseline' },
+  time: { flex: 1, textAlign: 'right' },
+});

@@ -1,4 +1,5 @@
 import { parseScore, score, type ScoreLine, shape, validate } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -41,6 +42,7 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
   const [chosenSubject, chooseSubject] = useRememberedChoice('subject');
   const subject = school.subjects.find((name) => name === chosenSubject) ?? school.subjects[0];
   const { term, termPicker } = useTermPicker();
+  const hasNotes = Boolean(useOpener('HomeroomNotes'));
   const openSubjects = useOpener('SchoolSubjects');
   const sheet = useResource('getScoreSheet', subject ? { ...group, subject, term } : null);
 
@@ -132,7 +134,10 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
         />
       </Grid>
       <Select {...termPicker} onChange={leavingDraft<string>(termPicker.onChange)} />
-      <AssessmentLinks />
+      <Grid>
+        <TermLink screen="GradeImport" label={t('office.grades.title')} term={term} />
+        {hasNotes && <TermLink screen="HomeroomNotes" label={t('office.notes.title')} term={term} />}
+      </Grid>
       {subject ? (
         <Loaded resource={sheet}>{() => <Rows>{lines.map(renderLine)}</Rows>}</Loaded>
       ) : (
@@ -147,14 +152,19 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
   );
 }
 
-function AssessmentLinks() {
-  const openImport = useOpener('GradeImport');
-  const openNotes = useOpener('HomeroomNotes');
+/** Opens a related tool on the same term. */
+function TermLink({
+  screen,
+  label,
+  term,
+}: {
+  screen: 'GradeImport' | 'HomeroomNotes';
+  label: string;
+  term: string;
+}) {
+  const navigation = useNavigation();
   return (
-    <Grid>
-      {openImport && <Button kind="outline" isSmall label={t('office.grades.title')} onPress={openImport} />}
-      {openNotes && <Button kind="outline" isSmall label={t('office.notes.title')} onPress={openNotes} />}
-    </Grid>
+    <Button kind="outline" isSmall label={label} onPress={() => navigation.navigate(screen, { term })} />
   );
 }
 

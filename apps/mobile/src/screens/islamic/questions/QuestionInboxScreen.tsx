@@ -12,7 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { TabStrip } from '../../../components/TabStrip';
 import { Text } from '../../../components/Text';
 import { useEntryForm } from '../../../hooks/useEntryForm';
-import { useMe } from '../../../hooks/useMe';
+import { useIsAdmin, useMe } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
@@ -82,7 +82,7 @@ export function AnswerQuestionScreen({ question }: { question: Question }) {
     send: ({ answer, isPublic, publicText }) =>
       api.answerQuestion({ id, answer, publicText: isPublic ? publicText : undefined }),
   });
-  const isAdmin = me.roles.includes('admin');
+  const isAdmin = useIsAdmin();
   const heading = { title: t('islamic.questions.question'), subtitle: askedText(question) };
 
   if (answeredBy && answeredBy !== me.id && !isAdmin) {

@@ -1,0 +1,60 @@
+import { formatRupiah, monthOf, shiftMonth } from '@pesantren/contract';
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
+import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
+import WalletIcon from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Card, Rows, Section } from '../../../components/Card';
+import { MonthStepper } from '../../../components/MonthGrid';
+import { Row } from '../../../components/Row';
+import { LoadedScreen } from '../../../components/Screen';
+import { useAction } from '../../../hooks/useAction';
+import { useOpener } from '../../../hooks/useMenu';
+import { useResource } from '../../../hooks/useResource';
+import { t } from '../../../locales/translate';
+import { api } from '../../../services/api';
+import { schoolToday } from '../../../services/clock';
+import { shareFile } from '../../../services/shareFile';
+import { monthText } from '../../../utils/timeText';
+
+export function FinanceTotalsScreen() {
+  const thisMonth = monthOf(schoolToday());
+  const [month, setMonth] = useState(thisMonth);
+  const openArrears = useOpener('Arrears');
+  const sheet = useAction(async () =>
+    shareFile(`pembayaran-${month}.xlsx`, await api.exportPayments({ month })),
+  );
+  return (
+    <LoadedScreen title={t('finance.totals')} resource={useResource('getFinanceSummary', {})}>
+      {({ arrearsTotal, balancesTotal }) => (
+        <>
+          <Rows>
+            <Row
+              icon={CalendarClockIcon}
+              title={formatRupiah(arrearsTotal)}
+              caption={t('finance.arrears')}
+              onPress={openArrears}
+            />
+            <Row icon={WalletIcon} title={formatRupiah(balancesTotal)} caption={t('finance.balancesHeld')} />
+          </Rows>
+          <Section title={t('finance.confirmedPayments')}>
+            <Card>
+              <MonthStepper
+                title={monthText(month)}
+                onPrevious={() => setMonth(shiftMonth(month, -1))}
+                onNext={month < thisMonth ? () => setMonth(shiftMonth(month, 1)) : undefined}
+              />
+              <Button
+                kind="outline"
+                icon={FileSpreadsheetIcon}
+                label={t('office.download')}
+                isBusy={sheet.isBusy}
+                onPress={sheet.run}
+              />
+            </Card>
+          </Section>
+        </>
+      )}
+    </LoadedScreen>
+  );
+}
