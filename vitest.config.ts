@@ -23,6 +23,8 @@ export default defineConfig(({ mode }) => {
     // The process's own zone is far from the school's, so that code which leans on it fails.
     env: { TZ: 'America/Los_Angeles', TEST_LONG: String(isLong), ...env },
     testTimeout: isLong ? 1_200_000 : 120_000,
+    // Loading the server anew for each file would take longer than its tests.
+    isolate: false,
     hookTimeout: 120_000,
     expect: { poll: { timeout: isLong ? 120_000 : 15_000 } },
   });
@@ -36,5 +38,5 @@ export default defineConfig(({ mode }) => {
     ...(isInstalled('postgres') ? [postgres] : []),
     ...(isInstalled('chromium') ? [project('browser', 'e2e')] : []),
   ];
-  return { test: { projects: projects.map((test) => ({ test })) } };
+  return { test: { maxWorkers: '100%', projects: projects.map((test) => ({ test })) } };
 });

@@ -83,6 +83,7 @@ test("scanning a slip's QR code fills the form", async () => {
   await sharp(picture).resize(480, 480).jpeg().toFile(join(folder, 'slip.mjpeg'));
   const ownBrowser = await launchChromium([
     '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
     `--use-file-for-fake-video-capture=${folder}/slip.mjpeg`,
   ]);
   onTestFinished(() => ownBrowser.close().then(() => rmSync(folder, { recursive: true })));
@@ -90,7 +91,6 @@ test("scanning a slip's QR code fills the form", async () => {
   const phone = await openPhone(school, {
     user: await school.addUser(),
     ownBrowser,
-    permissions: ['camera'],
   });
   await phone.tap('Hubungkan santri', 'Pindai kode QR');
   await expect.poll(() => phone.input('Kode penghubung').inputValue()).toBe('K7MP-4XRA');

@@ -144,7 +144,7 @@ test('a long history pages as it scrolls', async () => {
   const phone = await openPhone(school, { user: mother, path: `students/${studentId}/activities` });
   await phone.see('Piket 1');
   const rows = phone.text(/^Piket/);
-  expect(await rows.count()).toBe(10);
+  await expect.poll(() => rows.count()).toBe(10);
   await rows.first().hover();
   await expect.poll(() => phone.page.mouse.wheel(0, 1000).then(() => rows.count())).toBe(45);
 });

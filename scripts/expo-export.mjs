@@ -1,4 +1,6 @@
 import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync } from 'node:zlib';
 
 const platforms = process.argv.slice(2);
 const isWeb = platforms.includes('web');
@@ -14,3 +16,10 @@ execSync(`npx expo export ${options.join(' ')}`, {
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
+
+// Every visitor waits for the start-up script, so it is compressed once, harder than a request could afford.
+if (isWeb) {
+  const folder = 'apps/mobile/dist/_expo/static/js/web';
+  for (const name of readdirSync(folder).filter((script) => script.startsWith('index-')))
+    writeFileSync(`${folder}/${name}.br`, brotliCompressSync(readFileSync(`${folder}/${name}`)));
+}

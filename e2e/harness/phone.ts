@@ -1,13 +1,13 @@
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
-import { afterAll, expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { programs } from '../../apps/server/test/programs';
 import { switchableNetwork } from './network';
 
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
+// One for each test process. It exits with that process.
 let browser;
-afterAll(async () => (await browser)?.close());
 
 export const launchChromium = (args) => chromium.launch({ executablePath: programs.chromium, args });
 
@@ -19,7 +19,12 @@ function storageOf(user, language) {
       accessToken: user.accessToken,
       refreshToken: user.refreshToken,
     };
-  return Object.entries(entries).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  return Object.entries(entries).map(([name, value]) => [name, JSON.stringify(value)]);
+}
+
+function fillEmptyStorage(entries) {
+  if (location.pathname.startsWith('/app') && !localStorage.length)
+    for (const [name, value] of entries) localStorage.setItem(name, value);
 }
 
 /**
@@ -34,10 +39,10 @@ export async function openPhone(
     viewport: { width, height: 844 },
     // Far from the school's zone, so that a screen which leans on the phone's own fails.
     timezoneId: 'America/Los_Angeles',
-    storageState: { cookies: [], origins: [{ origin: address, localStorage: storageOf(user, language) }] },
     ...options,
   });
   context.setDefaultTimeout(45_000);
+  await context.addInitScript(fillEmptyStorage, storageOf(user, language));
   const setNetwork = await switchableNetwork(context, network);
   const page = await context.newPage();
   const crashes = [];

@@ -23,7 +23,7 @@ export function startPostgres() {
       '-D',
       data,
       '-o',
-      `-k ${folder} -c listen_addresses='' -c max_connections=200`,
+      `-k ${folder} -c listen_addresses='' -c max_connections=200 -c fsync=off`,
     );
   const stop = () => run('pg_ctl', 'stop', '-w', '-D', data, '-m', 'immediate');
   start();

@@ -16,7 +16,7 @@ export const programs = {
   postgres: postgresFolder(),
   chromium:
     process.env.CHROMIUM ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean),
 };

@@ -5,6 +5,7 @@ import {
   field,
   hasJsonBody,
   limits,
+  type Schema,
   shape,
 } from '@pesantren/contract';
 import contentDisposition from 'content-disposition';
@@ -12,11 +13,11 @@ import buildSerializer from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal, validated } from '../platform/errors';
 import type { FileReply } from '../platform/files';
-import { type Scope, type Services, readScope } from '../platform/services';
-import { type Work, transact } from '../platform/work';
-import { type Caller, authenticate, requireGrant } from './caller';
+import { readScope, type Scope, type Services } from '../platform/services';
+import { transact, type Work } from '../platform/work';
+import { authenticate, type Caller, requireGrant } from './caller';
 import type { Handlers } from './handlers';
-import { type StudentView, requireStudent } from './students';
+import { requireStudent, type StudentView } from './students';
 
 type Admission = Scope & { caller?: Caller; student?: StudentView };
 
@@ -56,6 +57,15 @@ function uploadOf({ body }: FastifyRequest): Buffer {
   });
 }
 
+const serializers = new Map<Schema<unknown>, (result: unknown) => string>();
+
+/** It writes declared fields only, so a handler can't leak a column by returning a whole row. */
+function serializerOf(output: Schema<unknown>) {
+  let serialize = serializers.get(output);
+  if (!serialize) serializers.set(output, (serialize = buildSerializer(shape.toJsonSchema(output))));
+  return serialize;
+}
+
 function mountEndpoint(
   app: FastifyInstance,
   services: Services,
@@ -63,8 +73,6 @@ function mountEndpoint(
   handler: (call: object) => Promise<unknown>,
 ) {
   const admissions = new WeakMap<FastifyRequest, Admission>();
-  // The serializer writes declared fields only, so a handler can't leak a column by returning a whole row.
-  let serialize: ((result: unknown) => string) | undefined;
 
   app.route({
     method: endpoint.method,
@@ -94,8 +102,7 @@ function mountEndpoint(
           .header('content-disposition', contentDisposition(fileName.replace(/[/\\]/g, '-')))
           .send(bytes);
       }
-      serialize ??= buildSerializer(shape.toJsonSchema(endpoint.output));
-      return reply.type('application/json; charset=utf-8').send(serialize(result ?? {}));
+      return reply.type('application/json; charset=utf-8').send(serializerOf(endpoint.output)(result ?? {}));
     },
   });
 }

@@ -20,7 +20,7 @@ export function serveWebApp(app: FastifyInstance, root: string): void {
   void app.register(
     async (web) => {
       await web.register(helmet, { contentSecurityPolicy, strictTransportSecurity: false });
-      await web.register(serveStatic, { root, serve: false });
+      await web.register(serveStatic, { root, serve: false, preCompressed: true });
       web.get('/', (_request, reply) => reply.sendFile('index.html'));
       web.get<{ Params: { '*': string } }>('/*', (request, reply) => {
         const path = request.params['*'];
