@@ -31,6 +31,11 @@ export async function createRecordTables({ table, index }: Ddl): Promise<void> {
     },
     { key: ['studentId', 'date', 'session'] },
   );
+  await table(
+    'removedMarks',
+    { studentId, date: 'text', session: 'text', markedAt: 'text' },
+    { key: ['studentId', 'date', 'session'] },
+  );
 
   await table(
     'recitations',

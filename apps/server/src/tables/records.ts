@@ -3,6 +3,7 @@ import type {
   AttendanceRecord,
   Grade,
   HealthVisit,
+  Mark,
   Permit,
   ProfileSection,
   Recitation,
@@ -12,6 +13,8 @@ declare module '../platform/db/tables' {
   interface Tables {
     grades: Omit<Grade, 'score'> & { scoreHundredths: number };
     attendance: AttendanceRecord;
+    /** A removal counts as a tap, so that an earlier one which is uploaded later can't undo it. */
+    removedMarks: Omit<Mark, 'status'>;
     recitations: Recitation;
     /** Derived from a student's recitations on every write, so that reading it takes the same time at any history. */
     memorisation: { studentId: string; knownJuz: string; spans: string; versesByWeek: string };

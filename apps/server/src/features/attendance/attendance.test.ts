@@ -112,6 +112,15 @@ test('only its author or an admin removes a mark', async () => {
   expect(await calendar()).toEqual([]);
 });
 
+test('a removal outvotes an earlier tap that is uploaded later, but not a later tap', async () => {
+  await send(at.teacher, mark('absent', { markedAt: minutesAgo(9) }));
+  await at.teacher.removeMark({ studentId: at.studentId, date: '2027-01-20', session: 'subuh' });
+  await send(at.colleague, mark('absent', { markedAt: minutesAgo(5) }));
+  expect(await calendar()).toEqual([]);
+  await send(at.colleague, mark('sick'));
+  expect(await calendar()).toMatchObject([{ status: 'sick' }]);
+});
+
 test('an upload takes up to 1,000 marks, new or corrected', async () => {
   const days = (count, status) =>
     Array.from({ length: count }, (_, ago) => mark(status, { date: shiftDate('2027-01-20', -ago) }));

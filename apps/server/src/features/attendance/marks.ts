@@ -20,23 +20,28 @@ function checkMarks(work: Work, marks: readonly Mark[]): void {
 
 const slotOf = (key: MarkKey) => `${key.studentId} ${markId(key)}`;
 
-/** One query for each roll that the marks belong to. */
-async function storedMarks({ db }: Work, marks: readonly Mark[]): Promise<Map<string, Mark>> {
-  const stored = new Map<string, Mark>();
+/** A mark, or without a status, its removal. */
+type StoredTap = Omit<Mark, 'status'> & Partial<Mark>;
+
+/** Two queries for each roll that the marks belong to. */
+async function storedTaps({ db }: Work, marks: readonly Mark[]): Promise<Map<string, StoredTap>> {
+  const stored = new Map<string, StoredTap>();
   for (const [roll, { date, session }] of new Map(marks.map((mark) => [markId(mark), mark]))) {
     const studentIds = marks.filter((mark) => markId(mark) === roll).map(({ studentId }) => studentId);
-    const rows = await db
-      .selectFrom('attendance')
-      .selectAll()
-      .where('studentId', 'in', studentIds)
-      .where((eb) => eb.and({ date, session }))
-      .execute();
-    for (const row of rows) stored.set(slotOf(row), row);
+    for (const table of ['removedMarks', 'attendance'] as const) {
+      const rows = await db
+        .selectFrom(table)
+        .selectAll()
+        .where('studentId', 'in', studentIds)
+        .where((eb) => eb.and({ date, session }))
+        .execute();
+      for (const row of rows) stored.set(slotOf(row), row);
+    }
   }
   return stored;
 }
 
-const outvotes = (mark: Mark, stored: Mark | undefined) =>
+const outvotes = (mark: Mark, stored: StoredTap | undefined) =>
   !stored ||
   mark.markedAt > stored.markedAt ||
   (mark.markedAt === stored.markedAt && mark.status !== stored.status);
@@ -53,7 +58,7 @@ export async function saveMarks(
     marks.map(({ studentId }) => studentId),
   );
 
-  const stored = await storedMarks(work, marks);
+  const stored = await storedTaps(work, marks);
   const byTapTime = [...marks].sort((a, b) => Date.parse(a.markedAt) - Date.parse(b.markedAt));
   const lastTaps = new Map(byTapTime.map((mark) => [slotOf(mark), mark]));
   const winners = [...lastTaps.values()]
@@ -102,6 +107,12 @@ export async function removeMark(work: Work, caller: Caller, key: MarkKey): Prom
       .executeTakeFirst(),
   );
   requireAuthor(caller, removed.recordedBy);
+  const markedAt = work.now;
+  await work.db
+    .insertInto('removedMarks')
+    .values({ ...key, markedAt })
+    .onConflict((conflict) => conflict.columns(['studentId', 'date', 'session']).doUpdateSet({ markedAt }))
+    .execute();
   await recordChanges(work, 'attendance', {
     studentId: key.studentId,
     id: markId(key),

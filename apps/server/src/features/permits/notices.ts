@@ -1,4 +1,4 @@
-import type { NoticeKind, PermitStage, Student } from '@pesantren/contract';
+import type { NoticeKind, PermitStage, Role, Student } from '@pesantren/contract';
 import { readersOf } from '../../access/readers';
 import type { Work } from '../../platform/work';
 import { noticeAbout, sendNotice } from '../notices/send';
@@ -17,8 +17,13 @@ export async function tellFamilyAndDesk(
   kind: keyof typeof deskStageOf,
 ): Promise<string[]> {
   const family = await noticeAbout(work, student, 'permits', kind);
-  const officers = await readersOf(work, [student.id], 'permits', ['permits']);
-  const desk = officers(student.id).filter((id) => id !== work.actorId && !family.includes(id));
+  const holdersOf = async (role: Role) =>
+    (await readersOf(work, [student.id], 'permits', [role]))(student.id);
+  const officers = await holdersOf('permits');
+  // In a small school the admins are the desk.
+  const desk = (officers.length ? officers : await holdersOf('admin')).filter(
+    (id) => id !== work.actorId && !family.includes(id),
+  );
   await sendNotice(work, desk, {
     kind,
     path: `staff/permits?stage=${deskStageOf[kind]}`,
