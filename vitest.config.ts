@@ -25,6 +25,7 @@ export default defineConfig(({ mode }) => {
     testTimeout: isLong ? 1_200_000 : 120_000,
     // Loading the server anew for each file would take longer than its tests.
     isolate: false,
+    restoreMocks: true,
     hookTimeout: 120_000,
     expect: { poll: { timeout: isLong ? 120_000 : 15_000 } },
   });
@@ -38,5 +39,11 @@ export default defineConfig(({ mode }) => {
     ...(isInstalled('postgres') ? [postgres] : []),
     ...(isInstalled('chromium') ? [project('browser', 'e2e')] : []),
   ];
-  return { test: { maxWorkers: '100%', projects: projects.map((test) => ({ test })) } };
+  return {
+    test: {
+      maxWorkers: '100%',
+      globalSetup: 'apps/server/test/bundle.ts',
+      projects: projects.map((test) => ({ test })),
+    },
+  };
 });

@@ -5,12 +5,12 @@ import { onTestFinished } from 'vitest';
 import { emptyDatabase } from './database';
 import { testFolder } from './folders';
 
-const fromSource = ['--import', 'tsx', fileURLToPath(new URL('../src/cli/main.ts', import.meta.url))];
+const bundled = [fileURLToPath(new URL('../dist/cli/main.js', import.meta.url))];
 
 export const smallDemo = ['demo', '--students', '4', '--years', '1'];
 
 /** The real command line, in processes of its own, on a data folder and database that last for the current test. */
-export async function testCli(extraEnv, { entry = fromSource, cwd } = {}) {
+export async function testCli(extraEnv, { entry = bundled, cwd } = {}) {
   const dataDir = testFolder();
   const { postgresUrl = '' } = await emptyDatabase();
   const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: postgresUrl, PORT: '0', ...extraEnv };

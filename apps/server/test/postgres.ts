@@ -2,6 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { migrations } from '../src/migrations';
+import { migrate } from '../src/platform/db/migrate';
+import { withDatabase } from '../src/platform/db/open';
 import { programs } from './programs';
 
 /** A throwaway cluster that listens only on a socket in its own folder. */
@@ -38,8 +41,10 @@ export function startPostgres() {
   };
 }
 
-export default function setup(project) {
+export default async function setup(project) {
   const cluster = startPostgres();
   project.provide('postgresUrl', cluster.url);
+  const postgresUrl = cluster.url.replace('/postgres?', '/template1?');
+  await withDatabase({ postgresUrl }, (database) => migrate(database, migrations));
   return cluster.remove;
 }

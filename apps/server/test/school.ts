@@ -17,7 +17,7 @@ import { secretsFrom } from '../src/platform/secrets';
 import { transact } from '../src/platform/work';
 import { inProcessClient } from './clients';
 import { testClock } from './clock';
-import { emptyDatabase } from './database';
+import { migratedDatabase } from './database';
 
 const secrets = secretsFrom(Buffer.alloc(32, 7));
 let sharedPinHash;
@@ -30,7 +30,7 @@ let sharedPinHash;
 export async function startSchool({ demo, now, settings, webRoot, location, isStored, ...parts } = {}) {
   const clock = parts.clock ?? testClock(now);
   const log = pino({ level: 'error' });
-  const services = await assembleServices(location ?? (await emptyDatabase()), {
+  const services = await assembleServices(location ?? (await migratedDatabase()), {
     secrets,
     clock,
     log,

@@ -74,6 +74,10 @@ export function stayCurrent(): () => void {
   const stopWatchingTokens = credentials.subscribe(({ current }, before) => {
     if (current && current !== before.current && !socket.active) socket.connect();
   });
+  const stopWatchingSignal = useConnection.subscribe(({ isOnline }, before) => {
+    // The socket may be deep in its backoff.
+    if (isOnline && !before.isOnline && !socket.connected) socket.disconnect().connect();
+  });
   socket.on('disconnect', poll).connect();
 
   return () => {
@@ -82,6 +86,7 @@ export function stayCurrent(): () => void {
     foreground.remove();
     stopNetInfo();
     stopWatchingTokens();
+    stopWatchingSignal();
     socket.off('disconnect', poll).disconnect();
   };
 }
