@@ -4,7 +4,7 @@ import { withPinEntered } from '../apps/server/test/money';
 import { openPhone, servedSchool } from './harness';
 import { choosePhoto } from './harness/photos';
 
-test('check 9: outside the admission window the form is read-only, with the period’s dates', async () => {
+test('acceptance check 9: outside the admission window the form is read-only, with the period’s dates', async () => {
   const school = await servedSchool();
   await (await school.addUser({ roles: ['admin'] })).addAdmissionPeriod(january);
   const parent = await school.addUser();

@@ -13,7 +13,7 @@ async function schoolWithOffice() {
   return { school, admin, guardian, office: await openPhone(school, { user: admin, path: 'work' }) };
 }
 
-test('check 12: when the admin turns Donations off, its tile disappears for guardians', async () => {
+test('acceptance check 12: when the admin turns Donations off, its tile disappears for guardians', async () => {
   const { school, guardian, office } = await schoolWithOffice();
   const phone = await openPhone(school, { user: guardian, language: 'en' });
   await phone.see('Donations');

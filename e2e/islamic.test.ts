@@ -24,7 +24,7 @@ const topVerse = ({ text }) =>
         .sort(([a], [b]) => a - b)[0]?.[1],
   );
 
-test('acceptance 11: with location denied, the city picker appears and the prayer times display', async () => {
+test('acceptance check 11: with location denied, the city picker appears and the prayer times display', async () => {
   const school = await servedSchool();
   const phone = await openPhone(school, { user: await school.addUser(), permissions: [], width: 320 });
   await phone.tap(/^Zuhur 12\.\d\d WIB/);

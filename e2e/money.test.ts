@@ -5,7 +5,7 @@ import { servedMoneySchool } from './harness/money';
 
 const smallDemo = () => servedDemo({ demo: { students: 4, years: 0.05 } });
 
-test('check 4: two bills total 950,000, show as paid after confirmation, and appear in the history', async () => {
+test('acceptance check 4: two bills total 950,000, show as paid after confirmation, and appear in the history', async () => {
   const school = await smallDemo();
   const phone = await openPhone(school, { user: await school.demoUser(10) });
   await phone.see('Rp30.000', 'Rp750.000', 'Rp950.000');
@@ -36,7 +36,7 @@ test('check 4: two bills total 950,000, show as paid after confirmation, and app
   await phone.screenshot('money-history');
 });
 
-test('check 5: a payment left unconfirmed for 24 hours frees its bills, which polling shows without a socket', async () => {
+test('acceptance check 5: a payment left unconfirmed for 24 hours frees its bills, which polling shows without a socket', async () => {
   const { school, mother } = await servedMoneySchool();
   const phone = await openPhone(school, { user: mother, language: 'en' });
   await phone.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
@@ -57,7 +57,7 @@ test('check 5: a payment left unconfirmed for 24 hours frees its bills, which po
   await phone.see('Expired');
 });
 
-test('check 6: withdrawing 40,000 of 30,000 exceeds the balance and makes no transaction', async () => {
+test('acceptance check 6: withdrawing 40,000 of 30,000 exceeds the balance and makes no transaction', async () => {
   const { school, studentId, pocket, deposit, addPayer, entriesOf } = await servedMoneySchool();
   await deposit(pocket, 30_000);
   const child = await addPayer({ studentId });
@@ -83,7 +83,7 @@ test('check 6: withdrawing 40,000 of 30,000 exceeds the balance and makes no tra
   await phone.see('Cancelled');
 });
 
-test('check 7: a frozen account shows its reason and disables the actions, as being offline does', async () => {
+test('acceptance check 7: a frozen account shows its reason and disables the actions, as being offline does', async () => {
   const school = await smallDemo();
   const phone = await openPhone(school, { user: await school.demoUser(10) });
   const disabled = () =>
@@ -103,7 +103,7 @@ test('check 7: a frozen account shows its reason and disables the actions, as be
   expect(await disabled()).toEqual([true, true, true]);
 });
 
-test('check 8: five wrong PINs on Pay lock PIN actions for 30 minutes', async () => {
+test('acceptance check 8: five wrong PINs on Pay lock PIN actions for 30 minutes', async () => {
   const { school, mother } = await servedMoneySchool();
   const phone = await openPhone(school, { user: mother, language: 'en', path: 'wallet/savings' });
   await phone.tap('Deposit');

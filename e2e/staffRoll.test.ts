@@ -84,7 +84,7 @@ test('"mark all present" leaves marks and suggestions alone, a future roll is re
   await phone.see('1 student has no mark');
 });
 
-test('acceptance 10: a roll taken in airplane mode reaches the attendance calendar', async () => {
+test('acceptance check 10: a roll taken in airplane mode reaches the attendance calendar', async () => {
   const { school, teacher, openStaffTab, openProfile } = await servedClassroom();
   const phone = await openStaffTab(teacher);
   await rostersAreStored(phone);
