@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { InputOf, SchoolSettings } from '@pesantren/contract';
 import { audit } from '../../platform/audit';
 import { readSchoolState, type SchoolState, touchSchool } from '../../platform/schoolState';
@@ -10,12 +11,16 @@ async function lockSchoolState(work: Work): Promise<SchoolState> {
 }
 
 export async function changeSettings(work: Work, changes: Partial<SchoolSettings>): Promise<SchoolSettings> {
-  const settings = { ...(await lockSchoolState(work)).school, ...changes };
+  const { school } = await lockSchoolState(work);
+  const settings = { ...school, ...changes };
+  const fields = (Object.keys(changes) as (keyof SchoolSettings)[]).filter(
+    (name) => !isDeepStrictEqual(school[name], settings[name]),
+  );
   await work.db
     .updateTable('school')
     .set({ settings: JSON.stringify(settings) })
     .execute();
-  await audit(work, { action: 'school.changed', detail: { fields: Object.keys(changes) } });
+  await audit(work, { action: 'school.changed', detail: { fields } });
   return settings;
 }
 
