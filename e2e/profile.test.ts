@@ -110,8 +110,11 @@ test('a guardian requests and cancels permits, and cannot miss an overdue one', 
   await phone.see('Lewat batas', /lewat 40 menit$/, 'Ahmad Fauzan · Belum kembali, batas izin sudah lewat');
   await phone.screenshot('overdue');
 
+  await phone.tap('Kembali', 'Dompet', 'Ganti santri');
   await admin.checkIn({ studentId, id });
-  await phone.see('Terlambat', /Kembali 40 menit lewat batas/, 'Ahmad Fauzan · Kembali terlambat dari izin');
+  await phone.tap('Ahmad Fauzan · Kembali terlambat dari izin');
+  await phone.seeNo('Ganti santri');
+  await phone.see('Terlambat', /Kembali 40 menit lewat batas/);
 });
 
 test('a report card opens in the app, can be saved, and opens again without signal', async () => {

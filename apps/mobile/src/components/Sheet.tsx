@@ -1,4 +1,5 @@
-import { useEffect, useId } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId } from 'react';
 import { useOverlays } from '../stores/overlays';
 import { Overlays } from './Overlays';
 import { type SheetProps, SheetSurface } from './SheetSurface';
@@ -12,5 +13,9 @@ export function Sheet(props: SheetProps) {
     return () =>
       useOverlays.setState(({ openSheets }) => ({ openSheets: openSheets.filter((other) => other !== id) }));
   }, [id]);
+  // A tapped notice opens another screen, which the sheet would go on covering.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', props.onClose), [navigation, props.onClose]);
+
   return <SheetSurface {...props} above={<Overlays host={id} />} />;
 }
