@@ -79,9 +79,9 @@ test('the office opens a period, and a family goes from the form to an enrolled 
     await phone.enterPin();
     await phone.see('Menunggu');
     await phone.tap('Kembali');
-    await phone.see('Pembayaran menunggu');
+    await phone.see('Menunggu pembayaran');
     await admin.confirmPayment({ id: (await parent.listPayments()).items[0].id });
-    await phone.seeNo('Pembayaran menunggu');
+    await phone.seeNo('Menunggu pembayaran');
   }
   await payFee('Bayar Rp250.000');
 

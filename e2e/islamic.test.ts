@@ -51,7 +51,7 @@ test("prayer times follow the phone's location, and a slow fix gives way to the 
   const inBandung = { permissions: ['geolocation'], geolocation: { latitude: -6.92, longitude: 107.61 } };
   const phone = await openPhone(school, { user: await school.addUser(), ...inBandung });
   await phone.tap(/menit lagi · Bandung$/);
-  await phone.see('Menurut lokasi ponsel', maghribIn('Bandung'));
+  await phone.see('Menurut lokasi HP', maghribIn('Bandung'));
   await inspect(phone, 'prayer-day');
 
   const indoors = await openPhone(school, { user: await school.addUser(), path: 'notices', ...inBandung });

@@ -38,7 +38,7 @@ export const admission = {
     review: ['Periksa dan kirim', 'Review and send'],
   },
   stepOf: ['Langkah {{number}} dari {{total}}', 'Step {{number}} of {{total}}'],
-  previous: ['Mundur', 'Previous'],
+  previous: ['Sebelumnya', 'Previous'],
   saveAndContinue: ['Simpan dan lanjut', 'Save and continue'],
   field: {
     applicantName: ['Nama lengkap anak', 'Child’s full name'],
@@ -115,7 +115,7 @@ export const admission = {
   reRegistrationPaid: ['Daftar ulang lunas', 'Re-registration paid'],
   note: ['Pesan dari pesantren', 'Message from the school'],
   pay: ['Bayar {{amount}}', 'Pay {{amount}}'],
-  paymentWaiting: ['Pembayaran menunggu', 'Payment pending'],
+  paymentWaiting: ['Menunggu pembayaran', 'Payment pending'],
   reRegister: ['Konfirmasi daftar ulang', 'Confirm re-registration'],
 } satisfies Wording;
 

@@ -72,7 +72,7 @@ export const islamic = {
     previousDay: ['Hari sebelumnya', 'Previous day'],
     nextDay: ['Hari berikutnya', 'Next day'],
     method: [
-      'Dalam {{zone}}. Dihitung di ponsel ini dengan metode Kementerian Agama, termasuk ihtiyat.',
+      'Dalam {{zone}}. Dihitung di HP ini dengan metode Kementerian Agama, termasuk ihtiyat.',
       "In {{zone}}. Computed on this phone by the method of Indonesia's Ministry of Religious Affairs, with its margin of caution.",
     ],
   },
@@ -80,7 +80,7 @@ export const islamic = {
     yours: ['Lokasi Anda', 'Your location'],
     localTime: ['waktu setempat', 'local time'],
     picked: ['Kota pilihan Anda', 'The city you picked'],
-    located: ['Menurut lokasi ponsel', "From your phone's location"],
+    located: ['Menurut lokasi HP', "From your phone's location"],
     schools: ['Belum memilih kota', 'No city picked yet'],
     locating: ['Mencari lokasi Anda…', 'Finding your location…'],
     denied: ['Izin lokasi tidak diberikan', 'Location is not allowed'],
@@ -95,15 +95,15 @@ export const islamic = {
     fromNorth: ['dari utara sejati, searah jarum jam', 'clockwise from true north'],
     points: ['U T S B', 'N E S W'],
     distance: ['{{km}} km ke Kakbah', '{{km}} km to the Kaaba'],
-    aligned: ['Ponsel mengarah ke kiblat', 'Your phone points to the Qibla'],
+    aligned: ['HP mengarah ke kiblat', 'Your phone points to the Qibla'],
     turnRight: ['Putar {{degrees}}° ke kanan', 'Turn {{degrees}}° right'],
     turnLeft: ['Putar {{degrees}}° ke kiri', 'Turn {{degrees}}° left'],
     holdLevel: [
-      'Pegang ponsel mendatar, jauh dari logam dan magnet.',
+      'Pegang HP mendatar, jauh dari logam dan magnet.',
       'Hold the phone level, away from metal and magnets.',
     ],
     disturbed: [
-      'Kompas terganggu. Jauhi logam dan magnet, lalu gerakkan ponsel membentuk angka delapan.',
+      'Kompas terganggu. Jauhi logam dan magnet, lalu gerakkan HP membentuk angka delapan.',
       'The compass is disturbed. Step away from metal and magnets, then move the phone in a figure of eight.',
     ],
     noSensor: [

@@ -42,13 +42,11 @@ export const money = {
     cash: ['Tunai', 'Cash'],
   },
   unfinished: ['Pembayaran yang belum selesai', 'Unfinished payments'],
-  enterPin: ['Masukkan PIN', 'Enter your PIN'],
   unanswered: [
     'Jawaban server tidak sampai. Masukkan PIN lagi untuk mengulang: transaksi ini tidak akan tercatat dua kali.',
     'The server’s answer did not arrive. Enter your PIN to try again: this will not be counted twice.',
   ],
   offline: ['Transaksi tidak dapat dilakukan selama luring.', 'Money can’t be paid or moved while offline.'],
-  verifyIdentity: ['Verifikasi identitas', 'Identity verification'],
   unverified: {
     none: [
       'Verifikasi identitas Anda dahulu untuk membayar atau memindahkan uang.',
@@ -110,7 +108,7 @@ export const money = {
   createdAt: ['Dibuat', 'Started'],
   paidAt: ['Dikonfirmasi', 'Confirmed'],
   openCheckout: ['Buka halaman bayar', 'Open the checkout'],
-  noBrowser: ['Peramban tidak dapat dibuka di ponsel ini.', 'No browser could be opened on this phone.'],
+  noBrowser: ['Peramban tidak dapat dibuka di HP ini.', 'No browser could be opened on this phone.'],
   cancelPayment: ['Batalkan pembayaran', 'Cancel the payment'],
   cancelPaymentEffect: [
     'Jangan batalkan jika uangnya sudah Anda kirim.',

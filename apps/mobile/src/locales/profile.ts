@@ -98,8 +98,8 @@ export const profile = {
     whole: ['Hafal', 'Memorised'],
     pace: ['Ayat baru tiap pekan', 'New verses each week'],
     paceAverage: [
-      'Rata-rata {{verses}} ayat dalam {{count}} pekan terakhir',
-      'An average of {{verses}} over the last {{count}} weeks',
+      'Rata-rata {{verses}} ayat per pekan selama {{count}} pekan terakhir',
+      'An average of {{verses}} a week over the last {{count}} weeks',
     ],
     weekOf: ['pekan {{date}}: {{verses}}', 'week of {{date}}: {{verses}}'],
     history: ['Setoran', 'History'],

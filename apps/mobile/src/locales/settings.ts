@@ -6,7 +6,6 @@ export const settings = {
     'Berganti nomor? Kantor pesantren dapat memindahkan akun Anda.',
     'New number? The school office can move your account to it.',
   ],
-  linkStudent: ['Hubungkan santri', 'Link a student'],
   changePin: ['Ganti PIN', 'Change PIN'],
   codeFirst: ['Pastikan ini Anda', 'Show that it is you'],
   codeFirstText: [

@@ -41,6 +41,10 @@ export function dayText(date: string): string {
   return Math.abs(daysAway) < 7 ? weekdayDateText(date) : dateText(date);
 }
 
+/** `dayText` and `dateText` for an instant, by the school's calendar. */
+export const dayOfText = (moment: Moment): string => dayText(schoolDate(moment, schoolZone()));
+export const dateOfText = (moment: Moment): string => dateText(schoolDate(moment, schoolZone()));
+
 /** `04:35` as `04.35` in Indonesian. */
 export const clockText = (time: string): string =>
   currentLanguage() === 'id' ? time.replace(':', '.') : time;
@@ -50,8 +54,7 @@ export const timeText = (moment: Moment): string =>
   `${clockText(schoolTime(moment, schoolZone()))} ${zoneLabel(schoolZone())}`;
 
 /** `Kemarin, 19.40 WIB` */
-export const momentText = (moment: Moment): string =>
-  `${dayText(schoolDate(moment, schoolZone()))}, ${timeText(moment)}`;
+export const momentText = (moment: Moment): string => `${dayOfText(moment)}, ${timeText(moment)}`;
 
 /** `kemarin, 19.40 WIB`, for the middle of a sentence. */
 export function inlineMomentText(moment: Moment): string {

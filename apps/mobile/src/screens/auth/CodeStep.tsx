@@ -9,6 +9,7 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { showToast } from '../../stores/overlays';
+import { phoneText } from '../../utils/recordText';
 import type { StepProps } from './steps';
 
 export function CodeStep({ navigation, route }: StepProps<'Code'>) {
@@ -30,7 +31,7 @@ export function CodeStep({ navigation, route }: StepProps<'Code'>) {
   return (
     <NightScreen
       title={t('auth.codeTitle')}
-      text={t('auth.codeText', { phone })}
+      text={t('auth.codeText', { phone: phoneText(phone) })}
       footer={<SubmitButton form={form} label={t('common.next')} />}
     >
       <TextField

@@ -37,7 +37,7 @@ export function InboxScreen() {
           icon={BellIcon}
           tone={['permit_overdue', 'permit_late', 'payment_failed'].includes(notice.kind) ? 'bad' : 'good'}
           title={noticeTitle(notice)}
-          caption={dotted(notice.studentName, notice.subject, momentText(notice.createdAt))}
+          caption={`${dotted(notice.studentName, notice.subject)}\n${momentText(notice.createdAt)}`.trim()}
           trailing={!notice.readAt && <Pill tone="waiting" label={t('home.unread')} />}
           onPress={() => open(notice)}
         />

@@ -14,6 +14,7 @@ import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { schoolToday } from '../../services/clock';
+import { dotted } from '../../utils/recordText';
 import { dateText, monthText } from '../../utils/timeText';
 import { billTones } from './words';
 
@@ -44,7 +45,10 @@ function BillRow({ bill }: { bill: Bill }) {
   return (
     <Row
       title={monthText(bill.period)}
-      caption={formatRupiah(bill.amount)}
+      caption={dotted(
+        formatRupiah(bill.amount),
+        bill.status === 'unpaid' && t('money.dueOn', { date: dateText(bill.dueDate) }),
+      )}
       trailing={<BillPill bill={bill} />}
       onPress={paymentId ? () => navigation.navigate('Payment', { id: paymentId }) : undefined}
     />

@@ -89,7 +89,7 @@ function MoneySheet<Name extends MoneyCallName>({
             </Text>
           )}
           <Text variant="subtitle" isCentred>
-            {t('money.enterPin')}
+            {t('auth.pinTitle')}
           </Text>
           <PinPad onEntered={sendWith} />
         </>

@@ -23,7 +23,8 @@ import { usePages } from '../../hooks/usePages';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
-import { dayOfText, signedRupiah } from './words';
+import { dayOfText } from '../../utils/timeText';
+import { signedRupiah } from './words';
 
 interface Props extends TopBarProps {
   studentId: string;

@@ -4,7 +4,8 @@ import { Pill } from '../../components/Badges';
 import { Row } from '../../components/Row';
 import { t } from '../../locales/translate';
 import { dotted } from '../../utils/recordText';
-import { dayOfText, paymentTitle, paymentTones } from './words';
+import { dayOfText } from '../../utils/timeText';
+import { paymentTitle, paymentTones } from './words';
 
 export function PaymentRow({ payment }: { payment: Payment }) {
   const navigation = useNavigation();

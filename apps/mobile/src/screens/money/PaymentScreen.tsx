@@ -12,13 +12,13 @@ import { Stack } from '../../components/Layout';
 import { Fact, Row } from '../../components/Row';
 import { LoadedScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useAction } from '../../hooks/useAction';
 import { useResource } from '../../hooks/useResource';
 import { t, type TextKey } from '../../locales/translate';
 import { api } from '../../services/api';
 import { useIsOnline } from '../../stores/connection';
-import { askToConfirm, showToast } from '../../stores/overlays';
+import { showToast } from '../../stores/overlays';
 import { inlineMomentText, momentText, monthText } from '../../utils/timeText';
+import { CancelButton } from './CancelButton';
 import { useIsClerkFor } from './desk/clerk';
 import { PaymentDeskActions } from './desk/PaymentDeskActions';
 import { paymentTitle, paymentTones } from './words';
@@ -36,25 +36,13 @@ function CheckoutActions({ id, url, opensAtOnce }: { id: string; url: string; op
     void open();
   }, [opensAtOnce, navigation, open]);
 
-  const label = t('money.cancelPayment');
-  const cancel = useAction(async () => {
-    const question = {
-      title: `${label}?`,
-      text: t('money.cancelPaymentEffect'),
-      confirmLabel: t('money.yesCancel'),
-    };
-    if (await askToConfirm({ ...question, isDestructive: true })) await api.cancelPayment({ id });
-  });
   return (
     <>
       <Button icon={ExternalLinkIcon} label={t('money.openCheckout')} disabled={!isOnline} onPress={open} />
-      <Button
-        kind="plain"
-        isSmall
-        label={label}
-        disabled={!isOnline}
-        isBusy={cancel.isBusy}
-        onPress={cancel.run}
+      <CancelButton
+        label={t('money.cancelPayment')}
+        warning={t('money.cancelPaymentEffect')}
+        cancel={() => api.cancelPayment({ id })}
       />
     </>
   );

@@ -4,15 +4,13 @@ import {
   type LedgerEntry,
   type Payment,
   type PaymentStatus,
-  schoolDate,
   signedAmount,
   type WithdrawalStatus,
 } from '@pesantren/contract';
 import { hasText, t } from '../../locales/translate';
-import { schoolZone } from '../../services/clock';
 import type { Tone } from '../../theme';
 import { dotted } from '../../utils/recordText';
-import { dayText, monthText } from '../../utils/timeText';
+import { monthText } from '../../utils/timeText';
 
 export const billTones = {
   unpaid: 'neutral',
@@ -57,5 +55,3 @@ export function paymentTitle({ purpose, bills, subject, variant }: Payment): str
 
 export const signedRupiah = (entry: LedgerEntry): string =>
   `${signedAmount(entry) > 0 ? '+' : '−'}${formatRupiah(entry.amount)}`;
-
-export const dayOfText = (instant: string): string => dayText(schoolDate(instant, schoolZone()));

@@ -3,8 +3,8 @@ import NewspaperIcon from 'lucide-react-native/icons/newspaper';
 import { Rows, Section } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { t } from '../../locales/translate';
-import { weekdayDateText } from '../../utils/timeText';
-import { publishedDay, typeLooks, useFeed } from './feed';
+import { dayOfText, weekdayDateText } from '../../utils/timeText';
+import { typeLooks, useFeed } from './feed';
 
 export function LatestNews() {
   const navigation = useNavigation();
@@ -20,7 +20,9 @@ export function LatestNews() {
             {...typeLooks[item.type]}
             title={item.title}
             caption={
-              item.eventDate ? weekdayDateText(item.eventDate) : t('news.posted', { day: publishedDay(item) })
+              item.eventDate
+                ? weekdayDateText(item.eventDate)
+                : t('news.posted', { day: dayOfText(item.publishedAt) })
             }
             onPress={() => navigation.navigate('Announcement', { id: item.id })}
           />

@@ -12,8 +12,8 @@ import { TabStrip } from '../../components/TabStrip';
 import { Text } from '../../components/Text';
 import { useOpener } from '../../hooks/useMenu';
 import { t } from '../../locales/translate';
-import { weekdayDateText } from '../../utils/timeText';
-import { publishedDay, typeLooks, useFeed } from './feed';
+import { dayOfText, weekdayDateText } from '../../utils/timeText';
+import { typeLooks, useFeed } from './feed';
 
 function NewsItem({ item }: { item: Announcement }) {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ function NewsItem({ item }: { item: Announcement }) {
     <Card onPress={() => navigation.navigate('Announcement', { id: item.id })}>
       <Inline gap="s" wraps>
         <Pill tone={typeLooks[item.type].tone} label={t(`news.type.${item.type}`)} />
-        <Text variant="caption">{publishedDay(item)}</Text>
+        <Text variant="caption">{dayOfText(item.publishedAt)}</Text>
       </Inline>
       <Stack gap="xs">
         <Text variant="subtitle">{item.title}</Text>

@@ -1,4 +1,4 @@
-import { type Announcement, type AnnouncementType, schoolDate } from '@pesantren/contract';
+import type { Announcement, AnnouncementType } from '@pesantren/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
@@ -6,17 +6,12 @@ import NewspaperIcon from 'lucide-react-native/icons/newspaper';
 import { type Pages, usePages } from '../../hooks/usePages';
 import { type Resource, useResource } from '../../hooks/useResource';
 import { isDenial } from '../../services/callError';
-import { schoolZone } from '../../services/clock';
 import type { Tone } from '../../theme';
-import { dayText } from '../../utils/timeText';
 export const typeLooks = {
   announcement: { icon: MegaphoneIcon, tone: 'good' },
   news: { icon: NewspaperIcon, tone: 'info' },
   schedule: { icon: CalendarDaysIcon, tone: 'waiting' },
 } as const satisfies Record<AnnouncementType, { icon: LucideIcon; tone: Tone }>;
-
-export const publishedDay = ({ publishedAt }: Announcement): string =>
-  dayText(schoolDate(publishedAt, schoolZone()));
 
 // Home loads the whole feed, texts included. Without signal, a filter or an item that was never opened is read from it.
 

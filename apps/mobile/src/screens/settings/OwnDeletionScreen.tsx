@@ -1,4 +1,4 @@
-import { deletionDeadline, schoolDate } from '@pesantren/contract';
+import { deletionDeadline } from '@pesantren/contract';
 import ArchiveIcon from 'lucide-react-native/icons/archive';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
@@ -12,9 +12,8 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { schoolZone } from '../../services/clock';
 import { askToConfirm } from '../../stores/overlays';
-import { dateText } from '../../utils/timeText';
+import { dateOfText } from '../../utils/timeText';
 
 export function OwnDeletionScreen() {
   const { deletionRequestedAt } = useMe();
@@ -47,7 +46,7 @@ export function OwnDeletionScreen() {
           icon={ClockIcon}
           title={t('settings.deletionRequested')}
           text={t('settings.deletionDue', {
-            date: dateText(schoolDate(deletionDeadline(deletionRequestedAt), schoolZone())),
+            date: dateOfText(deletionDeadline(deletionRequestedAt)),
           })}
         />
       ) : (

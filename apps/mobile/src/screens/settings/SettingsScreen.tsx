@@ -50,7 +50,7 @@ export function SettingsScreen() {
           />
           <Row
             icon={UserPlusIcon}
-            title={t('settings.linkStudent')}
+            title={t('linking.title')}
             onPress={() => navigation.navigate('LinkStudent')}
           />
         </Rows>

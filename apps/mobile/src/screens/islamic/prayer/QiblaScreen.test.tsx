@@ -24,7 +24,7 @@ test('the compass guides a user who has refused the location, and stops with the
   for (const [reading, words] of [
     [{ heading: 10 }, 'Putar 75° ke kiri'],
     [{ heading: 270 }, 'Putar 25° ke kanan'],
-    [{ heading: 297 }, 'Ponsel mengarah ke kiblat'],
+    [{ heading: 297 }, 'HP mengarah ke kiblat'],
     [{ heading: 297, isDisturbed: true }, /^Kompas terganggu/],
   ]) {
     act(() => report(reading));

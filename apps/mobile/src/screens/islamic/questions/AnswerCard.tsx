@@ -1,4 +1,4 @@
-import { type Question, schoolDate } from '@pesantren/contract';
+import type { Question } from '@pesantren/contract';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill } from '../../../components/Badges';
@@ -6,10 +6,9 @@ import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
-import { schoolZone } from '../../../services/clock';
 import { colors, space } from '../../../theme';
 import { dotted } from '../../../utils/recordText';
-import { dayText } from '../../../utils/timeText';
+import { dayOfText } from '../../../utils/timeText';
 
 type Props = PropsWithChildren<Pick<Question, 'text' | 'answer' | 'teacherName' | 'answeredAt'>>;
 
@@ -20,7 +19,7 @@ export function AnswerCard({ text, answer, teacherName, answeredAt, children }: 
       {answeredAt ? (
         <Stack gap="xs" style={styles.answer}>
           <Text selectable>{answer}</Text>
-          <Text variant="caption">{dotted(teacherName, dayText(schoolDate(answeredAt, schoolZone())))}</Text>
+          <Text variant="caption">{dotted(teacherName, dayOfText(answeredAt))}</Text>
         </Stack>
       ) : null}
       {children}

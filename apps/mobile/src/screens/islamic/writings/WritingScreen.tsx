@@ -1,4 +1,4 @@
-import { schoolDate, type WritingKind } from '@pesantren/contract';
+import type { WritingKind } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { Card } from '../../../components/Card';
@@ -10,10 +10,9 @@ import { useIsAdmin } from '../../../hooks/useMe';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { schoolZone } from '../../../services/clock';
 import { keptFile } from '../../../services/keptFiles';
 import { dotted } from '../../../utils/recordText';
-import { dateText } from '../../../utils/timeText';
+import { dateOfText } from '../../../utils/timeText';
 import { RemoveButton } from '../RemoveButton';
 
 export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
@@ -50,7 +49,7 @@ export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>
-          <Text variant="caption">{dotted(source, dateText(schoolDate(publishedAt, schoolZone())))}</Text>
+          <Text variant="caption">{dotted(source, dateOfText(publishedAt))}</Text>
           {/* Apart, so that an Arabic paragraph runs right to left between Indonesian ones. */}
           {body?.split(/\s*\n\s*/).map((paragraph, index) => (
             <Text key={index} selectable>

@@ -1,4 +1,4 @@
-import { schoolDate, type WritingKind } from '@pesantren/contract';
+import type { WritingKind } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
@@ -12,9 +12,8 @@ import { useListSearch } from '../../../hooks/useListSearch';
 import { useIsAdmin } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
-import { schoolZone } from '../../../services/clock';
 import { dotted, pdfSizeText } from '../../../utils/recordText';
-import { dayText } from '../../../utils/timeText';
+import { dayOfText } from '../../../utils/timeText';
 
 export const writingIcons: Record<WritingKind, LucideIcon> = { sermon: MicIcon, book: LibraryBigIcon };
 
@@ -34,11 +33,7 @@ export function WritingsScreen({ kind }: { kind: WritingKind }) {
         <Row
           icon={pdfBytes ? FileTextIcon : writingIcons[kind]}
           title={title}
-          caption={dotted(
-            source,
-            dayText(schoolDate(publishedAt, schoolZone())),
-            pdfBytes !== null && pdfSizeText(pdfBytes),
-          )}
+          caption={dotted(source, dayOfText(publishedAt), pdfBytes !== null && pdfSizeText(pdfBytes))}
           onPress={() => navigate('Writing', { kind, id })}
         />
       )}

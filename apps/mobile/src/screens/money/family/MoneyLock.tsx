@@ -22,11 +22,7 @@ export function MoneyLock() {
   return (
     <>
       <Callout tone="waiting" icon={IdCardIcon} text={t(`money.unverified.${identityStatus}`)} />
-      <Button
-        kind="outline"
-        label={t('money.verifyIdentity')}
-        onPress={() => navigation.navigate('Identity')}
-      />
+      <Button kind="outline" label={t('identity.title')} onPress={() => navigation.navigate('Identity')} />
     </>
   );
 }

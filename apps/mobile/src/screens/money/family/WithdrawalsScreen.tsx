@@ -1,18 +1,15 @@
 import { formatRupiah, type Withdrawal, withdrawalMoves } from '@pesantren/contract';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
 import { Pill } from '../../../components/Badges';
-import { Button } from '../../../components/Button';
 import { ListScreen } from '../../../components/ListScreen';
 import { Row } from '../../../components/Row';
-import { useAction } from '../../../hooks/useAction';
 import { useMe } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { useIsOnline } from '../../../stores/connection';
-import { askToConfirm } from '../../../stores/overlays';
 import { dotted } from '../../../utils/recordText';
 import { momentText } from '../../../utils/timeText';
+import { CancelButton } from '../CancelButton';
 import { withdrawalTones } from '../words';
 
 function WithdrawalRow({
@@ -20,12 +17,6 @@ function WithdrawalRow({
 }: {
   request: Withdrawal;
 }) {
-  const isOnline = useIsOnline();
-  const label = t('money.cancelRequest');
-  const cancel = useAction(async () => {
-    if (await askToConfirm({ title: `${label}?`, confirmLabel: t('money.yesCancel'), isDestructive: true }))
-      await api.cancelWithdrawal({ id });
-  });
   return (
     <>
       <Row
@@ -38,14 +29,7 @@ function WithdrawalRow({
         trailing={<Pill tone={withdrawalTones[status]} label={t(`money.requestStatus.${status}`)} />}
       />
       {withdrawalMoves.cancelled.includes(status) && (
-        <Button
-          kind="plain"
-          isSmall
-          label={label}
-          disabled={!isOnline}
-          isBusy={cancel.isBusy}
-          onPress={cancel.run}
-        />
+        <CancelButton label={t('money.cancelRequest')} cancel={() => api.cancelWithdrawal({ id })} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { canMovePermit, type Permit, schoolDate } from '@pesantren/contract';
+import { canMovePermit, type Permit } from '@pesantren/contract';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
 import { Rows, Section } from '../../../components/Card';
@@ -7,9 +7,8 @@ import { PermitPill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../locales/translate';
-import { schoolZone } from '../../../services/clock';
 import { dotted } from '../../../utils/recordText';
-import { dayText } from '../../../utils/timeText';
+import { dayOfText } from '../../../utils/timeText';
 import { useFirstScreenful } from '../BelowTheFold';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, type TabProps } from '../tabs';
@@ -46,7 +45,7 @@ export function PermitsTab({ profile, resource }: TabProps) {
                 key={permit.id}
                 icon={DoorOpenIcon}
                 title={permit.reason}
-                caption={dotted(dayText(schoolDate(permit.from, schoolZone())), latenessText(permit))}
+                caption={dotted(dayOfText(permit.from), latenessText(permit))}
                 trailing={<PermitPill permit={permit} />}
                 onPress={() => setDetailId(permit.id)}
               />

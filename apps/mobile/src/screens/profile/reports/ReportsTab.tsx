@@ -1,4 +1,3 @@
-import { schoolDate } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import { Pill } from '../../../components/Badges';
 import { Rows } from '../../../components/Card';
@@ -6,9 +5,8 @@ import { Placeholder } from '../../../components/Placeholder';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
-import { schoolZone } from '../../../services/clock';
 import { dotted, pdfSizeText, termText } from '../../../utils/recordText';
-import { dateText } from '../../../utils/timeText';
+import { dateOfText } from '../../../utils/timeText';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, sectionIcons, type TabProps } from '../tabs';
 
@@ -33,7 +31,7 @@ export function ReportsTab({ profile, resource }: TabProps) {
                 title={t('profile.reports.title', { term: termText(report.term) })}
                 caption={dotted(
                   t('profile.reports.published', {
-                    date: dateText(schoolDate(report.publishedAt, schoolZone())),
+                    date: dateOfText(report.publishedAt),
                   }),
                   pdfSizeText(report.sizeBytes),
                 )}
