@@ -100,3 +100,31 @@ test('an admin sets the bank account and one student’s rate, then previews, ge
   await office.tap('Void the bills for February 2027', 'Yes, cancel');
   await office.see('2 bills voided');
 });
+
+test('the office winds up a leaver: it fails a payment, voids a bill and closes the account', async () => {
+  const { school, studentId, admin, mother, pocket, bills, pay, deposit, balances, billStatuses } =
+    await servedMoneySchool();
+  await deposit(pocket, 40_000);
+  await mother.requestWithdrawal({ accountId: pocket.id, amount: 20_000 });
+  const { id } = await pay(billOrder(bills));
+  await admin.updateStudent({ studentId, status: 'graduated' });
+  const office = await openPhone(school, { user: admin, language: 'en', path: `payments/${id}` });
+  await sign(office, 'Mark as failed', { Reason: 'Not on the statement' });
+  await office.tap('Back', 'Staff', 'Withdrawal requests');
+  await sign(office, 'Reject', { Reason: 'Paid out on closing' });
+
+  await office.tap('Back', 'Arrears');
+  const [download] = await Promise.all([office.page.waitForEvent('download'), office.tap('Export arrears')]);
+  expect(download.suggestedFilename()).toBe('tunggakan-2027-01-20.xlsx');
+  await office.tap('Ahmad Fauzan', /January 2027/, 'Void the bills', 'Yes, cancel');
+  await expect.poll(async () => (await billStatuses()).sort()).toEqual(['unpaid', 'void']);
+
+  await office.tap('Pocket money');
+  await sign(office, 'Set limit', { 'Daily withdrawal limit': '25.000' });
+  await sign(office, 'Cash deposit', { Amount: '5.000' });
+  await office.see('Rp45.000', /limit Rp25\.000/);
+  await sign(office, 'Close account');
+  expect(await balances()).toEqual([0, 0]);
+  await sign(office, 'Reactivate');
+  await office.see('Freeze');
+});
