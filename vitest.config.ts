@@ -37,7 +37,9 @@ export default defineConfig(({ mode }) => {
     project('packages', 'packages/*/src'),
     project('sqlite', 'apps/server'),
     ...(isInstalled('postgres') ? [postgres] : []),
-    ...(isInstalled('chromium') ? [project('browser', 'e2e')] : []),
+    ...(isInstalled('chromium')
+      ? [{ ...project('browser', 'e2e'), setupFiles: 'e2e/harness/setup.ts' }]
+      : []),
   ];
   return {
     test: {

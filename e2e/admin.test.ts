@@ -40,7 +40,7 @@ test('an admin adds and edits a student, reads that in the audit log, and moves 
   await office.fill({ 'Kelas tujuan': 'ix a' });
   await office.tap('IX-A', 'Naikkan');
   await office.see('IX-A masih berisi santri');
-  await office.tap('Batal', 'Tutup', 'IX-A', 'Luluskan', 'Luluskan');
+  await office.tap('Tidak', 'Tutup', 'IX-A', 'Luluskan', 'Luluskan');
   await office.seeNo('IX-A');
   await office.tap('VIII-A');
   await office.fill({ 'Kelas tujuan': 'IX-A' });

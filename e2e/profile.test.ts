@@ -85,7 +85,7 @@ test('a guardian requests and cancels permits, and cannot miss an overdue one', 
   await phone.see('Harus sesudah awalnya.');
   await phone.tap('Kembali');
   await phone.see('Buang isian ini?');
-  await phone.tap('Batal');
+  await phone.tap('Tidak');
   await phone.fill({ 'Batas kembali: jam': '17:00' });
   await phone.tap('Kirim pengajuan', 'Batalkan izin');
   await phone.see('Batalkan izin ini?');

@@ -185,7 +185,7 @@ test('the mark of a student who has moved class is refused visibly, and the rest
   await phone.see(/1 entri belum terkirim/);
 
   await moveTo('VIII-A');
-  await phone.tap('Batal', 'Kirim');
+  await phone.tap('Tidak', 'Kirim');
   await phone.seeNo(/entri menunggu/);
   expect(await storedMarks(school)).toEqual({ 'Ahmad Fauzan': 'present', 'Bilal Akbar': 'present' });
 });

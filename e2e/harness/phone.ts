@@ -6,8 +6,12 @@ import { switchableNetwork } from './network';
 
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
-// One for each test process. It exits with that process.
 let browser;
+
+export async function closeBrowser() {
+  await (await browser)?.close();
+  browser = undefined;
+}
 
 export const launchChromium = (args) => chromium.launch({ executablePath: programs.chromium, args });
 

@@ -20,7 +20,7 @@ export function Overlays({ host }: { host?: string }) {
             label={confirmation.confirmLabel}
             onPress={() => confirmation.answer(true)}
           />
-          <Button kind="outline" label={t('common.cancel')} onPress={() => confirmation.answer(false)} />
+          <Button kind="outline" label={t('common.no')} onPress={() => confirmation.answer(false)} />
         </SheetSurface>
       )}
     </>

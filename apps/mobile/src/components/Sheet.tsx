@@ -17,5 +17,8 @@ export function Sheet(props: SheetProps) {
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.addListener('blur', props.onClose), [navigation, props.onClose]);
 
-  return <SheetSurface {...props} above={<Overlays host={id} />} />;
+  const isCovered = useOverlays(
+    ({ confirmation, openSheets }) => Boolean(confirmation) || openSheets.slice(0, -1).includes(id),
+  );
+  return <SheetSurface {...props} isCovered={isCovered} above={<Overlays host={id} />} />;
 }

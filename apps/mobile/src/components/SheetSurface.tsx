@@ -13,7 +13,13 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-export function SheetSurface({ title, onClose, children, above }: SheetProps & { above?: ReactNode }) {
+export function SheetSurface({
+  title,
+  onClose,
+  children,
+  above,
+  isCovered,
+}: SheetProps & { above?: ReactNode; isCovered?: boolean }) {
   const { top, bottom } = useContext(WindowInsetsContext);
   return (
     <Modal
@@ -22,6 +28,7 @@ export function SheetSurface({ title, onClose, children, above }: SheetProps & {
       navigationBarTranslucent
       onRequestClose={onClose}
       aria-label={title}
+      aria-hidden={isCovered}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xxl }]}>
         <Pressable style={StyleSheet.absoluteFill} onPress={onClose} accessible={false} tabIndex={-1} />

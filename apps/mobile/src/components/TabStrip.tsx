@@ -76,7 +76,14 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: Props<
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   tabs: { flexDirection: 'row', paddingHorizontal: space.m, paddingBottom: space.s },
-  tab: { minHeight: sizes.target, justifyContent: 'center', paddingHorizontal: 13, borderRadius: radii.tile },
+  tab: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 13,
+    borderRadius: radii.tile,
+  },
   chosen: { backgroundColor: colors.accentTint },
   dot: { position: 'absolute', top: space.s, right: space.xs },
 });

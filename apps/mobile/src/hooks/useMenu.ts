@@ -5,7 +5,7 @@ import type { TextKey } from '../locales/translate';
 /** A tool's order counts on across the groups, from 100 for the first: Home shows the lowest. */
 export const toolGroups = ['students', 'families', 'finance', 'school', 'teaching', 'care'] as const;
 
-export interface MenuEntry {
+interface MenuEntry {
   label: TextKey;
   icon: LucideIcon;
   order: number;

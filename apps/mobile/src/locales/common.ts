@@ -4,6 +4,7 @@ export const common = {
   back: ['Kembali', 'Back'],
   close: ['Tutup', 'Close'],
   dismiss: ['Abaikan', 'Dismiss'],
+  no: ['Tidak', 'No'],
   cancel: ['Batal', 'Cancel'],
   save: ['Simpan', 'Save'],
   saved: ['Tersimpan', 'Saved'],

@@ -84,7 +84,7 @@ let round: Promise<void> | undefined;
 let isRoundDue = false;
 
 /** One round runs at a time. A call during it earns another, since the signal may have returned meanwhile. */
-export function sendWaiting(): Promise<void> {
+function sendWaiting(): Promise<void> {
   isRoundDue = true;
   return (round ??= (async () => {
     while (isRoundDue) {

@@ -1,4 +1,4 @@
-import { type AttendanceStatus, formatScore, termParts } from '@pesantren/contract';
+import { type AttendanceStatus, formatScore, type Role, staffRoles, termParts } from '@pesantren/contract';
 import { type Passage, surahName } from '@pesantren/islamic';
 import { currentLanguage, t } from '../locales/translate';
 
@@ -30,3 +30,6 @@ export const passageText = (passage: Passage): string => `${surahName(passage.su
 
 export const attendanceLetter = (status: AttendanceStatus): string =>
   t(`records.attendance.${status}`).charAt(0);
+
+export const staffRolesText = (held: readonly Role[]): string =>
+  dotted(...staffRoles.map((role) => held.includes(role) && t(`records.role.${role}`)));

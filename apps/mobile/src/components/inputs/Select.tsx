@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { t } from '../../locales/translate';
-import { space } from '../../theme';
+import { colors, sizes, space } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import type { Choice } from './Chips';
@@ -29,7 +29,7 @@ export function Select<Value extends string | number>({ label, choices, value, o
         const choice = choices.find((candidate) => String(candidate.value) === picked);
         if (choice) onChange(choice.value);
       }}
-      style={Platform.OS === 'web' ? [inputStyles.box, inputStyles.text] : inputStyles.text}
+      style={[inputStyles.text, Platform.OS === 'web' && styles.web]}
       itemStyle={inputStyles.text}
     >
       {[...(chosen ? [] : [{ value: '', label: t('common.choose') }]), ...choices].map((choice) => (
@@ -37,7 +37,7 @@ export function Select<Value extends string | number>({ label, choices, value, o
       ))}
     </Picker>
   );
-  if (Platform.OS === 'web') return picker;
+  if (Platform.OS === 'web') return <View style={inputStyles.box}>{picker}</View>;
   if (Platform.OS === 'android') return <View style={[inputStyles.box, styles.android]}>{picker}</View>;
   // On iOS the picker is a tall wheel.
   return (
@@ -53,4 +53,7 @@ export function Select<Value extends string | number>({ label, choices, value, o
   );
 }
 
-const styles = StyleSheet.create({ android: { paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({
+  web: { minHeight: sizes.control - 2, borderWidth: 0, backgroundColor: colors.white },
+  android: { paddingHorizontal: space.xs },
+});

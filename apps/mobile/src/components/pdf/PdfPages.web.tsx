@@ -6,6 +6,7 @@ import { t } from '../../locales/translate';
 import { colors, space } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Layout';
+import { Skeleton } from '../Loaded';
 import type { PdfPagesProps } from './PdfPages';
 
 const DRAWN_WIDTH = 1400;
@@ -38,10 +39,11 @@ async function drawPages(bytes: Uint8Array, into: HTMLElement): Promise<void> {
 export function PdfPages({ bytes, onError }: PdfPagesProps) {
   const frame = useRef<HTMLDivElement>(null);
   const [isZoomed, setZoomed] = useState(false);
+  const [isDrawing, setDrawing] = useState(true);
   useEffect(() => {
     const pages = document.createElement('div');
     frame.current?.append(pages);
-    drawPages(bytes, pages).catch(onError);
+    drawPages(bytes, pages).then(() => setDrawing(false), onError);
     return () => pages.remove();
   }, [bytes, onError]);
 
@@ -58,6 +60,7 @@ export function PdfPages({ bytes, onError }: PdfPagesProps) {
         }}
       >
         <div ref={frame} style={{ width: isZoomed ? '220%' : '100%' }} />
+        {isDrawing && <Skeleton />}
       </div>
       <View style={styles.zoom}>
         <IconButton

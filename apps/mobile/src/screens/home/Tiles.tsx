@@ -14,7 +14,15 @@ export function Tiles() {
   return (
     <Grid>
       {tiles.map(({ label, icon: Icon, open }, index) => (
-        <Tappable key={label} onPress={open} style={[styles.tile, index === 0 && styles.first]}>
+        <Tappable
+          key={label}
+          onPress={open}
+          style={[
+            styles.tile,
+            index === 0 && styles.first,
+            index % 2 === 0 && index === tiles.length - 1 && styles.alone,
+          ]}
+        >
           <View style={styles.disc}>
             <Icon size={20} color={colors.accentInk} />
           </View>
@@ -35,6 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },
+  alone: { flexDirection: 'row', alignItems: 'center' },
   first: { backgroundColor: colors.accentInk },
   disc: {
     width: 40,

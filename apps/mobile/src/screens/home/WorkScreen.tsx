@@ -1,4 +1,3 @@
-import { staffRoles } from '@pesantren/contract';
 import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
 import { Rows, Section } from '../../components/Card';
 import { Placeholder } from '../../components/Placeholder';
@@ -7,15 +6,14 @@ import { Screen } from '../../components/Screen';
 import { useMe } from '../../hooks/useMe';
 import { toolGroups, useMenu } from '../../hooks/useMenu';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { staffRolesText } from '../../utils/recordText';
 
 /** The staff's and the admin's tools, each shown by role and feature flag. */
 export function WorkScreen() {
   const { roles } = useMe();
   const tools = useMenu('tool');
-  const held = staffRoles.filter((role) => roles.includes(role));
   return (
-    <Screen title={t('home.work')} subtitle={dotted(...held.map((role) => t(`records.role.${role}`)))}>
+    <Screen title={t('home.work')} subtitle={staffRolesText(roles)}>
       {!tools.length && (
         <Placeholder icon={BriefcaseIcon} title={t('home.noTools')} text={t('common.notAvailableHint')} />
       )}

@@ -7,7 +7,7 @@ import {
   suggestedStatus,
 } from '@pesantren/contract';
 
-export type Tap = Pick<Mark, 'status' | 'markedAt'>;
+type Tap = Pick<Mark, 'status' | 'markedAt'>;
 export type RollKey = Pick<Mark, 'date' | 'session'>;
 
 /** What the teacher has done since the last save. */
