@@ -10,7 +10,9 @@ test('acceptance check 4: two bills total 950,000, show as paid after confirmati
   const phone = await openPhone(school, { user: await school.demoUser(10) });
   await phone.see('Rp30.000', 'Rp750.000', 'Rp950.000');
   await phone.screenshot('money-home');
-  await phone.tap('Tagihan', /Januari 2027/, /Desember 2026/);
+  await phone.tap(/^Aisyah/, 'Tagihan');
+  await phone.see('Semua tagihan lunas');
+  await phone.tap('Belum lunas · Rp950.000', /Januari 2027/, /Desember 2026/);
   await phone.see('Total 2 tagihan', 'Rp950.000');
   await phone.screenshot('money-bills');
   expect(await phone.accessFaults()).toEqual([]);

@@ -1,8 +1,9 @@
-import { accountTypes, formatRupiah, owedBillStatuses, totalOf } from '@pesantren/contract';
+import { accountTypes, formatRupiah } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import { NightFigure } from '../../../components/NightFigure';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
+import { useOwed } from './useOwed';
 
 export function BalanceFigures({ studentId }: { studentId: string }) {
   const navigation = useNavigation();
@@ -22,13 +23,11 @@ export function BalanceFigures({ studentId }: { studentId: string }) {
 
 export function OwedFigure({ studentId }: { studentId: string }) {
   const navigation = useNavigation();
-  const owed = useResource('listBills', { studentId }).data?.items.filter(({ status }) =>
-    owedBillStatuses.includes(status),
-  );
+  const owed = useOwed(studentId);
   return (
     <NightFigure
       label={t('money.unpaidTotal')}
-      value={owed && formatRupiah(totalOf(owed))}
+      value={owed === undefined ? undefined : formatRupiah(owed)}
       onPress={() => navigation.navigate('Bills')}
     />
   );
