@@ -12,7 +12,7 @@ test("a teacher's roll and recitation pass through the send queue to the server"
   // The two platforms share one server, so each marks a student of its own.
   const seat = process.env.EXPO_OS === 'ios' ? 0 : 1;
   await tap('Absensi');
-  fireEvent.press((await screen.findAllByLabelText('Alpa'))[seat]);
+  fireEvent.press((await screen.findAllByRole('radio', { name: 'Alpa', checked: false }))[seat]);
   await tap(/^Simpan · /);
   fireEvent.press(await screen.findByLabelText('Kembali'));
 
