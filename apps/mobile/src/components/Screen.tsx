@@ -3,6 +3,7 @@ import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Resource } from '../hooks/useResource';
 import { space } from '../theme';
+import { BelowTheFold } from './BelowTheFold';
 import { Frame } from './Frame';
 import { Freshness, RefreshFailure, usePullToRefresh } from './Freshness';
 import { Stack } from './Layout';
@@ -36,7 +37,7 @@ export function ScrollBody({ resource, top, onEndReached, children }: BodyProps)
       <Stack style={{ padding: space.gutter, paddingTop: space.l, paddingBottom: bottom + space.l }}>
         {resource && <RefreshFailure resource={resource} />}
         {children}
-        {resource && <Freshness resource={resource} />}
+        <BelowTheFold>{resource && <Freshness resource={resource} />}</BelowTheFold>
       </Stack>
     </ScrollView>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales/translate';
@@ -21,12 +21,12 @@ export interface TopBarProps {
   below?: ReactNode;
 }
 
-export function BackButton({ look }: { look?: 'onDark' }) {
+export const BackButton = memo(function BackButton({ look }: { look?: 'onDark' }) {
   const navigation = useNavigation();
   return (
     <IconButton look={look} icon={ChevronLeftIcon} label={t('common.back')} onPress={navigation.goBack} />
   );
-}
+});
 
 export function TopBar({ title, subtitle, leading, action, below }: TopBarProps) {
   const { top } = useSafeAreaInsets();

@@ -1,5 +1,5 @@
 import LockIcon from 'lucide-react-native/icons/lock';
-import type { ComponentType } from 'react';
+import { type ComponentType, memo } from 'react';
 import { CrashGuard } from '../components/CrashGuard';
 import { Placeholder } from '../components/Placeholder';
 import { Screen } from '../components/Screen';
@@ -8,8 +8,8 @@ import { t } from '../locales/translate';
 import { usePreferences } from '../stores/preferences';
 import { type AppRoute, mayOpen } from './route';
 
-/** Shows a route's screen to those who may open it. */
-export function RouteGate({ route, params }: { route: AppRoute; params?: object }) {
+/** Shows a route's screen to those who may open it. Without `memo`, each navigation would render Home again. */
+export const RouteGate = memo(function RouteGate({ route, params }: { route: AppRoute; params?: object }) {
   const me = useMe();
   const language = usePreferences((preferences) => preferences.language);
   const RouteScreen = route.screen as ComponentType;
@@ -30,4 +30,4 @@ export function RouteGate({ route, params }: { route: AppRoute; params?: object 
       )}
     </CrashGuard>
   );
-}
+});

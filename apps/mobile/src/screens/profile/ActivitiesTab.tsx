@@ -1,10 +1,10 @@
 import { monthOf } from '@pesantren/contract';
+import { useFirstScreenful } from '../../components/BelowTheFold';
 import { Rows, Section } from '../../components/Card';
 import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { dotted } from '../../utils/recordText';
 import { monthText, weekdayDateText } from '../../utils/timeText';
-import { useFirstScreenful } from './BelowTheFold';
 import { HistoryBody, useHistory } from './History';
 import { emptyTab, sectionIcons, type TabProps } from './tabs';
 

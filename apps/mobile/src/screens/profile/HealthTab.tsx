@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { IconTile } from '../../components/Badges';
+import { useFirstScreenful } from '../../components/BelowTheFold';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Inline, Stack } from '../../components/Layout';
@@ -11,7 +12,6 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { momentText } from '../../utils/timeText';
-import { useFirstScreenful } from './BelowTheFold';
 import { HistoryBody, useHistory } from './History';
 import { emptyTab, sectionIcons, type TabProps } from './tabs';
 

@@ -1,5 +1,6 @@
 import type { InputOf, Page } from '@pesantren/contract';
 import { type PropsWithChildren, useState } from 'react';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Callout } from '../../components/Callout';
 import { MorePages } from '../../components/Freshness';
 import { ScrollBody } from '../../components/Screen';
@@ -43,7 +44,9 @@ export function HistoryBody({ resource, history, children }: Props) {
     >
       {children}
       {history.error ? <Callout tone="neutral" text={errorText(history.error)} /> : null}
-      <MorePages pages={history} />
+      <BelowTheFold>
+        <MorePages pages={history} />
+      </BelowTheFold>
     </ScrollBody>
   );
 }

@@ -10,6 +10,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill } from '../../../components/Badges';
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { Card } from '../../../components/Card';
 import { Inline } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
@@ -21,7 +22,6 @@ import { t } from '../../../locales/translate';
 import { space } from '../../../theme';
 import { attendanceTones } from '../../../utils/recordTones';
 import { monthText } from '../../../utils/timeText';
-import { BelowTheFold } from '../BelowTheFold';
 import type { TabProps } from '../tabs';
 import { DayCell } from './DayCell';
 import { DaySessions } from './DaySessions';

@@ -1,6 +1,7 @@
 import { canMovePermit, type Permit } from '@pesantren/contract';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
+import { useFirstScreenful } from '../../../components/BelowTheFold';
 import { Rows, Section } from '../../../components/Card';
 import { Placeholder } from '../../../components/Placeholder';
 import { PermitPill } from '../../../components/RecordPills';
@@ -9,7 +10,6 @@ import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../locales/translate';
 import { dotted } from '../../../utils/recordText';
 import { dayOfText } from '../../../utils/timeText';
-import { useFirstScreenful } from '../BelowTheFold';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, type TabProps } from '../tabs';
 import { PermitCard } from './PermitCard';

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, startTransition, useEffect, useState } from 'react';
 
-/** A tab shows at once on a slow phone, because what is out of sight waits for the first frame. */
+/** A screen shows at once on a slow phone, because what is out of sight waits for the first frame. */
 function useHasPainted(): boolean {
   const [hasPainted, setPainted] = useState(false);
   useEffect(() => {
