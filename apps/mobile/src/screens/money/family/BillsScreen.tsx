@@ -64,10 +64,10 @@ function StudentBills({ student }: { student: Student }) {
       {() => (
         <>
           {payable.length > 0 && <MoneyLock />}
-          <BillChooser {...choice} payable={payable} />
           {me.students.map(
             (other) => other.id !== student.id && <SiblingDebt key={other.id} sibling={other} />,
           )}
+          <BillChooser {...choice} payable={payable} />
         </>
       )}
     </LoadedScreen>
