@@ -130,11 +130,11 @@ test('acceptance check 8: five wrong PINs on Pay lock PIN actions for 30 minutes
   await phone.see('Cancelled');
 });
 
-test('a transfer whose answer was lost is retried, and moves the money once', async () => {
+test('a transfer whose answer was lost is retried, after a restart too, and moves the money once', async () => {
   const { school, mother, savings, deposit, balances } = await servedMoneySchool();
   await deposit(savings, 100_000);
   const phone = await openPhone(school, { user: mother, language: 'en', path: 'wallet', width: 320 });
-  await phone.page.route(/transfers$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.loseNextReply(/transfers$/);
   await phone.tap('Transfer to student');
   await phone.fill({ Amount: '25.000' });
   await phone.tap('Continue');
@@ -142,8 +142,22 @@ test('a transfer whose answer was lost is retried, and moves the money once', as
   await phone.see(/will not be counted twice/);
   await phone.screenshot('money-unanswered');
   await phone.enterPin();
-  await phone.see('Moved to pocket money');
+  await phone.see(/was not recorded twice/);
   expect(await balances()).toEqual([25_000, 75_000]);
+
+  const transfer = async () => {
+    await phone.tap('Transfer to student');
+    await phone.fill({ Amount: '25.000' });
+    await phone.tap('Continue');
+    await phone.enterPin();
+  };
+  await phone.loseNextReply(/transfers$/);
+  await transfer();
+  await phone.see(/will not be counted twice/);
+  await phone.open('wallet');
+  await transfer();
+  await phone.see(/was not recorded twice/);
+  expect(await balances()).toEqual([50_000, 50_000]);
 });
 
 test('an unverified guardian is told why paying is locked, and is led to verification', async () => {

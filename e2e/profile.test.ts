@@ -117,6 +117,33 @@ test('a guardian requests and cancels permits, and cannot miss an overdue one', 
   await phone.see('Terlambat', /Kembali 40 menit lewat batas/);
 });
 
+test('the open permit of a student who has left is not overdue', async () => {
+  const { school, mother, admin, studentId } = await servedFamily();
+  const period = { from: '2027-01-20T09:00:00+07:00', to: '2027-01-20T17:00:00+07:00' };
+  const { id } = await admin.requestPermit({ studentId, reason: 'Pulang', collectedBy: 'Ibu', ...period });
+  await admin.approvePermit({ studentId, id });
+  await admin.checkOut({ studentId, id });
+  school.clock.set('2027-01-25T10:00:00+07:00');
+  const phone = await openPhone(school, { user: mother, path: `students/${studentId}/permits` });
+  await phone.see('Lewat batas');
+  await admin.updateStudent({ studentId, status: 'withdrawn' });
+  await phone.seeNo('Lewat batas');
+  await phone.see('Pulang');
+});
+
+test('a permit request whose reply was lost is sent again, and filed once', async () => {
+  const { school, mother, studentId } = await servedFamily();
+  const phone = await openPhone(school, { user: mother, path: `students/${studentId}/permits` });
+  await phone.tap('Ajukan izin');
+  await phone.fill({ Keperluan: 'Acara keluarga' });
+  await phone.loseNextReply(/permits$/);
+  await phone.tap('Kirim pengajuan');
+  await phone.see(/^Server tidak terjangkau/);
+  await phone.tap('Kirim pengajuan');
+  await phone.see(/tidak dicatat dua kali/, 'Batalkan izin');
+  expect((await mother.listPermits({ studentId })).items).toHaveLength(1);
+});
+
 test('a report card opens in the app, can be saved, and opens again without signal', async () => {
   const { phone } = await openRecorded('reports');
   await phone.tap('Rapor 2026/2027 Ganjil');

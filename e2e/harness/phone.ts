@@ -99,6 +99,8 @@ export async function openPhone(
       if (state === 'online')
         await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
     },
+    /** The next request to this address reaches the server, and its reply never arrives. */
+    loseNextReply: (url) => page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 }),
     /** Saves a picture under e2e/screenshots, when SCREENSHOTS is set. */
     screenshot: (name) => process.env.SCREENSHOTS && shoot(name),
     /** What axe calls serious or critical on the screen. */

@@ -3,6 +3,7 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAction } from '../hooks/useAction';
 import type { Resource } from '../hooks/useResource';
 import { t } from '../locales/translate';
 import { codeOf, isDenial } from '../services/callError';
@@ -22,6 +23,7 @@ export function Skeleton() {
 }
 
 export function LoadFailure({ error, reload }: Pick<Resource<unknown>, 'error' | 'reload'>) {
+  const { run, isBusy } = useAction(() => reload());
   if (isDenial(error))
     return (
       <Placeholder
@@ -38,7 +40,7 @@ export function LoadFailure({ error, reload }: Pick<Resource<unknown>, 'error' |
       tone={isOffline ? 'neutral' : 'bad'}
       title={t(isOffline ? 'common.noConnection' : 'common.loadFailed')}
       text={errorText(error)}
-      action={{ label: t('common.retry'), onPress: reload }}
+      action={{ label: t('common.retry'), isBusy, onPress: run }}
     />
   );
 }

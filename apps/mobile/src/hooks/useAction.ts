@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
+import { untilShown } from '../services/answers';
 import { showToast } from '../stores/overlays';
 import { errorText } from '../utils/errorText';
 
 /**
- * Runs one write at a time. A failure shows as a toast, unless `showsError` says that the screen
- * shows `error` itself. `run` resolves to whether it worked.
+ * Runs one write at a time, and is busy until the screens show it. A failure shows as a toast, unless
+ * `showsError` says that the screen shows `error` itself. `run` resolves to whether it worked.
  */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
@@ -19,7 +20,7 @@ export function useAction<Args extends unknown[]>(
     isRunning.current = true;
     setState({ isBusy: true });
     try {
-      await action(...args);
+      await untilShown(() => action(...args));
       setState({ isBusy: false });
       return true;
     } catch (error) {

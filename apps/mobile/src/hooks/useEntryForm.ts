@@ -9,6 +9,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { CallError, codeOf } from '../services/callError';
 import { errorText, faultText } from '../utils/errorText';
 import { useAction } from './useAction';
@@ -61,8 +62,10 @@ export function useEntryForm<Values extends FieldValues>({
 
   function show(name: string | undefined, message: string) {
     if (name && shownFields.has(name))
-      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
-    else setFailure(message);
+      return form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
+    // Together with the keyboard, the message would leave a small phone no room for the fields.
+    Keyboard.dismiss();
+    setFailure(message);
   }
 
   function showFaults(faults: FieldFaults = {}) {

@@ -121,6 +121,10 @@ export const admission = {
 
 export const admissionErrorTexts = {
   own_identity: ['Identitas Anda harus disetujui admin lain.', 'Another admin must approve your identity.'],
+  name_verified: [
+    'Nama ini sudah dicocokkan dengan kartu identitas Anda. Hanya kantor pesantren yang dapat mengubahnya.',
+    'This name was checked against your ID card. Only the school office can change it.',
+  ],
   identity_photo_needed: ['Tambahkan foto kartu terlebih dahulu.', 'Add a photo of the card first.'],
   admission_closed: [
     'Formulir hanya dapat diubah selama masa pendaftaran.',

@@ -8,6 +8,10 @@ export const common = {
   cancel: ['Batal', 'Cancel'],
   save: ['Simpan', 'Save'],
   saved: ['Tersimpan', 'Saved'],
+  savedBefore: [
+    'Ini sudah tercatat tadi, jadi tidak dicatat dua kali.',
+    'This was already recorded, so it was not recorded twice.',
+  ],
   add: ['Tambah', 'Add'],
   edit: ['Ubah', 'Edit'],
   remove: ['Hapus', 'Remove'],

@@ -14,6 +14,14 @@ export const coreErrorTexts = {
   ],
   unexpected: ['Terjadi kesalahan. Coba lagi.', 'Something went wrong. Try again.'],
   bad_request: ['Permintaan tidak terbaca. Coba lagi.', 'The request could not be read. Try again.'],
+  idempotency_key_needed: [
+    'Permintaan tidak lengkap. Perbarui aplikasi.',
+    'The request was incomplete. Update the app.',
+  ],
+  idempotency_key_reused: [
+    'Ini berbeda dari yang tadi dikirim. Periksa yang sudah tercatat, lalu ulangi.',
+    'This differs from what was sent before. Check what was recorded, then try again.',
+  ],
   unauthenticated: ['Silakan masuk kembali.', 'Please sign in again.'],
   forbidden: ['Peran Anda tidak mengizinkan tindakan ini.', 'Your role does not allow this.'],
   feature_off: ['Tidak tersedia untuk akun Anda.', 'Not available for your account.'],

@@ -180,18 +180,10 @@ export const money = {
 } satisfies Wording;
 
 export const moneyErrorTexts = {
-  idempotency_key_needed: [
-    'Permintaan tidak lengkap. Perbarui aplikasi.',
-    'The request was incomplete. Update the app.',
-  ],
   identity_not_verified: money.unverified.none,
   own_money: [
     'Uang Anda sendiri dan anak Anda harus ditangani petugas lain.',
     'A colleague must handle your own money and your children’s.',
-  ],
-  idempotency_key_reused: [
-    'Transaksi ini berbeda dari yang tadi dikirim. Periksa riwayat, lalu ulangi.',
-    'This differs from what was sent before. Check the history, then try again.',
   ],
   bill_not_payable: [
     'Ada tagihan yang sedang dibayar, sudah lunas, atau dibatalkan. Periksa daftar tagihan.',

@@ -71,20 +71,42 @@ export const answerOf = <Name extends EndpointName>(name: Name, input: InputOf<N
 export type AnswerFilter = (name: EndpointName, input: { studentId?: string }) => boolean;
 
 const BATCH_MS = 20;
+const SHOWING_LIMIT_MS = 4_000;
+
 let outdated: AnswerFilter[] = [];
+let latestRefresh: Promise<void> | undefined;
+
+async function refreshOutdated(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, BATCH_MS));
+  const filters = outdated;
+  outdated = [];
+  const predicate = ({ queryKey }: Query) =>
+    filters.some((matches) => matches(...(queryKey as Parameters<AnswerFilter>)));
+  // An answer that is under way may predate the change.
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
+}
 
 /** Asks again for the answers on screen, and for the rest when they are next shown. A burst counts as one. */
 export function refreshAnswers(filter: AnswerFilter = () => true): void {
-  if (outdated.push(filter) > 1) return;
-  setTimeout(async () => {
-    const filters = outdated;
-    outdated = [];
-    const predicate = ({ queryKey }: Query) =>
-      filters.some((matches) => matches(...(queryKey as Parameters<AnswerFilter>)));
-    // An answer that is under way may predate the change.
-    await queryClient.cancelQueries({ predicate, type: 'active' });
-    await queryClient.invalidateQueries({ predicate });
-  }, BATCH_MS);
+  if (outdated.push(filter) === 1) latestRefresh = refreshOutdated();
+}
+
+/** Runs a write, then waits a little for the screens to show it: on a slow link it would seem lost. */
+export async function untilShown<T>(write: () => Promise<T>): Promise<T> {
+  let awaited = latestRefresh;
+  const result = await write();
+  // A later refresh cancels the requests of an earlier one.
+  async function refreshes() {
+    while (awaited !== latestRefresh) await (awaited = latestRefresh);
+  }
+  let limit: ReturnType<typeof setTimeout> | undefined;
+  await Promise.race([
+    refreshes(),
+    new Promise((resolve) => (limit = setTimeout(resolve, SHOWING_LIMIT_MS))),
+  ]);
+  clearTimeout(limit);
+  return result;
 }
 
 export async function forgetStudent(studentId: string): Promise<void> {

@@ -16,3 +16,7 @@ export const codeOf = (error: unknown) => (error instanceof CallError ? error.co
 /** The caller may not see this, or no longer. */
 export const isDenial = (error: unknown): boolean =>
   error instanceof CallError && (error.status === 403 || error.status === 404);
+
+/** The server may have done it all the same. */
+export const leavesDoubt = (error: unknown): boolean =>
+  ['unreachable', 'unavailable', 'server_error'].includes(codeOf(error) ?? '');

@@ -1,4 +1,4 @@
-import { type ErrorBody, type HttpCall, MINUTE_MS } from '@pesantren/contract';
+import { type ErrorBody, type HttpCall, MINUTE_MS, resendHeaders } from '@pesantren/contract';
 import axios, { type AxiosResponse } from 'axios';
 import { serverUrl } from '../config/server';
 import { useConnection } from '../stores/connection';
@@ -42,5 +42,6 @@ export async function exchange({ endpoint, url, headers, body }: HttpCall, acces
     data: isDownload ? new Uint8Array(response.data as ArrayBuffer) : response.data,
     etag: response.headers.etag as string | undefined,
     isUnchanged: response.status === 304,
+    isReplayed: Boolean(response.headers[resendHeaders.replayed]),
   };
 }

@@ -10,6 +10,8 @@ interface Confirmation {
 export interface ToastMessage {
   text: string;
   isFailure?: boolean;
+  /** A plain confirmation, such as "Saved", does not replace it. */
+  isFirm?: boolean;
   onPress?: () => void;
 }
 
@@ -19,8 +21,10 @@ export const useOverlays = create<{
   openSheets: string[];
 }>(() => ({ openSheets: [] }));
 
-export const showToast = (text: string, options?: Omit<ToastMessage, 'text'>) =>
-  useOverlays.setState({ toast: { text, ...options } });
+export function showToast(text: string, options?: Omit<ToastMessage, 'text'>): void {
+  if (options?.isFailure || options?.isFirm || !useOverlays.getState().toast?.isFirm)
+    useOverlays.setState({ toast: { text, ...options } });
+}
 
 /** Asks in a sheet, since `Alert.alert` does nothing on the web. */
 export const askToConfirm = (question: Confirmation) =>

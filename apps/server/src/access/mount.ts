@@ -5,6 +5,7 @@ import {
   field,
   hasJsonBody,
   limits,
+  resendHeaders,
   type Schema,
   shape,
 } from '@pesantren/contract';
@@ -13,6 +14,7 @@ import buildSerializer from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal, validated } from '../platform/errors';
 import type { FileReply } from '../platform/files';
+import { writeOnce } from '../platform/resends';
 import { readScope, type Scope, type Services } from '../platform/services';
 import { transact, type Work } from '../platform/work';
 import { authenticate, type Caller, requireGrant } from './caller';
@@ -42,12 +44,12 @@ async function admit(
   return Object.assign(viewer, { student: await requireStudent(viewer, studentId, access.student) });
 }
 
-function inputOf(endpoint: Endpoint, request: FastifyRequest): unknown {
+function inputOf(endpoint: Endpoint, request: FastifyRequest): object {
   const fields: unknown = hasJsonBody(endpoint) ? (request.body ?? {}) : request.query;
   if (typeof fields !== 'object' || Array.isArray(fields) || Buffer.isBuffer(fields)) {
     throw new Refusal('bad_request', { message: 'The body must be a JSON object.' });
   }
-  return validated(endpoint.input, { ...fields, ...(request.params as object) });
+  return validated(endpoint.input, { ...fields, ...(request.params as object) }) as object;
 }
 
 function uploadOf({ body }: FastifyRequest): Buffer {
@@ -85,7 +87,7 @@ function mountEndpoint(
     },
     async handler(request, reply) {
       const admission = admissions.get(request);
-      const result = await handler({
+      const call = {
         services,
         request,
         reply,
@@ -93,7 +95,13 @@ function mountEndpoint(
         file: endpoint.upload && uploadOf(request),
         write: <T>(run: (work: Work) => Promise<T>) => transact(services, admission?.caller?.id ?? null, run),
         ...admission,
-      });
+      };
+      const { caller } = call;
+      const write: typeof call.write =
+        endpoint.once && caller && resendHeaders.key in request.headers
+          ? (run) => writeOnce('entry', { ...call, caller }, run)
+          : call.write;
+      const result = await handler({ ...call, write });
       if (reply.sent) return reply;
       if (endpoint.output === 'file') {
         const { bytes, contentType, fileName } = result as FileReply;

@@ -1,6 +1,7 @@
 import type { Handlers } from '../access/handlers';
 import { dropExpiredCounters } from '../platform/counters';
 import type { Job } from '../platform/jobs';
+import { dropOldIdempotencyKeys } from '../platform/resends';
 import { activityHandlers } from './activities/handlers';
 import { adminHandlers } from './admin';
 import { admissionHandlers } from './admission';
@@ -18,7 +19,8 @@ import { islamicHandlers } from './islamic';
 import { linkDeskHandlers } from './linkDesk/handlers';
 import { linkHandlers } from './links/handlers';
 import { meHandlers } from './me/handlers';
-import { moneyHandlers, moneyJobs } from './money';
+import { moneyHandlers } from './money';
+import { expirePayments } from './money/payments/status';
 import { newsHandlers } from './news/handlers';
 import { noticeHandlers } from './notices/handlers';
 import { permitHandlers } from './permits/handlers';
@@ -66,6 +68,7 @@ export const jobs: Job[] = [
   dropExpiredSignIns,
   dropExpiredCounters,
   resumePublishing,
-  ...moneyJobs,
+  expirePayments,
+  dropOldIdempotencyKeys,
   dropUnsubmittedPhotos,
 ];

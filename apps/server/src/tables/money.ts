@@ -16,7 +16,6 @@ declare module '../platform/db/tables' {
     /** The bills that a payment was made for, whoever ends up settling them. */
     paymentBills: { paymentId: string; billId: string };
     paymentDestinations: PaymentDestination;
-    idempotencyKeys: { userId: string; key: string; fingerprint: string; result: string; createdAt: string };
     tuitionRates: { studentId: string; amount: number };
     bills: Bill;
     accounts: Account & { entryCount: number };

@@ -25,6 +25,7 @@ export const activityEndpoints = {
     summary: 'Record an activity for one student or many',
     method: 'POST',
     path: '/activities',
+    once: true,
     input: object({ studentIds: ids, ...activityFields }),
     output: object({ ids }),
   }),

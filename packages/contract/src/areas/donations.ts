@@ -59,6 +59,7 @@ export const donationEndpoints = {
     summary: 'Add a program',
     method: 'POST',
     path: '/donation-programs',
+    once: true,
     ...forOrganisers,
     input: object(programInput),
     output: created,

@@ -27,6 +27,7 @@ export const healthEndpoints = {
     summary: 'Record a clinic visit',
     method: 'POST',
     path: '/students/:studentId/health',
+    once: true,
     access: { student: 'writeHealth' },
     input: object({ studentId: id, ...visitFields }),
     output: created,

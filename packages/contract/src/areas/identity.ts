@@ -38,6 +38,7 @@ const identityClaim = object({
 
 export const identityErrors = {
   own_identity: [403, 'Another admin must approve your identity.'],
+  name_verified: [403, 'A name that was checked against an ID card can be changed only by an admin.'],
   identity_photo_needed: [409, 'Send a photo of the card first.'],
 } as const satisfies ErrorTable;
 

@@ -98,6 +98,7 @@ export const reportCardEndpoints = {
     summary: "Publish a PDF as one student's report for a term",
     method: 'POST',
     path: '/students/:studentId/reports',
+    once: true,
     access: { student: 'publishReports' },
     upload: { maxBytes: limits.pdfBytes },
     input: oneCard,

@@ -29,9 +29,12 @@ export interface Endpoint<Input = unknown, Output = unknown> {
   upload?: { maxBytes: number };
   /** A money call, which carries both `moneyHeaders`. */
   money?: true;
+  /** Sent again with the same Idempotency-Key, it gets its first answer. Its handler makes one `write`. */
+  once?: true;
 }
 
-export const moneyHeaders = { pinToken: 'x-pin-token', idempotencyKey: 'idempotency-key' } as const;
+export const resendHeaders = { key: 'idempotency-key', replayed: 'idempotent-replayed' } as const;
+export const moneyHeaders = { pinToken: 'x-pin-token', idempotencyKey: resendHeaders.key } as const;
 
 export const endpoint = <const E extends Endpoint>(declaration: E): E => declaration;
 

@@ -3,12 +3,14 @@ export type ErrorTable = Record<string, readonly [status: number, message: strin
 
 export const coreErrors = {
   bad_request: [400, 'The request could not be read.'],
+  idempotency_key_needed: [400, 'This call needs an Idempotency-Key header of at most 200 characters.'],
   unauthenticated: [401, 'Sign in again.'],
   forbidden: [403, 'Your role does not allow this.'],
   feature_off: [403, 'This feature is not available for your account.'],
   not_author: [403, 'Only the author or an admin can change this record.'],
   not_found: [404, 'Not found.'],
   wrong_status: [409, 'This step is not possible in the current status.'],
+  idempotency_key_reused: [409, 'This Idempotency-Key was used for a different request.'],
   too_large: [413, 'The request is larger than the limit.'],
   too_many_pixels: [413, 'The image is larger than 50 megapixels.'],
   pdf_too_heavy: [413, 'The PDF takes too much time or memory to read. Split it, or print it to a new PDF.'],

@@ -1,5 +1,15 @@
-import { endpoints, formatRupiah, type InputOf, type OutputOf, type Schema } from '@pesantren/contract';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import {
+  type CallOptions,
+  type EndpointName,
+  type Endpoints,
+  endpoints,
+  formatRupiah,
+  type InputOf,
+  moneyHeaders,
+  type OutputOf,
+  type Schema,
+} from '@pesantren/contract';
+import { type ReactNode, useRef, useState } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
@@ -12,9 +22,13 @@ import { type EntryForm, useEntryForm } from '../../hooks/useEntryForm';
 import { askToDiscard } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
+import { leavesDoubt } from '../../services/callError';
 import { useIsOnline } from '../../stores/connection';
 import { showToast } from '../../stores/overlays';
-import { type MoneyCallName, moneySender } from './moneySender';
+
+type MoneyCallName = {
+  [Name in EndpointName]: Endpoints[Name] extends { money: true } ? Name : never;
+}[EndpointName];
 
 type Values<Name extends MoneyCallName> = InputOf<Name> & FieldValues;
 
@@ -35,21 +49,28 @@ function MoneySheet<Name extends MoneyCallName>({
   initial,
   summary,
   fields,
-  sender,
   onClose,
   onDone = () => showToast(t('common.saved')),
-}: Props<Name> & { sender: ReturnType<typeof moneySender<Name>>; onClose: () => void }) {
+}: Props<Name> & { onClose: () => void }) {
   const [isAtPin, setAtPin] = useState(!fields);
+  const [isInDoubt, setInDoubt] = useState(false);
   const pinToken = useRef('');
+  const call = api[name] as (input: InputOf<Name>, options: CallOptions) => Promise<OutputOf<Name>>;
   const amountField = 'amount' as FieldPath<NoInfer<Values<Name>>>;
   const form = useEntryForm({
     schema: endpoints[name].input as Schema<Values<Name>>,
     initial: initial as DefaultValues<Values<Name>>,
     fieldOfError: { exceeds_balance: amountField, exceeds_daily_limit: amountField },
     async send(values) {
-      const result = await sender.send(values, pinToken.current);
-      onClose();
-      onDone(result);
+      try {
+        const result = await call(values, { headers: { [moneyHeaders.pinToken]: pinToken.current } });
+        onClose();
+        onDone(result);
+      } catch (error) {
+        setInDoubt(leavesDoubt(error));
+        if (fields && !leavesDoubt(error)) setAtPin(false);
+        throw error;
+      }
     },
   });
   const { isDirty } = form.formState;
@@ -57,7 +78,7 @@ function MoneySheet<Name extends MoneyCallName>({
 
   async function sendWith(pin: string) {
     pinToken.current = (await api.checkPin({ pin })).pinToken;
-    if (!(await form.submit()) && fields && !sender.isInDoubt()) setAtPin(false);
+    await form.submit();
   }
 
   async function close() {
@@ -67,9 +88,7 @@ function MoneySheet<Name extends MoneyCallName>({
   return (
     <Sheet title={label} onClose={close}>
       <Text color="inkOnTint">{summary}</Text>
-      {form.failure ? (
-        <Callout tone="bad" text={sender.isInDoubt() ? t('money.unanswered') : form.failure} />
-      ) : null}
+      {form.failure ? <Callout tone="bad" text={isInDoubt ? t('money.unanswered') : form.failure} /> : null}
       {/* The fields stay mounted, so that a refusal can be shown beside its own. */}
       <Stack gap="l" style={isAtPin && styles.hidden}>
         {fields?.(form)}
@@ -102,11 +121,10 @@ function MoneySheet<Name extends MoneyCallName>({
 export function MoneyButton<Name extends MoneyCallName>(props: Props<Name>) {
   const isOnline = useIsOnline();
   const [isOpen, setOpen] = useState(false);
-  const sender = useMemo(() => moneySender(props.name), [props.name]);
   return (
     <>
       <Button {...props} disabled={props.disabled || !isOnline} onPress={() => setOpen(true)} />
-      {isOpen && <MoneySheet {...props} sender={sender} onClose={() => setOpen(false)} />}
+      {isOpen && <MoneySheet {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -55,11 +55,11 @@ export const activityHandlers: HandlersFor<typeof activityEndpoints> = {
       note,
       recordedBy: call.caller.id,
     }));
-    await call.write(async (work) => {
+    return call.write(async (work) => {
       await insertMany(work.db, 'activities', activities);
       await recordActivities(work, 'added', activities);
+      return { ids: activities.map(({ id }) => id) };
     });
-    return { ids: activities.map(({ id }) => id) };
   },
 
   correctActivity: ({ caller, input: { ids, ...fields }, write }) =>

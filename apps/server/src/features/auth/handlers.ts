@@ -23,7 +23,8 @@ export const authHandlers: HandlersFor<typeof authEndpoints> = {
     const pinHash = await hashPin(services, input.pin);
     await write(async (work) => {
       if ((await lockUser(work, caller.id)).pinHash) throw new Refusal('pin_already_set');
-      await renameUser(work, caller.id, input.name);
+      // After a PIN reset, a name that was checked against an ID card stays.
+      if (caller.identityStatus !== 'verified') await renameUser(work, caller.id, input.name);
       await work.db.updateTable('users').set({ pinHash }).where('id', '=', caller.id).execute();
       await unlockSession(work, caller.sessionId);
     });

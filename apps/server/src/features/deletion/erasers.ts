@@ -1,4 +1,5 @@
 import type { Row } from '../../platform/db/tables';
+import { eraseStoredResults } from '../../platform/resends';
 import type { Work } from '../../platform/work';
 import { eraseApplications } from '../admission/forms';
 import { endSessions } from '../auth/sessions';
@@ -40,6 +41,7 @@ export const erasers: Eraser[] = [
   eraseApplications,
   eraseMoneyTraces,
   eraseMentions,
+  eraseStoredResults,
   eraseLinks,
   eraseSignIns,
   // Last, since the others may send notices.

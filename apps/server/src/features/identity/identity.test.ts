@@ -110,3 +110,18 @@ test('a photo that is never submitted goes after a day, while one under review s
   expect(await storedFiles(school)).toHaveLength(1);
   expect(await admin.getIdentityPhoto(await firstClaim(admin))).not.toHaveLength(0);
 });
+
+test('a verified name is changed only by an admin, even after a PIN reset', async () => {
+  const { school, guardian, admin } = await familySchool();
+  await claimIdentity(guardian);
+  await admin.approveIdentity(await firstClaim(admin));
+  expect((await refusal(guardian.updateMe({ name: 'Orang Lain' }))).code).toBe('name_verified');
+
+  await admin.resetUserPin({ id: guardian.id });
+  const returning = await school.verifyPhone(guardian.phone);
+  await returning.setFirstPin({ name: 'Orang Lain', pin: '246810' });
+  expect((await returning.getMe()).name).toBe('Siti Rahmah');
+
+  await admin.updateUser({ id: guardian.id, name: 'Siti Rahmah Lubis' });
+  expect((await returning.getMe()).name).toBe('Siti Rahmah Lubis');
+});

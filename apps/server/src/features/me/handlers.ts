@@ -1,5 +1,6 @@
 import { meEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
+import { Refusal } from '../../platform/errors';
 import { readUser, renameUser } from '../auth/users';
 import { ownStudents } from '../students/queries';
 
@@ -21,6 +22,7 @@ export const meHandlers: HandlersFor<typeof meEndpoints> = {
 
   updateMe: ({ caller, input: { name, language }, write }) =>
     write(async (work) => {
+      if (name && caller.identityStatus === 'verified') throw new Refusal('name_verified');
       if (name) await renameUser(work, caller.id, name);
       if (language)
         await work.db.updateTable('users').set({ language }).where('id', '=', caller.id).execute();

@@ -14,5 +14,4 @@ export async function eraseMoneyTraces({ db }: Work, { id: userId }: Row<'users'
     .set({ decisionNote: '' })
     .where('requestedBy', '=', userId)
     .execute();
-  await db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();
 }

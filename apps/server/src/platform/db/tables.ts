@@ -6,6 +6,7 @@ import type { Insertable, Kysely, Selectable } from 'kysely';
  */
 export interface Tables {
   counters: { key: string; count: number; expiresAt: string };
+  idempotencyKeys: { userId: string; key: string; fingerprint: string; result: string; createdAt: string };
   files: { id: string; contentType: string; sizeBytes: number; createdAt: string; bytes: Buffer };
   audit: {
     id: string;

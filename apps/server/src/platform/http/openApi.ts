@@ -5,6 +5,7 @@ import {
   hasJsonBody,
   moneyHeaders,
   pathFields,
+  resendHeaders,
   shape,
 } from '@pesantren/contract';
 
@@ -15,12 +16,11 @@ interface ObjectSchema {
 
 const json = (schema: unknown) => ({ 'application/json': { schema } });
 const binary = { 'application/octet-stream': {} };
-const moneyParameters = Object.values(moneyHeaders).map((name) => ({
-  name,
-  in: 'header',
-  required: true,
-  schema: { type: 'string' },
-}));
+
+function headersOf({ money, once }: Endpoint) {
+  const names = money ? Object.values(moneyHeaders) : once ? [resendHeaders.key] : [];
+  return names.map((name) => ({ name, in: 'header', required: Boolean(money), schema: { type: 'string' } }));
+}
 
 function operationOf(name: string, endpoint: Endpoint) {
   const { properties = {}, required = [] } = shape.toJsonSchema(endpoint.input) as ObjectSchema;
@@ -46,7 +46,7 @@ function operationOf(name: string, endpoint: Endpoint) {
         required: required.includes(field),
         schema,
       }))
-      .concat(endpoint.money ? moneyParameters : []),
+      .concat(headersOf(endpoint)),
     requestBody: endpoint.upload
       ? { content: binary }
       : hasJsonBody(endpoint)

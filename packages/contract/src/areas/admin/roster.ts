@@ -25,6 +25,7 @@ export const rosterEditingEndpoints = {
     summary: 'Add one student',
     method: 'POST',
     path: '/students',
+    once: true,
     access: adminsOnly,
     input: object({ ...partial(editedFields), studentNo: editedFields.studentNo, name: editedFields.name }),
     output: created,
@@ -49,6 +50,7 @@ export const rosterEditingEndpoints = {
     summary: "Move a class's enrolled students to another class, which must be empty unless `merge` is set",
     method: 'POST',
     path: '/classes/move',
+    once: true,
     access: adminsOnly,
     input: refine(object({ from: label, to: label, merge: optional(boolean) }), (move) => {
       if (move.to === move.from) throw new Fault('repeated', { field: 'to' });
@@ -60,6 +62,7 @@ export const rosterEditingEndpoints = {
     summary: "Mark a class's enrolled students as graduated",
     method: 'POST',
     path: '/classes/graduate',
+    once: true,
     access: adminsOnly,
     input: object({ class: label }),
     output: affected,

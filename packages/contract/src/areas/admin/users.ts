@@ -51,6 +51,7 @@ export const userEndpoints = {
     summary: 'Add a user by phone. A number that has an account keeps its name and gains the rest.',
     method: 'POST',
     path: '/users',
+    once: true,
     access: adminsOnly,
     input: object({ phone, name: label, roles: grantedRoles, groups: optional(taughtGroups) }),
     output: created,

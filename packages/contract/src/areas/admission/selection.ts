@@ -31,6 +31,7 @@ export const selectionEndpoints = {
     summary: 'Make a re-registered applicant a student, linked to the user who applied',
     method: 'POST',
     path: '/applications/:id/enrol',
+    once: true,
     ...forAdmissionOffice,
     input: object({
       id,

@@ -11,10 +11,8 @@ export * from './rupiah';
 export * from './wallet';
 
 export const moneyErrors = {
-  idempotency_key_needed: [400, 'A money call needs an Idempotency-Key header of at most 200 characters.'],
   identity_not_verified: [403, 'Verify your identity before paying or moving money.'],
   own_money: [403, 'A colleague must handle your own payments and withdrawals, and your children’s.'],
-  idempotency_key_reused: [409, 'This Idempotency-Key was used for a different request.'],
   bill_not_payable: [409, 'A bill is being paid, or is no longer unpaid.'],
   payment_in_progress: [409, 'This charge already has a payment waiting. Resume or cancel it.'],
   account_frozen: [409, 'The account is frozen.'],

@@ -55,6 +55,7 @@ export const gateEndpoints = {
     summary: 'Log either a student or a visitor passing the gate',
     method: 'POST',
     path: '/gate-log',
+    once: true,
     input: refine(object(passingFields), namesOnePerson),
     output: created,
   }),

@@ -24,6 +24,7 @@ export const journalEndpoints = {
     summary: "Record a lesson for one of the caller's groups",
     method: 'POST',
     path: '/journals',
+    once: true,
     input: object(journalFields),
     output: created,
   }),

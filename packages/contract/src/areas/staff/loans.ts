@@ -39,6 +39,7 @@ export const loanEndpoints = {
     summary: 'Lend a book',
     method: 'POST',
     path: '/students/:studentId/loans',
+    once: true,
     access: { student: 'lend' },
     input: refine(object(loanFields), dueAfterLending),
     output: created,

@@ -28,6 +28,7 @@ export const mentoringEndpoints = {
     summary: 'Write a mentoring note, which only its author and admins can read',
     method: 'POST',
     path: '/students/:studentId/mentoring-notes',
+    once: true,
     access: { student: 'mentor' },
     input: object(noteFields),
     output: created,

@@ -1,4 +1,4 @@
-import { canMovePermit, isOverdue, type Permit } from '@pesantren/contract';
+import { canMovePermit, isEnrolled, isOverdue, type Permit, type Profile } from '@pesantren/contract';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -17,8 +17,11 @@ import { inlineMomentText, momentText } from '../../../utils/timeText';
 import { deadlineText } from '../../../utils/whereaboutsText';
 import { permitSteps } from './steps';
 
-export function PermitCard({ permit, mayCancel }: { permit: Permit; mayCancel: boolean }) {
+export function PermitCard({ permit, profile }: { permit: Permit; profile: Profile }) {
   const now = useNow();
+  // Nobody waits for a student who has left the school meanwhile.
+  const isAwaited = permit.status === 'out' && isEnrolled(profile.student);
+  const isMissed = isAwaited && isOverdue(permit, now);
   const cancel = useAction(async () => {
     const question = {
       title: t('profile.permits.cancelQuestion'),
@@ -35,21 +38,17 @@ export function PermitCard({ permit, mayCancel }: { permit: Permit; mayCancel: b
         <Text variant="subtitle" style={styles.reason}>
           {permit.reason}
         </Text>
-        <PermitPill permit={permit} />
+        <PermitPill permit={isAwaited ? permit : { status: permit.status }} />
       </Inline>
-      {permit.status === 'out' ? (
-        <Callout
-          tone={isOverdue(permit, now) ? 'bad' : 'info'}
-          icon={ClockIcon}
-          text={deadlineText(permit, now)}
-        />
+      {isAwaited ? (
+        <Callout tone={isMissed ? 'bad' : 'info'} icon={ClockIcon} text={deadlineText(permit, now)} />
       ) : (
         <Text variant="caption">
           {t('profile.permits.period', { from: momentText(permit.from), to: inlineMomentText(permit.to) })}
         </Text>
       )}
-      <Tracker steps={permitSteps(permit, now)} />
-      {mayCancel && canMovePermit(permit.status, 'cancel') && (
+      <Tracker steps={permitSteps(permit, isMissed)} />
+      {profile.canRequestPermit && canMovePermit(permit.status, 'cancel') && (
         <Button
           kind="danger"
           isSmall

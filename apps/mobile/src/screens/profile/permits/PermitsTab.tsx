@@ -35,7 +35,7 @@ export function PermitsTab({ profile, resource }: TabProps) {
     <HistoryBody resource={resource} history={history}>
       {!history.data.length && <Placeholder {...emptyTab('permits')} />}
       {open.map((permit) => (
-        <PermitCard key={permit.id} permit={permit} mayCancel={profile.canRequestPermit} />
+        <PermitCard key={permit.id} permit={permit} profile={profile} />
       ))}
       {ended.length > 0 && (
         <Section title={t('profile.permits.history')}>
@@ -55,7 +55,7 @@ export function PermitsTab({ profile, resource }: TabProps) {
       )}
       {detail && (
         <Sheet title={t('profile.permits.details')} onClose={() => setDetailId(undefined)}>
-          <PermitCard permit={detail} mayCancel={false} />
+          <PermitCard permit={detail} profile={profile} />
         </Sheet>
       )}
     </HistoryBody>

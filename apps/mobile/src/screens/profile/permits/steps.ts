@@ -1,4 +1,4 @@
-import { isOverdue, type Permit } from '@pesantren/contract';
+import type { Permit } from '@pesantren/contract';
 import type { TrackerStep } from '../../../components/Tracker';
 import { t } from '../../../locales/translate';
 import { dotted } from '../../../utils/recordText';
@@ -17,7 +17,7 @@ const step = (title: string, at: string | null, note?: string): TrackerStep => (
 
 const failed = (failedStep: TrackerStep): TrackerStep => ({ ...failedStep, state: 'failed' });
 
-export function permitSteps(permit: Permit, now: string): TrackerStep[] {
+export function permitSteps(permit: Permit, isOverdue: boolean): TrackerStep[] {
   const { status, decidedAt } = permit;
   const requested = step(t('profile.permits.step.requested'), permit.requestedAt, permit.requestedByName);
   if (status === 'rejected')
@@ -46,6 +46,6 @@ export function permitSteps(permit: Permit, now: string): TrackerStep[] {
       permit.leftAt,
       t('profile.permits.step.collector', { name: permit.collectedBy }),
     ),
-    status === 'late' || isOverdue(permit, now) ? failed(back) : back,
+    status === 'late' || isOverdue ? failed(back) : back,
   ];
 }

@@ -33,7 +33,7 @@ test('arrears are the bills past their due date, also while a checkout holds the
 
 test('a month’s export holds what was confirmed in it at the school, with names as text', async () => {
   const { school, mother, finance, bills, pocket, pay, deposit } = await moneySchool();
-  await mother.updateMe({ name: '=1+1' });
+  await school.db.updateTable('users').set({ name: '=1+1' }).where('id', '=', mother.id).execute();
   const { id } = await pay(billOrder(bills));
   await deposit(pocket, 1_000);
   school.clock.set('2027-02-01T00:30:00+07:00');
