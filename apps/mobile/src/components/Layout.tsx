@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../theme';
 
@@ -6,6 +6,7 @@ interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left. */
   fills?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap = 'm', fills, style, ...rest }: Props) {

@@ -1,22 +1,29 @@
 import * as Haptics from 'expo-haptics';
 import DeleteIcon from 'lucide-react-native/icons/delete';
-import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { t } from '../locales/translate';
-import { colors, radii, space } from '../theme';
+import { colors, radii, sizes, space } from '../theme';
 import { errorText } from '../utils/errorText';
 import { Callout } from './Callout';
 import { Inline, Stack } from './Layout';
+import { SightContext } from './Scroller';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const PIN_LENGTH = 6;
+const SHORT_WINDOW = 700;
 
 /** Six dots and a keypad. It calls `onEntered` with the sixth digit, and shows why if that rejects. */
 export function PinPad({ onEntered }: { onEntered: (pin: string) => Promise<unknown> }) {
   const [pin, setPin] = useState('');
   const { run, isBusy, error } = useAction(onEntered, { showsError: true });
+  const keyStyle = [styles.key, useWindowDimensions().height < SHORT_WINDOW && styles.lowKey];
+  const sight = useContext(SightContext);
+  const pad = useRef<View>(null);
+  // A failure's message can push the last keys out of sight.
+  useEffect(() => sight?.reveal(pad.current), [sight, isBusy]);
 
   async function press(digit: string) {
     void Haptics.selectionAsync();
@@ -29,13 +36,13 @@ export function PinPad({ onEntered }: { onEntered: (pin: string) => Promise<unkn
   }
 
   const digitKey = (digit: string) => (
-    <Tappable key={digit} disabled={isBusy} onPress={() => press(digit)} style={[styles.key, styles.digit]}>
+    <Tappable key={digit} disabled={isBusy} onPress={() => press(digit)} style={[keyStyle, styles.digit]}>
       <Text variant="title">{digit}</Text>
     </Tappable>
   );
 
   return (
-    <Stack gap="l">
+    <Stack ref={pad} gap="l">
       <Inline
         accessible
         role="img"
@@ -49,7 +56,7 @@ export function PinPad({ onEntered }: { onEntered: (pin: string) => Promise<unkn
       {error ? <Callout tone="bad" text={errorText(error)} /> : null}
       <Inline wraps gap="s">
         {[...'123456789'].map(digitKey)}
-        <View style={styles.key}>
+        <View style={keyStyle}>
           {isBusy && <ActivityIndicator color={colors.accentInk} aria-label={t('common.loading')} />}
         </View>
         {digitKey('0')}
@@ -57,7 +64,7 @@ export function PinPad({ onEntered }: { onEntered: (pin: string) => Promise<unkn
           aria-label={t('common.eraseDigit')}
           disabled={isBusy}
           onPress={() => setPin(pin.slice(0, -1))}
-          style={styles.key}
+          style={keyStyle}
         >
           <DeleteIcon size={26} color={colors.ink} />
         </Tappable>
@@ -71,6 +78,7 @@ const styles = StyleSheet.create({
   dot: { width: 16, height: 16, borderRadius: radii.full, borderWidth: 2, borderColor: colors.accentInk },
   filled: { backgroundColor: colors.accentInk },
   key: { flexGrow: 1, flexBasis: '30%', minHeight: 58, alignItems: 'center', justifyContent: 'center' },
+  lowKey: { minHeight: sizes.target },
   digit: {
     borderRadius: radii.card,
     backgroundColor: colors.white,

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Resource } from '../hooks/useResource';
 import { space } from '../theme';
@@ -8,6 +8,7 @@ import { Frame } from './Frame';
 import { Freshness, RefreshFailure, usePullToRefresh } from './Freshness';
 import { Stack } from './Layout';
 import { Loaded } from './Loaded';
+import { Scroller } from './Scroller';
 import { TopBar, type TopBarProps } from './TopBar';
 
 const NEAR_END = 400;
@@ -23,10 +24,8 @@ interface BodyProps extends PropsWithChildren {
 export function ScrollBody({ resource, top, onEndReached, children }: BodyProps) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <Scroller
       refreshControl={usePullToRefresh(resource)}
-      scrollEventThrottle={100}
       onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
         if (contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END) onEndReached?.();
       }}
@@ -39,7 +38,7 @@ export function ScrollBody({ resource, top, onEndReached, children }: BodyProps)
         {children}
         <BelowTheFold>{resource && <Freshness resource={resource} />}</BelowTheFold>
       </Stack>
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -1,11 +1,12 @@
 import XIcon from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { WindowInsetsContext } from '../hooks/windowInsets';
 import { t } from '../locales/translate';
 import { colors, radii, sizes, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -41,7 +42,7 @@ export function SheetSurface({
             </Stack>
             <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
           </Inline>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <Scroller>
             <Stack
               style={{
                 paddingHorizontal: space.gutter,
@@ -51,7 +52,7 @@ export function SheetSurface({
             >
               {children}
             </Stack>
-          </ScrollView>
+          </Scroller>
         </View>
       </KeyboardAvoidingView>
       {above}

@@ -23,7 +23,10 @@ export function Toast({ toast }: { toast: ToastMessage }) {
   const { top } = useContext(WindowInsetsContext);
   const hasBar = useHasConnectionBar();
   useEffect(() => {
-    const timer = setTimeout(dismiss, toast.isFailure || toast.onPress ? 2 * TOAST_MS : TOAST_MS);
+    const timer = setTimeout(
+      dismiss,
+      toast.isFailure || toast.isFirm || toast.onPress ? 2 * TOAST_MS : TOAST_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,4 +1,4 @@
-import { type ErrorCode, type FieldFaults, type Schema, validate, type Validated } from '@pesantren/contract';
+import { type ErrorCode, type Schema, validate, type Validated } from '@pesantren/contract';
 import { useState } from 'react';
 import {
   type DefaultValues,
@@ -60,16 +60,19 @@ export function useEntryForm<Values extends FieldValues>({
     },
   });
 
-  function show(name: string | undefined, message: string) {
-    if (name && shownFields.has(name))
-      return form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
+  function showFailure(message: string) {
     // Together with the keyboard, the message would leave a small phone no room for the fields.
     Keyboard.dismiss();
     setFailure(message);
   }
 
-  function showFaults(faults: FieldFaults = {}) {
-    for (const [name, fault] of Object.entries(faults).reverse()) show(name, faultText(fault));
+  function show(messages: [field: string, message: string][]) {
+    const topmost = [...shownFields].find((shown) => messages.some(([name]) => name === shown));
+    for (const [name, message] of messages.reverse()) {
+      if (shownFields.has(name))
+        form.setError(name as FieldPath<Values>, { message }, { shouldFocus: name === topmost });
+      else showFailure(message);
+    }
   }
 
   const { run, isBusy } = useAction(
@@ -84,8 +87,9 @@ export function useEntryForm<Values extends FieldValues>({
             ),
         )();
       } catch (error) {
-        if (error instanceof CallError && error.details.fields) showFaults(error.details.fields);
-        else show(fieldOfError?.[codeOf(error) as ErrorCode], errorText(error));
+        const faults = error instanceof CallError && error.details.fields;
+        if (faults) show(Object.entries(faults).map(([name, fault]) => [name, faultText(fault)]));
+        else show([[fieldOfError?.[codeOf(error) as ErrorCode] ?? '', errorText(error)]]);
         throw error;
       }
     },

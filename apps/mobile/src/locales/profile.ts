@@ -89,7 +89,7 @@ export const profile = {
   recitation: {
     progress: ['{{juz}} dari 30 juz', '{{juz}} of 30 juz'],
     verses: ['{{verses}} ayat dihafal', 'Verses memorised: {{verses}}'],
-    finished: ['Juz selesai: {{list}}', 'Finished juz: {{list}}'],
+    finished: ['Selesai: Juz {{list}}', 'Finished: Juz {{list}}'],
     map: ['Peta 30 juz', 'Map of the 30 juz'],
     mapHint: ['Ketuk satu juz untuk melihat surahnya.', 'Tap a juz to see its surahs.'],
     juz: ['Juz {{number}}', 'Juz {{number}}'],

@@ -4,6 +4,7 @@ import { Button } from '../components/Button';
 import { Stack } from '../components/Layout';
 import { LoadFailure } from '../components/Loaded';
 import { useResource } from '../hooks/useResource';
+import { useSharedLanguage } from '../hooks/useSharedLanguage';
 import { t } from '../locales/translate';
 import { signOut } from '../services/account';
 import { forgetStudent } from '../services/answers';
@@ -22,6 +23,7 @@ export function SignedIn() {
   useEffect(stayCurrent, []);
   useEffect(keepSending, []);
   useEffect(() => keepRosters(me), [me]);
+  useSharedLanguage(me?.language);
 
   useLayoutEffect(() => {
     if (!loaded.data) return;

@@ -8,7 +8,6 @@ import { Button, type ButtonProps } from '../Button';
 import { Callout } from '../Callout';
 import { Stack } from '../Layout';
 import { Screen, type ScreenProps } from '../Screen';
-import { Text } from '../Text';
 
 interface SubmitProps<Values extends FieldValues> extends Partial<ButtonProps> {
   form: EntryForm<Values>;
@@ -20,19 +19,9 @@ export function SubmitButton<Values extends FieldValues>({
   label = t('common.save'),
   ...button
 }: SubmitProps<Values>) {
-  // The marked field may be out of sight.
-  const hasMarks = form.shownFields.size > 4 && Object.keys(form.formState.errors).length > 0;
   return (
     <>
-      {form.failure ? (
-        <Callout tone="bad" text={form.failure} />
-      ) : (
-        hasMarks && (
-          <Text variant="caption" color="danger" isCentred>
-            {t('common.checkFields')}
-          </Text>
-        )
-      )}
+      {form.failure ? <Callout tone="bad" text={form.failure} /> : null}
       <Button label={label} isBusy={form.isBusy} onPress={form.submit} {...button} />
     </>
   );

@@ -18,20 +18,13 @@ export function GroupNameField<Values extends FieldValues>({
   kind,
   ...props
 }: FieldProps<Values> & { kind: GroupKind }) {
-  const { value, onChange, ref, frame } = useField(props, '');
+  const { value, onChange, frame, box } = useField(props, '');
   const { choices } = useGroupsOfKind(kind);
   const isSettled = !value || choices.some((choice) => choice.value === value);
   const similar = isSettled ? [] : choices.filter((choice) => loosely(choice.value).includes(loosely(value)));
   return (
     <Labelled {...frame}>
-      <TextBox
-        ref={ref}
-        label={props.label}
-        value={value}
-        onChangeText={onChange}
-        autoCorrect={false}
-        isInvalid={Boolean(frame.error)}
-      />
+      <TextBox {...box} value={value} onChangeText={onChange} autoCorrect={false} />
       {similar.length > 0 && (
         <Chips
           label={t('admin.roster.suggestions')}

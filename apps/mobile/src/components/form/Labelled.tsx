@@ -1,5 +1,6 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
+import type { View } from 'react-native';
 import { colors } from '../../theme';
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
@@ -8,12 +9,13 @@ interface Props extends PropsWithChildren {
   label?: string;
   hint?: string;
   error?: string;
+  ref?: Ref<View>;
 }
 
 /** An input with its label above, and its error or hint below. */
-export function Labelled({ label, hint, error, children }: Props) {
+export function Labelled({ label, hint, error, ref, children }: Props) {
   return (
-    <Stack gap="xs">
+    <Stack ref={ref} gap="xs">
       {label ? <Text variant="strong">{label}</Text> : null}
       {children}
       {error ? (

@@ -10,17 +10,10 @@ import { type FieldProps, useField } from './useField';
 type Props<Values extends FieldValues> = FieldProps<Values> & TextInputProps;
 
 export function TextField<Values extends FieldValues>({ form, name, label, hint, ...input }: Props<Values>) {
-  const { value, onChange, ref, frame } = useField({ form, name, label, hint }, '');
+  const { value, onChange, frame, box } = useField({ form, name, label, hint }, '');
   return (
     <Labelled {...frame}>
-      <TextBox
-        ref={ref}
-        label={label}
-        value={value}
-        onChangeText={onChange}
-        isInvalid={Boolean(frame.error)}
-        {...input}
-      />
+      <TextBox {...box} value={value} onChangeText={onChange} {...input} />
     </Labelled>
   );
 }
@@ -38,21 +31,19 @@ export function NumberField<Values extends FieldValues>({
   parse = parseScore,
   ...input
 }: Props<Values> & { parse?: (typed: string) => number | undefined }) {
-  const { value, onChange, ref, frame } = useField<number | string, Values>({ form, name, label, hint }, '');
+  const { value, onChange, frame, box } = useField<number | string, Values>({ form, name, label, hint }, '');
   const [typed, setTyped] = useState('');
   const read = (text: string) => (text.trim() ? (parse(text) ?? NaN) : '');
   return (
     <Labelled {...frame}>
       <TextBox
-        ref={ref}
-        label={label}
+        {...box}
         inputMode="decimal"
         value={Object.is(read(typed), value) ? typed : String(value)}
         onChangeText={(text) => {
           setTyped(text);
           onChange(read(text));
         }}
-        isInvalid={Boolean(frame.error)}
         {...input}
       />
     </Labelled>

@@ -1,6 +1,8 @@
-import { useEffect } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import type { TextInput, View } from 'react-native';
 import type { EntryForm } from '../../hooks/useEntryForm';
+import { SightContext } from '../Scroller';
 
 export interface FieldProps<Values extends FieldValues> {
   form: EntryForm<Values>;
@@ -9,7 +11,7 @@ export interface FieldProps<Values extends FieldValues> {
   hint?: string;
 }
 
-/** Binds an input to one value of a form. `frame` holds the props for its `Labelled`. */
+/** Binds an input to one value of a form. `frame` holds the props for its `Labelled`, and `box` for a `TextBox`. */
 export function useField<Value, Values extends FieldValues>(
   { form, name, label, hint }: FieldProps<Values>,
   blank: Value,
@@ -20,10 +22,33 @@ export function useField<Value, Values extends FieldValues>(
     shownFields.add(name);
     return () => void shownFields.delete(name);
   }, [shownFields, name]);
+
+  const sight = useContext(SightContext);
+  const frame = useRef<View>(null);
+  const box = useRef<TextInput>(null);
+  const [timesRefused, setTimesRefused] = useState(0);
+  // The form focuses the field that it refuses, whose error may lie under the keyboard or the footer.
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      box.current?.focus();
+      setTimesRefused((times) => times + 1);
+    },
+  }));
+  useEffect(() => {
+    if (timesRefused) sight?.reveal(frame.current);
+  }, [timesRefused, sight]);
+
+  const error = fieldState.error?.message;
   return {
     value: (field.value ?? blank) as Value,
     onChange: (value: Value) => field.onChange(value),
-    ref: field.ref,
-    frame: { label, hint, error: fieldState.error?.message },
+    frame: { ref: frame, label, hint, error },
+    box: {
+      ref: box,
+      label,
+      isInvalid: Boolean(error),
+      onFocus: () => sight?.keep(frame.current),
+      onBlur: () => sight?.keep(null),
+    },
   };
 }

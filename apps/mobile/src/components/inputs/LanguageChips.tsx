@@ -1,4 +1,3 @@
-import type { Language } from '@pesantren/contract';
 import { currentLanguage, t } from '../../locales/translate';
 import { usePreferences } from '../../stores/preferences';
 import { Chips } from './Chips';
@@ -8,16 +7,13 @@ const choices = [
   { value: 'en', label: 'English' },
 ] as const;
 
-export function LanguageChips({ onChange }: { onChange?: (language: Language) => void }) {
+export function LanguageChips() {
   return (
     <Chips
       label={t('auth.language')}
       choices={choices}
       value={currentLanguage()}
-      onPress={(language) => {
-        void usePreferences.setState({ language });
-        onChange?.(language);
-      }}
+      onPress={(language) => usePreferences.setState({ language })}
     />
   );
 }

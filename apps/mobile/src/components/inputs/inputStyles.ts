@@ -14,5 +14,5 @@ export const inputStyles = StyleSheet.create({
   // Below 16, Safari zooms the page when a field takes the focus.
   text: { fontSize: 16, color: colors.ink },
   code: { fontWeight: '700', letterSpacing: 3 },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 });

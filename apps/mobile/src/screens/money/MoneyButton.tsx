@@ -21,6 +21,7 @@ import { Text } from '../../components/Text';
 import { type EntryForm, useEntryForm } from '../../hooks/useEntryForm';
 import { askToDiscard } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales/translate';
+import { untilShown } from '../../services/answers';
 import { api } from '../../services/api';
 import { leavesDoubt } from '../../services/callError';
 import { useIsOnline } from '../../stores/connection';
@@ -62,8 +63,10 @@ function MoneySheet<Name extends MoneyCallName>({
     initial: initial as DefaultValues<Values<Name>>,
     fieldOfError: { exceeds_balance: amountField, exceeds_daily_limit: amountField },
     async send(values) {
+      const order = () => call(values, { headers: { [moneyHeaders.pinToken]: pinToken.current } });
       try {
-        const result = await call(values, { headers: { [moneyHeaders.pinToken]: pinToken.current } });
+        // A payment goes on to a screen of its own.
+        const result = await (name === 'createPayment' ? order() : untilShown(order));
         onClose();
         onDone(result);
       } catch (error) {

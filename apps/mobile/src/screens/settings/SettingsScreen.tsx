@@ -16,7 +16,6 @@ import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { signOut } from '../../services/account';
-import { api } from '../../services/api';
 import { usePreferences } from '../../stores/preferences';
 import { dotted, phoneText } from '../../utils/recordText';
 
@@ -57,8 +56,7 @@ export function SettingsScreen() {
       </Section>
 
       <Section title={t('auth.language')}>
-        {/* The phone's choice is what counts, so it holds without signal too. */}
-        <LanguageChips onChange={(language) => api.updateMe({ language }).catch(() => {})} />
+        <LanguageChips />
       </Section>
 
       <Section title={t('home.inbox')}>

@@ -18,7 +18,6 @@ export function ParticipantsField({ form, group }: { form: EntryForm<NewActivity
   const {
     value: chosen,
     onChange,
-    ref,
     frame,
   } = useField<string[], NewActivity>({ form, name: 'studentIds', label }, []);
   const members = useResource('listParticipants', group);
@@ -28,7 +27,7 @@ export function ParticipantsField({ form, group }: { form: EntryForm<NewActivity
   return (
     <>
       <Labelled {...frame}>
-        <SearchBox ref={ref} label={t('common.findStudent')} value={typed} onChangeText={setTyped} />
+        <SearchBox label={t('common.findStudent')} value={typed} onChangeText={setTyped} />
       </Labelled>
       <Loaded resource={members}>
         {({ items }) => (

@@ -36,8 +36,10 @@ export function ApplicationFormScreen({ id: savedId }: { id?: string }) {
   if (application && step === 'review') return <ReviewStep application={application} goTo={goTo} />;
 
   async function save(child: Applicant) {
-    if (id) await api.changeApplication({ id, ...child });
-    else setId((await api.startApplication(child)).id);
+    if (id) return api.changeApplication({ id, ...child });
+    setId((await api.startApplication(child)).id);
+    // The first step would otherwise show again once the new draft has loaded.
+    return goTo('documents');
   }
   // The phone's copy is painted first, and may be older than what the server has.
   const version = JSON.stringify(answersOf(application));

@@ -9,7 +9,7 @@ import { stepBar } from './stepBar';
 
 interface Props {
   saved?: Applicant;
-  save: (child: Applicant) => Promise<void>;
+  save: (child: Applicant) => Promise<unknown>;
   onSaved: () => void;
 }
 

@@ -5,15 +5,17 @@ import { Grid } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../locales/translate';
+import { untilShown } from '../../../services/answers';
 import { api } from '../../../services/api';
 import { dateText } from '../../../utils/timeText';
 import { ApplicationDetails } from '../ApplicationDetails';
 import { stepBar, type StepProps } from './stepBar';
+
 export function ReviewStep({ application, goTo }: StepProps) {
   const navigation = useNavigation();
   const { id, status } = application;
   const { run, isBusy } = useAction(async () => {
-    await api.submitApplication({ id });
+    await untilShown(() => api.submitApplication({ id }));
     navigation.dispatch(StackActions.popTo('Application', { id }));
   });
   return (

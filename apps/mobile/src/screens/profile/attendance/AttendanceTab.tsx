@@ -56,7 +56,12 @@ function Totals({ records }: { records: AttendanceRecord[] }) {
 export function AttendanceTab({ profile, resource }: TabProps) {
   const thisMonth = monthOf(profile.today);
   const [month, setMonth] = useState(thisMonth);
-  const [chosenDate, setChosenDate] = useState(profile.today);
+  const [tappedDate, setTappedDate] = useState<string>();
+  const chosenDate = tappedDate ?? profile.today;
+  function step(months: number) {
+    setMonth(shiftMonth(month, months));
+    setTappedDate(undefined);
+  }
   const pastMonth = useResource(
     'getAttendance',
     month === thisMonth ? null : { studentId: profile.student.id, month },
@@ -69,8 +74,8 @@ export function AttendanceTab({ profile, resource }: TabProps) {
       <Card style={styles.calendar}>
         <MonthStepper
           title={monthText(month)}
-          onPrevious={() => setMonth(shiftMonth(month, -1))}
-          onNext={month < thisMonth ? () => setMonth(shiftMonth(month, 1)) : undefined}
+          onPrevious={() => step(-1)}
+          onNext={month < thisMonth ? () => step(1) : undefined}
         />
         <Loaded resource={shown}>
           {({ items }) => (
@@ -84,7 +89,7 @@ export function AttendanceTab({ profile, resource }: TabProps) {
                     dayNumber={dayNumber}
                     status={dayStatus(recordsOn(date))}
                     isChosen={date === chosenDate}
-                    onPress={setChosenDate}
+                    onPress={setTappedDate}
                   />
                 )}
               />
@@ -95,7 +100,12 @@ export function AttendanceTab({ profile, resource }: TabProps) {
       </Card>
       {shown.data && monthOf(chosenDate) === month && (
         <BelowTheFold>
-          <DaySessions date={chosenDate} records={recordsOn(chosenDate)} causes={shown.data.causes} />
+          <DaySessions
+            date={chosenDate}
+            records={recordsOn(chosenDate)}
+            causes={shown.data.causes}
+            isAskedFor={Boolean(tappedDate)}
+          />
         </BelowTheFold>
       )}
     </ScrollBody>

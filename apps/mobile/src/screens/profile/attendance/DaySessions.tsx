@@ -1,8 +1,11 @@
 import { type AbsenceCause, type AttendanceRecord, causeOf, schoolDate } from '@pesantren/contract';
 import ClockIcon from 'lucide-react-native/icons/clock';
+import { useContext, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { Rows, Section } from '../../../components/Card';
 import { AttendancePill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
+import { SightContext } from '../../../components/Scroller';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
@@ -14,6 +17,8 @@ interface Props {
   date: string;
   records: AttendanceRecord[];
   causes: AbsenceCause[];
+  /** On a small phone the calendar fills the screen, and a tap on a day would seem to do nothing. */
+  isAskedFor: boolean;
 }
 
 function explain(record: AttendanceRecord, causes: AbsenceCause[]): string {
@@ -24,7 +29,13 @@ function explain(record: AttendanceRecord, causes: AbsenceCause[]): string {
   return t('profile.recordedAt', { when: (isSameDay ? timeText : inlineMomentText)(record.markedAt) });
 }
 
-export function DaySessions({ date, records, causes }: Props) {
+export function DaySessions({ date, records, causes, isAskedFor }: Props) {
+  const sight = useContext(SightContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (isAskedFor) sight?.reveal(view.current);
+  }, [isAskedFor, date, sight]);
+
   const { school } = useMe();
   // A session that the school has dropped since still shows its mark.
   const sessions = new Set([
@@ -32,22 +43,24 @@ export function DaySessions({ date, records, causes }: Props) {
     ...records.map(({ session }) => session),
   ]);
   return (
-    <Section title={weekdayDateText(date)}>
-      <Rows>
-        {[...sessions].map((key) => {
-          const record = records.find(({ session }) => session === key);
-          return (
-            <Row
-              key={key}
-              icon={ClockIcon}
-              tone={record ? attendanceTones[record.status] : 'neutral'}
-              title={sessionName(key, school)}
-              caption={record ? explain(record, causes) : t('profile.notRecorded')}
-              trailing={record && <AttendancePill status={record.status} />}
-            />
-          );
-        })}
-      </Rows>
-    </Section>
+    <View ref={view}>
+      <Section title={weekdayDateText(date)}>
+        <Rows>
+          {[...sessions].map((key) => {
+            const record = records.find(({ session }) => session === key);
+            return (
+              <Row
+                key={key}
+                icon={ClockIcon}
+                tone={record ? attendanceTones[record.status] : 'neutral'}
+                title={sessionName(key, school)}
+                caption={record ? explain(record, causes) : t('profile.notRecorded')}
+                trailing={record && <AttendancePill status={record.status} />}
+              />
+            );
+          })}
+        </Rows>
+      </Section>
+    </View>
   );
 }

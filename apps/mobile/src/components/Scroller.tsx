@@ -1,0 +1,56 @@
+import { createContext, useMemo, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { space } from '../theme';
+
+interface Sight {
+  /** Scrolls just far enough to show the view. */
+  reveal: (view: View | null) => void;
+  /** Reveals the view again whenever the room changes, as when the keyboard opens. */
+  keep: (view: View | null) => void;
+}
+
+export const SightContext = createContext<Sight | undefined>(undefined);
+
+/** A ScrollView whose content can ask to be in sight. */
+export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const shown = useRef({ top: 0, height: 0 });
+  const kept = useRef<View>(null);
+
+  const sight = useMemo<Sight>(
+    () => ({
+      reveal(view) {
+        if (!content.current) return;
+        view?.measureLayout(content.current, (_x, y, _width, height) => {
+          const { top, height: room } = shown.current;
+          const nearest = Math.min(y - space.s, Math.max(top, y + height + space.s - room));
+          if (room && nearest !== top) scrollView.current?.scrollTo({ y: Math.max(0, nearest) });
+        });
+      },
+      keep: (view) => void (kept.current = view),
+    }),
+    [],
+  );
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={(event) => {
+        shown.current.top = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
+      onLayout={({ nativeEvent }) => {
+        shown.current.height = nativeEvent.layout.height;
+        sight.reveal(kept.current);
+      }}
+      {...rest}
+    >
+      <View ref={content} collapsable={false}>
+        <SightContext value={sight}>{children}</SightContext>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Language } from '@pesantren/contract';
+import { useEffect } from 'react';
+import { api } from '../services/api';
+import { useConnection } from '../stores/connection';
+import { usePreferences } from '../stores/preferences';
+
+/** Tells the server the phone's language, for the checkout page. It may be chosen before sign-in, or offline. */
+export function useSharedLanguage(onServer: Language | undefined): void {
+  const language = usePreferences((preferences) => preferences.language);
+  const isDue = useConnection(({ isOnline }) => isOnline && (onServer ?? language) !== language);
+  useEffect(() => {
+    if (isDue) api.updateMe({ language }).catch(() => {});
+  }, [isDue, language]);
+}
