@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import DeleteIcon from 'lucide-react-native/icons/delete';
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { t } from '../locales/translate';
@@ -8,7 +8,7 @@ import { colors, radii, sizes, space } from '../theme';
 import { errorText } from '../utils/errorText';
 import { Callout } from './Callout';
 import { Inline, Stack } from './Layout';
-import { SightContext } from './Scroller';
+import { useRevealed } from './Scroller';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -20,10 +20,8 @@ export function PinPad({ onEntered }: { onEntered: (pin: string) => Promise<unkn
   const [pin, setPin] = useState('');
   const { run, isBusy, error } = useAction(onEntered, { showsError: true });
   const keyStyle = [styles.key, useWindowDimensions().height < SHORT_WINDOW && styles.lowKey];
-  const sight = useContext(SightContext);
-  const pad = useRef<View>(null);
   // A failure's message can push the last keys out of sight.
-  useEffect(() => sight?.reveal(pad.current), [sight, isBusy]);
+  const pad = useRevealed(!isBusy);
 
   async function press(digit: string) {
     void Haptics.selectionAsync();

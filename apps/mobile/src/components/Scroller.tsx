@@ -1,4 +1,4 @@
-import { createContext, useMemo, useRef } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { space } from '../theme';
 
@@ -10,6 +10,16 @@ interface Sight {
 }
 
 export const SightContext = createContext<Sight | undefined>(undefined);
+
+/** A ref for a view that is scrolled into sight at each new `occasion`, unless that is falsy. */
+export function useRevealed(occasion: unknown) {
+  const sight = useContext(SightContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (occasion) sight?.reveal(view.current);
+  }, [occasion, sight]);
+  return view;
+}
 
 /** A ScrollView whose content can ask to be in sight. */
 export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {

@@ -24,10 +24,10 @@ export function usePages<Name extends ListName>(
     queryKey: [name, input ?? {}, 'pages'],
     enabled: input !== null,
     initialPageParam: {},
-    queryFn: async ({ pageParam }) =>
-      (await sendSigned(describeCall(name, { ...(input as object), ...pageParam }))).data as Page<
-        ItemOf<Name>
-      >,
+    async queryFn({ pageParam, signal }) {
+      const call = describeCall(name, { ...(input as object), ...pageParam });
+      return (await sendSigned({ ...call, signal })).data as Page<ItemOf<Name>>;
+    },
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : undefined),
   });
   const data = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);

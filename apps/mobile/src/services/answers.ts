@@ -60,15 +60,30 @@ type Tagged = { etag?: string } | undefined;
 export const answerOf = <Name extends EndpointName>(name: Name, input: InputOf<Name>) =>
   queryOptions({
     queryKey: [name, input] as readonly unknown[],
-    async queryFn({ queryKey }) {
+    async queryFn({ queryKey, signal }) {
       const known = queryClient.getQueryData<Tagged>(queryKey);
       const headers = known?.etag ? { 'if-none-match': known.etag } : undefined;
-      const { data, etag, isUnchanged } = await sendSigned(describeCall(name, input as object, { headers }));
+      const { data, etag, isUnchanged } = await sendSigned({
+        ...describeCall(name, input as object, { headers }),
+        signal,
+      });
       return (isUnchanged ? known : etag ? { ...(data as object), etag } : data) as OutputOf<Name>;
     },
   });
 
 export type AnswerFilter = (name: EndpointName, input: { studentId?: string }) => boolean;
+
+/** Asks again for the answers on screen, letting a request that is under way finish. */
+export async function readAgain(predicate?: (query: Query) => boolean): Promise<void> {
+  await queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  // A phone sends five or six requests at a time, so the screen on top goes before those under it.
+  const newestFirst = queryClient.getQueryCache().findAll({ predicate, type: 'active' }).reverse();
+  await Promise.all(
+    newestFirst.map(({ queryKey }) =>
+      queryClient.refetchQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+    ),
+  );
+}
 
 const BATCH_MS = 20;
 const SHOWING_LIMIT_MS = 4_000;
@@ -84,7 +99,7 @@ async function refreshOutdated(): Promise<void> {
     filters.some((matches) => matches(...(queryKey as Parameters<AnswerFilter>)));
   // An answer that is under way may predate the change.
   await queryClient.cancelQueries({ predicate, type: 'active' });
-  await queryClient.invalidateQueries({ predicate });
+  await readAgain(predicate);
 }
 
 /** Asks again for the answers on screen, and for the rest when they are next shown. A burst counts as one. */

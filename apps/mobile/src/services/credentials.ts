@@ -1,8 +1,8 @@
-import { describeCall, type HttpCall, type OutputOf } from '@pesantren/contract';
+import { describeCall, type OutputOf } from '@pesantren/contract';
 import { createStore } from 'zustand';
 import { CallError, codeOf } from './callError';
 import { secretStore } from './secretStore';
-import { exchange } from './transport';
+import { type AbortableCall, exchange } from './transport';
 
 export type Credentials = Omit<OutputOf<'verifyCode'>, 'hasPin'>;
 
@@ -40,14 +40,14 @@ async function renew(expired: Credentials): Promise<void> {
 let renewal: Promise<void> | undefined;
 
 /** A slow answer for someone who has signed out since must not reach the next user's cache. */
-async function exchangeAs({ userId, accessToken }: Credentials, call: HttpCall) {
+async function exchangeAs({ userId, accessToken }: Credentials, call: AbortableCall) {
   const answer = await exchange(call, accessToken);
   if (credentials.getState().current?.userId !== userId) throw new CallError('unauthenticated', 401);
   return answer;
 }
 
 /** Sends a call as the signed-in user, and again with a new access token if that one has expired. */
-export async function sendSigned(call: HttpCall) {
+export async function sendSigned(call: AbortableCall) {
   const used = credentials.getState().current;
   if (!used) return exchange(call);
   try {

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { serverUrl } from '../config/server';
 import { useConnection } from '../stores/connection';
-import { queryClient, refreshAnswers } from './answers';
+import { readAgain, refreshAnswers } from './answers';
 import { api } from './api';
 import { credentials } from './credentials';
 import { onServerEvent, socket } from './socket';
@@ -45,7 +45,7 @@ for (const event of ['notice:new', 'announcement:new', 'announcement:changed'] a
   onServerEvent(event, () => refreshAnswers((_name, input) => !input.studentId));
 
 /** Unlike `refreshAnswers`, this lets a slow request finish. */
-const catchUp = () => queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+const catchUp = () => readAgain();
 
 socket.on('connect', catchUp);
 // A call renews an expired token, or finds that the sign-in has ended.

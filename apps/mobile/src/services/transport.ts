@@ -13,8 +13,13 @@ function refusalIn({ data, headers }: AxiosResponse<unknown>): ErrorBody | undef
   return (data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data) as ErrorBody;
 }
 
+export type AbortableCall = HttpCall & { signal?: AbortSignal };
+
 /** One HTTP exchange. It rejects with a CallError, and notes whether the server could be reached. */
-export async function exchange({ endpoint, url, headers, body }: HttpCall, accessToken?: string) {
+export async function exchange(
+  { endpoint, url, headers, body, signal }: AbortableCall,
+  accessToken?: string,
+) {
   const isDownload = endpoint.output === 'file';
   const response = await axios
     .request<unknown>({
@@ -26,8 +31,11 @@ export async function exchange({ endpoint, url, headers, body }: HttpCall, acces
       responseType: isDownload ? 'arraybuffer' : 'json',
       timeout: isDownload || endpoint.upload ? FILE_TIMEOUT_MS : CALL_TIMEOUT_MS,
       validateStatus: null,
+      signal,
     })
     .catch(() => undefined);
+  // That says nothing about the connection.
+  if (signal?.aborted) throw new CallError('unreachable');
 
   const isRefused = response && response.status >= 400;
   const refusal = isRefused ? refusalIn(response) : undefined;

@@ -1,8 +1,8 @@
 import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import type { TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 import type { EntryForm } from '../../hooks/useEntryForm';
-import { SightContext } from '../Scroller';
+import { SightContext, useRevealed } from '../Scroller';
 
 export interface FieldProps<Values extends FieldValues> {
   form: EntryForm<Values>;
@@ -24,7 +24,6 @@ export function useField<Value, Values extends FieldValues>(
   }, [shownFields, name]);
 
   const sight = useContext(SightContext);
-  const frame = useRef<View>(null);
   const box = useRef<TextInput>(null);
   const [timesRefused, setTimesRefused] = useState(0);
   // The form focuses the field that it refuses, whose error may lie under the keyboard or the footer.
@@ -34,9 +33,7 @@ export function useField<Value, Values extends FieldValues>(
       setTimesRefused((times) => times + 1);
     },
   }));
-  useEffect(() => {
-    if (timesRefused) sight?.reveal(frame.current);
-  }, [timesRefused, sight]);
+  const frame = useRevealed(timesRefused);
 
   const error = fieldState.error?.message;
   return {

@@ -7,7 +7,8 @@ import { mayUseCamera, type PhotoSource, takePhoto } from '../../services/takePh
 import { errorText } from '../../utils/errorText';
 import { Button } from '../Button';
 import { Labelled } from '../form/Labelled';
-import { Grid } from '../Layout';
+import { Grid, Stack } from '../Layout';
+import { useRevealed } from '../Scroller';
 
 interface Props {
   /** It may upload the photo: a failure shows under the buttons. */
@@ -41,8 +42,9 @@ export function PhotoButtons({ onPhoto }: Props) {
   }
 
   const refusal = isCameraRefused ? t('photo.cameraRefused') : undefined;
+  const view = useRevealed(error ?? refusal);
   return (
-    <>
+    <Stack ref={view} gap="s">
       <Labelled error={error ? errorText(error) : refusal}>
         <Grid>
           {sources.map(({ source, icon }) => (
@@ -61,6 +63,6 @@ export function PhotoButtons({ onPhoto }: Props) {
       {unsent && !isBusy && (
         <Button isSmall label={t('common.retry')} onPress={() => run(async () => unsent)} />
       )}
-    </>
+    </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { endpoints, identityCards } from '@pesantren/contract';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -30,11 +31,17 @@ export function IdentityForm({ rejection, onSent }: Props) {
       if (!photo) throw new CallError('identity_photo_needed');
       await api.uploadIdentityPhoto({}, { file: photo });
       await api.submitIdentity(claim);
+      onSent();
     },
   });
 
   return (
-    <FormScreen form={form} title={t('identity.title')} submitLabel={t('identity.submit')} onDone={onSent}>
+    <FormScreen
+      form={form}
+      title={t('identity.title')}
+      submitLabel={t('identity.submit')}
+      onDone={Keyboard.dismiss}
+    >
       {rejection ? (
         <Callout tone="bad" title={t('identity.rejected')} text={rejection} />
       ) : (

@@ -1,5 +1,6 @@
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { Placeholder } from '../../components/Placeholder';
 import { Fact } from '../../components/Row';
@@ -16,9 +17,11 @@ const looks = {
 
 export function IdentityScreen() {
   const resource = useResource('getIdentity', {});
-  const { status, reason = '' } = resource.data ?? {};
+  // On a slow link the answer may still be the one from before the form was sent.
+  const [sentAtMs, setSentAtMs] = useState(0);
+  const status = sentAtMs > (resource.updatedAt ?? 0) ? 'pending' : resource.data?.status;
   if (status === 'none' || status === 'rejected')
-    return <IdentityForm rejection={reason} onSent={resource.reload} />;
+    return <IdentityForm rejection={resource.data?.reason ?? ''} onSent={() => setSentAtMs(Date.now())} />;
   return (
     <LoadedScreen title={t('identity.title')} resource={resource}>
       {({ maskedNumber, submittedAt }) => (

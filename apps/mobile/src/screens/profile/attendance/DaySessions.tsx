@@ -1,11 +1,10 @@
 import { type AbsenceCause, type AttendanceRecord, causeOf, schoolDate } from '@pesantren/contract';
 import ClockIcon from 'lucide-react-native/icons/clock';
-import { useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Rows, Section } from '../../../components/Card';
 import { AttendancePill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
-import { SightContext } from '../../../components/Scroller';
+import { useRevealed } from '../../../components/Scroller';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
@@ -30,12 +29,7 @@ function explain(record: AttendanceRecord, causes: AbsenceCause[]): string {
 }
 
 export function DaySessions({ date, records, causes, isAskedFor }: Props) {
-  const sight = useContext(SightContext);
-  const view = useRef<View>(null);
-  useEffect(() => {
-    if (isAskedFor) sight?.reveal(view.current);
-  }, [isAskedFor, date, sight]);
-
+  const view = useRevealed(isAskedFor && date);
   const { school } = useMe();
   // A session that the school has dropped since still shows its mark.
   const sessions = new Set([
