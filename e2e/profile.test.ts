@@ -144,6 +144,22 @@ test('a permit request whose reply was lost is sent again, and filed once', asyn
   expect((await mother.listPermits({ studentId })).items).toHaveLength(1);
 });
 
+test('a refused field is scrolled into sight on a short screen', async () => {
+  const { school, mother, studentId } = await servedFamily();
+  const phone = await openPhone(school, { user: mother, path: `students/${studentId}/permits` });
+  await phone.tap('Ajukan izin');
+  await phone.page.setViewportSize({ width: 320, height: 320 });
+  const isInSight = () =>
+    phone.input('Keperluan').evaluate((input) => {
+      const { x, y, width, height } = input.getBoundingClientRect();
+      return document.elementFromPoint(x + width / 2, y + height / 2) === input;
+    });
+  await phone.page.getByRole('textbox').last().scrollIntoViewIfNeeded();
+  await expect.poll(isInSight).toBe(false);
+  await phone.tap('Kirim pengajuan');
+  await expect.poll(isInSight).toBe(true);
+});
+
 test('a report card opens in the app, can be saved, and opens again without signal', async () => {
   const { phone } = await openRecorded('reports');
   await phone.tap('Rapor 2026/2027 Ganjil');

@@ -41,6 +41,7 @@ test('sign-in names each mistake, and can be retried when the server is out of r
   await phone.enterPin();
   await phone.see('Ahmad Fauzan');
   expect(await phone.accessFaults()).toEqual([]);
+  await expect.poll(() => mother.getMe()).toMatchObject({ language: 'en' });
 });
 
 test('a sign-in that the server ends returns to the start, and keeps no answers', async () => {

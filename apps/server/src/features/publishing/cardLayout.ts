@@ -95,7 +95,7 @@ function drawMemorisation(flow: Flow, { memorisation }: CardContent): void {
   if (!verses && !sittings) return drawNothing(flow);
   drawFigures(flow, {
     'Jumlah hafalan': `${printedNumber(juz)} juz (${printedNumber(verses)} ayat)`,
-    'Juz yang selesai': wholeJuz.join(', ') || '–',
+    'Juz yang selesai': wholeJuz.length ? `Juz ${wholeJuz.join(', ')}` : '–',
     'Hafalan baru': `${printedNumber(newVerses)} ayat`,
     'Setoran semester ini': `${printedNumber(sittings)} kali`,
   });

@@ -38,6 +38,11 @@ function QiblaFinder() {
             {t('islamic.qibla.fromNorth')}
           </Text>
         </Stack>
+        {!reading && (
+          <Text variant="caption" isCentred>
+            {t('islamic.qibla.noSensor')}
+          </Text>
+        )}
         <QiblaDial bearing={bearing} heading={reading?.heading ?? 0} />
         {reading && (
           <Text variant="subtitle" color="accentInk" isCentred>
@@ -51,7 +56,7 @@ function QiblaFinder() {
       {reading?.isDisturbed ? (
         <Callout tone="waiting" text={t('islamic.qibla.disturbed')} />
       ) : (
-        <Callout tone="info" text={t(reading ? 'islamic.qibla.holdLevel' : 'islamic.qibla.noSensor')} />
+        reading && <Callout tone="info" text={t('islamic.qibla.holdLevel')} />
       )}
     </>
   );
