@@ -20,10 +20,12 @@ test('a school starts from its own files on the command line', { timeout: 180_00
   expect(tooLarge).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('10 MB') });
 
   expect((await run('import', 'students', samplePath('roster-excel-indonesia.csv'))).json.added).toBe(5);
-  const [grades, codes] = await Promise.all([
+  const [future, grades, codes] = await Promise.all([
+    run('import', 'grades', samplePath('grades-ledger.csv'), '--term', '2062/2063-1'),
     run('import', 'grades', samplePath('grades-ledger.csv'), '--term', '2026/2027-1'),
     run('link-codes', '--class', 'VII-B', '--pdf', slips),
   ]);
+  expect(future).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/term.*future/) });
   expect(grades.json.added).toBe(7);
   expect(codes.json.map(({ studentNo }) => studentNo)).toEqual(['0025001', '0025002']);
   expect(await pdfQrCodes(readFileSync(slips))).toEqual(

@@ -5,6 +5,7 @@ import { found } from '../../platform/errors';
 import { readScope, type Scope, type Services } from '../../platform/services';
 import { transact } from '../../platform/work';
 import { gradeKey, planGrades, saveGrades } from '../grades/save';
+import { refuseFutureTerm } from '../records/guards';
 import { readGradeCells, scoreColumns } from './gradeCells';
 import { Remarks } from './remarks';
 import { indexStudents, selectStoredStudents } from './studentIndex';
@@ -74,8 +75,10 @@ export async function importGrades(
   bytes: Buffer,
   options: GradeImportOptions,
 ): Promise<GradeImport> {
+  const scope = await readScope(services);
+  refuseFutureTerm(scope, options.term);
   const file = await readImportFile(bytes);
-  if (options.dryRun) return (await planGradeImport(await readScope(services), file, options)).preview;
+  if (options.dryRun) return (await planGradeImport(scope, file, options)).preview;
 
   return transact(services, options.caller?.id ?? null, async (work) => {
     const { cells, preview } = await planGradeImport(work, file, options);

@@ -1,6 +1,5 @@
 import { IMPORT_PREVIEW_ROWS, importEndpoints, type ImportSummary } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import { refuseFutureTerm } from '../records/guards';
 import { ledgerSpreadsheet, rosterSpreadsheet } from './exports';
 import { importGrades } from './grades';
 import { refuseBadRows } from './remarks';
@@ -19,11 +18,8 @@ function answer<T extends ImportSummary>(result: T, dryRun = false): T {
 export const importHandlers: HandlersFor<typeof importEndpoints> = {
   importStudents: async ({ services, file, input, caller }) =>
     answer(await importRoster(services, file, { ...input, caller }), input.dryRun),
-  async importGrades(call) {
-    const { services, file, input, caller } = call;
-    refuseFutureTerm(call, input.term);
-    return answer(await importGrades(services, file, { ...input, caller }), input.dryRun);
-  },
+  importGrades: async ({ services, file, input, caller }) =>
+    answer(await importGrades(services, file, { ...input, caller }), input.dryRun),
   exportStudents: (call) => rosterSpreadsheet(call, call.input),
   exportGrades: (call) => ledgerSpreadsheet(call, call.input),
 };

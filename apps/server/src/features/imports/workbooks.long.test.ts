@@ -25,16 +25,16 @@ test('prefixed tags, and a filter over whole columns, are read like any other wo
   expect((await admin.importStudents({}, upload)).added).toBe(4);
 });
 
-test(
-  'one cell merged over a whole sheet is refused, and the server lives on',
-  { timeout: 180_000 },
-  async () => {
-    const { admin } = await familySchool();
-    const upload = await rewritten({ [SHEET]: (xml) => xml.replace('A5:A6', 'A20:XFD1048576') });
-    expect((await refusal(admin.importStudents({}, upload))).code).toBe('sheet_too_heavy');
-    expect((await admin.searchDirectory()).items).toHaveLength(1);
-  },
-);
+test('merges over more than 500,000 cells are refused, and a title across a whole row is not', async () => {
+  const { admin } = await familySchool();
+  const merging = (range) =>
+    rewritten({
+      [SHEET]: (xml) => xml.replace('</mergeCells>', (tag) => `<mergeCell ref="${range}"/>${tag}`),
+    });
+  for (const range of ['A20:XFD1048576', 'A21:AX10021'])
+    expect((await refusal(admin.importStudents({}, await merging(range)))).code).toBe('sheet_too_heavy');
+  expect((await admin.importStudents({}, await merging('A20:XFD20'))).added).toBe(4);
+});
 
 test('a damaged workbook is read or refused, and never fails the server', { timeout: 300_000 }, async () => {
   const { admin } = await familySchool();

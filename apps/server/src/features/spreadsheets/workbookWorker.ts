@@ -28,6 +28,21 @@ const ignoreNodes = [
   'tableParts',
 ];
 
+/** exceljs makes an object of every cell that a merge covers. */
+const MAX_MERGED_CELLS = 500_000;
+
+const columnNumber = (letters: string) =>
+  [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+
+function countMergedCells(xml: string): number {
+  const ranges = [...xml.matchAll(/<mergeCell ref="([A-Z]+)(\d+):([A-Z]+)(\d+)"/g)];
+  return ranges.reduce(
+    (count, [, left = '', top, right = '', bottom]) =>
+      count + (columnNumber(right) - columnNumber(left) + 1) * (Number(bottom) - Number(top) + 1),
+    0,
+  );
+}
+
 /** A copy with only the parts that hold cells. Sizes are counted while unpacking, since a zip's own figures can lie. */
 async function slimmed({
   bytes,
@@ -49,6 +64,7 @@ async function slimmed({
       .replace(/<definedNames>.*<\/definedNames>/s, '');
     rows += xml.split('</row>').filter((row) => /<(v|is)>/.test(row)).length;
     if (rows > maxRows) return 'too_many_rows';
+    if (countMergedCells(xml) > MAX_MERGED_CELLS) return 'sheet_too_heavy';
     copy.file(part.name, Buffer.from(xml));
   }
   return copy.generateAsync({ type: 'arraybuffer' });
