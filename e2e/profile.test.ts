@@ -144,7 +144,7 @@ test('a permit request whose reply was lost is sent again, and filed once', asyn
   expect((await mother.listPermits({ studentId })).items).toHaveLength(1);
 });
 
-test('a refused field is scrolled into sight on a short screen', async () => {
+test('a refused field is scrolled into sight on a short screen, and its error goes once it is corrected', async () => {
   const { school, mother, studentId } = await servedFamily();
   const phone = await openPhone(school, { user: mother, path: `students/${studentId}/permits` });
   await phone.tap('Ajukan izin');
@@ -158,6 +158,9 @@ test('a refused field is scrolled into sight on a short screen', async () => {
   await expect.poll(isInSight).toBe(false);
   await phone.tap('Kirim pengajuan');
   await expect.poll(isInSight).toBe(true);
+  await phone.see('Wajib diisi.');
+  await phone.fill({ Keperluan: 'Menjenguk nenek' });
+  await phone.seeNo('Wajib diisi.');
 });
 
 test('a report card opens in the app, can be saved, and opens again without signal', async () => {

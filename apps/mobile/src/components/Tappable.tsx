@@ -1,4 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { dropPlainToast } from '../stores/overlays';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -10,7 +11,10 @@ export function Tappable({ style, role = 'button', onPress, ...rest }: TappableP
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={() => {
+        dropPlainToast();
+        onPress?.();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       {...rest}
     />

@@ -50,6 +50,7 @@ export function useEntryForm<Values extends FieldValues>({
   const [failure, setFailure] = useState<string>();
   const form = useForm<Values>({
     defaultValues: initial,
+    shouldFocusError: false,
     resolver(typed) {
       const checked = check(schema, typed);
       if (!checked.faults) return { values: checked.value, errors: {} };
@@ -79,13 +80,10 @@ export function useEntryForm<Values extends FieldValues>({
     async () => {
       setFailure(undefined);
       try {
-        await form.handleSubmit(
-          (values) => send(values),
-          () =>
-            Promise.reject(
-              new CallError('invalid_input', 422, { fields: check(schema, form.getValues()).faults }),
-            ),
-        )();
+        const { faults } = check(schema, form.getValues());
+        // Only once this has run to its end does the form clear a field's error as it is corrected.
+        await form.handleSubmit((values) => send(values))();
+        if (faults) throw new CallError('invalid_input', 422, { fields: faults });
       } catch (error) {
         const faults = error instanceof CallError && error.details.fields;
         if (faults) show(Object.entries(faults).map(([name, fault]) => [name, faultText(fault)]));

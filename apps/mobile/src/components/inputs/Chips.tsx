@@ -63,7 +63,8 @@ export function Chips<Value extends string | number>({
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.target,
-    minWidth: sizes.target,
+    // Wide enough for two digits, so that rows of numbers line up.
+    minWidth: sizes.target + 6,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
