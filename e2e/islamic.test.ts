@@ -27,7 +27,7 @@ const topVerse = ({ text }) =>
 test('acceptance check 11: with location denied, the city picker appears and the prayer times display', async () => {
   const school = await servedSchool();
   const phone = await openPhone(school, { user: await school.addUser(), permissions: [], width: 320 });
-  await phone.tap(/^Zuhur 12\.\d\d WIB/);
+  await phone.tap(/^Zuhur 12\.\d\d\sWIB/);
   await phone.see('Izin lokasi tidak diberikan');
   await phone.select('Provinsi', 'Sulawesi Selatan');
   await phone.select('Kota', 'Makassar');

@@ -56,7 +56,7 @@ test('acceptance check 3: after five wrong codes, linking is blocked for 24 hour
   await phone.see(/Sisa 0 percobaan/);
   await phone.fill({ 'Kode penghubung': 'K7MP-4XRA' });
   await phone.tap('Hubungkan');
-  await phone.see(/diblokir selama 24 jam.*Besok, 10.00 WIB/);
+  await phone.see(/diblokir selama 24 jam.*Besok, 10.00\sWIB/);
   expect((await stranger.listOwnStudents()).items).toEqual([]);
   expect(await phone.accessFaults()).toEqual([]);
 });

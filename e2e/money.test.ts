@@ -119,7 +119,7 @@ test('acceptance check 8: five wrong PINs on Pay lock PIN actions for 30 minutes
   for (const pin of ['000000', '123456']) {
     const [reply] = await Promise.all([phone.page.waitForResponse(/pin\/check/), phone.enterPin(pin)]);
     expect(reply.status()).toBe(423);
-    await phone.see(/locked for 30 minutes.*10:30 WIB/);
+    await phone.see(/locked for 30 minutes.*10:30\sWIB/);
   }
   expect((await mother.listPayments()).items).toEqual([]);
 

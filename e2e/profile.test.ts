@@ -142,6 +142,9 @@ test('a permit request whose reply was lost is sent again, and filed once', asyn
   await phone.tap('Kirim pengajuan');
   await phone.see(/tidak dicatat dua kali/, 'Batalkan izin');
   expect((await mother.listPermits({ studentId })).items).toHaveLength(1);
+
+  await phone.tap('Batalkan izin');
+  expect(await phone.text(/tidak dicatat dua kali/).count()).toBe(0);
 });
 
 test('a refused field is scrolled into sight on a short screen, and its error goes once it is corrected', async () => {

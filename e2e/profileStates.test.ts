@@ -7,7 +7,7 @@ const wording = {
     retry: 'Coba lagi',
     failing: 'Server sedang bermasalah. Coba lagi.',
     unreachable: 'Tidak ada sambungan',
-    offline: /^Luring · Diperbarui hari ini, \d\d\.\d\d WIB$/,
+    offline: /^Luring · Diperbarui hari ini, \d\d\.\d\d\sWIB$/,
     tabs: [
       [
         'Ringkasan',
@@ -38,7 +38,7 @@ const wording = {
     retry: 'Try again',
     failing: 'The server ran into a problem. Try again.',
     unreachable: 'No connection',
-    offline: /^Offline · Updated today, \d\d:\d\d WIB$/,
+    offline: /^Offline · Updated today, \d\d:\d\d\sWIB$/,
     tabs: [
       [
         'Summary',

@@ -1,5 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { dropPlainToast } from '../stores/overlays';
+import { dropConfirmingToast } from '../stores/overlays';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -12,7 +12,7 @@ export function Tappable({ style, role = 'button', onPress, ...rest }: TappableP
     <Pressable
       role={role}
       onPress={() => {
-        dropPlainToast();
+        dropConfirmingToast();
         onPress?.();
       }}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}

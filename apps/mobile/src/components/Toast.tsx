@@ -6,7 +6,7 @@ import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WindowInsetsContext } from '../hooks/windowInsets';
 import { t } from '../locales/translate';
-import { isPlain, type ToastMessage, useOverlays } from '../stores/overlays';
+import { type ToastMessage, useOverlays } from '../stores/overlays';
 import { colors, radii, shadows, sizes, space } from '../theme';
 import { useHasConnectionBar } from './ConnectionBar';
 import { IconButton } from './IconButton';
@@ -23,7 +23,10 @@ export function Toast({ toast }: { toast: ToastMessage }) {
   const { top } = useContext(WindowInsetsContext);
   const hasBar = useHasConnectionBar();
   useEffect(() => {
-    const timer = setTimeout(dismiss, isPlain(toast) ? TOAST_MS : 2 * TOAST_MS);
+    const timer = setTimeout(
+      dismiss,
+      toast.isFailure || toast.isFirm || toast.onPress ? 2 * TOAST_MS : TOAST_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,5 +1,5 @@
 import { type ErrorCode, type Schema, validate, type Validated } from '@pesantren/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
   type FieldErrors,
@@ -27,7 +27,7 @@ export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Val
   /** Validates and sends. Resolves to whether it worked. */
   submit: () => Promise<boolean>;
   isBusy: boolean;
-  /** What went wrong, if no field shows it. */
+  /** What went wrong, if no field shows it. It goes when the user types on. */
   failure?: string;
   shownFields: Set<string>;
 }
@@ -60,6 +60,15 @@ export function useEntryForm<Values extends FieldValues>({
       return { values: {}, errors };
     },
   });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setFailure(undefined),
+      }),
+    [form],
+  );
 
   function showFailure(message: string) {
     // Together with the keyboard, the message would leave a small phone no room for the fields.

@@ -79,6 +79,7 @@ export const staff = {
     none: ['Belum ada kegiatan', 'No activities yet'],
     name: ['Nama kegiatan', 'Activity'],
     participants: ['Peserta', 'Who took part'],
+    noneChosen: ['Pilih sedikitnya satu santri.', 'Choose at least one student.'],
     wholeGroup: ['Seluruh {{name}}', 'All of {{name}}'],
     chosen: ['{{chosen}} dari {{all}} dipilih', '{{chosen}} of {{all}} chosen'],
   },

@@ -21,17 +21,15 @@ export const useOverlays = create<{
   openSheets: string[];
 }>(() => ({ openSheets: [] }));
 
-export const isPlain = (toast: ToastMessage): boolean => !toast.isFailure && !toast.isFirm && !toast.onPress;
-
 export function showToast(text: string, options?: Omit<ToastMessage, 'text'>): void {
   if (options?.isFailure || options?.isFirm || !useOverlays.getState().toast?.isFirm)
     useOverlays.setState({ toast: { text, ...options } });
 }
 
 /** Whoever taps on has seen the confirmation, which would otherwise cover the top of what opens next. */
-export function dropPlainToast(): void {
+export function dropConfirmingToast(): void {
   const { toast } = useOverlays.getState();
-  if (toast && isPlain(toast)) useOverlays.setState({ toast: undefined });
+  if (toast && !toast.isFailure && !toast.onPress) useOverlays.setState({ toast: undefined });
 }
 
 /** Asks in a sheet, since `Alert.alert` does nothing on the web. */

@@ -51,7 +51,7 @@ export const clockText = (time: string): string =>
 
 /** `04.35 WIB`, in the school's zone. */
 export const timeText = (moment: Moment): string =>
-  `${clockText(schoolTime(moment, schoolZone()))} ${zoneLabel(schoolZone())}`;
+  `${clockText(schoolTime(moment, schoolZone()))}\u00a0${zoneLabel(schoolZone())}`;
 
 /** `Kemarin, 19.40 WIB` */
 export const momentText = (moment: Moment): string => `${dayOfText(moment)}, ${timeText(moment)}`;

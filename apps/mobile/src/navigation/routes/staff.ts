@@ -8,7 +8,7 @@ import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
-import TentIcon from 'lucide-react-native/icons/tent';
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import UsersIcon from 'lucide-react-native/icons/users';
 import {
   ActivitiesScreen,
@@ -66,7 +66,7 @@ export const staffRoutes = {
     ...writeActivities,
     screen: ActivitiesScreen,
     path: 'staff/activities',
-    tool: { group: 'teaching', label: 'staff.activity.title', icon: TentIcon, order: 530 },
+    tool: { group: 'teaching', label: 'staff.activity.title', icon: SparklesIcon, order: 530 },
   },
   NewActivity: { ...writeActivities, screen: NewActivityScreen },
   ActivityCorrection: { ...writeActivities, screen: ActivityCorrectionScreen },

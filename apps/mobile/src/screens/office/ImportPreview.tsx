@@ -77,7 +77,9 @@ export function ImportPreview({ preview, ...screen }: Props) {
       {remark ? <Text variant="caption">{remark}</Text> : null}
       {ignoredColumns.length > 0 && (
         <Text variant="caption">
-          {t('office.import.ignoredColumns', { columns: ignoredColumns.join(', ') })}
+          {t('office.import.ignoredColumns', {
+            columns: ignoredColumns.map((name) => `“${name}”`).join(', '),
+          })}
         </Text>
       )}
       {shown && (

@@ -1,6 +1,6 @@
 import { endpoints, type Group, type GroupActivity, type InputOf } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
-import TentIcon from 'lucide-react-native/icons/tent';
+import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import type { FieldPath } from 'react-hook-form';
 import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -26,7 +26,7 @@ function Activities({ groups }: { groups: OwnGroups }) {
       title={t('staff.activity.title')}
       header={<Select {...picker} />}
       pages={usePages('listGroupActivities', group)}
-      empty={{ icon: TentIcon, title: t('staff.activity.none'), text: t('staff.shownToFamily') }}
+      empty={{ icon: SparklesIcon, title: t('staff.activity.none'), text: t('staff.shownToFamily') }}
       add={{ label: t('staff.activity.add'), onPress: () => navigation.navigate('NewActivity', { group }) }}
       lineOf={(activity) => {
         const names = activity.records.map(({ studentName }) => studentName);

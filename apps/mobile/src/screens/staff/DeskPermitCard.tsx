@@ -42,7 +42,11 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
           <Stack fills gap="none">
             <Text variant="subtitle">{studentName}</Text>
             <Text variant="caption">
-              {dotted(permit.studentClass, `${t('profile.permits.collectedBy')} ${permit.collectedBy}`)}
+              {dotted(
+                permit.studentNo,
+                permit.studentClass,
+                `${t('profile.permits.collectedBy')} ${permit.collectedBy}`,
+              )}
             </Text>
           </Stack>
           {decides && stage !== 'closed' ? (

@@ -26,7 +26,10 @@ export function ParticipantsField({ form, group }: { form: EntryForm<NewActivity
     `${name} ${studentNo}`.toLowerCase().includes(typed.trim().toLowerCase());
   return (
     <>
-      <Labelled {...frame}>
+      <Labelled
+        {...frame}
+        error={frame.error && !chosen.length ? t('staff.activity.noneChosen') : frame.error}
+      >
         <SearchBox label={t('common.findStudent')} value={typed} onChangeText={setTyped} />
       </Labelled>
       <Loaded resource={members}>

@@ -41,7 +41,7 @@ export const listDeskPermits: Handlers['listDeskPermits'] = async ({ db, now, fl
     .innerJoin('students', 'students.id', 'permits.studentId')
     .where((eb) => atStage[input.stage](eb, now))
     .selectAll('permits')
-    .select(studentCaption);
+    .select([...studentCaption, 'students.studentNo']);
   if (input.search) query = query.where(matchesStudent(input.search));
   const page =
     input.stage === 'closed'

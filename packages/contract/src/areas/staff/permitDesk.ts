@@ -1,5 +1,5 @@
 import { endpoint } from '../../core/endpoint';
-import { freeText, page } from '../../core/fields';
+import { freeText, label, page } from '../../core/fields';
 import { type Infer, object, oneOf, optional } from '../../core/schema';
 import { permitFields } from '../permits';
 import { aboutStudent, searchable } from './fields';
@@ -11,7 +11,7 @@ export const gateStages = ['approved', 'out', 'overdue'] as const;
 export const permitStages = ['waiting', ...gateStages, 'closed'] as const;
 export type PermitStage = (typeof permitStages)[number];
 
-const deskPermit = object({ ...permitFields, ...aboutStudent, reason: optional(freeText) });
+const deskPermit = object({ ...permitFields, ...aboutStudent, studentNo: label, reason: optional(freeText) });
 export type DeskPermit = Infer<typeof deskPermit>;
 
 export const permitDeskEndpoints = {
