@@ -84,6 +84,37 @@ test('classes merge only when asked to, and an empty class is not found', async 
   expect((await refusal(admin.graduateClass({ class: 'VIII-B' }))).httpStatus).toBe(404);
 });
 
+test('a class typed in another letter case or with other separators is the same class', async () => {
+  const { school, admin, teacher } = await familySchool();
+  const moved = await school.addStudent({ class: 'VII-A', halaqah: 'Halaqah 1' });
+  await admin.addStudent({ studentNo: '7', name: 'Zaid', class: 'viii a' });
+  await admin.updateStudent({ studentId: (await school.addStudent({ class: 'IX' })).id, class: 'Viii.A' });
+  await admin.importStudents(
+    {},
+    csvUpload(
+      'NIS,Nama,Kelas,Halaqah',
+      '8,Umar,viii - a,HALAQAH1',
+      '9,Ali,X IPA,',
+      '10,Hasan,x-ipa,',
+      '11,Husain,XI PA,',
+    ),
+  );
+  expect((await refusal(admin.moveClass({ from: moved.class, to: 'viii-a' }))).code).toBe('class_not_empty');
+  await admin.moveClass({ from: moved.class, to: 'viii-a', merge: true });
+
+  expect((await teacher.searchDirectory()).items).toHaveLength(5);
+  const sizes = (await admin.listGroups()).items.map(({ name, size }) => [name, size]);
+  expect(Object.fromEntries(sizes)).toEqual({ 'VIII-A': 5, 'X IPA': 2, 'XI PA': 1, 'Halaqah 1': 2 });
+});
+
+test("a class's spelling is corrected by moving it, or by editing its only student", async () => {
+  const { admin } = await familySchool();
+  const { id: studentId } = await admin.addStudent({ studentNo: '7', name: 'Zaid', class: 'vii a' });
+  await admin.updateStudent({ studentId, class: 'VII A' });
+  await admin.moveClass({ from: 'VII A', to: 'VII-A' });
+  expect((await admin.getStudent({ studentId })).class).toBe('VII-A');
+});
+
 test("a class's teacher does not get the graduates who once sat in it", async () => {
   const { admin, guardian, teacher, studentId } = await familySchool();
   await admin.graduateClass({ class: 'VIII-A' });

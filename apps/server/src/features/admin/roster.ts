@@ -6,6 +6,7 @@ import type { Tables } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import type { Work } from '../../platform/work';
 import { lockRoster, recordRosterChanges } from '../students/changes';
+import { isSameGroupName, readGroupSpeller } from '../students/groupNames';
 import { newStudent } from '../students/queries';
 
 /** An import may match students by NISN alone. */
@@ -21,7 +22,8 @@ async function updateStudent(work: Work, { studentId, nisn, ...fields }: InputOf
     .selectAll()
     .where('id', '=', studentId)
     .executeTakeFirstOrThrow();
-  const changes = { ...fields, ...(nisn !== undefined && { nisn: nisn || null }) };
+  const respell = await readGroupSpeller(work.db, studentId);
+  const changes = { ...respell(fields), ...(nisn !== undefined && { nisn: nisn || null }) };
   const changed = (Object.keys(changes) as (keyof typeof changes)[]).filter(
     (key) => changes[key] !== stored[key],
   );
@@ -75,7 +77,8 @@ async function changeClass(
 export async function addStudent(work: Work, input: InputOf<'addStudent'>) {
   await lockRoster(work);
   await refuseTakenNisn(work, input.nisn);
-  const student = newStudent({ ...input, nisn: input.nisn || null });
+  const respell = await readGroupSpeller(work.db);
+  const student = newStudent({ ...respell(input), nisn: input.nisn || null });
   await work.db.insertInto('students').values(student).execute().catch(onDuplicate('student_no_taken'));
   await recordRosterChanges(work, [{ action: 'student.added', studentId: student.id }]);
   return student;
@@ -100,9 +103,11 @@ export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> =
 
   updateStudent: ({ input, write }) => write((work) => updateStudent(work, input)),
 
-  moveClass: ({ input: { from, to, merge }, write }) =>
+  moveClass: ({ input: { from, to: typed, merge }, write }) =>
     write(async (work) => {
       await lockRoster(work);
+      const respell = await readGroupSpeller(work.db);
+      const to = isSameGroupName(from, typed) ? typed : respell({ class: typed }).class;
       // Moving VII up before VIII has left would mix two years, and nothing could part them again.
       const occupant = await work.db
         .selectFrom('students')

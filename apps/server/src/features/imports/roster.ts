@@ -6,6 +6,7 @@ import type { Db } from '../../platform/db/tables';
 import type { Services } from '../../platform/services';
 import { transact, type Work } from '../../platform/work';
 import { lockRoster, recordRosterChanges } from '../students/changes';
+import { readGroupSpeller } from '../students/groupNames';
 import { changedFields, planRoster, type RosterPlan } from './rosterPlan';
 import { selectStoredStudents } from './studentIndex';
 import { readImportFile } from './table';
@@ -35,7 +36,8 @@ export async function importRoster(
   { dryRun, caller }: { dryRun?: boolean; caller?: Caller },
 ): Promise<RosterImport> {
   const file = await readImportFile(bytes);
-  const planOn = async (db: Db) => planRoster(file, await selectStoredStudents(db).execute());
+  const planOn = async (db: Db) =>
+    planRoster(file, await selectStoredStudents(db).execute(), await readGroupSpeller(db));
   if (dryRun) return (await planOn(services.db)).preview;
 
   return transact(services, caller?.id ?? null, async (work) => {

@@ -6,6 +6,7 @@ import {
   studentStatuses,
 } from '@pesantren/contract';
 import type { Row } from '../../platform/db/tables';
+import type { GroupSpeller } from '../students/groupNames';
 import { newStudent } from '../students/queries';
 import { plainWords } from './headings';
 import { Remarks } from './remarks';
@@ -78,7 +79,11 @@ export const changedFields = ({ student, values }: RosterPlan['updates'][number]
   rosterFields.filter((field) => field in values && values[field] !== student[field]);
 
 /** What importing the file would do to these students. */
-export function planRoster({ tables, warnings }: ImportFile, stored: readonly StoredStudent[]): RosterPlan {
+export function planRoster(
+  { tables, warnings }: ImportFile,
+  stored: readonly StoredStudent[],
+  respell: GroupSpeller,
+): RosterPlan {
   const remarks = new Remarks(warnings);
   const index = indexStudents(stored);
   const claims = new Map<string, RowReader>();
@@ -91,7 +96,7 @@ export function planRoster({ tables, warnings }: ImportFile, stored: readonly St
       const row = new RowReader(table, source, remarks);
       if (!rosterColumns(table).some((column) => row.raw(column))) continue;
 
-      const values = readValues(row);
+      const values = respell(readValues(row));
       for (const field of ['studentNo', 'nisn'] as const) {
         const value = values[field];
         if (value) row.claim(claims, `${field} ${value}`, { column: table.byKind[field]?.heading, value });
