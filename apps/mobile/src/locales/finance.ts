@@ -5,7 +5,7 @@ export const finance = {
   findPayment: ['Cari kode atau nama', 'Search by reference or name'],
   view: {
     waiting: ['Menunggu', 'Waiting'],
-    lapsed: ['Tidak selesai', 'Lapsed'],
+    lapsed: ['Terhenti', 'Lapsed'],
     refunds: ['Pengembalian', 'Refunds'],
     all: ['Semua', 'All'],
   },

@@ -2,6 +2,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, Ref } from 'react';
 import type { View } from 'react-native';
 import { colors } from '../../theme';
+import { InvalidContext } from '../inputs/inputStyles';
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
 
@@ -17,7 +18,7 @@ export function Labelled({ label, hint, error, ref, children }: Props) {
   return (
     <Stack ref={ref} gap="xs">
       {label ? <Text variant="strong">{label}</Text> : null}
-      {children}
+      <InvalidContext value={Boolean(error)}>{children}</InvalidContext>
       {error ? (
         <Inline role="alert" gap="xs">
           <CircleAlertIcon size={16} color={colors.danger} />

@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../theme';
 import type { DateInputProps } from './DateInput';
-import { inputStyles } from './inputStyles';
+import { useChooserStyle } from './inputStyles';
 import { dateFace, OpenerFace } from './Opener';
 
 /** The browser's own picker lies invisible over our wording, since it would spell 4 March as 03/04 or 04/03. */
 export function DateInput({ label, mode, value, onChange }: DateInputProps) {
   const [hasFocus, setFocus] = useState(false);
+  const style = useChooserStyle();
   return (
-    <View style={[inputStyles.box, hasFocus && { borderColor: colors.accentInk }]}>
+    <View style={[style, hasFocus && { borderColor: colors.accentInk }]}>
       <OpenerFace {...dateFace(mode, value)} />
       <input
         type={mode}

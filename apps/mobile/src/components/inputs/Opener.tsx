@@ -9,7 +9,7 @@ import { clockText, dateText } from '../../utils/timeText';
 import { Inline, Stack } from '../Layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { inputStyles } from './inputStyles';
+import { useChooserStyle } from './inputStyles';
 
 interface FaceProps {
   /** What is chosen now, in words. */
@@ -35,17 +35,14 @@ export const dateFace = (mode: 'date' | 'time', value: string): FaceProps =>
 
 /** Looks like a field, and opens a chooser. */
 export function Opener({ label, onPress, ...face }: FaceProps & { label: string; onPress: () => void }) {
+  const style = useChooserStyle();
   function open() {
     // The keyboard of the field before would otherwise come back over the form when the chooser closes.
     Keyboard.dismiss();
     onPress();
   }
   return (
-    <Tappable
-      aria-label={`${label}: ${face.text || t('common.choose')}`}
-      onPress={open}
-      style={inputStyles.box}
-    >
+    <Tappable aria-label={`${label}: ${face.text || t('common.choose')}`} onPress={open} style={style}>
       <OpenerFace {...face} />
     </Tappable>
   );

@@ -6,7 +6,7 @@ import { colors, sizes, space } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import type { Choice } from './Chips';
-import { inputStyles } from './inputStyles';
+import { inputStyles, useChooserStyle } from './inputStyles';
 import { Opener } from './Opener';
 
 interface Props<Value> {
@@ -19,6 +19,7 @@ interface Props<Value> {
 /** The platform's picker, for more choices than chips can hold. */
 export function Select<Value extends string | number>({ label, choices, value, onChange }: Props<Value>) {
   const [isOpen, setOpen] = useState(false);
+  const style = useChooserStyle();
   const chosen = choices.find((choice) => choice.value === value);
   const picker = (
     <Picker<string>
@@ -37,8 +38,8 @@ export function Select<Value extends string | number>({ label, choices, value, o
       ))}
     </Picker>
   );
-  if (Platform.OS === 'web') return <View style={inputStyles.box}>{picker}</View>;
-  if (Platform.OS === 'android') return <View style={[inputStyles.box, styles.android]}>{picker}</View>;
+  if (Platform.OS === 'web') return <View style={style}>{picker}</View>;
+  if (Platform.OS === 'android') return <View style={[style, styles.android]}>{picker}</View>;
   // On iOS the picker is a tall wheel.
   return (
     <>
@@ -54,6 +55,6 @@ export function Select<Value extends string | number>({ label, choices, value, o
 }
 
 const styles = StyleSheet.create({
-  web: { minHeight: sizes.control - 2, borderWidth: 0, backgroundColor: colors.white },
+  web: { minHeight: sizes.control - 2, borderWidth: 0, backgroundColor: colors.white, fontFamily: 'System' },
   android: { paddingHorizontal: space.xs },
 });

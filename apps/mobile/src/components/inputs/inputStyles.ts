@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../theme';
 
@@ -16,3 +17,8 @@ export const inputStyles = StyleSheet.create({
   code: { fontWeight: '700', letterSpacing: 3 },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 });
+
+/** Whether the field around an input shows an error. */
+export const InvalidContext = createContext(false);
+
+export const useChooserStyle = () => [inputStyles.box, useContext(InvalidContext) && inputStyles.invalid];
