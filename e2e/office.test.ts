@@ -84,7 +84,7 @@ test('a teacher imports a ledger for an earlier term and writes a homeroom note,
   await phone.fill({ 'Note for the report card': 'Tekun dan santun.' });
   await review(phone, 'note');
   await phone.tap('Save');
-  await phone.control('Tekun dan santun.').waitFor();
+  await phone.control('0024017 · VIII-A · Tekun dan santun.').waitFor();
   await review(phone, 'notes');
   await phone.tap('Sukarno');
   await phone.fill({ 'Note for the report card': 'Suka menolong.' });
@@ -156,7 +156,7 @@ test("an admin publishes a class's cards, sees the run finish, and uploads a PDF
   await phone.setNetwork('online');
   await phone.select('Semester', '2026/2027 Ganjil');
   await phone.select('Kelas', 'VIII-A');
-  await phone.see('VIII-A · 3 nilai · tanpa catatan');
+  await phone.see('0024017 · VIII-A · 3 nilai · tanpa catatan');
   await phone.tap('Terbitkan kelas VIII-A');
   await phone.see(/^Ada santri yang belum punya nilai/);
   await phone.tap('Terbitkan');

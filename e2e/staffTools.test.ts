@@ -46,6 +46,20 @@ test('the next passage is recorded in three taps, comes again after "repeat", an
   await home.see('1 dari 30 juz');
 });
 
+test('two students of one name are told apart by their numbers', async () => {
+  const { school, teacher, students, openStaffTab } = await servedClassroom();
+  const namesake = await school.addStudent({ name: students[0].name });
+  const phone = await openStaffTab(teacher, { language: 'en' });
+  for (const tool of [['Attendance roll'], ['Recitations'], ['Activities', 'Record an activity']]) {
+    await phone.open('work');
+    await phone.tap(...tool);
+    await phone.see(
+      ...[students[0], namesake].map(({ name, studentNo }) => `${name} · ${studentNo}`),
+      'Bilal Akbar',
+    );
+  }
+});
+
 test("a teacher's scores and activities reach the profile, and the journal and notes their lists", async () => {
   const { teacher, guardian, studentId, openStaffTab, openProfile } = await servedClassroom();
   const [phone, home] = [await openStaffTab(teacher), await openProfile('academic')];

@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     ...shadows.raised,
   },
   failure: { backgroundColor: colors.danger },
-  untouchable: { pointerEvents: 'none' },
+  untouchable: { pointerEvents: 'none', paddingRight: space.l },
   words: { flex: 1, paddingVertical: space.l },
 });

@@ -1,4 +1,11 @@
-import { type AttendanceStatus, formatScore, type Role, staffRoles, termParts } from '@pesantren/contract';
+import {
+  type AttendanceStatus,
+  formatScore,
+  type Role,
+  staffRoles,
+  type Student,
+  termParts,
+} from '@pesantren/contract';
 import { type Passage, surahName } from '@pesantren/islamic';
 import { currentLanguage, t } from '../locales/translate';
 
@@ -15,6 +22,10 @@ export const pdfSizeText = (bytes: number): string => `PDF ${numberText(Math.cei
 /** The parts that are there, with dots between. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** A student's name, with their number if another of the group has the same name. */
+export const distinctName = ({ id, name, studentNo }: Student, group: readonly Student[]): string =>
+  dotted(name, group.some((other) => other.name === name && other.id !== id) && studentNo);
 
 export const semesterText = (term: string): string =>
   t(termParts(term).isOdd ? 'records.oddTerm' : 'records.evenTerm');

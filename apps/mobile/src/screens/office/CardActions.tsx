@@ -11,7 +11,7 @@ import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { chooseFile } from '../../services/chooseFile';
 import { askToConfirm } from '../../stores/overlays';
-import { termText } from '../../utils/recordText';
+import { dotted, termText } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
 
 interface Props {
@@ -52,7 +52,7 @@ export function CardActions({ student, term, onClose }: Props) {
   }
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={dotted(name, student.studentNo)} onClose={onClose}>
       <Rows>
         {report && (
           <Row

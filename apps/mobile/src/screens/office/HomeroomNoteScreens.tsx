@@ -45,7 +45,11 @@ export function HomeroomNotesScreen({ term: asked }: { term?: string }) {
           icon={student.note ? CheckIcon : PencilIcon}
           tone={student.note ? 'good' : 'neutral'}
           title={student.name}
-          caption={excerptOf(student.note) || dotted(student.class, t('office.notes.none'))}
+          caption={dotted(
+            student.studentNo,
+            student.class,
+            excerptOf(student.note) || t('office.notes.none'),
+          )}
           onPress={() => navigation.navigate('HomeroomNoteForm', { student, term })}
         />
       )}
@@ -68,7 +72,7 @@ export function HomeroomNoteFormScreen({ student, term }: { student: HomeroomNot
     navigation.navigate('ReportCardProof', { student, term });
   }
 
-  const topBar = { title: student.name, subtitle: dotted(student.class, termText(term)) };
+  const topBar = { title: student.name, subtitle: dotted(student.studentNo, termText(term)) };
   const draftButton = (
     <Button
       kind="outline"

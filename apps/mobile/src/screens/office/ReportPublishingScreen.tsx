@@ -69,6 +69,7 @@ export function ReportPublishingScreen() {
           <Row
             title={student.name}
             caption={dotted(
+              student.studentNo,
               student.class,
               t('office.cards.gradeCount', { count: student.grades }),
               !student.hasNote && t('office.cards.noNote'),

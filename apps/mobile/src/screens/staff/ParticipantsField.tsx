@@ -9,6 +9,7 @@ import { Loaded } from '../../components/Loaded';
 import type { EntryForm } from '../../hooks/useEntryForm';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
+import { distinctName } from '../../utils/recordText';
 
 type NewActivity = InputOf<'addActivity'>;
 
@@ -41,15 +42,14 @@ export function ParticipantsField({ form, group }: { form: EntryForm<NewActivity
               value={chosen.length === items.length}
               onChange={(isAll) => onChange(isAll ? items.map(({ id }) => id) : [])}
             />
-            {items.filter(matches).map(({ id, name, studentNo }) => (
+            {items.filter(matches).map((student) => (
               <Checkbox
-                key={id}
-                label={name}
-                caption={
-                  items.some((other) => other.name === name && other.id !== id) ? studentNo : undefined
+                key={student.id}
+                label={distinctName(student, items)}
+                value={chosen.includes(student.id)}
+                onChange={(isIn) =>
+                  onChange(isIn ? [...chosen, student.id] : chosen.filter((id) => id !== student.id))
                 }
-                value={chosen.includes(id)}
-                onChange={(isIn) => onChange(isIn ? [...chosen, id] : chosen.filter((other) => other !== id))}
               />
             ))}
           </Rows>

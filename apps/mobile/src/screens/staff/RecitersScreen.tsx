@@ -18,7 +18,7 @@ import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { schoolToday } from '../../services/clock';
 import { type OutboxEntry, useEntriesAfter } from '../../stores/outbox';
-import { dotted, passageText } from '../../utils/recordText';
+import { distinctName, dotted, passageText } from '../../utils/recordText';
 import { recitationTones } from '../../utils/recordTones';
 import { OutboxPrompt } from './OutboxPrompt';
 import { type OwnGroups, useGroupChoice } from './useGroupChoice';
@@ -47,9 +47,11 @@ function Reciters({ groups }: { groups: OwnGroups }) {
   const { group, picker } = useGroupChoice(groups, 'recitation', 'halaqah');
   const reciters = useResource('listReciters', group);
   const entries = useEntriesAfter(reciters.updatedAt);
+  const students = reciters.data?.items.map(({ student }) => student) ?? [];
 
   function renderReciter(reciter: Reciter) {
-    const { id: studentId, name: studentName } = reciter.student;
+    const studentId = reciter.student.id;
+    const studentName = distinctName(reciter.student, students);
     const { last, next } = standingOf(reciter, kind, entries);
     return (
       <Row

@@ -6,18 +6,16 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { t } from '../../locales/translate';
 import { colors, radii, sizes, space, tones } from '../../theme';
-import { attendanceLetter, dotted } from '../../utils/recordText';
+import { attendanceLetter } from '../../utils/recordText';
 import { attendanceTones } from '../../utils/recordTones';
 import type { RollLine } from './rollLines';
 
 interface Props extends Omit<RollLine, 'change'> {
-  /** The student's number then tells the two apart. */
-  hasNamesake: boolean;
+  name: string;
   onTap: (studentId: string, status: AttendanceStatus) => void;
 }
 
-export const RollRow = memo(function RollRow({ student, status, isSuggested, hasNamesake, onTap }: Props) {
-  const name = dotted(student.name, hasNamesake && student.studentNo);
+export const RollRow = memo(function RollRow({ student, status, isSuggested, name, onTap }: Props) {
   return (
     <Inline wraps gap="xs" style={styles.row}>
       <View style={styles.name}>

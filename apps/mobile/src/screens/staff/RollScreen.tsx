@@ -5,7 +5,6 @@ import {
   isCalendarDate,
   rollMoment,
   sessionAt,
-  type Student,
 } from '@pesantren/contract';
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
@@ -28,7 +27,7 @@ import { api } from '../../services/api';
 import { schoolToday, serverNow } from '../../services/clock';
 import { enqueue } from '../../services/sendQueue';
 import { useEntriesAfter } from '../../stores/outbox';
-import { attendanceLetter, dotted } from '../../utils/recordText';
+import { attendanceLetter, distinctName, dotted } from '../../utils/recordText';
 import { weekdayDateText } from '../../utils/timeText';
 import { OutboxPrompt } from './OutboxPrompt';
 import { RemoveButton } from './RemoveButton';
@@ -86,8 +85,7 @@ function Roll({ groups }: { groups: OwnGroups }) {
     sheet.data?.marks.filter((mark) => mark.session === sessionKey && mayCorrect(mark.recordedBy)) ?? [];
   const leavingDraft = useDraftGuard(draft !== untouched && marks.length > 0, () => setDraft(untouched));
 
-  const hasNamesake = ({ id, name }: Student) =>
-    lines.some(({ student }) => student.name === name && student.id !== id);
+  const students = lines.map(({ student }) => student);
   const tally = tallyText(lines);
   const unmarked = lines.filter(({ status }) => !status).length;
 
@@ -156,7 +154,7 @@ function Roll({ groups }: { groups: OwnGroups }) {
                   <RollRow
                     key={line.student.id}
                     {...line}
-                    hasNamesake={hasNamesake(line.student)}
+                    name={distinctName(line.student, students)}
                     onTap={tap}
                   />
                 ))}
