@@ -41,10 +41,9 @@ test('the admin opens a program, and a guardian’s gift moves its progress', as
   await phone.tap('Donasi', 'Wakaf pembangunan asrama putri');
   await phone.fill({ 'Jumlah donasi': '9.999' });
   await phone.tap('Lanjut ke pembayaran');
-  await phone.page
-    .getByRole('alert')
-    .getByText(/10\.000/)
-    .waitFor();
+  await phone.page.getByRole('alert').getByText('Paling sedikit Rp10.000.').waitFor();
+  await phone.fill({ 'Jumlah donasi': '10,000' });
+  await phone.see('Tulis seperti 50000 atau 50.000.');
   await phone.tap('Rp100.000');
   expect(await phone.accessFaults()).toEqual([]);
   await phone.tap('Lanjut ke pembayaran', 'Bayar Rp100.000');

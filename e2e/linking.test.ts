@@ -117,3 +117,17 @@ test('an unlinked guardian loses the profile and its copy, and the old code no l
   await linkByTyping(phone, '0024017', 'K7MP-4XRA');
   await phone.see(/^Nomor atau kode salah/);
 });
+
+test('a missing consent is scrolled into sight on a small phone', async () => {
+  const school = await servedDemo();
+  const phone = await openPhone(school, { user: await school.demoUser(12), path: 'link' });
+  await phone.page.setViewportSize({ width: 320, height: 480 });
+  await phone.fill({ 'Nomor induk santri': '0024099', 'Kode penghubung': 'K7MP-4XRA' });
+  await phone.tap('Ibu', 'Hubungkan');
+  const isInSight = () =>
+    phone.text('Persetujuan Anda diperlukan.').evaluate((text) => {
+      const { x, bottom } = text.getBoundingClientRect();
+      return document.elementFromPoint(x + 1, bottom - 1) === text;
+    });
+  await expect.poll(isInSight).toBe(true);
+});

@@ -1,4 +1,4 @@
-import { type ErrorCode, type Schema, validate, type Validated } from '@pesantren/contract';
+import { type ErrorCode, type FieldFault, type Schema, validate, type Validated } from '@pesantren/contract';
 import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
@@ -29,7 +29,8 @@ export interface EntryForm<Values extends FieldValues> extends UseFormReturn<Val
   isBusy: boolean;
   /** What went wrong, if no field shows it. It goes when the user types on. */
   failure?: string;
-  shownFields: Set<string>;
+  /** The fields on the screen, each with the way that it words a fault. */
+  shownFields: Map<string, typeof faultText>;
 }
 
 /** A field that was left blank and may not be counts as left out, which suits an optional one. */
@@ -46,7 +47,8 @@ export function useEntryForm<Values extends FieldValues>({
   send,
   fieldOfError,
 }: EntryOptions<Values>): EntryForm<Values> {
-  const [shownFields] = useState(() => new Set<string>());
+  const [shownFields] = useState(() => new Map<string, typeof faultText>());
+  const messageOf = (name: string, fault: FieldFault) => (shownFields.get(name) ?? faultText)(fault);
   const [failure, setFailure] = useState<string>();
   const form = useForm<Values>({
     defaultValues: initial,
@@ -56,7 +58,7 @@ export function useEntryForm<Values extends FieldValues>({
       if (!checked.faults) return { values: checked.value, errors: {} };
       const errors: FieldErrors<Values> = {};
       for (const [name, fault] of Object.entries(checked.faults))
-        set(errors, name || 'form', { type: fault.code, message: faultText(fault) });
+        set(errors, name || 'form', { type: fault.code, message: messageOf(name, fault) });
       return { values: {}, errors };
     },
   });
@@ -77,7 +79,7 @@ export function useEntryForm<Values extends FieldValues>({
   }
 
   function show(messages: [field: string, message: string][]) {
-    const topmost = [...shownFields].find((shown) => messages.some(([name]) => name === shown));
+    const topmost = [...shownFields.keys()].find((shown) => messages.some(([name]) => name === shown));
     for (const [name, message] of messages.reverse()) {
       if (shownFields.has(name))
         form.setError(name as FieldPath<Values>, { message }, { shouldFocus: name === topmost });
@@ -95,7 +97,7 @@ export function useEntryForm<Values extends FieldValues>({
         if (faults) throw new CallError('invalid_input', 422, { fields: faults });
       } catch (error) {
         const faults = error instanceof CallError && error.details.fields;
-        if (faults) show(Object.entries(faults).map(([name, fault]) => [name, faultText(fault)]));
+        if (faults) show(Object.entries(faults).map(([name, fault]) => [name, messageOf(name, fault)]));
         else show([[fieldOfError?.[codeOf(error) as ErrorCode] ?? '', errorText(error)]]);
         throw error;
       }

@@ -11,6 +11,7 @@ const lateMoney = [
 ] as const;
 
 export const money = {
+  amountExample: ['Tulis seperti 50000 atau 50.000.', 'Write it like 50000 or 50.000.'],
   bills: ['Tagihan', 'Bills'],
   unpaidTotal: ['Belum lunas', 'Unpaid'],
   owed: ['Perlu dibayar', 'To be paid'],

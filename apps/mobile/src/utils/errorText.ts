@@ -19,6 +19,12 @@ export const faultText = ({ code, limit }: FieldFault): string => {
   return t(hasText(key) ? key : 'fault.invalid', { limit: detailText('limit', limit) });
 };
 
+/** An amount is written `Rp10.000` in English too, and `10,000` would be refused. */
+export const rupiahFaultText = ({ code, limit }: FieldFault): string =>
+  code === 'not_a_number'
+    ? t('money.amountExample')
+    : faultText({ code, limit: typeof limit === 'number' ? formatRupiah(limit) : limit });
+
 /** Any failure as a sentence in the user's language. A newer server may send a code that this app lacks. */
 export function errorText(error: unknown): string {
   const key = `error.${codeOf(error)}`;

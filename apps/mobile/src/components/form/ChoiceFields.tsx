@@ -39,7 +39,7 @@ export function SelectField<Values extends FieldValues>({ choices, ...props }: P
 export function CheckField<Values extends FieldValues>(props: FieldProps<Values>) {
   const { value, onChange, frame } = useField(props, false);
   return (
-    <Labelled error={frame.error}>
+    <Labelled ref={frame.ref} error={frame.error}>
       <Checkbox label={props.label} caption={props.hint} value={value} onChange={onChange} />
     </Labelled>
   );

@@ -2,6 +2,7 @@ import { formatRupiah, parseRupiah, parseScore } from '@pesantren/contract';
 import { useState } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
+import { type faultText, rupiahFaultText } from '../../utils/errorText';
 import { dotted } from '../../utils/recordText';
 import { TextBox } from '../inputs/TextBox';
 import { Labelled } from './Labelled';
@@ -29,9 +30,14 @@ export function NumberField<Values extends FieldValues>({
   label,
   hint,
   parse = parseScore,
+  wordFault,
   ...input
-}: Props<Values> & { parse?: (typed: string) => number | undefined }) {
-  const { value, onChange, frame, box } = useField<number | string, Values>({ form, name, label, hint }, '');
+}: Props<Values> & { parse?: (typed: string) => number | undefined; wordFault?: typeof faultText }) {
+  const { value, onChange, frame, box } = useField<number | string, Values>(
+    { form, name, label, hint },
+    '',
+    wordFault,
+  );
   const [typed, setTyped] = useState('');
   const read = (text: string) => (text.trim() ? (parse(text) ?? NaN) : '');
   return (
@@ -57,6 +63,7 @@ export function RupiahField<Values extends FieldValues>({ hint, ...props }: Prop
   return (
     <NumberField
       parse={parseRupiah}
+      wordFault={rupiahFaultText}
       inputMode="numeric"
       placeholder="Rp"
       hint={dotted(reading, hint)}

@@ -2,6 +2,7 @@ import { useContext, useEffect, useImperativeHandle, useRef, useState } from 're
 import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import type { EntryForm } from '../../hooks/useEntryForm';
+import { faultText } from '../../utils/errorText';
 import { SightContext, useRevealed } from '../Scroller';
 
 export interface FieldProps<Values extends FieldValues> {
@@ -15,13 +16,14 @@ export interface FieldProps<Values extends FieldValues> {
 export function useField<Value, Values extends FieldValues>(
   { form, name, label, hint }: FieldProps<Values>,
   blank: Value,
+  wordFault = faultText,
 ) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { shownFields } = form;
   useEffect(() => {
-    shownFields.add(name);
+    shownFields.set(name, wordFault);
     return () => void shownFields.delete(name);
-  }, [shownFields, name]);
+  }, [shownFields, name, wordFault]);
 
   const sight = useContext(SightContext);
   const box = useRef<TextInput>(null);
