@@ -60,3 +60,15 @@ test('the admin opens a program, and a guardian’s gift moves its progress', as
   await phone.setNetwork('offline');
   await expect.poll(() => phone.control('Lanjut ke pembayaran').isDisabled()).toBe(true);
 });
+
+test('a list that could not load keeps saying why while the next try hangs', async () => {
+  const school = await servedSchool();
+  const phone = await openPhone(school, { user: await school.addUser(), language: 'en' });
+  await phone.see('Donations');
+  await phone.setNetwork('offline');
+  await phone.tap('Donations');
+  await phone.see('No connection');
+  await phone.setNetwork('stalled');
+  await Promise.all([phone.page.waitForRequest(/donation/), phone.tap('Try again')]);
+  expect(await phone.text('No connection').count()).toBe(1);
+});

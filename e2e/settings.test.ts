@@ -40,3 +40,21 @@ test('a deletion request reaches the admin with its deadline, and completing it 
   await home.see('Nomor HP');
   expect((await admin.listUsers({ search: 'Siti' })).items).toEqual([]);
 });
+
+test('a PIN change whose reply was lost is not called wrong when it is sent again', async () => {
+  const { school, mother } = await servedFamily();
+  const phone = await openPhone(school, { user: mother, path: 'settings/pin' });
+  await phone.tap('Kirim kode');
+  await phone.fill({
+    'Kode SMS': '000000',
+    'PIN lama': '123456',
+    'PIN baru (6 angka)': '246810',
+    'Ulangi PIN': '246810',
+  });
+  await phone.loseNextReply(/pin\/change$/);
+  await phone.tap('Simpan');
+  await phone.see(/^Server tidak terjangkau/);
+  await phone.tap('Simpan');
+  await phone.see('Tersimpan');
+  expect(await mother.checkPin({ pin: '246810' })).toHaveProperty('pinToken');
+});

@@ -1,10 +1,11 @@
-/** Stands between a page and the API, which it can cut off or make fail. The app's own files always load. */
+/** Stands between a page and the API, which it can cut off, stall or make fail. The app's own files always load. */
 export async function switchableNetwork(context, state = 'online') {
   const sockets = new Set();
 
   await context.route(
     (url) => !url.pathname.startsWith('/app/'),
     (route) => {
+      if (state === 'stalled') return undefined;
       if (state === 'offline') return route.abort();
       return state === 'failing'
         ? route.fulfill({ status: 500, json: { code: 'server_error' } })

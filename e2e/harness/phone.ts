@@ -92,7 +92,7 @@ export async function openPhone(
     },
     select: (label, choice) => input(label).selectOption({ label: choice }),
     enterPin: (pin = '123456') => phone.tap(...pin),
-    /** `online`, `offline` (the API is unreachable) or `failing` (it answers 500). */
+    /** `online`, `offline` (the API is unreachable), `stalled` (it never answers) or `failing` (it answers 500). */
     async setNetwork(state) {
       await setNetwork(state);
       // A phone hears that its signal is back.

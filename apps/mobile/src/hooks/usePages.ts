@@ -2,6 +2,7 @@ import { describeCall, type EndpointName, type InputOf, type OutputOf, type Page
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { sendSigned } from '../services/credentials';
+import { useLoadError } from './useLoadError';
 import type { Resource } from './useResource';
 
 export type ListName = {
@@ -33,7 +34,7 @@ export function usePages<Name extends ListName>(
   const data = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   return {
     data,
-    error: query.error,
+    error: useLoadError(query),
     updatedAt: data && query.dataUpdatedAt,
     reload: query.refetch,
     loadMore: query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : undefined,

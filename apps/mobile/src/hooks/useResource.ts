@@ -1,6 +1,7 @@
 import type { EndpointName, InputOf, OutputOf } from '@pesantren/contract';
 import { useQuery } from '@tanstack/react-query';
 import { answerOf } from '../services/answers';
+import { useLoadError } from './useLoadError';
 
 /** Something that a screen loads. While a refresh fails, `data` still holds the last answer. */
 export interface Resource<T> {
@@ -16,13 +17,14 @@ export function useResource<Name extends EndpointName>(
   name: Name,
   input: InputOf<Name> | null,
 ): Resource<OutputOf<Name>> {
-  const { data, error, dataUpdatedAt, refetch } = useQuery({
+  const query = useQuery({
     ...answerOf(name, input ?? ({} as InputOf<Name>)),
     enabled: input !== null,
   });
+  const { data, dataUpdatedAt, refetch } = query;
   return {
     data: data as OutputOf<Name> | undefined,
-    error,
+    error: useLoadError(query),
     updatedAt: data ? dataUpdatedAt : undefined,
     reload: refetch,
   };

@@ -1,6 +1,6 @@
-import { field, shape } from '@pesantren/contract';
+import { field, type InputOf, shape } from '@pesantren/contract';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PinField, TextField } from '../../components/form/TextFields';
@@ -11,6 +11,7 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
+import { codeOf, leavesDoubt } from '../../services/callError';
 import { showToast } from '../../stores/overlays';
 import { phoneText } from '../../utils/recordText';
 
@@ -30,11 +31,26 @@ export function ChangePinScreen() {
     if (isCodeSent) showToast(t('auth.resent'));
     setCodeSent(true);
   });
+
+  const unansweredPin = useRef<string>(undefined);
+  async function changePin(change: InputOf<'changePin'>) {
+    try {
+      await api.changePin(change).catch((error: unknown) => {
+        if (codeOf(error) !== 'wrong_pin' || unansweredPin.current !== change.newPin) throw error;
+        // If the unanswered try went through, the old PIN is wrong because the new one holds.
+        return api.checkPin({ pin: change.newPin });
+      });
+    } catch (error) {
+      unansweredPin.current = leavesDoubt(error) ? change.newPin : undefined;
+      throw error;
+    }
+  }
+
   const form = useEntryForm({
     schema: pinChange,
     initial: { oldPin: '', newPin: '', repeated: '', code: '' },
     fieldOfError: { wrong_pin: 'oldPin', wrong_code: 'code' },
-    send: ({ repeated, ...change }) => api.changePin(change),
+    send: ({ repeated, ...change }) => changePin(change),
   });
   const codeButton = { isBusy: sendCode.isBusy, onPress: sendCode.run };
 
