@@ -42,7 +42,7 @@ test('acceptance check 11: with location denied, the city picker appears and the
   await phone.open('');
   await phone.see(/menit lagi · Makassar$/);
   await phone.tap('Islami', 'Arah kiblat');
-  await phone.see('292,5°', /^Sensor kompas tidak tersedia/);
+  await phone.see('292,5°', /^Makassar · dari utara/, /^Sensor kompas tidak tersedia/);
   await inspect(phone, 'qibla');
 });
 

@@ -9,10 +9,10 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
 import { type CompassReading, watchCompass } from '../../../services/compass';
-import { numberText } from '../../../utils/recordText';
+import { dotted, numberText } from '../../../utils/recordText';
 import { PlaceChooser } from './PlaceChooser';
 import { QiblaDial } from './QiblaDial';
-import { usePlace } from './usePrayerClock';
+import { placeText, usePlace } from './usePrayerClock';
 
 /** A phone's compass is no better than this. */
 const ALIGNED_DEGREES = 4;
@@ -35,7 +35,7 @@ function QiblaFinder() {
         <Stack gap="none">
           <Text variant="display" isCentred>{`${numberText(Number(bearing.toFixed(1)))}°`}</Text>
           <Text variant="caption" isCentred>
-            {t('islamic.qibla.fromNorth')}
+            {dotted(placeText(place), t('islamic.qibla.fromNorth'))}
           </Text>
         </Stack>
         {!reading && (
