@@ -92,6 +92,8 @@ test("a teacher's scores and activities reach the profile, and the journal and n
 
   await phone.tap('Kembali', 'Kegiatan santri', 'Catat kegiatan');
   await phone.fill({ 'Nama kegiatan': 'Pramuka' });
+  await phone.tap('Simpan');
+  await phone.see('Pilih sedikitnya satu santri.');
   await phone.tap('Seluruh VIII-A', 'Bilal Akbar');
   await phone.screenshot('staff-activity-form');
   await phone.tap('Simpan', 'Hari ini · 3 santri');

@@ -1,4 +1,4 @@
-import type { Group, InputOf, Student } from '@pesantren/contract';
+import type { FieldFault, Group, InputOf, Student } from '@pesantren/contract';
 import { useState } from 'react';
 import { Rows } from '../../components/Card';
 import { Labelled } from '../../components/form/Labelled';
@@ -9,9 +9,13 @@ import { Loaded } from '../../components/Loaded';
 import type { EntryForm } from '../../hooks/useEntryForm';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
+import { faultText } from '../../utils/errorText';
 import { distinctName } from '../../utils/recordText';
 
 type NewActivity = InputOf<'addActivity'>;
+
+const wordFault = (fault: FieldFault) =>
+  fault.code === 'too_few' ? t('staff.activity.noneChosen') : faultText(fault);
 
 /** The whole group, or some of its students. */
 export function ParticipantsField({ form, group }: { form: EntryForm<NewActivity>; group: Group }) {
@@ -20,18 +24,22 @@ export function ParticipantsField({ form, group }: { form: EntryForm<NewActivity
     value: chosen,
     onChange,
     frame,
-  } = useField<string[], NewActivity>({ form, name: 'studentIds', label }, []);
+    box: { onFocus, onBlur },
+  } = useField<string[], NewActivity>({ form, name: 'studentIds', label }, [], wordFault);
   const members = useResource('listParticipants', group);
   const [typed, setTyped] = useState('');
   const matches = ({ name, studentNo }: Student) =>
     `${name} ${studentNo}`.toLowerCase().includes(typed.trim().toLowerCase());
   return (
     <>
-      <Labelled
-        {...frame}
-        error={frame.error && !chosen.length ? t('staff.activity.noneChosen') : frame.error}
-      >
-        <SearchBox label={t('common.findStudent')} value={typed} onChangeText={setTyped} />
+      <Labelled {...frame}>
+        <SearchBox
+          label={t('common.findStudent')}
+          value={typed}
+          onChangeText={setTyped}
+          onFocus={onFocus}
+          onBlur={onBlur}
+        />
       </Labelled>
       <Loaded resource={members}>
         {({ items }) => (
