@@ -2,6 +2,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import { readdirSync } from 'node:fs';
 import typescript from 'typescript-eslint';
+import { featureImports } from './scripts/feature-imports-rule.mjs';
 
 const app = 'apps/mobile/src';
 const server = 'apps/server/src';
@@ -54,9 +55,16 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   mayNotImport('packages', ['apps']),
-  mayNotImport(`${server}/platform`, ['access', 'features', 'demo', 'cli']),
+  mayNotImport(`${server}/platform`, ['tools', 'access', 'features', 'demo', 'cli']),
+  mayNotImport(`${server}/tools`, ['access', 'features', 'demo', 'cli']),
   mayNotImport(`${server}/access`, ['features', 'demo', 'cli']),
   mayNotImport(`${server}/features`, ['demo', 'cli']),
+  {
+    files: [`${server}/features/*/**`],
+    ignores: tests,
+    plugins: { layout: { rules: { 'feature-imports': featureImports } } },
+    rules: { 'layout/feature-imports': 'error' },
+  },
   mayNotImport(`${app}/{services,stores,utils,theme,locales,config}`, [
     'hooks',
     'components',

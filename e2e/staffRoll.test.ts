@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, later } from '@pesantren/contract';
+import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { TEST_NOW } from '../apps/server/test';
 import { servedClassroom } from './harness/classroom';
@@ -112,7 +112,7 @@ test("next morning's entries survive a restart, an expired token and a kill whil
   await phone.page.clock.setSystemTime(Date.now() + DAY_MS);
   school.clock.advance(DAY_MS + HOUR_MS);
   await school.db
-    .updateTable('sessions')
+    .updateTable('signIns')
     .set({ accessExpiresAt: TEST_NOW })
     .where('userId', '=', teacher.id)
     .execute();

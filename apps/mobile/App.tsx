@@ -7,14 +7,14 @@ import { Overlays } from './src/components/Overlays';
 import { WindowInsetsContext } from './src/hooks/windowInsets';
 import { SignedIn } from './src/navigation/SignedIn';
 import { SignInNavigator } from './src/navigation/SignInNavigator';
-import { resumeSession } from './src/services/account';
-import { queryClient } from './src/services/answers';
-import { useSession } from './src/stores/session';
+import { resumeSignIn } from './src/services/account';
+import { queryClient } from './src/services/queryCache';
+import { useSignIn } from './src/stores/signIn';
 import { colors, sizes } from './src/theme';
 
 function Stages() {
-  const stage = useSession((session) => session.stage);
-  useEffect(() => void resumeSession(), []);
+  const stage = useSignIn((signIn) => signIn.stage);
+  useEffect(() => void resumeSignIn(), []);
   return (
     <WindowInsetsContext value={useSafeAreaInsets()}>
       <GestureHandlerRootView style={styles.page}>

@@ -67,11 +67,11 @@ export async function openPhone(
 
   /** The control with this name, or else this text. A sheet's controls come before the screen's. */
   const control = (name) => {
-    const scope = page.locator('body:not(:has([aria-modal])), [aria-modal]').last();
+    const context = page.locator('body:not(:has([aria-modal])), [aria-modal]').last();
     return shown(
       TAPPABLE.reduce(
-        (any, role) => any.or(scope.getByRole(role, { name, exact: true })),
-        scope.locator(TAPPABLE.map((role) => `[role=${role}]`).join()).getByText(name, { exact: true }),
+        (any, role) => any.or(context.getByRole(role, { name, exact: true })),
+        context.locator(TAPPABLE.map((role) => `[role=${role}]`).join()).getByText(name, { exact: true }),
       ),
     ).first();
   };

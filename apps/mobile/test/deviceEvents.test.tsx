@@ -11,8 +11,8 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native';
 import { App } from '../App';
 import { completeSignIn } from '../src/services/account';
-import { queryClient } from '../src/services/answers';
 import { api } from '../src/services/api';
+import { queryClient } from '../src/services/queryCache';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 

@@ -1,5 +1,5 @@
 import { configure, fireEvent, screen } from '@testing-library/react-native';
-import { queryClient } from '../src/services/answers';
+import { queryClient } from '../src/services/queryCache';
 
 configure({ asyncUtilTimeout: 30_000 });
 afterAll(() => queryClient.clear());

@@ -4,7 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { authenticate } from './access/caller';
 import { mountEndpoints } from './access/mount';
 import { handlers } from './features';
-import { stopPublishing } from './features/publishing/publisher';
+import { stopPublishing } from './features/profile/reports/publisher';
 import { Refusal } from './platform/errors';
 import { drainOnClose } from './platform/http/drain';
 import { replyToErrors, replyWithRefusal } from './platform/http/errorReplies';
@@ -50,7 +50,7 @@ export async function buildApp(
     async (accessToken) => {
       const { caller } = await authenticate(services, accessToken);
       if (!caller.unlocked) throw new Refusal('pin_required');
-      return { userId: caller.id, sessionId: caller.sessionId };
+      return { userId: caller.id, signInId: caller.signInId };
     },
     services.location,
   );

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { paymentPurposes } from './features';
 import { localGateway } from './features/money/gateway/localGateway';
 import { migrations } from './migrations';
 import { systemClock } from './platform/clock';
@@ -28,6 +29,7 @@ export async function assembleServices(
     realtime: new Realtime(),
     log: pino(process.stderr),
     paymentGateway: localGateway(parts.secrets),
+    paymentPurposes,
     ...parts,
   };
 }

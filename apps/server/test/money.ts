@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 import { outcomesOf, testSchool } from '.';
 import { authenticate } from '../src/access/caller';
-import { issuePinToken } from '../src/features/auth/pins';
 import { applyGatewayEvent } from '../src/features/money/gateway/gateway';
 import { ledgerFaults } from '../src/features/money/verify';
+import { issuePinToken } from '../src/features/users/auth/pins';
 
 export const moneyOptions = (pinToken, key = randomUUID()) => ({
   headers: { [moneyHeaders.pinToken]: pinToken, [moneyHeaders.idempotencyKey]: key },
@@ -13,9 +13,9 @@ export const moneyOptions = (pinToken, key = randomUUID()) => ({
 
 /** The same user, whose money calls carry a fresh PIN token and key unless given `await user.pinned(key)`. */
 export async function withPinEntered(school, user) {
-  const { sessionId } = (await authenticate(school.services, user.accessToken)).caller;
+  const { signInId } = (await authenticate(school.services, user.accessToken)).caller;
   const pinned = async (key) =>
-    moneyOptions(await issuePinToken({ db: school.db, now: school.clock.now() }, sessionId), key);
+    moneyOptions(await issuePinToken({ db: school.db, now: school.clock.now() }, signInId), key);
   const calls = Object.keys(endpoints)
     .filter((name) => endpoints[name].money)
     .map((name) => [name, async (input, options) => user[name](input, options ?? (await pinned()))]);

@@ -5,16 +5,16 @@ import { assembleServices } from '../src/assemble';
 import { createDemoSchool } from '../src/demo';
 import { DEMO_CODE, DEMO_PIN } from '../src/demo/people';
 import { jobs } from '../src/features';
-import { fixedCodeSender } from '../src/features/auth/otpSender';
-import { hashPin } from '../src/features/auth/pins';
-import { startSession } from '../src/features/auth/sessions';
-import { newUser } from '../src/features/auth/users';
 import { addGuardian } from '../src/features/links/guardians';
 import { createSchool } from '../src/features/school/createSchool';
 import { newStudent } from '../src/features/students/queries';
+import { newUser } from '../src/features/users/accounts';
+import { fixedCodeSender } from '../src/features/users/auth/otpSender';
+import { hashPin } from '../src/features/users/auth/pins';
+import { startSignIn } from '../src/features/users/auth/signIns';
 import { hashToken } from '../src/platform/ids';
 import { secretsFrom } from '../src/platform/secrets';
-import { transact } from '../src/platform/work';
+import { transact } from '../src/platform/transaction';
 import { inProcessClient } from './clients';
 import { testClock } from './clock';
 import { migratedDatabase } from './database';
@@ -53,10 +53,10 @@ export async function startSchool({ demo, now, settings, webRoot, location, isSt
 
   /** The API as this user, on an unlocked sign-in that lasts however far the clock moves. */
   async function signIn(id) {
-    const tokens = await write((work) => startSession(work, id));
+    const tokens = await write((tx) => startSignIn(tx, id));
     const forever = { unlocked: 1, accessExpiresAt: '2999-01-01T00:00:00.000Z' };
     await db
-      .updateTable('sessions')
+      .updateTable('signIns')
       .set(forever)
       .where('accessHash', '=', hashToken(tokens.accessToken))
       .execute();
@@ -112,7 +112,7 @@ export async function startSchool({ demo, now, settings, webRoot, location, isSt
       await db.insertInto('users').values(user).execute();
       for (const name of teaches)
         await db.insertInto('assignments').values({ userId: user.id, kind: 'class', name }).execute();
-      for (const child of children) await write((work) => addGuardian(work, child, user.id, 'mother'));
+      for (const child of children) await write((tx) => addGuardian(tx, child, user.id, 'mother'));
       return signIn(user.id);
     },
 

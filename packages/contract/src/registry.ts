@@ -1,30 +1,34 @@
-import { activityEndpoints } from './areas/activities';
-import { adminEndpoints, adminErrors } from './areas/admin';
 import { admissionEndpoints, admissionErrors } from './areas/admission';
-import { attendanceEndpoints } from './areas/attendance';
-import { authEndpoints, authErrors } from './areas/auth';
-import { deletionEndpoints } from './areas/deletion';
 import { donationEndpoints, donationErrors } from './areas/donations';
-import { gradeEndpoints } from './areas/grades';
-import { healthEndpoints } from './areas/health';
-import { identityEndpoints, identityErrors } from './areas/identity';
-import { importEndpoints, importErrors } from './areas/imports';
 import { islamicEndpoints, islamicErrors } from './areas/islamic';
-import { linkDeskEndpoints, linkDeskErrors } from './areas/linkDesk';
-import { linkEndpoints, linkErrors } from './areas/links';
-import { meEndpoints } from './areas/me';
+import { linkDeskEndpoints, linkDeskErrors } from './areas/links/desk';
+import { linkEndpoints, linkErrors } from './areas/links/linking';
+import { journalEndpoints } from './areas/logbooks/journals';
+import { loanEndpoints } from './areas/logbooks/loans';
+import { mentoringEndpoints } from './areas/logbooks/mentoring';
 import { moneyEndpoints, moneyErrors } from './areas/money';
 import { newsEndpoints } from './areas/news';
 import { noticeEndpoints } from './areas/notices';
-import { permitEndpoints, permitErrors } from './areas/permits';
-import { profileEndpoints } from './areas/profile';
-import { recitationEndpoints } from './areas/recitations';
-import { reportCardEndpoints, reportCardErrors } from './areas/reportCards';
-import { reportEndpoints } from './areas/reports';
-import { schoolEndpoints } from './areas/school';
-import { staffEndpoints } from './areas/staff';
-import { gateErrors } from './areas/staff/gate';
-import { studentEndpoints, studentErrors } from './areas/students';
+import { gradeEndpoints } from './areas/profile/academic';
+import { activityEndpoints } from './areas/profile/activities';
+import { attendanceEndpoints } from './areas/profile/attendance';
+import { gateEndpoints, gateErrors } from './areas/profile/gate';
+import { healthEndpoints } from './areas/profile/health';
+import { permitEndpoints, permitErrors } from './areas/profile/permits';
+import { recitationEndpoints } from './areas/profile/recitation';
+import { reportCardEndpoints, reportCardErrors } from './areas/profile/reportCards';
+import { reportEndpoints } from './areas/profile/reports';
+import { profileEndpoints } from './areas/profile/summary';
+import { oversightEndpoints } from './areas/school/oversight';
+import { schoolEndpoints } from './areas/school/settings';
+import { studentEndpoints, studentErrors } from './areas/students/directory';
+import { importEndpoints, importErrors } from './areas/students/imports';
+import { rosterEditingEndpoints, rosterErrors } from './areas/students/roster';
+import { deletionEndpoints, deletionErrors } from './areas/users/deletion';
+import { identityEndpoints, identityErrors } from './areas/users/identity';
+import { userEndpoints, userErrors } from './areas/users/manage';
+import { meEndpoints } from './areas/users/me';
+import { authEndpoints, authErrors } from './areas/users/signIn';
 import { coreErrors } from './core/errors';
 import type { FieldFaults } from './core/faults';
 import type { Infer } from './core/schema';
@@ -47,8 +51,13 @@ export const endpoints = {
   ...importEndpoints,
   ...linkDeskEndpoints,
   ...reportCardEndpoints,
-  ...staffEndpoints,
-  ...adminEndpoints,
+  ...gateEndpoints,
+  ...journalEndpoints,
+  ...mentoringEndpoints,
+  ...loanEndpoints,
+  ...rosterEditingEndpoints,
+  ...userEndpoints,
+  ...oversightEndpoints,
   ...newsEndpoints,
   ...deletionEndpoints,
   ...moneyEndpoints,
@@ -68,7 +77,9 @@ export const errors = {
   ...linkDeskErrors,
   ...reportCardErrors,
   ...gateErrors,
-  ...adminErrors,
+  ...rosterErrors,
+  ...userErrors,
+  ...deletionErrors,
   ...moneyErrors,
   ...identityErrors,
   ...admissionErrors,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales/translate';
 import { useConnection } from '../stores/connection';
 import { colors, sizes, space } from '../theme';
-import { dotted } from '../utils/recordText';
+import { joinWithDots } from '../utils/recordText';
 import { updatedText } from '../utils/timeText';
 import { Button } from './Button';
 import { Inline, Stack } from './Layout';
@@ -30,7 +30,7 @@ export function ConnectionBar({ updatedAt }: { updatedAt?: number }) {
         <Icon size={18} color={colors.white} />
         <Stack fills>
           <Text variant="label" color="white">
-            {dotted(!isOnline && t('common.offline'), detail)}
+            {joinWithDots(!isOnline && t('common.offline'), detail)}
           </Text>
         </Stack>
         {unsent?.count ? (

@@ -8,7 +8,7 @@ import { colors, radii, sizes, space } from '../theme';
 import { errorText } from '../utils/errorText';
 import { Callout } from './Callout';
 import { Inline, Stack } from './Layout';
-import { useRevealed } from './Scroller';
+import { useScrollIntoView } from './Scroller';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -21,7 +21,7 @@ export function PinPad({ onEntered }: { onEntered: (pin: string) => Promise<unkn
   const { run, isBusy, error } = useAction(onEntered, { showsError: true });
   const keyStyle = [styles.key, useWindowDimensions().height < SHORT_WINDOW && styles.lowKey];
   // A failure's message can push the last keys out of sight.
-  const pad = useRevealed(!isBusy);
+  const pad = useScrollIntoView(!isBusy);
 
   async function press(digit: string) {
     void Haptics.selectionAsync();

@@ -2,22 +2,22 @@ import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { space } from '../theme';
 
-interface Sight {
+interface Viewport {
   /** Scrolls just far enough to show the view. */
   reveal: (view: View | null) => void;
   /** Reveals the view again whenever the room changes, as when the keyboard opens. */
   keep: (view: View | null) => void;
 }
 
-export const SightContext = createContext<Sight | undefined>(undefined);
+export const ViewportContext = createContext<Viewport | undefined>(undefined);
 
 /** A ref for a view that is scrolled into sight at each new `occasion`, unless that is falsy. */
-export function useRevealed(occasion: unknown) {
-  const sight = useContext(SightContext);
+export function useScrollIntoView(occasion: unknown) {
+  const viewport = useContext(ViewportContext);
   const view = useRef<View>(null);
   useEffect(() => {
-    if (occasion) sight?.reveal(view.current);
-  }, [occasion, sight]);
+    if (occasion) viewport?.reveal(view.current);
+  }, [occasion, viewport]);
   return view;
 }
 
@@ -28,7 +28,7 @@ export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {
   const shown = useRef({ top: 0, height: 0 });
   const kept = useRef<View>(null);
 
-  const sight = useMemo<Sight>(
+  const viewport = useMemo<Viewport>(
     () => ({
       reveal(view) {
         if (!content.current) return;
@@ -54,12 +54,12 @@ export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {
       }}
       onLayout={({ nativeEvent }) => {
         shown.current.height = nativeEvent.layout.height;
-        sight.reveal(kept.current);
+        viewport.reveal(kept.current);
       }}
       {...rest}
     >
       <View ref={content} collapsable={false}>
-        <SightContext value={sight}>{children}</SightContext>
+        <ViewportContext value={viewport}>{children}</ViewportContext>
       </View>
     </ScrollView>
   );

@@ -1,15 +1,15 @@
 import CheckIcon from 'lucide-react-native/icons/check';
 import ChevronsUpDownIcon from 'lucide-react-native/icons/chevrons-up-down';
 import { useState } from 'react';
+import { useMe } from '../hooks/useMe';
+import { t } from '../locales/translate';
+import { colors } from '../theme';
+import { joinWithDots } from '../utils/recordText';
 import { Monogram } from './Badges';
 import { Rows } from './Card';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
-import { useMe } from '../hooks/useMe';
-import { t } from '../locales/translate';
-import { colors } from '../theme';
-import { dotted } from '../utils/recordText';
 
 export function SiblingSwitch({
   currentId,
@@ -37,7 +37,7 @@ export function SiblingSwitch({
                 key={student.id}
                 leading={<Monogram name={student.name} />}
                 title={student.name}
-                caption={dotted(student.studentNo, student.class)}
+                caption={joinWithDots(student.studentNo, student.class)}
                 trailing={student.id === currentId && <CheckIcon size={20} color={colors.accentInk} />}
                 onPress={() => {
                   setOpen(false);

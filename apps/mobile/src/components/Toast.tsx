@@ -25,7 +25,7 @@ export function Toast({ toast }: { toast: ToastMessage }) {
   useEffect(() => {
     const timer = setTimeout(
       dismiss,
-      toast.isFailure || toast.isFirm || toast.onPress ? 2 * TOAST_MS : TOAST_MS,
+      toast.isFailure || toast.isSticky || toast.onPress ? 2 * TOAST_MS : TOAST_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { untilShown } from '../services/answers';
+import { untilShown } from '../services/queryCache';
 import { showToast } from '../stores/overlays';
 import { errorText } from '../utils/errorText';
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { SearchBox } from '../components/inputs/TextBox';
 import type { PlaceholderProps } from '../components/Placeholder';
-import { useSettled } from './useSettled';
 import { t } from '../locales/translate';
+import { useDebounced } from './useDebounced';
 
 /** The box above a list, the settled text to search for, and the list's empty state for either case. */
 export function useListSearch(whenEmpty: PlaceholderProps, label = t('common.findStudent')) {
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim()) || undefined;
+  const search = useDebounced(typed.trim()) || undefined;
   const noMatch: PlaceholderProps = {
     icon: whenEmpty.icon,
     tone: 'neutral',

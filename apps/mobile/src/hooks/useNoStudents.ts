@@ -10,9 +10,9 @@ export function useNoStudents(): PlaceholderProps {
   if (!openImport) return { icon: UsersIcon, title: t('staff.noGroups'), text: t('staff.noGroupsHint') };
   return {
     icon: UsersIcon,
-    title: t('admin.roster.empty'),
-    text: t('admin.roster.emptyText'),
-    action: { label: t('office.roster.title'), onPress: openImport },
+    title: t('students.roster.empty'),
+    text: t('students.roster.emptyText'),
+    action: { label: t('imports.roster.title'), onPress: openImport },
   };
 }
 
@@ -20,6 +20,6 @@ export function useNoStudents(): PlaceholderProps {
 export function useNoGroups(): PlaceholderProps {
   const noStudents = useNoStudents();
   return useIsAdmin()
-    ? { ...noStudents, title: t('admin.noClasses'), text: t('admin.users.noGroups') }
+    ? { ...noStudents, title: t('students.noClasses'), text: t('users.noGroups') }
     : noStudents;
 }

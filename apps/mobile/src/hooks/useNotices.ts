@@ -6,7 +6,7 @@ import { t } from '../locales/translate';
 import { notifier } from '../services/notifier';
 import { showToast } from '../stores/overlays';
 import { usePreferences } from '../stores/preferences';
-import { dotted } from '../utils/recordText';
+import { joinWithDots } from '../utils/recordText';
 
 export const noticeTitle = ({ kind }: Notice): string => t(`home.notice.${kind}`);
 
@@ -26,7 +26,7 @@ export function useNoticeBanners(): void {
     void notifier.register();
     return notifier.onMessage((notice) => {
       if (usePreferences.getState().showsNotices)
-        showToast(dotted(notice.studentName, noticeTitle(notice), notice.subject), {
+        showToast(joinWithDots(notice.studentName, noticeTitle(notice), notice.subject), {
           onPress: () => open(notice),
         });
     });

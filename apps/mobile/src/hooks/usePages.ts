@@ -1,7 +1,7 @@
 import { describeCall, type EndpointName, type InputOf, type OutputOf, type Page } from '@pesantren/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { sendSigned } from '../services/credentials';
+import { sendAuthenticated } from '../services/credentials';
 import { useLoadError } from './useLoadError';
 import type { Resource } from './useResource';
 
@@ -27,7 +27,7 @@ export function usePages<Name extends ListName>(
     initialPageParam: {},
     async queryFn({ pageParam, signal }) {
       const call = describeCall(name, { ...(input as object), ...pageParam });
-      return (await sendSigned({ ...call, signal })).data as Page<ItemOf<Name>>;
+      return (await sendAuthenticated({ ...call, signal })).data as Page<ItemOf<Name>>;
     },
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : undefined),
   });

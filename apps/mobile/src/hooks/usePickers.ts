@@ -17,7 +17,7 @@ export function useTermPicker(initial?: string) {
   for (let value = current; choices.length < TERMS_OFFERED; value = previousTerm(value))
     choices.push({ value, label: termText(value) });
   const term = choices.some(({ value }) => value === chosen) ? chosen : current;
-  return { term, termPicker: { label: t('office.term'), choices, value: term, onChange } };
+  return { term, termPicker: { label: t('common.term'), choices, value: term, onChange } };
 }
 
 /** The chosen class, or none for all of the user's classes, and the props for the `Select` that changes it. */
@@ -25,11 +25,11 @@ export function useClassPicker() {
   const [value, onChange] = useState('');
   const groups = useResource('listGroups', groupsToRecord(useMe())).data?.items ?? [];
   const choices = [
-    { value: '', label: t('office.allClasses') },
+    { value: '', label: t('common.allClasses') },
     ...groups.flatMap(({ kind, name }) => (kind === 'class' ? { value: name, label: name } : [])),
   ];
   return {
     inClass: value || undefined,
-    classPicker: { label: t('admin.roster.class'), choices, value, onChange },
+    classPicker: { label: t('students.roster.class'), choices, value, onChange },
   };
 }

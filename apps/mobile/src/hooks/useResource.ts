@@ -1,6 +1,6 @@
 import type { EndpointName, InputOf, OutputOf } from '@pesantren/contract';
 import { useQuery } from '@tanstack/react-query';
-import { answerOf } from '../services/answers';
+import { queryFor } from '../services/queryCache';
 import { useLoadError } from './useLoadError';
 
 /** Something that a screen loads. While a refresh fails, `data` still holds the last answer. */
@@ -18,7 +18,7 @@ export function useResource<Name extends EndpointName>(
   input: InputOf<Name> | null,
 ): Resource<OutputOf<Name>> {
   const query = useQuery({
-    ...answerOf(name, input ?? ({} as InputOf<Name>)),
+    ...queryFor(name, input ?? ({} as InputOf<Name>)),
     enabled: input !== null,
   });
   const { data, dataUpdatedAt, refetch } = query;

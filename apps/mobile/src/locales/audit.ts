@@ -1,5 +1,6 @@
-import { admin } from './admin';
 import { records } from './records';
+import { school } from './school';
+import { students } from './students';
 import type { Wording } from './wording';
 
 /** The server logs an action as `subject.verb`. */
@@ -152,5 +153,10 @@ export const audit = {
     closed: ['ditutup', 'closed'],
   },
   /** What was changed about a student or the school. */
-  field: { ...admin.school, ...admin.roster, timeZone: admin.school.zone, currentTerm: admin.school.term },
+  field: {
+    ...school.settings,
+    ...students.roster,
+    timeZone: school.settings.zone,
+    currentTerm: school.settings.term,
+  },
 } satisfies Wording;

@@ -52,3 +52,25 @@ export const auth = {
     '{{count}} entries have not been sent and will be lost.',
   ],
 } satisfies Wording;
+
+export const authErrorTexts = {
+  wrong_code: ['Kode salah atau sudah kedaluwarsa.', 'The code is wrong or has expired.'],
+  pin_required: ['Masukkan PIN Anda dahulu.', 'Enter your PIN first.'],
+  pin_token_invalid: ['Masukkan PIN Anda sekali lagi.', 'Enter your PIN once more.'],
+  pin_already_set: ['Akun ini sudah memiliki PIN.', 'This account already has a PIN.'],
+  pin_not_set: ['Akun ini belum memiliki PIN.', 'This account has no PIN yet.'],
+  wrong_pin: ['PIN salah. Sisa {{attemptsLeft}} percobaan.', 'Wrong PIN. Attempts left: {{attemptsLeft}}.'],
+  pin_locked: [
+    'PIN terkunci selama 30 menit karena lima kali salah. Terbuka lagi: {{lockedUntil}}.',
+    'The PIN is locked for 30 minutes after five wrong entries. It unlocks: {{lockedUntil}}.',
+  ],
+  pin_reset_needed: [
+    'Terlalu banyak PIN salah. Minta kantor pesantren mengatur ulang PIN Anda.',
+    'Too many wrong PINs. Ask the school office to reset your PIN.',
+  ],
+  too_many_codes: [
+    'Terlalu sering meminta kode. Coba lagi: {{retryAt}}.',
+    'Too many codes were requested. Try again: {{retryAt}}.',
+  ],
+  code_not_sent: ['SMS gagal dikirim. Coba lagi.', 'The text message could not be sent. Try again.'],
+} satisfies Wording;

@@ -66,4 +66,8 @@ export const common = {
   shortWeekdays: ['Sen Sel Rab Kam Jum Sab Ahd', 'Mon Tue Wed Thu Fri Sat Sun'],
   previousMonth: ['Bulan sebelumnya', 'Previous month'],
   nextMonth: ['Bulan berikutnya', 'Next month'],
+  otherFilter: ['Coba filter lain.', 'Try another filter.'],
+  term: ['Semester', 'Term'],
+  allClasses: ['Semua kelas', 'All classes'],
+  download: ['Unduh Excel', 'Export to Excel'],
 } satisfies Wording;

@@ -44,52 +44,6 @@ export const coreErrorTexts = {
     'Server sedang tidak siap. Coba lagi sebentar lagi.',
     'The server is not ready. Try again shortly.',
   ],
-  wrong_code: ['Kode salah atau sudah kedaluwarsa.', 'The code is wrong or has expired.'],
-  pin_required: ['Masukkan PIN Anda dahulu.', 'Enter your PIN first.'],
-  pin_token_invalid: ['Masukkan PIN Anda sekali lagi.', 'Enter your PIN once more.'],
-  pin_already_set: ['Akun ini sudah memiliki PIN.', 'This account already has a PIN.'],
-  pin_not_set: ['Akun ini belum memiliki PIN.', 'This account has no PIN yet.'],
-  wrong_pin: ['PIN salah. Sisa {{attemptsLeft}} percobaan.', 'Wrong PIN. Attempts left: {{attemptsLeft}}.'],
-  pin_locked: [
-    'PIN terkunci selama 30 menit karena lima kali salah. Terbuka lagi: {{lockedUntil}}.',
-    'The PIN is locked for 30 minutes after five wrong entries. It unlocks: {{lockedUntil}}.',
-  ],
-  pin_reset_needed: [
-    'Terlalu banyak PIN salah. Minta kantor pesantren mengatur ulang PIN Anda.',
-    'Too many wrong PINs. Ask the school office to reset your PIN.',
-  ],
-  too_many_codes: [
-    'Terlalu sering meminta kode. Coba lagi: {{retryAt}}.',
-    'Too many codes were requested. Try again: {{retryAt}}.',
-  ],
-  code_not_sent: ['SMS gagal dikirim. Coba lagi.', 'The text message could not be sent. Try again.'],
-  link_blocked: [
-    'Penghubungan diblokir selama 24 jam karena terlalu sering salah. Terbuka lagi: {{blockedUntil}}. Kantor pesantren dapat membukanya lebih awal.',
-    'Linking is blocked for 24 hours after too many wrong attempts. It reopens: {{blockedUntil}}. The school office can lift the block sooner.',
-  ],
-  too_many_guardians: [
-    'Santri ini sudah terhubung dengan empat wali.',
-    'This student already has four guardians.',
-  ],
-  own_student_account: [
-    'Akun santri tidak dapat menjadi wali bagi dirinya.',
-    'A student cannot be their own guardian.',
-  ],
-  wrong_link_code: [
-    'Nomor atau kode salah, atau kode kedaluwarsa. Sisa {{attemptsLeft}} percobaan.',
-    'The number or code is wrong, or the code has expired. Attempts left: {{attemptsLeft}}.',
-  ],
-  permit_overlaps: [
-    'Sudah ada izin pada waktu itu: {{from}} sampai {{to}}.',
-    'There is already a permit at that time: {{from}} to {{to}}.',
-  ],
-  permit_not_approved: [
-    'Santri hanya boleh keluar dengan izin yang sudah disetujui.',
-    'A student can leave only on an approved permit.',
-  ],
-  permit_not_current: ['Izin ini tidak berlaku pada saat ini.', 'This permit is not valid at this time.'],
-  already_out: ['Santri masih di luar dengan izin lain.', 'The student is still out on another permit.'],
-  student_not_enrolled: ['Santri ini sudah tidak belajar di pesantren.', 'This student has left the school.'],
 } satisfies Wording;
 
 export const fault = {

@@ -1,31 +1,38 @@
 import type { ErrorCode } from '@pesantren/contract';
-import { admin, adminErrorTexts } from './admin';
 import { admission, admissionErrorTexts } from './admission';
 import { audit } from './audit';
-import { news } from './news';
-import { settings } from './settings';
-import { auth } from './auth';
+import { auth, authErrorTexts } from './auth';
 import { common } from './common';
+import { donations } from './donations';
 import { coreErrorTexts, fault } from './errors';
 import { finance } from './finance';
-import { donations } from './donations';
-import { identity, photo } from './identity';
-import { selection } from './selection';
 import { home } from './home';
+import { identity, photo } from './identity';
+import { importErrorTexts, imports } from './imports';
 import { islamic, islamicErrorTexts } from './islamic';
-import { linking } from './linking';
+import { linkErrorTexts, linking } from './linking';
 import { money, moneyErrorTexts } from './money';
-import { office, officeErrorTexts } from './office';
+import { news } from './news';
 import { profile } from './profile';
 import { records } from './records';
+import { reportErrorTexts, reports } from './reports';
+import { school } from './school';
+import { selection } from './selection';
+import { settings } from './settings';
 import { staff, staffErrorTexts } from './staff';
+import { studentErrorTexts, students } from './students';
+import { userErrorTexts, users } from './users';
 import type { Phrase } from './wording';
 
 const error = {
   ...coreErrorTexts,
-  ...officeErrorTexts,
+  ...authErrorTexts,
+  ...linkErrorTexts,
+  ...importErrorTexts,
+  ...reportErrorTexts,
   ...staffErrorTexts,
-  ...adminErrorTexts,
+  ...studentErrorTexts,
+  ...userErrorTexts,
   ...moneyErrorTexts,
   ...admissionErrorTexts,
   ...islamicErrorTexts,
@@ -40,9 +47,12 @@ export const wording = {
   home,
   linking,
   profile,
-  office,
+  imports,
+  reports,
   staff,
-  admin,
+  students,
+  users,
+  school,
   audit,
   news,
   settings,

@@ -26,4 +26,85 @@ export const linking = {
   ],
   submit: ['Hubungkan', 'Link'],
   linked: ['{{name}} sudah terhubung', '{{name}} is now linked'],
+  desk: {
+    title: ['Kode dan wali', 'Codes and guardians'],
+    view: {
+      classes: ['Per kelas', 'By class'],
+      unlinked: ['Tanpa wali', 'No guardian'],
+      everyone: ['Semua', 'All'],
+    },
+    slipsHint: [
+      'Tiap keluarga mendapat satu lembar berisi kode QR. Kode berlaku {{days}} hari, dan mencetak ulang tidak mengubahnya.',
+      'Each family gets a slip with a QR code. A code lasts {{days}} days, and printing again does not change it.',
+    ],
+    onlyUnlinked: ['Cetak hanya untuk santri tanpa wali', 'Print only for students without a guardian'],
+    noClass: ['Tanpa kelas', 'No class'],
+    progress: [
+      '{{linked}} dari {{students}} santri punya wali',
+      '{{linked}} of {{students}} with a guardian',
+    ],
+    printFor: ['Cetak lembar kode {{name}}', 'Print slips for {{name}}'],
+    printAll: ['Cetak semua kelas', 'Print all classes'],
+    printSlips: ['Cetak lembar kode', 'Print code slips'],
+    printSlip: ['Cetak lembar kode', 'Print the slip'],
+    slips: ['Lembar kode', 'Code slips'],
+    noneUnlinked: ['Tidak ada santri tanpa wali', 'No student is without a guardian'],
+    guardianCount: ['{{count}} wali', '{{count}} guardian', '{{count}} guardians'],
+    validUntil: ['Berlaku sampai {{when}}', 'Valid until {{when}}'],
+    noCode: ['Belum ada kode yang berlaku.', 'There is no valid code.'],
+    issue: ['Buat kode', 'Issue a code'],
+    reissue: ['Ganti kode', 'Replace the code'],
+    reissueQuestion: ['Ganti kode ini?', 'Replace this code?'],
+    reissueEffect: [
+      'Lembar yang sudah dicetak tidak berlaku lagi. Wali yang sudah terhubung tetap terhubung.',
+      'Slips that were printed stop working. Guardians who are linked stay linked.',
+    ],
+    issued: ['Kode baru sudah dibuat', 'A new code was issued'],
+    guardians: ['Wali yang terhubung', 'Linked guardians'],
+    noGuardian: [
+      'Belum ada wali. Berikan lembar kode kepada keluarganya.',
+      'No guardian yet. Give the family the code slip.',
+    ],
+    linkedAt: ['Terhubung {{when}}', 'Linked {{when}}'],
+    unlink: ['Putuskan', 'Unlink'],
+    unlinkQuestion: ['Putuskan {{name}}?', 'Unlink {{name}}?'],
+    unlinkEffect: [
+      'Aksesnya ke data {{student}} langsung berakhir, dan kodenya diganti.',
+      'Their access to {{student}} ends at once, and the code is replaced.',
+    ],
+    unlinked: ['Wali sudah diputuskan', 'The guardian was unlinked'],
+    blocked: ['Penghubungan diblokir', 'Linking is blocked'],
+    blockedText: [
+      'Kode salah lima kali. Blokir berakhir {{when}}.',
+      'Five wrong codes were entered. The block ends {{when}}.',
+    ],
+    lift: ['Buka blokir', 'Lift the block'],
+    lifted: ['Blokir sudah dibuka', 'The block was lifted'],
+    unblockAccount: ['Buka blokir akun', 'Unblock an account'],
+    unblockText: [
+      'Akun yang sepuluh kali salah memasukkan kode diblokir selama 24 jam. Blokir pada nomor induk dibuka di halaman santri itu.',
+      'An account that enters ten wrong codes is blocked for 24 hours. A block on a student’s number is lifted on that student’s page.',
+    ],
+    guardianPhone: ['Nomor HP wali', 'Guardian’s phone number'],
+  },
+} satisfies Wording;
+
+export const linkErrorTexts = {
+  unknown_phone: ['Tidak ada akun dengan nomor ini.', 'No account has this number.'],
+  link_blocked: [
+    'Penghubungan diblokir selama 24 jam karena terlalu sering salah. Terbuka lagi: {{blockedUntil}}. Kantor pesantren dapat membukanya lebih awal.',
+    'Linking is blocked for 24 hours after too many wrong attempts. It reopens: {{blockedUntil}}. The school office can lift the block sooner.',
+  ],
+  too_many_guardians: [
+    'Santri ini sudah terhubung dengan empat wali.',
+    'This student already has four guardians.',
+  ],
+  own_student_account: [
+    'Akun santri tidak dapat menjadi wali bagi dirinya.',
+    'A student cannot be their own guardian.',
+  ],
+  wrong_link_code: [
+    'Nomor atau kode salah, atau kode kedaluwarsa. Sisa {{attemptsLeft}} percobaan.',
+    'The number or code is wrong, or the code has expired. Attempts left: {{attemptsLeft}}.',
+  ],
 } satisfies Wording;

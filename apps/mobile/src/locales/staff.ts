@@ -217,4 +217,14 @@ export const staffErrorTexts = {
     'Catatan ini berasal dari izin, jadi tidak dapat diubah.',
     'A permit wrote this entry, so it cannot be changed.',
   ],
+  permit_overlaps: [
+    'Sudah ada izin pada waktu itu: {{from}} sampai {{to}}.',
+    'There is already a permit at that time: {{from}} to {{to}}.',
+  ],
+  permit_not_approved: [
+    'Santri hanya boleh keluar dengan izin yang sudah disetujui.',
+    'A student can leave only on an approved permit.',
+  ],
+  permit_not_current: ['Izin ini tidak berlaku pada saat ini.', 'This permit is not valid at this time.'],
+  already_out: ['Santri masih di luar dengan izin lain.', 'The student is still out on another permit.'],
 } satisfies Wording;

@@ -1,6 +1,6 @@
 import LockIcon from 'lucide-react-native/icons/lock';
 import { type ComponentType, memo } from 'react';
-import { CrashGuard } from '../components/CrashGuard';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Placeholder } from '../components/Placeholder';
 import { Screen } from '../components/Screen';
 import { useMe } from '../hooks/useMe';
@@ -15,7 +15,7 @@ export const RouteGate = memo(function RouteGate({ route, params }: { route: App
   const RouteScreen = route.screen as ComponentType;
   return (
     // Words and times are read outside React's state, so a change to either draws the screen afresh.
-    <CrashGuard key={language + me.school.timeZone}>
+    <ErrorBoundary key={language + me.school.timeZone}>
       {mayOpen(route, me) ? (
         <RouteScreen {...params} />
       ) : (
@@ -28,6 +28,6 @@ export const RouteGate = memo(function RouteGate({ route, params }: { route: App
           />
         </Screen>
       )}
-    </CrashGuard>
+    </ErrorBoundary>
   );
 });

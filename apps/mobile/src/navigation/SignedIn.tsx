@@ -7,11 +7,11 @@ import { useResource } from '../hooks/useResource';
 import { useSharedLanguage } from '../hooks/useSharedLanguage';
 import { t } from '../locales/translate';
 import { signOut } from '../services/account';
-import { forgetStudent } from '../services/answers';
-import { stayCurrent } from '../services/live';
-import { keepRosters } from '../services/rosters';
-import { keepSending } from '../services/sendQueue';
-import { useSession } from '../stores/session';
+import { forgetStudent } from '../services/queryCache';
+import { startRealtime } from '../services/realtime';
+import { prefetchRosters } from '../services/rosters';
+import { startSendQueue } from '../services/sendQueue';
+import { useSignIn } from '../stores/signIn';
 import { followStudents } from '../stores/switcher';
 import { colors, space } from '../theme';
 import { SchoolNavigator } from './SchoolNavigator';
@@ -19,15 +19,15 @@ import { SchoolNavigator } from './SchoolNavigator';
 /** Loads the user, from the phone's copy if there is one, and keeps the app current while they are signed in. */
 export function SignedIn() {
   const loaded = useResource('getMe', {});
-  const me = useSession((session) => session.me);
-  useEffect(stayCurrent, []);
-  useEffect(keepSending, []);
-  useEffect(() => keepRosters(me), [me]);
+  const me = useSignIn((signIn) => signIn.me);
+  useEffect(startRealtime, []);
+  useEffect(startSendQueue, []);
+  useEffect(() => prefetchRosters(me), [me]);
   useSharedLanguage(me?.language);
 
   useLayoutEffect(() => {
     if (!loaded.data) return;
-    useSession.setState({ me: loaded.data });
+    useSignIn.setState({ me: loaded.data });
     for (const unlinked of followStudents(loaded.data.students.map(({ id }) => id)))
       void forgetStudent(unlinked);
   }, [loaded.data]);

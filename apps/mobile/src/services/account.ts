@@ -3,9 +3,7 @@ import { useConnection } from '../stores/connection';
 import { askToConfirm, useOverlays } from '../stores/overlays';
 import { loadPersonalStores, resetPersonalStores } from '../stores/personal';
 import { usePreferences } from '../stores/preferences';
-import { useSession } from '../stores/session';
-import { queryClient } from './answers';
-import { removeStoredAnswers } from './answerStorage';
+import { useSignIn } from '../stores/signIn';
 import { api } from './api';
 import {
   credentials,
@@ -15,22 +13,24 @@ import {
   storedCredentials,
 } from './credentials';
 import { fileStore } from './fileStore';
+import { queryClient } from './queryCache';
+import { removeStoredQueries } from './queryStorage';
 import { closeVault, openVault, wipeVault } from './vault';
 
 async function enter(userId: string): Promise<void> {
   // A browser on plain HTTP has no cryptography. The app then works, and keeps nothing.
   await openVault(userId).catch(() => {});
   await loadPersonalStores();
-  useSession.setState({ stage: 'signedIn' });
+  useSignIn.setState({ stage: 'signedIn' });
 }
 
 /** Picks up where the app was closed, without the network. */
-export async function resumeSession(): Promise<void> {
+export async function resumeSignIn(): Promise<void> {
   const [current] = await Promise.all([
     storedCredentials().catch(() => null),
     usePreferences.persist.rehydrate(),
   ]);
-  if (!current) return useSession.setState({ stage: 'signedOut' });
+  if (!current) return useSignIn.setState({ stage: 'signedOut' });
   credentials.setState({ current });
   await enter(current.userId);
 }
@@ -44,14 +44,14 @@ export async function completeSignIn(current: Credentials, unlock: () => Promise
 }
 
 async function leave({ keepsUnsent }: { keepsUnsent: boolean }): Promise<void> {
-  useSession.setState({ stage: 'starting' }, true);
+  useSignIn.setState({ stage: 'starting' }, true);
   useOverlays.setState({ toast: undefined, confirmation: undefined });
   closeVault();
   await dropCredentials();
   await resetPersonalStores();
   queryClient.clear();
-  await Promise.allSettled([removeStoredAnswers(), keepsUnsent ? fileStore.removeAll() : wipeVault()]);
-  useSession.setState({ stage: 'signedOut' });
+  await Promise.allSettled([removeStoredQueries(), keepsUnsent ? fileStore.removeAll() : wipeVault()]);
+  useSignIn.setState({ stage: 'signedOut' });
 }
 
 /** Asks first, with a warning about unsent entries, then wipes this user's data from the phone. */

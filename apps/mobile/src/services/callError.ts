@@ -18,5 +18,5 @@ export const isDenial = (error: unknown): boolean =>
   error instanceof CallError && (error.status === 403 || error.status === 404);
 
 /** The server may have done it all the same. */
-export const leavesDoubt = (error: unknown): boolean =>
+export const isOutcomeUnknown = (error: unknown): boolean =>
   ['unreachable', 'unavailable', 'server_error'].includes(codeOf(error) ?? '');

@@ -47,7 +47,7 @@ async function exchangeAs({ userId, accessToken }: Credentials, call: AbortableC
 }
 
 /** Sends a call as the signed-in user, and again with a new access token if that one has expired. */
-export async function sendSigned(call: AbortableCall) {
+export async function sendAuthenticated(call: AbortableCall) {
   const used = credentials.getState().current;
   if (!used) return exchange(call);
   try {

@@ -113,7 +113,7 @@ export async function enqueue(submission: Submission): Promise<void> {
 export const discardEntry = (id: string) => replace(id, []);
 
 /** Sends what waits whenever the server can be reached, and keeps its count. Returns the function that stops. */
-export function keepSending(): () => void {
+export function startSendQueue(): () => void {
   let delay: ReturnType<typeof setTimeout> | undefined;
   const unsentCount = () => entries().filter(isUnsent).length;
   const publishCount = () =>

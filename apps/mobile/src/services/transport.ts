@@ -1,9 +1,9 @@
-import { type ErrorBody, type HttpCall, MINUTE_MS, resendHeaders } from '@pesantren/contract';
+import { type ErrorBody, type HttpCall, idempotencyHeaders, MINUTE_MS } from '@pesantren/contract';
 import axios, { type AxiosResponse } from 'axios';
 import { serverUrl } from '../config/server';
 import { useConnection } from '../stores/connection';
 import { CallError } from './callError';
-import { learnServerTime } from './clock';
+import { syncClock } from './clock';
 
 const CALL_TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -45,11 +45,11 @@ export async function exchange(
   if (!response || !isOurs) throw new CallError('unreachable');
   if (refusal) throw new CallError(refusal.code, response.status, refusal);
 
-  if (response.headers['x-now']) learnServerTime(String(response.headers['x-now']));
+  if (response.headers['x-now']) syncClock(String(response.headers['x-now']));
   return {
     data: isDownload ? new Uint8Array(response.data as ArrayBuffer) : response.data,
     etag: response.headers.etag as string | undefined,
     isUnchanged: response.status === 304,
-    isReplayed: Boolean(response.headers[resendHeaders.replayed]),
+    isReplayed: Boolean(response.headers[idempotencyHeaders.replayed]),
   };
 }

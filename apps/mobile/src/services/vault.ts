@@ -10,7 +10,7 @@ let openKey: AESEncryptionKey | undefined;
 let lastWrite: Promise<unknown> = Promise.resolve();
 
 /** Encrypting takes time, so without a line an older value could land last, or after a wipe. */
-function inTurn(write: () => Promise<void>): Promise<void> {
+function serialise(write: () => Promise<void>): Promise<void> {
   const turn = lastWrite.then(write);
   lastWrite = turn.catch(() => {});
   return turn;
@@ -37,11 +37,11 @@ export const vault = {
   },
   async setItem(name: string, value: string): Promise<void> {
     const key = currentKey();
-    await inTurn(async () =>
+    await serialise(async () =>
       AsyncStorage.setItem(PREFIX + name, fromByteArray(await seal(new TextEncoder().encode(value), key))),
     );
   },
-  removeItem: (name: string) => inTurn(() => AsyncStorage.removeItem(PREFIX + name)),
+  removeItem: (name: string) => serialise(() => AsyncStorage.removeItem(PREFIX + name)),
   async sizes(): Promise<[name: string, length: number][]> {
     const entries = await AsyncStorage.multiGet(await storedKeys());
     return entries.map(([key, value]) => [key.slice(PREFIX.length), value?.length ?? 0]);
@@ -53,7 +53,7 @@ export function closeVault(): void {
 }
 
 export const wipeVault = () =>
-  inTurn(async () => {
+  serialise(async () => {
     await secretStore.remove('vault');
     await AsyncStorage.multiRemove(await storedKeys());
     await fileStore.removeAll();

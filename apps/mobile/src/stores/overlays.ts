@@ -11,7 +11,7 @@ export interface ToastMessage {
   text: string;
   isFailure?: boolean;
   /** A plain confirmation, such as "Saved", does not replace it. */
-  isFirm?: boolean;
+  isSticky?: boolean;
   onPress?: () => void;
 }
 
@@ -22,7 +22,7 @@ export const useOverlays = create<{
 }>(() => ({ openSheets: [] }));
 
 export function showToast(text: string, options?: Omit<ToastMessage, 'text'>): void {
-  if (options?.isFailure || options?.isFirm || !useOverlays.getState().toast?.isFirm)
+  if (options?.isFailure || options?.isSticky || !useOverlays.getState().toast?.isSticky)
     useOverlays.setState({ toast: { text, ...options } });
 }
 

@@ -20,12 +20,12 @@ export const phoneText = (phone: string): string => phone.replace(/^\+62/, '0');
 export const pdfSizeText = (bytes: number): string => `PDF ${numberText(Math.ceil(bytes / 1000))} kB`;
 
 /** The parts that are there, with dots between. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+export const joinWithDots = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
 /** A student's name, with their number if another of the group has the same name. */
 export const distinctName = ({ id, name, studentNo }: Student, group: readonly Student[]): string =>
-  dotted(name, group.some((other) => other.name === name && other.id !== id) && studentNo);
+  joinWithDots(name, group.some((other) => other.name === name && other.id !== id) && studentNo);
 
 export const semesterText = (term: string): string =>
   t(termParts(term).isOdd ? 'records.oddTerm' : 'records.evenTerm');
@@ -43,4 +43,4 @@ export const attendanceLetter = (status: AttendanceStatus): string =>
   t(`records.attendance.${status}`).charAt(0);
 
 export const staffRolesText = (held: readonly Role[]): string =>
-  dotted(...staffRoles.map((role) => held.includes(role) && t(`records.role.${role}`)));
+  joinWithDots(...staffRoles.map((role) => held.includes(role) && t(`records.role.${role}`)));

@@ -1,7 +1,7 @@
 import type { Permit, SchoolSettings, Whereabouts } from '@pesantren/contract';
 import { t } from '../locales/translate';
 import type { Tone } from '../theme';
-import { dotted } from './recordText';
+import { joinWithDots } from './recordText';
 import { attendanceTones, permitTones } from './recordTones';
 import { durationText, inlineMomentText, timeText } from './timeText';
 
@@ -62,7 +62,7 @@ export function describeWhereabouts(
 
 export function deadlineText({ to }: Permit, now: string): string {
   const leftMs = Date.parse(to) - Date.parse(now);
-  return dotted(
+  return joinWithDots(
     t('profile.permits.dueBack', { when: inlineMomentText(to) }),
     t(leftMs < 0 ? 'profile.permits.timeOver' : 'profile.permits.timeLeft', {
       duration: durationText(Math.abs(leftMs)),

@@ -1,7 +1,7 @@
 import { describeCall, endpoints, pathFields, staffRoles, studentGrants } from '@pesantren/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { familySchool, refusal, startSchool } from '../../test';
-import { publishReport } from '../features/reports/publish';
+import { publishReport } from '../features/profile/reports/publish';
 
 describe('every endpoint, for every kind of caller', () => {
   let school, student, callers;
@@ -111,8 +111,8 @@ describe('every endpoint, for every kind of caller', () => {
   });
 
   test("another family's report answers like one that does not exist", async () => {
-    const report = await school.write((work) =>
-      publishReport(work, student, '2026/2027-1', Buffer.from('%PDF-1.4')),
+    const report = await school.write((tx) =>
+      publishReport(tx, student, '2026/2027-1', Buffer.from('%PDF-1.4')),
     );
     const { user } = callers.otherGuardian;
     const unknown = await refusal(user.getReportFile({ id: 'nothing' }));

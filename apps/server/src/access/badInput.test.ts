@@ -5,7 +5,7 @@ import { startSchool } from '../../test';
 import { tablesOf } from '../../test/dump';
 import { spoiledInputs, usualInput } from '../../test/inputs';
 import { seededRandom } from '../demo/random';
-import { issuePinToken } from '../features/auth/pins';
+import { issuePinToken } from '../features/users/auth/pins';
 import { hashToken, newId } from '../platform/ids';
 
 // `npm run test:long` tries every fault on every field; the default run a seeded share of them.
@@ -48,7 +48,7 @@ beforeEach(async () => {
 /** A token for a live sign-in, and a PIN token for it. An earlier call may have signed the account out. */
 async function credentialsOf(account) {
   const session = await school.db
-    .selectFrom('sessions')
+    .selectFrom('signIns')
     .select('id')
     .where('accessHash', '=', hashToken(tokens[account] ?? ''))
     .executeTakeFirst();
@@ -56,7 +56,7 @@ async function credentialsOf(account) {
     tokens[account] = (await school.signIn(school.demo.users[account])).accessToken;
     return credentialsOf(account);
   }
-  const pinToken = await school.write((work) => issuePinToken(work, session.id));
+  const pinToken = await school.write((tx) => issuePinToken(tx, session.id));
   return { authorization: `Bearer ${tokens[account]}`, 'x-pin-token': pinToken };
 }
 

@@ -12,11 +12,11 @@ import { prepared } from '../platform/db/prepared';
 import { Refusal } from '../platform/errors';
 import { hashToken } from '../platform/ids';
 import { schoolStateAt } from '../platform/schoolState';
-import { type Scope, scopeOf, type Services } from '../platform/services';
+import { contextOf, type RequestContext, type Services } from '../platform/services';
 
 export interface Caller {
   id: string;
-  sessionId: string;
+  signInId: string;
   /** Whether the PIN was set or entered on this sign-in. */
   unlocked: boolean;
   /** Every role that the user holds over anything. For one student, see `StudentView.roles`. */
@@ -37,13 +37,13 @@ export function allRolesOf(user: { roles: string; studentId: string | null }, is
   return held.length ? held : ['applicant'];
 }
 
-const selectSession = prepared(['accessHash', 'now'], (db, { accessHash, now }) =>
+const selectSignIn = prepared(['accessHash', 'now'], (db, { accessHash, now }) =>
   db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
     .select([
       'users.id',
-      'sessions.id as sessionId',
+      'signIns.id as signInId',
       'unlocked',
       'previousRefreshHash',
       'roles',
@@ -62,29 +62,29 @@ const selectSession = prepared(['accessHash', 'now'], (db, { accessHash, now }) 
 export async function authenticate(
   { db, clock }: Services,
   accessToken: string,
-): Promise<{ caller: Caller; scope: Scope }> {
+): Promise<{ caller: Caller; context: RequestContext }> {
   const now = clock.now();
   const accessHash = hashToken(accessToken);
-  const [row] = await selectSession(db, { accessHash, now });
+  const [row] = await selectSignIn(db, { accessHash, now });
   if (!row) throw new Refusal('unauthenticated');
   if (row.previousRefreshHash) {
     await db
-      .updateTable('sessions')
+      .updateTable('signIns')
       .set({ previousRefreshHash: null })
       .where('accessHash', '=', accessHash)
       .execute();
   }
-  const { id, sessionId, studentId, identityStatus } = row;
+  const { id, signInId, studentId, identityStatus } = row;
   return {
     caller: {
       id,
-      sessionId,
+      signInId,
       studentId,
       identityStatus,
       unlocked: row.unlocked === 1,
       roles: allRolesOf(row, Boolean(row.isGuardian)),
     },
-    scope: scopeOf(db, await schoolStateAt(db, row.schoolVersion), now),
+    context: contextOf(db, await schoolStateAt(db, row.schoolVersion), now),
   };
 }
 

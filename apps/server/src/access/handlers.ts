@@ -1,18 +1,18 @@
 import type { EndpointName, Endpoints, InputOf, OutputOf } from '@pesantren/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FileReply } from '../platform/files';
-import type { Scope, Services } from '../platform/services';
-import type { Work } from '../platform/work';
+import type { RequestContext, Services } from '../platform/services';
+import type { Transaction } from '../platform/transaction';
 import type { Caller } from './caller';
 import type { StudentView } from './students';
 
-interface Exchange<Input> extends Scope {
+interface Exchange<Input> extends RequestContext {
   input: Input;
   services: Services;
   request: FastifyRequest;
   reply: FastifyReply;
   /** Runs a transaction with the caller as its actor. */
-  write<T>(run: (work: Work) => Promise<T>): Promise<T>;
+  write<T>(run: (tx: Transaction) => Promise<T>): Promise<T>;
 }
 
 /** What a handler gets. The endpoint's access rule and input schema have been applied already. */

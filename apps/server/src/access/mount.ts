@@ -4,8 +4,8 @@ import {
   endpoints,
   field,
   hasJsonBody,
+  idempotencyHeaders,
   limits,
-  resendHeaders,
   type Schema,
   shape,
 } from '@pesantren/contract';
@@ -14,31 +14,31 @@ import buildSerializer from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal, validated } from '../platform/errors';
 import type { FileReply } from '../platform/files';
-import { writeOnce } from '../platform/resends';
-import { readScope, type Scope, type Services } from '../platform/services';
-import { transact, type Work } from '../platform/work';
+import { writeIdempotently } from '../platform/idempotency';
+import { readContext, type RequestContext, type Services } from '../platform/services';
+import { transact, type Transaction } from '../platform/transaction';
 import { authenticate, type Caller, requireGrant } from './caller';
 import type { Handlers } from './handlers';
 import { requireStudent, type StudentView } from './students';
 
-type Admission = Scope & { caller?: Caller; student?: StudentView };
+type Authorisation = RequestContext & { caller?: Caller; student?: StudentView };
 
-async function admit(
+async function authorise(
   services: Services,
   { access, feature }: Endpoint,
   request: FastifyRequest,
-): Promise<Admission> {
-  if (access === 'public') return readScope(services);
+): Promise<Authorisation> {
+  if (access === 'public') return readContext(services);
 
-  const { caller, scope } = await authenticate(
+  const { caller, context } = await authenticate(
     services,
     request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
   );
   if (access !== 'beforePin' && !caller.unlocked) throw new Refusal('pin_required');
   const roles = typeof access === 'object' && 'roles' in access ? access.roles : caller.roles;
-  requireGrant({ roles, feature }, caller.roles, scope.flags);
+  requireGrant({ roles, feature }, caller.roles, context.flags);
 
-  const viewer = Object.assign(scope, { caller });
+  const viewer = Object.assign(context, { caller });
   if (typeof access === 'string' || 'roles' in access) return viewer;
   const studentId = validated(field.id, (request.params as { studentId?: string }).studentId);
   return Object.assign(viewer, { student: await requireStudent(viewer, studentId, access.student) });
@@ -74,7 +74,7 @@ function mountEndpoint(
   endpoint: Endpoint,
   handler: (call: object) => Promise<unknown>,
 ) {
-  const admissions = new WeakMap<FastifyRequest, Admission>();
+  const authorisations = new WeakMap<FastifyRequest, Authorisation>();
 
   app.route({
     method: endpoint.method,
@@ -83,23 +83,24 @@ function mountEndpoint(
     // Before the body is read, so that a stranger can't make the server buffer an upload.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      admissions.set(request, await admit(services, endpoint, request));
+      authorisations.set(request, await authorise(services, endpoint, request));
     },
     async handler(request, reply) {
-      const admission = admissions.get(request);
+      const authorisation = authorisations.get(request);
       const call = {
         services,
         request,
         reply,
         input: inputOf(endpoint, request),
         file: endpoint.upload && uploadOf(request),
-        write: <T>(run: (work: Work) => Promise<T>) => transact(services, admission?.caller?.id ?? null, run),
-        ...admission,
+        write: <T>(run: (tx: Transaction) => Promise<T>) =>
+          transact(services, authorisation?.caller?.id ?? null, run),
+        ...authorisation,
       };
       const { caller } = call;
       const write: typeof call.write =
-        endpoint.once && caller && resendHeaders.key in request.headers
-          ? (run) => writeOnce('entry', { ...call, caller }, run)
+        endpoint.idempotent && caller && idempotencyHeaders.key in request.headers
+          ? (run) => writeIdempotently('entry', { ...call, caller }, run)
           : call.write;
       const result = await handler({ ...call, write });
       if (reply.sent) return reply;

@@ -1,8 +1,8 @@
-import { type Role, type StaffRole, type StudentPermission, isPermitted } from '@pesantren/contract';
+import { isPermitted, type Role, type StaffRole, type StudentPermission } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { inBatches } from '../platform/db/batches';
 import type { Db } from '../platform/db/tables';
-import type { Scope } from '../platform/services';
+import type { RequestContext } from '../platform/services';
 import { parseRoles } from './caller';
 import { coversStudent } from './students';
 
@@ -42,7 +42,7 @@ const tiedUsers = (db: Db, ids: string[]) =>
 
 /** Who holds a permission over each of these students right now, for events and notices. `only` narrows the roles. */
 export async function readersOf(
-  { db, flags }: Scope,
+  { db, flags }: RequestContext,
   studentIds: readonly string[],
   permission: StudentPermission,
   only?: readonly Role[],

@@ -11,7 +11,7 @@ import { inBatches } from '../platform/db/batches';
 import { prepared } from '../platform/db/prepared';
 import type { Db } from '../platform/db/tables';
 import { found, Refusal } from '../platform/errors';
-import type { Scope } from '../platform/services';
+import type { RequestContext } from '../platform/services';
 import { type Caller, requireGrant } from './caller';
 
 export const studentColumns = [
@@ -31,7 +31,7 @@ export interface StudentView extends Student {
   roles: Role[];
 }
 
-export interface Viewer extends Scope {
+export interface Viewer extends RequestContext {
   caller: Caller;
 }
 

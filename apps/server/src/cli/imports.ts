@@ -1,16 +1,16 @@
-import { describeRemark, importEndpoints, type ImportSummary, limits } from '@pesantren/contract';
+import { describeRemark, endpoints, type ImportSummary, limits } from '@pesantren/contract';
 import type { Command } from 'commander';
 import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import { importGrades } from '../features/imports/grades';
-import { refuseBadRows } from '../features/imports/remarks';
-import { importRoster } from '../features/imports/roster';
-import { drawSlips } from '../features/linkDesk/slips';
 import { ensureCodes } from '../features/links/codes';
+import { drawSlips } from '../features/links/slips';
+import { importGrades } from '../features/profile/academic/import';
+import { refuseBadRows } from '../features/students/import/remarks';
+import { importRoster } from '../features/students/import/roster';
 import { Refusal, validated } from '../platform/errors';
-import { readScope } from '../platform/services';
-import { transact } from '../platform/work';
+import { readContext } from '../platform/services';
+import { transact } from '../platform/transaction';
 import { userPath } from './environment';
 import { asTable, report } from './output';
 import { commandError, withSchool } from './school';
@@ -66,7 +66,7 @@ async function importStudentsCommand(path: string, options: { dryRun?: boolean }
 }
 
 async function importGradesCommand(path: string, options: unknown, command: Command) {
-  const input = validated(importEndpoints.importGrades.input, options);
+  const input = validated(endpoints.importGrades.input, options);
   const bytes = await readLimited(path);
   const result = await withSchool((services) => importGrades(services, bytes, input));
   const rows = [...result.newRows, ...result.changedRows].map(({ from, to, ...grade }) => ({
@@ -78,10 +78,10 @@ async function importGradesCommand(path: string, options: unknown, command: Comm
 
 async function linkCodesCommand(options: { class?: string; pdf?: string }, command: Command) {
   const codes = await withSchool(async (services) => {
-    const issued = await transact(services, null, (work) => ensureCodes(work, options));
+    const issued = await transact(services, null, (tx) => ensureCodes(tx, options));
     if (options.class && !issued.length) throw new Refusal('no_students');
     if (options.pdf) {
-      const slips = await drawSlips(await readScope(services), issued, services.webAddress);
+      const slips = await drawSlips(await readContext(services), issued, services.webAddress);
       await writeFile(userPath(options.pdf), slips, { mode: 0o600 });
     }
     return issued;

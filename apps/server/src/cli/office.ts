@@ -1,13 +1,13 @@
 import { field, schoolFields, schoolZones, shape } from '@pesantren/contract';
 import type { Command } from 'commander';
 import { parseRoles } from '../access/caller';
-import { resetPin } from '../features/auth/pins';
-import { findOrAddUser, readUser, setStaffRoles } from '../features/auth/users';
-import { decideIdentity } from '../features/identity/claims';
 import { createSchool } from '../features/school/createSchool';
+import { findOrAddUser, readUser, setStaffRoles } from '../features/users/accounts';
+import { resetPin } from '../features/users/auth/pins';
+import { decideIdentity } from '../features/users/identity/claims';
 import { validated } from '../platform/errors';
 import { findSchoolState } from '../platform/schoolState';
-import { transact, type Work } from '../platform/work';
+import { transact, type Transaction } from '../platform/transaction';
 import { dataDirFor } from './environment';
 import { asTable, report } from './output';
 import { commandError, openServices, withSchool } from './school';
@@ -24,16 +24,16 @@ interface Rescue {
   verifyIdentity?: boolean;
 }
 
-async function rescueUser(work: Work, phone: string, rescue: Rescue) {
+async function rescueUser(tx: Transaction, phone: string, rescue: Rescue) {
   const user = rescue.makeAdmin
-    ? await findOrAddUser(work, phone)
-    : await work.db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
+    ? await findOrAddUser(tx, phone)
+    : await tx.db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
   if (!user) throw commandError(`No user has the number ${phone}.`);
 
-  if (rescue.makeAdmin) await setStaffRoles(work, user.id, [...parseRoles(user.roles), 'admin']);
-  if (rescue.resetPin) await resetPin(work, user.id);
-  if (rescue.verifyIdentity) await decideIdentity(work, user.id, 'verified');
-  const { name, roles, identityStatus, pinHash } = await readUser(work.db, user.id);
+  if (rescue.makeAdmin) await setStaffRoles(tx, user.id, [...parseRoles(user.roles), 'admin']);
+  if (rescue.resetPin) await resetPin(tx, user.id);
+  if (rescue.verifyIdentity) await decideIdentity(tx, user.id, 'verified');
+  const { name, roles, identityStatus, pinHash } = await readUser(tx.db, user.id);
   return { phone, name, roles: parseRoles(roles), identityStatus, hasPin: pinHash !== null };
 }
 
@@ -54,8 +54,8 @@ export function addOfficeCommands(program: Command): void {
       const services = await openServices(dataDirFor('real'));
       const existing = await findSchoolState(services.db);
       if (existing) throw commandError(`"${existing.school.name}" is here already. Nothing was changed.`);
-      await createSchool(services, 'real', { name, timeZone: timezone }, (work) =>
-        rescueUser(work, adminPhone, { makeAdmin: true }),
+      await createSchool(services, 'real', { name, timeZone: timezone }, (tx) =>
+        rescueUser(tx, adminPhone, { makeAdmin: true }),
       );
       await services.db.destroy();
       report(
@@ -74,7 +74,7 @@ export function addOfficeCommands(program: Command): void {
     .action(async (typed: string, rescue: Rescue, command: Command) => {
       const { phone } = validated(shape.object({ phone: field.phone }), { phone: typed });
       const user = await withSchool((services) =>
-        transact(services, null, (work) => rescueUser(work, phone, rescue)),
+        transact(services, null, (tx) => rescueUser(tx, phone, rescue)),
       );
       report(
         command,

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { assembleServices } from '../assemble';
-import type { OtpSender } from '../features/auth/otpSender';
+import type { OtpSender } from '../features/users/auth/otpSender';
 import { migrations } from '../migrations';
 import { holdsSchool, type Storage } from '../platform/backup/archive';
 import { backUpBeforeUpgrade } from '../platform/backup/automatic';

@@ -11,7 +11,12 @@ import {
   demoPhone,
 } from '../demo/people';
 import { jobs } from '../features';
-import { fixedCodeSender, gatewaySender, loggingSender, type OtpSender } from '../features/auth/otpSender';
+import {
+  fixedCodeSender,
+  gatewaySender,
+  loggingSender,
+  type OtpSender,
+} from '../features/users/auth/otpSender';
 import { dailyBackups } from '../platform/backup/automatic';
 import { validated } from '../platform/errors';
 import { type Job, scheduleJobs } from '../platform/jobs';

@@ -1,38 +1,49 @@
 import type { Handlers } from '../access/handlers';
 import { dropExpiredCounters } from '../platform/counters';
+import { dropOldIdempotencyKeys } from '../platform/idempotency';
 import type { Job } from '../platform/jobs';
-import { dropOldIdempotencyKeys } from '../platform/resends';
-import { activityHandlers } from './activities/handlers';
-import { adminHandlers } from './admin';
 import { admissionHandlers } from './admission';
-import { attendanceHandlers } from './attendance/handlers';
-import { authHandlers } from './auth/handlers';
-import { dropExpiredSignIns } from './auth/sessions';
-import { deletionHandlers } from './deletion/handlers';
+import { admissionPurpose } from './admission/fees';
+import { donationPurpose } from './donations/giving';
 import { donationHandlers } from './donations/handlers';
-import { gradeHandlers } from './grades/handlers';
-import { healthHandlers } from './health/handlers';
-import { identityHandlers } from './identity/handlers';
-import { dropUnsubmittedPhotos } from './identity/photos';
-import { importHandlers } from './imports';
+import { erasers } from './erasers';
 import { islamicHandlers } from './islamic';
-import { linkDeskHandlers } from './linkDesk/handlers';
+import { linkDeskHandlers } from './links/deskHandlers';
 import { linkHandlers } from './links/handlers';
-import { meHandlers } from './me/handlers';
+import { journalHandlers } from './logbooks/journals';
+import { loanHandlers } from './logbooks/loans';
+import { mentoringHandlers } from './logbooks/mentoring';
 import { moneyHandlers } from './money';
+import { billPurpose } from './money/bills/billPurpose';
 import { expirePayments } from './money/payments/status';
+import { type PaymentPurposes } from './money/purpose';
+import { topupPurpose } from './money/wallet/topupPurpose';
 import { newsHandlers } from './news/handlers';
 import { noticeHandlers } from './notices/handlers';
-import { permitHandlers } from './permits/handlers';
-import { announceOverduePermits } from './permits/overdue';
+import { gradeHandlers } from './profile/academic/handlers';
+import { activityHandlers } from './profile/activities/handlers';
+import { attendanceHandlers } from './profile/attendance/handlers';
 import { profileHandlers } from './profile/handlers';
-import { reportCardHandlers } from './publishing/handlers';
-import { resumePublishing } from './publishing/publisher';
-import { recitationHandlers } from './recitations/handlers';
-import { reportHandlers } from './reports/handlers';
+import { healthHandlers } from './profile/health/handlers';
+import { gateHandlers } from './profile/permits/gate';
+import { permitHandlers } from './profile/permits/handlers';
+import { announceOverduePermits } from './profile/permits/overdue';
+import { recitationHandlers } from './profile/recitation/handlers';
+import { reportHandlers } from './profile/reports/handlers';
+import { resumePublishing } from './profile/reports/publisher';
+import { reportCardHandlers } from './profile/reports/publishingHandlers';
 import { schoolHandlers } from './school/handlers';
-import { staffHandlers } from './staff';
+import { oversightHandlers } from './school/oversight';
 import { studentHandlers } from './students/handlers';
+import { importHandlers } from './students/import/handlers';
+import { rosterEditingHandlers } from './students/rosterHandlers';
+import { authHandlers } from './users/auth/handlers';
+import { dropExpiredSignIns } from './users/auth/signIns';
+import { deletionHandlers } from './users/deletion/handlers';
+import { userHandlers } from './users/handlers';
+import { identityHandlers } from './users/identity/handlers';
+import { dropUnsubmittedPhotos } from './users/identity/photos';
+import { meHandlers } from './users/me';
 
 export const handlers: Handlers = {
   ...authHandlers,
@@ -52,10 +63,15 @@ export const handlers: Handlers = {
   ...importHandlers,
   ...linkDeskHandlers,
   ...reportCardHandlers,
-  ...staffHandlers,
-  ...adminHandlers,
+  ...gateHandlers,
+  ...journalHandlers,
+  ...mentoringHandlers,
+  ...loanHandlers,
+  ...rosterEditingHandlers,
+  ...userHandlers,
+  ...oversightHandlers,
   ...newsHandlers,
-  ...deletionHandlers,
+  ...deletionHandlers(erasers),
   ...moneyHandlers,
   ...identityHandlers,
   ...admissionHandlers,
@@ -72,3 +88,10 @@ export const jobs: Job[] = [
   dropOldIdempotencyKeys,
   dropUnsubmittedPhotos,
 ];
+
+export const paymentPurposes: PaymentPurposes = {
+  bill: billPurpose,
+  topup: topupPurpose,
+  donation: donationPurpose,
+  admission: admissionPurpose,
+};

@@ -7,6 +7,7 @@ import { createAdminTables } from './005-admin';
 import { createMoneyTables } from './006-money';
 import { createAdmissionTables } from './007-admission';
 import { createIslamicTables } from './008-islamic';
+import { upgradeSignIns } from './009-sign-ins';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -18,4 +19,5 @@ export const migrations: Migrations = {
   '006-money': createMoneyTables,
   '007-admission': createAdmissionTables,
   '008-islamic': createIslamicTables,
+  '009-sign-ins': upgradeSignIns,
 };

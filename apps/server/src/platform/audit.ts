@@ -1,6 +1,6 @@
 import { insertMany } from './db/batches';
 import { newId } from './ids';
-import type { Work } from './work';
+import type { Transaction } from './transaction';
 
 export interface AuditEntry {
   /** `subject.verb`, such as `link.removed`. */
@@ -14,7 +14,7 @@ export interface AuditEntry {
 }
 
 export function audit(
-  { db, now, actorId }: Work,
+  { db, now, actorId }: Transaction,
   entries: AuditEntry | readonly AuditEntry[],
 ): Promise<void> {
   const rows = [entries].flat().map(({ action, studentId, userId, recordId, detail }) => ({

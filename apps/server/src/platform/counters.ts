@@ -1,27 +1,26 @@
 import { later } from '@pesantren/contract';
+import { lock } from './db/lock';
 import type { Row } from './db/tables';
 import type { Services } from './services';
-import type { Work } from './work';
+import type { Transaction } from './transaction';
 
 export type Counter = Row<'counters'>;
 
 /** Reads a counter that starts again once it expires, and locks it until the commit. */
-export async function lockCounter({ db, now }: Work, key: string, windowMs: number): Promise<Counter> {
-  const fresh = { key, count: 0, expiresAt: later(now, windowMs) };
-  const stored = await db
-    .insertInto('counters')
-    .values(fresh)
-    .onConflict((conflict) => conflict.column('key').doUpdateSet({ key }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return stored.count > 0 && stored.expiresAt > now ? stored : fresh;
+export async function lockCounter(tx: Transaction, key: string, windowMs: number): Promise<Counter> {
+  await lock(tx, `counter:${key}`);
+  const stored = await tx.db.selectFrom('counters').selectAll().where('key', '=', key).executeTakeFirst();
+  return stored?.count && stored.expiresAt > tx.now
+    ? stored
+    : { key, count: 0, expiresAt: later(tx.now, windowMs) };
 }
 
-/** Makes every other transaction that takes this name wait until the commit. */
-export const takeTurn = (work: Work, name: string): Promise<unknown> => lockCounter(work, name, 0);
-
-export async function saveCounter({ db }: Work, { key, count, expiresAt }: Counter): Promise<void> {
-  await db.updateTable('counters').set({ count, expiresAt }).where('key', '=', key).execute();
+export async function saveCounter({ db }: Transaction, { key, count, expiresAt }: Counter): Promise<void> {
+  await db
+    .insertInto('counters')
+    .values({ key, count, expiresAt })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ count, expiresAt }))
+    .execute();
 }
 
 export async function dropExpiredCounters({ db, clock }: Services): Promise<void> {

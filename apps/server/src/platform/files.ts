@@ -1,7 +1,7 @@
 import type { Db } from './db/tables';
 import { found } from './errors';
 import { newId } from './ids';
-import type { Work } from './work';
+import type { Transaction } from './transaction';
 
 /** What a handler returns for an endpoint whose output is a file. */
 export interface FileReply {
@@ -11,7 +11,11 @@ export interface FileReply {
 }
 
 // Files live in the database, so that they commit with their record and every server process sees them.
-export async function storeFile({ db, now }: Work, bytes: Buffer, contentType: string): Promise<string> {
+export async function storeFile(
+  { db, now }: Transaction,
+  bytes: Buffer,
+  contentType: string,
+): Promise<string> {
   const id = newId();
   await db
     .insertInto('files')

@@ -89,8 +89,8 @@ test('an open socket follows an unlink, a lost role and a flag at once', async (
 
 test('work that is rolled back announces nothing', async () => {
   const { school, heard } = await connectedSchool();
-  const failing = school.write(async (work) => {
-    work.emit('everyone', 'flags:changed', {});
+  const failing = school.write(async (tx) => {
+    tx.emit('everyone', 'flags:changed', {});
     throw new Error('undone');
   });
   await expect(failing).rejects.toThrow('undone');

@@ -9,7 +9,7 @@ import { Refusal } from './errors';
 
 export type Audience = readonly string[] | 'everyone';
 
-type Authenticate = (accessToken: string) => Promise<{ userId: string; sessionId: string }>;
+type Authenticate = (accessToken: string) => Promise<{ userId: string; signInId: string }>;
 
 export const SOCKET_ATTACHMENTS_TABLE = 'socket_io_attachments';
 
@@ -37,8 +37,8 @@ export class Realtime {
     this.io.use((socket, next) => {
       const token: unknown = socket.handshake.auth.token;
       authenticate(typeof token === 'string' ? token : '').then(
-        ({ userId, sessionId }) => {
-          void socket.join([userId, sessionId]);
+        ({ userId, signInId }) => {
+          void socket.join([userId, signInId]);
           next();
         },
         (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
@@ -53,7 +53,7 @@ export class Realtime {
     else if (audience.length) this.io.to([...audience]).emit<string>(event, payload);
   }
 
-  /** Takes the ids of users or of single sessions. */
+  /** Takes the ids of users or of single sign-ins. */
   disconnect(ids: readonly string[]): void {
     if (ids.length) this.io.in([...ids]).disconnectSockets(true);
   }

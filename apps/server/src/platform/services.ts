@@ -4,7 +4,7 @@ import type { Clock } from './clock';
 import type { Database } from './db/open';
 import type { Db } from './db/tables';
 import { Realtime } from './realtime';
-import { type SchoolState, readSchoolState } from './schoolState';
+import { readSchoolState, type SchoolState } from './schoolState';
 import type { Secrets } from './secrets';
 
 /** What a running school is built from. Features that need a part of their own add it to this interface. */
@@ -18,19 +18,19 @@ export interface Services extends Database {
 }
 
 /** A database handle with the time and the school's state. Reads take this. */
-export interface Scope extends SchoolState {
+export interface RequestContext extends SchoolState {
   db: Db;
   now: string;
   /** The date at the school. */
   today: string;
 }
 
-export const scopeOf = (db: Db, state: SchoolState, now: string): Scope => ({
+export const contextOf = (db: Db, state: SchoolState, now: string): RequestContext => ({
   db,
   ...state,
   now,
   today: schoolDate(now, state.school.timeZone),
 });
 
-export const readScope = async ({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<Scope> =>
-  scopeOf(db, await readSchoolState(db), clock.now());
+export const readContext = async ({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<RequestContext> =>
+  contextOf(db, await readSchoolState(db), clock.now());

@@ -22,7 +22,7 @@ const TIME_LIMIT_MS = 60_000;
  * Reads an upload on a thread with its own limits, so that no file can stall the readers. The worker
  * posts one answer, or the code to refuse with.
  */
-export async function askWorker<Answer extends object>(
+export async function runInWorker<Answer extends object>(
   moduleUrl: string,
   name: `${string}Worker`,
   workerData: unknown,

@@ -30,7 +30,7 @@ declare module '../platform/db/tables' {
       deletionRequestedAt: string | null;
       createdAt: string;
     };
-    sessions: {
+    signIns: {
       id: string;
       userId: string;
       unlocked: 0 | 1;
@@ -42,7 +42,7 @@ declare module '../platform/db/tables' {
       refreshExpiresAt: string;
     };
     oneTimeCodes: { phone: string; codeHash: string; guesses: number; expiresAt: string };
-    pinTokens: { tokenHash: string; sessionId: string; expiresAt: string };
+    pinTokens: { tokenHash: string; signInId: string; expiresAt: string };
     students: Student & {
       nisn: string | null;
       linkCode: string | null;

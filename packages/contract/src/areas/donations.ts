@@ -59,7 +59,7 @@ export const donationEndpoints = {
     summary: 'Add a program',
     method: 'POST',
     path: '/donation-programs',
-    once: true,
+    idempotent: true,
     ...forOrganisers,
     input: object(programInput),
     output: created,

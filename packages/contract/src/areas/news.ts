@@ -47,7 +47,7 @@ export const newsEndpoints = {
     summary: "Publish to the news feed; `push` also puts a notice in every reader's inbox",
     method: 'POST',
     path: '/news',
-    once: true,
+    idempotent: true,
     access: adminsOnly,
     feature: 'news',
     input: refine(object({ ...written, push: optional(boolean) }), datedIfSchedule),

@@ -30,11 +30,11 @@ export interface Endpoint<Input = unknown, Output = unknown> {
   /** A money call, which carries both `moneyHeaders`. */
   money?: true;
   /** Sent again with the same Idempotency-Key, it gets its first answer. Its handler makes one `write`. */
-  once?: true;
+  idempotent?: true;
 }
 
-export const resendHeaders = { key: 'idempotency-key', replayed: 'idempotent-replayed' } as const;
-export const moneyHeaders = { pinToken: 'x-pin-token', idempotencyKey: resendHeaders.key } as const;
+export const idempotencyHeaders = { key: 'idempotency-key', replayed: 'idempotent-replayed' } as const;
+export const moneyHeaders = { pinToken: 'x-pin-token', idempotencyKey: idempotencyHeaders.key } as const;
 
 export const endpoint = <const E extends Endpoint>(declaration: E): E => declaration;
 

@@ -1,5 +1,5 @@
-import type { AbsenceCause, AttendanceStatus } from '../areas/attendance';
-import { type SchoolZone, schoolDate } from './schoolTime';
+import type { AbsenceCause, AttendanceStatus } from '../areas/profile/attendance';
+import { schoolDate, type SchoolZone } from './schoolTime';
 
 export type AttendanceTotals = Record<AttendanceStatus, number>;
 

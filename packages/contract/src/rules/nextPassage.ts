@@ -1,15 +1,15 @@
 import {
   JUZ_COUNT,
-  type Passage,
-  SURAH_COUNT,
-  type Span,
   juzCoverage,
   juzSpan,
+  type Passage,
   passagesOf,
+  type Span,
   spanOf,
+  SURAH_COUNT,
   verseCount,
 } from '@pesantren/islamic';
-import type { Recitation, RecitationKind } from '../areas/recitations';
+import type { Recitation, RecitationKind } from '../areas/profile/recitation';
 
 const USUAL_VERSES = 5;
 

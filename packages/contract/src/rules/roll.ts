@@ -1,7 +1,7 @@
-import type { SchoolSession, SchoolSettings } from '../areas/school';
-import type { ExpectedAbsence } from '../areas/staff';
-import type { Student } from '../areas/students';
-import { MINUTE_MS, instantAt, later, schoolDate } from './schoolTime';
+import type { ExpectedAbsence } from '../areas/profile/attendance';
+import type { SchoolSession, SchoolSettings } from '../areas/school/settings';
+import type { Student } from '../areas/students/directory';
+import { instantAt, later, MINUTE_MS, schoolDate } from './schoolTime';
 
 // Students gather, and are counted, a little before a session starts.
 const GATHERING_MS = 30 * MINUTE_MS;

@@ -1,8 +1,8 @@
-import type { AttendanceRecord } from '../areas/attendance';
-import { isOverdue, type Permit } from '../areas/permits';
-import type { Profile } from '../areas/profile';
-import type { SchoolSettings } from '../areas/school';
-import { isEnrolled, type StudentStatus } from '../areas/students';
+import type { AttendanceRecord } from '../areas/profile/attendance';
+import { isOverdue, type Permit } from '../areas/profile/permits';
+import type { Profile } from '../areas/profile/summary';
+import type { SchoolSettings } from '../areas/school/settings';
+import { isEnrolled, type StudentStatus } from '../areas/students/directory';
 import { instantAt, schoolDate } from './schoolTime';
 
 export type Whereabouts =

@@ -1,13 +1,13 @@
 import type { Group, GroupKind } from '@pesantren/contract';
 import type { FieldValues } from 'react-hook-form';
-import { Labelled } from './Labelled';
-import { type FieldProps, useField } from './useField';
+import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
+import { t } from '../../locales/translate';
+import { errorText } from '../../utils/errorText';
 import { Chips } from '../inputs/Chips';
 import { Select } from '../inputs/Select';
 import { TextBox } from '../inputs/TextBox';
-import { t } from '../../locales/translate';
-import { errorText } from '../../utils/errorText';
-import { useGroupsOfKind } from '../../hooks/useGroupsOfKind';
+import { Labelled } from './Labelled';
+import { type FieldProps, useField } from './useField';
 
 const SUGGESTIONS = 6;
 
@@ -27,7 +27,7 @@ export function GroupNameField<Values extends FieldValues>({
       <TextBox {...box} value={value} onChangeText={onChange} autoCorrect={false} />
       {similar.length > 0 && (
         <Chips
-          label={t('admin.roster.suggestions')}
+          label={t('students.roster.suggestions')}
           choices={similar.slice(0, SUGGESTIONS)}
           value={value}
           onPress={onChange}
@@ -46,7 +46,7 @@ export function AssignedGroupsField<Values extends FieldValues>(
   const existing = useGroupsOfKind(kind);
   const assigned = groups.filter((group) => group.kind === kind).map(({ name }) => name);
   const hint = existing.data
-    ? !existing.data.length && t('admin.users.noGroups')
+    ? !existing.data.length && t('users.noGroups')
     : Boolean(existing.error) && errorText(existing.error);
   return (
     <Labelled {...frame} hint={hint || undefined}>
@@ -58,7 +58,7 @@ export function AssignedGroupsField<Values extends FieldValues>(
       />
       {assigned.length > 0 && (
         <Chips
-          label={t('admin.users.assigned')}
+          label={t('users.assigned')}
           choices={assigned.map((name) => ({ value: name, label: `${name}  ×` }))}
           value={assigned}
           onPress={(name) => onChange(groups.filter((group) => group.kind !== kind || group.name !== name))}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { type faultText, rupiahFaultText } from '../../utils/errorText';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { TextBox } from '../inputs/TextBox';
 import { Labelled } from './Labelled';
 import { type FieldProps, useField } from './useField';
@@ -66,7 +66,7 @@ export function RupiahField<Values extends FieldValues>({ hint, ...props }: Prop
       wordFault={rupiahFaultText}
       inputMode="numeric"
       placeholder="Rp"
-      hint={dotted(reading, hint)}
+      hint={joinWithDots(reading, hint)}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import { type FieldPath, type FieldValues, useController } from 'react-hook-form
 import type { TextInput } from 'react-native';
 import type { EntryForm } from '../../hooks/useEntryForm';
 import { faultText } from '../../utils/errorText';
-import { SightContext, useRevealed } from '../Scroller';
+import { useScrollIntoView, ViewportContext } from '../Scroller';
 
 export interface FieldProps<Values extends FieldValues> {
   form: EntryForm<Values>;
@@ -25,7 +25,7 @@ export function useField<Value, Values extends FieldValues>(
     return () => void shownFields.delete(name);
   }, [shownFields, name, wordFault]);
 
-  const sight = useContext(SightContext);
+  const viewport = useContext(ViewportContext);
   const box = useRef<TextInput>(null);
   const [timesRefused, setTimesRefused] = useState(0);
   // The form focuses the field that it refuses, whose error may lie under the keyboard or the footer.
@@ -35,7 +35,7 @@ export function useField<Value, Values extends FieldValues>(
       setTimesRefused((times) => times + 1);
     },
   }));
-  const frame = useRevealed(timesRefused);
+  const frame = useScrollIntoView(timesRefused);
 
   const error = fieldState.error?.message;
   return {
@@ -46,8 +46,8 @@ export function useField<Value, Values extends FieldValues>(
       ref: box,
       label,
       isInvalid: Boolean(error),
-      onFocus: () => sight?.keep(frame.current),
-      onBlur: () => sight?.keep(null),
+      onFocus: () => viewport?.keep(frame.current),
+      onBlur: () => viewport?.keep(null),
     },
   };
 }

@@ -2,8 +2,8 @@ import type { InputOf } from '@pesantren/contract';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDebounced } from '../../hooks/useDebounced';
 import { type ItemOf, usePages } from '../../hooks/usePages';
-import { useSettled } from '../../hooks/useSettled';
 import { Rows } from '../Card';
 import { MorePages } from '../Freshness';
 import { Stack } from '../Layout';
@@ -24,7 +24,7 @@ interface Props<Name extends SearchName> {
 /** A search box over its first few results, for choosing one in a sheet. */
 export function Finder<Name extends SearchName>({ list, label, nothingFound, renderItem }: Props<Name>) {
   const [typed, setTyped] = useState('');
-  const found = usePages(list, { search: useSettled(typed.trim()), limit: 8 } as InputOf<Name>);
+  const found = usePages(list, { search: useDebounced(typed.trim()), limit: 8 } as InputOf<Name>);
   return (
     <Stack style={styles.search}>
       <SearchBox label={label} value={typed} onChangeText={setTyped} autoFocus />

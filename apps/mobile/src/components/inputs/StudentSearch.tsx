@@ -2,7 +2,7 @@ import type { Student } from '@pesantren/contract';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Finder } from './Finder';
@@ -19,7 +19,7 @@ export function StudentSearch({ onChoose }: { onChoose: (student: Student) => vo
         <Row
           key={student.id}
           title={student.name}
-          caption={dotted(student.studentNo, student.class)}
+          caption={joinWithDots(student.studentNo, student.class)}
           onPress={() => onChoose(student)}
         />
       )}

@@ -8,7 +8,7 @@ import { errorText } from '../../utils/errorText';
 import { Button } from '../Button';
 import { Labelled } from '../form/Labelled';
 import { Grid, Stack } from '../Layout';
-import { useRevealed } from '../Scroller';
+import { useScrollIntoView } from '../Scroller';
 
 interface Props {
   /** It may upload the photo: a failure shows under the buttons. */
@@ -42,7 +42,7 @@ export function PhotoButtons({ onPhoto }: Props) {
   }
 
   const refusal = isCameraRefused ? t('photo.cameraRefused') : undefined;
-  const view = useRevealed(error ?? refusal);
+  const view = useScrollIntoView(error ?? refusal);
   return (
     <Stack ref={view} gap="s">
       <Labelled error={error ? errorText(error) : refusal}>

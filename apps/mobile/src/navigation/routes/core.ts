@@ -5,7 +5,6 @@ import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { InboxScreen } from '../../screens/home/InboxScreen';
 import { WorkScreen } from '../../screens/home/WorkScreen';
-import { LinkStudentScreen } from '../../screens/linking/LinkStudentScreen';
 import { PermitRequestScreen } from '../../screens/profile/permits/PermitRequestScreen';
 import { ProfileScreen, SelectedProfileScreen } from '../../screens/profile/ProfileScreen';
 import { ReportCardScreen } from '../../screens/profile/reports/ReportCardScreen';
@@ -20,7 +19,6 @@ export const coreRoutes = {
     tab: { label: 'home.work', icon: BriefcaseIcon, order: 50 },
   },
   Inbox: { screen: InboxScreen, path: 'notices' },
-  LinkStudent: { screen: LinkStudentScreen, path: 'link' },
   Profile: { screen: ProfileScreen, path: 'students/:studentId/:tab?', roles: studentGrants.profile.roles },
   SelectedProfile: {
     screen: SelectedProfileScreen,

@@ -1,18 +1,26 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AppRoute } from '../route';
-import { adminRoutes } from './admin';
 import { admissionRoutes } from './admission';
 import { coreRoutes } from './core';
 import { islamicRoutes } from './islamic';
+import { linkRoutes } from './links';
 import { moneyRoutes } from './money';
-import { officeRoutes } from './office';
+import { newsRoutes } from './news';
+import { reportRoutes } from './reports';
+import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
+import { studentRoutes } from './students';
+import { userRoutes } from './users';
 
 const table = {
   ...coreRoutes,
   ...staffRoutes,
-  ...officeRoutes,
-  ...adminRoutes,
+  ...linkRoutes,
+  ...reportRoutes,
+  ...newsRoutes,
+  ...studentRoutes,
+  ...userRoutes,
+  ...schoolRoutes,
   ...moneyRoutes,
   ...admissionRoutes,
   ...islamicRoutes,

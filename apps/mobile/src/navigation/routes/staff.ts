@@ -2,13 +2,14 @@ import { studentGrants } from '@pesantren/contract';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
+import FileUpIcon from 'lucide-react-native/icons/file-up';
 import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
 import LibraryIcon from 'lucide-react-native/icons/library';
 import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
-import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
+import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UsersIcon from 'lucide-react-native/icons/users';
 import {
   ActivitiesScreen,
@@ -17,6 +18,7 @@ import {
 } from '../../screens/staff/ActivityScreens';
 import { ClinicFormScreen, ClinicScreen } from '../../screens/staff/ClinicScreens';
 import { GateFormScreen, GateLogScreen } from '../../screens/staff/GateScreens';
+import { GradeImportScreen } from '../../screens/staff/GradeImportScreen';
 import { JournalFormScreen, JournalScreen } from '../../screens/staff/JournalScreens';
 import { KnownJuzScreen } from '../../screens/staff/KnownJuzScreen';
 import { LoanFormScreen, LoansScreen } from '../../screens/staff/LoanScreens';
@@ -130,4 +132,10 @@ export const staffRoutes = {
 
   // Open to everyone: entries can outlast the role that they were made in.
   Outbox: { screen: OutboxScreen, path: 'staff/unsent', homeCard: { component: OutboxPrompt, order: -100 } },
+  GradeImport: {
+    screen: GradeImportScreen,
+    path: 'office/grades',
+    ...writeAcademic,
+    tool: { group: 'teaching', label: 'imports.grades.title', icon: FileUpIcon, order: 560 },
+  },
 } satisfies RouteTable;

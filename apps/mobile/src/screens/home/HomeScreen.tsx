@@ -13,7 +13,7 @@ import { useMenu, useOpener } from '../../hooks/useMenu';
 import { usePages } from '../../hooks/usePages';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
-import { queryClient } from '../../services/answers';
+import { queryClient } from '../../services/queryCache';
 import { LinkPrompt } from './LinkPrompt';
 import { StudentsOverview } from './StudentsOverview';
 import { Tiles } from './Tiles';

@@ -7,7 +7,7 @@ import { noticeTitle, useNoticeOpener } from '../../hooks/useNotices';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
 
 export function InboxScreen() {
@@ -37,7 +37,7 @@ export function InboxScreen() {
           icon={BellIcon}
           tone={['permit_overdue', 'permit_late', 'payment_failed'].includes(notice.kind) ? 'bad' : 'good'}
           title={noticeTitle(notice)}
-          caption={`${dotted(notice.studentName, notice.subject)}\n${momentText(notice.createdAt)}`.trim()}
+          caption={`${joinWithDots(notice.studentName, notice.subject)}\n${momentText(notice.createdAt)}`.trim()}
           trailing={!notice.readAt && <Pill tone="waiting" label={t('home.unread')} />}
           onPress={() => open(notice)}
         />

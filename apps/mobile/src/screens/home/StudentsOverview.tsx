@@ -15,7 +15,7 @@ import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { selectStudent, unseenSections, useSwitcher } from '../../stores/switcher';
 import { colors, radii, sizes, space } from '../../theme';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { describeWhereabouts } from '../../utils/whereaboutsText';
 import { NightCard } from './NightCard';
 
@@ -67,7 +67,7 @@ function StudentCard({ student }: { student: Student }) {
               <Pill tone="bad" label={whereabouts.title} />
             ) : (
               <Text variant="caption" color="accentSoft">
-                {dotted(student.class, whereabouts?.title)}
+                {joinWithDots(student.class, whereabouts?.title)}
               </Text>
             )}
           </Stack>

@@ -5,7 +5,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { inlineMomentText, momentText } from '../../utils/timeText';
 
 /** On an admin's Home, since nobody who waits here can pay. */
@@ -39,7 +39,7 @@ export function IdentityQueueScreen() {
           icon={IdCardIcon}
           tone="waiting"
           title={name}
-          caption={dotted(t(`identity.cards.${card}`), momentText(submittedAt))}
+          caption={joinWithDots(t(`identity.cards.${card}`), momentText(submittedAt))}
           onPress={() => navigation.navigate('IdentityReview', { id })}
         />
       )}

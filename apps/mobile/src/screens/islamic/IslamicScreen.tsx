@@ -11,7 +11,7 @@ import { Rows, Section } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { weekdayDateText } from '../../utils/timeText';
 import { hijriDateText, useHijriMonths } from './calendar/useHijriMonths';
 import { devotionIcons } from './devotions/DevotionsScreen';
@@ -27,7 +27,7 @@ export function IslamicScreen() {
   return (
     <Screen
       title={t('islamic.tab')}
-      subtitle={dotted(weekdayDateText(today), hijriToday && hijriDateText(hijriToday))}
+      subtitle={joinWithDots(weekdayDateText(today), hijriToday && hijriDateText(hijriToday))}
     >
       <NextPrayerCard />
       <Section title={t('islamic.groups.reading')}>

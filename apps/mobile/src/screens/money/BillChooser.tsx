@@ -14,7 +14,7 @@ import { useMe } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { schoolToday } from '../../services/clock';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { dateText, monthText } from '../../utils/timeText';
 import { billTones } from './words';
 
@@ -45,7 +45,7 @@ function BillRow({ bill }: { bill: Bill }) {
   return (
     <Row
       title={monthText(bill.period)}
-      caption={dotted(
+      caption={joinWithDots(
         formatRupiah(bill.amount),
         bill.status === 'unpaid' && t('money.dueOn', { date: dateText(bill.dueDate) }),
       )}

@@ -21,9 +21,9 @@ import { Text } from '../../components/Text';
 import { type EntryForm, useEntryForm } from '../../hooks/useEntryForm';
 import { askToDiscard } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales/translate';
-import { untilShown } from '../../services/answers';
 import { api } from '../../services/api';
-import { leavesDoubt } from '../../services/callError';
+import { isOutcomeUnknown } from '../../services/callError';
+import { untilShown } from '../../services/queryCache';
 import { useIsOnline } from '../../stores/connection';
 import { showToast } from '../../stores/overlays';
 
@@ -70,8 +70,8 @@ function MoneySheet<Name extends MoneyCallName>({
         onClose();
         onDone(result);
       } catch (error) {
-        setInDoubt(leavesDoubt(error));
-        if (fields && !leavesDoubt(error)) setAtPin(false);
+        setInDoubt(isOutcomeUnknown(error));
+        if (fields && !isOutcomeUnknown(error)) setAtPin(false);
         throw error;
       }
     },

@@ -22,7 +22,7 @@ import type { TopBarProps } from '../../components/TopBar';
 import { usePages } from '../../hooks/usePages';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { dayOfText } from '../../utils/timeText';
 import { signedRupiah } from './words';
 
@@ -55,7 +55,7 @@ function EntryRow({ entry }: { entry: LedgerEntry }) {
   const isCredit = signedAmount(entry) > 0;
   return (
     <Row
-      title={dotted(t(`money.entry.${entry.kind}`), entry.isReversed && t('money.wasReversed'))}
+      title={joinWithDots(t(`money.entry.${entry.kind}`), entry.isReversed && t('money.wasReversed'))}
       caption={[entry.note, dayOfText(entry.createdAt)].join('\n').trim()}
       trailing={
         <View style={styles.figures}>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pill } from '../../components/Badges';
 import { Row } from '../../components/Row';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { dayOfText } from '../../utils/timeText';
 import { paymentTitle, paymentTones } from './words';
 
@@ -12,8 +12,8 @@ export function PaymentRow({ payment }: { payment: Payment }) {
   const { id, status, amount, refundAmount, refundedAt } = payment;
   return (
     <Row
-      title={dotted(formatRupiah(amount), payment.studentName ?? payment.payerName)}
-      caption={`${paymentTitle(payment)}\n${dotted(dayOfText(payment.createdAt), payment.reference)}`}
+      title={joinWithDots(formatRupiah(amount), payment.studentName ?? payment.payerName)}
+      caption={`${paymentTitle(payment)}\n${joinWithDots(dayOfText(payment.createdAt), payment.reference)}`}
       trailing={
         refundAmount && !refundedAt ? (
           <Pill tone="info" label={t('money.refundOf', { amount: formatRupiah(refundAmount) })} />

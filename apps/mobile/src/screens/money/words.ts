@@ -9,7 +9,7 @@ import {
 } from '@pesantren/contract';
 import { hasText, t } from '../../locales/translate';
 import type { Tone } from '../../theme';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { monthText } from '../../utils/timeText';
 
 export const billTones = {
@@ -50,7 +50,7 @@ export const billsText = (bills: readonly { period: string }[]): string =>
 export function paymentTitle({ purpose, bills, subject, variant }: Payment): string {
   if (purpose === 'bill') return billsText(bills);
   const key = `money.variant.${variant}`;
-  return dotted(t(hasText(key) ? key : `money.purpose.${purpose}`), subject);
+  return joinWithDots(t(hasText(key) ? key : `money.purpose.${purpose}`), subject);
 }
 
 export const signedRupiah = (entry: LedgerEntry): string =>

@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useIsAdmin } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { inlineMomentText, momentText, weekdayDateText } from '../../utils/timeText';
 import { useAnnouncement } from './feed';
 
@@ -51,7 +51,7 @@ export function AnnouncementScreen({ id }: { id: string }) {
                 {item.title}
               </Text>
               <Text variant="caption">
-                {dotted(
+                {joinWithDots(
                   momentText(item.publishedAt),
                   item.editedAt && t('news.edited', { when: inlineMomentText(item.editedAt) }),
                 )}

@@ -3,7 +3,7 @@ import { useFirstScreenful } from '../../components/BelowTheFold';
 import { Rows, Section } from '../../components/Card';
 import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { monthText, weekdayDateText } from '../../utils/timeText';
 import { HistoryBody, useHistory } from './History';
 import { emptyTab, sectionIcons, type TabProps } from './tabs';
@@ -25,7 +25,7 @@ export function ActivitiesTab({ profile, resource }: TabProps) {
                   key={id}
                   icon={sectionIcons.activities}
                   title={title}
-                  caption={dotted(weekdayDateText(date), note)}
+                  caption={joinWithDots(weekdayDateText(date), note)}
                 />
               ))}
           </Rows>

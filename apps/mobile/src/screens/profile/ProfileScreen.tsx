@@ -4,13 +4,14 @@ import { Monogram } from '../../components/Badges';
 import { Frame } from '../../components/Frame';
 import { LoadFailure, Skeleton } from '../../components/Loaded';
 import { ScrollBody } from '../../components/Screen';
+import { SiblingSwitch } from '../../components/SiblingSwitch';
 import { TabStrip } from '../../components/TabStrip';
 import { TopBar } from '../../components/TopBar';
 import { useMe, useSelectedStudent } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { selectStudent, unseenSections, useSwitcher } from '../../stores/switcher';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { AcademicTab } from './academic/AcademicTab';
 import { ActivitiesTab } from './ActivitiesTab';
 import { AttendanceTab } from './attendance/AttendanceTab';
@@ -19,7 +20,6 @@ import { PermitRequestButton } from './permits/PermitRequestScreen';
 import { PermitsTab } from './permits/PermitsTab';
 import { RecitationTab } from './recitation/RecitationTab';
 import { ReportsTab } from './reports/ReportsTab';
-import { SiblingSwitch } from '../../components/SiblingSwitch';
 import { SummaryTab } from './summary/SummaryTab';
 import type { ProfileTab, TabProps } from './tabs';
 import { useSeenMarks } from './useSeenMarks';
@@ -69,7 +69,7 @@ export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string;
     >
       <TopBar
         title={student?.name ?? t('profile.title')}
-        subtitle={dotted(student?.class, student?.dorm)}
+        subtitle={joinWithDots(student?.class, student?.dorm)}
         leading={student && <Monogram name={student.name} />}
         action={own && <SiblingSwitch currentId={studentId} onSwitch={switchTo} />}
         below={

@@ -11,7 +11,7 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { codeOf, leavesDoubt } from '../../services/callError';
+import { codeOf, isOutcomeUnknown } from '../../services/callError';
 import { showToast } from '../../stores/overlays';
 import { phoneText } from '../../utils/recordText';
 
@@ -41,7 +41,7 @@ export function ChangePinScreen() {
         return api.checkPin({ pin: change.newPin });
       });
     } catch (error) {
-      unansweredPin.current = leavesDoubt(error) ? change.newPin : undefined;
+      unansweredPin.current = isOutcomeUnknown(error) ? change.newPin : undefined;
       throw error;
     }
   }

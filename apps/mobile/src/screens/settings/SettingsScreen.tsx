@@ -17,7 +17,7 @@ import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { signOut } from '../../services/account';
 import { usePreferences } from '../../stores/preferences';
-import { dotted, phoneText } from '../../utils/recordText';
+import { joinWithDots, phoneText } from '../../utils/recordText';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
@@ -85,7 +85,7 @@ export function SettingsScreen() {
 
       <Button kind="outline" icon={LogOutIcon} label={t('auth.signOut')} onPress={signOut} />
       <Text variant="caption" isCentred>
-        {dotted(me.school.name, me.school.address)}
+        {joinWithDots(me.school.name, me.school.address)}
       </Text>
     </Screen>
   );

@@ -11,7 +11,7 @@ import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
 import { ParticipantsField } from './ParticipantsField';
@@ -32,7 +32,7 @@ function Activities({ groups }: { groups: OwnGroups }) {
         const names = activity.records.map(({ studentName }) => studentName);
         return {
           title: activity.title,
-          caption: dotted(
+          caption: joinWithDots(
             dayText(activity.date),
             names.length > 1 ? t('staff.studentCount', { count: names.length }) : names[0],
           ),

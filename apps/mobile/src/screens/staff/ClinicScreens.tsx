@@ -6,14 +6,14 @@ import { InstantField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useListSearch } from '../../hooks/useListSearch';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { serverNow } from '../../services/clock';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { useListSearch } from '../../hooks/useListSearch';
 
 export function ClinicScreen() {
   const navigation = useNavigation();
@@ -30,7 +30,7 @@ export function ClinicScreen() {
       add={{ label: t('staff.clinic.add'), onPress: () => navigation.navigate('ClinicForm') }}
       lineOf={(visit) => ({
         title: visit.studentName,
-        caption: `${visit.complaint}\n${dotted(visit.studentClass, momentText(visit.date))}`,
+        caption: `${visit.complaint}\n${joinWithDots(visit.studentClass, momentText(visit.date))}`,
         facts: [
           [t('staff.time'), momentText(visit.date)],
           [t('staff.clinic.complaint'), visit.complaint],

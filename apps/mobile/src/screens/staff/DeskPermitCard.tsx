@@ -13,7 +13,7 @@ import { Fact } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { durationText, momentText } from '../../utils/timeText';
 import { PermitSteps } from './PermitSteps';
 
@@ -42,7 +42,7 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
           <Stack fills gap="none">
             <Text variant="subtitle">{studentName}</Text>
             <Text variant="caption">
-              {dotted(
+              {joinWithDots(
                 permit.studentNo,
                 permit.studentClass,
                 `${t('profile.permits.collectedBy')} ${permit.collectedBy}`,

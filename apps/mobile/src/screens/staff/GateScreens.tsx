@@ -10,14 +10,14 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { Grid } from '../../components/Layout';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useListSearch } from '../../hooks/useListSearch';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { serverNow } from '../../services/clock';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { useListSearch } from '../../hooks/useListSearch';
 
 const looks = { in: { icon: LogInIcon, tone: 'good' }, out: { icon: LogOutIcon, tone: 'info' } } as const;
 
@@ -55,9 +55,9 @@ export function GateLogScreen() {
         return {
           ...looks[entry.direction],
           title: entry.studentName ?? entry.visitorName ?? '',
-          caption: `${dotted(direction, who)}\n${momentText(entry.at)}`,
+          caption: `${joinWithDots(direction, who)}\n${momentText(entry.at)}`,
           facts: [
-            [dotted(direction, who), momentText(entry.at)],
+            [joinWithDots(direction, who), momentText(entry.at)],
             [t('staff.gate.purpose'), entry.note],
           ],
           changes: entry.permitId ? undefined : changes,

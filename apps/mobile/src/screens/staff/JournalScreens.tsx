@@ -11,7 +11,7 @@ import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
 import { useOwnGroups } from './useGroupChoice';
@@ -32,7 +32,7 @@ export function JournalScreen() {
       }}
       lineOf={(journal) => ({
         title: journal.topic,
-        caption: dotted(journal.class, dayText(journal.date)),
+        caption: joinWithDots(journal.class, dayText(journal.date)),
         facts: [
           [t('staff.group'), journal.class],
           [t('staff.date'), dateText(journal.date)],

@@ -13,17 +13,17 @@ import { StudentField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
+import { StepButton } from '../../components/StepButton';
 import { TabStrip } from '../../components/TabStrip';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useListSearch } from '../../hooks/useListSearch';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { StepButton } from '../../components/StepButton';
-import { useListSearch } from '../../hooks/useListSearch';
 
 const USUAL_LOAN_DAYS = 14;
 
@@ -68,10 +68,10 @@ export function LoansScreen() {
         const standing = `${t(loan.returnedAt ? 'staff.loan.stage.returned' : 'staff.loan.dueAt')}: ${dayText(loan.returnedAt ?? loan.dueAt)}`;
         return {
           title: loan.bookTitle,
-          caption: `${dotted(loan.studentName, loan.studentClass)}\n${isLate ? t('staff.loan.daysLate', { count: daysLate }) : standing}`,
+          caption: `${joinWithDots(loan.studentName, loan.studentClass)}\n${isLate ? t('staff.loan.daysLate', { count: daysLate }) : standing}`,
           tone: isLate ? 'bad' : 'good',
           facts: [
-            [t('common.student'), dotted(loan.studentName, loan.studentClass)],
+            [t('common.student'), joinWithDots(loan.studentName, loan.studentClass)],
             [t('staff.loan.loanedAt'), dateText(loan.loanedAt)],
             [t('staff.loan.dueAt'), dateText(loan.dueAt)],
             [t('staff.loan.stage.returned'), loan.returnedAt && dateText(loan.returnedAt)],

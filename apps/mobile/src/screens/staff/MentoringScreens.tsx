@@ -6,14 +6,14 @@ import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useListSearch } from '../../hooks/useListSearch';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
-import { useListSearch } from '../../hooks/useListSearch';
 
 export function MentoringScreen() {
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export function MentoringScreen() {
       // The note itself stays off the list, where a student beside the teacher could read it.
       lineOf={(entry) => ({
         title: entry.studentName,
-        caption: dotted(entry.studentClass, dayText(entry.date)),
+        caption: joinWithDots(entry.studentClass, dayText(entry.date)),
         facts: [
           [t('staff.note'), entry.note],
           [t('staff.date'), dateText(entry.date)],

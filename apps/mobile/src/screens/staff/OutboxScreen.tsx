@@ -15,7 +15,7 @@ import { CallError } from '../../services/callError';
 import { discardEntry, sendEverything } from '../../services/sendQueue';
 import { isUnsent, type OutboxEntry, useOutbox } from '../../stores/outbox';
 import { errorText } from '../../utils/errorText';
-import { dotted, passageText } from '../../utils/recordText';
+import { joinWithDots, passageText } from '../../utils/recordText';
 import { dayText } from '../../utils/timeText';
 import { sessionName } from '../../utils/whereaboutsText';
 
@@ -26,7 +26,7 @@ function wordsFor(entry: OutboxEntry, school: SchoolSettings) {
     const { recitation } = entry;
     return {
       title: entry.studentName,
-      caption: dotted(
+      caption: joinWithDots(
         passageText(recitation),
         t(`records.recitationGrade.${recitation.grade}`),
         dayText(recitation.date),
@@ -37,7 +37,7 @@ function wordsFor(entry: OutboxEntry, school: SchoolSettings) {
   const [first] = marks;
   return {
     title: t('staff.roll.of', { name: groupName }),
-    caption: dotted(
+    caption: joinWithDots(
       first && sessionName(first.session, school),
       first && dayText(first.date),
       marks.length > NAMED_MARKS

@@ -9,7 +9,7 @@ import { Grid } from '../../components/Layout';
 import { StepButton } from '../../components/StepButton';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 
 interface Props {
   permit: DeskPermit;
@@ -27,7 +27,7 @@ export function PermitSteps({ permit, stage, decides }: Props) {
   const moving = (move: typeof api.approvePermit) => async () => {
     const { status } = await move({ studentId, id });
     setMovedTo(status);
-    return dotted(studentName, t(`records.permit.${status}`));
+    return joinWithDots(studentName, t(`records.permit.${status}`));
   };
 
   // A button that stayed until the list is read again would invite a second tap, just as the next student's slides under it.
@@ -55,7 +55,7 @@ export function PermitSteps({ permit, stage, decides }: Props) {
             question={t('staff.permit.cancelQuestion', { name: studentName })}
             confirmLabel={t('staff.permit.confirmCancel')}
             act={moving(api.cancelPermit)}
-            doneText={dotted(studentName, t('records.permit.cancelled'))}
+            doneText={joinWithDots(studentName, t('records.permit.cancelled'))}
           />
         )}
         <StepButton label={t('staff.permit.checkOut')} take={moving(api.checkOut)} />

@@ -4,7 +4,7 @@ import { RecitationPill } from '../../components/RecordPills';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { dotted, passageText } from '../../utils/recordText';
+import { joinWithDots, passageText } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
 
@@ -21,7 +21,7 @@ export function RecitationLogScreen({ studentId, studentName }: { studentId: str
         const kind = t(`records.recitationKind.${recitation.kind}`);
         return {
           title: passageText(recitation),
-          caption: dotted(dayText(recitation.date), kind),
+          caption: joinWithDots(dayText(recitation.date), kind),
           trailing: <RecitationPill grade={recitation.grade} />,
           facts: [
             [t('staff.date'), dateText(recitation.date)],

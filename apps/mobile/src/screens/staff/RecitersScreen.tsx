@@ -18,7 +18,7 @@ import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { schoolToday } from '../../services/clock';
 import { type OutboxEntry, useEntriesAfter } from '../../stores/outbox';
-import { distinctName, dotted, passageText } from '../../utils/recordText';
+import { distinctName, joinWithDots, passageText } from '../../utils/recordText';
 import { recitationTones } from '../../utils/recordTones';
 import { OutboxPrompt } from './OutboxPrompt';
 import { type OwnGroups, useGroupChoice } from './useGroupChoice';
@@ -62,7 +62,7 @@ function Reciters({ groups }: { groups: OwnGroups }) {
         trailing={
           last?.date === schoolToday() && (
             <Pill
-              label={dotted(t('common.today'), t(`records.recitationGrade.${last.grade}`))}
+              label={joinWithDots(t('common.today'), t(`records.recitationGrade.${last.grade}`))}
               tone={recitationTones[last.grade]}
             />
           )

@@ -27,7 +27,7 @@ import { api } from '../../services/api';
 import { schoolToday, serverNow } from '../../services/clock';
 import { enqueue } from '../../services/sendQueue';
 import { useEntriesAfter } from '../../stores/outbox';
-import { attendanceLetter, distinctName, dotted } from '../../utils/recordText';
+import { attendanceLetter, distinctName, joinWithDots } from '../../utils/recordText';
 import { weekdayDateText } from '../../utils/timeText';
 import { OutboxPrompt } from './OutboxPrompt';
 import { RemoveButton } from './RemoveButton';
@@ -102,18 +102,18 @@ function Roll({ groups }: { groups: OwnGroups }) {
   return (
     <Screen
       title={t('staff.roll.of', { name: group.name })}
-      subtitle={dotted(session?.name, !dateFault && weekdayDateText(date))}
+      subtitle={joinWithDots(session?.name, !dateFault && weekdayDateText(date))}
       resource={sheet}
       footer={
         marks.length ? (
-          <Button label={dotted(t('common.save'), tally)} onPress={save.run} />
+          <Button label={joinWithDots(t('common.save'), tally)} onPress={save.run} />
         ) : (
           tally !== '' && (
             <Callout
               icon={CircleCheckIcon}
               tone={unmarked ? 'waiting' : 'good'}
               title={unmarked ? t('staff.roll.unmarked', { count: unmarked }) : undefined}
-              text={dotted(t('common.saved'), tally)}
+              text={joinWithDots(t('common.saved'), tally)}
             />
           )
         )
@@ -160,7 +160,7 @@ function Roll({ groups }: { groups: OwnGroups }) {
                 ))}
               </Rows>
               <Text variant="caption" isCentred>
-                {dotted(
+                {joinWithDots(
                   ...attendanceStatuses.map(
                     (status) => `${attendanceLetter(status)} = ${t(`records.attendance.${status}`)}`,
                   ),

@@ -24,7 +24,7 @@ import { api } from '../../services/api';
 import { showToast } from '../../stores/overlays';
 import { radii, sizes, space } from '../../theme';
 import { faultText } from '../../utils/errorText';
-import { dotted, scoreText, termText } from '../../utils/recordText';
+import { joinWithDots, scoreText, termText } from '../../utils/recordText';
 import { useDraftGuard } from './useDraftGuard';
 import { type OwnGroups, useGroupChoice, useRememberedChoice } from './useGroupChoice';
 import { useMayCorrect } from './useMayCorrect';
@@ -111,7 +111,7 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
   return (
     <Screen
       title={t('staff.scores.title')}
-      subtitle={dotted(group.name, subject, termText(term))}
+      subtitle={joinWithDots(group.name, subject, termText(term))}
       resource={subject ? sheet : undefined}
       footer={
         subject &&
@@ -135,8 +135,8 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
       </Grid>
       <Select {...termPicker} onChange={leavingDraft<string>(termPicker.onChange)} />
       <Grid>
-        <TermLink screen="GradeImport" label={t('office.grades.title')} term={term} />
-        {hasNotes && <TermLink screen="HomeroomNotes" label={t('office.notes.title')} term={term} />}
+        <TermLink screen="GradeImport" label={t('imports.grades.title')} term={term} />
+        {hasNotes && <TermLink screen="HomeroomNotes" label={t('reports.notes.title')} term={term} />}
       </Grid>
       {subject ? (
         <Loaded resource={sheet}>{() => <Rows>{lines.map(renderLine)}</Rows>}</Loaded>
@@ -145,7 +145,7 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
           icon={GraduationCapIcon}
           title={t('staff.scores.noSubjects')}
           text={t('staff.scores.noSubjectsHint')}
-          action={openSubjects && { label: t('admin.setup.step.subjects'), onPress: openSubjects }}
+          action={openSubjects && { label: t('school.setup.step.subjects'), onPress: openSubjects }}
         />
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { useListSearch } from '../../hooks/useListSearch';
 import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
-import { dotted } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
 
 /** A teacher's way to the profiles of their students. */
 export function StudentRecordsScreen() {
@@ -21,7 +21,7 @@ export function StudentRecordsScreen() {
         <Row
           leading={<Monogram name={student.name} />}
           title={student.name}
-          caption={dotted(student.studentNo, student.class)}
+          caption={joinWithDots(student.studentNo, student.class)}
           onPress={() => navigation.navigate('Profile', { studentId: student.id })}
         />
       )}

@@ -30,31 +30,30 @@ export const applyingHandlers: HandlersFor<typeof applyingEndpoints> = {
 
   getApplication: (call) => readVisibleApplication(call, call.input.id),
 
-  startApplication: ({ caller, input, write }) => write((work) => startApplication(work, caller.id, input)),
+  startApplication: ({ caller, input, write }) => write((tx) => startApplication(tx, caller.id, input)),
 
-  changeApplication: ({ input: { id, ...child }, write }) =>
-    write((work) => changeApplication(work, id, child)),
+  changeApplication: ({ input: { id, ...child }, write }) => write((tx) => changeApplication(tx, id, child)),
 
   discardApplication: ({ input: { id }, write }) =>
-    write(async (work) => {
-      const { status } = await lockOwnApplication(work, id);
+    write(async (tx) => {
+      const { status } = await lockOwnApplication(tx, id);
       if (status !== 'draft') throw new Refusal('wrong_status', { status });
-      await deleteApplication(work, id);
+      await deleteApplication(tx, id);
     }),
 
   async attachDocument({ input: { id, kind }, file, write }) {
     const photo = await cleanPhoto(file);
-    await write(async (work) => {
-      await lockOpenForm(work, id);
-      await replaceDocument(work, id, kind, photo);
+    await write(async (tx) => {
+      await lockOpenForm(tx, id);
+      await replaceDocument(tx, id, kind, photo);
     });
   },
 
   detachDocument: ({ input: { id, kind }, write }) =>
-    write(async (work) => {
-      const { status } = await lockOpenForm(work, id);
+    write(async (tx) => {
+      const { status } = await lockOpenForm(tx, id);
       if (status !== 'draft' && isRequiredDocument(kind)) throw new Refusal('documents_missing');
-      await deleteDocuments(work, id, kind);
+      await deleteDocuments(tx, id, kind);
     }),
 
   async getApplicationFile(call) {
@@ -64,21 +63,21 @@ export const applyingHandlers: HandlersFor<typeof applyingEndpoints> = {
   },
 
   submitApplication: ({ input, write }) =>
-    write(async (work) => {
-      const application = await lockOpenForm(work, input.id);
+    write(async (tx) => {
+      const application = await lockOpenForm(tx, input.id);
       // A retry after a lost reply.
       if (application.status === 'submitted') return;
       const missing = missingDocuments(application);
       if (missing.length) throw new Refusal('documents_missing', { missing });
-      await moveApplication(work, application, 'submitted', {
-        feePaidAt: application.period.fee ? null : work.now,
+      await moveApplication(tx, application, 'submitted', {
+        feePaidAt: application.period.fee ? null : tx.now,
       });
     }),
 
   reRegisterForFree: ({ input, write }) =>
-    write(async (work) => {
-      const application = await lockOwnApplication(work, input.id);
+    write(async (tx) => {
+      const application = await lockOwnApplication(tx, input.id);
       if (feeDueOn(application)?.amount) throw new Refusal('fee_unpaid');
-      await moveApplication(work, application, 're_registered');
+      await moveApplication(tx, application, 're_registered');
     }),
 };

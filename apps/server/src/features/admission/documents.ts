@@ -1,11 +1,11 @@
 import type { DocumentKind } from '@pesantren/contract';
 import { storeFile } from '../../platform/files';
 import { PHOTO_TYPE } from '../../platform/photos';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 
 /** Deletes an application's document of one kind, or all of them. */
 export async function deleteDocuments(
-  { db }: Work,
+  { db }: Transaction,
   applicationId: string,
   kind?: DocumentKind,
 ): Promise<void> {
@@ -17,12 +17,12 @@ export async function deleteDocuments(
 }
 
 export async function replaceDocument(
-  work: Work,
+  tx: Transaction,
   applicationId: string,
   kind: DocumentKind,
   photo: Buffer,
 ): Promise<void> {
-  await deleteDocuments(work, applicationId, kind);
-  const fileId = await storeFile(work, photo, PHOTO_TYPE);
-  await work.db.insertInto('applicationDocuments').values({ applicationId, kind, fileId }).execute();
+  await deleteDocuments(tx, applicationId, kind);
+  const fileId = await storeFile(tx, photo, PHOTO_TYPE);
+  await tx.db.insertInto('applicationDocuments').values({ applicationId, kind, fileId }).execute();
 }

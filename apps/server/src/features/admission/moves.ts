@@ -2,7 +2,7 @@ import { type Application, type ApplicationMove, canMoveApplication } from '@pes
 import { audit } from '../../platform/audit';
 import type { Row } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 import { updateApplication } from './queries';
 
 /** The field that keeps each move's time, for the tracker. */
@@ -15,12 +15,12 @@ const timeFields = {
 } as const satisfies Record<ApplicationMove, keyof Application>;
 
 export async function moveApplication(
-  work: Work,
+  tx: Transaction,
   { id, userId, status }: Application,
   to: ApplicationMove,
   changes: Partial<Row<'applications'>> = {},
 ): Promise<void> {
   if (!canMoveApplication(status, to)) throw new Refusal('wrong_status', { status });
-  await updateApplication(work, id, { note: '', ...changes, status: to, [timeFields[to]]: work.now });
-  await audit(work, { action: `application.${to}`, userId, recordId: id });
+  await updateApplication(tx, id, { note: '', ...changes, status: to, [timeFields[to]]: tx.now });
+  await audit(tx, { action: `application.${to}`, userId, recordId: id });
 }

@@ -1,28 +1,31 @@
 import { type AdmissionPeriod, type InputOf, periodEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
-import { takeTurn } from '../../platform/counters';
+import { lock } from '../../platform/db/lock';
 import { readPage } from '../../platform/db/paging';
 import type { Db } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import type { Scope } from '../../platform/services';
-import type { Work } from '../../platform/work';
+import type { RequestContext } from '../../platform/services';
+import type { Transaction } from '../../platform/transaction';
 
 const selectPeriods = (db: Db) => db.selectFrom('admissionPeriods').selectAll();
 
 /** The period that is open, or else the next one, or else the last one. */
-export const currentPeriod = async ({ db, today }: Scope): Promise<AdmissionPeriod | undefined> =>
+export const currentPeriod = async ({ db, today }: RequestContext): Promise<AdmissionPeriod | undefined> =>
   (await selectPeriods(db).where('closesAt', '>=', today).orderBy('opensAt').executeTakeFirst()) ??
   selectPeriods(db).orderBy('opensAt', 'desc').limit(1).executeTakeFirst();
 
 const readPeriod = async (db: Db, id: string) =>
   found(await selectPeriods(db).where('id', '=', id).executeTakeFirst());
 
-async function savePeriod(work: Work, { id, information = '', ...terms }: InputOf<'changeAdmissionPeriod'>) {
-  const { db } = work;
+async function savePeriod(
+  tx: Transaction,
+  { id, information = '', ...terms }: InputOf<'changeAdmissionPeriod'>,
+) {
+  const { db } = tx;
   // Two admins saving at once must see each other's dates.
-  await takeTurn(work, 'admission-periods');
+  await lock(tx, 'admission-periods');
   const overlapping = selectPeriods(db)
     .where('id', '<>', id)
     .where('opensAt', '<=', terms.closesAt)
@@ -34,7 +37,7 @@ async function savePeriod(work: Work, { id, information = '', ...terms }: InputO
     .values({ id, ...terms, information })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ ...terms, information }))
     .execute();
-  await audit(work, { action: 'admission_period.saved', recordId: id, detail: terms });
+  await audit(tx, { action: 'admission_period.saved', recordId: id, detail: terms });
   return { id };
 }
 
@@ -57,14 +60,14 @@ export const periodHandlers: HandlersFor<typeof periodEndpoints> = {
 
   getAdmissionPeriod: ({ db, input }) => readPeriod(db, input.id),
 
-  addAdmissionPeriod: ({ input, write }) => write((work) => savePeriod(work, { id: newId(), ...input })),
+  addAdmissionPeriod: ({ input, write }) => write((tx) => savePeriod(tx, { id: newId(), ...input })),
 
   changeAdmissionPeriod: ({ input, write }) =>
-    write(async (work) => savePeriod(work, { ...(await readPeriod(work.db, input.id)), ...input })),
+    write(async (tx) => savePeriod(tx, { ...(await readPeriod(tx.db, input.id)), ...input })),
 
   removeAdmissionPeriod: ({ input: { id }, write }) =>
-    write(async (work) => {
-      const { db } = work;
+    write(async (tx) => {
+      const { db } = tx;
       await readPeriod(db, id);
       if (
         await db
@@ -76,6 +79,6 @@ export const periodHandlers: HandlersFor<typeof periodEndpoints> = {
       )
         throw new Refusal('period_in_use');
       await db.deleteFrom('admissionPeriods').where('id', '=', id).execute();
-      await audit(work, { action: 'admission_period.removed', recordId: id });
+      await audit(tx, { action: 'admission_period.removed', recordId: id });
     }),
 };

@@ -1,9 +1,10 @@
 import type { Application, Page } from '@pesantren/contract';
 import { inBatches } from '../../platform/db/batches';
+import { lock } from '../../platform/db/lock';
 import { mapPage, wholeList } from '../../platform/db/paging';
 import type { Db, Row } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 
 export const selectApplications = (db: Db) =>
   db
@@ -40,21 +41,21 @@ export async function findApplication(db: Db, id: string): Promise<Application |
 }
 
 /** Reads an application, and holds off other changes to it until the commit. */
-export async function lockApplication({ db }: Work, id: string): Promise<Application | undefined> {
-  await db
-    .updateTable('applications')
-    .set((eb) => ({ status: eb.ref('status') }))
-    .where('id', '=', id)
-    .execute();
-  return findApplication(db, id);
+export async function lockApplication(tx: Transaction, id: string): Promise<Application | undefined> {
+  await lock(tx, { table: 'applications', ids: [id] });
+  return findApplication(tx.db, id);
 }
 
 /** Another family's application answers like one that does not exist. */
-export async function lockOwnApplication(work: Work, id: string): Promise<Application> {
-  const application = await lockApplication(work, id);
-  return found(application?.userId === work.actorId ? application : undefined);
+export async function lockOwnApplication(tx: Transaction, id: string): Promise<Application> {
+  const application = await lockApplication(tx, id);
+  return found(application?.userId === tx.actorId ? application : undefined);
 }
 
-export async function updateApplication({ db }: Work, id: string, changes: Partial<Row<'applications'>>) {
+export async function updateApplication(
+  { db }: Transaction,
+  id: string,
+  changes: Partial<Row<'applications'>>,
+) {
   await db.updateTable('applications').set(changes).where('id', '=', id).execute();
 }

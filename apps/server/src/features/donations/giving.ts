@@ -1,10 +1,10 @@
 import { donationForm, isTakingDonations } from '@pesantren/contract';
 import { found, Refusal, validated } from '../../platform/errors';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 import type { PaymentRow, PurposeRules } from '../money/purpose';
 import { readProgram } from './programs';
 
-async function addToCollected({ db }: Work, { targetId }: PaymentRow, amount: number): Promise<void> {
+async function addToCollected({ db }: Transaction, { targetId }: PaymentRow, amount: number): Promise<void> {
   await db
     .updateTable('donationPrograms')
     .set((eb) => ({ collected: eb('collected', '+', amount) }))
@@ -23,10 +23,10 @@ export const donationPurpose: PurposeRules = {
   },
 
   // A donation that was started in time counts, even if the program is over when the money arrives.
-  async settle(work, payment) {
-    await addToCollected(work, payment, payment.amount);
+  async settle(tx, payment) {
+    await addToCollected(tx, payment, payment.amount);
     return payment.amount;
   },
 
-  reverse: (work, payment) => addToCollected(work, payment, -payment.appliedAmount),
+  reverse: (tx, payment) => addToCollected(tx, payment, -payment.appliedAmount),
 };

@@ -5,18 +5,18 @@ import { audit } from '../../platform/audit';
 import { mapPage, readPage } from '../../platform/db/paging';
 import { invalidField, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 import { confirmedDonations, readProgram, selectPrograms, toProgram } from './programs';
 
-async function saveProgram(work: Work, input: InputOf<'changeDonationProgram'>) {
+async function saveProgram(tx: Transaction, input: InputOf<'changeDonationProgram'>) {
   const { id, title, description = '', target, endsAt, active } = input;
   const terms = { title, description, target, endsAt, active: Number(active) };
-  await work.db
+  await tx.db
     .insertInto('donationPrograms')
     .values({ id, ...terms, collected: 0 })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(terms))
     .execute();
-  await audit(work, { action: 'donation_program.saved', recordId: id, detail: { target, endsAt, active } });
+  await audit(tx, { action: 'donation_program.saved', recordId: id, detail: { target, endsAt, active } });
   return { id };
 }
 
@@ -41,11 +41,11 @@ export const donationHandlers: HandlersFor<typeof donationEndpoints> = {
 
   async addDonationProgram({ input, today, write }) {
     if (input.endsAt < today) throw invalidField('endsAt', 'in_past');
-    return write((work) => saveProgram(work, { id: newId(), ...input }));
+    return write((tx) => saveProgram(tx, { id: newId(), ...input }));
   },
 
   changeDonationProgram: ({ input, write }) =>
-    write(async (work) => saveProgram(work, { ...(await readProgram(work.db, input.id)), ...input })),
+    write(async (tx) => saveProgram(tx, { ...(await readProgram(tx.db, input.id)), ...input })),
 
   listDonors({ db, input }) {
     const query = confirmedDonations(db, input.id)

@@ -13,29 +13,29 @@ export const hijriHandlers: HandlersFor<typeof hijriEndpoints> = {
   listMonthStarts: async ({ db }) => wholeList(await announcedStarts(db)),
 
   setMonthStart: ({ input, write }) =>
-    write(async (work) => {
-      const possible = possibleStarts(hijriMonths(await announcedStarts(work.db)), input);
+    write(async (tx) => {
+      const possible = possibleStarts(hijriMonths(await announcedStarts(tx.db)), input);
       if (!possible.length)
         throw new Refusal('not_found', { message: 'The Hijri table does not reach that month.' });
       if (!possible.includes(input.startsOn)) throw new Refusal('impossible_month_start', { possible });
-      await work.db
+      await tx.db
         .insertInto('hijriMonthStarts')
         .values(input)
         .onConflict((conflict) =>
           conflict.columns(['year', 'month']).doUpdateSet({ startsOn: input.startsOn }),
         )
         .execute();
-      await audit(work, { action: 'hijri.set', detail: input });
-      work.emit('everyone', 'flags:changed', {});
+      await audit(tx, { action: 'hijri.set', detail: input });
+      tx.emit('everyone', 'flags:changed', {});
     }),
 
   clearMonthStart: ({ input, write }) =>
-    write(async (work) => {
-      await work.db
+    write(async (tx) => {
+      await tx.db
         .deleteFrom('hijriMonthStarts')
         .where((eb) => eb.and(input))
         .execute();
-      await audit(work, { action: 'hijri.removed', detail: input });
-      work.emit('everyone', 'flags:changed', {});
+      await audit(tx, { action: 'hijri.removed', detail: input });
+      tx.emit('everyone', 'flags:changed', {});
     }),
 };

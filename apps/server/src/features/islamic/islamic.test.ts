@@ -1,7 +1,7 @@
 import { limits } from '@pesantren/contract';
 import { describe, expect, test } from 'vitest';
 import { familySchool, refusal } from '../../../test';
-import { erasers } from '../deletion/erasers';
+import { erasers } from '../erasers';
 
 const pdf = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\n%%EOF\n');
 const sermon = {
@@ -165,8 +165,8 @@ describe('questions', () => {
       .selectAll()
       .where('id', '=', guardian.id)
       .executeTakeFirst();
-    await school.write(async (work) => {
-      for (const erase of erasers) await erase(work, user);
+    await school.write(async (tx) => {
+      for (const erase of erasers) await erase(tx, user);
     });
     expect(await school.db.selectFrom('questions').select('id').execute()).toEqual([kept]);
   });

@@ -2,13 +2,13 @@ import { OPEN_QUESTIONS_PER_USER, type PublicAnswer, questionEndpoints } from '@
 import { isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
-import { takeTurn } from '../../platform/counters';
+import { lock } from '../../platform/db/lock';
 import { readPage } from '../../platform/db/paging';
 import { contains } from '../../platform/db/search';
 import type { Db } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 import { sendNotice } from '../notices/send';
 
 const questionsWithNames = (db: Db) =>
@@ -20,15 +20,15 @@ const questionsWithNames = (db: Db) =>
     .select(['asker.name as askerName', 'teacher.name as teacherName']);
 
 /** Published questions go too: they were the user's to take back. */
-export async function eraseQuestions({ db }: Work, user: { id: string }): Promise<void> {
+export async function eraseQuestions({ db }: Transaction, user: { id: string }): Promise<void> {
   await db.deleteFrom('questions').where('userId', '=', user.id).execute();
 }
 
 export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
   askQuestion: ({ caller, input: { text }, write }) =>
-    write(async (work) => {
-      await takeTurn(work, `questions:${caller.id}`);
-      const open = await work.db
+    write(async (tx) => {
+      await lock(tx, `questions:${caller.id}`);
+      const open = await tx.db
         .selectFrom('questions')
         .select(['id', 'text'])
         .where('userId', '=', caller.id)
@@ -40,8 +40,8 @@ export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
       if (open.length >= OPEN_QUESTIONS_PER_USER)
         throw new Refusal('too_many_questions', { limit: OPEN_QUESTIONS_PER_USER });
 
-      const question = { id: newId(), userId: caller.id, text, askedAt: work.now };
-      await work.db.insertInto('questions').values(question).execute();
+      const question = { id: newId(), userId: caller.id, text, askedAt: tx.now };
+      await tx.db.insertInto('questions').values(question).execute();
       return question;
     }),
 
@@ -75,44 +75,44 @@ export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
         ),
 
   answerQuestion: ({ caller, input: { id, answer, publicText = null }, write }) =>
-    write(async (work) => {
+    write(async (tx) => {
       // Of two teachers who answer at once, only one finds the question unclaimed.
-      const claimed = await work.db
+      const claimed = await tx.db
         .updateTable('questions')
-        .set({ answeredBy: caller.id, answeredAt: work.now })
+        .set({ answeredBy: caller.id, answeredAt: tx.now })
         .where('id', '=', id)
         .where('answeredBy', 'is', null)
         .returning('userId')
         .executeTakeFirst();
       const stored = found(
-        await work.db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirst(),
+        await tx.db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirst(),
       );
       if (stored.answeredBy !== caller.id && !isAdmin(caller)) throw new Refusal('already_answered');
 
       // An answer stands under the name of whoever last worded it.
       const answeredBy = answer === stored.answer ? stored.answeredBy : caller.id;
-      await work.db
+      await tx.db
         .updateTable('questions')
         .set({ answer, answeredBy, publicText })
         .where('id', '=', id)
         .execute();
-      await audit(work, {
+      await audit(tx, {
         action: 'question.answered',
         recordId: id,
         detail: { isPublic: publicText !== null },
       });
       if (claimed)
-        await sendNotice(work, [claimed.userId], {
+        await sendNotice(tx, [claimed.userId], {
           kind: 'question_answered',
           path: 'islamic/questions/mine',
         });
     }),
 
   removeQuestion: ({ caller, input: { id }, write }) =>
-    write(async (work) => {
-      let removal = work.db.deleteFrom('questions').where('id', '=', id);
+    write(async (tx) => {
+      let removal = tx.db.deleteFrom('questions').where('id', '=', id);
       if (!isAdmin(caller)) removal = removal.where('userId', '=', caller.id);
       found(await removal.returning('id').executeTakeFirst());
-      await audit(work, { action: 'question.removed', recordId: id });
+      await audit(tx, { action: 'question.removed', recordId: id });
     }),
 };

@@ -8,22 +8,22 @@ import { found, invalidField } from '../../platform/errors';
 import { readStoredFile, storeFile } from '../../platform/files';
 import { newId } from '../../platform/ids';
 import { cleanPdf } from '../../platform/pdfs';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 
-export async function addWriting(work: Work, fields: Omit<NewRow<'writings'>, 'id' | 'publishedAt'>) {
+export async function addWriting(tx: Transaction, fields: Omit<NewRow<'writings'>, 'id' | 'publishedAt'>) {
   const id = newId();
-  await work.db
+  await tx.db
     .insertInto('writings')
-    .values({ ...fields, id, publishedAt: work.now })
+    .values({ ...fields, id, publishedAt: tx.now })
     .execute();
-  await audit(work, { action: 'writing.added', recordId: id });
+  await audit(tx, { action: 'writing.added', recordId: id });
   return { id };
 }
 
-export const addPdfWriting = async (work: Work, fields: InputOf<'uploadWriting'>, pdf: Buffer) =>
-  addWriting(work, {
+export const addPdfWriting = async (tx: Transaction, fields: InputOf<'uploadWriting'>, pdf: Buffer) =>
+  addWriting(tx, {
     ...fields,
-    fileId: await storeFile(work, pdf, 'application/pdf'),
+    fileId: await storeFile(tx, pdf, 'application/pdf'),
     pdfBytes: pdf.length,
   });
 
@@ -47,60 +47,59 @@ export const writingHandlers: HandlersFor<typeof writingEndpoints> = {
     return readStoredFile(db, found(fileId), `${title}.pdf`);
   },
 
-  publishWriting: ({ input, write }) => write((work) => addWriting(work, input)),
+  publishWriting: ({ input, write }) => write((tx) => addWriting(tx, input)),
 
   async uploadWriting({ input, file, write }) {
     const pdf = await cleanPdf(file);
-    return write((work) => addPdfWriting(work, input, pdf));
+    return write((tx) => addPdfWriting(tx, input, pdf));
   },
 
   correctWriting: ({ input: { id, ...changes }, write }) =>
-    write(async (work) => {
-      if ((await readWriting(work.db, id)).fileId && changes.body)
-        throw invalidField('body', 'unknown_field');
-      await work.db.updateTable('writings').set(changes).where('id', '=', id).execute();
-      await audit(work, { action: 'writing.corrected', recordId: id });
+    write(async (tx) => {
+      if ((await readWriting(tx.db, id)).fileId && changes.body) throw invalidField('body', 'unknown_field');
+      await tx.db.updateTable('writings').set(changes).where('id', '=', id).execute();
+      await audit(tx, { action: 'writing.corrected', recordId: id });
     }),
 
   removeWriting: ({ input: { id }, write }) =>
-    write(async (work) => {
+    write(async (tx) => {
       const { fileId } = found(
-        await work.db.deleteFrom('writings').where('id', '=', id).returning('fileId').executeTakeFirst(),
+        await tx.db.deleteFrom('writings').where('id', '=', id).returning('fileId').executeTakeFirst(),
       );
-      if (fileId) await work.db.deleteFrom('files').where('id', '=', fileId).execute();
-      await audit(work, { action: 'writing.removed', recordId: id });
+      if (fileId) await tx.db.deleteFrom('files').where('id', '=', fileId).execute();
+      await audit(tx, { action: 'writing.removed', recordId: id });
     }),
 
   listDevotions: ({ db, input }) =>
     readPage(db.selectFrom('devotions').selectAll().where('kind', '=', input.kind), ['id'], input, 'asc'),
 
   addDevotion: ({ input, write }) =>
-    write(async (work) => {
+    write(async (tx) => {
       const id = newId();
-      await work.db
+      await tx.db
         .insertInto('devotions')
         .values({ ...input, id })
         .execute();
-      await audit(work, { action: 'devotion.added', recordId: id });
+      await audit(tx, { action: 'devotion.added', recordId: id });
       return { id };
     }),
 
   correctDevotion: ({ input: { id, ...changes }, write }) =>
-    write(async (work) => {
+    write(async (tx) => {
       found(
-        await work.db
+        await tx.db
           .updateTable('devotions')
           .set(changes)
           .where('id', '=', id)
           .returning('id')
           .executeTakeFirst(),
       );
-      await audit(work, { action: 'devotion.corrected', recordId: id });
+      await audit(tx, { action: 'devotion.corrected', recordId: id });
     }),
 
   removeDevotion: ({ input: { id }, write }) =>
-    write(async (work) => {
-      found(await work.db.deleteFrom('devotions').where('id', '=', id).returning('id').executeTakeFirst());
-      await audit(work, { action: 'devotion.removed', recordId: id });
+    write(async (tx) => {
+      found(await tx.db.deleteFrom('devotions').where('id', '=', id).returning('id').executeTakeFirst());
+      await audit(tx, { action: 'devotion.removed', recordId: id });
     }),
 };

@@ -2,8 +2,8 @@ import { DAY_MS, later } from '@pesantren/contract';
 import { audit, type AuditEntry } from '../../platform/audit';
 import { lockCounter, saveCounter } from '../../platform/counters';
 import { Refusal } from '../../platform/errors';
-import type { Scope } from '../../platform/services';
-import type { Work } from '../../platform/work';
+import type { RequestContext } from '../../platform/services';
+import type { Transaction } from '../../platform/transaction';
 
 const FAILURES_PER_STUDENT = 5;
 const FAILURES_PER_ACCOUNT = 10;
@@ -13,14 +13,14 @@ export const studentCounterKey = (studentNo: string) => `link:student:${studentN
 export const accountCounterKey = (userId: string) => `link:account:${userId}`;
 
 /** Refuses if the number or the account is blocked. Both counts stay locked until the commit. */
-export async function beginAttempt(work: Work, userId: string, studentNo: string) {
-  const ofAccount = await lockCounter(work, accountCounterKey(userId), DAY_MS);
-  const ofStudent = await lockCounter(work, studentCounterKey(studentNo), DAY_MS);
-  const tallies = [
+export async function beginAttempt(tx: Transaction, userId: string, studentNo: string) {
+  const ofAccount = await lockCounter(tx, accountCounterKey(userId), DAY_MS);
+  const ofStudent = await lockCounter(tx, studentCounterKey(studentNo), DAY_MS);
+  const counters = [
     { ...ofAccount, left: FAILURES_PER_ACCOUNT - ofAccount.count },
     { ...ofStudent, left: FAILURES_PER_STUDENT - ofStudent.count },
   ];
-  const blockedUntil = tallies
+  const blockedUntil = counters
     .filter(({ left }) => left <= 0)
     .map(({ expiresAt }) => expiresAt)
     .sort()
@@ -29,23 +29,26 @@ export async function beginAttempt(work: Work, userId: string, studentNo: string
 
   return {
     async fail(): Promise<Refusal> {
-      for (const { key, count, expiresAt, left } of tallies) {
-        await saveCounter(work, {
+      for (const { key, count, expiresAt, left } of counters) {
+        await saveCounter(tx, {
           key,
           count: count + 1,
-          expiresAt: left === 1 ? later(work.now, DAY_MS) : expiresAt,
+          expiresAt: left === 1 ? later(tx.now, DAY_MS) : expiresAt,
         });
       }
       return new Refusal('wrong_link_code', {
-        attemptsLeft: Math.min(...tallies.map(({ left }) => left)) - 1,
+        attemptsLeft: Math.min(...counters.map(({ left }) => left)) - 1,
       });
     },
     /** One parent's typing mistakes are not held against the next. */
-    succeed: () => saveCounter(work, { ...ofStudent, count: 0 }),
+    succeed: () => saveCounter(tx, { ...ofStudent, count: 0 }),
   };
 }
 
-export async function studentBlockedUntil({ db, now }: Scope, studentNo: string): Promise<string | null> {
+export async function studentBlockedUntil(
+  { db, now }: RequestContext,
+  studentNo: string,
+): Promise<string | null> {
   const block = await db
     .selectFrom('counters')
     .select('expiresAt')
@@ -57,10 +60,10 @@ export async function studentBlockedUntil({ db, now }: Scope, studentNo: string)
 }
 
 export async function liftBlock(
-  work: Work,
+  tx: Transaction,
   counterKey: string,
   subject: Pick<AuditEntry, 'studentId' | 'userId'>,
 ) {
-  await work.db.deleteFrom('counters').where('key', '=', counterKey).execute();
-  await audit(work, { action: 'link.block_lifted', ...subject });
+  await tx.db.deleteFrom('counters').where('key', '=', counterKey).execute();
+  await audit(tx, { action: 'link.block_lifted', ...subject });
 }

@@ -8,8 +8,8 @@ import {
 } from '@pesantren/contract';
 import { audit } from '../../platform/audit';
 import { readableCode } from '../../platform/ids';
-import type { Work } from '../../platform/work';
-import { lockStudents } from '../records/changes';
+import type { Transaction } from '../../platform/transaction';
+import { lockStudents } from '../students/records/changes';
 import { selectedStudents, type StudentSelection } from '../students/selection';
 
 export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 'class'> {
@@ -19,33 +19,33 @@ export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 
 }
 
 /** Gives the student a new code, which kills the old one. */
-export async function reissueCode(work: Work, studentId: string) {
+export async function reissueCode(tx: Transaction, studentId: string) {
   const issued = {
     linkCode: readableCode(LINK_CODE_LENGTH),
-    linkCodeExpiresAt: later(work.now, LINK_CODE_VALID_DAYS * DAY_MS),
+    linkCodeExpiresAt: later(tx.now, LINK_CODE_VALID_DAYS * DAY_MS),
   };
-  await work.db.updateTable('students').set(issued).where('id', '=', studentId).execute();
-  await audit(work, { action: 'link.code_issued', studentId });
+  await tx.db.updateTable('students').set(issued).where('id', '=', studentId).execute();
+  await audit(tx, { action: 'link.code_issued', studentId });
   return issued;
 }
 
 /** The codes of one student, one class or the school. A valid code stays as it is; a missing or expired one is issued. */
-export async function ensureCodes(work: Work, only: StudentSelection): Promise<IssuedCode[]> {
-  const query = selectedStudents(work.db, only)
+export async function ensureCodes(tx: Transaction, only: StudentSelection): Promise<IssuedCode[]> {
+  const query = selectedStudents(tx.db, only)
     .select(['id', 'studentNo', 'name', 'class', 'linkCode', 'linkCodeExpiresAt'])
     .orderBy('class')
     .orderBy('studentNo');
   await lockStudents(
-    work,
+    tx,
     (await query.execute()).map(({ id }) => id),
   );
 
   const codes: IssuedCode[] = [];
   for (const { linkCode, linkCodeExpiresAt, ...student } of await query.execute()) {
     const valid =
-      linkCode && linkCodeExpiresAt && linkCodeExpiresAt > work.now
+      linkCode && linkCodeExpiresAt && linkCodeExpiresAt > tx.now
         ? { linkCode, linkCodeExpiresAt }
-        : await reissueCode(work, student.id);
+        : await reissueCode(tx, student.id);
     codes.push({ ...student, code: formatLinkCode(valid.linkCode), expiresAt: valid.linkCodeExpiresAt });
   }
   return codes;

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, later } from '@pesantren/contract';
 import { expect, test } from 'vitest';
-import { TEST_NOW, familySchool, outcomesOf, refusal } from '../../../test';
+import { familySchool, outcomesOf, refusal, TEST_NOW } from '../../../test';
 import { ensureCodes, reissueCode } from './codes';
 
 const wrong = { code: 'AAAA-AAAA' };
@@ -8,7 +8,7 @@ const wrong = { code: 'AAAA-AAAA' };
 async function schoolWithSlip() {
   const family = await familySchool();
   const { school, student, studentId } = family;
-  const printCode = async () => (await school.write((work) => ensureCodes(work, { studentId })))[0].code;
+  const printCode = async () => (await school.write((tx) => ensureCodes(tx, { studentId })))[0].code;
   const code = await printCode();
   const link = (user, fields) =>
     user.linkStudent({ studentNo: student.studentNo, code, relation: 'father', consent: true, ...fields });
@@ -129,7 +129,7 @@ test('reprinting shows the same code for 30 days, and reissuing kills it', async
   const { school, father, studentId, code, printCode, link } = await schoolWithSlip();
   school.clock.advance(30 * DAY_MS - 1);
   expect(await printCode()).toBe(code);
-  await school.write((work) => reissueCode(work, studentId));
+  await school.write((tx) => reissueCode(tx, studentId));
   expect((await refusal(link(father))).code).toBe('wrong_link_code');
   await link(father, { code: await printCode() });
 });

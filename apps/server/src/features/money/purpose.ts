@@ -1,7 +1,8 @@
 import type { FeatureKey, PaymentMethod, PaymentOrder } from '@pesantren/contract';
+import { type PaymentPurpose } from '@pesantren/contract';
 import type { Caller } from '../../access/caller';
 import type { Row } from '../../platform/db/tables';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 
 export type PaymentRow = Row<'payments'>;
 
@@ -22,14 +23,23 @@ export interface PurposeRules {
   /** Needed to start a payment, where no permission over a student brings its own. */
   feature?: FeatureKey;
   /** Checks the caller's access and the target's state, and prices the order. */
-  quote(work: Work, caller: Caller, order: PaymentOrder & { method?: PaymentMethod }): Promise<Quote>;
+  quote(tx: Transaction, caller: Caller, order: PaymentOrder & { method?: PaymentMethod }): Promise<Quote>;
   /** Reserves what the new payment is for. */
-  hold?(work: Work, payment: PaymentRow, order: PaymentOrder): Promise<void>;
+  hold?(tx: Transaction, payment: PaymentRow, order: PaymentOrder): Promise<void>;
   /**
    * The money has arrived, perhaps long after the checkout ended. Runs at most once per payment and
    * never refuses: it returns the rupiah that it could use, and the rest goes on the refund list.
    */
-  settle(work: Work, payment: PaymentRow): Promise<number>;
+  settle(tx: Transaction, payment: PaymentRow): Promise<number>;
   /** Undoes `settle`, which used `payment.appliedAmount`, more than zero. It may refuse. */
-  reverse(work: Work, payment: PaymentRow): Promise<void>;
+  reverse(tx: Transaction, payment: PaymentRow): Promise<void>;
+}
+
+export type PaymentPurposes = Record<PaymentPurpose, PurposeRules>;
+
+declare module '../../platform/services' {
+  interface Services {
+    /** Handed in at assembly, so that money needs to know none of the features that charge. */
+    paymentPurposes: PaymentPurposes;
+  }
 }

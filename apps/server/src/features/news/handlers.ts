@@ -8,7 +8,7 @@ import type { Row } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Audience } from '../../platform/realtime';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 import { sendNotice } from '../notices/send';
 
 const toAnnouncement = (row: Row<'announcements'>): Announcement => ({ ...row, push: row.push === 1 });
@@ -18,7 +18,7 @@ const pathOf = (id: string) => `news/${id}`;
 // The literal lets both engines use the partial index on these notices.
 const isNoticeOf = (id: string) => sql<boolean>`kind = 'announcement' and path = ${pathOf(id)}`;
 
-async function newsReaders({ db, flags }: Work): Promise<string[]> {
+async function newsReaders({ db, flags }: Transaction): Promise<string[]> {
   const users = await db
     .selectFrom('users')
     .select(['id', 'roles', 'studentId', hasChildren.as('isGuardian')])
@@ -29,31 +29,31 @@ async function newsReaders({ db, flags }: Work): Promise<string[]> {
     .map(({ id }) => id);
 }
 
-const audienceOf = async (work: Work): Promise<Audience> =>
-  work.flags.news?.roles.length ? newsReaders(work) : 'everyone';
+const audienceOf = async (tx: Transaction): Promise<Audience> =>
+  tx.flags.news?.roles.length ? newsReaders(tx) : 'everyone';
 
 export async function publishAnnouncement(
-  work: Work,
+  tx: Transaction,
   { push, eventDate = null, ...wording }: InputOf<'publishAnnouncement'>,
 ) {
   const id = newId();
-  await work.db
+  await tx.db
     .insertInto('announcements')
-    .values({ id, ...wording, eventDate, push: push ? 1 : 0, publishedAt: work.now })
+    .values({ id, ...wording, eventDate, push: push ? 1 : 0, publishedAt: tx.now })
     .execute();
-  await audit(work, { action: 'news.published', recordId: id });
+  await audit(tx, { action: 'news.published', recordId: id });
 
-  work.emit(await audienceOf(work), 'announcement:new', { id });
+  tx.emit(await audienceOf(tx), 'announcement:new', { id });
   if (push) {
-    const others = (await newsReaders(work)).filter((reader) => reader !== work.actorId);
-    await sendNotice(work, others, { kind: 'announcement', path: pathOf(id), subject: wording.title });
+    const others = (await newsReaders(tx)).filter((reader) => reader !== tx.actorId);
+    await sendNotice(tx, others, { kind: 'announcement', path: pathOf(id), subject: wording.title });
   }
   return { id };
 }
 
-async function recordRevision(work: Work, id: string, action: string): Promise<void> {
-  await audit(work, { action, recordId: id });
-  work.emit(await audienceOf(work), 'announcement:changed', { id });
+async function recordRevision(tx: Transaction, id: string, action: string): Promise<void> {
+  await audit(tx, { action, recordId: id });
+  tx.emit(await audienceOf(tx), 'announcement:changed', { id });
 }
 
 export const newsHandlers: HandlersFor<typeof newsEndpoints> = {
@@ -68,34 +68,32 @@ export const newsHandlers: HandlersFor<typeof newsEndpoints> = {
       found(await db.selectFrom('announcements').selectAll().where('id', '=', input.id).executeTakeFirst()),
     ),
 
-  publishAnnouncement: ({ input, write }) => write((work) => publishAnnouncement(work, input)),
+  publishAnnouncement: ({ input, write }) => write((tx) => publishAnnouncement(tx, input)),
 
   editAnnouncement: ({ input: { id, eventDate = null, ...wording }, write }) =>
-    write(async (work) => {
-      const edit = { ...wording, eventDate, editedAt: work.now };
+    write(async (tx) => {
+      const edit = { ...wording, eventDate, editedAt: tx.now };
       found(
-        await work.db
+        await tx.db
           .updateTable('announcements')
           .set(edit)
           .where('id', '=', id)
           .returning('id')
           .executeTakeFirst(),
       );
-      await work.db
+      await tx.db
         .updateTable('notices')
         .set({ subject: edit.title })
         .where(isNoticeOf(id))
         .where('subject', '<>', edit.title)
         .execute();
-      await recordRevision(work, id, 'news.corrected');
+      await recordRevision(tx, id, 'news.corrected');
     }),
 
   withdrawAnnouncement: ({ input: { id }, write }) =>
-    write(async (work) => {
-      found(
-        await work.db.deleteFrom('announcements').where('id', '=', id).returning('id').executeTakeFirst(),
-      );
-      await work.db.deleteFrom('notices').where(isNoticeOf(id)).execute();
-      await recordRevision(work, id, 'news.withdrawn');
+    write(async (tx) => {
+      found(await tx.db.deleteFrom('announcements').where('id', '=', id).returning('id').executeTakeFirst());
+      await tx.db.deleteFrom('notices').where(isNoticeOf(id)).execute();
+      await recordRevision(tx, id, 'news.withdrawn');
     }),
 };

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@pesantren/contract';
 import { expect, test } from 'vitest';
-import { TEST_NOW, familySchool } from '../../../test';
+import { familySchool, TEST_NOW } from '../../../test';
 import { noticeAbout, sendNotice } from './send';
 
 test('the inbox pages latest first, and reading marks only what the reader had seen', async () => {
   const { school, guardian, teacher } = await familySchool();
   for (const subject of ['Satu', 'Dua', 'Tiga']) {
-    await school.write((work) =>
-      sendNotice(work, [guardian.id, teacher.id], { kind: 'announcement', path: 'news', subject }),
+    await school.write((tx) =>
+      sendNotice(tx, [guardian.id, teacher.id], { kind: 'announcement', path: 'news', subject }),
     );
     school.clock.advance(MINUTE_MS);
   }
@@ -27,10 +27,10 @@ test('the inbox pages latest first, and reading marks only what the reader had s
 
 test('a notice reaches only those who may read its subject, and hides while its feature is off', async () => {
   const { school, student, guardian, teacher, admin } = await familySchool();
-  await school.write(async (work) => {
-    await noticeAbout(work, student, 'health', 'clinic_visit', ['guardian', 'teacher']);
-    await sendNotice(work, [guardian.id], { kind: 'announcement', path: 'news' });
-    await sendNotice(work, [guardian.id], { kind: 'bills_issued', path: 'bills' });
+  await school.write(async (tx) => {
+    await noticeAbout(tx, student, 'health', 'clinic_visit', ['guardian', 'teacher']);
+    await sendNotice(tx, [guardian.id], { kind: 'announcement', path: 'news' });
+    await sendNotice(tx, [guardian.id], { kind: 'bills_issued', path: 'bills' });
   });
   const kinds = async (user) => (await user.listNotices()).items.map(({ kind }) => kind);
   expect(await kinds(teacher)).toEqual([]);
@@ -42,9 +42,9 @@ test('a notice reaches only those who may read its subject, and hides while its 
 
 test('hidden notices do not leave a page empty while older ones can be shown', async () => {
   const { school, student, guardian, admin } = await familySchool();
-  await school.write(async (work) => {
-    await noticeAbout(work, student, 'reports', 'report_published');
-    for (let visit = 0; visit < 5; visit++) await noticeAbout(work, student, 'health', 'clinic_visit');
+  await school.write(async (tx) => {
+    await noticeAbout(tx, student, 'reports', 'report_published');
+    for (let visit = 0; visit < 5; visit++) await noticeAbout(tx, student, 'health', 'clinic_visit');
   });
   await admin.setFlag({ key: 'health', enabled: false });
   expect((await guardian.listNotices({ limit: 2 })).items).toMatchObject([{ kind: 'report_published' }]);

@@ -2,7 +2,7 @@ import type { NoticeKind, ProfileSection, Role, Student, StudentPermission } fro
 import { readersOf } from '../../access/readers';
 import { insertMany } from '../../platform/db/batches';
 import { newId } from '../../platform/ids';
-import type { Work } from '../../platform/work';
+import type { Transaction } from '../../platform/transaction';
 
 export interface NoticeDraft {
   kind: NoticeKind;
@@ -14,31 +14,31 @@ export interface NoticeDraft {
 
 /** Stores a notice in each user's inbox, and shows it at once to those who are connected. */
 export async function sendNotice(
-  work: Work,
+  tx: Transaction,
   userIds: readonly string[],
   { kind, path, subject = '', about }: NoticeDraft,
 ): Promise<void> {
-  const notice = { id: newId(), kind, path, subject, createdAt: work.now, readAt: null };
+  const notice = { id: newId(), kind, path, subject, createdAt: tx.now, readAt: null };
   const access = { studentId: about?.student.id ?? null, permission: about?.permission ?? null };
   await insertMany(
-    work.db,
+    tx.db,
     'notices',
     userIds.map((userId) => ({ ...notice, ...access, userId })),
   );
-  work.emit(userIds, 'notice:new', { ...notice, studentName: about?.student.name ?? null });
+  tx.emit(userIds, 'notice:new', { ...notice, studentName: about?.student.name ?? null });
 }
 
 /** Tells those of `roles` who may read the section, except whoever acted. Returns who was told. */
 export async function noticeAbout(
-  work: Work,
+  tx: Transaction,
   student: Pick<Student, 'id' | 'name'>,
   section: ProfileSection,
   kind: NoticeKind,
   roles: readonly Role[] = ['guardian'],
 ): Promise<string[]> {
-  const readers = await readersOf(work, [student.id], section, roles);
-  const userIds = readers(student.id).filter((id) => id !== work.actorId);
-  await sendNotice(work, userIds, {
+  const readers = await readersOf(tx, [student.id], section, roles);
+  const userIds = readers(student.id).filter((id) => id !== tx.actorId);
+  await sendNotice(tx, userIds, {
     kind,
     path: `students/${student.id}/${section}`,
     about: { student, permission: section },

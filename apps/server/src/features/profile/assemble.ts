@@ -10,16 +10,16 @@ import {
 import type { StudentView } from '../../access/students';
 import { prepared } from '../../platform/db/prepared';
 import { hashToken } from '../../platform/ids';
-import type { Scope } from '../../platform/services';
-import { activitiesOf } from '../activities/handlers';
-import { attendanceMonthOf } from '../attendance/queries';
-import { termResults } from '../grades/queries';
-import { healthVisitsOf } from '../health/handlers';
+import type { RequestContext } from '../../platform/services';
 import { guardiansOf } from '../links/guardians';
-import { permitOutOn, permitsOf } from '../permits/queries';
-import { recitationsOf } from '../recitations/handlers';
-import { memorisationOf } from '../recitations/memorisation';
-import { reportsOf } from '../reports/handlers';
+import { termResults } from './academic/queries';
+import { activitiesOf } from './activities/queries';
+import { attendanceMonthOf } from './attendance/queries';
+import { healthVisitsOf } from './health/queries';
+import { permitOutOn, permitsOf } from './permits/queries';
+import { memorisationOf } from './recitation/memorisation';
+import { recitationsOf } from './recitation/queries';
+import { reportsOf } from './reports/queries';
 import { latestBySection, sectionsFor, timelineOf } from './timeline';
 
 const FIRST_PAGE = { limit: 10 };
@@ -35,15 +35,15 @@ const countVisitsSince = prepared(['studentId', 'since'], (db, { studentId, sinc
 
 const sectionReaders: Record<
   ProfileSection,
-  (scope: Scope, student: StudentView) => Promise<Partial<Profile>>
+  (context: RequestContext, student: StudentView) => Promise<Partial<Profile>>
 > = {
   academic: async ({ db }, { id }) => ({ academic: await termResults(db, id) }),
-  attendance: async (scope, student) => ({
-    attendance: await attendanceMonthOf(scope, student, monthOf(scope.today)),
+  attendance: async (context, student) => ({
+    attendance: await attendanceMonthOf(context, student, monthOf(context.today)),
   }),
-  recitation: async (scope, { id }) => ({
-    recitations: await recitationsOf(scope.db, id, LONGER_FIRST_PAGE),
-    memorisation: await memorisationOf(scope, id),
+  recitation: async (context, { id }) => ({
+    recitations: await recitationsOf(context.db, id, LONGER_FIRST_PAGE),
+    memorisation: await memorisationOf(context, id),
   }),
   permits: async ({ db }, { id }) => ({
     permits: await permitsOf(db, id, FIRST_PAGE),
@@ -61,12 +61,12 @@ const sectionReaders: Record<
 };
 
 /** Names everything that a profile depends on: the records, the school, the date and what the reader may see. */
-export const profileTag = ({ schoolVersion, today }: Scope, student: StudentView): string =>
+export const profileTag = ({ schoolVersion, today }: RequestContext, student: StudentView): string =>
   `W/"${hashToken([student.id, student.version, schoolVersion, today, student.roles].join()).slice(0, 22)}"`;
 
-export async function assembleProfile(scope: Scope, student: StudentView): Promise<Profile> {
-  const { db, today, flags } = scope;
-  const sections = sectionsFor(scope, student);
+export async function assembleProfile(context: RequestContext, student: StudentView): Promise<Profile> {
+  const { db, today, flags } = context;
+  const sections = sectionsFor(context, student);
   const profile: Profile = {
     student,
     today,
@@ -76,6 +76,6 @@ export async function assembleProfile(scope: Scope, student: StudentView): Promi
     timeline: await timelineOf(db, student.id, sections, LONGER_FIRST_PAGE),
     latest: await latestBySection(db, student.id, sections),
   };
-  for (const section of sections) Object.assign(profile, await sectionReaders[section](scope, student));
+  for (const section of sections) Object.assign(profile, await sectionReaders[section](context, student));
   return profile;
 }

@@ -2,7 +2,7 @@ import { profileSections } from '@pesantren/contract';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { familySchool, TEST_NOW, testSchool } from '../../../test';
-import { publishReport } from '../reports/publish';
+import { publishReport } from './reports/publish';
 
 const TODAY = '2027-01-20';
 
@@ -59,8 +59,7 @@ test('a cached profile is never stale after a write', async () => {
   const tap = (status) =>
     teacher.markAttendance({ marks: [{ ...mark, status, markedAt: school.clock.now() }] });
   const grade = (score) => teacher.saveGrades({ subject: 'Fikih', scores: [{ studentId, score }] });
-  const publish = () =>
-    school.write((work) => publishReport(work, student, '2026/2027-1', Buffer.from('%PDF')));
+  const publish = () => school.write((tx) => publishReport(tx, student, '2026/2027-1', Buffer.from('%PDF')));
   const recitation = { studentId, surah: 78, fromVerse: 1, toVerse: 10, grade: 'A', date: TODAY };
   const visit = { studentId, date: TEST_NOW, complaint: 'Demam', action: 'Istirahat' };
   const permit = {

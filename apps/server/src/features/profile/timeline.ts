@@ -12,9 +12,9 @@ import type { StudentView } from '../../access/students';
 import { mapPage, type PageRequest, studentPages, wholeList } from '../../platform/db/paging';
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
-import type { Scope } from '../../platform/services';
+import type { RequestContext } from '../../platform/services';
 
-export const sectionsFor = ({ flags }: Scope, student: StudentView): ProfileSection[] =>
+export const sectionsFor = ({ flags }: RequestContext, student: StudentView): ProfileSection[] =>
   profileSections.filter((section) => isPermitted(section, student.roles, flags));
 
 // The concatenation keeps SQLite off the per-section index, which would make it sort the whole history.

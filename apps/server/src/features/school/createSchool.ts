@@ -1,7 +1,7 @@
 import type { SchoolSettings } from '@pesantren/contract';
 import type { Row } from '../../platform/db/tables';
 import type { Services } from '../../platform/services';
-import { type Work, transact } from '../../platform/work';
+import { transact, type Transaction } from '../../platform/transaction';
 
 const defaults = {
   address: '',
@@ -23,7 +23,7 @@ export function createSchool<T>(
   services: Services,
   kind: Row<'school'>['kind'],
   settings: NewSchool,
-  populate: (work: Work) => Promise<T>,
+  populate: (tx: Transaction) => Promise<T>,
 ): Promise<T> {
   const row = {
     id: 1,

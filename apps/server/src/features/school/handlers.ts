@@ -4,6 +4,6 @@ import { changeFlag, changeSettings } from './settings';
 
 export const schoolHandlers: HandlersFor<typeof schoolEndpoints> = {
   health: async ({ school, isDemo }) => ({ status: 'ok', schoolName: school.name, isDemo }),
-  updateSchool: ({ input, write }) => write((work) => changeSettings(work, input)),
-  setFlag: ({ input, write }) => write((work) => changeFlag(work, input)),
+  updateSchool: ({ input, write }) => write((tx) => changeSettings(tx, input)),
+  setFlag: ({ input, write }) => write((tx) => changeFlag(tx, input)),
 };

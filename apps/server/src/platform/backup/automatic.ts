@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Job } from '../jobs';
-import { readScope } from '../services';
+import { readContext } from '../services';
 import { type Storage, writeBackup } from './archive';
 
 async function backupFolder({ dataDir }: Storage): Promise<string> {
@@ -22,7 +22,7 @@ export async function backUpBeforeUpgrade(storage: Storage, now: string): Promis
 /** Backs an embedded school up once on each of its days, and deletes automatic backups after `keepDays`. */
 export const dailyBackups = (storage: Storage, keepDays: number): Job =>
   async function backUpDaily(services, signal) {
-    const { today } = await readScope(services);
+    const { today } = await readContext(services);
     const folder = await backupFolder(storage);
     const file = join(folder, `${today}-daily.backup`);
     const dropWhere = async (isDue: (date: string, isPartial: boolean) => boolean) => {

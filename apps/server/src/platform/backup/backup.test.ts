@@ -44,7 +44,7 @@ const contentsOf = ({ location, dataDir }) =>
 
 test('a restore equals the original, files and secret included, into SQLite and back', async () => {
   const { storage, school, file } = await schoolIn(await emptyStorage(), { demo: { students: 4, years: 1 } });
-  await school.write((work) => storeFile(work, randomBytes(50_000), 'image/jpeg'));
+  await school.write((tx) => storeFile(tx, randomBytes(50_000), 'image/jpeg'));
   const original = await contentsOf(storage);
   expect(original.problems).toEqual([]);
 
@@ -68,7 +68,7 @@ test('a restore equals the original, files and secret included, into SQLite and 
 
 test('a backup taken amid writes holds each of them whole or not at all', async () => {
   const { storage, school, file } = await schoolIn(await emptyStorage());
-  await school.write((work) => storeFile(work, Buffer.alloc(10_000_000), 'application/pdf'));
+  await school.write((tx) => storeFile(tx, Buffer.alloc(10_000_000), 'application/pdf'));
   const admin = await school.addUser({ roles: ['admin'] });
   const activity = { studentIds: [(await school.addStudent()).id], title: 'Pramuka', date: '2027-01-20' };
   await admin.addActivity(activity);

@@ -3,9 +3,9 @@ import {
   endpoints,
   errors,
   hasJsonBody,
+  idempotencyHeaders,
   moneyHeaders,
   pathFields,
-  resendHeaders,
   shape,
 } from '@pesantren/contract';
 
@@ -17,8 +17,8 @@ interface ObjectSchema {
 const json = (schema: unknown) => ({ 'application/json': { schema } });
 const binary = { 'application/octet-stream': {} };
 
-function headersOf({ money, once }: Endpoint) {
-  const names = money ? Object.values(moneyHeaders) : once ? [resendHeaders.key] : [];
+function headersOf({ money, idempotent }: Endpoint) {
+  const names = money ? Object.values(moneyHeaders) : idempotent ? [idempotencyHeaders.key] : [];
   return names.map((name) => ({ name, in: 'header', required: Boolean(money), schema: { type: 'string' } }));
 }
 

@@ -1,6 +1,6 @@
 import { date, id, instant, label, phone, remark } from '../../core/fields';
 import { type Infer, list, nullable, object, type ObjectOf, oneOf, text } from '../../core/schema';
-import { relations } from '../links';
+import { relations } from '../links/linking';
 import { admissionPeriod, admissionPhase } from './periods';
 
 export const applicationStatuses = [

@@ -28,7 +28,7 @@ export const applyingEndpoints = {
     summary: 'Save a draft in the period that is open',
     method: 'POST',
     path: '/applications',
-    once: true,
+    idempotent: true,
     ...forApplicants,
     input: object(applicantFields),
     output: created,

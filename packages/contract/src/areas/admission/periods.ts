@@ -66,7 +66,7 @@ export const periodEndpoints = {
     summary: 'Add an admission period. A year may have several, which may not overlap',
     method: 'POST',
     path: '/admission/periods',
-    once: true,
+    idempotent: true,
     ...forAdmissionOffice,
     input: refine(object(periodInput), closesAfterOpening),
     output: created,

@@ -1,7 +1,7 @@
 import { endpoint } from '../../core/endpoint';
 import { done, id, label, page, paging, remark } from '../../core/fields';
 import { object, oneOf, optional, orBlank } from '../../core/schema';
-import { studentFields, studentNo } from '../students';
+import { studentFields, studentNo } from '../students/directory';
 import { application, applicationStatuses, selectionDecisions } from './application';
 import { forAdmissionOffice } from './periods';
 
@@ -31,7 +31,7 @@ export const selectionEndpoints = {
     summary: 'Make a re-registered applicant a student, linked to the user who applied',
     method: 'POST',
     path: '/applications/:id/enrol',
-    once: true,
+    idempotent: true,
     ...forAdmissionOffice,
     input: object({
       id,

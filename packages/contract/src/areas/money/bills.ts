@@ -11,7 +11,7 @@ import {
   orBlank,
   refine,
 } from '../../core/schema';
-import { student } from '../students';
+import { student } from '../students/directory';
 import { rupiah, rupiahFrom } from './rupiah';
 
 const billStatuses = ['unpaid', 'pending', 'paid', 'void'] as const;

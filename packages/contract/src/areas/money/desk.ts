@@ -1,7 +1,7 @@
 import { endpoint } from '../../core/endpoint';
 import { done, freeText, id, label, month, page, paging } from '../../core/fields';
-import { type Shape, integer, object, oneOf, optional, orBlank } from '../../core/schema';
-import { studentFields } from '../students';
+import { integer, object, oneOf, optional, orBlank, type Shape } from '../../core/schema';
+import { studentFields } from '../students/directory';
 import { payment, paymentOrderFields } from './payments';
 import { rupiah, rupiahFrom } from './rupiah';
 import { withdrawalFields } from './wallet';

@@ -22,9 +22,9 @@ export function EnrolmentScreen({ id, applicantName }: { id: string; applicantNa
       doneText={t('selection.familyTold')}
     >
       <Callout text={t('selection.enrolHint')} />
-      <TextField form={form} name="studentNo" label={t('admin.roster.studentNo')} autoCorrect={false} />
-      <GroupNameField form={form} name="class" kind="class" label={t('admin.roster.class')} />
-      <TextField form={form} name="dorm" label={t('admin.roster.dorm')} autoCapitalize="words" />
+      <TextField form={form} name="studentNo" label={t('students.roster.studentNo')} autoCorrect={false} />
+      <GroupNameField form={form} name="class" kind="class" label={t('students.roster.class')} />
+      <TextField form={form} name="dorm" label={t('students.roster.dorm')} autoCapitalize="words" />
     </FormScreen>
   );
 }

@@ -20,7 +20,7 @@ import { Text } from '../../../components/Text';
 import { useIsAdmin } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { colors, radii, sizes, space, tones } from '../../../theme';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { dateText } from '../../../utils/timeText';
 import { usePrayerClock } from '../prayer/usePrayerClock';
 import { MonthStartSheet } from './MonthStartSheet';
@@ -32,7 +32,7 @@ function HijriDay({ month, day, today }: { month: HijriMonth; day: number; today
   const date = dateInMonth(month, day);
   const observance = observancesIn(month.month).find((each) => each.day === day);
   const isToday = date === today;
-  const label = dotted(
+  const label = joinWithDots(
     isToday && t('common.today'),
     hijriDateText({ ...month, day }),
     dateText(date),

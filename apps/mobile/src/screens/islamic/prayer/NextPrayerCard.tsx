@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Rows } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { usePrayerPlace } from '../../../stores/worship';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { followDevice } from './followDevice';
 import { placeText, scheduleIcons, usePrayerClock } from './usePrayerClock';
 
@@ -19,7 +19,7 @@ export function NextPrayerCard() {
       <Row
         icon={scheduleIcons[next.prayer]}
         title={nextText}
-        caption={dotted(waitText, placeText(place))}
+        caption={joinWithDots(waitText, placeText(place))}
         onPress={() => navigate('PrayerSchedule')}
       />
     </Rows>

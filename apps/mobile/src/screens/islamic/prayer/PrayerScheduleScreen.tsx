@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { BackButton } from '../../../components/TopBar';
 import { t } from '../../../locales/translate';
 import { skiesBefore } from '../../../theme';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { clockText, weekdayDateText } from '../../../utils/timeText';
 import { MonthSchedule } from './MonthSchedule';
 import { PlaceChooser } from './PlaceChooser';
@@ -69,7 +69,7 @@ export function PrayerScheduleScreen() {
         <Text variant="display" color="white">
           {nextText}
         </Text>
-        <Text color="white">{dotted(waitText, placeText(place))}</Text>
+        <Text color="white">{joinWithDots(waitText, placeText(place))}</Text>
       </Stack>
     </NightHeader>
   );

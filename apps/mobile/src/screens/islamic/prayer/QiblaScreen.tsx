@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
 import { type CompassReading, watchCompass } from '../../../services/compass';
-import { dotted, numberText } from '../../../utils/recordText';
+import { joinWithDots, numberText } from '../../../utils/recordText';
 import { PlaceChooser } from './PlaceChooser';
 import { QiblaDial } from './QiblaDial';
 import { placeText, usePlace } from './usePrayerClock';
@@ -35,7 +35,7 @@ function QiblaFinder() {
         <Stack gap="none">
           <Text variant="display" isCentred>{`${numberText(Number(bearing.toFixed(1)))}°`}</Text>
           <Text variant="caption" isCentred>
-            {dotted(placeText(place), t('islamic.qibla.fromNorth'))}
+            {joinWithDots(placeText(place), t('islamic.qibla.fromNorth'))}
           </Text>
         </Stack>
         {!reading && (

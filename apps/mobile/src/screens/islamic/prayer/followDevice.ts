@@ -1,6 +1,6 @@
 import { placeAt } from '@pesantren/islamic';
 import { findPosition, type NoPosition } from '../../../services/location';
-import { useSession } from '../../../stores/session';
+import { useSignIn } from '../../../stores/signIn';
 import { usePrayerPlace } from '../../../stores/worship';
 
 /** Makes the phone's location the prayer place. Resolves to the reason if there is none. */
@@ -9,7 +9,7 @@ export async function followDevice(options: { mayAsk: boolean }): Promise<NoPosi
   const position = await findPosition(options);
   if (typeof position === 'string') return position;
   // A slow fix gives way to a city that was picked meanwhile, and to a sign-out.
-  if (usePrayerPlace.getState() === before && useSession.getState().stage === 'signedIn') {
+  if (usePrayerPlace.getState() === before && useSignIn.getState().stage === 'signedIn') {
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     void usePrayerPlace.setState({ place: placeAt(position, timeZone), isPicked: false });
   }

@@ -7,7 +7,7 @@ import { Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
 import { colors, space } from '../../../theme';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { dayOfText } from '../../../utils/timeText';
 
 type Props = PropsWithChildren<Pick<Question, 'text' | 'answer' | 'teacherName' | 'answeredAt'>>;
@@ -19,7 +19,7 @@ export function AnswerCard({ text, answer, teacherName, answeredAt, children }: 
       {answeredAt ? (
         <Stack gap="xs" style={styles.answer}>
           <Text selectable>{answer}</Text>
-          <Text variant="caption">{dotted(teacherName, dayOfText(answeredAt))}</Text>
+          <Text variant="caption">{joinWithDots(teacherName, dayOfText(answeredAt))}</Text>
         </Stack>
       ) : null}
       {children}

@@ -16,14 +16,14 @@ import { useIsAdmin, useMe } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { momentText } from '../../../utils/timeText';
 import { RemoveButton } from '../RemoveButton';
 import { AnswerCard, QuestionPill } from './AnswerCard';
 
 const statuses = ['open', 'answered'] as const;
 
-const askedText = ({ askerName, askedAt }: Question) => dotted(askerName, momentText(askedAt));
+const askedText = ({ askerName, askedAt }: Question) => joinWithDots(askerName, momentText(askedAt));
 
 export function QuestionInboxScreen() {
   const { navigate } = useNavigation();

@@ -11,7 +11,7 @@ import { TabStrip } from '../../../components/TabStrip';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
 import { colors, radii } from '../../../theme';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { ArabicText } from '../ArabicText';
 import { type Texts, useBundledTexts } from '../bundledTexts';
 import { ResumeReading, verseText } from './ResumeReading';
@@ -61,7 +61,7 @@ export function QuranIndexScreen() {
       <Row
         leading={<Ordinal number={surah} />}
         title={name}
-        caption={dotted(
+        caption={joinWithDots(
           t(heading?.isMeccan ? 'islamic.quran.meccan' : 'islamic.quran.medinan'),
           t('islamic.quran.verses', { count: verseCount(surah) }),
         )}

@@ -16,7 +16,7 @@ import { Sheet } from '../../../components/Sheet';
 import { TopBar } from '../../../components/TopBar';
 import { useEntryForm } from '../../../hooks/useEntryForm';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { type Texts, useBundledTexts } from '../bundledTexts';
 import { VerseList } from './VerseList';
 
@@ -83,7 +83,7 @@ function SurahReader({ surah, verse = 1, toVerse }: Props) {
     <Frame>
       <TopBar
         title={surahName(surah)}
-        subtitle={dotted(
+        subtitle={joinWithDots(
           `${t('islamic.quran.surah')} ${surah}`,
           t('islamic.quran.verses', { count: verseCount(surah) }),
         )}

@@ -10,8 +10,8 @@ import { useIsAdmin } from '../../../hooks/useMe';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { keptFile } from '../../../services/keptFiles';
-import { dotted } from '../../../utils/recordText';
+import { cachedFile } from '../../../services/cachedFiles';
+import { joinWithDots } from '../../../utils/recordText';
 import { dateOfText } from '../../../utils/timeText';
 import { RemoveButton } from '../RemoveButton';
 
@@ -38,7 +38,7 @@ export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
         subtitle={writing.source}
         action={action}
         fileName={`${writing.title}.pdf`}
-        load={() => keptFile(`writing-${id}`, () => api.getWritingFile({ id }))}
+        load={() => cachedFile(`writing-${id}`, () => api.getWritingFile({ id }))}
       />
     );
   }
@@ -49,7 +49,7 @@ export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>
-          <Text variant="caption">{dotted(source, dateOfText(publishedAt))}</Text>
+          <Text variant="caption">{joinWithDots(source, dateOfText(publishedAt))}</Text>
           {/* Apart, so that an Arabic paragraph runs right to left between Indonesian ones. */}
           {body?.split(/\s*\n\s*/).map((paragraph, index) => (
             <Text key={index} selectable>

@@ -12,7 +12,7 @@ import { useListSearch } from '../../../hooks/useListSearch';
 import { useIsAdmin } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
-import { dotted, pdfSizeText } from '../../../utils/recordText';
+import { joinWithDots, pdfSizeText } from '../../../utils/recordText';
 import { dayOfText } from '../../../utils/timeText';
 
 export const writingIcons: Record<WritingKind, LucideIcon> = { sermon: MicIcon, book: LibraryBigIcon };
@@ -33,7 +33,7 @@ export function WritingsScreen({ kind }: { kind: WritingKind }) {
         <Row
           icon={pdfBytes ? FileTextIcon : writingIcons[kind]}
           title={title}
-          caption={dotted(source, dayOfText(publishedAt), pdfBytes !== null && pdfSizeText(pdfBytes))}
+          caption={joinWithDots(source, dayOfText(publishedAt), pdfBytes !== null && pdfSizeText(pdfBytes))}
           onPress={() => navigate('Writing', { kind, id })}
         />
       )}

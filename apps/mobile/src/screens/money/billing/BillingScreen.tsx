@@ -22,16 +22,16 @@ import { MonthStepper } from '../../../components/MonthGrid';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useAction } from '../../../hooks/useAction';
+import { useDebounced } from '../../../hooks/useDebounced';
 import { useEntryForm } from '../../../hooks/useEntryForm';
 import { useGroupsOfKind } from '../../../hooks/useGroupsOfKind';
 import { useResource } from '../../../hooks/useResource';
-import { useSettled } from '../../../hooks/useSettled';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { schoolToday } from '../../../services/clock';
 import { useIsOnline } from '../../../stores/connection';
 import { askToConfirm, showToast } from '../../../stores/overlays';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { monthText } from '../../../utils/timeText';
 
 const USUAL_DUE_DAY = '10';
@@ -50,8 +50,8 @@ function BillingPreview({ run }: { run: BillingRun }) {
         <Callout
           tone={count ? 'good' : 'neutral'}
           icon={ReceiptTextIcon}
-          title={dotted(t('finance.billCount', { count }), formatRupiah(total))}
-          text={dotted(
+          title={joinWithDots(t('finance.billCount', { count }), formatRupiah(total))}
+          text={joinWithDots(
             ...(['atOwnRate', 'exempt', 'alreadyBilled'] as const).map(
               (key) => others[key] > 0 && t(`finance.preview.${key}`, { count: others[key] }),
             ),
@@ -85,7 +85,7 @@ export function BillingScreen() {
   const values = form.watch();
   const { period } = values;
   // Compared as text, since the form gives a new object at each render.
-  const settledRun = validate(schema, JSON.parse(useSettled(JSON.stringify(values)))).value;
+  const settledRun = validate(schema, JSON.parse(useDebounced(JSON.stringify(values)))).value;
 
   function stepMonth(by: number) {
     const next = shiftMonth(period, by);
@@ -95,7 +95,7 @@ export function BillingScreen() {
 
   const voidLabel = t('finance.voidMonth', { month: monthText(period) });
   const voiding = useAction(async () => {
-    const scope = values.class || t('office.allClasses');
+    const scope = values.class || t('common.allClasses');
     const question = {
       title: `${voidLabel}?`,
       text: t('finance.voidMonthEffect', { scope }),
@@ -127,8 +127,8 @@ export function BillingScreen() {
       <SelectField
         form={form}
         name="class"
-        label={t('admin.roster.class')}
-        choices={[{ value: '', label: t('office.allClasses') }, ...classes.choices]}
+        label={t('students.roster.class')}
+        choices={[{ value: '', label: t('common.allClasses') }, ...classes.choices]}
       />
       {settledRun && <BillingPreview run={settledRun} />}
       <Rows>

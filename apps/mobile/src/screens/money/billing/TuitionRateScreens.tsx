@@ -14,7 +14,7 @@ import { useEntryForm } from '../../../hooks/useEntryForm';
 import { type ItemOf, usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 
 export function TuitionRatesScreen() {
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ export function TuitionRatesScreen() {
       renderItem={(rate) => (
         <Row
           title={rate.student.name}
-          caption={dotted(rate.student.studentNo, rate.student.class)}
+          caption={joinWithDots(rate.student.studentNo, rate.student.class)}
           trailing={<Text variant="strong">{formatRupiah(rate.amount)}</Text>}
           onPress={() => navigation.navigate('TuitionRate', { rate })}
         />

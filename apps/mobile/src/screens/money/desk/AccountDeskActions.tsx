@@ -5,7 +5,7 @@ import { RupiahField, TextField } from '../../../components/form/TextFields';
 import { Grid } from '../../../components/Layout';
 import { t } from '../../../locales/translate';
 import { space } from '../../../theme';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { MoneyButton } from '../MoneyButton';
 import { signedRupiah } from '../words';
 import { reasonField } from './clerk';
@@ -14,7 +14,7 @@ export function AccountDeskActions({ student, account }: { student: Student; acc
   const look = {
     kind: 'outline',
     isSmall: true,
-    summary: dotted(
+    summary: joinWithDots(
       student.name,
       t(`money.account.${type}`),
       t('money.balanceIs', { amount: formatRupiah(balance) }),

@@ -13,7 +13,7 @@ import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { schoolToday } from '../../../services/clock';
 import { shareFile } from '../../../services/shareFile';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 
 export function ArrearsScreen() {
   const navigation = useNavigation();
@@ -37,7 +37,11 @@ export function ArrearsScreen() {
       renderItem={({ billCount, total, ...student }) => (
         <Row
           title={student.name}
-          caption={dotted(student.studentNo, student.class, t('finance.billCount', { count: billCount }))}
+          caption={joinWithDots(
+            student.studentNo,
+            student.class,
+            t('finance.billCount', { count: billCount }),
+          )}
           trailing={<Text variant="strong">{formatRupiah(total)}</Text>}
           onPress={() => navigation.navigate('StudentMoney', { student })}
         />

@@ -8,7 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { TabStrip } from '../../../components/TabStrip';
 import { useIsFeatureOn } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { accountTabs, Passbook } from '../Passbook';
 import { AccountDeskActions, ReverseEntryButton } from './AccountDeskActions';
 import { useIsClerkFor } from './clerk';
@@ -29,7 +29,7 @@ export function StudentMoneyScreen({ student }: { student: Student }) {
   const hasWallet = useIsFeatureOn('wallet');
   const isClerk = useIsClerkFor({ studentId: student.id });
   const [tab, setTab] = useState<'bills' | AccountType>(hasBills ? 'bills' : 'pocket');
-  const heading = { title: student.name, subtitle: dotted(student.studentNo, student.class) };
+  const heading = { title: student.name, subtitle: joinWithDots(student.studentNo, student.class) };
   if (!isClerk)
     return (
       <Screen {...heading}>

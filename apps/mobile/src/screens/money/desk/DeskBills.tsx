@@ -7,7 +7,7 @@ import { useIsAdmin } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { useIsOnline } from '../../../stores/connection';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { BillChooser, ChosenTotal, useBillChoice } from '../BillChooser';
 import { MoneyButton } from '../MoneyButton';
 import { billsText } from '../words';
@@ -36,7 +36,7 @@ export function DeskBills({ student, ...topBar }: TopBarProps & { student: Stude
               label={t('finance.takeCash')}
               disabled={!chosen.length}
               initial={order}
-              summary={dotted(
+              summary={joinWithDots(
                 formatRupiah(order.amount),
                 billsText(chosen),
                 student.name,

@@ -8,7 +8,7 @@ import { Row } from '../../../components/Row';
 import { useListSearch } from '../../../hooks/useListSearch';
 import { type ItemOf, usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { momentText } from '../../../utils/timeText';
 import { MoneyButton } from '../MoneyButton';
 import { withdrawalTones } from '../words';
@@ -17,12 +17,12 @@ import { reasonField } from './clerk';
 function RequestCard({ request }: { request: ItemOf<'listDeskWithdrawals'> }) {
   const { id, status } = request;
   const facts = { amount: formatRupiah(request.amount), name: request.studentName };
-  const title = dotted(facts.amount, facts.name);
+  const title = joinWithDots(facts.amount, facts.name);
   return (
     <Card>
       <Row
         title={title}
-        caption={dotted(
+        caption={joinWithDots(
           request.class,
           t('money.balanceIs', { amount: formatRupiah(request.balance) }),
           momentText(request.createdAt),

@@ -47,7 +47,7 @@ export function FinanceTotalsScreen() {
               <Button
                 kind="outline"
                 icon={FileSpreadsheetIcon}
-                label={t('office.download')}
+                label={t('common.download')}
                 isBusy={sheet.isBusy}
                 onPress={sheet.run}
               />

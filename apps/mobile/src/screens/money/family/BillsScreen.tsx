@@ -9,7 +9,7 @@ import { useMe, useSelectedStudent } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { useIsOnline } from '../../../stores/connection';
 import { selectStudent } from '../../../stores/switcher';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { BillChooser, ChosenTotal, useBillChoice } from '../BillChooser';
 import { billsText } from '../words';
 import { MoneyLock } from './MoneyLock';
@@ -25,7 +25,7 @@ function SiblingDebt({ sibling }: { sibling: Student }) {
       <Row
         leading={<Monogram name={sibling.name} />}
         title={sibling.name}
-        caption={dotted(t('money.unpaidTotal'), formatRupiah(owed))}
+        caption={joinWithDots(t('money.unpaidTotal'), formatRupiah(owed))}
         onPress={() => selectStudent(sibling.id)}
       />
     </Rows>
@@ -54,7 +54,7 @@ function StudentBills({ student }: { student: Student }) {
               label={t('money.pay')}
               disabled={!chosen.length || !isOnline}
               onPress={() =>
-                navigation.navigate('Pay', { order, title: dotted(billsText(chosen), student.name) })
+                navigation.navigate('Pay', { order, title: joinWithDots(billsText(chosen), student.name) })
               }
             />
           </>

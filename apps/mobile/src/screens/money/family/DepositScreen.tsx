@@ -6,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useEntryForm } from '../../../hooks/useEntryForm';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 
 const depositForm = shape.object({ amount: rupiah });
 
@@ -18,7 +18,7 @@ export function DepositScreen({ account, studentName }: { account: Account; stud
     initial: {},
     async send({ amount }) {
       const order: PaymentOrder = { purpose: 'topup', targetId: account.id, amount };
-      navigation.dispatch(StackActions.replace('Pay', { order, title: dotted(title, studentName) }));
+      navigation.dispatch(StackActions.replace('Pay', { order, title: joinWithDots(title, studentName) }));
     },
   });
   return (

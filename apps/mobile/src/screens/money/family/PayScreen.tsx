@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { MoneyButton } from '../MoneyButton';
 import { PaymentRow } from '../PaymentRow';
 import { MoneyLock, useMayMoveMoney } from './MoneyLock';
@@ -33,7 +33,7 @@ export function PayScreen({ order, title }: { order: PaymentOrder; title: string
           label={t('money.payAmount', { amount })}
           disabled={!mayPay}
           initial={{ ...order, method }}
-          summary={dotted(title, t(`money.methods.${method}`))}
+          summary={joinWithDots(title, t(`money.methods.${method}`))}
           onDone={({ id }) => navigation.dispatch(StackActions.replace('Payment', { id, isNew: true }))}
         />
       }

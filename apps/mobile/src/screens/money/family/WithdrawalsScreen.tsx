@@ -7,7 +7,7 @@ import { useMe } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { momentText } from '../../../utils/timeText';
 import { CancelButton } from '../CancelButton';
 import { withdrawalTones } from '../words';
@@ -21,7 +21,7 @@ function WithdrawalRow({
     <>
       <Row
         title={formatRupiah(amount)}
-        caption={dotted(
+        caption={joinWithDots(
           momentText(createdAt),
           status === 'approved' && t('money.collectAtDesk'),
           decisionNote,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Rows, Section } from '../../../components/Card';
 import { AttendancePill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
-import { useRevealed } from '../../../components/Scroller';
+import { useScrollIntoView } from '../../../components/Scroller';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
@@ -29,7 +29,7 @@ function explain(record: AttendanceRecord, causes: AbsenceCause[]): string {
 }
 
 export function DaySessions({ date, records, causes, isAskedFor }: Props) {
-  const view = useRevealed(isAskedFor && date);
+  const view = useScrollIntoView(isAskedFor && date);
   const { school } = useMe();
   // A session that the school has dropped since still shows its mark.
   const sessions = new Set([

@@ -8,7 +8,7 @@ import { PermitPill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { dayOfText } from '../../../utils/timeText';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, type TabProps } from '../tabs';
@@ -45,7 +45,7 @@ export function PermitsTab({ profile, resource }: TabProps) {
                 key={permit.id}
                 icon={DoorOpenIcon}
                 title={permit.reason}
-                caption={dotted(dayOfText(permit.from), latenessText(permit))}
+                caption={joinWithDots(dayOfText(permit.from), latenessText(permit))}
                 trailing={<PermitPill permit={permit} />}
                 onPress={() => setDetailId(permit.id)}
               />

@@ -1,7 +1,7 @@
 import type { Permit } from '@pesantren/contract';
 import type { TrackerStep } from '../../../components/Tracker';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 import { durationText, momentText } from '../../../utils/timeText';
 
 export const latenessText = ({ status, returnedAt, to }: Permit): string | undefined =>
@@ -11,7 +11,7 @@ export const latenessText = ({ status, returnedAt, to }: Permit): string | undef
 
 const step = (title: string, at: string | null, note?: string): TrackerStep => ({
   title,
-  caption: dotted(at ? momentText(at) : t('profile.notRecorded'), note),
+  caption: joinWithDots(at ? momentText(at) : t('profile.notRecorded'), note),
   state: at ? 'done' : 'waiting',
 });
 

@@ -11,7 +11,7 @@ import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
 import { colors, sizes, space } from '../../../theme';
-import { dotted, passageText, versesText } from '../../../utils/recordText';
+import { joinWithDots, passageText, versesText } from '../../../utils/recordText';
 import { shareText } from './MemorisedCard';
 
 const COLUMNS = 6;
@@ -23,7 +23,7 @@ function SurahRow({ coverage }: { coverage: SurahCoverage }) {
     <Stack gap="none" style={styles.surah}>
       <Row
         title={passageText(coverage)}
-        caption={dotted(
+        caption={joinWithDots(
           t('profile.recitation.known', { known: knownVerses, count }),
           knownVerses > 0 &&
             gaps.length > 0 &&

@@ -16,7 +16,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useIsFeatureOn } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
-import { dotted, passageText } from '../../../utils/recordText';
+import { joinWithDots, passageText } from '../../../utils/recordText';
 import { dayText } from '../../../utils/timeText';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, type TabProps } from '../tabs';
@@ -67,7 +67,7 @@ function RecitationRow({ recitation }: { recitation: Recitation }) {
     <Row
       icon={kindIcons[kind]}
       title={passageText(recitation)}
-      caption={dotted(dayText(date), t(`records.recitationKind.${kind}`))}
+      caption={joinWithDots(dayText(date), t(`records.recitationKind.${kind}`))}
       trailing={<RecitationPill grade={grade} />}
       onPress={hasReader ? () => navigate('QuranReader', { surah, verse: fromVerse, toVerse }) : undefined}
     />

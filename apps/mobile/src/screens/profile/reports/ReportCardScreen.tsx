@@ -2,7 +2,7 @@ import type { Report, Student } from '@pesantren/contract';
 import { PdfScreen } from '../../../components/pdf/PdfScreen';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { keptFile } from '../../../services/keptFiles';
+import { cachedFile } from '../../../services/cachedFiles';
 import { termText } from '../../../utils/recordText';
 
 export function ReportCardScreen({ report, student }: { report: Report; student: Student }) {
@@ -11,7 +11,7 @@ export function ReportCardScreen({ report, student }: { report: Report; student:
       title={t('profile.reports.title', { term: termText(report.term) })}
       subtitle={student.name}
       fileName={`rapor-${student.studentNo}-${report.term.replace('/', '-')}.pdf`}
-      load={() => keptFile(`${student.id}-${report.id}`, () => api.getReportFile({ id: report.id }))}
+      load={() => cachedFile(`${student.id}-${report.id}`, () => api.getReportFile({ id: report.id }))}
     />
   );
 }

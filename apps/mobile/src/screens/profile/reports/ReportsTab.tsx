@@ -5,7 +5,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
-import { dotted, pdfSizeText, termText } from '../../../utils/recordText';
+import { joinWithDots, pdfSizeText, termText } from '../../../utils/recordText';
 import { dateOfText } from '../../../utils/timeText';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, sectionIcons, type TabProps } from '../tabs';
@@ -29,7 +29,7 @@ export function ReportsTab({ profile, resource }: TabProps) {
                 key={report.id}
                 icon={sectionIcons.reports}
                 title={t('profile.reports.title', { term: termText(report.term) })}
-                caption={dotted(
+                caption={joinWithDots(
                   t('profile.reports.published', {
                     date: dateOfText(report.publishedAt),
                   }),

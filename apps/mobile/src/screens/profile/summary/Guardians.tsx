@@ -8,7 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
-import { dotted } from '../../../utils/recordText';
+import { joinWithDots } from '../../../utils/recordText';
 
 export function Guardians({ guardians = [] }: Pick<Profile, 'guardians'>) {
   const { id } = useMe();
@@ -32,7 +32,7 @@ export function Guardians({ guardians = [] }: Pick<Profile, 'guardians'>) {
                 key={userId}
                 leading={<Monogram name={name} />}
                 title={name}
-                caption={dotted(t(`records.relation.${relation}`), userId === id && t('profile.you'))}
+                caption={joinWithDots(t(`records.relation.${relation}`), userId === id && t('profile.you'))}
               />
             ))}
           </Rows>

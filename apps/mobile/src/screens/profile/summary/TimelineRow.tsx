@@ -11,7 +11,7 @@ import { AttendancePill, PermitPill, RecitationPill } from '../../../components/
 import { Row, type RowProps } from '../../../components/Row';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
-import { dotted, passageText, scoreText, termText } from '../../../utils/recordText';
+import { joinWithDots, passageText, scoreText, termText } from '../../../utils/recordText';
 import { dayText, momentText } from '../../../utils/timeText';
 import { sessionName } from '../../../utils/whereaboutsText';
 import { CorrectionPill } from '../reports/ReportsTab';
@@ -27,7 +27,7 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
     case 'academic':
       return {
         title: t('profile.timeline.grade', { subject: title, score: scoreText(score) }),
-        caption: dotted(termText(term), recordedAt),
+        caption: joinWithDots(termText(term), recordedAt),
       };
     case 'attendance':
       return {
@@ -38,7 +38,7 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
     case 'recitation':
       return {
         title: passageText({ surah, fromVerse, toVerse }),
-        caption: dotted(entry.kind && t(`records.recitationKind.${entry.kind}`), heldOn),
+        caption: joinWithDots(entry.kind && t(`records.recitationKind.${entry.kind}`), heldOn),
         trailing: <RecitationPill grade={entry.status as RecitationGrade} />,
       };
     case 'permits':
@@ -48,7 +48,7 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
         trailing: <PermitPill permit={{ status: entry.status as PermitStatus }} />,
       };
     case 'health':
-      return { title, caption: dotted(t('profile.timeline.clinic'), recordedAt) };
+      return { title, caption: joinWithDots(t('profile.timeline.clinic'), recordedAt) };
     case 'activities':
       return { title, caption: heldOn };
     case 'reports':

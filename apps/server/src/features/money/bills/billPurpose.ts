@@ -1,27 +1,27 @@
 import { owedBillStatuses, totalOf } from '@pesantren/contract';
 import { requireStudent } from '../../../access/students';
 import { invalidField, Refusal } from '../../../platform/errors';
-import { lockStudents } from '../../records/changes';
+import { lockStudents } from '../../students/records/changes';
 import { requireDeskStudent } from '../guard';
 import { endCheckout, lockPayment, releaseBills } from '../payments/status';
 import type { PurposeRules } from '../purpose';
 
 export const billPurpose: PurposeRules = {
-  async quote(work, caller, { billIds = [], method }) {
+  async quote(tx, caller, { billIds = [], method }) {
     if (!billIds.length) throw invalidField('billIds', 'required');
     if (new Set(billIds).size < billIds.length) throw invalidField('billIds', 'repeated');
-    const chosen = work.db.selectFrom('bills').selectAll().where('id', 'in', billIds);
+    const chosen = tx.db.selectFrom('bills').selectAll().where('id', 'in', billIds);
     const seen = await chosen.execute();
     if (seen.length < billIds.length) throw new Refusal('not_found');
 
     const studentIds = [...new Set(seen.map(({ studentId }) => studentId))];
     for (const studentId of studentIds) {
-      if (method === 'cash') await requireDeskStudent({ ...work, caller }, studentId, 'bills');
-      else await requireStudent({ ...work, caller }, studentId, 'payBills');
+      if (method === 'cash') await requireDeskStudent({ ...tx, caller }, studentId, 'bills');
+      else await requireStudent({ ...tx, caller }, studentId, 'payBills');
     }
     if (studentIds.length > 1) throw new Refusal('bills_of_two_students');
 
-    await lockStudents(work, studentIds);
+    await lockStudents(tx, studentIds);
     const bills = await chosen.execute();
     const payable = method === 'cash' ? owedBillStatuses : ['unpaid'];
     if (!bills.every(({ status }) => payable.includes(status))) throw new Refusal('bill_not_payable');
@@ -41,8 +41,8 @@ export const billPurpose: PurposeRules = {
       .execute();
   },
 
-  async settle(work, { id }) {
-    const bills = await work.db
+  async settle(tx, { id }) {
+    const bills = await tx.db
       .selectFrom('paymentBills')
       .innerJoin('bills', 'bills.id', 'billId')
       .selectAll('bills')
@@ -53,10 +53,9 @@ export const billPurpose: PurposeRules = {
 
     // Money in hand comes before a checkout that may never be paid.
     for (const holderId of new Set(owed.map(({ paymentId }) => paymentId))) {
-      if (holderId && holderId !== id)
-        await endCheckout(work, await lockPayment(work, holderId), 'cancelled');
+      if (holderId && holderId !== id) await endCheckout(tx, await lockPayment(tx, holderId), 'cancelled');
     }
-    await work.db
+    await tx.db
       .updateTable('bills')
       .set({ status: 'paid', paymentId: id })
       .where(

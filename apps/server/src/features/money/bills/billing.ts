@@ -8,13 +8,13 @@ import {
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { readersOf } from '../../../access/readers';
 import { audit } from '../../../platform/audit';
-import { takeTurn } from '../../../platform/counters';
 import { insertMany } from '../../../platform/db/batches';
+import { lock } from '../../../platform/db/lock';
 import type { Db, Tables } from '../../../platform/db/tables';
 import { newId } from '../../../platform/ids';
-import type { Work } from '../../../platform/work';
+import type { Transaction } from '../../../platform/transaction';
 import { sendNotice } from '../../notices/send';
-import { lockStudents } from '../../records/changes';
+import { lockStudents } from '../../students/records/changes';
 import { announceMoney } from '../announce';
 /** The bills that a run would add, and what it would skip. */
 export async function planBills(db: Db, { period, amount, dueDate, class: className }: BillingRun) {
@@ -57,21 +57,21 @@ export const newBill = (fields: Pick<Bill, 'studentId' | 'period' | 'amount' | '
   ...fields,
 });
 
-export async function generateBills(work: Work, run: BillingRun): Promise<BillingOutcome> {
+export async function generateBills(tx: Transaction, run: BillingRun): Promise<BillingOutcome> {
   // A second run for the month waits here, and then finds these students billed.
-  await takeTurn(work, `billing:${run.period}`);
-  const { bills, outcome } = await planBills(work.db, run);
+  await lock(tx, `billing:${run.period}`);
+  const { bills, outcome } = await planBills(tx.db, run);
   if (!bills.length) return outcome;
 
-  await insertMany(work.db, 'bills', bills.map(newBill));
-  await audit(work, {
+  await insertMany(tx.db, 'bills', bills.map(newBill));
+  await audit(tx, {
     action: 'bill.generated',
     detail: { period: run.period, count: outcome.count, total: outcome.total },
   });
   const studentIds = bills.map(({ studentId }) => studentId);
-  await announceMoney(work, studentIds, 'bills');
-  const guardians = await readersOf(work, studentIds, 'bills', ['guardian']);
-  await sendNotice(work, [...new Set(studentIds.flatMap(guardians))], {
+  await announceMoney(tx, studentIds, 'bills');
+  const guardians = await readersOf(tx, studentIds, 'bills', ['guardian']);
+  await sendNotice(tx, [...new Set(studentIds.flatMap(guardians))], {
     kind: 'bills_issued',
     path: 'bills',
   });
@@ -80,15 +80,15 @@ export async function generateBills(work: Work, run: BillingRun): Promise<Billin
 
 /** Voids those of the matching bills that are unpaid, and counts them. */
 export async function voidBills(
-  work: Work,
+  tx: Transaction,
   matches: (eb: ExpressionBuilder<Tables, 'bills'>) => Expression<SqlBool>,
 ): Promise<number> {
-  const owners = await work.db.selectFrom('bills').select('studentId').where(matches).execute();
+  const owners = await tx.db.selectFrom('bills').select('studentId').where(matches).execute();
   await lockStudents(
-    work,
+    tx,
     owners.map(({ studentId }) => studentId),
   );
-  const voided = await work.db
+  const voided = await tx.db
     .updateTable('bills')
     .set({ status: 'void' })
     .where('status', '=', 'unpaid')
@@ -96,7 +96,7 @@ export async function voidBills(
     .returningAll()
     .execute();
   await audit(
-    work,
+    tx,
     voided.map(({ id, studentId, period, amount }) => ({
       action: 'bill.voided',
       studentId,
@@ -105,7 +105,7 @@ export async function voidBills(
     })),
   );
   await announceMoney(
-    work,
+    tx,
     voided.map(({ studentId }) => studentId),
     'bills',
   );

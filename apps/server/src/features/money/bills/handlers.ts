@@ -19,11 +19,11 @@ export const billHandlers: HandlersFor<typeof billEndpoints> = {
 
   previewBills: async ({ db, input }) => (await planBills(db, input)).outcome,
 
-  generateBills: ({ input, write }) => write((work) => generateBills(work, input)),
+  generateBills: ({ input, write }) => write((tx) => generateBills(tx, input)),
 
   voidMonthBills: ({ input, write }) =>
-    write(async (work) => ({
-      count: await voidBills(work, (eb) => {
+    write(async (tx) => ({
+      count: await voidBills(tx, (eb) => {
         const ofMonth = eb('period', '=', input.period);
         if (!input.class) return ofMonth;
         return ofMonth.and(
@@ -35,9 +35,9 @@ export const billHandlers: HandlersFor<typeof billEndpoints> = {
     })),
 
   voidBill: ({ input, write }) =>
-    write(async (work) => {
-      if (await voidBills(work, (eb) => eb.and(input))) return;
-      const bill = await work.db
+    write(async (tx) => {
+      if (await voidBills(tx, (eb) => eb.and(input))) return;
+      const bill = await tx.db
         .selectFrom('bills')
         .select('status')
         .where((eb) => eb.and(input))
@@ -58,18 +58,18 @@ export const billHandlers: HandlersFor<typeof billEndpoints> = {
   },
 
   setTuitionRate: ({ input: { studentId, amount }, write }) =>
-    write(async (work) => {
-      await work.db
+    write(async (tx) => {
+      await tx.db
         .insertInto('tuitionRates')
         .values({ studentId, amount })
         .onConflict((conflict) => conflict.column('studentId').doUpdateSet({ amount }))
         .execute();
-      await audit(work, { action: 'tuition.set', studentId, detail: { amount } });
+      await audit(tx, { action: 'tuition.set', studentId, detail: { amount } });
     }),
 
   removeTuitionRate: ({ input: { studentId }, write }) =>
-    write(async (work) => {
-      await work.db.deleteFrom('tuitionRates').where('studentId', '=', studentId).execute();
-      await audit(work, { action: 'tuition.removed', studentId });
+    write(async (tx) => {
+      await tx.db.deleteFrom('tuitionRates').where('studentId', '=', studentId).execute();
+      await audit(tx, { action: 'tuition.removed', studentId });
     }),
 };

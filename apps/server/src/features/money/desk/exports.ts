@@ -2,7 +2,7 @@ import { instantAt, schoolDate, schoolTime, shiftMonth, zoneLabel } from '@pesan
 import { sql } from 'kysely';
 import type { Handlers } from '../../../access/handlers';
 import type { FileReply } from '../../../platform/files';
-import { type SheetCell, writeSpreadsheet } from '../../spreadsheets/write';
+import { type SheetCell, writeSpreadsheet } from '../../../tools/spreadsheets/write';
 import { selectPayments } from '../payments/queries';
 import { overdueBills } from './lists';
 

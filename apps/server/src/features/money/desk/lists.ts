@@ -11,7 +11,7 @@ import { studentColumns } from '../../../access/students';
 import { readPage } from '../../../platform/db/paging';
 import { contains } from '../../../platform/db/search';
 import type { Db } from '../../../platform/db/tables';
-import type { Scope } from '../../../platform/services';
+import type { RequestContext } from '../../../platform/services';
 import { matchesStudent } from '../../students/queries';
 import { readPayments, selectPayments } from '../payments/queries';
 
@@ -25,7 +25,7 @@ const paymentViews: Record<DeskPaymentView, RawBuilder<boolean>> = {
   all: sql`1 = 1`,
 };
 
-export const overdueBills = ({ db, today }: Scope) =>
+export const overdueBills = ({ db, today }: RequestContext) =>
   db
     .selectFrom('bills')
     .innerJoin('students', 'students.id', 'bills.studentId')

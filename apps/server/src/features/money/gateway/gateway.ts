@@ -2,7 +2,7 @@ import { canMovePayment } from '@pesantren/contract';
 import type { FastifyInstance } from 'fastify';
 import { found } from '../../../platform/errors';
 import type { Services } from '../../../platform/services';
-import { transact } from '../../../platform/work';
+import { transact } from '../../../platform/transaction';
 import { settlePayment } from '../payments/settle';
 import { endCheckout, lockPayment } from '../payments/status';
 import type { PaymentRow } from '../purpose';
@@ -35,15 +35,17 @@ export const applyGatewayEvent = (
   services: Services,
   { providerRef, outcome }: GatewayEvent,
 ): Promise<void> =>
-  transact(services, null, async (work) => {
+  transact(services, null, async (tx) => {
     const { id } = found(
-      await work.db
+      await tx.db
         .selectFrom('payments')
         .select('id')
         .where('providerRef', '=', providerRef)
         .executeTakeFirst(),
     );
-    const payment = await lockPayment(work, id);
+    const payment = await lockPayment(tx, id);
     if (!canMovePayment(payment.status, outcome)) return;
-    await (outcome === 'paid' ? settlePayment(work, payment) : endCheckout(work, payment, outcome));
+    await (outcome === 'paid'
+      ? settlePayment(tx, services.paymentPurposes, payment)
+      : endCheckout(tx, payment, outcome));
   });

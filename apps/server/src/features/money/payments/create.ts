@@ -11,9 +11,9 @@ import type { Call } from '../../../access/handlers';
 import { invalidField, Refusal } from '../../../platform/errors';
 import { newId, readableCode } from '../../../platform/ids';
 import { logFailure } from '../../../platform/logging';
-import type { Work } from '../../../platform/work';
+import type { Transaction } from '../../../platform/transaction';
 import type { PaymentRow } from '../purpose';
-import { purposeRules } from './settle';
+import { type PaymentPurposes } from '../purpose';
 import { changePayment, endCheckout, lockPayment } from './status';
 
 const CHECKOUT_LIFETIME_MS = DAY_MS;
@@ -40,7 +40,7 @@ export const newPayment = (
   ...fields,
 });
 
-async function refuseSecondCheckout({ db }: Work, { targetId, variant }: PaymentRow): Promise<void> {
+async function refuseSecondCheckout({ db }: Transaction, { targetId, variant }: PaymentRow): Promise<void> {
   const open = await db
     .selectFrom('payments')
     .select('id as paymentId')
@@ -51,7 +51,8 @@ async function refuseSecondCheckout({ db }: Work, { targetId, variant }: Payment
 }
 
 export async function startPayment(
-  work: Work,
+  tx: Transaction,
+  purposes: PaymentPurposes,
   caller: Caller,
   order: PaymentOrder & { method: PaymentMethod },
 ): Promise<PaymentRow> {
@@ -59,21 +60,21 @@ export async function startPayment(
   if (purpose === 'bill' && order.targetId) throw invalidField('targetId', 'unknown_field');
   if (purpose !== 'bill' && order.billIds?.length) throw invalidField('billIds', 'too_many', 0);
 
-  const rules = purposeRules[purpose];
-  if (!isFeatureOn(work.flags, rules.feature, caller.roles)) throw new Refusal('feature_off');
+  const rules = purposes[purpose];
+  if (!isFeatureOn(tx.flags, rules.feature, caller.roles)) throw new Refusal('feature_off');
   const {
     amount,
     subject = '',
     variant = '',
     studentId = null,
     isExclusive,
-  } = await rules.quote(work, caller, order);
+  } = await rules.quote(tx, caller, order);
   if (amount !== order.amount) throw new Refusal('amount_mismatch', { due: amount });
 
   const payment = newPayment({
     userId: method === 'cash' ? null : caller.id,
     targetId: order.targetId ?? null,
-    createdAt: work.now,
+    createdAt: tx.now,
     purpose,
     method,
     amount,
@@ -81,9 +82,9 @@ export async function startPayment(
     variant,
     studentId,
   });
-  if (isExclusive) await refuseSecondCheckout(work, payment);
-  await work.db.insertInto('payments').values(payment).execute();
-  await rules.hold?.(work, payment, order);
+  if (isExclusive) await refuseSecondCheckout(tx, payment);
+  await tx.db.insertInto('payments').values(payment).execute();
+  await rules.hold?.(tx, payment, order);
   return payment;
 }
 
@@ -103,13 +104,13 @@ export async function openCheckout(
   const checkout = await services.paymentGateway
     .openCheckout(created, `${request.protocol}://${request.host}`)
     .catch((error: unknown) => logFailure(services.log, 'openCheckout', error));
-  await write(async (work) => {
-    const payment = await lockPayment(work, id);
+  await write(async (tx) => {
+    const payment = await lockPayment(tx, id);
     if (payment.providerRef) return;
     const isWaiting = payment.status === 'created';
     if (checkout)
-      await changePayment(work, payment, { ...checkout, status: isWaiting ? 'pending' : payment.status });
-    else if (isWaiting) await endCheckout(work, payment, 'failed');
+      await changePayment(tx, payment, { ...checkout, status: isWaiting ? 'pending' : payment.status });
+    else if (isWaiting) await endCheckout(tx, payment, 'failed');
   });
   if (!checkout) throw new Refusal('checkout_not_opened');
 }

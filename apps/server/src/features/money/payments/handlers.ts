@@ -3,15 +3,15 @@ import type { HandlersFor } from '../../../access/handlers';
 import { audit } from '../../../platform/audit';
 import { wholeList } from '../../../platform/db/paging';
 import { Refusal } from '../../../platform/errors';
-import { onceVerified, onceWithPin } from '../guard';
+import { writeIfVerified, writeWithPin } from '../guard';
 import { openCheckout, startPayment } from './create';
 import { paidByOrFor, readPayment, readPayments, selectPayments } from './queries';
 import { endCheckout, lockPayment } from './status';
 
 export const paymentHandlers: HandlersFor<typeof paymentEndpoints> = {
   async createPayment(call) {
-    const { id } = await onceVerified(call, async (work) => ({
-      id: (await startPayment(work, call.caller, call.input)).id,
+    const { id } = await writeIfVerified(call, async (tx) => ({
+      id: (await startPayment(tx, call.services.paymentPurposes, call.caller, call.input)).id,
     }));
     await openCheckout(call, id);
     return readPayment(call, id);
@@ -28,29 +28,29 @@ export const paymentHandlers: HandlersFor<typeof paymentEndpoints> = {
   getPayment: (call) => readPayment(call, call.input.id),
 
   cancelPayment: ({ caller, input, write }) =>
-    write(async (work) => {
-      const payment = await lockPayment(work, input.id);
+    write(async (tx) => {
+      const payment = await lockPayment(tx, input.id);
       if (payment.userId !== caller.id) throw new Refusal('not_found');
-      if (payment.status !== 'cancelled') await endCheckout(work, payment, 'cancelled');
+      if (payment.status !== 'cancelled') await endCheckout(tx, payment, 'cancelled');
     }),
 
   listPaymentDestinations: ({ db }) =>
     db.selectFrom('paymentDestinations').selectAll().orderBy('method').execute().then(wholeList),
 
   setPaymentDestination: (call) =>
-    onceWithPin(call, async (work) => {
+    writeWithPin(call, async (tx) => {
       const { method, provider, accountNumber } = call.input;
-      await work.db
+      await tx.db
         .insertInto('paymentDestinations')
         .values(call.input)
         .onConflict((conflict) => conflict.column('method').doUpdateSet(call.input))
         .execute();
-      await audit(work, { action: 'destination.set', detail: { method, provider, accountNumber } });
+      await audit(tx, { action: 'destination.set', detail: { method, provider, accountNumber } });
     }),
 
   removePaymentDestination: ({ input, write }) =>
-    write(async (work) => {
-      await work.db.deleteFrom('paymentDestinations').where('method', '=', input.method).execute();
-      await audit(work, { action: 'destination.removed', detail: input });
+    write(async (tx) => {
+      await tx.db.deleteFrom('paymentDestinations').where('method', '=', input.method).execute();
+      await audit(tx, { action: 'destination.removed', detail: input });
     }),
 };

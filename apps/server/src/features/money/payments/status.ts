@@ -8,11 +8,12 @@ import {
 } from '@pesantren/contract';
 import { readersOf, staffWithRoles } from '../../../access/readers';
 import { audit } from '../../../platform/audit';
+import { lock } from '../../../platform/db/lock';
 import { found, Refusal } from '../../../platform/errors';
 import type { Services } from '../../../platform/services';
-import { transact, type Work } from '../../../platform/work';
+import { transact, type Transaction } from '../../../platform/transaction';
 import { sendNotice } from '../../notices/send';
-import { lockStudents } from '../../records/changes';
+import { lockStudents } from '../../students/records/changes';
 import { announceMoney } from '../announce';
 import type { PaymentRow } from '../purpose';
 
@@ -21,17 +22,13 @@ export const permissionOverPayment = (purpose: PaymentPurpose): StudentPermissio
   purpose === 'bill' ? 'bills' : 'accounts';
 
 /** Locks the payment's student first, as every change to a student's money does. */
-export async function lockPayment(work: Work, id: string): Promise<PaymentRow> {
+export async function lockPayment(tx: Transaction, id: string): Promise<PaymentRow> {
   const { studentId } = found(
-    await work.db.selectFrom('payments').select('studentId').where('id', '=', id).executeTakeFirst(),
+    await tx.db.selectFrom('payments').select('studentId').where('id', '=', id).executeTakeFirst(),
   );
-  if (studentId) await lockStudents(work, [studentId]);
-  return work.db
-    .updateTable('payments')
-    .set((eb) => ({ status: eb.ref('status') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  if (studentId) await lockStudents(tx, [studentId]);
+  await lock(tx, { table: 'payments', ids: [id] });
+  return tx.db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 export function requirePaymentMove({ status }: PaymentRow, to: keyof typeof paymentMoves): void {
@@ -40,14 +37,14 @@ export function requirePaymentMove({ status }: PaymentRow, to: keyof typeof paym
 
 /** Stores a step, logs it, and tells the payer, the desk and the student's family. */
 export async function changePayment(
-  work: Work,
+  tx: Transaction,
   payment: PaymentRow,
   changes: Partial<PaymentRow>,
   verb?: string,
 ): Promise<void> {
   const { id, status, amount, refundAmount, purpose, studentId, userId } = { ...payment, ...changes };
-  await work.db.updateTable('payments').set(changes).where('id', '=', id).execute();
-  await audit(work, {
+  await tx.db.updateTable('payments').set(changes).where('id', '=', id).execute();
+  await audit(tx, {
     action: `payment.${verb ?? status}`,
     recordId: id,
     studentId: studentId ?? undefined,
@@ -55,30 +52,30 @@ export async function changePayment(
     detail: { purpose, amount, refundAmount: refundAmount || undefined },
   });
 
-  const desk = (await staffWithRoles(work.db)).filter(
+  const desk = (await staffWithRoles(tx.db)).filter(
     ({ roles }) => roles.includes('finance') || roles.includes('admin'),
   );
-  work.emit([...desk.map((clerk) => clerk.id), ...(userId ? [userId] : [])], 'payment:update', {
+  tx.emit([...desk.map((clerk) => clerk.id), ...(userId ? [userId] : [])], 'payment:update', {
     id,
     status,
   });
-  if (studentId) await announceMoney(work, [studentId], permissionOverPayment(purpose));
+  if (studentId) await announceMoney(tx, [studentId], permissionOverPayment(purpose));
 }
 
 /** Cash has no payer on record, so its receipt goes to the student's guardians. */
 export async function tellPayer(
-  work: Work,
+  tx: Transaction,
   { id, userId, studentId, purpose, amount }: PaymentRow,
   kind: 'payment_paid' | 'payment_failed',
 ): Promise<void> {
   const guardiansOf = async (child: string) =>
-    (await readersOf(work, [child], permissionOverPayment(purpose), ['guardian']))(child);
+    (await readersOf(tx, [child], permissionOverPayment(purpose), ['guardian']))(child);
   const userIds = userId ? [userId] : await guardiansOf(found(studentId));
-  await sendNotice(work, userIds, { kind, path: `payments/${id}`, subject: formatRupiah(amount) });
+  await sendNotice(tx, userIds, { kind, path: `payments/${id}`, subject: formatRupiah(amount) });
 }
 
 /** Only the bills that this payment still holds: another may have settled the rest. */
-export async function releaseBills({ db }: Work, { id }: PaymentRow): Promise<void> {
+export async function releaseBills({ db }: Transaction, { id }: PaymentRow): Promise<void> {
   await db
     .updateTable('bills')
     .set({ status: 'unpaid', paymentId: null })
@@ -88,15 +85,15 @@ export async function releaseBills({ db }: Work, { id }: PaymentRow): Promise<vo
 
 /** Ends a locked payment's checkout without money. */
 export async function endCheckout(
-  work: Work,
+  tx: Transaction,
   payment: PaymentRow,
   status: 'failed' | 'expired' | 'cancelled',
   note = '',
 ): Promise<void> {
   requirePaymentMove(payment, status);
-  await releaseBills(work, payment);
-  await changePayment(work, payment, { status, note });
-  if (payment.userId !== work.actorId) await tellPayer(work, payment, 'payment_failed');
+  await releaseBills(tx, payment);
+  await changePayment(tx, payment, { status, note });
+  if (payment.userId !== tx.actorId) await tellPayer(tx, payment, 'payment_failed');
 }
 
 /** Goes by the stored deadline, so it needs no word from the gateway and catches up after downtime. */
@@ -108,9 +105,9 @@ export async function expirePayments(services: Services): Promise<void> {
     .where('expiresAt', '<=', services.clock.now())
     .execute();
   for (const { id } of overdue) {
-    await transact(services, null, async (work) => {
-      const payment = await lockPayment(work, id);
-      if (canMovePayment(payment.status, 'expired')) await endCheckout(work, payment, 'expired');
+    await transact(services, null, async (tx) => {
+      const payment = await lockPayment(tx, id);
+      if (canMovePayment(payment.status, 'expired')) await endCheckout(tx, payment, 'expired');
     });
   }
 }

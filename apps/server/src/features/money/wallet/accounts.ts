@@ -3,8 +3,8 @@ import { audit } from '../../../platform/audit';
 import type { Db, Row } from '../../../platform/db/tables';
 import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
-import type { Work } from '../../../platform/work';
-import { lockStudents } from '../../records/changes';
+import type { Transaction } from '../../../platform/transaction';
+import { lockStudents } from '../../students/records/changes';
 import { announceMoney } from '../announce';
 
 export type AccountRow = Row<'accounts'>;
@@ -38,9 +38,9 @@ export async function accountsOf(db: Db, studentId: string): Promise<Record<Acco
 }
 
 /** All of a student's money changes under the student's lock, so there is no order of locks to get wrong. */
-export async function lockAccount(work: Work, id: string): Promise<AccountRow> {
-  const account = work.db.selectFrom('accounts').selectAll().where('id', '=', id);
-  await lockStudents(work, [found(await account.executeTakeFirst()).studentId]);
+export async function lockAccount(tx: Transaction, id: string): Promise<AccountRow> {
+  const account = tx.db.selectFrom('accounts').selectAll().where('id', '=', id);
+  await lockStudents(tx, [found(await account.executeTakeFirst()).studentId]);
   return account.executeTakeFirstOrThrow();
 }
 
@@ -55,12 +55,12 @@ export function requirePocket({ type }: AccountRow): void {
 type AccountSettings = Partial<Pick<AccountRow, 'status' | 'frozenReason' | 'dailyWithdrawLimit'>>;
 
 export async function changeAccount(
-  work: Work,
+  tx: Transaction,
   { id, studentId }: AccountRow,
   changes: AccountSettings,
 ): Promise<void> {
-  await work.db.updateTable('accounts').set(changes).where('id', '=', id).execute();
+  await tx.db.updateTable('accounts').set(changes).where('id', '=', id).execute();
   const { frozenReason, ...detail } = changes;
-  await audit(work, { action: 'account.changed', studentId, recordId: id, detail });
-  await announceMoney(work, [studentId], 'accounts');
+  await audit(tx, { action: 'account.changed', studentId, recordId: id, detail });
+  await announceMoney(tx, [studentId], 'accounts');
 }

@@ -2,7 +2,7 @@ import { walletEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../../access/handlers';
 import { mapPage, readPage, wholeList } from '../../../platform/db/paging';
 import { found } from '../../../platform/errors';
-import { onceVerified } from '../guard';
+import { writeIfVerified } from '../guard';
 import { accountsOf } from './accounts';
 import { moveSavingsToPocket } from './ledger';
 import { moveWithdrawal, requestWithdrawal } from './withdrawals';
@@ -27,7 +27,7 @@ export const walletHandlers: HandlersFor<typeof walletEndpoints> = {
   },
 
   transferToPocket: (call) =>
-    onceVerified(call, (work) => moveSavingsToPocket(work, call.student.id, call.input.amount)),
+    writeIfVerified(call, (tx) => moveSavingsToPocket(tx, call.student.id, call.input.amount)),
 
   async listWithdrawals({ db, student, input }) {
     const { pocket } = await accountsOf(db, student.id);
@@ -38,8 +38,8 @@ export const walletHandlers: HandlersFor<typeof walletEndpoints> = {
     );
   },
 
-  requestWithdrawal: (call) => onceVerified(call, (work) => requestWithdrawal(work, call.caller, call.input)),
+  requestWithdrawal: (call) => writeIfVerified(call, (tx) => requestWithdrawal(tx, call.caller, call.input)),
 
   cancelWithdrawal: ({ caller, input, write }) =>
-    write((work) => moveWithdrawal(work, caller, input.id, 'cancelled')),
+    write((tx) => moveWithdrawal(tx, caller, input.id, 'cancelled')),
 };

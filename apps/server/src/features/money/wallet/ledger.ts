@@ -3,7 +3,7 @@ import { audit } from '../../../platform/audit';
 import type { Row } from '../../../platform/db/tables';
 import { Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
-import type { Work } from '../../../platform/work';
+import type { Transaction } from '../../../platform/transaction';
 import { announceMoney } from '../announce';
 import { type AccountRow, accountsOf, lockAccount, requireActiveAccount } from './accounts';
 
@@ -36,35 +36,35 @@ export function nextEntry(account: AccountRow, draft: EntryDraft, createdAt: str
 }
 
 /** The only place where a balance changes. No entry is ever removed, nor its figures edited. */
-export async function appendEntry(work: Work, accountId: string, draft: EntryDraft): Promise<void> {
-  const account = await lockAccount(work, accountId);
-  const { entry, totals } = nextEntry(account, draft, work.now);
-  await work.db.insertInto('transactions').values(entry).execute();
-  await work.db.updateTable('accounts').set(totals).where('id', '=', accountId).execute();
+export async function appendEntry(tx: Transaction, accountId: string, draft: EntryDraft): Promise<void> {
+  const account = await lockAccount(tx, accountId);
+  const { entry, totals } = nextEntry(account, draft, tx.now);
+  await tx.db.insertInto('transactions').values(entry).execute();
+  await tx.db.updateTable('accounts').set(totals).where('id', '=', accountId).execute();
   const { studentId } = account;
-  await audit(work, {
+  await audit(tx, {
     action: `ledger.${entry.kind}`,
     studentId,
     recordId: entry.id,
     detail: { amount: entry.amount },
   });
-  await announceMoney(work, [studentId], 'accounts');
+  await announceMoney(tx, [studentId], 'accounts');
 }
 
-export async function moveSavingsToPocket(work: Work, studentId: string, amount: number): Promise<void> {
-  const { pocket, savings } = await accountsOf(work.db, studentId);
+export async function moveSavingsToPocket(tx: Transaction, studentId: string, amount: number): Promise<void> {
+  const { pocket, savings } = await accountsOf(tx.db, studentId);
   const moveId = newId();
-  await appendEntry(work, savings.id, { kind: 'transfer_out', amount, moveId });
-  await appendEntry(work, pocket.id, { kind: 'transfer_in', amount, moveId });
+  await appendEntry(tx, savings.id, { kind: 'transfer_out', amount, moveId });
+  await appendEntry(tx, pocket.id, { kind: 'transfer_in', amount, moveId });
 }
 
 /** Appends the opposite of each entry of a move. The student must be locked already. */
-export async function reverseMove(work: Work, moveId: string, note: string): Promise<void> {
-  const entries = await work.db.selectFrom('transactions').selectAll().where('moveId', '=', moveId).execute();
+export async function reverseMove(tx: Transaction, moveId: string, note: string): Promise<void> {
+  const entries = await tx.db.selectFrom('transactions').selectAll().where('moveId', '=', moveId).execute();
   if (entries.some(({ reversesId }) => reversesId)) throw new Refusal('wrong_status', { status: 'reversed' });
   for (const entry of entries) {
     const { id, accountId, amount, paymentId } = entry;
     const kind = signedAmount(entry) > 0 ? 'reversal_out' : 'reversal_in';
-    await appendEntry(work, accountId, { kind, amount, moveId, paymentId, reversesId: id, note });
+    await appendEntry(tx, accountId, { kind, amount, moveId, paymentId, reversesId: id, note });
   }
 }

@@ -15,7 +15,7 @@ import { audit } from '../../../platform/audit';
 import type { Row } from '../../../platform/db/tables';
 import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
-import type { Work } from '../../../platform/work';
+import type { Transaction } from '../../../platform/transaction';
 import { sendNotice } from '../../notices/send';
 import { announceMoney } from '../announce';
 import { requireDeskStudent } from '../guard';
@@ -25,7 +25,7 @@ import { appendEntry } from './ledger';
 type WithdrawalRow = Row<'withdrawRequests'>;
 
 /** What an account's requests have claimed: the open ones of any day, and those paid out today. */
-async function claimsOn({ db, today, school }: Work, accountId: string) {
+async function claimsOn({ db, today, school }: Transaction, accountId: string) {
   const requests = await db
     .selectFrom('withdrawRequests')
     .select(['amount', 'status'])
@@ -47,24 +47,24 @@ function requireWithin(amount: number, room: number, code: 'exceeds_balance' | '
 }
 
 async function recordWithdrawal(
-  work: Work,
+  tx: Transaction,
   { studentId }: AccountRow,
   { id, status, amount }: WithdrawalRow,
 ) {
-  await audit(work, { action: `withdrawal.${status}`, studentId, recordId: id, detail: { amount } });
-  await announceMoney(work, [studentId], 'accounts');
+  await audit(tx, { action: `withdrawal.${status}`, studentId, recordId: id, detail: { amount } });
+  await announceMoney(tx, [studentId], 'accounts');
 }
 
 export async function requestWithdrawal(
-  work: Work,
+  tx: Transaction,
   caller: Caller,
   { accountId, amount }: InputOf<'requestWithdrawal'>,
 ): Promise<WithdrawalRow> {
-  const account = await lockAccount(work, accountId);
-  await requireStudent({ ...work, caller }, account.studentId, 'requestWithdrawal');
+  const account = await lockAccount(tx, accountId);
+  await requireStudent({ ...tx, caller }, account.studentId, 'requestWithdrawal');
   requireActiveAccount(account);
   requirePocket(account);
-  const { open, paidToday } = await claimsOn(work, accountId);
+  const { open, paidToday } = await claimsOn(tx, accountId);
   requireWithin(amount, account.balance - open, 'exceeds_balance');
   requireWithin(amount, account.dailyWithdrawLimit - open - paidToday, 'exceeds_daily_limit');
 
@@ -75,28 +75,28 @@ export async function requestWithdrawal(
     status: 'requested',
     requestedBy: caller.id,
     decisionNote: '',
-    createdAt: work.now,
+    createdAt: tx.now,
     paidAt: null,
   };
-  await work.db.insertInto('withdrawRequests').values(request).execute();
-  await recordWithdrawal(work, account, request);
+  await tx.db.insertInto('withdrawRequests').values(request).execute();
+  await recordWithdrawal(tx, account, request);
   return request;
 }
 
 /** The family cancels; every other step is the desk's. */
 export async function moveWithdrawal(
-  work: Work,
+  tx: Transaction,
   caller: Caller,
   id: string,
   status: WithdrawalStep,
   decisionNote = '',
 ): Promise<void> {
-  const stored = work.db.selectFrom('withdrawRequests').selectAll().where('id', '=', id);
-  const account = await lockAccount(work, found(await stored.executeTakeFirst()).accountId);
+  const stored = tx.db.selectFrom('withdrawRequests').selectAll().where('id', '=', id);
+  const account = await lockAccount(tx, found(await stored.executeTakeFirst()).accountId);
   const student =
     status === 'cancelled'
-      ? await requireStudent({ ...work, caller }, account.studentId, 'requestWithdrawal')
-      : await requireDeskStudent({ ...work, caller }, account.studentId, 'accounts');
+      ? await requireStudent({ ...tx, caller }, account.studentId, 'requestWithdrawal')
+      : await requireDeskStudent({ ...tx, caller }, account.studentId, 'accounts');
   const request = await stored.executeTakeFirstOrThrow();
   if (status !== 'cancelled' && request.requestedBy === caller.id) throw new Refusal('own_money');
   if (!withdrawalMoves[status].includes(request.status))
@@ -105,24 +105,24 @@ export async function moveWithdrawal(
   const { amount } = request;
   if (status === 'approved') requireActiveAccount(account);
   if (status === 'paid') {
-    await appendEntry(work, account.id, { kind: 'withdraw', amount, moveId: id });
+    await appendEntry(tx, account.id, { kind: 'withdraw', amount, moveId: id });
     // The limit may have been lowered since the request.
-    const { paidToday } = await claimsOn(work, account.id);
+    const { paidToday } = await claimsOn(tx, account.id);
     requireWithin(amount, account.dailyWithdrawLimit - paidToday, 'exceeds_daily_limit');
   }
-  await work.db
+  await tx.db
     .updateTable('withdrawRequests')
-    .set({ status, decisionNote, paidAt: status === 'paid' ? work.now : null })
+    .set({ status, decisionNote, paidAt: status === 'paid' ? tx.now : null })
     .where('id', '=', id)
     .execute();
-  await recordWithdrawal(work, account, { ...request, status });
-  if (status === 'approved' || status === 'rejected') await tellRequester(work, student, request);
+  await recordWithdrawal(tx, account, { ...request, status });
+  if (status === 'approved' || status === 'rejected') await tellRequester(tx, student, request);
 }
 
-async function tellRequester(work: Work, student: Student, { requestedBy, amount }: WithdrawalRow) {
-  const readers = await readersOf(work, [student.id], 'accounts');
+async function tellRequester(tx: Transaction, student: Student, { requestedBy, amount }: WithdrawalRow) {
+  const readers = await readersOf(tx, [student.id], 'accounts');
   await sendNotice(
-    work,
+    tx,
     readers(student.id).filter((id) => id === requestedBy),
     {
       kind: 'withdrawal_decided',
@@ -133,19 +133,19 @@ async function tellRequester(work: Work, student: Student, { requestedBy, amount
   );
 }
 
-export async function cancelOpenWithdrawals(work: Work, account: AccountRow): Promise<void> {
-  const cancelled = await work.db
+export async function cancelOpenWithdrawals(tx: Transaction, account: AccountRow): Promise<void> {
+  const cancelled = await tx.db
     .updateTable('withdrawRequests')
     .set({ status: 'cancelled' })
     .where('accountId', '=', account.id)
     .where('status', 'in', openWithdrawalStatuses)
     .returningAll()
     .execute();
-  for (const request of cancelled) await recordWithdrawal(work, account, request);
+  for (const request of cancelled) await recordWithdrawal(tx, account, request);
 }
 
 /** A reversed payout never happened, so it stops counting against the day's limit. */
-export async function annulPayout({ db }: Work, id: string, decisionNote: string): Promise<void> {
+export async function annulPayout({ db }: Transaction, id: string, decisionNote: string): Promise<void> {
   await db
     .updateTable('withdrawRequests')
     .set({ status: 'rejected', decisionNote, paidAt: null })

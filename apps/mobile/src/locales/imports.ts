@@ -1,0 +1,181 @@
+import type { RowRemarkCode } from '@pesantren/contract';
+import type { Phrase, Wording } from './wording';
+
+const remark = {
+  no_student_no: ['Nomor induk kosong.', 'There is no student number.'],
+  no_name: ['Nama kosong.', 'There is no name.'],
+  no_subject: ['Nilai {{value}} tidak punya mata pelajaran.', 'The score {{value}} has no subject.'],
+  repeated: [
+    '{{column}} {{value}} sudah ada di baris {{other}}.',
+    '{{column}} {{value}} repeats row {{other}}.',
+  ],
+  scientific_notation: [
+    'Excel mengubah {{column}} menjadi {{value}}. Atur format kolom menjadi Teks, lalu ketik ulang nomornya.',
+    'Excel turned {{column}} into {{value}}. Format the column as Text and type the number again.',
+  ],
+  zeros_lost: [
+    '{{value}} mirip nomor {{other}} tanpa nol di depan. Atur format kolom menjadi Teks.',
+    '{{value}} looks like {{other}} without its leading zeros. Format the column as Text.',
+  ],
+  nisn_taken: [
+    'NISN {{value}} sudah dipakai santri {{other}}.',
+    'The NISN {{value}} belongs to student {{other}}.',
+  ],
+  too_long: ['{{column}} lebih dari {{other}} karakter.', '{{column}} is longer than {{other}} characters.'],
+  garbled: [
+    '{{column}} berisi galat rumus atau huruf rusak: {{value}}',
+    '{{column}} holds a formula error or unreadable letters: {{value}}',
+  ],
+  bad_status: [
+    'Status “{{value}}” tidak dikenal. Pakai Aktif, Cuti, Lulus atau Keluar.',
+    'The status “{{value}}” is not Active, On leave, Graduated or Withdrawn.',
+  ],
+  unknown_student: [
+    'Nomor {{value}} tidak ada di antara santri Anda.',
+    'None of your students has the number {{value}}.',
+  ],
+  bad_score: [
+    '{{column}} “{{value}}” bukan angka 0 sampai 100.',
+    '{{column}} “{{value}}” is not a number from 0 to 100.',
+  ],
+  too_precise: [
+    '{{column}} {{value}} lebih dari dua desimal. Bulatkan dahulu.',
+    '{{column}} {{value}} has more than two decimals. Round it first.',
+  ],
+  other_term: [
+    'Baris ini untuk semester {{value}}, bukan {{other}}.',
+    'This row is for the term {{value}}, not {{other}}.',
+  ],
+  not_author: [
+    'Nilai {{column}} diisi guru lain. Hanya guru itu atau admin yang dapat mengubahnya.',
+    'Another teacher entered the grade for {{column}}. Only they or an admin can change it.',
+  ],
+  name_differs: [
+    'Di berkas tertulis “{{value}}”, tetapi nomor itu milik {{other}}.',
+    'The file says “{{value}}”, but that number belongs to {{other}}.',
+  ],
+  row_skipped: [
+    'Dilewati karena berisi jumlah, catatan atau tanda tangan: {{value}}',
+    'Skipped as a total, note or signature: {{value}}',
+  ],
+  sheet_skipped: [
+    'Lembar ini dilewati karena tidak punya judul kolom.',
+    'This sheet was skipped, since it has no column names.',
+  ],
+} satisfies Record<RowRemarkCode, Phrase>;
+
+export const imports = {
+  remark,
+  chooseFile: ['Pilih berkas', 'Choose a file'],
+  row: ['Baris {{row}}', 'Row {{row}}'],
+  list: {
+    wrong: ['Salah', 'Wrong'],
+    warnings: ['Periksa', 'Check'],
+    changed: ['Berubah', 'Changed'],
+    added: ['Baru', 'New'],
+  },
+  wrongRows: ['{{count}} baris salah', '{{count}} row is wrong', '{{count}} rows are wrong'],
+  fixAndRetry: [
+    'Belum ada yang disimpan. Perbaiki berkasnya, lalu pilih lagi.',
+    'Nothing was stored. Correct the file and choose it again.',
+  ],
+  checkFirst: ['Periksa sebelum menyimpan', 'Check before you save'],
+  nothingNew: ['Tidak ada yang perlu disimpan', 'There is nothing to save'],
+  counts: [
+    '{{added}} baru, {{changed}} berubah, {{unchanged}} tetap',
+    '{{added}} new, {{changed}} changed, {{unchanged}} unchanged',
+  ],
+  usedNisn: [
+    'Berkas ini tidak memuat NIS, jadi NISN dipakai sebagai nomor induk.',
+    'This file has no student numbers, so the NISN is used.',
+  ],
+  ignoredColumns: ['Kolom yang tidak dipakai: {{columns}}', 'Columns not used: {{columns}}'],
+  firstRowsOnly: ['Hanya {{rows}} pertama yang ditampilkan.', 'Only the first {{rows}} are shown.'],
+  stored: ['Impor selesai', 'Import finished'],
+  missing: {
+    studentNo: [
+      'Kolom nomor induk tidak ditemukan. Beri judul NIS, NIPD atau NISN.',
+      'There is no column of student numbers. Name it NIS, NISN or Student No.',
+    ],
+    name: [
+      'Kolom nama tidak ditemukan. Beri judul Nama.',
+      'There is no column of names. Name it Nama or Name.',
+    ],
+    subject: [
+      'Tidak ada kolom mata pelajaran yang berisi nilai. Beri tiap kolom nilai judul nama pelajarannya.',
+      'No subject column holds scores. Name each column of scores after its subject.',
+    ],
+    score: [
+      'Kolom nilai tidak ditemukan. Beri judul Nilai.',
+      'There is no column of scores. Name it Nilai or Score.',
+    ],
+  },
+  roster: {
+    title: ['Impor santri', 'Import students'],
+    fileTitle: ['Dari Excel, CSV, Dapodik atau EMIS', 'From Excel, CSV, Dapodik or EMIS'],
+    fileText: [
+      'Berkas perlu kolom NIS (atau NISN) dan Nama. Kelas, Asrama, Halaqah dan Status boleh ada. Sel kosong tidak menghapus data, dan Anda memeriksa hasilnya sebelum disimpan.',
+      'The file needs the columns NIS (or NISN) and Name. Class, Dorm, Halaqah and Status are optional. A blank cell erases nothing, and you check the result before it is saved.',
+    ],
+    exportTitle: ['Ekspor daftar santri', 'Export the roster'],
+    exportText: [
+      'Berkasnya dapat diubah, lalu diimpor kembali.',
+      'The file can be edited and imported again.',
+    ],
+  },
+  grades: {
+    title: ['Impor nilai', 'Import grades'],
+    fileTitle: ['Dari leger Excel atau CSV', 'From a ledger in Excel or CSV'],
+    fileText: [
+      'Berkas perlu kolom NIS dan satu kolom untuk tiap mata pelajaran. Sel kosong dilewati, dan Anda memeriksa hasilnya sebelum disimpan.',
+      'The file needs a NIS column and one column for each subject. Blank cells are passed over, and you check the result before it is saved.',
+    ],
+    subjects: ['Mata pelajaran: {{subjects}}', 'Subjects: {{subjects}}'],
+    exportTitle: ['Leger siap isi', 'A ledger to fill in'],
+    exportText: [
+      'Berisi santri Anda dan nilai yang sudah masuk.',
+      'It lists your students with their grades so far.',
+    ],
+  },
+} satisfies Wording;
+
+export const importErrorTexts = {
+  too_many_rows: [
+    'Satu impor paling banyak 50.000 baris. Bagi berkasnya.',
+    'An import takes at most 50,000 rows. Split the file.',
+  ],
+  too_many_grades: [
+    'Satu impor paling banyak {{limit}} nilai. Bagi berkasnya.',
+    'An import takes at most {{limit}} grades. Split the file.',
+  ],
+  unpacks_too_large: [
+    'Isi berkas ini lebih dari 100 MB. Simpan sebagai CSV.',
+    'This file unpacks to more than 100 MB. Save it as CSV.',
+  ],
+  sheet_too_heavy: [
+    'Berkas ini terlalu berat untuk dibaca. Simpan sebagai CSV.',
+    'This file is too heavy to read. Save it as CSV.',
+  ],
+  unreadable_file: [
+    'Berkas ini rusak, atau bukan .xlsx, .csv atau .txt.',
+    'This file is damaged, or is not a .xlsx, .csv or .txt file.',
+  ],
+  old_spreadsheet: [
+    'Berkas ini .xls lama atau bersandi. Simpan sebagai .xlsx tanpa sandi.',
+    'This file is an old .xls, or has a password. Save it as .xlsx without one.',
+  ],
+  unclosed_quote: [
+    'Baris {{row}}: ada tanda kutip yang tidak ditutup.',
+    'Row {{row}}: a quotation mark is not closed.',
+  ],
+  missing_column: ['Ada kolom wajib yang tidak ditemukan.', 'A required column is missing.'],
+  ambiguous_column: [
+    'Kolom {{headings}} sama artinya. Ganti judul atau hapus salah satunya.',
+    'The columns {{headings}} mean the same thing. Rename or remove one.',
+  ],
+  no_rows: ['Berkas ini tidak berisi baris data.', 'This file has no rows of data.'],
+  bad_rows: [
+    'Data berubah sejak diperiksa, dan belum ada yang disimpan. Pilih berkasnya lagi.',
+    'The records changed after the preview, and nothing was stored. Choose the file again.',
+  ],
+} satisfies Wording;

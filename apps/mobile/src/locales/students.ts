@@ -1,0 +1,69 @@
+import type { Wording } from './wording';
+
+export const students = {
+  noClasses: ['Belum ada kelas', 'No classes yet'],
+  roster: {
+    title: ['Data santri', 'Students'],
+    add: ['Tambah santri', 'Add a student'],
+    edit: ['Ubah data atau status', 'Edit details or status'],
+    importOrExport: ['Impor atau ekspor', 'Import or export'],
+    empty: ['Belum ada santri', 'No students yet'],
+    emptyText: [
+      'Impor dari berkas Excel atau CSV, atau tambahkan satu per satu di Data santri.',
+      'Import an Excel or CSV file, or add them one by one under Students.',
+    ],
+    studentNo: ['Nomor induk', 'Student number'],
+    nisn: ['NISN', 'NISN'],
+    name: ['Nama', 'Name'],
+    class: ['Kelas', 'Class'],
+    dorm: ['Asrama', 'Dorm'],
+    halaqah: ['Halaqah', 'Halaqah'],
+    status: ['Status', 'Status'],
+    suggestions: ['Yang sudah ada', 'Existing names'],
+    profile: ['Buka profil', 'Open the profile'],
+    account: ['Akun milik santri', 'Student’s own account'],
+    noAccount: [
+      'Belum ada. Tambahkan penggunanya, lalu pilih santri ini.',
+      'None yet. Add the user, then choose this student.',
+    ],
+  },
+  yearEnd: {
+    title: ['Kenaikan kelas', 'Move classes up'],
+    hint: [
+      'Terbitkan rapor lebih dulu. Lalu mulai dari kelas tertinggi: luluskan, kemudian naikkan kelas di bawahnya.',
+      'Publish the report cards first. Then start at the top: graduate the highest class, and move up the one below.',
+    ],
+    to: ['Kelas tujuan', 'New class'],
+    move: ['Naikkan', 'Move up'],
+    moved: [
+      '{{count}} santri pindah ke {{to}}',
+      '{{count}} student moved to {{to}}',
+      '{{count}} students moved to {{to}}',
+    ],
+    mergeQuestion: ['{{to}} masih berisi santri', '{{to}} still has students'],
+    mergeEffect: [
+      'Naikkan atau luluskan {{to}} lebih dulu. Kelas yang sudah digabung hanya dapat dipisah satu per satu.',
+      'Move up or graduate {{to}} first. Merged classes can be parted only one student at a time.',
+    ],
+    merge: ['Tetap gabungkan', 'Merge them anyway'],
+    graduate: ['Luluskan', 'Graduate'],
+    graduateQuestion: [
+      'Luluskan {{count}} santri {{name}}?',
+      'Graduate {{count}} student of {{name}}?',
+      'Graduate {{count}} students of {{name}}?',
+    ],
+    graduateEffect: [
+      'Wali tetap dapat membaca catatan dan melunasi tagihan.',
+      'Their guardians can still read records and settle bills.',
+    ],
+    graduated: ['{{count}} santri lulus', '{{count}} student graduated', '{{count}} students graduated'],
+  },
+} satisfies Wording;
+
+export const studentErrorTexts = {
+  student_no_taken: ['Nomor induk ini sudah dipakai santri lain.', 'Another student has this number.'],
+  nisn_taken: ['NISN ini sudah dipakai santri lain.', 'Another student has this NISN.'],
+  class_not_empty: ['Kelas tujuan masih berisi santri.', 'That class still has students.'],
+  student_not_enrolled: ['Santri ini sudah tidak belajar di pesantren.', 'This student has left the school.'],
+  no_students: ['Tidak ada santri aktif pada pilihan ini.', 'No enrolled student matches this choice.'],
+} satisfies Wording;

@@ -1,0 +1,40 @@
+import HistoryIcon from 'lucide-react-native/icons/history';
+import SchoolIcon from 'lucide-react-native/icons/school';
+import ToggleRightIcon from 'lucide-react-native/icons/toggle-right';
+import { AuditTrailScreen } from '../../screens/school/AuditTrailScreen';
+import { FeaturesScreen } from '../../screens/school/FeaturesScreen';
+import { FirstStepsCard, FirstStepsScreen } from '../../screens/school/FirstStepsScreen';
+import { SchoolDetailsScreen } from '../../screens/school/SchoolDetailsScreen';
+import { SchoolSessionsScreen } from '../../screens/school/SchoolSessionsScreen';
+import { SchoolSettingsScreen } from '../../screens/school/SchoolSettingsScreen';
+import { SchoolSubjectsScreen } from '../../screens/school/SchoolSubjectsScreen';
+import type { RouteTable } from '../route';
+
+export const schoolRoutes = {
+  FirstSteps: {
+    screen: FirstStepsScreen,
+    path: 'admin/first-steps',
+    roles: ['admin'],
+    homeCard: { component: FirstStepsCard, order: -100 },
+  },
+  SchoolSettings: {
+    screen: SchoolSettingsScreen,
+    path: 'admin/school',
+    roles: ['admin'],
+    tool: { group: 'school', label: 'school.settings.title', icon: SchoolIcon, order: 410 },
+  },
+  SchoolDetails: { screen: SchoolDetailsScreen, path: 'admin/school/details', roles: ['admin'] },
+  SchoolSubjects: { screen: SchoolSubjectsScreen, path: 'admin/school/subjects', roles: ['admin'] },
+  SchoolSessions: { screen: SchoolSessionsScreen, path: 'admin/school/sessions', roles: ['admin'] },
+  Features: {
+    screen: FeaturesScreen,
+    path: 'admin/features',
+    roles: ['admin'],
+    tool: { group: 'school', label: 'school.features.title', icon: ToggleRightIcon, order: 420 },
+  },
+  AuditTrail: {
+    screen: AuditTrailScreen,
+    roles: ['admin'],
+    tool: { group: 'school', label: 'audit.title', icon: HistoryIcon, order: 430 },
+  },
+} satisfies RouteTable;

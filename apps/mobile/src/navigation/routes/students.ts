@@ -1,0 +1,33 @@
+import { studentGrants } from '@pesantren/contract';
+import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
+import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
+import UsersIcon from 'lucide-react-native/icons/users';
+import { RosterEntryFormScreen } from '../../screens/students/RosterEntryFormScreen';
+import { RosterEntryScreen } from '../../screens/students/RosterEntryScreen';
+import { RosterImportScreen } from '../../screens/students/RosterImportScreen';
+import { RosterScreen } from '../../screens/students/RosterScreen';
+import { YearEndScreen } from '../../screens/students/YearEndScreen';
+import type { RouteTable } from '../route';
+
+export const studentRoutes = {
+  Roster: {
+    screen: RosterScreen,
+    path: 'admin/students',
+    roles: ['admin'],
+    tool: { group: 'students', label: 'students.roster.title', icon: UsersIcon, order: 100 },
+  },
+  RosterEntry: { screen: RosterEntryScreen, path: 'admin/students/:studentId', roles: ['admin'] },
+  RosterEntryForm: { screen: RosterEntryFormScreen, roles: ['admin'] },
+  YearEnd: {
+    screen: YearEndScreen,
+    path: 'admin/year-end',
+    roles: ['admin'],
+    tool: { group: 'students', label: 'students.yearEnd.title', icon: GraduationCapIcon, order: 140 },
+  },
+  RosterImport: {
+    screen: RosterImportScreen,
+    path: 'office/roster',
+    ...studentGrants.manage,
+    tool: { group: 'students', label: 'imports.roster.title', icon: FileSpreadsheetIcon, order: 120 },
+  },
+} satisfies RouteTable;

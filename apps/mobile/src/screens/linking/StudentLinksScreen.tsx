@@ -1,0 +1,124 @@
+import type { StudentLinks } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import LockOpenIcon from 'lucide-react-native/icons/lock-open';
+import PrinterIcon from 'lucide-react-native/icons/printer';
+import { Monogram } from '../../components/Badges';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card, Section } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
+import { Inline, Stack } from '../../components/Layout';
+import { LoadedScreen } from '../../components/Screen';
+import { StepButton } from '../../components/StepButton';
+import { Text } from '../../components/Text';
+import { useResource } from '../../hooks/useResource';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { askToConfirm } from '../../stores/overlays';
+import { joinWithDots, phoneText } from '../../utils/recordText';
+import { inlineMomentText } from '../../utils/timeText';
+
+function CodeCard({ student, code }: StudentLinks) {
+  const navigation = useNavigation();
+  const studentId = student.id;
+
+  async function issue() {
+    const question = {
+      title: t('linking.desk.reissueQuestion'),
+      text: t('linking.desk.reissueEffect'),
+      confirmLabel: t('linking.desk.reissue'),
+      isDestructive: true,
+    };
+    if (code && !(await askToConfirm(question))) return undefined;
+    await api.reissueLinkCode({ studentId });
+    return t('linking.desk.issued');
+  }
+
+  return (
+    <Card>
+      {code ? (
+        <Stack gap="xs">
+          <Text variant="display" isCentred selectable>
+            {code.text}
+          </Text>
+          <Text variant="caption" isCentred>
+            {t('linking.desk.validUntil', { when: inlineMomentText(code.expiresAt) })}
+          </Text>
+        </Stack>
+      ) : (
+        <Text color="inkSoft" isCentred>
+          {t('linking.desk.noCode')}
+        </Text>
+      )}
+      <Button
+        icon={PrinterIcon}
+        label={t('linking.desk.printSlip')}
+        onPress={() => navigation.navigate('LinkSlips', { studentId, studentName: student.name })}
+      />
+      <StepButton
+        kind="outline"
+        label={t(code ? 'linking.desk.reissue' : 'linking.desk.issue')}
+        take={issue}
+      />
+    </Card>
+  );
+}
+
+function LinkedGuardians({ student, guardians }: StudentLinks) {
+  if (!guardians.length) return <Callout tone="waiting" text={t('linking.desk.noGuardian')} />;
+  return guardians.map(({ userId, name, phone, relation, linkedAt }) => (
+    <Card key={userId}>
+      <Inline>
+        <Monogram name={name} />
+        <Stack fills gap="none">
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption" selectable>
+            {joinWithDots(t(`records.relation.${relation}`), phone && phoneText(phone))}
+          </Text>
+          <Text variant="caption">{t('linking.desk.linkedAt', { when: inlineMomentText(linkedAt) })}</Text>
+        </Stack>
+      </Inline>
+      <DestructiveButton
+        label={t('linking.desk.unlink')}
+        question={t('linking.desk.unlinkQuestion', { name })}
+        effect={t('linking.desk.unlinkEffect', { student: student.name })}
+        act={() => api.unlinkGuardian({ studentId: student.id, userId })}
+        doneText={t('linking.desk.unlinked')}
+      />
+    </Card>
+  ));
+}
+
+export function StudentLinksScreen({ studentId }: { studentId: string }) {
+  const resource = useResource('getStudentLinks', { studentId });
+  const student = resource.data?.student;
+  const lift = () => api.liftStudentBlock({ studentId }).then(() => t('linking.desk.lifted'));
+  return (
+    <LoadedScreen
+      title={student?.name ?? t('linking.desk.title')}
+      subtitle={joinWithDots(student?.studentNo, student?.class)}
+      resource={resource}
+    >
+      {(links) => (
+        <>
+          {links.blockedUntil !== null && (
+            <>
+              <Callout
+                tone="bad"
+                title={t('linking.desk.blocked')}
+                text={t('linking.desk.blockedText', { when: inlineMomentText(links.blockedUntil) })}
+              />
+              <StepButton kind="outline" icon={LockOpenIcon} label={t('linking.desk.lift')} take={lift} />
+            </>
+          )}
+          <Section title={t('linking.code')}>
+            <CodeCard {...links} />
+          </Section>
+          <Section title={t('linking.desk.guardians')}>
+            <LinkedGuardians {...links} />
+          </Section>
+        </>
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { CardStatus } from '@pesantren/contract';
+import { useState } from 'react';
+import { Pill } from '../../components/Badges';
+import { Select } from '../../components/inputs/Select';
+import { ListScreen } from '../../components/ListScreen';
+import { Row } from '../../components/Row';
+import { StepButton } from '../../components/StepButton';
+import { useListSearch } from '../../hooks/useListSearch';
+import { useNoStudents } from '../../hooks/useNoStudents';
+import { usePages } from '../../hooks/usePages';
+import { useClassPicker, useTermPicker } from '../../hooks/usePickers';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { askToConfirm } from '../../stores/overlays';
+import { joinWithDots, termText } from '../../utils/recordText';
+import { CardActions } from './CardActions';
+import { RunProgress } from './RunProgress';
+
+function CardPill({ report }: Pick<CardStatus, 'report'>) {
+  if (!report) return <Pill tone="neutral" label={t('reports.cards.notPublished')} />;
+  if (report.isUploaded) return <Pill tone="info" label={t('reports.cards.uploaded')} />;
+  return (
+    <Pill
+      label={
+        report.revision > 1
+          ? t('reports.cards.revision', { number: report.revision })
+          : t('reports.cards.published')
+      }
+    />
+  );
+}
+
+export function ReportPublishingScreen() {
+  const { term, termPicker } = useTermPicker();
+  const { inClass, classPicker } = useClassPicker();
+  const { search, header, empty } = useListSearch(useNoStudents());
+  const cards = usePages('listCardStatuses', { term, class: inClass, search });
+  const [opened, setOpened] = useState<CardStatus>();
+  const label = inClass ? t('reports.cards.publishClass', { name: inClass }) : t('reports.cards.publishAll');
+
+  async function publishAll() {
+    const lacksGrades = cards.data?.some(({ grades }) => !grades);
+    const effect = `${t('reports.cards.publishEffect', { term: termText(term) })} ${t('reports.cards.runEffect')}`;
+    const text = lacksGrades ? `${t('reports.cards.gradesMissing')}\n\n${effect}` : effect;
+    if (await askToConfirm({ title: `${label}?`, text, confirmLabel: t('reports.cards.publish') }))
+      await api.startReportRun({ term, class: inClass });
+    return undefined;
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('reports.cards.title')}
+        pages={cards}
+        empty={empty}
+        header={
+          <>
+            <Select {...termPicker} />
+            <Select {...classPicker} />
+            <RunProgress term={term} onFinished={cards.reload} />
+            {header}
+          </>
+        }
+        footer={
+          !search &&
+          Boolean(cards.data?.length) && <StepButton isSmall={false} label={label} take={publishAll} />
+        }
+        renderItem={(student) => (
+          <Row
+            title={student.name}
+            caption={joinWithDots(
+              student.studentNo,
+              student.class,
+              t('reports.cards.gradeCount', { count: student.grades }),
+              !student.hasNote && t('reports.cards.noNote'),
+            )}
+            trailing={<CardPill report={student.report} />}
+            onPress={() => setOpened(student)}
+          />
+        )}
+      />
+      {opened && <CardActions student={opened} term={term} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}

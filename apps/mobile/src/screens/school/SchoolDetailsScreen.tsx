@@ -1,0 +1,76 @@
+import {
+  field,
+  previousTerm,
+  schoolFields,
+  schoolZones,
+  shape,
+  shiftDate,
+  termDates,
+  termOf,
+  zoneLabel,
+} from '@pesantren/contract';
+import { ChoiceField, SelectField } from '../../components/form/ChoiceFields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { NumberField, TextField } from '../../components/form/TextFields';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useMe } from '../../hooks/useMe';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { schoolToday } from '../../services/clock';
+import { phoneText, termText } from '../../utils/recordText';
+
+const { sessions, subjects, ...detailFields } = schoolFields;
+const details = shape.object({ ...detailFields, currentTerm: shape.orBlank(field.term) });
+
+/** A school may run a term behind the calendar or ahead of it. */
+function termChoices(pinned: string | null) {
+  const now = termOf(schoolToday());
+  const terms = new Set([previousTerm(now), now, termOf(shiftDate(termDates(now).last, 1)), pinned ?? now]);
+  return [
+    { value: '', label: t('school.settings.byCalendar') },
+    ...[...terms].sort().map((value) => ({ value, label: termText(value) })),
+  ];
+}
+
+export function SchoolDetailsScreen() {
+  const { name, address, timeZone, clinicPhone, currentTerm, passMark } = useMe().school;
+  const form = useEntryForm({
+    schema: details,
+    initial: {
+      name,
+      address,
+      timeZone,
+      clinicPhone: phoneText(clinicPhone),
+      currentTerm: currentTerm ?? '',
+      passMark,
+    },
+    send: (values) => api.updateSchool({ ...values, currentTerm: values.currentTerm || null }),
+  });
+  return (
+    <FormScreen title={t('school.settings.details')} form={form}>
+      <TextField form={form} name="name" label={t('school.settings.name')} autoCapitalize="words" />
+      <TextField form={form} name="address" label={t('school.settings.address')} multiline />
+      <ChoiceField
+        form={form}
+        name="timeZone"
+        label={t('school.settings.zone')}
+        choices={schoolZones.map((value) => ({ value, label: zoneLabel(value) }))}
+      />
+      <TextField
+        form={form}
+        name="clinicPhone"
+        label={t('school.settings.clinicPhone')}
+        hint={t('school.settings.clinicPhoneHint')}
+        inputMode="tel"
+      />
+      <SelectField
+        form={form}
+        name="currentTerm"
+        label={t('school.settings.term')}
+        hint={t('school.settings.termHint')}
+        choices={termChoices(currentTerm)}
+      />
+      <NumberField form={form} name="passMark" label={t('school.settings.passMark')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { field, type SchoolSession, shape } from '@pesantren/contract';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DateField } from '../../components/form/DateFields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { IconButton } from '../../components/IconButton';
+import { Inline, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useMe } from '../../hooks/useMe';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+
+const typedSession = shape.object({
+  key: shape.orBlank(field.id),
+  name: field.label,
+  startsAt: field.timeOfDay,
+});
+const typedSessions = shape.object({ sessions: shape.list(typedSession) });
+
+/** Rolls refer to a session by its key. One made from the name still reads well after the session is removed. */
+function withKeys(sessions: SchoolSession[]): SchoolSession[] {
+  const taken = new Set(sessions.map(({ key }) => key));
+  return sessions.map((session) => {
+    if (session.key) return session;
+    const stem = session.name.toLowerCase().slice(0, 36).trim();
+    let key = stem;
+    for (let number = 2; taken.has(key); number++) key = `${stem} ${number}`;
+    taken.add(key);
+    return { ...session, key };
+  });
+}
+
+export function SchoolSessionsScreen() {
+  const form = useEntryForm({
+    schema: typedSessions,
+    initial: { sessions: useMe().school.sessions },
+    send: ({ sessions }) =>
+      api.updateSchool({ sessions: withKeys(sessions).sort((a, b) => a.startsAt.localeCompare(b.startsAt)) }),
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'sessions' });
+  return (
+    <FormScreen title={t('school.settings.sessions')} form={form}>
+      <Text color="inkSoft">{t('school.settings.sessionsHint')}</Text>
+      {fields.map(({ id }, index) => (
+        <Card key={id}>
+          <TextField form={form} name={`sessions.${index}.name`} label={t('school.settings.sessionName')} />
+          <Inline style={styles.timeLine}>
+            <Stack fills>
+              <DateField
+                form={form}
+                mode="time"
+                name={`sessions.${index}.startsAt`}
+                label={t('school.settings.sessionStart')}
+              />
+            </Stack>
+            <IconButton
+              icon={Trash2Icon}
+              label={t('school.settings.removeSession')}
+              disabled={fields.length === 1}
+              onPress={() => remove(index)}
+            />
+          </Inline>
+        </Card>
+      ))}
+      <Button
+        kind="outline"
+        icon={PlusIcon}
+        label={t('school.settings.addSession')}
+        onPress={() => append({ key: '', name: '', startsAt: '' })}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ timeLine: { alignItems: 'flex-end' } });

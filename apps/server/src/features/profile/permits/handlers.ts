@@ -1,0 +1,24 @@
+import { permitEndpoints, type PermitMove } from '@pesantren/contract';
+import type { Call, HandlersFor } from '../../../access/handlers';
+import { listDeskPermits } from './desk';
+import { movePermit } from './moves';
+import { permitsOf } from './queries';
+import { correctPermit, requestPermit } from './requests';
+
+const moving =
+  (move: PermitMove) =>
+  ({ student, input, write }: Call<'approvePermit'> & { input: { note?: string } }) =>
+    write((tx) => movePermit(tx, student, input.id, move, input.note));
+
+export const permitHandlers: HandlersFor<typeof permitEndpoints> = {
+  listPermits: ({ db, input }) => permitsOf(db, input.studentId, input),
+  requestPermit: ({ student, input, write }) => write((tx) => requestPermit(tx, student, input)),
+  correctPermit: ({ input, write }) => write((tx) => correctPermit(tx, input)),
+  cancelPermit: moving('cancel'),
+  approvePermit: moving('approve'),
+  rejectPermit: moving('reject'),
+  checkOut: moving('checkOut'),
+  checkIn: moving('checkIn'),
+
+  listDeskPermits,
+};

@@ -1,0 +1,59 @@
+import type { Student } from '@pesantren/contract';
+import type { Db } from '../../../platform/db/tables';
+import { readStoredFile } from '../../../platform/files';
+import type { RequestContext } from '../../../platform/services';
+import type { Transaction } from '../../../platform/transaction';
+import { lockStudents } from '../../students/records/changes';
+import { cardFingerprint, readCardContent } from './cardContent';
+import { publishReport } from './publish';
+
+/** The reports that families see, each with its fingerprint if it was generated. */
+export const currentReports = (db: Db, term: string) =>
+  db
+    .selectFrom('reports')
+    .leftJoin('generatedReports', 'generatedReports.reportId', 'reports.id')
+    .select(['id', 'studentId', 'revision', 'publishedAt', 'fileId', 'fingerprint'])
+    .where('term', '=', term)
+    .where('replacedAt', 'is', null);
+
+const currentReport = (db: Db, studentId: string, term: string) =>
+  currentReports(db, term).where('studentId', '=', studentId).executeTakeFirst();
+
+/** What the records say now, beside what is published. */
+export async function reviewCard(context: RequestContext, student: Student, term: string) {
+  const current = await currentReport(context.db, student.id, term);
+  const content = await readCardContent(context, student, term);
+  const fingerprint = cardFingerprint(content);
+  return {
+    student,
+    content,
+    fingerprint,
+    current,
+    isUnchanged: current?.fingerprint === fingerprint,
+    order: { content, revision: (current?.revision ?? 0) + 1, now: context.now, today: context.today },
+  };
+}
+
+export type CardReview = Awaited<ReturnType<typeof reviewCard>>;
+
+/** A card is drawn outside the transaction. If another was published meanwhile, this one is dropped. */
+export async function publishCard(
+  tx: Transaction,
+  { student, content, fingerprint, current }: CardReview,
+  pdf: Buffer,
+) {
+  await lockStudents(tx, [student.id]);
+  if ((await currentReport(tx.db, student.id, content.term))?.id !== current?.id) return undefined;
+  const report = await publishReport(tx, student, content.term, pdf);
+  await tx.db.insertInto('generatedReports').values({ reportId: report.id, fingerprint }).execute();
+  return report;
+}
+
+/** Sending a file twice publishes it once. */
+export async function publishUpload(tx: Transaction, student: Student, term: string, pdf: Buffer) {
+  await lockStudents(tx, [student.id]);
+  const current = await currentReport(tx.db, student.id, term);
+  if (current && pdf.equals((await readStoredFile(tx.db, current.fileId, '')).bytes))
+    return { ...current, isNew: false };
+  return { ...(await publishReport(tx, student, term, pdf)), isNew: true };
+}

@@ -1,0 +1,91 @@
+import { reportCardEndpoints } from '@pesantren/contract';
+import { sql } from 'kysely';
+import { isAdmin } from '../../../access/caller';
+import type { HandlersFor } from '../../../access/handlers';
+import { permittedStudents } from '../../../access/students';
+import { inBatches } from '../../../platform/db/batches';
+import { mapPage, readPage } from '../../../platform/db/paging';
+import { Refusal } from '../../../platform/errors';
+import { cleanPdf } from '../../../platform/pdfs';
+import { isEmptyCard } from './cardContent';
+import { currentReports, publishCard, publishUpload, reviewCard } from './cards';
+import { cardThread } from './cardThread';
+import { saveHomeroomNote, studentsWithNotes } from './homeroomNotes';
+import { publishWaitingCards } from './publisher';
+import { queueRun, withProgress } from './runs';
+
+export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
+  async listHomeroomNotes(call) {
+    const { db, input, caller } = call;
+    const query = studentsWithNotes(db, input).where(permittedStudents(call, 'writeHomeroomNote'));
+    return mapPage(await readPage(query, ['name', 'id'], input, 'asc'), (row) => ({
+      ...row,
+      note: row.note ?? '',
+      mayEdit: !row.authorId || row.authorId === caller.id || isAdmin(caller),
+    }));
+  },
+
+  saveHomeroomNote: ({ caller, input, write }) => write((tx) => saveHomeroomNote(tx, caller, input)),
+
+  async previewReportCard(call) {
+    const { student, input } = call;
+    const { order } = await reviewCard(call, student, input.term);
+    return {
+      bytes: await cardThread.draw({ ...order, revision: 'draft' }),
+      contentType: 'application/pdf',
+      fileName: `Draf rapor ${student.name} ${input.term}.pdf`,
+    };
+  },
+
+  async listCardStatuses({ db, input }) {
+    const query = studentsWithNotes(db, input).select(
+      sql<number>`(select count(*) from grades g where g."studentId" = students.id and g.term = ${input.term})`.as(
+        'grades',
+      ),
+    );
+    const students = await readPage(query, ['name', 'id'], input, 'asc');
+    const reports = await inBatches(
+      students.items.map(({ id }) => id),
+      (ids) => currentReports(db, input.term).where('studentId', 'in', ids).execute(),
+    );
+    return mapPage(students, (student) => {
+      const report = reports.find(({ studentId }) => studentId === student.id);
+      return {
+        ...student,
+        hasNote: student.note !== null,
+        report: report ? { ...report, isUploaded: !report.fingerprint } : null,
+      };
+    });
+  },
+
+  async publishReportCard(call) {
+    for (;;) {
+      const review = await reviewCard(call, call.student, call.input.term);
+      if (review.current && review.isUnchanged) return { ...review.current, isNew: false };
+      if (isEmptyCard(review.content)) throw new Refusal('nothing_to_report');
+      const pdf = await cardThread.draw(review.order);
+      const report = await call.write((tx) => publishCard(tx, review, pdf));
+      if (report) return { ...report, isNew: true };
+    }
+  },
+
+  async uploadReport({ student, input, file, write }) {
+    const pdf = await cleanPdf(file);
+    return write((tx) => publishUpload(tx, student, input.term, pdf));
+  },
+
+  async startReportRun({ services, caller, input, write }) {
+    const run = await write(async (tx) => withProgress(tx.db, await queueRun(tx, caller.id, input)));
+    void publishWaitingCards(services);
+    return run;
+  },
+
+  async listReportRuns({ db, input }) {
+    const runs = await readPage(
+      db.selectFrom('reportRuns').selectAll().where('term', '=', input.term),
+      ['id'],
+      input,
+    );
+    return { ...runs, items: await Promise.all(runs.items.map((run) => withProgress(db, run))) };
+  },
+};

@@ -1,0 +1,49 @@
+import type { Student } from '@pesantren/contract';
+import { studentColumns } from '../../../access/students';
+import type { Db } from '../../../platform/db/tables';
+import { plainWords } from './headings';
+import { RowReader } from './rowReader';
+
+export type StoredStudent = Student & { nisn: string | null };
+
+/** What is left of a number once a spreadsheet has dropped its zeros or grouped its thousands. */
+const bareDigits = (studentNo: string) => plainWords(studentNo).replace(/^0+/, '');
+
+function groupBy(students: readonly StoredStudent[], keyOf: (student: StoredStudent) => string | null) {
+  const groups = new Map<string, StoredStudent[]>();
+  for (const student of students) {
+    const key = keyOf(student);
+    if (key !== null) groups.set(key, [...(groups.get(key) ?? []), student]);
+  }
+  return (key: string) => groups.get(key) ?? [];
+}
+
+export const selectStoredStudents = (db: Db) => db.selectFrom('students').select([...studentColumns, 'nisn']);
+
+/** Finds the stored student that a row means. */
+export function indexStudents(students: readonly StoredStudent[]) {
+  const withDigits = groupBy(students, ({ studentNo }) => bareDigits(studentNo));
+  const withNisn = groupBy(students, ({ nisn }) => nisn);
+
+  /** Excel saves `0024017` as `24017`. The name decides whether that is the same student. */
+  function byNumber(row: RowReader, value: string): StoredStudent | undefined {
+    const alike = withDigits(bareDigits(value));
+    const name = plainWords(row.raw(row.table.byKind.name));
+    const match =
+      alike.find(({ studentNo }) => studentNo === value) ??
+      alike.find((student) => plainWords(student.name) === name);
+    const longer = alike.find(({ studentNo }) => studentNo.endsWith(value));
+    return match ?? (longer && row.fault('zeros_lost', { value, other: longer.studentNo }));
+  }
+
+  function find(row: RowReader, value: string): StoredStudent | undefined {
+    const [holder, rival] = row.table.key.kind === 'nisn' ? withNisn(value) : [];
+    if (holder && rival)
+      return row.fault('nisn_taken', { value, other: `${holder.studentNo}, ${rival.studentNo}` });
+    return holder ?? byNumber(row, value);
+  }
+
+  return { find, withNisn };
+}
+
+export type StudentIndex = ReturnType<typeof indexStudents>;

@@ -1,0 +1,70 @@
+import { type StaffRole, staffRoles } from '@pesantren/contract';
+import { audit } from '../../platform/audit';
+import { lock } from '../../platform/db/lock';
+import type { Db, Row } from '../../platform/db/tables';
+import { found } from '../../platform/errors';
+import { newId } from '../../platform/ids';
+import { touchSchool } from '../../platform/schoolState';
+import type { Transaction } from '../../platform/transaction';
+
+export const withoutPin = {
+  pinHash: null,
+  pinFailCount: 0,
+  pinLockedUntil: null,
+  signInFailCount: 0,
+  signInLockedUntil: null,
+};
+
+export const newUser = (phone: string, now: string): Row<'users'> => ({
+  id: newId(),
+  phone,
+  name: '',
+  roles: '[]',
+  studentId: null,
+  identityStatus: 'none',
+  language: 'id',
+  ...withoutPin,
+  deletionRequestedAt: null,
+  createdAt: now,
+});
+
+export const readUser = async (db: Db, id: string): Promise<Row<'users'>> =>
+  found(await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst());
+
+/** Reads a user, and holds off other changes to them until the commit. */
+export async function lockUser(tx: Transaction, id: string): Promise<Row<'users'>> {
+  await lock(tx, { table: 'users', ids: [id] });
+  return readUser(tx.db, id);
+}
+
+export async function findOrAddUser({ db, now }: Transaction, phone: string): Promise<Row<'users'>> {
+  await db
+    .insertInto('users')
+    .values(newUser(phone, now))
+    .onConflict((conflict) => conflict.column('phone').doNothing())
+    .execute();
+  return db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirstOrThrow();
+}
+
+export async function renameUser(tx: Transaction, id: string, name: string): Promise<void> {
+  const user = await lockUser(tx, id);
+  if (user.name === name) return;
+  await tx.db.updateTable('users').set({ name }).where('id', '=', id).execute();
+  // Profiles name guardians and staff. Someone who has never set a PIN is on none of them yet.
+  if (user.pinHash || user.name) await touchSchool(tx.db);
+}
+
+export async function setStaffRoles(
+  tx: Transaction,
+  userId: string,
+  roles: readonly StaffRole[],
+): Promise<void> {
+  const granted = staffRoles.filter((role) => roles.includes(role));
+  await tx.db
+    .updateTable('users')
+    .set({ roles: JSON.stringify(granted) })
+    .where('id', '=', userId)
+    .execute();
+  await audit(tx, { action: 'user.roles_set', userId, detail: { roles: granted } });
+  tx.emit([userId], 'me:changed', {});
+}

@@ -1,0 +1,64 @@
+import { DAY_MS, HOUR_MS, later } from '@pesantren/contract';
+import { Refusal } from '../../../platform/errors';
+import { hashToken, newId, newToken } from '../../../platform/ids';
+import type { RequestContext, Services } from '../../../platform/services';
+import type { Transaction } from '../../../platform/transaction';
+
+const ACCESS_LIFETIME_MS = 12 * HOUR_MS;
+const REFRESH_LIFETIME_MS = 180 * DAY_MS;
+
+function issueTokens(now: string) {
+  const tokens = { accessToken: newToken(), refreshToken: newToken() };
+  const columns = {
+    accessHash: hashToken(tokens.accessToken),
+    accessExpiresAt: later(now, ACCESS_LIFETIME_MS),
+    refreshHash: hashToken(tokens.refreshToken),
+    refreshExpiresAt: later(now, REFRESH_LIFETIME_MS),
+  };
+  return { tokens, columns };
+}
+
+/** The sign-in serves no data until its PIN is set or entered. */
+export async function startSignIn({ db, now }: Transaction, userId: string) {
+  const { tokens, columns } = issueTokens(now);
+  await db
+    .insertInto('signIns')
+    .values({ id: newId(), userId, unlocked: 0, ...columns })
+    .execute();
+  return tokens;
+}
+
+/** Refuses a sign-in that was ended while its request was under way. */
+export async function unlockSignIn({ db }: Transaction, signInId: string): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('signIns')
+    .set({ unlocked: 1 })
+    .where('id', '=', signInId)
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new Refusal('unauthenticated');
+}
+
+export async function rotateTokens({ db, now }: RequestContext, refreshToken: string) {
+  const presented = hashToken(refreshToken);
+  const { tokens, columns } = issueTokens(now);
+  const { numUpdatedRows } = await db
+    .updateTable('signIns')
+    .set({ ...columns, previousRefreshHash: presented })
+    .where((eb) => eb('refreshHash', '=', presented).or('previousRefreshHash', '=', presented))
+    .where('refreshExpiresAt', '>', now)
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new Refusal('unauthenticated');
+  return tokens;
+}
+
+export async function endSignIns(tx: Transaction, by: 'id' | 'userId', value: string): Promise<void> {
+  await tx.db.deleteFrom('signIns').where(by, '=', value).execute();
+  tx.afterCommit((realtime) => realtime.disconnect([value]));
+}
+
+export async function dropExpiredSignIns({ db, clock }: Services): Promise<void> {
+  const now = clock.now();
+  await db.deleteFrom('signIns').where('refreshExpiresAt', '<=', now).execute();
+  await db.deleteFrom('oneTimeCodes').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('pinTokens').where('expiresAt', '<=', now).execute();
+}

@@ -1,0 +1,65 @@
+import { deletionDeadline, deletionEndpoints } from '@pesantren/contract';
+import type { HandlersFor } from '../../../access/handlers';
+import { audit } from '../../../platform/audit';
+import { mapPage, readPage } from '../../../platform/db/paging';
+import { emptyWriteAheadLog } from '../../../platform/db/sqlite';
+import { Refusal } from '../../../platform/errors';
+import { touchSchool } from '../../../platform/schoolState';
+import type { Transaction } from '../../../platform/transaction';
+import { newUser } from '../accounts';
+import { lockLivingUser, refuseLastAdmin } from '../changes';
+import type { Eraser } from './erasers';
+
+async function setRequested(tx: Transaction, userId: string, isRequested: boolean): Promise<void> {
+  const user = await lockLivingUser(tx, userId);
+  // Asking again must not move the deadline.
+  if (isRequested === (user.deletionRequestedAt !== null)) return;
+  await tx.db
+    .updateTable('users')
+    .set({ deletionRequestedAt: isRequested ? tx.now : null })
+    .where('id', '=', userId)
+    .execute();
+  await audit(tx, { action: isRequested ? 'deletion.requested' : 'deletion.cancelled', userId });
+  tx.emit([userId], 'me:changed', {});
+}
+
+async function eraseUser(tx: Transaction, userId: string, erasers: readonly Eraser[]): Promise<void> {
+  const user = await lockLivingUser(tx, userId);
+  if (!user.deletionRequestedAt) throw new Refusal('deletion_not_requested');
+  await refuseLastAdmin(tx, user);
+
+  for (const erase of erasers) await erase(tx, user);
+  await tx.db
+    .updateTable('users')
+    // Writing the id, even unchanged, makes SQLite search every table that refers to users.
+    .set({ ...newUser('', user.createdAt), id: undefined, phone: null })
+    .where('id', '=', userId)
+    .execute();
+  // Cached profiles name guardians and staff.
+  await touchSchool(tx.db);
+  await audit(tx, { action: 'deletion.completed', userId });
+}
+
+export const deletionHandlers = (erasers: readonly Eraser[]): HandlersFor<typeof deletionEndpoints> => ({
+  requestDeletion: ({ caller, write }) => write((tx) => setRequested(tx, caller.id, true)),
+  cancelDeletion: ({ caller, write }) => write((tx) => setRequested(tx, caller.id, false)),
+
+  async listDeletionRequests({ db, input }) {
+    const query = db
+      .selectFrom('users')
+      .select(['id', 'name', 'phone', 'deletionRequestedAt'])
+      .where('deletionRequestedAt', 'is not', null)
+      .$narrowType<{ phone: string; deletionRequestedAt: string }>();
+    return mapPage(await readPage(query, ['deletionRequestedAt', 'id'], input, 'asc'), (user) => ({
+      ...user,
+      requestedAt: user.deletionRequestedAt,
+      dueAt: deletionDeadline(user.deletionRequestedAt),
+    }));
+  },
+
+  async completeDeletion({ services, input, write }) {
+    await write((tx) => eraseUser(tx, input.id, erasers));
+    // SQLite zeroes what is deleted, but its write-ahead log still holds the old pages.
+    if (services.engine === 'sqlite') await emptyWriteAheadLog(services.db);
+  },
+});

@@ -1,0 +1,56 @@
+import type { ServerEvents } from '@pesantren/contract';
+import type { Db } from './db/tables';
+import { type Engine } from './db/tables';
+import { Refusal } from './errors';
+import { type Audience, Realtime } from './realtime';
+import { readContext, type RequestContext, type Services } from './services';
+
+/** One transaction. Inside it use only its own `db`, and await nothing but the database. */
+export interface Transaction extends RequestContext {
+  /** Null for the command line and scheduled jobs. */
+  actorId: string | null;
+  engine: Engine;
+  /** Sends a socket event once the transaction has committed. */
+  emit<E extends keyof ServerEvents>(audience: Audience, event: E, payload: ServerEvents[E]): void;
+  afterCommit(action: (realtime: Realtime) => void): void;
+}
+
+const POSTGRES_DEADLOCK = '40P01';
+const DEADLOCK_RETRIES = 5;
+
+export async function transact<T>(
+  services: Services,
+  actorId: string | null,
+  run: (tx: Transaction) => Promise<T>,
+  /** Runs first, before the school's state is read. */
+  prepare?: (db: Db) => Promise<unknown>,
+): Promise<T> {
+  for (let attempt = 0; ; attempt++) {
+    const pending: ((realtime: Realtime) => void)[] = [];
+    let result: T;
+    try {
+      result = await services.db.transaction().execute(async (db) => {
+        await prepare?.(db);
+        return run({
+          ...(await readContext({ db, clock: services.clock })),
+          actorId,
+          engine: services.engine,
+          afterCommit: (action) => pending.push(action),
+          emit: (audience, event, payload) =>
+            pending.push((realtime) => realtime.emit(audience, event, payload)),
+        });
+      });
+    } catch (error) {
+      if ((error as { code?: string }).code === POSTGRES_DEADLOCK && attempt < DEADLOCK_RETRIES) continue;
+      throw error;
+    }
+    for (const action of pending) action(services.realtime);
+    return result;
+  }
+}
+
+/** For a refusal that must be remembered, such as a wrong guess: the work returns it, commits, and this throws it. */
+export function throwIfRefusal<T>(outcome: T | Refusal): T {
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

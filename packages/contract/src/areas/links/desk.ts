@@ -1,0 +1,100 @@
+import { adminsOnly, endpoint } from '../../core/endpoint';
+import type { ErrorTable } from '../../core/errors';
+import { done, id, instant, label, page, paging, phone, token } from '../../core/fields';
+import {
+  boolean,
+  type Infer,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  orBlank,
+} from '../../core/schema';
+import { student, studentFields } from '../students/directory';
+import { relations } from './linking';
+
+const studentLinks = object({
+  student,
+  /** Null if none was issued, or it has expired. */
+  code: nullable(object({ text: token, expiresAt: instant })),
+  blockedUntil: nullable(instant),
+  guardians: list(
+    object({
+      userId: id,
+      name: orBlank(label),
+      phone: nullable(token),
+      relation: oneOf(relations),
+      linkedAt: instant,
+    }),
+  ),
+});
+export type StudentLinks = Infer<typeof studentLinks>;
+
+/** A blank class means the students who have none. */
+const selection = { class: optional(orBlank(label)), withoutGuardian: optional(boolean) };
+
+export const linkDeskErrors = {
+  unknown_phone: [422, 'No account has this number.'],
+} as const satisfies ErrorTable;
+
+export const linkDeskEndpoints = {
+  listLinkProgress: endpoint({
+    summary: 'For each class, how many enrolled students it has and how many of them have a guardian',
+    method: 'GET',
+    path: '/link-desk/classes',
+    access: adminsOnly,
+    input: object({}),
+    output: page(object({ class: orBlank(label), students: integer(), linked: integer() })),
+  }),
+  listLinkDeskStudents: endpoint({
+    summary: 'Enrolled students by name, each with their number of guardians',
+    method: 'GET',
+    path: '/link-desk/students',
+    access: adminsOnly,
+    input: object({ ...selection, search: optional(orBlank(label)), ...paging }),
+    output: page(object({ id, ...studentFields, guardians: integer() })),
+  }),
+  printLinkSlips: endpoint({
+    summary:
+      'Link slips as a PDF, for a student, a class or the school; missing and expired codes are issued',
+    method: 'POST',
+    path: '/link-desk/slips',
+    access: adminsOnly,
+    input: object({ ...selection, studentId: optional(id) }),
+    output: 'file',
+  }),
+  getStudentLinks: endpoint({
+    summary: "A student's link code, block and guardians",
+    method: 'GET',
+    path: '/students/:studentId/links',
+    access: { student: 'manage' },
+    input: object({ studentId: id }),
+    output: studentLinks,
+  }),
+  reissueLinkCode: endpoint({
+    summary: 'Give a student a new link code, which kills the old one',
+    method: 'POST',
+    path: '/students/:studentId/link-code',
+    access: { student: 'manage' },
+    input: object({ studentId: id }),
+    output: object({ code: token, expiresAt: instant }),
+  }),
+  liftStudentBlock: endpoint({
+    summary: "Forget the wrong attempts on a student's number",
+    method: 'DELETE',
+    path: '/students/:studentId/link-block',
+    access: { student: 'manage' },
+    input: object({ studentId: id }),
+    output: done,
+  }),
+  liftAccountBlock: endpoint({
+    summary: 'Forget the wrong linking attempts that one account has made',
+    method: 'POST',
+    path: '/link-desk/unblock',
+    access: adminsOnly,
+    input: object({ phone }),
+    output: done,
+  }),
+};

@@ -1,0 +1,109 @@
+import { endpoint } from '../../core/endpoint';
+import { id, label, page, paging, term } from '../../core/fields';
+import { limits } from '../../core/limits';
+import {
+  boolean,
+  decimal,
+  Fault,
+  type Infer,
+  integer,
+  list,
+  nullable,
+  object,
+  optional,
+  orBlank,
+  refine,
+} from '../../core/schema';
+import { roundScore } from '../../rules/scores';
+import { groupFields, student, studentNo } from '../students/directory';
+import { importSummaryFields } from '../students/imports';
+
+export const score = refine(decimal(0, 100), (value) => {
+  if (roundScore(value) !== value) throw new Fault('too_precise', { limit: 2 });
+  return value;
+});
+
+const grade = object({
+  id,
+  studentId: id,
+  subject: label,
+  term,
+  score,
+  class: orBlank(label),
+  teacherId: nullable(id),
+});
+export type Grade = Infer<typeof grade>;
+
+export const termResult = object({
+  term,
+  class: orBlank(label),
+  scores: list(object({ subject: label, score })),
+});
+export type TermResult = Infer<typeof termResult>;
+
+const scoreLine = object({ student, score: nullable(score), teacherId: nullable(id) });
+export type ScoreLine = Infer<typeof scoreLine>;
+
+const gradeRows = list(object({ studentNo, name: label, subject: label, from: nullable(score), to: score }));
+const gradeImport = object({
+  ...importSummaryFields,
+  term,
+  subjects: list(label),
+  newRows: gradeRows,
+  changedRows: gradeRows,
+});
+export type GradeImport = Infer<typeof gradeImport>;
+
+export const gradeEndpoints = {
+  listGrades: endpoint({
+    summary: "A student's grades, latest term first",
+    method: 'GET',
+    path: '/students/:studentId/grades',
+    access: { student: 'academic' },
+    input: object({ studentId: id, term: optional(term), ...paging }),
+    output: page(grade),
+  }),
+  saveGrades: endpoint({
+    summary:
+      'Enter or correct grades for one subject; a null score removes one, and the term defaults to the current one',
+    method: 'POST',
+    path: '/grades',
+    access: { roles: ['teacher'] },
+    feature: 'academic',
+    input: object({
+      subject: label,
+      term: optional(term),
+      scores: list(object({ studentId: id, score: nullable(score) }), { min: 1, max: limits.batchRows }),
+    }),
+    output: object({ term, changed: integer() }),
+  }),
+  getScoreSheet: endpoint({
+    summary: "A group's students, with their scores in one subject and term",
+    method: 'GET',
+    path: '/groups/scores',
+    access: { roles: ['teacher'] },
+    feature: 'academic',
+    input: object({ ...groupFields, subject: label, term }),
+    output: page(scoreLine),
+  }),
+  importGrades: endpoint({
+    summary:
+      "Enter a term's grades for the caller's students from a file, all or nothing; `dryRun` only previews",
+    method: 'POST',
+    path: '/imports/grades',
+    access: { roles: ['teacher'] },
+    feature: 'academic',
+    upload: { maxBytes: limits.importBytes },
+    input: object({ term, dryRun: optional(boolean) }),
+    output: gradeImport,
+  }),
+  exportGrades: endpoint({
+    summary: "A ledger of the caller's students with a term's grades so far, to fill in and import",
+    method: 'GET',
+    path: '/exports/grades',
+    access: { roles: ['teacher'] },
+    feature: 'academic',
+    input: object({ term, class: optional(label) }),
+    output: 'file',
+  }),
+};

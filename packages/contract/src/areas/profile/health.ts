@@ -1,0 +1,64 @@
+import { endpoint } from '../../core/endpoint';
+import { created, done, freeText, id, instant, label, page, paging } from '../../core/fields';
+import { type Infer, object, orBlank } from '../../core/schema';
+import { aboutStudent, searchable } from '../students/directory';
+
+const visitFields = { date: instant, complaint: freeText, action: freeText };
+
+export const healthVisitFields = {
+  id,
+  studentId: id,
+  ...visitFields,
+  staffId: id,
+  staffName: orBlank(label),
+};
+export const healthVisit = object(healthVisitFields);
+export type HealthVisit = Infer<typeof healthVisit>;
+
+const clinicVisit = object({ ...healthVisitFields, ...aboutStudent });
+export type ClinicVisit = Infer<typeof clinicVisit>;
+
+export const healthEndpoints = {
+  listHealthVisits: endpoint({
+    summary: "A student's clinic visits, latest first",
+    method: 'GET',
+    path: '/students/:studentId/health',
+    access: { student: 'health' },
+    input: object({ studentId: id, ...paging }),
+    output: page(healthVisit),
+  }),
+  addHealthVisit: endpoint({
+    summary: 'Record a clinic visit',
+    method: 'POST',
+    path: '/students/:studentId/health',
+    idempotent: true,
+    access: { student: 'writeHealth' },
+    input: object({ studentId: id, ...visitFields }),
+    output: created,
+  }),
+  correctHealthVisit: endpoint({
+    summary: 'Correct a clinic visit',
+    method: 'PUT',
+    path: '/students/:studentId/health/:id',
+    access: { student: 'writeHealth' },
+    input: object({ studentId: id, id, ...visitFields }),
+    output: done,
+  }),
+  removeHealthVisit: endpoint({
+    summary: 'Remove a clinic visit',
+    method: 'DELETE',
+    path: '/students/:studentId/health/:id',
+    access: { student: 'writeHealth' },
+    input: object({ studentId: id, id }),
+    output: done,
+  }),
+  listClinicVisits: endpoint({
+    summary: "Every student's clinic visits, latest first",
+    method: 'GET',
+    path: '/clinic-visits',
+    access: { roles: ['health'] },
+    feature: 'health',
+    input: object(searchable),
+    output: page(clinicVisit),
+  }),
+};

@@ -1,0 +1,125 @@
+import { adminsOnly, endpoint } from '../../core/endpoint';
+import type { ErrorTable } from '../../core/errors';
+import { done, id, instant, label, page, paging, remark, term } from '../../core/fields';
+import { limits } from '../../core/limits';
+import { boolean, type Infer, integer, nullable, object, optional, orBlank } from '../../core/schema';
+import { studentFields } from '../students/directory';
+
+/** How many of a run's students have ended each way. */
+const runOutcomes = object({
+  waiting: integer(),
+  published: integer(),
+  /** The published card already says the same. */
+  unchanged: integer(),
+  /** An uploaded PDF stays in place. */
+  uploaded: integer(),
+  /** Nothing is recorded in that term. */
+  empty: integer(),
+  failed: integer(),
+});
+export type CardOutcome = keyof Infer<typeof runOutcomes>;
+
+const reportRun = object({
+  id,
+  term,
+  class: nullable(label),
+  startedAt: instant,
+  total: integer(),
+  outcomes: runOutcomes,
+});
+export type ReportRun = Infer<typeof reportRun>;
+
+const cardStatus = object({
+  id,
+  ...studentFields,
+  grades: integer(),
+  hasNote: boolean,
+  report: nullable(object({ id, revision: integer(1), publishedAt: instant, isUploaded: boolean })),
+});
+export type CardStatus = Infer<typeof cardStatus>;
+
+const homeroomNote = object({ id, ...studentFields, note: remark, mayEdit: boolean });
+export type HomeroomNote = Infer<typeof homeroomNote>;
+
+const studentsInTerm = object({ term, class: optional(label), search: optional(orBlank(label)), ...paging });
+const oneCard = object({ studentId: id, term });
+/** `isNew` is false if the same card was published already. */
+const publication = object({ id, revision: integer(1), isNew: boolean });
+
+export const reportCardErrors = {
+  nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
+} as const satisfies ErrorTable;
+
+export const reportCardEndpoints = {
+  listHomeroomNotes: endpoint({
+    summary: "The caller's enrolled students by name, each with the term's homeroom note",
+    method: 'GET',
+    path: '/homeroom-notes',
+    access: { roles: ['teacher'] },
+    feature: 'reports',
+    input: studentsInTerm,
+    output: page(homeroomNote),
+  }),
+  saveHomeroomNote: endpoint({
+    summary: "Write the note for a student's report card; a blank one removes it",
+    method: 'PUT',
+    path: '/students/:studentId/homeroom-note',
+    access: { student: 'writeHomeroomNote' },
+    input: object({ studentId: id, term, note: remark }),
+    output: done,
+  }),
+  previewReportCard: endpoint({
+    summary: 'The card that the records would give now, as a PDF marked as a draft',
+    method: 'GET',
+    path: '/students/:studentId/report-card',
+    access: { student: 'writeHomeroomNote' },
+    input: oneCard,
+    output: 'file',
+  }),
+  listCardStatuses: endpoint({
+    summary:
+      "Students by name, with what the term's card would hold and what is published; `search` finds leavers too",
+    method: 'GET',
+    path: '/report-cards',
+    access: adminsOnly,
+    feature: 'reports',
+    input: studentsInTerm,
+    output: page(cardStatus),
+  }),
+  publishReportCard: endpoint({
+    summary: "Generate and publish one student's card, also in place of an uploaded one",
+    method: 'POST',
+    path: '/students/:studentId/report-card',
+    access: { student: 'publishReports' },
+    input: oneCard,
+    output: publication,
+  }),
+  uploadReport: endpoint({
+    summary: "Publish a PDF as one student's report for a term",
+    method: 'POST',
+    path: '/students/:studentId/reports',
+    idempotent: true,
+    access: { student: 'publishReports' },
+    upload: { maxBytes: limits.pdfBytes },
+    input: oneCard,
+    output: publication,
+  }),
+  startReportRun: endpoint({
+    summary: "Start publishing a term's cards for a class or, without one, the school",
+    method: 'POST',
+    path: '/report-runs',
+    access: adminsOnly,
+    feature: 'reports',
+    input: object({ term, class: optional(label) }),
+    output: reportRun,
+  }),
+  listReportRuns: endpoint({
+    summary: "A term's publishing runs with their progress, latest first",
+    method: 'GET',
+    path: '/report-runs',
+    access: adminsOnly,
+    feature: 'reports',
+    input: object({ term, ...paging }),
+    output: page(reportRun),
+  }),
+};

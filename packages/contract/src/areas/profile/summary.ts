@@ -1,0 +1,89 @@
+import { endpoint } from '../../core/endpoint';
+import { date, freeText, id, instant, label, page, paging, term, token } from '../../core/fields';
+import {
+  boolean,
+  dictionary,
+  type Infer,
+  integer,
+  list,
+  object,
+  type ObjectOf,
+  oneOf,
+  optional,
+  orBlank,
+  partial,
+} from '../../core/schema';
+import { profileSections } from '../../rules/features';
+import { relations } from '../links/linking';
+import { student } from '../students/directory';
+import { score, termResult } from './academic';
+import { activity } from './activities';
+import { attendanceMonth } from './attendance';
+import { healthVisit } from './health';
+import { permit } from './permits';
+import { memorisation, recitation, recitationKinds } from './recitation';
+import { report } from './reports';
+
+/** One line of the timeline. Which of the optional fields it has depends on its section. */
+const timelineFacts = partial({
+  /** The subject, the activity, the complaint or the permit's reason. */
+  title: freeText,
+  /** An attendance or permit status, or a recitation's grade. */
+  status: label,
+  date,
+  term,
+  score,
+  session: label,
+  kind: oneOf(recitationKinds),
+  surah: integer(),
+  fromVerse: integer(),
+  toVerse: integer(),
+  revision: integer(),
+});
+export type TimelineFacts = ObjectOf<typeof timelineFacts>;
+
+const timelineEntry = object({ section: oneOf(profileSections), id: token, at: instant, ...timelineFacts });
+export type TimelineEntry = Infer<typeof timelineEntry>;
+
+/** A section that the reader may not see is left out. */
+const profile = object({
+  student,
+  today: date,
+  sections: list(oneOf(profileSections)),
+  canRequestPermit: boolean,
+  guardians: optional(list(object({ userId: id, name: orBlank(label), relation: oneOf(relations) }))),
+  timeline: page(timelineEntry),
+  /** When each section last got a timeline entry. */
+  latest: dictionary(instant),
+  academic: optional(list(termResult)),
+  attendance: optional(attendanceMonth),
+  recitations: optional(page(recitation)),
+  memorisation: optional(memorisation),
+  permits: optional(page(permit)),
+  /** The permit that the student is out on, whichever page it is on. */
+  outOn: optional(permit),
+  health: optional(page(healthVisit)),
+  visitsInLast30Days: optional(integer()),
+  activities: optional(page(activity)),
+  reports: optional(page(report)),
+});
+export type Profile = Infer<typeof profile>;
+
+export const profileEndpoints = {
+  getProfile: endpoint({
+    summary: 'The summary and the first page of every tab; answers 304 to a current `If-None-Match`',
+    method: 'GET',
+    path: '/students/:studentId/profile',
+    access: { student: 'profile' },
+    input: object({ studentId: id }),
+    output: profile,
+  }),
+  listTimeline: endpoint({
+    summary: 'What was recorded about a student, latest first',
+    method: 'GET',
+    path: '/students/:studentId/timeline',
+    access: { student: 'profile' },
+    input: object({ studentId: id, ...paging }),
+    output: page(timelineEntry),
+  }),
+};

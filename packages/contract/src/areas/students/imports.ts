@@ -1,0 +1,88 @@
+import { adminsOnly, endpoint } from '../../core/endpoint';
+import type { ErrorTable } from '../../core/errors';
+import { label } from '../../core/fields';
+import { limits } from '../../core/limits';
+import {
+  boolean,
+  type Infer,
+  integer,
+  list,
+  object,
+  type ObjectOf,
+  oneOf,
+  optional,
+  orBlank,
+} from '../../core/schema';
+import { studentNo } from './directory';
+import { rowRemark } from './importRemarks';
+
+export const importErrors = {
+  too_many_rows: [413, `An import takes at most ${limits.importRows} rows.`],
+  too_many_grades: [413, `An import takes at most ${limits.importGrades} grades.`],
+  unpacks_too_large: [
+    413,
+    `The spreadsheet unpacks to more than ${limits.importUnpackedBytes / 2 ** 20} MB.`,
+  ],
+  sheet_too_heavy: [413, 'The spreadsheet takes too much time or memory to read. Save the sheet as CSV.'],
+  unreadable_file: [422, 'The file is damaged, or is not a .xlsx, .csv or .txt file.'],
+  old_spreadsheet: [422, 'The file is an old .xls, or has a password. Save it as .xlsx without one.'],
+  unclosed_quote: [422, 'A quotation mark is not closed.'],
+  missing_column: [422, 'A required column is missing.'],
+  ambiguous_column: [422, 'Two columns mean the same thing.'],
+  no_rows: [422, 'The file has no rows of data.'],
+  bad_rows: [422, 'Some rows are wrong. Nothing was stored.'],
+} as const satisfies ErrorTable;
+
+export const rosterFields = ['studentNo', 'nisn', 'name', 'class', 'dorm', 'halaqah', 'status'] as const;
+export type RosterField = (typeof rosterFields)[number];
+
+/** Each list in an import's answer is cut to this length. The counts are whole. */
+export const IMPORT_PREVIEW_ROWS = 200;
+
+export const importSummaryFields = {
+  added: integer(),
+  changed: integer(),
+  unchanged: integer(),
+  /** Rows with a fault. While there is one, nothing is stored. */
+  wrong: integer(),
+  /** The file has no student numbers, so students were matched and numbered by NISN. */
+  usedNisn: boolean,
+  ignoredColumns: list(label),
+  faults: list(rowRemark),
+  warnings: list(rowRemark),
+};
+export type ImportSummary = ObjectOf<typeof importSummaryFields>;
+
+const rosterImport = object({
+  ...importSummaryFields,
+  newRows: list(object({ studentNo, name: label, class: orBlank(label), dorm: orBlank(label) })),
+  changedRows: list(
+    object({
+      studentNo,
+      name: label,
+      changes: list(object({ field: oneOf(rosterFields), from: orBlank(label), to: label })),
+    }),
+  ),
+});
+export type RosterImport = Infer<typeof rosterImport>;
+
+export const importEndpoints = {
+  importStudents: endpoint({
+    summary:
+      'Add and update students from a .xlsx, .csv or .txt file, all or nothing; `dryRun` only previews',
+    method: 'POST',
+    path: '/imports/students',
+    access: adminsOnly,
+    upload: { maxBytes: limits.importBytes },
+    input: object({ dryRun: optional(boolean) }),
+    output: rosterImport,
+  }),
+  exportStudents: endpoint({
+    summary: 'The roster as a spreadsheet, in the layout that the import reads',
+    method: 'GET',
+    path: '/exports/students',
+    access: adminsOnly,
+    input: object({ class: optional(label) }),
+    output: 'file',
+  }),
+};

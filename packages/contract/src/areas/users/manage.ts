@@ -1,0 +1,107 @@
+import { adminsOnly, endpoint } from '../../core/endpoint';
+import type { ErrorTable } from '../../core/errors';
+import { created, done, id, instant, label, page, paging, phone } from '../../core/fields';
+import {
+  boolean,
+  type Infer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  orBlank,
+  partial,
+} from '../../core/schema';
+import { roles, staffRoles } from '../../rules/roles';
+import { group, student } from '../students/directory';
+import { identityStatuses } from './me';
+
+export const userKinds = ['staff', 'guardian', 'student', 'applicant'] as const;
+export type UserKind = (typeof userKinds)[number];
+
+const grantedRoles = list(oneOf(staffRoles), { max: staffRoles.length });
+
+const taughtGroups = list(group, { max: 200 });
+
+/** The name is blank until the user or an admin gives one. */
+const listedFields = { id, name: orBlank(label), phone, roles: list(oneOf(roles)), hasPin: boolean };
+const listedUser = object(listedFields);
+export type ListedUser = Infer<typeof listedUser>;
+
+const managedUser = object({
+  ...listedFields,
+  identityStatus: oneOf(identityStatuses),
+  deletionRequestedAt: nullable(instant),
+  groups: list(group),
+  /** The student that this account belongs to. */
+  student: nullable(student),
+  children: list(student),
+});
+export type ManagedUser = Infer<typeof managedUser>;
+
+export const userEndpoints = {
+  listUsers: endpoint({
+    summary: 'Users by name; `search` is part of a name or number',
+    method: 'GET',
+    path: '/users',
+    access: adminsOnly,
+    input: object({ search: optional(orBlank(label)), kind: optional(oneOf(userKinds)), ...paging }),
+    output: page(listedUser),
+  }),
+  addUser: endpoint({
+    summary: 'Add a user by phone. A number that has an account keeps its name and gains the rest.',
+    method: 'POST',
+    path: '/users',
+    idempotent: true,
+    access: adminsOnly,
+    input: object({ phone, name: label, roles: grantedRoles, groups: optional(taughtGroups) }),
+    output: created,
+  }),
+  getUser: endpoint({
+    summary: 'One user, with their groups and students',
+    method: 'GET',
+    path: '/users/:id',
+    access: adminsOnly,
+    input: object({ id }),
+    output: managedUser,
+  }),
+  updateUser: endpoint({
+    summary: "Set a user's name, staff roles or teaching groups, or bind the account to a student",
+    method: 'PATCH',
+    path: '/users/:id',
+    access: adminsOnly,
+    input: object({
+      id,
+      ...partial({
+        name: label,
+        roles: grantedRoles,
+        groups: taughtGroups,
+        studentId: nullable(id),
+      }),
+    }),
+    output: done,
+  }),
+  resetUserPin: endpoint({
+    summary: "Clear another user's PIN and end their sign-ins",
+    method: 'DELETE',
+    path: '/users/:id/pin',
+    access: adminsOnly,
+    input: object({ id }),
+    output: done,
+  }),
+  changeUserPhone: endpoint({
+    summary: "Move another user's account to a new number and end their sign-ins",
+    method: 'PUT',
+    path: '/users/:id/phone',
+    access: adminsOnly,
+    input: object({ id, phone }),
+    output: done,
+  }),
+};
+
+export const userErrors = {
+  not_on_own_account: [403, 'Another admin must do this for your own account.'],
+  last_admin: [409, "The school's last admin cannot be removed."],
+  phone_taken: [409, 'Another account uses this number.'],
+  student_has_account: [409, 'Another account is bound to this student.'],
+} as const satisfies ErrorTable;

@@ -1,0 +1,46 @@
+import { endpoint } from '../../core/endpoint';
+import { done, id, instant, label, phone } from '../../core/fields';
+import { boolean, type Infer, list, nullable, object, oneOf, partial } from '../../core/schema';
+import { roles } from '../../rules/roles';
+import { flagsByKey, schoolSettings } from '../school/settings';
+import { student } from '../students/directory';
+import { languages } from './signIn';
+
+export const identityStatuses = ['none', 'pending', 'verified', 'rejected'] as const;
+export type IdentityStatus = (typeof identityStatuses)[number];
+
+const me = object({
+  id,
+  phone,
+  name: label,
+  roles: list(oneOf(roles)),
+  identityStatus: oneOf(identityStatuses),
+  language: oneOf(languages),
+  deletionRequestedAt: nullable(instant),
+  /** The student that this account belongs to. */
+  studentId: nullable(id),
+  students: list(student),
+  school: schoolSettings,
+  flags: flagsByKey,
+  isDemo: boolean,
+});
+export type Me = Infer<typeof me>;
+
+export const meEndpoints = {
+  getMe: endpoint({
+    summary: "The caller, their students, and the school's settings and flags",
+    method: 'GET',
+    path: '/me',
+    access: 'signedIn',
+    input: object({}),
+    output: me,
+  }),
+  updateMe: endpoint({
+    summary: "Change the caller's name or language",
+    method: 'PATCH',
+    path: '/me',
+    access: 'signedIn',
+    input: object(partial({ name: label, language: oneOf(languages) })),
+    output: done,
+  }),
+};
