@@ -44,7 +44,7 @@ test('a guardian sends her card, is rejected with a reason, tries again and is v
   await phone.see('Verifikasi ditolak', 'Foto buram');
   await sendCard();
   await office.loseNextReply(/approve$/);
-  await office.tap(/^Updated/, 'Ratna Sari', 'Approve');
+  await office.tap('Ratna Sari', 'Approve');
   await office.see(/cannot be reached/);
   await office.tap('Approve');
   await office.see(/was not recorded twice/, 'Nobody is waiting');

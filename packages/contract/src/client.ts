@@ -1,5 +1,5 @@
-import { hasJsonBody, pathFields, type Endpoint } from './core/endpoint';
-import { endpoints, type EndpointName, type InputOf, type OutputOf } from './registry';
+import { type Endpoint, hasJsonBody, pathFields } from './core/endpoint';
+import { type EndpointName, endpoints, type InputOf, type OutputOf } from './registry';
 
 export interface CallOptions {
   headers?: Record<string, string>;
@@ -8,6 +8,8 @@ export interface CallOptions {
 }
 
 export interface HttpCall {
+  name: EndpointName;
+  input: object;
   endpoint: Endpoint;
   /** Path and query. */
   url: string;
@@ -24,14 +26,14 @@ export function describeCall(name: EndpointName, input: object = {}, options: Ca
     delete fields[field];
   }
   const headers = { ...options.headers };
-  if (hasJsonBody(endpoint)) return { endpoint, url: path, headers, body: fields };
+  if (hasJsonBody(endpoint)) return { name, input, endpoint, url: path, headers, body: fields };
 
   if (endpoint.upload) headers['content-type'] = 'application/octet-stream';
   const query = Object.entries(fields)
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => `${key}=${encodeURIComponent(String(value))}`)
     .join('&');
-  return { endpoint, url: query ? `${path}?${query}` : path, headers, body: options.file };
+  return { name, input, endpoint, url: query ? `${path}?${query}` : path, headers, body: options.file };
 }
 
 export type Client = {

@@ -39,6 +39,7 @@ export type { Page } from './core/fields';
 export * from './core/limits';
 export * as shape from './core/schema';
 export type { Infer, Schema } from './core/schema';
+export * from './core/topics';
 export * from './core/validate';
 export * from './events';
 export * from './registry';

@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
-import { untilShown } from '../services/queryCache';
 import { showToast } from '../stores/overlays';
 import { errorText } from '../utils/errorText';
 
 /**
- * Runs one write at a time, and is busy until the screens show it. A failure shows as a toast, unless
+ * Runs one write at a time. A failure shows as a toast, unless
  * `showsError` says that the screen shows `error` itself. `run` resolves to whether it worked.
  */
 export function useAction<Args extends unknown[]>(
@@ -20,7 +19,7 @@ export function useAction<Args extends unknown[]>(
     isRunning.current = true;
     setState({ isBusy: true });
     try {
-      await untilShown(() => action(...args));
+      await action(...args);
       setState({ isBusy: false });
       return true;
     } catch (error) {

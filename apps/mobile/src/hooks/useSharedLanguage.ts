@@ -1,6 +1,6 @@
 import type { Language } from '@pesantren/contract';
 import { useEffect } from 'react';
-import { api } from '../services/api';
+import { backgroundApi } from '../services/api';
 import { useConnection } from '../stores/connection';
 import { usePreferences } from '../stores/preferences';
 
@@ -9,6 +9,6 @@ export function useSharedLanguage(onServer: Language | undefined): void {
   const language = usePreferences((preferences) => preferences.language);
   const isDue = useConnection(({ isOnline }) => isOnline && (onServer ?? language) !== language);
   useEffect(() => {
-    if (isDue) api.updateMe({ language }).catch(() => {});
+    if (isDue) backgroundApi.updateMe({ language }).catch(() => {});
   }, [isDue, language]);
 }

@@ -43,6 +43,20 @@ export const common = {
   ],
   discardQuestion: ['Buang isian ini?', 'Discard what you entered?'],
   discardEffect: ['Isian Anda belum disimpan.', 'It has not been saved.'],
+  discardUnconfirmed: [
+    'Jawaban server tidak sampai, jadi isian ini mungkin sudah tercatat. Periksa dulu sebelum mengisinya lagi.',
+    'The server’s answer did not arrive, so this may have gone through. Check before you enter it again.',
+  ],
+  unconfirmed: [
+    'Ini mungkin sudah tercatat; mengulanginya tidak mencatat dua kali.',
+    'This may have gone through; trying again will not record it twice.',
+  ],
+  recordedEarlier: ['Isian sebelumnya ternyata tercatat', 'Your earlier entry did go through'],
+  recordedEarlierQuestion: [
+    'Jawabannya saja yang tidak sampai. Catat yang ini juga, sebagai catatan kedua?',
+    'Only its answer was lost. Record this one as well, as a second entry?',
+  ],
+  recordAnother: ['Catat juga', 'Record it as well'],
   discard: ['Buang', 'Discard'],
   checkFields: ['Periksa isian yang ditandai.', 'Check the marked fields.'],
   student: ['Santri', 'Student'],

@@ -12,6 +12,10 @@ export const coreErrorTexts = {
     'PDF ini terlalu berat untuk dibaca. Pecah, atau cetak ulang menjadi PDF baru.',
     'This PDF is too heavy to read. Split it, or print it to a new PDF.',
   ],
+  recorded_earlier: [
+    'Isian sebelumnya sudah tercatat. Yang ini tidak dicatat.',
+    'Your earlier entry is recorded. This one was not.',
+  ],
   unexpected: ['Terjadi kesalahan. Coba lagi.', 'Something went wrong. Try again.'],
   bad_request: ['Permintaan tidak terbaca. Coba lagi.', 'The request could not be read. Try again.'],
   idempotency_key_needed: [

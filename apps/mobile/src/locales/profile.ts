@@ -169,6 +169,7 @@ export const profile = {
     ],
   },
   reports: {
+    withdrawn: ['Rapor ini sudah ditarik atau diganti', 'This report card was withdrawn or replaced'],
     title: ['Rapor {{term}}', 'Report card {{term}}'],
     published: ['Terbit {{date}}', 'Published {{date}}'],
     corrected: ['Perbaikan ke-{{number}}', 'Correction {{number}}'],

@@ -7,7 +7,7 @@ import { useResource } from '../hooks/useResource';
 import { useSharedLanguage } from '../hooks/useSharedLanguage';
 import { t } from '../locales/translate';
 import { signOut } from '../services/account';
-import { forgetStudent } from '../services/queryCache';
+import { eraseOutOfReach } from '../services/erasure';
 import { startRealtime } from '../services/realtime';
 import { prefetchRosters } from '../services/rosters';
 import { startSendQueue } from '../services/sendQueue';
@@ -28,8 +28,9 @@ export function SignedIn() {
   useLayoutEffect(() => {
     if (!loaded.data) return;
     useSignIn.setState({ me: loaded.data });
-    for (const unlinked of followStudents(loaded.data.students.map(({ id }) => id)))
-      void forgetStudent(unlinked);
+    followStudents(loaded.data.students.map(({ id }) => id));
+    // A phone that can't store tries again at its next start.
+    eraseOutOfReach(loaded.data).catch(() => {});
   }, [loaded.data]);
 
   if (me) return <SchoolNavigator me={me} />;

@@ -1,8 +1,10 @@
 import type { ErrorCode, ErrorDetails } from '@pesantren/contract';
 
 export class CallError extends Error {
+  isUnconfirmedWrite = false;
+
   constructor(
-    readonly code: ErrorCode | 'unreachable',
+    readonly code: ErrorCode | 'unreachable' | 'recorded_earlier',
     /** The HTTP status, or 0 when no answer came. */
     readonly status = 0,
     readonly details: ErrorDetails = {},

@@ -1,15 +1,17 @@
-import { type HttpCall, idempotencyHeaders, MINUTE_MS } from '@pesantren/contract';
+import { DAY_MS, type HttpCall, idempotencyHeaders, MINUTE_MS } from '@pesantren/contract';
 import { getRandomBytes } from 'expo-crypto';
 import { t } from '../locales/translate';
-import { showToast } from '../stores/overlays';
+import { askToConfirm, showToast } from '../stores/overlays';
 import { personalStore } from '../stores/personal';
-import { codeOf } from './callError';
+import { CallError, codeOf } from './callError';
 import { sendAuthenticated } from './credentials';
 
-/** After this, the same order is meant as a new one. */
-const RESEND_WINDOW_MS = 30 * MINUTE_MS;
+/** Within this, the same entry is a retry. Later it may be meant as a new one. */
+const RETRY_WINDOW_MS = 30 * MINUTE_MS;
+const KEPT_MS = DAY_MS;
 
 interface Attempt {
+  /** JSON that starts with the call's URL. */
   order: string;
   key: string;
   sentAtMs: number;
@@ -17,33 +19,46 @@ interface Attempt {
 
 const unconfirmed = personalStore<{ attempts: Attempt[] }>('unconfirmed', { attempts: [] });
 
+const pathOf = (order: string) => (JSON.parse(order) as [string])[0].split('?')[0];
 const recentAttempts = () =>
-  unconfirmed.getState().attempts.filter(({ sentAtMs }) => Date.now() - sentAtMs < RESEND_WINDOW_MS);
+  unconfirmed.getState().attempts.filter(({ sentAtMs }) => Date.now() - sentAtMs < KEPT_MS);
 
 async function replaceAttempt(order: string, successors: Attempt[]): Promise<void> {
-  const attempts = [...recentAttempts().filter((attempt) => attempt.order !== order), ...successors];
+  const others = recentAttempts().filter((attempt) => pathOf(attempt.order) !== pathOf(order));
   // A phone that can't store them still has them in memory.
-  await Promise.allSettled([unconfirmed.setState({ attempts })]);
+  await Promise.allSettled([unconfirmed.setState({ attempts: [...others, ...successors] })]);
 }
 
-/** Until an order is confirmed, sending it again repeats its Idempotency-Key, after a restart too. */
+async function askToSendAnother(call: HttpCall): Promise<Awaited<ReturnType<typeof sendAuthenticated>>> {
+  const isMeant = await askToConfirm({
+    title: t('common.recordedEarlier'),
+    text: t('common.recordedEarlierQuestion'),
+    confirmLabel: t('common.recordAnother'),
+  });
+  if (!isMeant) throw new CallError('recorded_earlier', 409);
+  return sendIdempotently(call);
+}
+
+/**
+ * Until a write is confirmed, the next one to the same address repeats its Idempotency-Key, also if it was
+ * edited or retyped, and after a restart. So the server stores at most one of them, and says if it had the first.
+ */
 export async function sendIdempotently(call: HttpCall) {
-  const order = JSON.stringify([call.url, call.body instanceof Uint8Array ? call.body.length : call.body]);
+  const order = JSON.stringify([call.url]);
+  const earlier = recentAttempts().find((attempt) => pathOf(attempt.order) === pathOf(order));
   // Browsers offer no randomUUID on plain HTTP.
-  const key =
-    recentAttempts().find((attempt) => attempt.order === order)?.key ?? getRandomBytes(16).join('-');
+  const key = earlier?.key ?? getRandomBytes(16).join('-');
+  const isRetry = !earlier || Date.now() - earlier.sentAtMs < RETRY_WINDOW_MS;
   await replaceAttempt(order, [{ order, key, sentAtMs: Date.now() }]);
-  try {
-    const answer = await sendAuthenticated({
-      ...call,
-      headers: { ...call.headers, [idempotencyHeaders.key]: key },
-    });
-    await replaceAttempt(order, []);
-    // Whoever did mean a second one must learn that it is still to be made.
-    if (answer.isReplayed) showToast(t('common.savedBefore'), { isSticky: true });
-    return answer;
-  } catch (error) {
-    if (codeOf(error) === 'idempotency_key_reused') await replaceAttempt(order, []);
-    throw error;
-  }
+  const answer = await sendAuthenticated({
+    ...call,
+    headers: { ...call.headers, [idempotencyHeaders.key]: key },
+  }).catch((error: unknown) => {
+    if (codeOf(error) !== 'idempotency_key_reused') throw error;
+  });
+  await replaceAttempt(order, []);
+  if (!answer || (answer.isReplayed && !isRetry)) return askToSendAnother(call);
+  // Whoever did mean a second one must learn that it is still to be made.
+  if (answer.isReplayed) showToast(t('common.savedBefore'), { isSticky: true });
+  return answer;
 }

@@ -1,13 +1,20 @@
-import { describeCall, type EndpointName, type InputOf, type OutputOf } from '@pesantren/contract';
+import {
+  describeCall,
+  type EndpointName,
+  type InputOf,
+  type OutputOf,
+  type Topic,
+} from '@pesantren/contract';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { type InfiniteData, type Query, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { isDenial } from './callError';
 import { sendAuthenticated } from './credentials';
-import { fileStore } from './fileStore';
-import { QUERY_PREFIX, queryStorage, removeStoredQueries } from './queryStorage';
+import { keyMatches, QUERY_PREFIX, type QueryFilter, type QueryInput, queryStorage } from './queryStorage';
 
 const KEPT_PAGES = 5;
+/** Raised when a stored answer would lack a field that the app needs. */
+const QUERY_FORMAT = 2;
 
 /** Cuts a list that was scrolled far, whose every page would be read again when it is next shown. */
 function firstPagesOf(answer: unknown): unknown {
@@ -21,12 +28,11 @@ const { persisterFn } = experimental_createQueryPersister({
   storage: queryStorage,
   prefix: QUERY_PREFIX,
   maxAge: Infinity,
-  // A new release may expect fields that an old answer lacks.
-  buster: Constants.expoConfig?.version,
+  buster: `${Constants.expoConfig?.version}/${QUERY_FORMAT}`,
   serialize: (stored) =>
     JSON.stringify({ ...stored, state: { ...stored.state, data: firstPagesOf(stored.state.data) } }),
   refetchOnRestore: 'always',
-  filters: { predicate: ({ queryKey }) => !(queryKey[1] as { search?: string } | undefined)?.search },
+  filters: { predicate: ({ queryKey }) => !(queryKey[1] as QueryInput).search },
 });
 
 export const queryClient = new QueryClient({
@@ -34,7 +40,7 @@ export const queryClient = new QueryClient({
     onError(error, query) {
       if (!isDenial(error)) return;
       query.setState({ data: undefined });
-      void removeStoredQueries(query.queryHash);
+      void queryStorage.removeItem(`${QUERY_PREFIX}-${query.queryHash}`);
     },
   }),
   // Retrying is left to the live connection, which polls while it is down and refreshes when it is back.
@@ -46,6 +52,7 @@ export const queryClient = new QueryClient({
       staleTime: 5_000,
       refetchOnReconnect: false,
     },
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 
@@ -71,60 +78,38 @@ export const queryFor = <Name extends EndpointName>(name: Name, input: InputOf<N
     },
   });
 
-export type QueryFilter = (name: EndpointName, input: { studentId?: string }) => boolean;
+export interface Change {
+  topics: readonly Topic[];
+  /** Left out, it may be about any student. */
+  studentId?: string;
+}
 
-/** Asks again for the answers on screen, letting a request that is under way finish. */
-export async function refetchActive(predicate?: (query: Query) => boolean): Promise<void> {
+/** Refetches the queries on screen, and the rest when they are next shown. One that is under way finishes first. */
+export async function refetchActive(
+  predicate?: (query: Query) => boolean,
+  cancelRefetch = false,
+): Promise<void> {
   await queryClient.invalidateQueries({ predicate, refetchType: 'none' });
   // A phone sends five or six requests at a time, so the screen on top goes before those under it.
   const newestFirst = queryClient.getQueryCache().findAll({ predicate, type: 'active' }).reverse();
   await Promise.all(
     newestFirst.map(({ queryKey }) =>
-      queryClient.refetchQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+      queryClient.refetchQueries({ queryKey, exact: true }, { cancelRefetch }),
     ),
   );
 }
 
-const BATCH_MS = 20;
-const SHOWING_LIMIT_MS = 4_000;
-
-let outdated: QueryFilter[] = [];
-let latestRefresh: Promise<void> | undefined;
-
-async function refreshOutdated(): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, BATCH_MS));
-  const filters = outdated;
-  outdated = [];
-  const predicate = ({ queryKey }: Query) =>
-    filters.some((matches) => matches(...(queryKey as Parameters<QueryFilter>)));
-  // An answer that is under way may predate the change.
-  await queryClient.cancelQueries({ predicate, type: 'active' });
-  await refetchActive(predicate);
-}
-
-/** Asks again for the answers on screen, and for the rest when they are next shown. A burst counts as one. */
-export function invalidateQueries(filter: QueryFilter = () => true): void {
-  if (outdated.push(filter) === 1) latestRefresh = refreshOutdated();
-}
-
-/** Runs a write, then waits a little for the screens to show it: on a slow link it would seem lost. */
-export async function untilShown<T>(write: () => Promise<T>): Promise<T> {
-  let awaited = latestRefresh;
-  const result = await write();
-  // A later refresh cancels the requests of an earlier one.
-  async function refreshes() {
-    while (awaited !== latestRefresh) await (awaited = latestRefresh);
-  }
-  let limit: ReturnType<typeof setTimeout> | undefined;
-  await Promise.race([
-    refreshes(),
-    new Promise((resolve) => (limit = setTimeout(resolve, SHOWING_LIMIT_MS))),
-  ]);
-  clearTimeout(limit);
-  return result;
-}
-
-export async function forgetStudent(studentId: string): Promise<void> {
-  await Promise.all([removeStoredQueries(studentId), fileStore.removeAll(studentId)]);
-  await queryClient.resetQueries({ predicate: ({ queryHash }) => queryHash.includes(studentId) });
+/** Refetches what reads these topics, and resolves once the screens have it. */
+export async function invalidate(changes: readonly Change[]): Promise<void> {
+  const isTouched: QueryFilter = ({ reads }, input) =>
+    changes.some(
+      ({ topics, studentId = input.studentId }) =>
+        topics.some((topic) => reads?.includes(topic)) && studentId === (input.studentId ?? studentId),
+    );
+  const predicate = ({ queryKey }: Query) => keyMatches(isTouched, queryKey);
+  // An answer that is under way may predate the change, and React Query lets a first one finish.
+  await queryClient.cancelQueries({
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  });
+  await refetchActive(predicate, true);
 }

@@ -1,50 +1,59 @@
-import { type EndpointName, endpoints, moneyEndpoints } from '@pesantren/contract';
+import { type ServerEvents, type Topic } from '@pesantren/contract';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { serverUrl } from '../config/server';
 import { useConnection } from '../stores/connection';
 import { api } from './api';
 import { credentials } from './credentials';
-import { invalidateQueries, refetchActive } from './queryCache';
+import { type Change, invalidate, queryClient, refetchActive } from './queryCache';
 import { onServerEvent, socket } from './socket';
 
 const POLL_MS = 15_000;
-const DESK_REFRESH_MS = 2_000;
 
 // By default NetInfo would probe a Google address.
 NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRun: () => false });
 
-// These are scrolled far, and a refresh reads every page again: too much for each grade that someone enters.
-const browsedLists: EndpointName[] = ['searchDirectory', 'listUsers', 'listAudit'];
+let heard: Change[] = [];
+let isRefetching = false;
 
-const isDeskList = (name: EndpointName) =>
-  typeof endpoints[name].access === 'object' && !browsedLists.includes(name);
-
-let desksRefreshAt = 0;
-
-/** An admin hears of every card in a publishing run. Refreshing for each would cancel every answer on its way. */
-function refreshDesksSoon(): void {
-  const now = performance.now();
-  if (desksRefreshAt > now) return;
-  desksRefreshAt = Math.max(now, desksRefreshAt + DESK_REFRESH_MS);
-  setTimeout(
-    () => invalidateQueries((name, input) => !input.studentId && isDeskList(name)),
-    desksRefreshAt - now,
-  );
+/** One round at a time: during a publishing run, refetching at each event would cancel every answer on its way. */
+async function refetchHeard(): Promise<void> {
+  isRefetching = true;
+  while (heard.length) {
+    const changes = heard;
+    heard = [];
+    await invalidate(changes);
+  }
+  isRefetching = false;
 }
 
-onServerEvent('student:changed', ({ studentId }) => {
-  invalidateQueries((_name, input) => input.studentId === studentId);
-  refreshDesksSoon();
-});
-onServerEvent('permits:changed', () => invalidateQueries(isDeskList));
-onServerEvent('money:changed', () => invalidateQueries((name) => name in moneyEndpoints));
-for (const event of ['me:changed', 'flags:changed', 'payment:update', 'permit:late'] as const)
-  onServerEvent(event, () => invalidateQueries());
-for (const event of ['notice:new', 'announcement:new', 'announcement:changed'] as const)
-  onServerEvent(event, () => invalidateQueries((_name, input) => !input.studentId));
+function hear(topic: Topic, studentId?: string): void {
+  // Usually the echo of this phone's own write, which refetches the same once it is answered.
+  const isCovered = queryClient.isMutating({
+    predicate({ state }) {
+      const own = state.variables as Change;
+      return own.topics.includes(topic) && (own.studentId ?? studentId) === studentId;
+    },
+  });
+  if (isCovered) return;
+  heard.push({ topics: [topic], studentId });
+  if (!isRefetching) void refetchHeard();
+}
 
-/** Unlike `refreshAnswers`, this lets a slow request finish. */
+onServerEvent('student:changed', ({ topic, studentId }) => hear(topic, studentId));
+onServerEvent('data:changed', ({ topic }) => hear(topic));
+
+const topicOfEvent = {
+  'me:changed': 'me',
+  'flags:changed': 'school',
+  'notice:new': 'notices',
+  'payment:update': 'payments',
+  'permit:late': 'permits',
+  'announcement:new': 'news',
+} as const satisfies Partial<Record<keyof ServerEvents, Topic>>;
+for (const event of Object.keys(topicOfEvent) as (keyof typeof topicOfEvent)[])
+  onServerEvent(event, () => hear(topicOfEvent[event]));
+
 const catchUp = () => refetchActive();
 
 socket.on('connect', catchUp);

@@ -5,7 +5,7 @@ import { t } from '../locales/translate';
 import { useConnection } from '../stores/connection';
 import { countRefused, isUnsent, type OutboxEntry, type Submission, useOutbox } from '../stores/outbox';
 import { showToast } from '../stores/overlays';
-import { api } from './api';
+import { backgroundApi } from './api';
 import { CallError } from './callError';
 import { serverNow } from './clock';
 
@@ -39,8 +39,8 @@ async function replace(id: string, successors: OutboxEntry[]): Promise<void> {
 /** Both are safe to repeat: a mark carries the time of its tap, and a recitation its id. */
 const post = (entry: OutboxEntry) =>
   entry.kind === 'roll'
-    ? api.markAttendance({ marks: entry.marks.map(({ studentName, ...mark }) => mark) })
-    : api.addRecitation({ ...entry.recitation, id: entry.id });
+    ? backgroundApi.markAttendance({ marks: entry.marks.map(({ studentName, ...mark }) => mark) })
+    : backgroundApi.addRecitation({ ...entry.recitation, id: entry.id });
 
 /** An expired sign-in or a busy server says nothing about the entry. */
 const isRefusal = (error: unknown): error is CallError =>

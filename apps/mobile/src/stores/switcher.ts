@@ -12,8 +12,8 @@ export const useSwitcher = personalStore<Switcher>('switcher', { seenThrough: {}
 
 export const selectStudent = (selectedId: string) => void useSwitcher.setState({ selectedId });
 
-/** Starts and stops keeping marks as students are linked and unlinked, and returns those who are gone. */
-export function followStudents(ids: readonly string[]): string[] {
+/** Starts and stops keeping marks as students are linked and unlinked. */
+export function followStudents(ids: readonly string[]): void {
   const { seenThrough } = useSwitcher.getState();
   // At a first look the last day is news, not the whole history.
   const dayAgo = later(serverNow(), -DAY_MS);
@@ -24,7 +24,6 @@ export function followStudents(ids: readonly string[]): string[] {
   void useSwitcher.setState({
     seenThrough: Object.fromEntries(ids.map((id) => [id, seenThrough[id] ?? unseen])),
   });
-  return Object.keys(seenThrough).filter((id) => !ids.includes(id));
 }
 
 export const unseenSections = ({ student, sections, latest }: Profile, { seenThrough }: Switcher) =>

@@ -29,6 +29,7 @@ export const rupiahFaultText = ({ code, limit }: FieldFault): string =>
 export function errorText(error: unknown): string {
   const key = `error.${codeOf(error)}`;
   if (!(error instanceof CallError) || !hasText(key)) return t('error.unexpected');
+  if (error.isUnconfirmedWrite) return `${t(key)} ${t('common.unconfirmed')}`;
   const details = Object.entries(error.details).map(
     ([name, value]) => [name, detailText(name, value)] as const,
   );

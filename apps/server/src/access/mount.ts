@@ -17,6 +17,7 @@ import type { FileReply } from '../platform/files';
 import { writeIdempotently } from '../platform/idempotency';
 import { readContext, type RequestContext, type Services } from '../platform/services';
 import { transact, type Transaction } from '../platform/transaction';
+import { announce, isSchoolTopic } from './announce';
 import { authenticate, type Caller, requireGrant } from './caller';
 import type { Handlers } from './handlers';
 import { requireStudent, type StudentView } from './students';
@@ -68,6 +69,17 @@ function serializerOf(output: Schema<unknown>) {
   return serialize;
 }
 
+/** What is about single students is announced where it is stored, since only there are they known. */
+async function announceChanges(
+  { realtime }: Services,
+  { db, flags }: RequestContext,
+  { changes = [] }: Endpoint,
+  caller: Caller,
+) {
+  for (const topic of changes.filter(isSchoolTopic))
+    await announce({ db, flags, emit: realtime.emit.bind(realtime) }, topic, [caller.id]);
+}
+
 function mountEndpoint(
   app: FastifyInstance,
   services: Services,
@@ -103,6 +115,7 @@ function mountEndpoint(
           ? (run) => writeIdempotently('entry', { ...call, caller }, run)
           : call.write;
       const result = await handler({ ...call, write });
+      if (authorisation && caller) await announceChanges(services, authorisation, endpoint, caller);
       if (reply.sent) return reply;
       if (endpoint.output === 'file') {
         const { bytes, contentType, fileName } = result as FileReply;

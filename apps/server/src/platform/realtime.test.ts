@@ -41,7 +41,7 @@ test('a new record is announced to exactly those who may read it', async () => {
   const { users, sockets, studentId, heard } = await connectedSchool();
   const event = sockets.guardian.next('student:changed');
   await users.teacher.saveGrades(grade(studentId));
-  expect(await event).toEqual({ studentId });
+  expect(await event).toEqual({ studentId, topic: 'academic' });
   expect(await heard()).toEqual({ 'student:changed': ['guardian', 'student', 'teacher', 'admin'] });
 
   const notice = sockets.guardian.next('notice:new');
@@ -77,7 +77,11 @@ test('an overdue permit reaches the guardian and the desk, once', async () => {
 test('an open socket follows an unlink, a lost role and a flag at once', async () => {
   const { school, users, studentId, heard } = await connectedSchool();
   await users.admin.unlinkGuardian({ studentId, userId: users.guardian.id });
-  expect(await heard()).toEqual({ 'me:changed': ['guardian'], 'student:changed': ['student', 'admin'] });
+  expect(await heard()).toEqual({
+    'me:changed': ['guardian'],
+    'student:changed': ['student', 'admin'],
+    'data:changed': ['admin'],
+  });
 
   await users.admin.setFlag({ key: 'academic', enabled: true, roles: ['guardian', 'teacher', 'admin'] });
   expect(await heard()).toEqual({ 'flags:changed': Object.keys(users) });

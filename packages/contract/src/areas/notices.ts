@@ -1,6 +1,6 @@
 import { endpoint } from '../core/endpoint';
 import { done, id, instant, label, page, paging, remark, token } from '../core/fields';
-import { nullable, object, oneOf, type Infer } from '../core/schema';
+import { type Infer, nullable, object, oneOf } from '../core/schema';
 
 const noticeKinds = [
   'guardian_linked',
@@ -42,6 +42,7 @@ export const noticeEndpoints = {
     method: 'GET',
     path: '/notices',
     access: 'signedIn',
+    reads: ['notices', 'news'],
     input: object(paging),
     output: page(notice),
   }),
@@ -50,6 +51,7 @@ export const noticeEndpoints = {
     method: 'POST',
     path: '/notices/read',
     access: 'signedIn',
+    changes: ['notices'],
     input: object({ through: instant }),
     output: done,
   }),

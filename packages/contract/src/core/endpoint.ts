@@ -1,6 +1,7 @@
 import type { FeatureKey } from '../rules/features';
 import type { Role, StudentPermission } from '../rules/roles';
 import type { Schema } from './schema';
+import { type Topic } from './topics';
 
 type Access =
   /** No sign-in. */
@@ -23,6 +24,12 @@ export interface Endpoint<Input = unknown, Output = unknown> {
   access: Access;
   /** A student permission brings its own feature. */
   feature?: FeatureKey;
+  /** What the answer of a GET depends on. */
+  reads?: readonly Topic[];
+  /** What any other call can change. */
+  changes?: readonly Topic[];
+  /** The phone keeps this answer longest. */
+  neededOffline?: true;
   input: Schema<Input>;
   output: Schema<Output> | 'file';
   /** The body is a file's raw bytes, and the input travels in the query. */
@@ -36,7 +43,11 @@ export interface Endpoint<Input = unknown, Output = unknown> {
 export const idempotencyHeaders = { key: 'idempotency-key', replayed: 'idempotent-replayed' } as const;
 export const moneyHeaders = { pinToken: 'x-pin-token', idempotencyKey: idempotencyHeaders.key } as const;
 
-export const endpoint = <const E extends Endpoint>(declaration: E): E => declaration;
+type Declared =
+  | { method: 'GET'; reads: unknown; changes?: never }
+  | { method: Exclude<Endpoint['method'], 'GET'>; changes: unknown; reads?: never };
+
+export const endpoint = <const E extends Endpoint & Declared>(declaration: E): E => declaration;
 
 export const hasJsonBody = ({ method, upload }: Endpoint): boolean =>
   method !== 'GET' && method !== 'DELETE' && !upload;

@@ -14,7 +14,7 @@ import { PdfPages } from './PdfPages';
 
 interface Props extends TopBarProps {
   fileName: string;
-  /** Called when the screen opens. Wrap it in `keptFile` for a PDF that should open offline. */
+  /** Called when the screen opens. Wrap it in `cachedFile` for a PDF that should open offline. */
   load: () => Promise<Uint8Array>;
 }
 

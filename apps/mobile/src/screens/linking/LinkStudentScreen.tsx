@@ -15,7 +15,6 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { untilShown } from '../../services/queryCache';
 import { showToast } from '../../stores/overlays';
 import { selectStudent } from '../../stores/switcher';
 import { SlipScanSheet } from './SlipScanSheet';
@@ -30,7 +29,7 @@ export function LinkStudentScreen({ studentNo = '', code = '' }: { studentNo?: s
     initial: { studentNo, code, consent: false },
     fieldOfError: { wrong_link_code: 'code' },
     async send(values) {
-      const { student } = await untilShown(() => api.linkStudent(values));
+      const { student } = await api.linkStudent(values);
       selectStudent(student.id);
       showToast(t('linking.linked', { name: student.name }));
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });

@@ -9,7 +9,7 @@ import {
   type OutputOf,
   type Schema,
 } from '@pesantren/contract';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
@@ -19,11 +19,10 @@ import { PinPad } from '../../components/PinPad';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { type EntryForm, useEntryForm } from '../../hooks/useEntryForm';
-import { askToDiscard } from '../../hooks/useLeaveGuard';
+import { useDiscardQuestion } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { isOutcomeUnknown } from '../../services/callError';
-import { untilShown } from '../../services/queryCache';
 import { useIsOnline } from '../../stores/connection';
 import { showToast } from '../../stores/overlays';
 
@@ -56,6 +55,9 @@ function MoneySheet<Name extends MoneyCallName>({
   const [isAtPin, setAtPin] = useState(!fields);
   const [isInDoubt, setInDoubt] = useState(false);
   const pinToken = useRef('');
+  const isWanted = useRef(false);
+  const askToDiscard = useDiscardQuestion();
+  useEffect(() => () => void (isWanted.current = false), []);
   const call = api[name] as (input: InputOf<Name>, options: CallOptions) => Promise<OutputOf<Name>>;
   const amountField = 'amount' as FieldPath<NoInfer<Values<Name>>>;
   const form = useEntryForm({
@@ -63,10 +65,8 @@ function MoneySheet<Name extends MoneyCallName>({
     initial: initial as DefaultValues<Values<Name>>,
     fieldOfError: { exceeds_balance: amountField, exceeds_daily_limit: amountField },
     async send(values) {
-      const order = () => call(values, { headers: { [moneyHeaders.pinToken]: pinToken.current } });
       try {
-        // A payment goes on to a screen of its own.
-        const result = await (name === 'createPayment' ? order() : untilShown(order));
+        const result = await call(values, { headers: { [moneyHeaders.pinToken]: pinToken.current } });
         onClose();
         onDone(result);
       } catch (error) {
@@ -80,12 +80,16 @@ function MoneySheet<Name extends MoneyCallName>({
   const typedAmount: unknown = fields && form.getValues().amount;
 
   async function sendWith(pin: string) {
+    isWanted.current = true;
     pinToken.current = (await api.checkPin({ pin })).pinToken;
-    await form.submit();
+    // Closing the sheet meanwhile calls the order off.
+    if (isWanted.current) await form.submit();
   }
 
   async function close() {
-    if (!form.isBusy && (!isDirty || (await askToDiscard()))) onClose();
+    if (form.isBusy) return;
+    isWanted.current = false;
+    if (!(isDirty || isInDoubt) || (await askToDiscard())) onClose();
   }
 
   return (

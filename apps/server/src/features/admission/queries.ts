@@ -1,4 +1,5 @@
 import type { Application, Page } from '@pesantren/contract';
+import { announce } from '../../access/announce';
 import { inBatches } from '../../platform/db/batches';
 import { lock } from '../../platform/db/lock';
 import { mapPage, wholeList } from '../../platform/db/paging';
@@ -52,10 +53,16 @@ export async function lockOwnApplication(tx: Transaction, id: string): Promise<A
   return found(application?.userId === tx.actorId ? application : undefined);
 }
 
-export async function updateApplication(
-  { db }: Transaction,
-  id: string,
-  changes: Partial<Row<'applications'>>,
-) {
-  await db.updateTable('applications').set(changes).where('id', '=', id).execute();
+export async function updateApplication(tx: Transaction, id: string, changes: Partial<Row<'applications'>>) {
+  const owners = await tx.db
+    .updateTable('applications')
+    .set(changes)
+    .where('id', '=', id)
+    .returning('userId')
+    .execute();
+  await announce(
+    tx,
+    'admission',
+    owners.map(({ userId }) => userId),
+  );
 }

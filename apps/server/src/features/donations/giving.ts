@@ -1,15 +1,17 @@
 import { donationForm, isTakingDonations } from '@pesantren/contract';
+import { announce } from '../../access/announce';
 import { found, Refusal, validated } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
 import type { PaymentRow, PurposeRules } from '../money/purpose';
 import { readProgram } from './programs';
 
-async function addToCollected({ db }: Transaction, { targetId }: PaymentRow, amount: number): Promise<void> {
-  await db
+async function addToCollected(tx: Transaction, { targetId }: PaymentRow, amount: number): Promise<void> {
+  await tx.db
     .updateTable('donationPrograms')
     .set((eb) => ({ collected: eb('collected', '+', amount) }))
     .where('id', '=', targetId)
     .execute();
+  await announce(tx, 'donations');
 }
 
 export const donationPurpose: PurposeRules = {

@@ -51,11 +51,6 @@ export async function publishAnnouncement(
   return { id };
 }
 
-async function recordRevision(tx: Transaction, id: string, action: string): Promise<void> {
-  await audit(tx, { action, recordId: id });
-  tx.emit(await audienceOf(tx), 'announcement:changed', { id });
-}
-
 export const newsHandlers: HandlersFor<typeof newsEndpoints> = {
   async listNews({ db, input }) {
     let query = db.selectFrom('announcements').selectAll();
@@ -87,13 +82,13 @@ export const newsHandlers: HandlersFor<typeof newsEndpoints> = {
         .where(isNoticeOf(id))
         .where('subject', '<>', edit.title)
         .execute();
-      await recordRevision(tx, id, 'news.corrected');
+      await audit(tx, { action: 'news.corrected', recordId: id });
     }),
 
   withdrawAnnouncement: ({ input: { id }, write }) =>
     write(async (tx) => {
       found(await tx.db.deleteFrom('announcements').where('id', '=', id).returning('id').executeTakeFirst());
       await tx.db.deleteFrom('notices').where(isNoticeOf(id)).execute();
-      await recordRevision(tx, id, 'news.withdrawn');
+      await audit(tx, { action: 'news.withdrawn', recordId: id });
     }),
 };

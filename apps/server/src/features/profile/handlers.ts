@@ -6,7 +6,8 @@ import { sectionsFor, timelineOf } from './timeline';
 export const profileHandlers: HandlersFor<typeof profileEndpoints> = {
   async getProfile(call) {
     const tag = profileTag(call, call.student);
-    call.reply.header('etag', tag);
+    // Whether a child is overdue depends on the time, so the app corrects its clock by this too.
+    call.reply.header('etag', tag).header('x-now', call.now);
     if (call.request.headers['if-none-match']?.includes(tag)) return call.reply.code(304).send();
     return assembleProfile(call, call.student);
   },

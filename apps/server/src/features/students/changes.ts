@@ -13,7 +13,7 @@ export async function recordRosterChanges(
   entries: readonly (AuditEntry & { studentId: string })[],
 ): Promise<void> {
   const studentIds = entries.map(({ studentId }) => studentId);
-  await touchStudents(tx, studentIds, 'directory');
+  await touchStudents(tx, studentIds, 'roster');
   await audit(tx, entries);
   const familyOf = await readersOf(tx, studentIds, 'guardians', ['guardian', 'student']);
   tx.emit(studentIds.flatMap(familyOf), 'me:changed', {});

@@ -1,4 +1,4 @@
-import { enrolledStatuses, type Group, type StudentPermission } from '@pesantren/contract';
+import { enrolledStatuses, type Group, type Me, type StudentPermission } from '@pesantren/contract';
 import { permittedStudents, studentColumns, type Viewer } from '../../access/students';
 
 /** The group's enrolled students over whom the caller has the permission. */
@@ -19,3 +19,22 @@ export async function readMembers(viewer: Viewer, group: Group, permission: Stud
 }
 
 export const studentCaption = ['students.name as studentName', 'students.class as studentClass'] as const;
+
+export async function teachingOf(viewer: Viewer): Promise<Pick<Me, 'groups' | 'taughtStudentIds'>> {
+  const { db, caller } = viewer;
+  if (!caller.roles.includes('teacher')) return { groups: [], taughtStudentIds: [] };
+  const students = await db
+    .selectFrom('students')
+    .select('id')
+    .where(permittedStudents(viewer, 'directory', ['teacher']))
+    .orderBy('id')
+    .execute();
+  return {
+    groups: await db
+      .selectFrom('assignments')
+      .select(['kind', 'name'])
+      .where('userId', '=', caller.id)
+      .execute(),
+    taughtStudentIds: students.map(({ id }) => id),
+  };
+}

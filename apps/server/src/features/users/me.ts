@@ -1,11 +1,13 @@
 import { meEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { Refusal } from '../../platform/errors';
+import { teachingOf } from '../students/members';
 import { ownStudents } from '../students/queries';
 import { readUser, renameUser } from './accounts';
 
 export const meHandlers: HandlersFor<typeof meEndpoints> = {
-  async getMe({ db, caller, school, flags, isDemo, reply, now }) {
+  async getMe(call) {
+    const { db, caller, school, flags, isDemo, reply, now } = call;
     // The app corrects its own clock by this.
     reply.header('x-now', now);
     const user = await readUser(db, caller.id);
@@ -14,6 +16,7 @@ export const meHandlers: HandlersFor<typeof meEndpoints> = {
       phone: user.phone ?? '',
       roles: caller.roles,
       students: await ownStudents(db, caller),
+      ...(await teachingOf(call)),
       school,
       flags,
       isDemo,

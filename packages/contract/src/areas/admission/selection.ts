@@ -11,6 +11,7 @@ export const selectionEndpoints = {
     method: 'GET',
     path: '/admission/periods/:periodId/applications',
     ...forAdmissionOffice,
+    reads: ['admission', 'admissionPeriods'],
     input: object({
       periodId: id,
       status: optional(oneOf(applicationStatuses)),
@@ -24,6 +25,7 @@ export const selectionEndpoints = {
     method: 'POST',
     path: '/applications/:id/decision',
     ...forAdmissionOffice,
+    changes: ['admission'],
     input: object({ id, status: oneOf(selectionDecisions), note: optional(remark) }),
     output: done,
   }),
@@ -33,6 +35,7 @@ export const selectionEndpoints = {
     path: '/applications/:id/enrol',
     idempotent: true,
     ...forAdmissionOffice,
+    changes: ['admission', 'roster', 'groups', 'users', 'links'],
     input: object({
       id,
       studentNo,

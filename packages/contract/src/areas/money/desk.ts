@@ -1,6 +1,7 @@
 import { endpoint } from '../../core/endpoint';
 import { done, freeText, id, label, month, page, paging } from '../../core/fields';
 import { integer, object, oneOf, optional, orBlank, type Shape } from '../../core/schema';
+import { type Topic } from '../../core/topics';
 import { studentFields } from '../students/directory';
 import { payment, paymentOrderFields } from './payments';
 import { rupiah, rupiahFrom } from './rupiah';
@@ -14,16 +15,22 @@ const access = { roles: ['finance'] } as const;
 const search = optional(orBlank(label));
 const withReason = { reason: freeText };
 
-const deskAction = <S extends Shape>(path: string, summary: string, fields: S) =>
-  endpoint({
-    summary,
-    method: 'POST',
-    path,
-    access,
-    money: true,
-    input: object({ id, ...fields }),
-    output: done,
-  });
+const deskAction =
+  (...changes: Topic[]) =>
+  <S extends Shape>(path: string, summary: string, fields: S) =>
+    endpoint({
+      summary,
+      method: 'POST',
+      path,
+      access,
+      money: true,
+      changes,
+      input: object({ id, ...fields }),
+      output: done,
+    });
+
+const paymentAction = deskAction('payments', 'bills', 'accounts');
+const accountAction = deskAction('accounts');
 
 export const financeDeskEndpoints = {
   getFinanceSummary: endpoint({
@@ -31,6 +38,7 @@ export const financeDeskEndpoints = {
     method: 'GET',
     path: '/finance/summary',
     access,
+    reads: ['payments', 'bills', 'accounts'],
     input: object({}),
     output: object({
       waitingPayments: integer(),
@@ -46,6 +54,7 @@ export const financeDeskEndpoints = {
     method: 'GET',
     path: '/finance/payments',
     access,
+    reads: ['payments'],
     input: object({ view: oneOf(deskPaymentViews), search, ...paging }),
     output: page(payment),
   }),
@@ -55,6 +64,7 @@ export const financeDeskEndpoints = {
     path: '/finance/withdraw-requests',
     access,
     feature: 'wallet',
+    reads: ['accounts'],
     input: object({ search, ...paging }),
     output: page(
       object({ ...withdrawalFields, studentName: label, class: studentFields.class, balance: integer() }),
@@ -66,6 +76,7 @@ export const financeDeskEndpoints = {
     path: '/finance/arrears',
     access,
     feature: 'bills',
+    reads: ['bills', 'roster'],
     input: object({ search, ...paging }),
     output: page(object({ id, ...studentFields, billCount: integer(), total: integer() })),
   }),
@@ -75,6 +86,7 @@ export const financeDeskEndpoints = {
     path: '/finance/arrears/export',
     access,
     feature: 'bills',
+    reads: [],
     input: object({}),
     output: 'file',
   }),
@@ -83,6 +95,7 @@ export const financeDeskEndpoints = {
     method: 'GET',
     path: '/finance/payments/export',
     access,
+    reads: [],
     input: object({ month }),
     output: 'file',
   }),
@@ -92,39 +105,40 @@ export const financeDeskEndpoints = {
     path: '/finance/cash',
     access,
     money: true,
+    changes: ['payments', 'bills', 'accounts'],
     input: object({ ...paymentOrderFields, purpose: oneOf(['bill', 'topup']) }),
     output: payment,
   }),
-  confirmPayment: deskAction(
+  confirmPayment: paymentAction(
     '/payments/:id/confirm',
     'Record that the money arrived, even after the checkout ended',
     {},
   ),
-  failPayment: deskAction('/payments/:id/fail', 'Record that the money did not arrive', withReason),
-  reversePayment: deskAction(
+  failPayment: paymentAction('/payments/:id/fail', 'Record that the money did not arrive', withReason),
+  reversePayment: paymentAction(
     '/payments/:id/reverse',
     'Undo a payment that was confirmed by mistake',
     withReason,
   ),
-  markRefunded: deskAction('/payments/:id/refund', 'Record that the unused part was given back', {}),
-  approveWithdrawal: deskAction('/withdraw-requests/:id/approve', 'Approve a withdrawal request', {}),
-  rejectWithdrawal: deskAction('/withdraw-requests/:id/reject', 'Reject a withdrawal request', withReason),
-  payWithdrawal: deskAction('/withdraw-requests/:id/pay', 'Hand over the cash and debit the account', {}),
-  recordSpend: deskAction('/accounts/:id/spend', 'Debit pocket money for a purchase', {
+  markRefunded: paymentAction('/payments/:id/refund', 'Record that the unused part was given back', {}),
+  approveWithdrawal: accountAction('/withdraw-requests/:id/approve', 'Approve a withdrawal request', {}),
+  rejectWithdrawal: accountAction('/withdraw-requests/:id/reject', 'Reject a withdrawal request', withReason),
+  payWithdrawal: accountAction('/withdraw-requests/:id/pay', 'Hand over the cash and debit the account', {}),
+  recordSpend: accountAction('/accounts/:id/spend', 'Debit pocket money for a purchase', {
     amount: rupiah,
     note: freeText,
   }),
-  freezeAccount: deskAction('/accounts/:id/freeze', 'Stop every transaction on an account', withReason),
-  activateAccount: deskAction('/accounts/:id/activate', 'Unfreeze or reopen an account', {}),
-  closeAccount: deskAction(
+  freezeAccount: accountAction('/accounts/:id/freeze', 'Stop every transaction on an account', withReason),
+  activateAccount: accountAction('/accounts/:id/activate', 'Unfreeze or reopen an account', {}),
+  closeAccount: accountAction(
     '/accounts/:id/close',
     "Pay out a leaver's whole balance, which `amount` must equal, and close the account",
     { amount: integer() },
   ),
-  setWithdrawLimit: deskAction('/accounts/:id/limit', 'Set the daily withdrawal limit', {
+  setWithdrawLimit: accountAction('/accounts/:id/limit', 'Set the daily withdrawal limit', {
     dailyWithdrawLimit: rupiahFrom(0),
   }),
-  reverseTransaction: deskAction(
+  reverseTransaction: paymentAction(
     '/transactions/:id/reverse',
     'Undo an entry, with the other half of a transfer or the payment of a deposit',
     withReason,

@@ -28,6 +28,7 @@ export const rosterEditingEndpoints = {
     path: '/students',
     idempotent: true,
     access: adminsOnly,
+    changes: ['roster', 'groups'],
     input: object({ ...partial(editedFields), studentNo: editedFields.studentNo, name: editedFields.name }),
     output: created,
   }),
@@ -36,6 +37,7 @@ export const rosterEditingEndpoints = {
     method: 'GET',
     path: '/students/:studentId',
     access: { student: 'manage' },
+    reads: ['roster', 'users'],
     input: object({ studentId: id }),
     output: object({ id, ...editedFields, account: nullable(object({ id, name: orBlank(label) })) }),
   }),
@@ -44,6 +46,7 @@ export const rosterEditingEndpoints = {
     method: 'PATCH',
     path: '/students/:studentId',
     access: { student: 'manage' },
+    changes: ['roster', 'groups'],
     input: object({ studentId: id, ...partial(editedFields) }),
     output: done,
   }),
@@ -53,6 +56,7 @@ export const rosterEditingEndpoints = {
     path: '/classes/move',
     idempotent: true,
     access: adminsOnly,
+    changes: ['roster', 'groups'],
     input: refine(object({ from: label, to: label, merge: optional(boolean) }), (move) => {
       if (move.to === move.from) throw new Fault('repeated', { field: 'to' });
       return move;
@@ -65,6 +69,7 @@ export const rosterEditingEndpoints = {
     path: '/classes/graduate',
     idempotent: true,
     access: adminsOnly,
+    changes: ['roster', 'groups'],
     input: object({ class: label }),
     output: affected,
   }),

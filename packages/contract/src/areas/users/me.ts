@@ -3,7 +3,7 @@ import { done, id, instant, label, phone } from '../../core/fields';
 import { boolean, type Infer, list, nullable, object, oneOf, partial } from '../../core/schema';
 import { roles } from '../../rules/roles';
 import { flagsByKey, schoolSettings } from '../school/settings';
-import { student } from '../students/directory';
+import { group, student } from '../students/directory';
 import { languages } from './signIn';
 
 export const identityStatuses = ['none', 'pending', 'verified', 'rejected'] as const;
@@ -20,6 +20,9 @@ const me = object({
   /** The student that this account belongs to. */
   studentId: nullable(id),
   students: list(student),
+  /** A teacher's groups, and the students in them. The app erases what it holds of any others. */
+  groups: list(group),
+  taughtStudentIds: list(id),
   school: schoolSettings,
   flags: flagsByKey,
   isDemo: boolean,
@@ -32,6 +35,8 @@ export const meEndpoints = {
     method: 'GET',
     path: '/me',
     access: 'signedIn',
+    reads: ['me', 'school', 'groups'],
+    neededOffline: true,
     input: object({}),
     output: me,
   }),
@@ -40,6 +45,7 @@ export const meEndpoints = {
     method: 'PATCH',
     path: '/me',
     access: 'signedIn',
+    changes: ['me', 'users'],
     input: object(partial({ name: label, language: oneOf(languages) })),
     output: done,
   }),

@@ -6,7 +6,6 @@ import { Screen } from '../../../components/Screen';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { untilShown } from '../../../services/queryCache';
 import { dateText } from '../../../utils/timeText';
 import { ApplicationDetails } from '../ApplicationDetails';
 import { stepBar, type StepProps } from './stepBar';
@@ -15,7 +14,7 @@ export function ReviewStep({ application, goTo }: StepProps) {
   const navigation = useNavigation();
   const { id, status } = application;
   const { run, isBusy } = useAction(async () => {
-    await untilShown(() => api.submitApplication({ id }));
+    await api.submitApplication({ id });
     navigation.dispatch(StackActions.popTo('Application', { id }));
   });
   return (

@@ -6,6 +6,7 @@ import {
   totalOf,
 } from '@pesantren/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { announceStudents } from '../../../access/announce';
 import { readersOf } from '../../../access/readers';
 import { audit } from '../../../platform/audit';
 import { insertMany } from '../../../platform/db/batches';
@@ -15,7 +16,6 @@ import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { sendNotice } from '../../notices/send';
 import { lockStudents } from '../../students/records/changes';
-import { announceMoney } from '../announce';
 /** The bills that a run would add, and what it would skip. */
 export async function planBills(db: Db, { period, amount, dueDate, class: className }: BillingRun) {
   let roll = db
@@ -69,7 +69,7 @@ export async function generateBills(tx: Transaction, run: BillingRun): Promise<B
     detail: { period: run.period, count: outcome.count, total: outcome.total },
   });
   const studentIds = bills.map(({ studentId }) => studentId);
-  await announceMoney(tx, studentIds, 'bills');
+  await announceStudents(tx, 'bills', studentIds);
   const guardians = await readersOf(tx, studentIds, 'bills', ['guardian']);
   await sendNotice(tx, [...new Set(studentIds.flatMap(guardians))], {
     kind: 'bills_issued',
@@ -104,10 +104,10 @@ export async function voidBills(
       detail: { period, amount },
     })),
   );
-  await announceMoney(
+  await announceStudents(
     tx,
-    voided.map(({ studentId }) => studentId),
     'bills',
+    voided.map(({ studentId }) => studentId),
   );
   return voided.length;
 }

@@ -4,8 +4,8 @@ import {
   openPaymentStatuses,
   paymentMoves,
   type PaymentPurpose,
-  type StudentPermission,
 } from '@pesantren/contract';
+import { announceStudents } from '../../../access/announce';
 import { readersOf, staffWithRoles } from '../../../access/readers';
 import { audit } from '../../../platform/audit';
 import { lock } from '../../../platform/db/lock';
@@ -14,12 +14,10 @@ import type { Services } from '../../../platform/services';
 import { transact, type Transaction } from '../../../platform/transaction';
 import { sendNotice } from '../../notices/send';
 import { lockStudents } from '../../students/records/changes';
-import { announceMoney } from '../announce';
 import type { PaymentRow } from '../purpose';
 
 /** What lets a family read a payment that was made for their student. */
-export const permissionOverPayment = (purpose: PaymentPurpose): StudentPermission =>
-  purpose === 'bill' ? 'bills' : 'accounts';
+export const permissionOverPayment = (purpose: PaymentPurpose) => (purpose === 'bill' ? 'bills' : 'accounts');
 
 /** Locks the payment's student first, as every change to a student's money does. */
 export async function lockPayment(tx: Transaction, id: string): Promise<PaymentRow> {
@@ -59,7 +57,7 @@ export async function changePayment(
     id,
     status,
   });
-  if (studentId) await announceMoney(tx, [studentId], permissionOverPayment(purpose));
+  if (studentId) await announceStudents(tx, permissionOverPayment(purpose), [studentId]);
 }
 
 /** Cash has no payer on record, so its receipt goes to the student's guardians. */

@@ -1,11 +1,11 @@
 import { type AccountType, accountTypes, DEFAULT_DAILY_WITHDRAW_LIMIT } from '@pesantren/contract';
+import { announceStudents } from '../../../access/announce';
 import { audit } from '../../../platform/audit';
 import type { Db, Row } from '../../../platform/db/tables';
 import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents } from '../../students/records/changes';
-import { announceMoney } from '../announce';
 
 export type AccountRow = Row<'accounts'>;
 
@@ -62,5 +62,5 @@ export async function changeAccount(
   await tx.db.updateTable('accounts').set(changes).where('id', '=', id).execute();
   const { frozenReason, ...detail } = changes;
   await audit(tx, { action: 'account.changed', studentId, recordId: id, detail });
-  await announceMoney(tx, [studentId], 'accounts');
+  await announceStudents(tx, 'accounts', [studentId]);
 }

@@ -1,10 +1,10 @@
 import { signedAmount } from '@pesantren/contract';
+import { announceStudents } from '../../../access/announce';
 import { audit } from '../../../platform/audit';
 import type { Row } from '../../../platform/db/tables';
 import { Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
-import { announceMoney } from '../announce';
 import { type AccountRow, accountsOf, lockAccount, requireActiveAccount } from './accounts';
 
 type EntryRow = Row<'transactions'>;
@@ -48,7 +48,7 @@ export async function appendEntry(tx: Transaction, accountId: string, draft: Ent
     recordId: entry.id,
     detail: { amount: entry.amount },
   });
-  await announceMoney(tx, [studentId], 'accounts');
+  await announceStudents(tx, 'accounts', [studentId]);
 }
 
 export async function moveSavingsToPocket(tx: Transaction, studentId: string, amount: number): Promise<void> {

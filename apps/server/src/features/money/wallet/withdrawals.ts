@@ -8,6 +8,7 @@ import {
   withdrawalMoves,
   type WithdrawalStep,
 } from '@pesantren/contract';
+import { announceStudents } from '../../../access/announce';
 import type { Caller } from '../../../access/caller';
 import { readersOf } from '../../../access/readers';
 import { requireStudent } from '../../../access/students';
@@ -17,7 +18,6 @@ import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { sendNotice } from '../../notices/send';
-import { announceMoney } from '../announce';
 import { requireDeskStudent } from '../guard';
 import { type AccountRow, lockAccount, requireActiveAccount, requirePocket } from './accounts';
 import { appendEntry } from './ledger';
@@ -52,7 +52,7 @@ async function recordWithdrawal(
   { id, status, amount }: WithdrawalRow,
 ) {
   await audit(tx, { action: `withdrawal.${status}`, studentId, recordId: id, detail: { amount } });
-  await announceMoney(tx, [studentId], 'accounts');
+  await announceStudents(tx, 'accounts', [studentId]);
 }
 
 export async function requestWithdrawal(

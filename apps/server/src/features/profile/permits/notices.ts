@@ -39,8 +39,3 @@ export async function announceLateness(
 ): Promise<void> {
   tx.emit(await tellFamilyAndDesk(tx, student, kind), 'permit:late', { studentId: student.id, permitId });
 }
-
-export async function refreshDesks(tx: Transaction, studentId: string): Promise<void> {
-  const officers = await readersOf(tx, [studentId], 'passGate');
-  tx.emit(officers(studentId), 'permits:changed', {});
-}

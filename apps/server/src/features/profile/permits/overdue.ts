@@ -5,7 +5,7 @@ import type { Services } from '../../../platform/services';
 import { transact } from '../../../platform/transaction';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { factsOf } from '../../students/records/timelineFacts';
-import { announceLateness, refreshDesks } from './notices';
+import { announceLateness } from './notices';
 
 /** Tells guardians and the desk, once, about each student who is still out after the deadline. */
 export async function announceOverduePermits(services: Services): Promise<void> {
@@ -36,7 +36,6 @@ export async function announceOverduePermits(services: Services): Promise<void> 
         verb: 'overdue',
         facts: { ...factsOf.permits(permit), status: 'overdue' },
       });
-      await refreshDesks(tx, studentId);
       await announceLateness(tx, { id: studentId, name }, id, 'permit_overdue');
     });
   }

@@ -1,5 +1,6 @@
-import type { ProfileSection, StudentPermission, TimelineFacts } from '@pesantren/contract';
-import { readersOf } from '../../../access/readers';
+import type { ProfileSection, TimelineFacts } from '@pesantren/contract';
+import { type StudentTopic } from '@pesantren/contract';
+import { announceStudents } from '../../../access/announce';
 import { audit, type AuditEntry } from '../../../platform/audit';
 import { inBatches, insertMany } from '../../../platform/db/batches';
 import { lock } from '../../../platform/db/lock';
@@ -9,11 +10,11 @@ import type { Transaction } from '../../../platform/transaction';
 /** Makes other writes to these students wait until the commit, so that a read followed by a write is safe on PostgreSQL. */
 export const lockStudents = (tx: Transaction, ids: readonly string[]) => lock(tx, { table: 'students', ids });
 
-/** Outdates these students' cached profiles, and tells those who hold the permission to look again. */
+/** Outdates these students' cached profiles, and tells their readers to look again. */
 export async function touchStudents(
   tx: Transaction,
   ids: readonly string[],
-  permission: StudentPermission,
+  topic: StudentTopic,
 ): Promise<void> {
   const studentIds = [...new Set(ids)].sort();
   await inBatches(studentIds, (batch) =>
@@ -23,8 +24,7 @@ export async function touchStudents(
       .where('id', 'in', batch)
       .execute(),
   );
-  const readers = await readersOf(tx, studentIds, permission);
-  for (const studentId of studentIds) tx.emit(readers(studentId), 'student:changed', { studentId });
+  await announceStudents(tx, topic, studentIds);
 }
 
 export interface RecordChange {

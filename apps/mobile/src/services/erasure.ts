@@ -1,0 +1,111 @@
+import {
+  type Endpoint,
+  isPermitted,
+  type Me,
+  type Profile,
+  refusalOf,
+  type Role,
+  studentTopics,
+} from '@pesantren/contract';
+import { personalStore } from '../stores/personal';
+import { fileStore } from './fileStore';
+import { queryClient } from './queryCache';
+import { keyMatches, type QueryFilter, type QueryInput, removeStoredQueries } from './queryStorage';
+
+type Reach = Pick<Me, 'roles' | 'flags' | 'studentId' | 'groups' | 'taughtStudentIds'> & {
+  ownStudentIds: string[];
+};
+
+/** What the user could read when the phone's copies were last sifted. */
+const useReach = personalStore<{ reach?: Reach }>('reach', {});
+
+function rolesOver(reach: Reach, studentId: string): Role[] {
+  const ties: Partial<Record<Role, boolean>> = {
+    guardian: reach.ownStudentIds.includes(studentId) && studentId !== reach.studentId,
+    student: studentId === reach.studentId,
+    teacher: reach.taughtStudentIds.includes(studentId),
+    applicant: false,
+  };
+  return reach.roles.filter((role) => ties[role] ?? true);
+}
+
+/** The roles through which the user may make this call. The answer can hold more with each of them. */
+function grantingRoles(
+  reach: Reach,
+  { access, feature }: Endpoint,
+  { studentId = '', kind, name }: QueryInput,
+): Role[] {
+  if (typeof access === 'object' && 'student' in access)
+    return rolesOver(reach, studentId).filter((role) => isPermitted(access.student, [role], reach.flags));
+  const grant = { roles: typeof access === 'object' ? access.roles : reach.roles, feature };
+  const isOwnGroup = !name || reach.groups.some((group) => group.kind === kind && group.name === name);
+  return reach.roles.filter(
+    (role) => !refusalOf(grant, [role], reach.flags) && (role !== 'teacher' || isOwnGroup),
+  );
+}
+
+const hasLost = <T>(before: readonly T[], now: readonly T[]) => before.some((one) => !now.includes(one));
+
+function outOfReach(now: Reach, before: Reach): QueryFilter {
+  const hasLostStudent = hasLost(before.taughtStudentIds, now.taughtStudentIds);
+  return (endpoint, input) => {
+    const roles = grantingRoles(now, endpoint, input);
+    if (typeof endpoint.access === 'string' || !roles.length) return !roles.length;
+    const spansStudents =
+      !input.studentId && !input.name && endpoint.reads?.some((topic) => topic in studentTopics);
+    return (
+      hasLost(grantingRoles(before, endpoint, input), roles) ||
+      Boolean(hasLostStudent && spansStudents && roles.every((role) => role === 'teacher'))
+    );
+  };
+}
+
+/** Erases the answers and files that the user may no longer read: after an unlink, or a lost role, group or feature. */
+export async function eraseOutOfReach({
+  roles,
+  flags,
+  studentId,
+  groups,
+  taughtStudentIds,
+  students,
+}: Me): Promise<void> {
+  const now = {
+    roles,
+    flags,
+    studentId,
+    groups,
+    taughtStudentIds,
+    ownStudentIds: students.map(({ id }) => id),
+  };
+  const stored = useReach.getState().reach;
+  if (JSON.stringify(now) === JSON.stringify(stored)) return;
+  const before = stored ?? now;
+  const filter = outOfReach(now, before);
+  await removeStoredQueries(filter);
+  if (before.roles.includes('admin') && !roles.includes('admin')) await fileStore.removeAll();
+  for (const id of [...before.ownStudentIds, ...before.taughtStudentIds])
+    if (!isPermitted('reports', rolesOver(now, id), flags)) await fileStore.removeAll(id);
+  await useReach.setState({ reach: now });
+  if (!stored) return;
+  // What the user has gained shows in answers that are on screen already.
+  await Promise.all([
+    queryClient.resetQueries({ predicate: ({ queryKey }) => keyMatches(filter, queryKey) }),
+    queryClient.invalidateQueries(
+      { predicate: ({ queryKey }) => keyMatches(({ access }) => typeof access === 'object', queryKey) },
+      { cancelRefetch: false },
+    ),
+  ]);
+}
+
+const listedReports = new WeakMap<object, string[]>();
+
+// A card that leaves the profile was withdrawn or replaced, and may be another child's.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const profile =
+    type === 'updated' && query.queryKey[0] === 'getProfile' && (query.state.data as Profile | undefined);
+  if (!profile) return;
+  const ids = profile.reports?.items.map(({ id }) => id) ?? [];
+  for (const id of listedReports.get(query) ?? [])
+    if (!ids.includes(id)) fileStore.removeAll(id).catch(() => {});
+  listedReports.set(query, ids);
+});
