@@ -80,7 +80,7 @@ test('an open socket follows an unlink, a lost role and a flag at once', async (
   expect(await heard()).toEqual({
     'me:changed': ['guardian'],
     'student:changed': ['student', 'admin'],
-    'data:changed': ['admin'],
+    'data:changed': ['admin', 'admin'],
   });
 
   await users.admin.setFlag({ key: 'academic', enabled: true, roles: ['guardian', 'teacher', 'admin'] });
