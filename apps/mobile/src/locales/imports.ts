@@ -21,6 +21,14 @@ const remark = {
     'NISN {{value}} sudah dipakai santri {{other}}.',
     'The NISN {{value}} belongs to student {{other}}.',
   ],
+  other_child: [
+    'Nomor pada baris “{{value}}” milik santri lain: {{other}}. Beri santri baru nomornya sendiri. Jika anaknya sama, ubah dahulu namanya di halaman santri itu.',
+    'The number in the row of “{{value}}” belongs to another child: {{other}}. Give a new student a number of their own. If it is the same child, first change the name on that student’s page.',
+  ],
+  other_nisn: [
+    'NISN di baris ini {{value}}, tetapi nomornya milik {{other}}. Beri santri yang senama nomornya sendiri. Jika anaknya sama, ubah dahulu NISN di halaman santri itu.',
+    'This row has the NISN {{value}}, but its number belongs to {{other}}. Give a namesake a number of their own. If it is the same child, first change the NISN on that student’s page.',
+  ],
   too_long: ['{{column}} lebih dari {{other}} karakter.', '{{column}} is longer than {{other}} characters.'],
   garbled: [
     '{{column}} berisi galat rumus atau huruf rusak: {{value}}',

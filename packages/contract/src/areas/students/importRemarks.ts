@@ -12,6 +12,10 @@ const remarkTexts = {
   zeros_lost:
     '{value} looks like the stored number {other} without its leading zeros; format the column as text',
   nisn_taken: 'the NISN {value} belongs to student {other}',
+  other_child:
+    'the number in the row of "{value}" belongs to another child, {other}; give a new student a number of their own, or rename the stored one in the app first',
+  other_nisn:
+    'the number in the row with the NISN {value} belongs to {other}; give a namesake a number of their own, or correct the stored NISN in the app first',
   too_long: '{column} is longer than {other} characters',
   garbled: '{column} holds a spreadsheet error or unreadable letters ({value})',
   bad_status: 'the status "{value}" is not one of Aktif, Cuti, Lulus or Keluar',
