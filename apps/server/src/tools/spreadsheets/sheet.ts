@@ -20,7 +20,7 @@ const tidy = (cell = '') =>
   cell &&
   cell
     .normalize()
-    .replace(/[\p{Cf}\p{Cs}]/gu, '')
+    .replace(/[\p{Cf}\p{Cs}\p{Noncharacter_Code_Point}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^['‘’`](?=\d)|^="(.*)"$/, '$1');

@@ -12,3 +12,11 @@ test('a 16-digit number and a name that starts with = are exported as text, unch
   for (const column of [1, 2, 3, 4, 5])
     expect(row.getCell(column)).toMatchObject({ type: Excel.ValueType.String, numFmt: '@' });
 });
+
+test('characters that XML cannot hold are left out of headers and cells, and all others stay', async () => {
+  const controls = String.fromCharCode(...Array(32).keys()).replace(/[\t\n\r]/g, '');
+  const typed = `A\ufffe\uffff\udc00\ud800${controls}li عبد 🙂\n_xFFFE_x0041_`;
+  const { bytes } = await writeSpreadsheet('Santri', [typed], [[typed]]);
+  const sheet = (await new Excel.Workbook().xlsx.load(bytes)).worksheets[0];
+  expect(sheet.getColumn(1).values.slice(1)).toEqual(Array(2).fill('Ali عبد 🙂\n_xFFFE_x0041_'));
+});

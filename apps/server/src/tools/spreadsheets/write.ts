@@ -15,6 +15,14 @@ const textStyle = { numFmt: '@' };
 const headerStyle = { ...textStyle, font: { bold: true } };
 const wholeNumberStyle = { numFmt: '#,##0' };
 
+/** Everything outside the Char production of XML 1.0. One of them makes the whole workbook unreadable. */
+const NOT_XML = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+/** A spreadsheet reads `_xFFFE_` as that character, unless its first underscore is escaped in the same way. */
+const ESCAPE_START = /_(?=x[\da-f]{4}_)/gi;
+
+const storable = (cell: SheetCell): SheetCell =>
+  typeof cell === 'string' ? cell.replace(NOT_XML, '').replace(ESCAPE_START, '_x005F_') : cell;
+
 export const fileName = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(' ');
 
 /** One sheet as an .xlsx file, ready to be a handler's reply. `name` is the file's, without its extension. */
@@ -36,10 +44,10 @@ export async function writeSpreadsheet(
     );
     return { width: Math.min(longest + 4, WIDEST_COLUMN) };
   });
-  sheet.addRow([...header]).eachCell((cell) => (cell.style = headerStyle));
+  sheet.addRow(header.map(storable)).eachCell((cell) => (cell.style = headerStyle));
   for (const batch of batchesOf(rows, 100)) {
     for (const cells of batch) {
-      const row = sheet.addRow([...cells]);
+      const row = sheet.addRow(cells.map(storable));
       row.eachCell((cell) => {
         if (typeof cell.value === 'string') cell.style = textStyle;
         else if (Number.isInteger(cell.value)) cell.style = wholeNumberStyle;

@@ -223,6 +223,13 @@ test('an export imports back to the same students, with long numbers and = names
   expect(await withoutIds()).toEqual(before);
 });
 
+test('a stored name with U+FFFE leaves the export readable, and an import stores none', async () => {
+  await school.addStudent({ studentNo: '101', name: 'Umar\ufffe Faruq' });
+  await store({ file: await admin.exportStudents() });
+  await store(csvUpload('NIS,Nama', '102,Za\uffffid'));
+  expect((await storedRows()).map(({ name }) => name)).toEqual(['Umar Faruq', 'Zaid']);
+});
+
 test("a change reaches the guardian's profile at once", async () => {
   const family = await familySchool();
   await family.guardian.getProfile({ studentId: family.studentId });
