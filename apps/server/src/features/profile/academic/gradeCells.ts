@@ -1,7 +1,8 @@
 import { isTerm, limits, parseScore, roundScore } from '@pesantren/contract';
 import { Refusal } from '../../../platform/errors';
 import { isBesideTheSubjects, plainWords } from '../../students/import/headings';
-import { clipped, Remarks } from '../../students/import/remarks';
+import { namesAgree } from '../../students/import/names';
+import { Remarks } from '../../students/import/remarks';
 import { RowReader } from '../../students/import/rowReader';
 import type { StoredStudent, StudentIndex } from '../../students/import/studentIndex';
 import { ambiguousColumns, type Column, missingColumn, type Table } from '../../students/import/table';
@@ -55,14 +56,6 @@ function readScore(row: RowReader, column: Column): number | undefined {
   return roundScore(score) === score ? score : row.fault('too_precise', details);
 }
 
-const wordsOf = (name: string) => name.split(' ').map(plainWords).filter(Boolean);
-
-/** Whether each word of the shorter name, or its initial, is in the longer one. */
-function namesAgree(first: string, second: string): boolean {
-  const [shorter = [], longer = []] = [wordsOf(first), wordsOf(second)].sort((a, b) => a.length - b.length);
-  return shorter.every((word) => longer.some((other) => other.startsWith(word) || word.startsWith(other)));
-}
-
 function readStudent(row: RowReader, index: StudentIndex): StoredStudent | undefined {
   const value = row.identifier(row.table.key);
   if (!value) return row.fault('no_student_no');
@@ -70,8 +63,8 @@ function readStudent(row: RowReader, index: StudentIndex): StoredStudent | undef
   if (!student) return row.isWrong ? undefined : row.fault('unknown_student', { value });
 
   // Sorting one column alone gives every grade to the wrong child, and only the names show it.
-  const name = clipped(row.raw(row.table.byKind.name));
-  if (!namesAgree(name, student.name)) row.warn('name_differs', { value: name, other: student.name });
+  const name = row.raw(row.table.byKind.name);
+  if (name && !namesAgree(name, student.name)) row.warn('name_differs', { value: name, other: student.name });
   return student;
 }
 

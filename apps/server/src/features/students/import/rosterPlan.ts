@@ -9,6 +9,7 @@ import type { Row } from '../../../platform/db/tables';
 import type { GroupSpeller } from '../groupNames';
 import { newStudent } from '../queries';
 import { plainWords } from './headings';
+import { checkSameChild } from './identity';
 import { Remarks } from './remarks';
 import { RowReader } from './rowReader';
 import { indexStudents, type StoredStudent, type StudentIndex } from './studentIndex';
@@ -63,13 +64,15 @@ function readValues(row: RowReader): RosterValues {
   return Object.fromEntries(Object.entries(values).filter(([, value]) => value));
 }
 
-function matchStudent(row: RowReader, { studentNo, nisn }: RosterValues, index: StudentIndex) {
+function matchStudent(row: RowReader, values: RosterValues, index: StudentIndex) {
+  const { studentNo, nisn } = values;
   const holders = nisn ? index.withNisn(nisn) : [];
   // A student who was numbered by NISN takes the school's own number once a file brings it.
   const student =
     index.find(row, studentNo ?? nisn ?? '') ?? holders.find((holder) => holder.studentNo === nisn);
   if (holders[0] && student?.nisn !== nisn && !row.isWrong)
     row.fault('nisn_taken', { value: nisn ?? '', other: holders[0].studentNo });
+  if (student && !row.isWrong) checkSameChild(row, student, values);
   return student;
 }
 

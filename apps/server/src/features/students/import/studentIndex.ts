@@ -2,6 +2,7 @@ import type { Student } from '@pesantren/contract';
 import { studentColumns } from '../../../access/students';
 import type { Db } from '../../../platform/db/tables';
 import { plainWords } from './headings';
+import { namesAgree } from './names';
 import { RowReader } from './rowReader';
 
 export type StoredStudent = Student & { nisn: string | null };
@@ -28,10 +29,10 @@ export function indexStudents(students: readonly StoredStudent[]) {
   /** Excel saves `0024017` as `24017`. The name decides whether that is the same student. */
   function byNumber(row: RowReader, value: string): StoredStudent | undefined {
     const alike = withDigits(bareDigits(value));
-    const name = plainWords(row.raw(row.table.byKind.name));
+    const name = row.raw(row.table.byKind.name);
     const match =
       alike.find(({ studentNo }) => studentNo === value) ??
-      alike.find((student) => plainWords(student.name) === name);
+      alike.find((student) => namesAgree(name, student.name));
     const longer = alike.find(({ studentNo }) => studentNo.endsWith(value));
     return match ?? (longer && row.fault('zeros_lost', { value, other: longer.studentNo }));
   }
