@@ -62,13 +62,17 @@ test('a step that is sent again is answered as done, not as out of turn', async 
   expect((await refusal(admin.approvePermit({ studentId, id }, keyed('b')))).code).toBe('wrong_status');
 });
 
-test('a deleted user’s name does not linger in the results kept for other people', async () => {
+test('a deleted user’s name does not linger in the results kept for other people, whose resends still store nothing', async () => {
   const { school, admin, guardian, studentId } = await familySchool();
-  await admin.addHealthVisit({ ...visitOf(studentId), action: 'Dijemput Siti Rahmah' }, keyed('a'));
+  const send = () =>
+    admin.addHealthVisit({ ...visitOf(studentId), action: 'Dijemput Siti Rahmah' }, keyed('a'));
+  const first = await send();
   const kept = async () =>
     JSON.stringify(await school.db.selectFrom('idempotencyKeys').selectAll().execute());
   expect(await kept()).toContain('Siti Rahmah');
   await guardian.requestDeletion();
   await admin.completeDeletion({ id: guardian.id });
   expect(await kept()).not.toContain('Siti Rahmah');
+  expect(await send()).toEqual(first);
+  expect((await admin.listHealthVisits({ studentId })).items).toHaveLength(1);
 });

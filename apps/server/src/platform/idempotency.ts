@@ -9,7 +9,7 @@ import type { Transaction } from './transaction';
 
 const KEY_LIFETIME_MS = 7 * DAY_MS;
 
-/** Begins the fingerprint of each call that moves no money. */
+/** Begins the fingerprint of each call that moves no money. Stored keys depend on it. */
 const ENTRY_PREFIX = 'entry:';
 
 interface KeyedCall {
@@ -56,12 +56,27 @@ export function writeIdempotently<T>(
   });
 }
 
-/** The user's own results, and everyone's entries, whose typed text may name the user. */
 export async function eraseStoredResults({ db }: Transaction, user: { id: string }): Promise<void> {
-  await db
-    .deleteFrom('idempotencyKeys')
-    .where((eb) => eb('userId', '=', user.id).or('fingerprint', 'like', `${ENTRY_PREFIX}%`))
-    .execute();
+  await db.deleteFrom('idempotencyKeys').where('userId', '=', user.id).execute();
+}
+
+/** Rewrites the text in everyone's results. Their keys stay, so that a resend still stores nothing. */
+export async function editStoredResults(
+  { db }: Transaction,
+  edit: (field: string, text: string) => string,
+): Promise<void> {
+  const stored = await db.selectFrom('idempotencyKeys').select(['userId', 'key', 'result']).execute();
+  for (const { result, ...claim } of stored) {
+    const edited = JSON.stringify(JSON.parse(result), (field, value: unknown) =>
+      typeof value === 'string' ? edit(field, value) : value,
+    );
+    if (edited !== result)
+      await db
+        .updateTable('idempotencyKeys')
+        .set({ result: edited })
+        .where((eb) => eb.and(claim))
+        .execute();
+  }
 }
 
 export async function dropOldIdempotencyKeys({ db, clock }: Services): Promise<void> {

@@ -153,3 +153,65 @@ test("a deletion reaches the notes in the child's ledger, and a number left at t
   await erase(admin, mother);
   expect(await tablesHolding(school.db, new RegExp(`Siti Rahmah|${mother.phone.slice(3)}`))).toEqual([]);
 });
+
+/** Logs each `[visitor, note, student]`, deletes the user, and gives back each visitor and note. */
+async function gateLogAfterErasing(admin, user, entries) {
+  const ids = [];
+  for (const [visitorName, note, student] of entries) {
+    const entry = { visitorName, studentId: student?.id, note, direction: 'in', at: TEST_NOW };
+    ids.push((await admin.addGateEntry(entry)).id);
+  }
+  await erase(admin, user);
+  const { items } = await admin.listGateEntries();
+  return ids
+    .map((id) => items.find((item) => item.id === id))
+    .map(({ visitorName, note }) => `${visitorName ?? ''}|${note}`);
+}
+
+test("a guardian's name leaves the whole gate log, with any title, and her namesakes' stay", async () => {
+  const { school, admin, guardian } = await familySchool();
+  const [neighbour, zaid] = [await school.addStudent(), await school.addStudent({ name: 'Zaid Hakim' })];
+  const namesake = await school.addUser({ name: 'Siti Rahmah', children: [zaid] });
+  expect(
+    await gateLogAfterErasing(admin, guardian, [
+      ['Ibu SITI RAHMAH', ''],
+      ['Hj. Siti Rahmah S.Pd dan suami', 'Menjenguk Ahmad Fauzan'],
+      ['Kurir', 'Paket dari siti rahmah'],
+      [undefined, 'Diantar Bu Siti Rahmah', neighbour],
+      ['Siti Rahmah Putri', ''],
+      ['Siti Rahmah', 'Menjenguk Zaid Hakim'],
+      ['Siti Rahmah', namesake.phone],
+      [undefined, 'Diantar Bu Siti Rahmah', zaid],
+    ]),
+  ).toEqual([
+    'Ibu ***|',
+    'Hj. *** S.Pd dan suami|Menjenguk Ahmad Fauzan',
+    'Kurir|Paket dari ***',
+    '|Diantar Bu ***',
+    'Siti Rahmah Putri|',
+    'Siti Rahmah|Menjenguk Zaid Hakim',
+    `Siti Rahmah|${namesake.phone}`,
+    '|Diantar Bu Siti Rahmah',
+  ]);
+});
+
+test.each([
+  ['Hj. Nur Aini, S.Pd', ['Bu Nur Aini', 'Titipan Nur Aini'], 'Bu ***|Titipan ***'],
+  ['Hari', ['Pak Hari', 'Menginap 2 hari'], 'Pak ***|Menginap 2 hari'],
+  ['Hari', ['Hari Santoso', ''], 'Hari Santoso|'],
+])('deleting the guardian %s turns the visit %j into %s', async (name, entry, expected) => {
+  const { school, admin, student } = await familySchool();
+  const user = await school.addUser({ name, children: [student] });
+  expect(await gateLogAfterErasing(admin, user, [entry])).toEqual([expected]);
+});
+
+test("a stranger who signs up under a visitor's name erases only the visit that holds the stranger's number", async () => {
+  const { school, admin } = await familySchool();
+  const stranger = await school.addUser({ name: 'Budi Santoso' });
+  expect(
+    await gateLogAfterErasing(admin, stranger, [
+      ['Budi Santoso', 'Servis pompa'],
+      ['Pak Budi Santoso', `HP ${stranger.phone}`],
+    ]),
+  ).toEqual(['Budi Santoso|Servis pompa', 'Pak ***|HP ***']);
+});

@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
-import { contains } from '../../../platform/db/search';
 import type { Db, Row, Tables } from '../../../platform/db/tables';
 import { found } from '../../../platform/errors';
+import { editStoredResults } from '../../../platform/idempotency';
 import type { Transaction } from '../../../platform/transaction';
-
-const ERASED = '***';
+import { type Blanker, blankersFor } from './blanking';
+import { blankGateLog } from './gateLog';
 
 /** Typed text in a student's records, where a guardian may be named: "collected by Siti Rahmah, 0812…". */
 const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
@@ -21,23 +21,6 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
 };
 const tablesByAccount = ['transactions', 'withdrawRequests'];
 const nameColumns = ['collectedBy', 'visitorName'];
-
-type Blanker = (text: string) => string;
-
-const literal = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&').replace(/\s+/g, '\\s+');
-const wholeWords = (pattern: string) => `(?<![\\p{L}\\p{N}])(?:${pattern})(?![\\p{L}\\p{N}])`;
-
-/** Blanks the name, and the number however it was typed. */
-function blanker(phone: string, name = '', studentName = ''): Blanker {
-  const digits = [...phone.replace(/^\+(62)?/, '')].join('[ .()-]*');
-  const mentions = [`(?:(?:\\+?62|0|\\+)[ (-]*)?${digits}`];
-  if (name) mentions.push(literal(name));
-  // A child's name may hold the parent's, and must stay.
-  if (name && studentName.length >= name.length) mentions.unshift(`(${literal(studentName)})`);
-  const pattern = new RegExp(wholeWords(mentions.join('|')), 'giu');
-  return (text) =>
-    text.replace(pattern, (mention, student: unknown) => (mention === student ? mention : ERASED));
-}
 
 async function blankColumn(
   db: Db,
@@ -62,16 +45,14 @@ async function blankRecords(
   student: { id: string; name: string },
 ): Promise<void> {
   const studentId = student.id;
-  const blankName = blanker(found(user.phone), user.name, student.name);
-  // A name of one word, such as Hari or Indah, is also an everyday word, so sentences keep it.
-  const blankProse = /\s/.test(user.name) ? blankName : blanker(found(user.phone));
+  const { inName, inProse } = blankersFor(found(user.phone), user.name, [student.name]);
 
   for (const [table, columns] of Object.entries(typedColumns)) {
     const rows = tablesByAccount.includes(table)
       ? sql`"accountId" in (select id from accounts where "studentId" = ${studentId})`
       : sql`"studentId" = ${studentId}`;
     for (const column of columns)
-      await blankColumn(db, table, column, rows, nameColumns.includes(column) ? blankName : blankProse);
+      await blankColumn(db, table, column, rows, nameColumns.includes(column) ? inName : inProse);
   }
   const lines = await db
     .selectFrom('timeline')
@@ -80,7 +61,7 @@ async function blankRecords(
     .execute();
   for (const { id, facts } of lines) {
     const blanked = JSON.stringify(JSON.parse(facts), (key, value: unknown) =>
-      key === 'title' ? blankProse(String(value)) : value,
+      key === 'title' ? inProse(String(value)) : value,
     );
     if (blanked !== facts)
       await db
@@ -91,7 +72,7 @@ async function blankRecords(
   }
 }
 
-/** Covers every student that the user was ever a guardian of, and visitors with exactly their name, or their number. */
+/** Covers every student that the user was ever a guardian of, the gate log, and the answers kept for a resend. */
 export async function eraseMentions(tx: Transaction, user: Row<'users'>): Promise<void> {
   const everLinked = tx.db
     .selectFrom('audit')
@@ -105,14 +86,10 @@ export async function eraseMentions(tx: Transaction, user: Row<'users'>): Promis
     .where('id', 'in', everLinked)
     .execute();
   for (const student of students) await blankRecords(tx, user, student);
+  await blankGateLog(tx.db, user, students);
 
-  await tx.db
-    .updateTable('securityLogs')
-    .set({ visitorName: ERASED })
-    .where('studentId', 'is', null)
-    .where(sql<boolean>`length("visitorName") = length(${user.name})`)
-    .where(contains('visitorName', user.name))
-    .execute();
-  for (const column of ['visitorName', 'note'])
-    await blankColumn(tx.db, 'securityLogs', column, sql`"studentId" is null`, blanker(found(user.phone)));
+  const { inName, inProse } = blankersFor(found(user.phone), user.name);
+  await editStoredResults(tx, (field, text) =>
+    nameColumns.includes(field) || field.endsWith('Name') ? inName(text) : inProse(text),
+  );
 }
