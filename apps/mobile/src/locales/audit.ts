@@ -50,10 +50,12 @@ export const audit = {
   },
   verb: {
     accepted: ['diterima', 'accepted'],
+    account_blocked: ['akun diblokir karena kode salah', 'account blocked for wrong codes'],
     added: ['ditambahkan', 'added'],
     answered: ['dijawab', 'answered'],
     approved: ['disetujui', 'approved'],
     block_lifted: ['blokir dibuka', 'block lifted'],
+    blocked: ['nomor diblokir karena kode salah', 'number blocked by wrong codes'],
     bound: ['dijadikan akun santri', 'made a student’s account'],
     cancelled: ['dibatalkan', 'cancelled'],
     changed: ['diubah', 'changed'],

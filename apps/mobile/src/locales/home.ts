@@ -30,6 +30,7 @@ export const home = {
   ],
   notice: {
     guardian_linked: ['Seorang wali baru terhubung', 'Another guardian was linked'],
+    link_blocked: ['Kode yang salah memblokir penghubungan', 'Wrong codes have blocked linking'],
     permit_requested: ['Ada pengajuan izin', 'A permit was requested'],
     permit_approved: ['Izin disetujui', 'Permit approved'],
     permit_rejected: ['Izin ditolak', 'Permit rejected'],

@@ -4,6 +4,7 @@ import { type Infer, nullable, object, oneOf } from '../core/schema';
 
 const noticeKinds = [
   'guardian_linked',
+  'link_blocked',
   'permit_requested',
   'permit_approved',
   'permit_rejected',
