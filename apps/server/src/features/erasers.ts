@@ -1,6 +1,7 @@
 import { eraseStoredResults } from '../platform/idempotency';
 import { eraseApplications } from './admission/forms';
 import { eraseQuestions } from './islamic/questions';
+import { eraseLinkFailures } from './links/blocks';
 import { eraseMoneyTraces } from './money/erase';
 import { eraseInbox, eraseLinks, type Eraser, eraseSignIns } from './users/deletion/erasers';
 import { eraseMentions } from './users/deletion/mentions';
@@ -8,6 +9,7 @@ import { eraseIdentity } from './users/identity/claims';
 
 /** Run in this order, in one transaction. A feature that stores personal data adds its own at the top. */
 export const erasers: Eraser[] = [
+  eraseLinkFailures,
   eraseQuestions,
   eraseIdentity,
   eraseApplications,

@@ -1,25 +1,21 @@
 import { DAY_MS, later } from '@pesantren/contract';
-import { audit, type AuditEntry } from '../../platform/audit';
 import { lockCounter, saveCounter } from '../../platform/counters';
 import { Refusal } from '../../platform/errors';
-import type { RequestContext } from '../../platform/services';
+import { newId } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
+import { reportAccountBlock, reportNumberBlock } from './blockReports';
+import { accountLimit, type Limit, numberLimit } from './blocks';
 
-const FAILURES_PER_STUDENT = 5;
-const FAILURES_PER_ACCOUNT = 10;
-
-/** Keyed by the typed number, so that an unknown number counts like a known one. */
-export const studentCounterKey = (studentNo: string) => `link:student:${studentNo}`;
-export const accountCounterKey = (userId: string) => `link:account:${userId}`;
+async function lockCount(tx: Transaction, limit: Limit, subject: string) {
+  const counter = await lockCounter(tx, limit.prefix + subject, DAY_MS);
+  return { ...counter, left: limit.failures - counter.count };
+}
 
 /** Refuses if the number or the account is blocked. Both counts stay locked until the commit. */
 export async function beginAttempt(tx: Transaction, userId: string, studentNo: string) {
-  const ofAccount = await lockCounter(tx, accountCounterKey(userId), DAY_MS);
-  const ofStudent = await lockCounter(tx, studentCounterKey(studentNo), DAY_MS);
-  const counters = [
-    { ...ofAccount, left: FAILURES_PER_ACCOUNT - ofAccount.count },
-    { ...ofStudent, left: FAILURES_PER_STUDENT - ofStudent.count },
-  ];
+  const ofAccount = await lockCount(tx, accountLimit, userId);
+  const ofNumber = await lockCount(tx, numberLimit, studentNo);
+  const counters = [ofAccount, ofNumber];
   const blockedUntil = counters
     .filter(({ left }) => left <= 0)
     .map(({ expiresAt }) => expiresAt)
@@ -29,41 +25,23 @@ export async function beginAttempt(tx: Transaction, userId: string, studentNo: s
 
   return {
     async fail(): Promise<Refusal> {
-      for (const { key, count, expiresAt, left } of counters) {
-        await saveCounter(tx, {
-          key,
-          count: count + 1,
-          expiresAt: left === 1 ? later(tx.now, DAY_MS) : expiresAt,
-        });
-      }
+      const blockEnd = later(tx.now, DAY_MS);
+      for (const { key, count, expiresAt, left } of counters)
+        await saveCounter(tx, { key, count: count + 1, expiresAt: left === 1 ? blockEnd : expiresAt });
+      await tx.db.insertInto('linkFailures').values({ id: newId(), userId, studentNo, at: tx.now }).execute();
+
+      const attemptsLeft = Math.min(ofAccount.left, ofNumber.left) - 1;
+      if (attemptsLeft) return new Refusal('wrong_link_code', { attemptsLeft });
+      if (ofAccount.left === 1) await reportAccountBlock(tx, userId);
+      if (ofNumber.left === 1) await reportNumberBlock(tx, studentNo);
       return new Refusal('wrong_link_code', {
-        attemptsLeft: Math.min(...counters.map(({ left }) => left)) - 1,
+        attemptsLeft,
+        blockedUntil: blockEnd,
+        message:
+          'The student number or the code is wrong. Linking is now blocked for 24 hours; the school office can lift the block sooner.',
       });
     },
     /** One parent's typing mistakes are not held against the next. */
-    succeed: () => saveCounter(tx, { ...ofStudent, count: 0 }),
+    succeed: () => saveCounter(tx, { ...ofNumber, count: 0 }),
   };
-}
-
-export async function studentBlockedUntil(
-  { db, now }: RequestContext,
-  studentNo: string,
-): Promise<string | null> {
-  const block = await db
-    .selectFrom('counters')
-    .select('expiresAt')
-    .where('key', '=', studentCounterKey(studentNo))
-    .where('count', '>=', FAILURES_PER_STUDENT)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  return block?.expiresAt ?? null;
-}
-
-export async function liftBlock(
-  tx: Transaction,
-  counterKey: string,
-  subject: Pick<AuditEntry, 'studentId' | 'userId'>,
-) {
-  await tx.db.deleteFrom('counters').where('key', '=', counterKey).execute();
-  await audit(tx, { action: 'link.block_lifted', ...subject });
 }

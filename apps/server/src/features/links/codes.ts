@@ -11,6 +11,7 @@ import { readableCode } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
 import { lockStudents } from '../students/records/changes';
 import { selectedStudents, type StudentSelection } from '../students/selection';
+import { forgiveStudent } from './blocks';
 
 export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 'class'> {
   /** As printed: `K7MP-4XRA`. */
@@ -18,13 +19,19 @@ export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 
   expiresAt: string;
 }
 
-/** Gives the student a new code, which kills the old one. */
+/** Gives the student a new code, which kills the old one, and with it the guesses at it. */
 export async function reissueCode(tx: Transaction, studentId: string) {
   const issued = {
     linkCode: readableCode(LINK_CODE_LENGTH),
     linkCodeExpiresAt: later(tx.now, LINK_CODE_VALID_DAYS * DAY_MS),
   };
-  await tx.db.updateTable('students').set(issued).where('id', '=', studentId).execute();
+  const student = await tx.db
+    .updateTable('students')
+    .set(issued)
+    .where('id', '=', studentId)
+    .returning(['id', 'studentNo'])
+    .executeTakeFirstOrThrow();
+  await forgiveStudent(tx, student);
   await audit(tx, { action: 'link.code_issued', studentId });
   return issued;
 }

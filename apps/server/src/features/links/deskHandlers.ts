@@ -4,7 +4,8 @@ import { studentColumns } from '../../access/students';
 import { readPage, wholeList } from '../../platform/db/paging';
 import { Refusal } from '../../platform/errors';
 import { guardianCount, selectedStudents } from '../students/selection';
-import { accountCounterKey, liftBlock, studentBlockedUntil, studentCounterKey } from './attempts';
+import { blockOf, countBlocks, readBlockedAccounts, readBlockedStudents } from './blockLists';
+import { forgiveAccount, forgiveStudent, freeBlockedStudents } from './blocks';
 import { ensureCodes, reissueCode } from './codes';
 import { guardiansOf } from './guardians';
 import { drawSlips } from './slips';
@@ -52,7 +53,7 @@ export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
       student,
       guardians: await guardiansOf(db, student.id),
       code: issued ? { text: formatLinkCode(issued.linkCode), expiresAt: issued.expiresAt } : null,
-      blockedUntil: await studentBlockedUntil(call, student.studentNo),
+      ...(await blockOf(call, student)),
     };
   },
 
@@ -61,8 +62,11 @@ export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
     return { code: formatLinkCode(linkCode), expiresAt: linkCodeExpiresAt };
   },
 
-  liftStudentBlock: ({ student, write }) =>
-    write((tx) => liftBlock(tx, studentCounterKey(student.studentNo), { studentId: student.id })),
+  countLinkBlocks: countBlocks,
+  listBlockedStudents: (call) => readBlockedStudents(call, call.input),
+  listBlockedAccounts: (call) => readBlockedAccounts(call, call.input),
+  liftStudentBlock: ({ student, write }) => write((tx) => forgiveStudent(tx, student)),
+  liftAllStudentBlocks: ({ write }) => write(freeBlockedStudents),
 
   async liftAccountBlock({ db, input, write }) {
     const user = await db
@@ -71,6 +75,6 @@ export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
       .where('phone', '=', input.phone)
       .executeTakeFirst();
     if (!user) throw new Refusal('unknown_phone');
-    await write((tx) => liftBlock(tx, accountCounterKey(user.id), { userId: user.id }));
+    await write((tx) => forgiveAccount(tx, user.id));
   },
 };

@@ -9,13 +9,13 @@ import { addGuardian, removeGuardian } from './guardians';
 export const linkHandlers: HandlersFor<typeof linkEndpoints> = {
   linkStudent: ({ caller, input, write }) =>
     write(async (tx) => {
-      const attempt = await beginAttempt(tx, caller.id, input.studentNo);
       const numbered = tx.db.selectFrom('students').selectAll().where('studentNo', '=', input.studentNo);
       // Under the lock, a code that an unlink is replacing right now no longer matches.
       await lockStudents(
         tx,
         (await numbered.execute()).map(({ id }) => id),
       );
+      const attempt = await beginAttempt(tx, caller.id, input.studentNo);
       const student = await numbered
         .where('linkCode', '=', normaliseLinkCode(input.code))
         .where('linkCodeExpiresAt', '>', tx.now)

@@ -78,7 +78,10 @@ test('five wrong codes block the sixth attempt for 24 hours, even with the right
   const { school, father, link } = await schoolWithSlip();
   for (const attemptsLeft of [4, 3, 2, 1, 0]) {
     school.clock.advance(HOUR_MS);
-    expect(await refusal(link(father, wrong))).toMatchObject({ httpStatus: 422, attemptsLeft });
+    const refused = await refusal(link(father, wrong));
+    expect(refused).toMatchObject({ httpStatus: 422, code: 'wrong_link_code', attemptsLeft });
+    expect(refused.blockedUntil).toBe(attemptsLeft ? undefined : later(school.clock.now(), DAY_MS));
+    expect(/24 hours.*office/.test(refused.message)).toBe(!attemptsLeft);
   }
   const blocked = { httpStatus: 403, code: 'link_blocked', blockedUntil: later(school.clock.now(), DAY_MS) };
   expect(await refusal(link(father))).toMatchObject(blocked);

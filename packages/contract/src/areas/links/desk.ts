@@ -15,11 +15,23 @@ import {
 import { student, studentFields } from '../students/directory';
 import { relations } from './linking';
 
+/** The accounts that entered wrong codes for a number in the last two days, each with its own block. */
+const triedBy = list(
+  object({
+    userId: id,
+    name: orBlank(label),
+    phone: nullable(token),
+    failures: integer(),
+    blockedUntil: nullable(instant),
+  }),
+);
+
 const studentLinks = object({
   student,
   /** Null if none was issued, or it has expired. */
   code: nullable(object({ text: token, expiresAt: instant })),
   blockedUntil: nullable(instant),
+  triedBy,
   guardians: list(
     object({
       userId: id,
@@ -78,7 +90,7 @@ export const linkDeskEndpoints = {
     output: studentLinks,
   }),
   reissueLinkCode: endpoint({
-    summary: 'Give a student a new link code, which kills the old one',
+    summary: 'Give a student a new link code, which kills the old one and lifts a block',
     method: 'POST',
     path: '/students/:studentId/link-code',
     access: { student: 'manage' },
@@ -86,8 +98,42 @@ export const linkDeskEndpoints = {
     input: object({ studentId: id }),
     output: object({ code: token, expiresAt: instant }),
   }),
+  countLinkBlocks: endpoint({
+    summary: 'How many students and accounts are blocked from linking now',
+    method: 'GET',
+    path: '/link-desk/blocks',
+    access: adminsOnly,
+    input: object({}),
+    output: object({ students: integer(), accounts: integer() }),
+  }),
+  listBlockedStudents: endpoint({
+    summary: 'Students whose number is blocked, by name, each with the accounts that entered wrong codes',
+    method: 'GET',
+    path: '/link-desk/blocks/students',
+    access: adminsOnly,
+    input: object(paging),
+    output: page(object({ id, ...studentFields, blockedUntil: instant, triedBy })),
+  }),
+  listBlockedAccounts: endpoint({
+    summary: 'Accounts that are blocked from linking, by name, each with the numbers that it tried',
+    method: 'GET',
+    path: '/link-desk/blocks/accounts',
+    access: adminsOnly,
+    input: object(paging),
+    output: page(
+      object({ id, name: orBlank(label), phone: token, blockedUntil: instant, studentNos: list(token) }),
+    ),
+  }),
+  liftAllStudentBlocks: endpoint({
+    summary: "Lift the block on every student's number, and leave the accounts' blocks",
+    method: 'DELETE',
+    path: '/link-desk/blocks/students',
+    access: adminsOnly,
+    input: object({}),
+    output: done,
+  }),
   liftStudentBlock: endpoint({
-    summary: "Forget the wrong attempts on a student's number",
+    summary: "Forget the wrong attempts on a student's number, also on the accounts that made them",
     method: 'DELETE',
     path: '/students/:studentId/link-block',
     access: { student: 'manage' },
@@ -96,7 +142,7 @@ export const linkDeskEndpoints = {
     output: done,
   }),
   liftAccountBlock: endpoint({
-    summary: 'Forget the wrong linking attempts that one account has made',
+    summary: 'Forget the wrong linking attempts that one account has made, also on the numbers that it tried',
     method: 'POST',
     path: '/link-desk/unblock',
     access: adminsOnly,
