@@ -8,6 +8,7 @@ import { donationPurpose } from './donations/giving';
 import { donationHandlers } from './donations/handlers';
 import { erasers } from './erasers';
 import { islamicHandlers } from './islamic';
+import { dropOldLinkFailures } from './links/blocks';
 import { linkDeskHandlers } from './links/deskHandlers';
 import { linkHandlers } from './links/handlers';
 import { journalHandlers } from './logbooks/journals';
@@ -83,6 +84,7 @@ export const jobs: Job[] = [
   announceOverduePermits,
   dropExpiredSignIns,
   dropExpiredCounters,
+  dropOldLinkFailures,
   resumePublishing,
   expirePayments,
   dropOldIdempotencyKeys,
