@@ -26,6 +26,42 @@ export const linking = {
   ],
   submit: ['Hubungkan', 'Link'],
   linked: ['{{name}} sudah terhubung', '{{name}} is now linked'],
+  blocks: {
+    title: ['Blokir penghubungan', 'Linking blocks'],
+    view: { students: ['Santri', 'Students'], accounts: ['Akun', 'Accounts'] },
+    count: {
+      students: ['{{count}} santri', '{{count}} student', '{{count}} students'],
+      accounts: ['{{count}} akun', '{{count}} account', '{{count}} accounts'],
+    },
+    none: {
+      students: ['Tidak ada nomor induk yang diblokir', 'No student’s number is blocked'],
+      accounts: ['Tidak ada akun yang diblokir', 'No account is blocked'],
+    },
+    past: [
+      'Blokir yang sudah berakhir tercatat di Riwayat perubahan.',
+      'Blocks that have ended are in the audit log.',
+    ],
+    until: ['sampai {{when}}', 'until {{when}}'],
+    triedBy: ['Yang salah memasukkan kode', 'Who entered wrong codes'],
+    failures: ['{{count}} kali salah', '{{count}} wrong code', '{{count}} wrong codes'],
+    accountBlocked: ['Akun diblokir', 'Account blocked'],
+    tried: ['Nomor yang dicoba: {{numbers}}', 'Numbers tried: {{numbers}}'],
+    accountsOnly: [
+      'Nomor ini tidak diblokir, tetapi akun yang mencobanya diblokir.',
+      'This number is not blocked, but an account that tried it is.',
+    ],
+    liftsAccounts: [
+      'Membuka blokir atau mengganti kode juga membuka blokir akun-akun ini.',
+      'Lifting the block or replacing the code unblocks these accounts too.',
+    ],
+    liftAll: ['Buka blokir semua santri', 'Unblock all students'],
+    liftAllQuestion: ['Buka blokir semua santri?', 'Unblock all students?'],
+    liftAllEffect: [
+      'Keluarga mereka dapat menghubungkan lagi. Akun yang diblokir tetap diblokir.',
+      'Their families can link again. Accounts that are blocked stay blocked.',
+    ],
+    allLifted: ['Blokir semua nomor induk sudah dibuka', 'Every student’s number was unblocked'],
+  },
   desk: {
     title: ['Kode dan wali', 'Codes and guardians'],
     view: {
@@ -82,8 +118,8 @@ export const linking = {
     lifted: ['Blokir sudah dibuka', 'The block was lifted'],
     unblockAccount: ['Buka blokir akun', 'Unblock an account'],
     unblockText: [
-      'Akun yang sepuluh kali salah memasukkan kode diblokir selama 24 jam. Blokir pada nomor induk dibuka di halaman santri itu.',
-      'An account that enters ten wrong codes is blocked for 24 hours. A block on a student’s number is lifted on that student’s page.',
+      'Akun yang sepuluh kali salah memasukkan kode diblokir selama 24 jam. Membukanya juga membuka blokir nomor induk yang disebabkan akun itu.',
+      'An account that enters ten wrong codes is blocked for 24 hours. Unblocking it also lifts the blocks that it caused on students’ numbers.',
     ],
     guardianPhone: ['Nomor HP wali', 'Guardian’s phone number'],
   },

@@ -1,5 +1,6 @@
 import { studentGrants } from '@pesantren/contract';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { LinkBlocksCard, LinkBlocksScreen } from '../../screens/linking/LinkBlocksScreen';
 import { LinkDeskScreen } from '../../screens/linking/LinkDeskScreen';
 import { LinkSlipsScreen } from '../../screens/linking/LinkSlipsScreen';
 import { LinkStudentScreen } from '../../screens/linking/LinkStudentScreen';
@@ -16,6 +17,12 @@ export const linkRoutes = {
     tool: { group: 'students', label: 'linking.desk.title', icon: QrCodeIcon, order: 110 },
   },
   StudentLinks: { screen: StudentLinksScreen, path: 'office/links/:studentId', ...studentGrants.manage },
+  LinkBlocks: {
+    screen: LinkBlocksScreen,
+    path: 'office/link-blocks',
+    ...studentGrants.manage,
+    homeCard: { component: LinkBlocksCard, order: -85 },
+  },
   LinkSlips: { screen: LinkSlipsScreen, ...studentGrants.manage },
   LinkUnblock: { screen: LinkUnblockScreen, ...studentGrants.manage },
 } satisfies RouteTable;

@@ -24,6 +24,7 @@ import { type ItemOf, usePages } from '../../hooks/usePages';
 import { useClassPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { joinWithDots } from '../../utils/recordText';
+import { LinkBlocksCard } from './LinkBlocksScreen';
 
 const views = ['classes', 'unlinked', 'everyone'] as const;
 
@@ -67,6 +68,7 @@ function ClassSlips(topBar: TopBarProps) {
       header={
         Boolean(classes.data?.length) && (
           <>
+            <LinkBlocksCard />
             <Callout text={t('linking.desk.slipsHint', { days: LINK_CODE_VALID_DAYS })} />
             <Checkbox
               label={t('linking.desk.onlyUnlinked')}

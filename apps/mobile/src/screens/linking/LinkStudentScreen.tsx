@@ -2,8 +2,9 @@ import { linkForm, relations } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
 import { useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { cardStyles } from '../../components/Card';
 import { CheckField, ChoiceField } from '../../components/form/ChoiceFields';
 import { SubmitButton } from '../../components/form/FormScreen';
@@ -15,21 +16,36 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
+import { CallError } from '../../services/callError';
 import { showToast } from '../../stores/overlays';
 import { selectStudent } from '../../stores/switcher';
+import { errorText } from '../../utils/errorText';
 import { SlipScanSheet } from './SlipScanSheet';
+
+/** The last wrong code starts a block, which its refusal announces. */
+const startedBlockText = (error: unknown) =>
+  error instanceof CallError && error.code === 'wrong_link_code' && error.details.blockedUntil
+    ? errorText(new CallError('link_blocked', error.status, error.details))
+    : undefined;
 
 /** A slip's deep link fills the number and the code. */
 export function LinkStudentScreen({ studentNo = '', code = '' }: { studentNo?: string; code?: string }) {
   const navigation = useNavigation();
   const { isDemo } = useMe();
   const [isScanning, setScanning] = useState(false);
+  const [blockText, setBlockText] = useState<string>();
   const form = useEntryForm({
     schema: linkForm,
     initial: { studentNo, code, consent: false },
     fieldOfError: { wrong_link_code: 'code' },
     async send(values) {
-      const { student } = await api.linkStudent(values);
+      setBlockText(undefined);
+      const { student } = await api.linkStudent(values).catch((error: unknown) => {
+        const text = startedBlockText(error);
+        if (text) Keyboard.dismiss();
+        setBlockText(text);
+        throw error;
+      });
       selectStudent(student.id);
       showToast(t('linking.linked', { name: student.name }));
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
@@ -51,7 +67,12 @@ export function LinkStudentScreen({ studentNo = '', code = '' }: { studentNo?: s
     <NightScreen
       title={t('linking.title')}
       text={t('linking.text')}
-      footer={<SubmitButton form={form} label={t('linking.submit')} />}
+      footer={
+        <>
+          {blockText !== undefined && <Callout tone="bad" text={blockText} />}
+          <SubmitButton form={form} label={t('linking.submit')} />
+        </>
+      }
     >
       <Stack gap="l">
         <Button

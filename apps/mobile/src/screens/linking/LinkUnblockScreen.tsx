@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
+import { LinkBlocksCard } from './LinkBlocksScreen';
 
 export function LinkUnblockScreen() {
   const form = useEntryForm({
@@ -22,6 +23,7 @@ export function LinkUnblockScreen() {
     >
       <Text color="inkSoft">{t('linking.desk.unblockText')}</Text>
       <TextField form={form} name="phone" label={t('linking.desk.guardianPhone')} inputMode="tel" />
+      <LinkBlocksCard />
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import PrinterIcon from 'lucide-react-native/icons/printer';
 import { Monogram } from '../../components/Badges';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Card, Section } from '../../components/Card';
+import { Card, Rows, Section } from '../../components/Card';
 import { DestructiveButton } from '../../components/DestructiveButton';
 import { Inline, Stack } from '../../components/Layout';
 import { LoadedScreen } from '../../components/Screen';
@@ -17,6 +17,7 @@ import { api } from '../../services/api';
 import { askToConfirm } from '../../stores/overlays';
 import { joinWithDots, phoneText } from '../../utils/recordText';
 import { inlineMomentText } from '../../utils/timeText';
+import { TriedByRow } from './TriedByRow';
 
 function CodeCard({ student, code }: StudentLinks) {
   const navigation = useNavigation();
@@ -89,10 +90,39 @@ function LinkedGuardians({ student, guardians }: StudentLinks) {
   ));
 }
 
+function Block({ student, blockedUntil, triedBy }: StudentLinks) {
+  const hasBlockedAccount = triedBy.some((account) => account.blockedUntil !== null);
+  if (blockedUntil === null && !hasBlockedAccount) return null;
+  const lift = () => api.liftStudentBlock({ studentId: student.id }).then(() => t('linking.desk.lifted'));
+  return (
+    <>
+      <Callout
+        tone="bad"
+        title={t('linking.desk.blocked')}
+        text={
+          blockedUntil === null
+            ? t('linking.blocks.accountsOnly')
+            : t('linking.desk.blockedText', { when: inlineMomentText(blockedUntil) })
+        }
+      />
+      {triedBy.length > 0 && (
+        <Section title={t('linking.blocks.triedBy')}>
+          <Rows>
+            {triedBy.map((account) => (
+              <TriedByRow key={account.userId} {...account} />
+            ))}
+          </Rows>
+          {hasBlockedAccount && <Text variant="caption">{t('linking.blocks.liftsAccounts')}</Text>}
+        </Section>
+      )}
+      <StepButton kind="outline" icon={LockOpenIcon} label={t('linking.desk.lift')} take={lift} />
+    </>
+  );
+}
+
 export function StudentLinksScreen({ studentId }: { studentId: string }) {
   const resource = useResource('getStudentLinks', { studentId });
   const student = resource.data?.student;
-  const lift = () => api.liftStudentBlock({ studentId }).then(() => t('linking.desk.lifted'));
   return (
     <LoadedScreen
       title={student?.name ?? t('linking.desk.title')}
@@ -101,16 +131,7 @@ export function StudentLinksScreen({ studentId }: { studentId: string }) {
     >
       {(links) => (
         <>
-          {links.blockedUntil !== null && (
-            <>
-              <Callout
-                tone="bad"
-                title={t('linking.desk.blocked')}
-                text={t('linking.desk.blockedText', { when: inlineMomentText(links.blockedUntil) })}
-              />
-              <StepButton kind="outline" icon={LockOpenIcon} label={t('linking.desk.lift')} take={lift} />
-            </>
-          )}
+          <Block {...links} />
           <Section title={t('linking.code')}>
             <CodeCard {...links} />
           </Section>
