@@ -14,12 +14,13 @@ test('the fifth wrong code announces the block, and the office finds it on Home 
   await guess(father, '0024017', 4);
   for (let count = 0; count < 2; count++) await guess(stranger, (await school.addStudent()).studentNo, 5);
 
+  const office = await openPhone(school, { user: admin });
+  await office.see('2 santri · 1 akun');
   const fathers = await openPhone(school, { user: father });
   await linkByTyping(fathers, '0024017', 'AAAA-AAAA');
   await fathers.see(/diblokir selama 24 jam.*Besok, 10.00\sWIB.*Kantor pesantren dapat membukanya/);
   await fathers.screenshot('link-fifth-wrong');
 
-  const office = await openPhone(school, { user: admin });
   await office.see('3 santri · 2 akun');
   await office.screenshot('link-blocks-home');
   await office.tap('Blokir penghubungan');

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@pesantren/contract';
+import { announce } from '../../access/announce';
 import { staffWithRoles } from '../../access/readers';
 import { audit } from '../../platform/audit';
 import { lockCounter, saveCounter } from '../../platform/counters';
@@ -6,8 +7,9 @@ import type { Transaction } from '../../platform/transaction';
 import { sendNotice } from '../notices/send';
 import { numberLimit, studentNumbered } from './blocks';
 
-/** Once a day at most, so that a run of blocks can't bury the admins' other notices. Home shows the count. */
+/** Home's count follows each block. The notice comes once a day, so that a run of blocks can't bury the others. */
 async function tellAdmins(tx: Transaction): Promise<void> {
+  await announce(tx, 'links');
   const told = await lockCounter(tx, 'link:notice', DAY_MS);
   if (told.count) return;
   await saveCounter(tx, { ...told, count: 1 });

@@ -43,7 +43,7 @@ export const deletionEndpoints = {
     method: 'POST',
     path: '/deletion-requests/:id/complete',
     access: adminsOnly,
-    changes: ['users', 'guardians', 'links', 'identity', 'admission', 'questions', 'answers'],
+    changes: ['users', 'guardians', 'links', 'identity', 'admission', 'questions', 'answers', 'gate'],
     input: object({ id }),
     output: done,
   }),
