@@ -63,7 +63,7 @@ async function credentialsOf(account) {
 /** Row counts and versions. A refusal may count a failed attempt or spend its PIN token, and nothing else. */
 async function footprint() {
   const counts = tables
-    .filter(({ name }) => !['counters', 'pinTokens'].includes(name))
+    .filter(({ name }) => !['counters', 'linkFailures', 'pinTokens'].includes(name))
     .map(({ name }) => `(select count(*) from "${name}") as "${name}"`);
   return (
     await sql.raw(`select ${counts}, (select sum(version) from students) as versions`).execute(school.db)
