@@ -7,7 +7,10 @@ import type { Tables } from './tables';
 type LockTarget = { table: keyof Tables; ids: readonly (string | number)[] } | string;
 
 /** Holds off every other transaction that locks the same thing, or changes those rows, until the commit. */
-export async function lock({ db, engine }: Transaction, target: LockTarget): Promise<void> {
+export async function lock(
+  { db, engine }: Pick<Transaction, 'db' | 'engine'>,
+  target: LockTarget,
+): Promise<void> {
   // A SQLite transaction has the whole database from its start.
   if (engine === 'sqlite') return;
   if (typeof target === 'string') {

@@ -55,11 +55,14 @@ async function serveCheckout(pages: FastifyInstance, services: Services): Promis
   });
 }
 
+/** The system browser has no sign-in, so the address itself is the secret. */
+export const checkoutRefOf = (secrets: Secrets, paymentId: string): string =>
+  createHmac('sha256', secrets.key('checkout')).update(paymentId).digest('base64url');
+
 /** No vendor: a page shows the school's account and a reference, and the finance desk confirms the transfer. */
 export const localGateway = (secrets: Secrets): PaymentGateway => ({
   async openCheckout({ id }, origin) {
-    // The system browser has no sign-in, so the address itself is the secret.
-    const providerRef = createHmac('sha256', secrets.key('checkout')).update(id).digest('base64url');
+    const providerRef = checkoutRefOf(secrets, id);
     return { providerRef, checkoutUrl: `${origin}/checkout/${providerRef}` };
   },
   mount: (app, services) =>

@@ -16,7 +16,7 @@ import type { PaymentRow } from '../purpose';
 import { type PaymentPurposes } from '../purpose';
 import { changePayment, endCheckout, lockPayment } from './status';
 
-const CHECKOUT_LIFETIME_MS = DAY_MS;
+export const CHECKOUT_LIFETIME_MS = DAY_MS;
 const REFERENCE_LENGTH = 10;
 
 export const newPayment = (

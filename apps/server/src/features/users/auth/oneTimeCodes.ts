@@ -6,7 +6,7 @@ import { logFailure } from '../../../platform/logging';
 import type { Services } from '../../../platform/services';
 import { transact, type Transaction } from '../../../platform/transaction';
 
-const CODE_LIFETIME_MS = 5 * MINUTE_MS;
+export const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 const GUESSES_PER_CODE = 5;
 
 const keyedHash = ({ secrets }: Services, text: string) =>

@@ -11,8 +11,8 @@ import { lockUser, readUser, withoutPin } from '../accounts';
 import { endSignIns } from './signIns';
 
 const GUESSES_PER_LOCK = 5;
-const LOCK_MS = 30 * MINUTE_MS;
-const PIN_TOKEN_LIFETIME_MS = 2 * MINUTE_MS;
+export const LOCK_MS = 30 * MINUTE_MS;
+export const PIN_TOKEN_LIFETIME_MS = 2 * MINUTE_MS;
 
 /** A new sign-in may be a stranger with a recycled number, so it can't lock the owner out, and it runs out for good. */
 const counters = {

@@ -4,8 +4,8 @@ import { hashToken, newId, newToken } from '../../../platform/ids';
 import type { RequestContext, Services } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
 
-const ACCESS_LIFETIME_MS = 12 * HOUR_MS;
-const REFRESH_LIFETIME_MS = 180 * DAY_MS;
+export const ACCESS_LIFETIME_MS = 12 * HOUR_MS;
+export const REFRESH_LIFETIME_MS = 180 * DAY_MS;
 
 function issueTokens(now: string) {
   const tokens = { accessToken: newToken(), refreshToken: newToken() };
