@@ -48,6 +48,14 @@ export const coreErrorTexts = {
     'Server sedang tidak siap. Coba lagi sebentar lagi.',
     'The server is not ready. Try again shortly.',
   ],
+  disk_full: [
+    'Penyimpanan server penuh. Beri tahu kantor pesantren, lalu coba lagi nanti.',
+    'The server’s disk is full. Tell the school office, and try again later.',
+  ],
+  disk_failing: [
+    'Penyimpanan server bermasalah. Beri tahu kantor pesantren, lalu coba lagi nanti.',
+    'The server’s disk is not working. Tell the school office, and try again later.',
+  ],
 } satisfies Wording;
 
 export const fault = {

@@ -27,8 +27,9 @@ export const rupiahFaultText = ({ code, limit }: FieldFault): string =>
 
 /** Any failure as a sentence in the user's language. A newer server may send a code that this app lacks. */
 export function errorText(error: unknown): string {
-  const key = `error.${codeOf(error)}`;
-  if (!(error instanceof CallError) || !hasText(key)) return t('error.unexpected');
+  if (!(error instanceof CallError)) return t('error.unexpected');
+  const key = [error.details.cause, codeOf(error)].map((name) => `error.${String(name)}`).find(hasText);
+  if (!key) return t('error.unexpected');
   if (error.isUnconfirmedWrite) return `${t(key)} ${t('common.unconfirmed')}`;
   const details = Object.entries(error.details).map(
     ([name, value]) => [name, detailText(name, value)] as const,
