@@ -1,0 +1,5 @@
+import type { Ddl } from '../platform/db/ddl';
+
+export async function createUpkeepTable({ table }: Ddl): Promise<void> {
+  await table('upkeep', { name: 'text primary key', value: 'text' });
+}
