@@ -27,6 +27,8 @@ export async function buildApp(
   const app = Fastify({
     trustProxy,
     requestTimeout: 5 * MINUTE_MS,
+    // Longer than Caddy's two minutes: if this side hung up first, a request sent at that moment would get 502.
+    keepAliveTimeout: 3 * MINUTE_MS,
     return503OnClosing: false,
     frameworkErrors: replyWithRefusal(services),
   });

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { refusal } from '../../test';
+import { outcomesOf, refusal } from '../../test';
 import { smallDemo, testCli } from '../../test/cli';
 import { demoSignIn, httpClient } from '../../test/clients';
 import { pdfText } from '../../test/documents';
@@ -24,7 +24,7 @@ test('two processes on one PostgreSQL behave as one', async () => {
 
   const changed = next('student:changed');
   await admin.addActivity(activityFor(studentId));
-  expect(await changed).toEqual({ studentId });
+  expect(await changed).toEqual({ studentId, topic: 'activities' });
 
   await admin.setFlag({ key: 'activities', enabled: false });
   expect((await refusal(mother[1].listActivities({ studentId }))).code).toBe('feature_off');
@@ -101,4 +101,39 @@ test('a database that goes away gives 503, and the server recovers by itself', a
       .toContainEqual({ name: 'student:changed', payload: expect.objectContaining({ studentId }) });
   }
   for (const { stop } of servers) expect(await stop()).toEqual([0, null]);
+});
+
+test('a frozen database gives 503 where it would hang, and the server recovers by itself', async () => {
+  const cluster = startPostgres();
+  onTestFinished(cluster.remove);
+  const cli = await testCli({ DATABASE_URL: cluster.url });
+  const server = await cli.start(...smallDemo);
+  const admin = await demoSignIn(server.address, 'admin');
+  const studentId = (await admin.searchDirectory()).items[0].id;
+  const calls = [() => admin.health(), () => admin.addActivity(activityFor(studentId))];
+
+  const pids = await withDatabase({ postgresUrl: cluster.url }, async ({ db }) => {
+    const { rows } = await sql`
+      select pid from pg_stat_activity where pid <> pg_backend_pid() and backend_type = 'client backend'
+      union select split_part(pg_read_file('postmaster.pid'), chr(10), 1)::int`.execute(db);
+    return rows.map(({ pid }) => pid);
+  });
+  const signal = (name) => pids.forEach((pid) => process.kill(pid, name));
+  signal('SIGSTOP');
+  try {
+    // More than the pool has connections, so that some wait for one.
+    const outcomes = await outcomesOf(30, (index) => calls[index % 2]());
+    expect(outcomes).toEqual({ unavailable: 30 });
+  } finally {
+    signal('SIGCONT');
+  }
+  await expect.poll(() => outcomesOf(30, (index) => calls[index % 2]())).toEqual({ ok: 30 });
+  expect(await server.stop()).toEqual([0, null]);
+});
+
+test('a slow query is not taken for a frozen database', async () => {
+  const { env } = await testCli();
+  await withDatabase({ postgresUrl: env.DATABASE_URL }, async ({ db }) => {
+    expect((await sql`select pg_sleep(8), 1 as one`.execute(db)).rows).toMatchObject([{ one: 1 }]);
+  });
 });

@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import { postgresPool } from './postgres';
+import { responsivePool } from './responsivePool';
 import { sqliteDialect } from './sqlite';
 import type { Db, Engine, Tables } from './tables';
 
@@ -15,7 +15,7 @@ export function openDatabase(location: DatabaseLocation): Database {
   const isEmbedded = 'sqlitePath' in location;
   const dialect = isEmbedded
     ? sqliteDialect(location.sqlitePath)
-    : new PostgresDialect({ pool: postgresPool(location.postgresUrl) });
+    : new PostgresDialect({ pool: responsivePool(location.postgresUrl) });
   return { location, engine: isEmbedded ? 'sqlite' : 'postgres', db: new Kysely<Tables>({ dialect }) };
 }
 

@@ -16,9 +16,21 @@ import type { Db } from './tables';
 const BUSY_TIMEOUT_MS = 30_000;
 
 class ImmediateDriver extends SqliteDriver {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly database: Sqlite.Database,
+  ) {
+    super(config);
+  }
+
   // Taking the write lock first makes a second process wait, where upgrading a read would fail.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // SQLite has rolled back already if the commit found the disk full, and a second try would hide that error.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -69,7 +81,7 @@ export function sqliteDialect(path: string): Dialect {
     database: { prepare: (text) => statements.memo(text), close: () => database.close() },
   };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+    createDriver: () => new ImmediateDriver(config, database),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

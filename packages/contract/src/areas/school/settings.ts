@@ -50,7 +50,7 @@ export const flagsByKey: Schema<Flags> = dictionary(object(flagFields));
 
 export const schoolEndpoints = {
   health: endpoint({
-    summary: 'Whether the server and its database answer',
+    summary: 'Whether the server and its database answer, and there is room to save',
     method: 'GET',
     path: '/health',
     access: 'public',
