@@ -4,10 +4,21 @@ import { dirname } from 'node:path';
 import { ledgerFaults } from '../features/money/verify';
 import { restoreBackup, writeBackup } from '../platform/backup/archive';
 import { checkDatabase } from '../platform/db/check';
+import { isCorruption } from '../platform/db/pages';
 import { readSchoolState } from '../platform/schoolState';
+import type { Services } from '../platform/services';
 import { dataDirFor, userPath } from './environment';
 import { report } from './output';
 import { commandError, existingStorage, storageIn, withSchool } from './school';
+
+async function problemsOf(services: Services): Promise<string[]> {
+  const problems = await checkDatabase(services);
+  const ledger = await ledgerFaults(services.db).catch((error: unknown) => {
+    if (!isCorruption(error)) throw error;
+    return ['The ledger could not be read.'];
+  });
+  return [...problems, ...ledger];
+}
 
 export function addSafekeepingCommands(program: Command): void {
   program
@@ -38,10 +49,7 @@ export function addSafekeepingCommands(program: Command): void {
     .command('verify')
     .description('check the database, its files and the ledger')
     .action(async (_options: unknown, command: Command) => {
-      const problems = await withSchool(async (services) => [
-        ...(await checkDatabase(services)),
-        ...(await ledgerFaults(services.db)),
-      ]);
+      const problems = await withSchool(problemsOf);
       report(command, { ok: !problems.length, problems }, problems.join('\n') || 'Nothing is wrong.');
       if (problems.length) process.exitCode = 1;
     });

@@ -1,16 +1,24 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { assembleServices } from '../assemble';
 import type { OtpSender } from '../features/users/auth/otpSender';
 import { migrations } from '../migrations';
 import { holdsSchool, type Storage } from '../platform/backup/archive';
 import { backUpBeforeUpgrade } from '../platform/backup/automatic';
+import { dropAbandonedDrafts } from '../platform/backup/drafts';
 import { systemClock } from '../platform/clock';
 import { withDatabase } from '../platform/db/open';
 import { Refusal } from '../platform/errors';
-import { loadSecrets, SECRET_FILE } from '../platform/secrets';
+import {
+  loadSecrets,
+  noteSecret,
+  SECRET_BYTES,
+  SECRET_FILE,
+  secretIn,
+  WrongSecret,
+} from '../platform/secrets';
 import type { Services } from '../platform/services';
 import { databaseIn, dataDirFor, publicWebAddress } from './environment';
+import { isSchoolsSecret } from './secretCheck';
 
 export const commandError = (message: string) => new Refusal('bad_request', { message });
 
@@ -23,26 +31,40 @@ export const storageIn = (dataDir: string): Storage => ({
 });
 
 /** Looks without creating or migrating anything, and refuses a school that this server can't run. */
-async function inspectStorage({ dataDir, location }: Storage): Promise<'empty' | 'school'> {
+async function inspectStorage(storage: Storage): Promise<'empty' | 'school'> {
+  const { dataDir, location } = storage;
+  await dropAbandonedDrafts(dataDir);
   if ('sqlitePath' in location && !existsSync(location.sqlitePath)) return 'empty';
-  if (!(await withDatabase(location, (database) => holdsSchool(database, migrations)))) return 'empty';
-  // A new secret would make every PIN wrong and every ID number unreadable.
-  if (!existsSync(join(dataDir, SECRET_FILE)))
-    throw commandError(
-      `This school's ${SECRET_FILE} is not in ${dataDir}. Copy it from the first server, or restore a backup.`,
-    );
-  return 'school';
+  return withDatabase(location, async (database) => {
+    if (!(await holdsSchool(database, migrations))) return 'empty';
+    // Another secret would make every PIN wrong and every ID number unreadable.
+    const secret = secretIn(dataDir);
+    if (!secret)
+      throw commandError(
+        `This school's ${SECRET_FILE} is not in ${dataDir}. Copy it from the first server, or restore a backup.`,
+      );
+    if (!(await isSchoolsSecret(database.db, storage, secret))) throw new WrongSecret(dataDir, secret);
+    return 'school';
+  });
 }
 
-function servicesOn(storage: Storage, otpSender = noSender): Promise<Services> {
+async function servicesOn(storage: Storage, otpSender = noSender): Promise<Services> {
   const parts = { secrets: loadSecrets(storage.dataDir), otpSender, webAddress: publicWebAddress() };
-  return assembleServices(storage.location, parts, () => backUpBeforeUpgrade(storage, systemClock.now()));
+  const services = await assembleServices(storage.location, parts, () =>
+    backUpBeforeUpgrade(storage, systemClock.now()),
+  );
+  await noteSecret(services.db, services.secrets);
+  return services;
 }
 
 /** For a command that may create the school. */
 export async function openServices(dataDir: string, otpSender?: OtpSender): Promise<Services> {
   const storage = storageIn(dataDir);
-  await inspectStorage(storage);
+  const secret = secretIn(dataDir);
+  if ((await inspectStorage(storage)) === 'empty' && secret && secret.length !== SECRET_BYTES)
+    throw commandError(
+      `${SECRET_FILE} in ${dataDir} is not a key. Delete it, and a new school makes its own.`,
+    );
   return servicesOn(storage, otpSender);
 }
 

@@ -1,5 +1,6 @@
 import { formatLinkCode, shape } from '@pesantren/contract';
 import type { Command } from 'commander';
+import { dirname, join } from 'node:path';
 import { buildApp } from '../app';
 import { createDemoSchool } from '../demo';
 import {
@@ -11,6 +12,7 @@ import {
   demoPhone,
 } from '../demo/people';
 import { jobs } from '../features';
+import { timedColumns } from '../features/timedColumns';
 import {
   fixedCodeSender,
   gatewaySender,
@@ -18,7 +20,9 @@ import {
   type OtpSender,
 } from '../features/users/auth/otpSender';
 import { dailyBackups } from '../platform/backup/automatic';
+import { watchClock } from '../platform/clockWatch';
 import { validated } from '../platform/errors';
+import { tryLockFile } from '../platform/fileLock';
 import { type Job, scheduleJobs } from '../platform/jobs';
 import { findSchoolState, readSchoolState } from '../platform/schoolState';
 import type { Services } from '../platform/services';
@@ -26,14 +30,29 @@ import { backupDays, dataDirFor, listeningSettings } from './environment';
 import { asTable, report } from './output';
 import { commandError, openExistingSchool, openServices, storageIn } from './school';
 
+/** Events and limits would not cross between two servers on one embedded database. */
+function claimDatabase({ location }: Services): (() => void) | undefined {
+  if (!('sqlitePath' in location)) return undefined;
+  const dataDir = dirname(location.sqlitePath);
+  const release = tryLockFile(join(dataDir, 'serve.lock'));
+  if (release) return release;
+  throw commandError(
+    `Another server is already serving ${dataDir}. Stop it first. Several processes need PostgreSQL.`,
+  );
+}
+
 async function listen(services: Services, slowJobs: Job[] = []) {
   const { host, port, ...options } = listeningSettings();
+  const release = claimDatabase(services);
   const app = await buildApp(services, options);
+  const clockWatch = watchClock(services, timedColumns);
+  app.addHook('onRequest', clockWatch.catchUp);
   const address = await app.listen({ host, port });
-  const schedules = [jobs, slowJobs].map((list) => scheduleJobs(services, list));
+  const schedules = [scheduleJobs(services, jobs, clockWatch.check), scheduleJobs(services, slowJobs)];
   const stop = async () => {
     await Promise.all([app.close(), ...schedules.map((stopJobs) => stopJobs())]);
     await services.db.destroy();
+    release?.();
     process.exit();
   };
   // npm passes on a signal that the terminal or systemd has sent already, so a second one must not cut this short.

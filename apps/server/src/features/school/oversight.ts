@@ -7,6 +7,7 @@ import {
 } from '@pesantren/contract';
 import { sql } from 'kysely';
 import type { HandlersFor } from '../../access/handlers';
+import { readBackupStatus } from '../../platform/backup/status';
 import { readPage } from '../../platform/db/paging';
 import type { RequestContext } from '../../platform/services';
 
@@ -36,6 +37,7 @@ async function readSetup({ db, school }: RequestContext): Promise<OutputOf<'getS
 
 export const oversightHandlers: HandlersFor<typeof oversightEndpoints> = {
   getSetup: readSetup,
+  getBackupStatus: readBackupStatus,
 
   listAudit({ db, input }) {
     let query = db

@@ -1,16 +1,20 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
+import { once } from 'node:events';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { copyTables } from '../db/copy';
 import { appliedMigrations, migrate, type Migrations } from '../db/migrate';
 import { type Database, type DatabaseLocation, withDatabase } from '../db/open';
+import type { Db } from '../db/tables';
 import { found } from '../errors';
 import { findSchoolState } from '../schoolState';
-import { SECRET_FILE } from '../secrets';
+import { isNotedSecret, SECRET_FILE, secretIn, secretsFrom, WrongSecret } from '../secrets';
+import { startWorker } from '../threads';
+import { withDraft } from './drafts';
 
 // On either engine a backup is a gzipped SQLite database, with one more table for the secret.
 const secretTable = sql.table('backupSecret');
@@ -23,21 +27,37 @@ export interface Storage {
   migrations: Migrations;
 }
 
-/** Work happens in a private folder beside `path`, so that what appears there is always complete. */
-async function withDraft(path: string, run: (draftPath: string) => Promise<void>): Promise<void> {
-  const folder = await mkdtemp(`${path}.partial-`);
-  await run(join(folder, 'draft')).finally(() => rm(folder, { recursive: true, force: true }));
-}
+export class DamagedData extends Error {}
 
 const reading = (path: string) => createReadStream(path, { highWaterMark: CHUNK_BYTES });
 const writing = (path: string) => createWriteStream(path, { mode: 0o600, flush: true });
+
+const isBadGzip = (error: unknown) => (error as NodeJS.ErrnoException).code?.startsWith('Z_');
+
+/** Whether the file still has every byte that was written, by its checksum. */
+export async function isWhole(file: string): Promise<boolean> {
+  try {
+    await pipeline(reading(file), createGunzip({ chunkSize: CHUNK_BYTES }).resume());
+    return true;
+  } catch (error) {
+    if (isBadGzip(error)) return false;
+    throw error;
+  }
+}
+
+/** On a thread of its own, so that the school is served meanwhile. */
+async function firstDamageIn(sqlitePath: string): Promise<string | undefined> {
+  const worker = startWorker(import.meta.url, 'checkWorker', { workerData: sqlitePath });
+  const [faults] = (await once(worker, 'message')) as [string[]];
+  return faults[0]?.replaceAll('\n', ' ').slice(0, 200);
+}
 
 async function snapshot({ location, migrations }: Storage, sqlitePath: string, signal?: AbortSignal) {
   if ('postgresUrl' in location) {
     return withDatabase(location, (source) =>
       withDatabase({ sqlitePath }, async (copy) => {
         await migrate(copy, await appliedMigrations(source, migrations));
-        await copyTables(source, copy);
+        await copyTables(source, copy, signal);
       }),
     );
   }
@@ -52,37 +72,64 @@ async function snapshot({ location, migrations }: Storage, sqlitePath: string, s
   }
 }
 
-/** Safe while the school is being served. */
+/** Safe while the school is being served. The file appears only if it could be restored. */
 export function writeBackup(storage: Storage, file: string, signal?: AbortSignal): Promise<void> {
   return withDraft(file, async (sqlitePath) => {
     const secret = await readFile(join(storage.dataDir, SECRET_FILE));
     await snapshot(storage, sqlitePath, signal);
-    await withDatabase({ sqlitePath }, ({ db }) =>
-      sql`create table ${secretTable} as select ${secret} as secret`.execute(db),
-    );
+    const damage = await firstDamageIn(sqlitePath);
+    if (damage)
+      throw new DamagedData(
+        `The database is damaged (${damage}), so no backup was made. Restore the last good one.`,
+      );
+    await withDatabase({ sqlitePath }, async ({ db }) => {
+      // The file may have been changed since the server read it.
+      if ((await isNotedSecret(db, secretsFrom(secret))) === false)
+        throw new WrongSecret(storage.dataDir, secret);
+      await sql`create table ${secretTable} as select ${secret} as secret`.execute(db);
+    });
     const packed = `${sqlitePath}.gz`;
     await pipeline(reading(sqlitePath), createGzip({ level: 3, chunkSize: CHUNK_BYTES }), writing(packed), {
       signal,
     });
+    if (!(await isWhole(packed))) throw new Error(`${file} did not read back as it was written.`);
     await rename(packed, file);
   });
 }
 
-/** Leaves the school's database at `sqlitePath`, and returns its secret. */
 async function unpack(file: string, sqlitePath: string): Promise<Buffer> {
+  const damaged = (reason: string) => new DamagedData(`${file} is not a backup, or is damaged (${reason}).`);
   try {
     await pipeline(reading(file), createGunzip({ chunkSize: CHUNK_BYTES }), writing(sqlitePath));
+    const damage = await firstDamageIn(sqlitePath);
+    if (damage) throw damaged(damage);
     return await withDatabase({ sqlitePath }, async ({ db }) => {
       const { rows } = await sql<{ secret: Buffer }>`select secret from ${secretTable}`.execute(db);
       await sql`drop table ${secretTable}`.execute(db);
       return found(rows[0]).secret;
     });
-  } catch (cause) {
-    const { code = '', message } = cause as NodeJS.ErrnoException;
-    if (!/^(Z_|SQLITE_(NOTADB|CORRUPT|ERROR))/.test(code)) throw cause;
-    throw new Error(`${file} is not a backup, or is damaged (${message}).`, { cause });
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw isBadGzip(error) || code === 'SQLITE_ERROR' ? damaged(message) : error;
   }
 }
+
+const withUnpacked = <T>(
+  dataDir: string,
+  file: string,
+  run: (sqlitePath: string, secret: Buffer) => Promise<T>,
+): Promise<T> =>
+  withDraft(join(dataDir, 'restore'), async (sqlitePath) => run(sqlitePath, await unpack(file, sqlitePath)));
+
+/** Checks a backup and looks into it, as its release wrote it. */
+export const readBackup = <T>(
+  { dataDir }: Storage,
+  file: string,
+  read: (backup: { db: Db; secret: Buffer }) => Promise<T>,
+): Promise<T> =>
+  withUnpacked(dataDir, file, (sqlitePath, secret) =>
+    withDatabase({ sqlitePath }, ({ db }) => read({ db, secret })),
+  );
 
 export const holdsSchool = async (database: Database, migrations: Migrations): Promise<boolean> =>
   Object.keys(await appliedMigrations(database, migrations)).length > 0 &&
@@ -102,17 +149,18 @@ export async function restoreBackup({ dataDir, location, migrations }: Storage, 
     throw occupied('That database');
 
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  await withDraft(join(dataDir, 'restore'), async (sqlitePath) => {
-    const secret = await unpack(file, sqlitePath);
+  await withUnpacked(dataDir, file, async (sqlitePath, secret) => {
     const secretPath = join(dataDir, SECRET_FILE);
-    const hasSecret = existsSync(secretPath);
-    if (hasSecret && !secret.equals(await readFile(secretPath))) throw occupied(secretPath);
+    // An empty one is nobody's key. A restore by release 0.1.0 left it when it was cut short.
+    const present = secretIn(dataDir);
+    if (present?.length && !secret.equals(present)) throw occupied(secretPath);
 
     await withDatabase({ sqlitePath }, async (restored) => {
       await migrate(restored, migrations);
       // Phones hold ETags from after the backup. Counting on from here would reach them again with other records.
       await restored.db.updateTable('school').set({ version: Date.now() }).execute();
-      if (!hasSecret) await writeFile(secretPath, secret, { mode: 0o600, flush: true });
+      await writeFile(`${sqlitePath}.key`, secret, { mode: 0o600, flush: true });
+      await rename(`${sqlitePath}.key`, secretPath);
       if ('sqlitePath' in location) return;
       await withDatabase(location, async (target) => {
         await migrate(target, migrations);

@@ -1,14 +1,13 @@
 import { sql } from 'kysely';
 import type { Database } from './open';
+import { damagedPages } from './pages';
 
 /** Describes any damage to the database or to the files in it. */
-export async function checkDatabase({ db, engine }: Database): Promise<string[]> {
+export async function checkDatabase({ db, location }: Database): Promise<string[]> {
   const problems: string[] = [];
-  if (engine === 'sqlite') {
-    const pages = await sql<{
-      fault: string;
-    }>`select integrity_check as fault from pragma_integrity_check where fault <> 'ok'`.execute(db);
-    if (pages.rows.length) return pages.rows.map(({ fault }) => fault);
+  if ('sqlitePath' in location) {
+    const pages = damagedPages(location.sqlitePath);
+    if (pages.length) return pages.map((fault) => `The database is damaged: ${fault}`);
     const orphans = await sql<{
       table: string;
       parent: string;

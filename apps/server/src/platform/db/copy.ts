@@ -47,7 +47,7 @@ async function withoutForeignKeys({ db, engine }: Database, fill: (db: Db) => Pr
 }
 
 /** Makes the target's rows those that the source had at one moment. One is SQLite; both have the same migrations. */
-export async function copyTables(source: Database, target: Database): Promise<void> {
+export async function copyTables(source: Database, target: Database, signal?: AbortSignal): Promise<void> {
   // Only the embedded side is sure to hold nothing but the school's tables.
   const tables = await (source.engine === 'sqlite' ? source : target).db.introspection.getTables();
   const snapshot = source.db.transaction().setIsolationLevel('repeatable read');
@@ -57,8 +57,10 @@ export async function copyTables(source: Database, target: Database): Promise<vo
         const table = name as Table;
         const holdsFiles = columns.some(({ dataType }) => /blob/i.test(dataType));
         await into.deleteFrom(table).execute();
-        for await (const rows of readRows({ ...source, db: from }, table, holdsFiles ? 4 : 2000))
+        for await (const rows of readRows({ ...source, db: from }, table, holdsFiles ? 4 : 2000)) {
+          signal?.throwIfAborted();
           await insertMany(into, table, rows);
+        }
       }
     }),
   );

@@ -1,5 +1,6 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 import { type Ddl, ddlFor } from './ddl';
+import { lock } from './lock';
 import type { Database } from './open';
 import type { Db } from './tables';
 
@@ -33,10 +34,20 @@ export async function migrate(
   const steps = Object.entries(migrations).map(
     ([name, up]) => [name, { up: (trx: Db) => up(ddlFor(trx, engine)) }] as const,
   );
-  const applied = Object.keys(await appliedMigrations(database, migrations));
-  if (applied.length === steps.length) return;
-  if (applied.length) await beforeUpgrade?.();
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  const countApplied = async () => Object.keys(await appliedMigrations(database, migrations)).length;
+  if ((await countApplied()) === steps.length) return;
+
+  async function upgrade() {
+    const applied = await countApplied();
+    if (applied && applied < steps.length) await beforeUpgrade?.();
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+  }
+  if (engine === 'sqlite') return upgrade();
+  // Processes that start together take turns, so that none migrates under another's backup.
+  await db.transaction().execute(async (holder) => {
+    await lock({ db: holder, engine }, 'upgrade');
+    await upgrade();
+  });
 }

@@ -25,7 +25,27 @@ const auditLine = object({
 });
 export type AuditLine = Infer<typeof auditLine>;
 
+const backupFailures = ['disk_full', 'damaged', 'wrong_key', 'other'] as const;
+export type BackupFailure = (typeof backupFailures)[number];
+
+const backupStatus = object({
+  /** `first` while the first one is being made, and `off` for a server that makes no daily backups. */
+  state: oneOf(['good', 'first', 'overdue', 'failed', 'off']),
+  lastGood: nullable(object({ at: instant, fileName: label, sizeBytes: integer() })),
+  failure: nullable(object({ at: instant, cause: oneOf(backupFailures) })),
+});
+export type BackupStatus = Infer<typeof backupStatus>;
+
 export const oversightEndpoints = {
+  getBackupStatus: endpoint({
+    summary: 'The last daily backup that passed its check, and whether the next is overdue or has failed',
+    method: 'GET',
+    path: '/school/backups',
+    access: adminsOnly,
+    reads: [],
+    input: object({}),
+    output: backupStatus,
+  }),
   getSetup: endpoint({
     summary: 'Which first steps the school has taken, and how many enrolled students have a guardian',
     method: 'GET',
