@@ -67,6 +67,56 @@ export const school = {
     addSession: ['Tambah sesi', 'Add a session'],
     removeSession: ['Hapus sesi', 'Remove this session'],
   },
+  backups: {
+    title: ['Cadangan data', 'Backups'],
+    state: {
+      good: ['Pencadangan berjalan baik', 'Backups are working'],
+      first: ['Cadangan pertama sedang dibuat', 'The first backup is being made'],
+      overdue: ['Pencadangan terlambat', 'The backup is overdue'],
+      failed: ['Pencadangan gagal', 'The backup failed'],
+      off: ['Pencadangan harian nonaktif', 'Daily backups are off'],
+    },
+    advice: {
+      good: [
+        'Server membuat cadangan setiap hari, lalu memeriksanya.',
+        'The server makes a backup each day, and checks it.',
+      ],
+      first: ['Lihat lagi beberapa menit lagi.', 'Look again in a few minutes.'],
+      overdue: [
+        'Sudah lebih dari sehari tidak ada cadangan baru. Minta pengelola server memeriksa jam dan log server.',
+        'There has been no new backup for over a day. Ask whoever runs the server to check its clock and its log.',
+      ],
+      off: [
+        'Server ini tidak membuat cadangan harian. Tanyakan kepada pengelolanya bagaimana data dicadangkan.',
+        'This server makes no daily backups. Ask whoever runs it how the data is backed up.',
+      ],
+      disk_full: [
+        'Penyimpanan server penuh. Minta pengelola server mengosongkan ruang.',
+        'The server’s disk is full. Ask whoever runs the server to make room.',
+      ],
+      damaged: [
+        'Basis data rusak. Hubungi pengelola server hari ini juga. Cadangan sebelumnya tetap disimpan.',
+        'The database is damaged. Tell whoever runs the server today. The earlier backups are kept.',
+      ],
+      wrong_key: [
+        'Berkas secret.key di server telah berubah. Minta pengelola server mengembalikan yang asli.',
+        'The file secret.key on the server has changed. Ask whoever runs the server to put the original back.',
+      ],
+      other: [
+        'Minta pengelola server melihat penyebabnya di log server.',
+        'Ask whoever runs the server to look up the cause in its log.',
+      ],
+    },
+    lastGood: ['Cadangan baik terakhir', 'Last good backup'],
+    lastGoodAt: ['Cadangan baik terakhir: {{when}}', 'Last good backup: {{when}}'],
+    none: ['Belum ada', 'None yet'],
+    file: ['Berkas', 'File'],
+    lastTry: ['Terakhir dicoba', 'Last tried'],
+    elsewhere: [
+      'Cadangan ini tersimpan di server itu sendiri. Pastikan pengelola server juga menyalinnya ke tempat lain.',
+      'These backups are on the server itself. Make sure that whoever runs it also copies them elsewhere.',
+    ],
+  },
   features: {
     title: ['Fitur', 'Features'],
     hint: [

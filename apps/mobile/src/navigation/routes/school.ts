@@ -1,7 +1,9 @@
+import DatabaseBackupIcon from 'lucide-react-native/icons/database-backup';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import SchoolIcon from 'lucide-react-native/icons/school';
 import ToggleRightIcon from 'lucide-react-native/icons/toggle-right';
 import { AuditTrailScreen } from '../../screens/school/AuditTrailScreen';
+import { BackupAlertCard, BackupsScreen } from '../../screens/school/BackupsScreen';
 import { FeaturesScreen } from '../../screens/school/FeaturesScreen';
 import { FirstStepsCard, FirstStepsScreen } from '../../screens/school/FirstStepsScreen';
 import { SchoolDetailsScreen } from '../../screens/school/SchoolDetailsScreen';
@@ -36,5 +38,12 @@ export const schoolRoutes = {
     screen: AuditTrailScreen,
     roles: ['admin'],
     tool: { group: 'school', label: 'audit.title', icon: HistoryIcon, order: 430 },
+  },
+  Backups: {
+    screen: BackupsScreen,
+    path: 'admin/backups',
+    roles: ['admin'],
+    tool: { group: 'school', label: 'school.backups.title', icon: DatabaseBackupIcon, order: 440 },
+    homeCard: { component: BackupAlertCard, order: -92 },
   },
 } satisfies RouteTable;
