@@ -34,6 +34,22 @@ export const common = {
   updatedAt: ['Diperbarui {{when}}', 'Updated {{when}}'],
   unsent: ['{{count}} entri menunggu', '{{count}} entry waiting', '{{count}} entries waiting'],
   send: ['Kirim', 'Send'],
+  unstored: [
+    'Tidak tersimpan di HP ini: jangan tutup aplikasi',
+    'Not stored on this phone: keep the app open',
+  ],
+  unreadable: ['Buang data yang tidak terbaca?', 'Discard the unreadable data?'],
+  unreadableEffect: [
+    'Sebagian data di HP ini tidak terbaca, dan mungkin berisi entri yang belum terkirim. Jika dibiarkan, data itu dicoba lagi saat aplikasi dibuka ulang. Sampai saat itu, entri baru mungkin tidak dapat disimpan di HP ini.',
+    'Some data on this phone cannot be read, and may hold unsent entries. If you keep it, it is tried again when the app is reopened. Until then, this phone may not store new entries.',
+  ],
+  updateApp: ['Perbarui aplikasi', 'Update the app'],
+  newVersion: ['Ada versi baru', 'There is a new version'],
+  reload: ['Muat ulang', 'Reload'],
+  reloadLosesUnsent: [
+    'Entri yang menunggu tidak tersimpan di HP ini, jadi harus diisi lagi.',
+    'The waiting entries are not stored on this phone, and will have to be entered again.',
+  ],
   saveOrShare: ['Simpan atau bagikan', 'Save or share'],
   page: ['Halaman {{number}}', 'Page {{number}}'],
   zoom: ['Perbesar atau perkecil', 'Zoom in or out'],

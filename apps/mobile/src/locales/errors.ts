@@ -26,6 +26,10 @@ export const coreErrorTexts = {
     'Ini berbeda dari yang tadi dikirim. Periksa yang sudah tercatat, lalu ulangi.',
     'This differs from what was sent before. Check what was recorded, then try again.',
   ],
+  app_outdated: [
+    'Versi aplikasi ini sudah terlalu lama. Perbarui aplikasi, atau muat ulang halaman jika memakai peramban.',
+    'This version of the app is too old. Update the app, or reload the page if you use a browser.',
+  ],
   unauthenticated: ['Silakan masuk kembali.', 'Please sign in again.'],
   forbidden: ['Peran Anda tidak mengizinkan tindakan ini.', 'Your role does not allow this.'],
   feature_off: ['Tidak tersedia untuk akun Anda.', 'Not available for your account.'],

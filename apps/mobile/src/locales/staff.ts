@@ -184,6 +184,18 @@ export const staff = {
       'Tersimpan di HP ini. Dikirim saat ada sinyal.',
       'Saved on this phone. It is sent when there is signal.',
     ],
+    savedUntilUpdate: [
+      'Tersimpan di HP ini. Dikirim setelah aplikasi diperbarui.',
+      'Saved on this phone. It is sent once the app is updated.',
+    ],
+    notStored: [
+      'Belum terkirim, dan HP ini tidak dapat menyimpannya. Jangan tutup aplikasi sampai terkirim.',
+      'Not sent yet, and this phone could not store it. Keep the app open until it is sent.',
+    ],
+    discardNotStored: [
+      'HP ini gagal menghapusnya. Entri ini dapat muncul lagi saat aplikasi dibuka ulang.',
+      'This phone failed to erase it. The entry may come back when the app is reopened.',
+    ],
     stillWaiting: [
       'Belum dapat dikirim. Akan dicoba lagi dengan sendirinya.',
       'It could not be sent yet. The app will keep trying.',

@@ -18,6 +18,7 @@ export const coreErrors = {
   not_an_image: [422, 'The file is not a JPEG, PNG or WebP image.'],
   damaged_image: [422, 'The image is damaged or incomplete.'],
   not_a_pdf: [422, 'The file is not a PDF, or it is damaged.'],
+  app_outdated: [426, 'This version of the app is no longer served. Update the app.'],
   server_error: [500, 'The server failed. Try again.'],
   unavailable: [503, 'The database is unreachable. Try again shortly.'],
 } as const satisfies ErrorTable;
