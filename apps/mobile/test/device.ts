@@ -10,7 +10,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 // The library's web version does real AES, which its mock does not.
-jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('expo-crypto/build/aes/ExpoCryptoAES.web'));
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
+  const library = require('expo-crypto/build/aes/ExpoCryptoAES.web');
+  const decrypt = library.default.decryptAsync;
+  // On Android 7 to 9 the output buffer is as long as the ciphertext with its tag, and all of it is returned.
+  if (process.env.EXPO_OS === 'android')
+    library.default.decryptAsync = async (sealed, ...rest) => {
+      const buffer = new Uint8Array(sealed.combinedSize - sealed.ivSize);
+      buffer.set(await decrypt(sealed, ...rest));
+      return buffer;
+    };
+  return library;
+});
 jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

@@ -24,8 +24,12 @@ function currentKey(): AESEncryptionKey {
 export const seal = async (bytes: Uint8Array, key = currentKey()) =>
   (await aesEncryptAsync(bytes, key)).combined();
 
-export const unseal = (sealed: Uint8Array) =>
-  aesDecryptAsync(AESSealedData.fromCombined(sealed), currentKey());
+export async function unseal(combined: Uint8Array): Promise<Uint8Array> {
+  const sealed = AESSealedData.fromCombined(combined);
+  const output = await aesDecryptAsync(sealed, currentKey());
+  // expo-crypto returns the cipher's whole buffer, which on Android 7 to 9 ends in zeros where the tag was.
+  return output.slice(0, sealed.combinedSize - sealed.ivSize - sealed.tagSize);
+}
 
 const storedKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
@@ -66,7 +70,10 @@ export async function openVault(userId: string): Promise<void> {
     openKey = await AESEncryptionKey.import(storedKey, 'hex');
     return;
   }
-  await wipeVault();
-  openKey = await AESEncryptionKey.generate();
-  await secretStore.write('vault', `${userId} ${await openKey.encoded('hex')}`);
+  // If the keychain has lost the key, what it sealed stays, so that the user hears of the loss.
+  if (owner) await wipeVault();
+  const key = await AESEncryptionKey.generate();
+  // Stored before use: what is sealed under a key that the keychain refused would be gone after a restart.
+  await secretStore.write('vault', `${userId} ${await key.encoded('hex')}`);
+  openKey = key;
 }
