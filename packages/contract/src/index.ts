@@ -41,6 +41,7 @@ export * as shape from './core/schema';
 export type { Infer, Schema } from './core/schema';
 export * from './core/topics';
 export * from './core/validate';
+export * from './core/version';
 export * from './events';
 export * from './registry';
 export * from './rules/attendance';

@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { VERSION } from '@pesantren/contract';
 import { Command } from 'commander';
 import { Refusal } from '../platform/errors';
 import { addImportCommands } from './imports';
@@ -9,6 +10,8 @@ import { addServingCommands } from './serving';
 
 const program = new Command('pesantren')
   .description('Runs one boarding school. DATA_DIR, DATABASE_URL, HOST and PORT say where.')
+  // Commander prints the version before it has read the options that follow.
+  .version(process.argv.includes('--json') ? JSON.stringify({ version: VERSION }) : VERSION)
   .option('--json', 'print only JSON on standard output');
 
 addServingCommands(program);
