@@ -6,6 +6,7 @@ import { mountEndpoints } from './access/mount';
 import { handlers } from './features';
 import { stopPublishing } from './features/profile/reports/publisher';
 import { Refusal } from './platform/errors';
+import { refuseOutdatedApps, requireServedApp } from './platform/http/appVersion';
 import { drainOnClose } from './platform/http/drain';
 import { replyToErrors, replyWithRefusal } from './platform/http/errorReplies';
 import { openApiDocument } from './platform/http/openApi';
@@ -38,6 +39,7 @@ export async function buildApp(
     syncThreshold: 64 * 1024,
   });
   replyToErrors(app, services);
+  refuseOutdatedApps(app);
   mountEndpoints(app, services, handlers);
   services.paymentGateway.mount(app, services);
 
@@ -47,7 +49,8 @@ export async function buildApp(
 
   services.realtime.attach(
     app.server,
-    async (accessToken) => {
+    async (accessToken, appVersion) => {
+      requireServedApp(appVersion);
       const { caller } = await authenticate(services, accessToken);
       if (!caller.unlocked) throw new Refusal('pin_required');
       return { userId: caller.id, signInId: caller.signInId };

@@ -2,9 +2,9 @@ import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 /** A connected socket that lasts for the current test. It rejects with the server's reason if refused. */
-export async function connectSocket(address, token) {
+export async function connectSocket(address, token, version) {
   const socket = io(address, {
-    auth: { token },
+    auth: { token, version },
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,

@@ -9,7 +9,10 @@ import { Refusal } from './errors';
 
 export type Audience = readonly string[] | 'everyone';
 
-type Authenticate = (accessToken: string) => Promise<{ userId: string; signInId: string }>;
+type Authenticate = (
+  accessToken: string,
+  appVersion: unknown,
+) => Promise<{ userId: string; signInId: string }>;
 
 export const SOCKET_ATTACHMENTS_TABLE = 'socket_io_attachments';
 
@@ -36,7 +39,7 @@ export class Realtime {
     }
     this.io.use((socket, next) => {
       const token: unknown = socket.handshake.auth.token;
-      authenticate(typeof token === 'string' ? token : '').then(
+      authenticate(typeof token === 'string' ? token : '', socket.handshake.auth.version).then(
         ({ userId, signInId }) => {
           void socket.join([userId, signInId]);
           next();
