@@ -1,4 +1,4 @@
-import { field, validate } from '@pesantren/contract';
+import { field, validate, VERSION } from '@pesantren/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -9,6 +9,7 @@ import { chooseFile } from '../src/services/chooseFile';
 import { fileStore } from '../src/services/fileStore';
 import { secretStore } from '../src/services/secretStore';
 import { shareFile } from '../src/services/shareFile';
+import { socket } from '../src/services/socket';
 import { takePhoto } from '../src/services/takePhoto';
 
 jest.mock('expo-document-picker');
@@ -109,6 +110,10 @@ describe('photos', () => {
     await expect(takePhoto('gallery')).rejects.toMatchObject({ code: 'not_an_image' });
     expect(original.exists).toBe(false);
   });
+});
+
+test('the socket names the app’s version in its handshake', async () => {
+  expect(await new Promise(socket.auth)).toMatchObject({ version: VERSION });
 });
 
 test('counts are worded in both languages without Intl.PluralRules, which Hermes lacks', () => {

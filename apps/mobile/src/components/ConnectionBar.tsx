@@ -1,9 +1,11 @@
+import CircleArrowUpIcon from 'lucide-react-native/icons/circle-arrow-up';
 import CloudUploadIcon from 'lucide-react-native/icons/cloud-upload';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales/translate';
 import { useConnection } from '../stores/connection';
+import { askToConfirm } from '../stores/overlays';
 import { colors, sizes, space } from '../theme';
 import { joinWithDots } from '../utils/recordText';
 import { updatedText } from '../utils/timeText';
@@ -11,14 +13,31 @@ import { Button } from './Button';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
-export const useHasConnectionBar = () =>
-  useConnection(({ isOnline, unsent }) => !isOnline || Boolean(unsent?.count));
+const isWeb = Platform.OS === 'web';
 
-/** Says that the server is out of reach, how old the screen is, and how many entries wait. */
+export const useHasConnectionBar = () =>
+  useConnection(({ isOnline, isOutdated, unsent }) => Boolean(!isOnline || isOutdated || unsent?.count));
+
+async function reloadPage(): Promise<void> {
+  const isConfirmed =
+    !useConnection.getState().hasUnstored ||
+    (await askToConfirm({
+      title: t('common.newVersion'),
+      text: t('common.reloadLosesUnsent'),
+      confirmLabel: t('common.reload'),
+      isDestructive: true,
+    }));
+  if (isConfirmed) window.location.reload();
+}
+
+/** Says that the server is out of reach or needs a newer app, how old the screen is, and how many entries wait. */
 export function ConnectionBar({ updatedAt }: { updatedAt?: number }) {
-  const { isOnline, unsent } = useConnection();
+  const { isOnline, isOutdated, hasUnstored, unsent } = useConnection();
   const { top } = useSafeAreaInsets();
-  const Icon = isOnline ? CloudUploadIcon : WifiOffIcon;
+  const Icon = isOutdated ? CircleArrowUpIcon : isOnline ? CloudUploadIcon : WifiOffIcon;
+  const cause = isOutdated
+    ? t(isWeb ? 'common.newVersion' : 'common.updateApp')
+    : !isOnline && t('common.offline');
   const detail = unsent?.count
     ? t('common.unsent', { count: unsent.count })
     : updatedAt
@@ -30,10 +49,12 @@ export function ConnectionBar({ updatedAt }: { updatedAt?: number }) {
         <Icon size={18} color={colors.white} />
         <Stack fills>
           <Text variant="label" color="white">
-            {joinWithDots(!isOnline && t('common.offline'), detail)}
+            {joinWithDots(cause, detail, hasUnstored && t('common.unstored'))}
           </Text>
         </Stack>
-        {unsent?.count ? (
+        {isOutdated ? (
+          isWeb && <Button kind="outline" isSmall label={t('common.reload')} onPress={reloadPage} />
+        ) : unsent?.count ? (
           <Button kind="outline" isSmall label={t('common.send')} onPress={unsent.send} />
         ) : null}
       </Inline>

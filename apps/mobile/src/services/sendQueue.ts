@@ -24,10 +24,13 @@ function newEntryId(): string {
   return v7({ msecs: lastIdMs, random: getRandomBytes(16) });
 }
 
-async function store(all: OutboxEntry[]): Promise<void> {
+/** Resolves to whether the phone stored them. If not, they can still be sent from memory. */
+async function store(all: OutboxEntry[]): Promise<boolean> {
   const kept = all.filter(({ sentAtMs = Infinity }) => sentAtMs > Date.now() - KEEP_SENT_MS);
-  // A phone that can't store them can still send them from memory.
-  await Promise.allSettled([useOutbox.setState({ entries: kept })]);
+  const [{ status }] = await Promise.allSettled([useOutbox.setState({ entries: kept })]);
+  const isStored = status === 'fulfilled';
+  if (isStored || !entries().some(isUnsent)) useConnection.setState({ hasUnstored: false });
+  return isStored;
 }
 
 async function replace(id: string, successors: OutboxEntry[]): Promise<void> {
@@ -42,12 +45,12 @@ const post = (entry: OutboxEntry) =>
     ? backgroundApi.markAttendance({ marks: entry.marks.map(({ studentName, ...mark }) => mark) })
     : backgroundApi.addRecitation({ ...entry.recitation, id: entry.id });
 
-/** An expired sign-in or a busy server says nothing about the entry. */
+/** An expired sign-in, an outdated app or a busy server says nothing about the entry. */
 const isRefusal = (error: unknown): error is CallError =>
   error instanceof CallError &&
   error.status >= 400 &&
   error.status < 500 &&
-  ![401, 408, 429].includes(error.status);
+  ![401, 408, 426, 429].includes(error.status);
 
 /** A student who has changed class since the roll was taken must not hold back the others' marks. */
 function afterRefusal(entry: OutboxEntry, { code, status, details }: CallError): OutboxEntry[] {
@@ -63,9 +66,20 @@ function afterRefusal(entry: OutboxEntry, { code, status, details }: CallError):
   ].filter(({ marks }) => marks.length);
 }
 
+/** What keeps every entry from being sent, as the words for one that was stored meanwhile. */
+function obstacle() {
+  const { isOnline, isOutdated } = useConnection.getState();
+  if (isOutdated) return 'staff.outbox.savedUntilUpdate';
+  return isOnline ? undefined : 'staff.outbox.savedOnPhone';
+}
+
+const isWaiting = (entry: OutboxEntry) => isUnsent(entry) && !entry.refusal;
+
 async function sendInOrder(): Promise<void> {
+  // There may be room on the phone by now.
+  if (useConnection.getState().hasUnstored) await store(entries());
   const tried = new Set<string>();
-  const next = () => entries().find((entry) => isUnsent(entry) && !entry.refusal && !tried.has(entry.id));
+  const next = () => entries().find((entry) => isWaiting(entry) && !tried.has(entry.id));
   for (let entry = next(); entry; entry = next()) {
     tried.add(entry.id);
     try {
@@ -75,7 +89,7 @@ async function sendInOrder(): Promise<void> {
       if (isRefusal(error)) {
         await replace(entry.id, afterRefusal(entry, error));
         showToast(t('staff.outbox.refused', { count: countRefused(entries()) }), { isFailure: true });
-      } else if (!useConnection.getState().isOnline) return;
+      } else if (obstacle()) return;
     }
   }
 }
@@ -99,18 +113,34 @@ function sendWaiting(): Promise<void> {
 export async function sendEverything(): Promise<void> {
   await store(entries().map(({ refusal, ...entry }) => entry));
   await sendWaiting();
-  if (entries().some((entry) => isUnsent(entry) && !entry.refusal))
-    showToast(t('staff.outbox.stillWaiting'), { isFailure: true });
+  if (!entries().some(isWaiting)) return;
+  const { isOutdated } = useConnection.getState();
+  showToast(t(isOutdated ? 'error.app_outdated' : 'staff.outbox.stillWaiting'), { isFailure: true });
 }
 
-/** Resolves once the entry is safe on the phone. Sending follows by itself. */
+/** Takes the entry, and tells the user where it is: on the phone, on the server, or in memory only. */
 export async function enqueue(submission: Submission): Promise<void> {
-  await store([...entries(), { ...submission, id: newEntryId() }]);
-  showToast(t(useConnection.getState().isOnline ? 'common.saved' : 'staff.outbox.savedOnPhone'));
-  void sendWaiting();
+  const id = newEntryId();
+  if (await store([...entries(), { ...submission, id }])) {
+    showToast(t(obstacle() ?? 'common.saved'));
+    return void sendWaiting();
+  }
+  // Only the server can make it safe now.
+  useConnection.setState({ hasUnstored: entries().some(isUnsent) });
+  const sending = sendWaiting();
+  if (!obstacle()) await sending;
+  const entry = entries().find((each) => each.id === id);
+  if (!entry || entry.refusal) return;
+  if (isUnsent(entry) && useConnection.getState().hasUnstored)
+    showToast(t('staff.outbox.notStored'), { isFailure: true });
+  else showToast(t(obstacle() ?? 'common.saved'));
 }
 
-export const discardEntry = (id: string) => replace(id, []);
+export async function discardEntry(id: string): Promise<void> {
+  const { hasUnstored } = useConnection.getState();
+  if (!(await store(entries().filter((entry) => entry.id !== id))) && !hasUnstored)
+    showToast(t('staff.outbox.discardNotStored'), { isFailure: true });
+}
 
 /** Sends what waits whenever the server can be reached, and keeps its count. Returns the function that stops. */
 export function startSendQueue(): () => void {
@@ -126,7 +156,7 @@ export function startSendQueue(): () => void {
     else publishCount();
   });
   const stopWatching = useConnection.subscribe((now, before) => {
-    if (now.isOnline && !before.isOnline) void sendWaiting();
+    if ((now.isOnline && !before.isOnline) || (before.isOutdated && !now.isOutdated)) void sendWaiting();
   });
   const retries = setInterval(sendWaiting, RETRY_MS);
   publishCount();
@@ -137,6 +167,6 @@ export function startSendQueue(): () => void {
     stopWatching();
     clearTimeout(delay);
     clearInterval(retries);
-    useConnection.setState({ unsent: undefined });
+    useConnection.setState({ unsent: undefined, hasUnstored: false });
   };
 }

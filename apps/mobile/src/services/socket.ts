@@ -1,6 +1,7 @@
-import type { ServerEvents } from '@pesantren/contract';
+import { type ServerEvents, VERSION } from '@pesantren/contract';
 import { io } from 'socket.io-client';
 import { serverUrl } from '../config/server';
+import { useConnection } from '../stores/connection';
 import { credentials } from './credentials';
 
 export const socket = io(serverUrl, {
@@ -8,7 +9,11 @@ export const socket = io(serverUrl, {
   // Long polling would need sticky sessions between server processes.
   transports: ['websocket'],
   reconnectionDelayMax: 30_000,
-  auth: (send) => send({ token: credentials.getState().current?.accessToken }),
+  auth: (send) => send({ token: credentials.getState().current?.accessToken, version: VERSION }),
+});
+
+socket.on('connect_error', ({ message }) => {
+  if (message === 'app_outdated') useConnection.setState({ isOutdated: true });
 });
 
 /** Returns the function that stops listening. */

@@ -1,4 +1,11 @@
-import { type ErrorBody, type HttpCall, idempotencyHeaders, MINUTE_MS } from '@pesantren/contract';
+import {
+  type ErrorBody,
+  type HttpCall,
+  idempotencyHeaders,
+  MINUTE_MS,
+  VERSION,
+  VERSION_HEADER,
+} from '@pesantren/contract';
 import axios, { type AxiosResponse } from 'axios';
 import { serverUrl } from '../config/server';
 import { useConnection } from '../stores/connection';
@@ -15,7 +22,7 @@ function refusalIn({ data, headers }: AxiosResponse<unknown>): ErrorBody | undef
 
 export type AbortableCall = HttpCall & { signal?: AbortSignal };
 
-/** One HTTP exchange. It rejects with a CallError, and notes whether the server could be reached. */
+/** One HTTP exchange. It rejects with a CallError, and notes whether the server was reached and serves this app. */
 export async function exchange(
   { endpoint, url, headers, body, signal }: AbortableCall,
   accessToken?: string,
@@ -27,7 +34,11 @@ export async function exchange(
       url,
       method: endpoint.method,
       data: body,
-      headers: accessToken ? { ...headers, authorization: `Bearer ${accessToken}` } : headers,
+      headers: {
+        ...headers,
+        [VERSION_HEADER]: VERSION,
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      },
       responseType: isDownload ? 'arraybuffer' : 'json',
       timeout: isDownload || endpoint.upload ? FILE_TIMEOUT_MS : CALL_TIMEOUT_MS,
       validateStatus: null,
@@ -43,6 +54,7 @@ export async function exchange(
   const isOurs = isRefused ? refusal?.code : !String(response?.headers['content-type']).includes('text/html');
   useConnection.setState({ isOnline: Boolean(response && isOurs) });
   if (!response || !isOurs) throw new CallError('unreachable');
+  useConnection.setState({ isOutdated: refusal?.code === 'app_outdated' });
   if (refusal) throw new CallError(refusal.code, response.status, refusal);
 
   if (response.headers['x-now']) syncClock(String(response.headers['x-now']));

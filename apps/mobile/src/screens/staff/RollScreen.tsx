@@ -7,6 +7,7 @@ import {
   sessionAt,
 } from '@pesantren/contract';
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
@@ -26,6 +27,7 @@ import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday, serverNow } from '../../services/clock';
 import { enqueue } from '../../services/sendQueue';
+import { useConnection } from '../../stores/connection';
 import { useEntriesAfter } from '../../stores/outbox';
 import { attendanceLetter, distinctName, joinWithDots } from '../../utils/recordText';
 import { weekdayDateText } from '../../utils/timeText';
@@ -89,6 +91,10 @@ function Roll({ groups }: { groups: OwnGroups }) {
   const tally = tallyText(lines);
   const unmarked = lines.filter(({ status }) => !status).length;
 
+  const isUnstored =
+    useConnection(({ hasUnstored }) => hasUnstored) &&
+    queued.some((mark) => mark.date === date && mark.session === sessionKey);
+
   const tap = useCallback((studentId: string, status: AttendanceStatus) => {
     const markedAt = serverNow();
     setDraft((before) => ({ ...before, taps: { ...before.taps, [studentId]: { status, markedAt } } }));
@@ -107,6 +113,8 @@ function Roll({ groups }: { groups: OwnGroups }) {
       footer={
         marks.length ? (
           <Button label={joinWithDots(t('common.save'), tally)} onPress={save.run} />
+        ) : isUnstored ? (
+          <Callout icon={CircleAlertIcon} tone="bad" text={joinWithDots(t('staff.outbox.title'), tally)} />
         ) : (
           tally !== '' && (
             <Callout
