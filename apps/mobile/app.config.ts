@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
-import { version } from './package.json';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+import { version } from '../../package.json';
 
 const { SERVER_URL, APP_NAME = 'Pesantren', APP_ID = 'id.example.pesantren', APP_BUILD = '1' } = process.env;
 
@@ -70,7 +70,9 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'id', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 280, backgroundColor: '#123F2E' }],
-    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    // The scanner is Google's ML Kit on Android. Leaving it out also takes `buildFromSource` in package.json,
+    // since the prebuilt library depends on it whatever is set here.
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -92,6 +94,17 @@ const withStorageForOldCameras: ConfigPlugin = (app) =>
     return mod;
   });
 
+/** expo-camera's manifest would still have Google Play download the scanner along with the app. */
+const withoutScannerDownload: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (mod) => {
+    const name = 'com.google.mlkit.vision.DEPENDENCIES';
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    AndroidConfig.Manifest.removeMetaDataItemFromMainApplication(application, name);
+    const removal = { 'android:name': name, 'tools:node': 'remove' };
+    (application['meta-data'] ??= []).push({ $: removal });
+    return mod;
+  });
+
 /** Runs only when a native project is made, since the web version needs no address. */
 function requireServerUrl<Mod>(mod: Mod): Mod {
   if (!SERVER_URL) throw new Error("Set SERVER_URL in apps/mobile/.env to the school's server.");
@@ -99,6 +112,6 @@ function requireServerUrl<Mod>(mod: Mod): Mod {
 }
 
 export default withInfoPlist(
-  withAndroidManifest(withStorageForOldCameras(config), requireServerUrl),
+  withAndroidManifest(withoutScannerDownload(withStorageForOldCameras(config)), requireServerUrl),
   requireServerUrl,
 );

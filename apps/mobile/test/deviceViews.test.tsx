@@ -1,10 +1,14 @@
+import { slipLink } from '@pesantren/contract';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import QrCode from 'qrcode';
 import { Keyboard, Modal, Platform } from 'react-native';
+import sharp from 'sharp';
 import { DateInput } from '../src/components/inputs/DateInput';
 import { Select } from '../src/components/inputs/Select';
 import { PdfPages } from '../src/components/pdf/PdfPages';
@@ -13,6 +17,10 @@ import { Sheet } from '../src/components/Sheet';
 import { QrCamera } from '../src/screens/linking/QrCamera';
 
 jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('react-native-pdf', () => ({
   __esModule: true,
   default: (props) => require('react').createElement('Pdf', props),
@@ -72,19 +80,77 @@ test('the PDF viewer gets a file, which is deleted when it closes', async () => 
   expect(file.exists).toBe(false);
 });
 
-test('the scanner reads a code once the camera is allowed, and says so when it is not', async () => {
-  const ask = jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue({ granted: false });
-  const handlers = { onRead: jest.fn(), onUnavailable: jest.fn() };
-  render(<QrCamera {...handlers} />);
-  await waitFor(() => expect(handlers.onUnavailable).toHaveBeenCalled());
+describe('the scanner', () => {
+  const link = slipLink('https://portal.example.sch.id/app/', '2026001', 'K7MP4XRA');
 
-  ask.mockResolvedValue({ granted: true });
-  render(<QrCamera {...handlers} />);
-  fireEvent(await waitFor(() => screen.UNSAFE_getByType(CameraView)), 'barcodeScanned', {
-    type: 'qr',
-    data: 'slip',
+  async function open(granted) {
+    jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue({ granted });
+    const handlers = { onRead: jest.fn(), onUnavailable: jest.fn() };
+    render(<QrCamera {...handlers} />);
+    const camera = granted && (await waitFor(() => screen.UNSAFE_getByType(CameraView)));
+    return { ...handlers, camera };
+  }
+
+  /** The library's steps, done by sharp. */
+  function manipulate({ bytes }) {
+    const image = sharp(bytes);
+    const saveAsync = async () => ({
+      uri: new File(Paths.cache, 'still').uri,
+      base64: (await image.jpeg().toBuffer()).toString('base64'),
+    });
+    return {
+      crop: ({ originX, originY, ...size }) => image.extract({ left: originX, top: originY, ...size }),
+      resize: (size) => image.resize(size),
+      renderAsync: async () => ({ saveAsync, release() {} }),
+      release() {},
+    };
+  }
+
+  /** A grey picture, with a slanted and slightly blurred code that is a third as wide. */
+  async function pictureOf(text) {
+    const size = { width: 720, height: 1280 };
+    const paper = sharp({ create: { ...size, channels: 3, background: '#bbb' } });
+    if (text) {
+      const code = await QrCode.toString(text, { type: 'svg', width: 240, color: { light: '#bbb' } });
+      const input = await sharp(Buffer.from(code)).rotate(12, { background: '#bbb' }).blur(0.8).toBuffer();
+      paper.composite([{ input }]);
+    }
+    return { ...size, bytes: await paper.png().toBuffer(), release() {} };
+  }
+
+  test('says so when the camera is not allowed', async () => {
+    const { onUnavailable } = await open(false);
+    await waitFor(() => expect(onUnavailable).toHaveBeenCalled());
   });
-  expect(handlers.onRead).toHaveBeenCalledWith('slip');
+
+  if (isIos)
+    test('takes the code that iOS has read', async () => {
+      const { camera, onRead } = await open(true);
+      fireEvent(camera, 'barcodeScanned', { type: 'qr', data: link });
+      expect(onRead).toHaveBeenCalledWith(link);
+    });
+  else {
+    test('takes pictures until one holds a code, and asks nothing of ML Kit', async () => {
+      ImageManipulator.manipulate.mockImplementation(manipulate);
+      jest
+        .spyOn(CameraView.prototype, 'takePictureAsync')
+        .mockRejectedValueOnce(new Error('Failed to capture image'))
+        .mockResolvedValueOnce(await pictureOf())
+        .mockResolvedValue(await pictureOf(link));
+      const { camera, onRead, onUnavailable } = await open(true);
+      expect(camera.props.onBarcodeScanned).toBeUndefined();
+      fireEvent(camera, 'cameraReady');
+      await waitFor(() => expect(onRead).toHaveBeenCalledWith(link));
+      expect(onUnavailable).not.toHaveBeenCalled();
+    });
+
+    test('says so when the camera keeps failing', async () => {
+      jest.spyOn(CameraView.prototype, 'takePictureAsync').mockRejectedValue(new Error('Failed'));
+      const { camera, onUnavailable } = await open(true);
+      fireEvent(camera, 'cameraReady');
+      await waitFor(() => expect(onUnavailable).toHaveBeenCalled());
+    });
+  }
 });
 
 test('a refused camera is not launched, and the user is pointed to the gallery', async () => {

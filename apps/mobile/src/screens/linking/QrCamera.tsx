@@ -1,6 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { StillScanner } from './StillScanner';
 
 export interface QrCameraProps {
   onRead: (text: string) => void;
@@ -16,6 +17,8 @@ export function QrCamera({ onRead, onUnavailable }: QrCameraProps) {
     );
   }, [onUnavailable]);
   if (!isAllowed) return null;
+  // iOS reads QR codes itself. Android would need Google's ML Kit, which the app is built without.
+  if (Platform.OS === 'android') return <StillScanner onRead={onRead} onUnavailable={onUnavailable} />;
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
