@@ -22,6 +22,7 @@ jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
     };
   return library;
 });
+jest.mock('react-native-get-location', () => ({ getCurrentPosition: jest.fn() }));
 jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

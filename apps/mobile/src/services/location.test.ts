@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { findPosition } from './location';
+import { findPosition } from './location.ts';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
