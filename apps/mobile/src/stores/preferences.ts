@@ -14,7 +14,11 @@ interface Preferences {
 export const usePreferences = create(
   persist<Preferences>(() => ({ language: 'id', showsNotices: true, clockOffsetMs: 0 }), {
     name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => ({
+      ...AsyncStorage,
+      // On a full phone they last until the app is closed.
+      setItem: (name, value) => AsyncStorage.setItem(name, value).catch(() => {}),
+    })),
     skipHydration: true,
   }),
 );
