@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Pages } from '../hooks/usePages';
@@ -25,18 +24,6 @@ interface Props<Item> extends TopBarProps {
   footer?: ReactNode;
 }
 
-/**
- * A browser measures a covered screen's rows as 0, and FlashList's average height can then round to below
- * zero, after which it draws no new row. A list that loses its last row there starts afresh.
- */
-function useListKey(isEmpty: boolean): number {
-  const navigation = useNavigation();
-  const [list, setList] = useState({ isEmpty, key: 0 });
-  if (list.isEmpty !== isEmpty)
-    setList({ isEmpty, key: isEmpty && !navigation.isFocused() ? list.key + 1 : list.key });
-  return list.key;
-}
-
 /** A list of any length, which pages as it scrolls, with its loading, empty, error and offline states. */
 export function ListScreen<Item>({
   pages,
@@ -49,7 +36,6 @@ export function ListScreen<Item>({
 }: Props<Item>) {
   const { bottom } = useSafeAreaInsets();
   const items = pages.data ?? [];
-  const listKey = useListKey(items.length === 0);
 
   const renderCell = ({ item, index }: { item: Item; index: number }) =>
     hasCards ? (
@@ -64,7 +50,6 @@ export function ListScreen<Item>({
     <Frame footer={footer} updatedAt={pages.updatedAt}>
       <TopBar {...topBar} />
       <FlashList
-        key={listKey}
         data={items}
         renderItem={renderCell}
         onEndReached={pages.loadMore}
