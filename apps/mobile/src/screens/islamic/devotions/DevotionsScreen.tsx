@@ -11,6 +11,7 @@ import { useCallback } from 'react';
 import { Pill } from '../../../components/Badges';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { IconButton } from '../../../components/IconButton';
 import { Inline, Stack } from '../../../components/Layout';
 import { ListScreen } from '../../../components/ListScreen';
@@ -21,7 +22,6 @@ import { currentLanguage, t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { ArabicText } from '../ArabicText';
 import { type Texts, useBundledTexts } from '../bundledTexts';
-import { RemoveButton } from '../RemoveButton';
 
 export const devotionIcons: Record<DevotionKind, LucideIcon> = {
   supplication: HandHeartIcon,
@@ -50,7 +50,13 @@ function DevotionCard({ devotion }: { devotion: Devotion | SchoolDevotion }) {
               label={t('common.edit')}
               onPress={() => navigate('DevotionForm', { kind: devotion.kind, devotion })}
             />
-            <RemoveButton name={title} remove={() => api.removeDevotion({ id: devotion.id })} />
+            <DestructiveButton
+              kind="icon"
+              label={t('common.remove')}
+              question={t('islamic.removeQuestion')}
+              effect={title}
+              act={() => api.removeDevotion({ id: devotion.id })}
+            />
           </>
         )}
       </Inline>

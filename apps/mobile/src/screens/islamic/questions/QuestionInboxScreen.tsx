@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { CheckField } from '../../../components/form/ChoiceFields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextFields';
@@ -18,7 +19,6 @@ import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { joinWithDots } from '../../../utils/recordText';
 import { momentText } from '../../../utils/timeText';
-import { RemoveButton } from '../RemoveButton';
 import { AnswerCard, QuestionPill } from './AnswerCard';
 
 const statuses = ['open', 'answered'] as const;
@@ -98,7 +98,15 @@ export function AnswerQuestionScreen({ question }: { question: Question }) {
       form={form}
       submitLabel={answeredBy ? undefined : t('common.send')}
       action={
-        isAdmin && <RemoveButton name={text} remove={() => api.removeQuestion({ id }).then(() => goBack())} />
+        isAdmin && (
+          <DestructiveButton
+            kind="icon"
+            label={t('common.remove')}
+            question={t('islamic.removeQuestion')}
+            effect={text}
+            act={() => api.removeQuestion({ id }).then(() => goBack())}
+          />
+        )
       }
     >
       <Card>

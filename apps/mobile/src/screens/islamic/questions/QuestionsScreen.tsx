@@ -6,6 +6,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextFields';
 import { Inline } from '../../../components/Layout';
@@ -17,7 +18,6 @@ import { useListSearch } from '../../../hooks/useListSearch';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
-import { RemoveButton } from '../RemoveButton';
 import { AnswerCard, QuestionPill } from './AnswerCard';
 
 const lists = ['public', 'mine'] as const;
@@ -31,7 +31,13 @@ function MyQuestion({ question }: { question: Question }) {
       ) : null}
       <Inline style={styles.status}>
         <QuestionPill question={question} />
-        <RemoveButton name={text} remove={() => api.removeQuestion({ id })} />
+        <DestructiveButton
+          kind="icon"
+          label={t('common.remove')}
+          question={t('islamic.removeQuestion')}
+          effect={text}
+          act={() => api.removeQuestion({ id })}
+        />
       </Inline>
     </AnswerCard>
   );

@@ -2,6 +2,7 @@ import type { WritingKind } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { Card } from '../../../components/Card';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { IconButton } from '../../../components/IconButton';
 import { PdfScreen } from '../../../components/pdf/PdfScreen';
 import { LoadedScreen } from '../../../components/Screen';
@@ -13,7 +14,6 @@ import { api } from '../../../services/api';
 import { cachedFile } from '../../../services/cachedFiles';
 import { joinWithDots } from '../../../utils/recordText';
 import { dateOfText } from '../../../utils/timeText';
-import { RemoveButton } from '../RemoveButton';
 
 export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
   const { navigate, goBack } = useNavigation();
@@ -27,7 +27,13 @@ export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
         label={t('common.edit')}
         onPress={() => navigate('WritingForm', { kind, writing })}
       />
-      <RemoveButton name={writing.title} remove={() => api.removeWriting({ id }).then(() => goBack())} />
+      <DestructiveButton
+        kind="icon"
+        label={t('common.remove')}
+        question={t('islamic.removeQuestion')}
+        effect={writing.title}
+        act={() => api.removeWriting({ id }).then(() => goBack())}
+      />
     </>
   );
 
