@@ -8,6 +8,7 @@ import { useCallback, useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card, Rows } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Stack } from '../../components/Layout';
 import { Fact, Row } from '../../components/Row';
 import { LoadedScreen } from '../../components/Screen';
@@ -18,7 +19,6 @@ import { api } from '../../services/api';
 import { useIsOnline } from '../../stores/connection';
 import { showToast } from '../../stores/overlays';
 import { inlineMomentText, momentText, monthText } from '../../utils/timeText';
-import { CancelButton } from './CancelButton';
 import { useIsClerkFor } from './desk/clerk';
 import { PaymentDeskActions } from './desk/PaymentDeskActions';
 import { paymentTitle, paymentTones } from './words';
@@ -39,10 +39,13 @@ function CheckoutActions({ id, url, opensAtOnce }: { id: string; url: string; op
   return (
     <>
       <Button icon={ExternalLinkIcon} label={t('money.openCheckout')} disabled={!isOnline} onPress={open} />
-      <CancelButton
+      <DestructiveButton
+        kind="plain"
         label={t('money.cancelPayment')}
-        warning={t('money.cancelPaymentEffect')}
-        cancel={() => api.cancelPayment({ id })}
+        effect={t('money.cancelPaymentEffect')}
+        confirmLabel={t('money.yesCancel')}
+        disabled={!isOnline}
+        act={() => api.cancelPayment({ id })}
       />
     </>
   );

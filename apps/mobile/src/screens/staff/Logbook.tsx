@@ -3,12 +3,12 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Grid } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Fact, Row, type RowProps } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { t } from '../../locales/translate';
-import { RemoveButton } from './RemoveButton';
 import { useMayCorrect } from './useMayCorrect';
 
 interface LogLine extends Omit<RowProps, 'onPress'> {
@@ -42,7 +42,14 @@ function EntrySheet({
       {changes &&
         (mayCorrect(changes.authorId) ? (
           <Grid>
-            <RemoveButton remove={() => changes.remove().then(onClose)} />
+            <DestructiveButton
+              label={t('common.remove')}
+              question={t('staff.removeQuestion')}
+              effect={t('staff.removeEffect')}
+              confirmLabel={t('staff.confirmRemoval')}
+              doneText={t('staff.removed')}
+              act={() => changes.remove().then(onClose)}
+            />
             <Button
               kind="outline"
               isSmall

@@ -12,6 +12,7 @@ import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { Labelled } from '../../components/form/Labelled';
 import { DateInput } from '../../components/inputs/DateInput';
 import { Select } from '../../components/inputs/Select';
@@ -30,7 +31,6 @@ import { useEntriesAfter } from '../../stores/outbox';
 import { attendanceLetter, distinctName, joinWithDots } from '../../utils/recordText';
 import { weekdayDateText } from '../../utils/timeText';
 import { OutboxPrompt } from './OutboxPrompt';
-import { RemoveButton } from './RemoveButton';
 import { type RollDraft, type RollLine, rollLines } from './rollLines';
 import { RollRow } from './RollRow';
 import { useDraftGuard } from './useDraftGuard';
@@ -167,9 +167,12 @@ function Roll({ groups }: { groups: OwnGroups }) {
                 )}
               </Text>
               {ownMarks.length > 0 && (
-                <RemoveButton
+                <DestructiveButton
                   label={t('staff.roll.remove', { count: ownMarks.length })}
-                  remove={() =>
+                  effect={t('staff.removeEffect')}
+                  confirmLabel={t('staff.confirmRemoval')}
+                  doneText={t('staff.removed')}
+                  act={() =>
                     Promise.all(
                       ownMarks.map(({ studentId }) =>
                         api.removeMark({ studentId, date, session: roll.session }),

@@ -1,15 +1,16 @@
 import { formatRupiah, type Withdrawal, withdrawalMoves } from '@pesantren/contract';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
 import { Pill } from '../../../components/Badges';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { ListScreen } from '../../../components/ListScreen';
 import { Row } from '../../../components/Row';
 import { useMe } from '../../../hooks/useMe';
 import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
+import { useIsOnline } from '../../../stores/connection';
 import { joinWithDots } from '../../../utils/recordText';
 import { momentText } from '../../../utils/timeText';
-import { CancelButton } from '../CancelButton';
 import { withdrawalTones } from '../words';
 
 function WithdrawalRow({
@@ -17,6 +18,7 @@ function WithdrawalRow({
 }: {
   request: Withdrawal;
 }) {
+  const isOnline = useIsOnline();
   return (
     <>
       <Row
@@ -29,7 +31,13 @@ function WithdrawalRow({
         trailing={<Pill tone={withdrawalTones[status]} label={t(`money.requestStatus.${status}`)} />}
       />
       {withdrawalMoves.cancelled.includes(status) && (
-        <CancelButton label={t('money.cancelRequest')} cancel={() => api.cancelWithdrawal({ id })} />
+        <DestructiveButton
+          kind="plain"
+          label={t('money.cancelRequest')}
+          confirmLabel={t('money.yesCancel')}
+          disabled={!isOnline}
+          act={() => api.cancelWithdrawal({ id })}
+        />
       )}
     </>
   );
