@@ -43,6 +43,7 @@ export const audit = {
     question: ['Pertanyaan', 'Question'],
     school: ['Pengaturan pesantren', 'School settings'],
     student: ['Santri', 'Student'],
+    town: ['Kota pesantren', 'The school’s town'],
     tuition: ['SPP khusus', 'Special tuition rate'],
     user: ['Pengguna', 'User'],
     withdrawal: ['Penarikan', 'Withdrawal'],
