@@ -4,6 +4,7 @@ export * from './memorisation';
 export * from './places/cities';
 export * from './places/place';
 export * from './places/position';
+export * from './places/search';
 export * from './prayer/schedule';
 export * from './prayer/wallClock';
 export * from './quran/passages';

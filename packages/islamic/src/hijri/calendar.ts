@@ -73,3 +73,9 @@ export function hijriDateOf(months: readonly HijriMonth[], date: string): HijriD
     found && { year: found.year, month: found.month, day: dayNumber(date) - dayNumber(found.startsOn) + 1 }
   );
 }
+
+/** The announced starts that can't hold, since a month before them would not have 29 or 30 days. */
+export function overriddenStarts(announced: readonly MonthStart[]): MonthStart[] {
+  const months = hijriMonths(announced);
+  return announced.filter((start) => !months[tableIndex(start)]?.isAnnounced);
+}

@@ -28,9 +28,12 @@ export const cities: readonly City[] = provinceTable.flatMap((province) => {
 
 export const citiesIn = (province: string): City[] => cities.filter((city) => city.province === province);
 
-export function nearestCity(position: Position, withinKm: number): City | undefined {
+export const findCity = ({ name, province }: Pick<City, 'name' | 'province'>): City | undefined =>
+  citiesIn(province).find((city) => city.name === name);
+
+export function nearestCity(position: Position, withinKm: number, among = cities): City | undefined {
   let nearest: City | undefined;
-  for (const city of cities) {
+  for (const city of among) {
     const km = distanceKm(position, city);
     if (km < withinKm) [nearest, withinKm] = [city, km];
   }

@@ -1,5 +1,6 @@
-import { cities, type City, nearestCity } from './cities';
+import { cities, nearestCity } from './cities';
 import type { Position } from './position';
+import { indonesianZoneAt } from './zones';
 
 /** Where prayer times are computed for. A position far from every listed city has no name. */
 export interface Place extends Position {
@@ -7,6 +8,8 @@ export interface Place extends Position {
   name?: string;
 }
 
+/** Every Indonesian island lies this near to a listed city. */
+const OUTLYING_KM = 300;
 const NEARBY_KM = 150;
 const IN_TOWN_KM = 10;
 
@@ -19,25 +22,19 @@ const neighbouringZones = [
   'Pacific/Port_Moresby',
 ];
 
-/** In Indonesia the nearest city gives the zone, whatever the phone is set to. Abroad the phone does. */
-export function placeAt({ latitude, longitude }: Position, deviceZone: string): Place {
-  const city = nearestCity(
-    { latitude, longitude },
-    neighbouringZones.includes(deviceZone) ? IN_TOWN_KM : NEARBY_KM,
-  );
-  return { latitude, longitude, name: city?.name, timeZone: city?.timeZone ?? deviceZone };
+const indonesianZones = ['Asia/Jakarta', 'Asia/Pontianak', 'Asia/Makassar', 'Asia/Jayapura'];
+
+/** How far from a listed city a phone that is set to this zone still counts as being in Indonesia. */
+function reachKm(deviceZone: string): number {
+  if (indonesianZones.includes(deviceZone)) return OUTLYING_KM;
+  return neighbouringZones.includes(deviceZone) ? IN_TOWN_KM : NEARBY_KM;
 }
 
-const asWords = (text: string) => ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
-
-/** The last city that an address names, or else the one that its Indonesian zone is named after. */
-export function cityOfAddress(address: string, timeZone: string): City {
-  const words = asWords(`${timeZone} ${address}`);
-  const offsetOf = (name: string) => words.lastIndexOf(asWords(name));
-  const named = cities.filter((city) => city.timeZone === timeZone && offsetOf(city.name) >= 0);
-  const isClear = (city: City) =>
-    offsetOf(city.province) >= 0 || named.filter(({ name }) => name === city.name).length === 1;
-  const [last] = named.filter(isClear).sort((a, b) => offsetOf(b.name) - offsetOf(a.name));
-  if (!last) throw new RangeError(`${timeZone} is not one of Indonesia's zones.`);
-  return last;
+/** In Indonesia the position gives the zone, whatever the phone is set to. Abroad the phone does. */
+export function placeAt({ latitude, longitude }: Position, deviceZone: string): Place {
+  const position = { latitude, longitude };
+  if (!nearestCity(position, reachKm(deviceZone))) return { ...position, timeZone: deviceZone };
+  const timeZone = indonesianZoneAt(position);
+  const inZone = cities.filter((city) => city.timeZone === timeZone);
+  return { ...position, timeZone, name: nearestCity(position, NEARBY_KM, inZone)?.name };
 }

@@ -2,14 +2,16 @@ import { expect, test } from 'vitest';
 import {
   cities,
   citiesIn,
-  cityOfAddress,
   distanceKm,
+  findCity,
   KAABA,
   placeAt,
   provinces,
   qiblaBearing,
+  searchCities,
   turnBetween,
 } from '..';
+import { otherNames } from './otherNames';
 
 test.each([
   ['Jakarta', -6.1823, 106.8429, 295.14],
@@ -51,12 +53,56 @@ test.each([
   expect(placeAt({ latitude, longitude }, deviceZone)).toEqual({ latitude, longitude, name, timeZone }),
 );
 
+const [WIB, WITA, WIT] = ['Asia/Jakarta', 'Asia/Makassar', 'Asia/Jayapura'];
+
 test.each([
-  ['Jl. Raya Bogor 5, KAB. GARUT 44151', 'Asia/Jakarta', 'Garut', 'Jawa Barat'],
-  ['Depok, Jawa Barat', 'Asia/Jakarta', 'Depok', 'Jawa Barat'],
-  ['Depok', 'Asia/Jakarta', 'Jakarta', 'DKI Jakarta'],
-  ['', 'Asia/Makassar', 'Makassar', 'Sulawesi Selatan'],
-  ['Jl. Bandung 1', 'Asia/Jayapura', 'Jayapura', 'Papua'],
-])('the address "%s" in %s stands for %s', (address, timeZone, name, province) =>
-  expect(cityOfAddress(address, timeZone)).toMatchObject({ name, province }),
+  ['Kangean', -6.86, 115.29, WIB],
+  ['Sapeken', -7.01, 115.7, WIB],
+  ['Sakala', -6.95, 116.25, WIB],
+  ['Masalembu', -5.56, 114.43, WIB],
+  ['Ketapang, across from Gilimanuk', -8.143, 114.399, WIB],
+  ['Alas Purwo', -8.72, 114.58, WIB],
+  ['Gilimanuk', -8.166, 114.438, WITA],
+  ['Pemuteran', -8.144, 114.655, WITA],
+  ['Jenamas, on the Barito', -2.42, 114.87, WIB],
+  ['Tabukan, on the Barito', -2.84, 114.68, WITA],
+  ['Long Apari', 0.8, 114.26, WITA],
+  ['Miangas', 5.56, 126.58, WITA],
+  ['Binongko', -5.97, 124.03, WITA],
+  ['Liran', -8.02, 125.74, WIT],
+  ['Mayau', 1.32, 126.39, WIT],
+])(
+  '%s is on its own clock, whichever Indonesian zone the phone is set to',
+  (_name, latitude, longitude, zone) =>
+    expect([WIB, WITA, WIT].map((device) => placeAt({ latitude, longitude }, device).timeZone)).toEqual([
+      zone,
+      zone,
+      zone,
+    ]),
 );
+
+test('a position is not named after a town in another zone', () =>
+  expect(placeAt({ latitude: -8.166, longitude: 114.438 }, WIB).name).toBe('Negara'));
+
+test("every listed town lies in its province's zone", () =>
+  expect(cities.filter((city) => placeAt(city, 'UTC').timeZone !== city.timeZone)).toEqual([]));
+
+test.each([
+  ['Solo', 'Surakarta'],
+  ['Kab. Aceh Besar', 'Jantho'],
+  ['jogja', 'Yogyakarta'],
+  ['Kota Batu', 'Batu'],
+  ['Kota Agung', 'Kota Agung'],
+  ['Kotabaru', 'Kotabaru'],
+  ['palangkaraya', 'Palangka Raya'],
+  ['Kediri, Jawa Timur', 'Kediri'],
+  ['DKI', 'Jakarta'],
+  ['Jl. Batu Ampar, Riau', undefined],
+])('a search for "%s" finds %s first', (typed, name) => expect(searchCities(typed)[0]?.name).toBe(name));
+
+test('every other name belongs to a listed town', () => {
+  const named = Object.entries(otherNames).flatMap(([province, towns]) =>
+    Object.keys(towns).map((name) => ({ name, province })),
+  );
+  expect(named.filter((town) => !findCity(town))).toEqual([]);
+});
