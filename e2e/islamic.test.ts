@@ -27,8 +27,9 @@ const topVerse = ({ text }) =>
 test('acceptance check 11: with location denied, the city picker appears and the prayer times display', async () => {
   const school = await servedSchool();
   const phone = await openPhone(school, { user: await school.addUser(), permissions: [], width: 320 });
-  await phone.tap(/^Zuhur 12\.\d\d\sWIB/);
-  await phone.see('Izin lokasi tidak diberikan');
+  await phone.tap('Pilih kota atau gunakan lokasi HP');
+  await phone.see('Izin lokasi tidak diberikan', 'Belum memilih kota');
+  await phone.screenshot('islamic-no-place');
   await phone.select('Provinsi', 'Sulawesi Selatan');
   await phone.select('Kota', 'Makassar');
   await phone.see(/^Zuhur 12\.\d\d WITA$/, maghribIn('Makassar'));
@@ -44,6 +45,25 @@ test('acceptance check 11: with location denied, the city picker appears and the
   await phone.tap('Islami', 'Arah kiblat');
   await phone.see('292,5°', /^Makassar · dari utara/, /^Sensor kompas tidak tersedia/);
   await inspect(phone, 'qibla');
+});
+
+test("no town is guessed from the school's address, and the one that the admin picks reaches everyone", async () => {
+  const school = await servedSchool({ settings: { address: 'Jl. Batu Ampar, Solo' } });
+  const parent = await openPhone(school, { user: await school.addUser(), permissions: [] });
+  await parent.see('Pilih kota atau gunakan lokasi HP');
+
+  const admin = await openPhone(school, { user: await school.addUser({ roles: ['admin'] }), width: 320 });
+  await admin.see('Pilih kota pesantren');
+  await admin.screenshot('islamic-town-prompt');
+  await admin.tap('Pilih kota pesantren');
+  await admin.fill({ 'Cari kota atau kabupaten': 'Solo' });
+  await admin.see('Solo · Jawa Tengah · WIB');
+  await inspect(admin, 'town');
+  await admin.tap('Surakarta');
+  await admin.see(/lagi · Surakarta$/);
+
+  await parent.tap(/lagi · Surakarta$/);
+  await parent.see(maghribIn('Surakarta'));
 });
 
 test("prayer times follow the phone's location, and a slow fix gives way to the picker", async () => {
@@ -165,11 +185,15 @@ test('a question is answered in private, and published in the words of the teach
     path: 'work',
   });
   await teacher.tap('Jawab pertanyaan', 'Ahmad lupa rakaat, bagaimana?', 'Terbitkan untuk semua pengguna');
+  expect(await teacher.input('Pertanyaan yang ditampilkan').inputValue()).toBe('');
   await teacher.fill({
-    Jawaban: 'Lakukan sujud sahwi.',
+    Jawaban: 'Lakukan sujud sahwi, Bu Siti.',
     'Pertanyaan yang ditampilkan': 'Bagaimana bila lupa rakaat?',
   });
+  await teacher.tap('Kirim');
+  await teacher.see(/^“siti” dapat menunjukkan siapa penanyanya/);
   await inspect(teacher, 'answer');
+  await teacher.fill({ Jawaban: 'Lakukan sujud sahwi.' });
   await teacher.tap('Kirim');
   await teacher.see('Tidak ada pertanyaan di sini');
 

@@ -45,5 +45,14 @@ export const home = {
     identity_decided: ['Ada hasil verifikasi identitas', 'Your identity check was decided'],
     application_decided: ['Ada kabar pendaftaran', 'There is word on your application'],
     question_answered: ['Pertanyaan Anda sudah dijawab', 'Your question was answered'],
+    answer_changed: ['Jawaban atas pertanyaan Anda diubah', 'The answer to your question was changed'],
+    question_published: [
+      'Pertanyaan Anda diterbitkan tanpa nama',
+      'Your question was published without a name',
+    ],
+    question_withdrawn: [
+      'Pertanyaan Anda tidak lagi tampil untuk umum',
+      'Your question is no longer published',
+    ],
   },
 } satisfies Wording;

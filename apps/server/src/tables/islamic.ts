@@ -7,5 +7,7 @@ declare module '../platform/db/tables' {
     devotions: SchoolDevotion;
     questions: Omit<Question, 'askerName' | 'teacherName'>;
     hijriMonthStarts: MonthStart;
+    /** One row, once an admin has picked the town. */
+    schoolTown: { id: number; name: string; province: string };
   }
 }

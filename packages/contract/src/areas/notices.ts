@@ -19,6 +19,9 @@ const noticeKinds = [
   'identity_decided',
   'application_decided',
   'question_answered',
+  'answer_changed',
+  'question_published',
+  'question_withdrawn',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 

@@ -7,6 +7,7 @@ import { IslamicContentScreen, IslamicScreen } from '../../screens/islamic/Islam
 import { NextPrayerCard } from '../../screens/islamic/prayer/NextPrayerCard';
 import { PrayerScheduleScreen } from '../../screens/islamic/prayer/PrayerScheduleScreen';
 import { QiblaScreen } from '../../screens/islamic/prayer/QiblaScreen';
+import { SchoolTownScreen } from '../../screens/islamic/prayer/SchoolTownScreen';
 import {
   AnswerQuestionScreen,
   QuestionInboxScreen,
@@ -46,6 +47,7 @@ export const islamicRoutes = {
     feature,
     homeCard: { component: NextPrayerCard, order: -10 },
   },
+  SchoolTown: { screen: SchoolTownScreen, path: 'islamic/town', ...forAdmins },
   Qibla: { screen: QiblaScreen, path: 'islamic/qibla', feature },
   HijriCalendar: { screen: HijriCalendarScreen, path: 'islamic/calendar', feature },
   Writings: { screen: WritingsScreen, path: 'islamic/writings/:kind', feature },

@@ -16,13 +16,14 @@ import { weekdayDateText } from '../../utils/timeText';
 import { hijriDateText, useHijriMonths } from './calendar/useHijriMonths';
 import { devotionIcons } from './devotions/DevotionsScreen';
 import { NextPrayerCard } from './prayer/NextPrayerCard';
-import { usePrayerClock } from './prayer/usePrayerClock';
+import { SchoolTownRow } from './prayer/SchoolTownScreen';
+import { useLocalToday } from './prayer/usePrayerClock';
 import { ResumeReading } from './quran/ResumeReading';
 import { writingIcons } from './writings/WritingsScreen';
 
 export function IslamicScreen() {
   const { navigate } = useNavigation();
-  const { today } = usePrayerClock();
+  const today = useLocalToday();
   const hijriToday = hijriDateOf(useHijriMonths().months, today);
   return (
     <Screen
@@ -93,6 +94,7 @@ export function IslamicContentScreen() {
           title={t('islamic.hijri.setStart')}
           onPress={() => navigate('HijriCalendar')}
         />
+        <SchoolTownRow />
       </Rows>
     </Screen>
   );

@@ -1,4 +1,10 @@
-import { OPEN_QUESTIONS_PER_USER, type PublicAnswer, questionEndpoints } from '@pesantren/contract';
+import {
+  type NoticeKind,
+  OPEN_QUESTIONS_PER_USER,
+  type PublicAnswer,
+  type Question,
+  questionEndpoints,
+} from '@pesantren/contract';
 import { isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
@@ -10,6 +16,7 @@ import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
 import { sendNotice } from '../notices/send';
+import { giveawayFinder } from './anonymity';
 
 const questionsWithNames = (db: Db) =>
   db
@@ -22,6 +29,16 @@ const questionsWithNames = (db: Db) =>
 /** Published questions go too: they were the user's to take back. */
 export async function eraseQuestions({ db }: Transaction, user: { id: string }): Promise<void> {
   await db.deleteFrom('questions').where('userId', '=', user.id).execute();
+}
+
+type Reply = Pick<Question, 'answer' | 'publicText'>;
+
+function noticesFor(before: Reply, after: Reply): NoticeKind[] {
+  const kinds: NoticeKind[] = [];
+  if (after.answer !== before.answer) kinds.push(before.answer ? 'answer_changed' : 'question_answered');
+  if (after.publicText !== before.publicText)
+    kinds.push(after.publicText ? 'question_published' : 'question_withdrawn');
+  return kinds;
 }
 
 export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
@@ -76,24 +93,25 @@ export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
 
   answerQuestion: ({ caller, input: { id, answer, publicText = null }, write }) =>
     write(async (tx) => {
-      // Of two teachers who answer at once, only one finds the question unclaimed.
-      const claimed = await tx.db
-        .updateTable('questions')
-        .set({ answeredBy: caller.id, answeredAt: tx.now })
-        .where('id', '=', id)
-        .where('answeredBy', 'is', null)
-        .returning('userId')
-        .executeTakeFirst();
+      await lock(tx, { table: 'questions', ids: [id] });
       const stored = found(
         await tx.db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirst(),
       );
-      if (stored.answeredBy !== caller.id && !isAdmin(caller)) throw new Refusal('already_answered');
+      if (stored.answeredBy && stored.answeredBy !== caller.id && !isAdmin(caller))
+        throw new Refusal('already_answered');
+
+      if (publicText) {
+        const giveawayIn = await giveawayFinder(tx.db, stored);
+        const [inQuestion, inAnswer] = [publicText, answer].map(giveawayIn);
+        if (inQuestion) throw new Refusal('question_reveals_asker', { words: inQuestion });
+        if (inAnswer) throw new Refusal('answer_reveals_asker', { words: inAnswer });
+      }
 
       // An answer stands under the name of whoever last worded it.
       const answeredBy = answer === stored.answer ? stored.answeredBy : caller.id;
       await tx.db
         .updateTable('questions')
-        .set({ answer, answeredBy, publicText })
+        .set({ answer, answeredBy, answeredAt: stored.answeredAt ?? tx.now, publicText })
         .where('id', '=', id)
         .execute();
       await audit(tx, {
@@ -101,11 +119,8 @@ export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
         recordId: id,
         detail: { isPublic: publicText !== null },
       });
-      if (claimed)
-        await sendNotice(tx, [claimed.userId], {
-          kind: 'question_answered',
-          path: 'islamic/questions/mine',
-        });
+      for (const kind of noticesFor(stored, { answer, publicText }))
+        await sendNotice(tx, [stored.userId], { kind, path: 'islamic/questions/mine' });
     }),
 
   removeQuestion: ({ caller, input: { id }, write }) =>

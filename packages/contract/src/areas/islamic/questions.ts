@@ -71,7 +71,8 @@ export const questionEndpoints = {
     output: page(question),
   }),
   answerQuestion: endpoint({
-    summary: 'Answer a question or correct the answer. With `publicText` it is published in those words',
+    summary:
+      'Answer a question or correct the answer. With `publicText` it is published in those words, unless either text names the asker',
     method: 'PUT',
     path: '/questions/:id/answer',
     access: { roles: ['teacher'] },

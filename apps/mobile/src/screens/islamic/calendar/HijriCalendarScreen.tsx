@@ -3,6 +3,7 @@ import {
   type HijriMonth,
   monthIndexOf,
   observancesIn,
+  overriddenStarts,
   possibleStarts,
 } from '@pesantren/islamic';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
@@ -10,6 +11,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../../components/Badges';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { Card, Rows, Section } from '../../../components/Card';
 import { Inline } from '../../../components/Layout';
 import { MonthGrid, MonthStepper } from '../../../components/MonthGrid';
@@ -22,7 +24,7 @@ import { t } from '../../../locales/translate';
 import { colors, radii, sizes, space, tones } from '../../../theme';
 import { joinWithDots } from '../../../utils/recordText';
 import { dateText } from '../../../utils/timeText';
-import { usePrayerClock } from '../prayer/usePrayerClock';
+import { useLocalToday } from '../prayer/usePrayerClock';
 import { MonthStartSheet } from './MonthStartSheet';
 import { hijriDateText, hijriMonthText, useHijriMonths } from './useHijriMonths';
 
@@ -81,7 +83,7 @@ function Certainty({ month, today }: { month: HijriMonth; today: string }) {
 
 export function HijriCalendarScreen() {
   const isAdmin = useIsAdmin();
-  const { today } = usePrayerClock();
+  const today = useLocalToday();
   const { months, announced } = useHijriMonths();
   const [index, setIndex] = useState(() => monthIndexOf(months, today));
   const [isSetting, setSetting] = useState(false);
@@ -95,6 +97,7 @@ export function HijriCalendarScreen() {
   }
 
   const starts = possibleStarts(months, month);
+  const entered = announced.data?.items ?? [];
   return (
     <Screen
       title={t('islamic.hijri.title')}
@@ -106,6 +109,17 @@ export function HijriCalendarScreen() {
         )
       }
     >
+      {isAdmin &&
+        overriddenStarts(entered).map((start) => (
+          <Callout
+            key={start.startsOn}
+            tone="waiting"
+            text={t('islamic.hijri.overridden', {
+              month: hijriMonthText(start),
+              date: dateText(start.startsOn),
+            })}
+          />
+        ))}
       <Card style={styles.card}>
         <MonthStepper
           title={hijriMonthText(month)}
@@ -124,7 +138,14 @@ export function HijriCalendarScreen() {
       </Card>
       <Text variant="caption">{t('islamic.hijri.method')}</Text>
       <MainDays months={months.slice(index, index + MONTHS_LISTED)} today={today} />
-      {isSetting && <MonthStartSheet month={month} starts={starts} onClose={() => setSetting(false)} />}
+      {isSetting && (
+        <MonthStartSheet
+          month={month}
+          starts={starts}
+          isEntered={entered.some((start) => start.year === month.year && start.month === month.month)}
+          onClose={() => setSetting(false)}
+        />
+      )}
     </Screen>
   );
 }

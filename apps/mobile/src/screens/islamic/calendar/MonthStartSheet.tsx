@@ -15,10 +15,12 @@ interface Props {
   month: HijriMonth;
   /** The dates on which it can begin. */
   starts: string[];
+  /** Whether the school has entered a start for it, also one that does not hold. */
+  isEntered: boolean;
   onClose: () => void;
 }
 
-export function MonthStartSheet({ month: { year, month, startsOn, isAnnounced }, starts, onClose }: Props) {
+export function MonthStartSheet({ month: { year, month, startsOn }, starts, isEntered, onClose }: Props) {
   const form = useEntryForm({
     schema: endpoints.setMonthStart.input,
     initial: { year, month, startsOn },
@@ -35,7 +37,7 @@ export function MonthStartSheet({ month: { year, month, startsOn, isAnnounced },
         choices={starts.map((value) => ({ value, label: weekdayDateText(value) }))}
       />
       <SubmitButton form={form} />
-      {isAnnounced && (
+      {isEntered && (
         <Button
           kind="outline"
           label={t('islamic.hijri.useComputed')}

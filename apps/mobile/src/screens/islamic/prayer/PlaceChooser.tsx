@@ -69,12 +69,12 @@ export function PlaceChooser() {
   }, [locate]);
 
   if (!isOpen) {
-    const origin = own ? (isPicked ? 'picked' : 'located') : 'schools';
+    const origin = own ? (isPicked ? 'picked' : 'located') : place ? 'schools' : 'noneHint';
     return (
       <Rows>
         <Row
           icon={MapPinIcon}
-          title={placeText(place)}
+          title={place ? placeText(place) : t('islamic.place.none')}
           caption={t(`islamic.place.${status === 'locating' && !own ? status : origin}`)}
           onPress={() => setOpen(true)}
         />

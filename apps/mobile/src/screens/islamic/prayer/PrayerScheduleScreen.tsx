@@ -13,11 +13,10 @@ import { Text } from '../../../components/Text';
 import { BackButton } from '../../../components/TopBar';
 import { t } from '../../../locales/translate';
 import { skiesBefore } from '../../../theme';
-import { joinWithDots } from '../../../utils/recordText';
 import { clockText, weekdayDateText } from '../../../utils/timeText';
 import { MonthSchedule } from './MonthSchedule';
 import { PlaceChooser } from './PlaceChooser';
-import { placeText, scheduleIcons, usePrayerClock, zoneText } from './usePrayerClock';
+import { scheduleIcons, useLocalToday, usePrayerClock, zoneText } from './usePrayerClock';
 
 const spans = ['day', 'month'] as const;
 
@@ -54,11 +53,31 @@ function DaySchedule({ place, today, next }: { place: Place; today: string; next
   );
 }
 
-export function PrayerScheduleScreen() {
-  const { place, today, next, nextText, waitText } = usePrayerClock();
+function Schedule({ place, next }: { place: Place; next: UpcomingPrayer }) {
+  const today = useLocalToday();
   const [span, setSpan] = useState<(typeof spans)[number]>('day');
+  return (
+    <>
+      <Chips
+        label={t('islamic.prayer.title')}
+        choices={spans.map((value) => ({ value, label: t(`islamic.prayer.${value}`) }))}
+        value={span}
+        onPress={setSpan}
+      />
+      {span === 'day' ? (
+        <DaySchedule place={place} today={today} next={next} />
+      ) : (
+        <MonthSchedule place={place} today={today} />
+      )}
+      <Text variant="caption">{t('islamic.prayer.method', { zone: zoneText(place) })}</Text>
+    </>
+  );
+}
+
+export function PrayerScheduleScreen() {
+  const clock = usePrayerClock();
   const top = (
-    <NightHeader sky={skiesBefore[next.prayer]}>
+    <NightHeader sky={clock && skiesBefore[clock.next.prayer]}>
       <Inline>
         <BackButton />
         <Text role="heading" variant="heading" color="white">
@@ -66,10 +85,12 @@ export function PrayerScheduleScreen() {
         </Text>
       </Inline>
       <Stack gap="xs">
-        <Text variant="display" color="white">
-          {nextText}
-        </Text>
-        <Text color="white">{joinWithDots(waitText, placeText(place))}</Text>
+        {clock && (
+          <Text variant="display" color="white">
+            {clock.nextText}
+          </Text>
+        )}
+        <Text color="white">{clock?.waitText ?? t('islamic.place.none')}</Text>
       </Stack>
     </NightHeader>
   );
@@ -77,18 +98,7 @@ export function PrayerScheduleScreen() {
     <Frame hasDarkTop>
       <ScrollBody top={top}>
         <PlaceChooser />
-        <Chips
-          label={t('islamic.prayer.title')}
-          choices={spans.map((value) => ({ value, label: t(`islamic.prayer.${value}`) }))}
-          value={span}
-          onPress={setSpan}
-        />
-        {span === 'day' ? (
-          <DaySchedule place={place} today={today} next={next} />
-        ) : (
-          <MonthSchedule place={place} today={today} />
-        )}
-        <Text variant="caption">{t('islamic.prayer.method', { zone: zoneText(place) })}</Text>
+        {clock && <Schedule place={clock.place} next={clock.next} />}
       </ScrollBody>
     </Frame>
   );

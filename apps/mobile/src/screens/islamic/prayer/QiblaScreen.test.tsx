@@ -1,20 +1,20 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
-import { MeContext } from '../../../hooks/useMe';
 import { watchCompass } from '../../../services/compass';
 import { QiblaScreen } from './QiblaScreen';
 
 const mockStop = jest.fn();
 jest.mock('../../../services/compass', () => ({ watchCompass: jest.fn(() => mockStop) }));
+jest.mock('../../../hooks/useResource', () => ({
+  useResource: () => ({ data: { town: { name: 'Jakarta', province: 'DKI Jakarta' } } }),
+}));
 jest.mock('../../../services/location', () => ({ findPosition: async () => 'denied' }));
 
 test('the compass guides a user who has refused the location, and stops with the screen', async () => {
   render(
-    <MeContext value={{ school: { address: '', timeZone: 'Asia/Jakarta' } }}>
-      <NavigationContainer>
-        <QiblaScreen />
-      </NavigationContainer>
-    </MeContext>,
+    <NavigationContainer>
+      <QiblaScreen />
+    </NavigationContainer>,
   );
   await screen.findByText('Izin lokasi tidak diberikan', {}, { timeout: 30_000 });
   expect(screen.queryByText('295,2°')).not.toBeNull();

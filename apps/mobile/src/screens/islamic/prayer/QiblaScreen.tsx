@@ -1,4 +1,4 @@
-import { distanceKm, KAABA, qiblaBearing, turnBetween } from '@pesantren/islamic';
+import { distanceKm, KAABA, type Place, qiblaBearing, turnBetween } from '@pesantren/islamic';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,8 +24,7 @@ function guidanceText(turn: number): string {
   });
 }
 
-function QiblaFinder() {
-  const place = usePlace();
+function QiblaFinder({ place }: { place: Place }) {
   const [reading, setReading] = useState<CompassReading>();
   useFocusEffect(useCallback(() => watchCompass(place, setReading), [place]));
   const bearing = qiblaBearing(place);
@@ -63,10 +62,11 @@ function QiblaFinder() {
 }
 
 export function QiblaScreen() {
+  const place = usePlace();
   return (
     <Screen title={t('islamic.qibla.title')}>
       <PlaceChooser />
-      <QiblaFinder />
+      {place && <QiblaFinder place={place} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS, schoolZones, zoneLabel } from '@pesantren/contract';
-import { cityOfAddress, type Place, type ScheduleEntry, upcomingPrayer, wallClock } from '@pesantren/islamic';
+import { findCity, type Place, type ScheduleEntry, upcomingPrayer, wallClock } from '@pesantren/islamic';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudMoonIcon from 'lucide-react-native/icons/cloud-moon';
 import CloudSunIcon from 'lucide-react-native/icons/cloud-sun';
@@ -12,8 +12,10 @@ import SunsetIcon from 'lucide-react-native/icons/sunset';
 import { useMemo } from 'react';
 import { useMe } from '../../../hooks/useMe';
 import { useNow } from '../../../hooks/useNow';
+import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { usePrayerPlace } from '../../../stores/worship';
+import { joinWithDots } from '../../../utils/recordText';
 import { clockText, durationText } from '../../../utils/timeText';
 
 export const scheduleIcons: Record<ScheduleEntry, LucideIcon> = {
@@ -27,11 +29,11 @@ export const scheduleIcons: Record<ScheduleEntry, LucideIcon> = {
   isha: MoonIcon,
 };
 
-/** The user's place; until there is one, the school's town. */
-export function usePlace(): Place {
-  const { address, timeZone } = useMe().school;
+/** The user's place; until there is one, the town that the school picked. Nothing is guessed. */
+export function usePlace(): Place | undefined {
   const { place } = usePrayerPlace();
-  return useMemo(() => place ?? cityOfAddress(address, timeZone), [place, address, timeZone]);
+  const town = useResource('getSchoolTown', place ? null : {}).data?.town;
+  return place ?? (town ? findCity(town) : undefined);
 }
 
 export const placeText = ({ name }: Place) => name ?? t('islamic.place.yours');
@@ -41,18 +43,26 @@ export function zoneText({ timeZone }: Place): string {
   return indonesian ? zoneLabel(indonesian) : t('islamic.place.localTime');
 }
 
-/** The date and the next prayer at the user's place, which may lie in another zone than the school. */
+/** The date at the user's place, which may lie in another zone than the school. */
+export function useLocalToday(): string {
+  const { school } = useMe();
+  const { timeZone } = usePlace() ?? school;
+  return wallClock(Date.parse(useNow(10_000)), timeZone).date;
+}
+
+/** The next prayer, once there is a place. */
 export function usePrayerClock() {
   const place = usePlace();
   const minute = Math.floor(Date.parse(useNow(10_000)) / MINUTE_MS);
   return useMemo(() => {
+    if (!place) return undefined;
     const next = upcomingPrayer(place, minute * MINUTE_MS);
+    const wait = t('islamic.prayer.wait', { duration: durationText(next.minutesLeft * MINUTE_MS) });
     return {
       place,
       next,
-      today: wallClock(minute * MINUTE_MS, place.timeZone).date,
       nextText: `${t(`islamic.prayer.${next.prayer}`)} ${clockText(next.time)} ${zoneText(place)}`,
-      waitText: t('islamic.prayer.wait', { duration: durationText(next.minutesLeft * MINUTE_MS) }),
+      waitText: joinWithDots(wait, placeText(place)),
     };
   }, [place, minute]);
 }

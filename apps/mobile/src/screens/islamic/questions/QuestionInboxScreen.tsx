@@ -77,10 +77,11 @@ export function AnswerQuestionScreen({ question }: { question: Question }) {
     initial: {
       answer: question.answer ?? '',
       isPublic: question.publicText !== null,
-      publicText: question.publicText ?? text,
+      publicText: question.publicText ?? '',
     },
     send: ({ answer, isPublic, publicText }) =>
       api.answerQuestion({ id, answer, publicText: isPublic ? publicText : undefined }),
+    fieldOfError: { question_reveals_asker: 'publicText', answer_reveals_asker: 'answer' },
   });
   const isAdmin = useIsAdmin();
   const heading = { title: t('islamic.questions.question'), subtitle: askedText(question) };
