@@ -8,6 +8,7 @@ import { createMoneyTables } from './006-money';
 import { createAdmissionTables } from './007-admission';
 import { createIslamicTables } from './008-islamic';
 import { upgradeSignIns } from './009-sign-ins';
+import { upgradeIslamic } from './013-islamic';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -20,4 +21,5 @@ export const migrations: Migrations = {
   '007-admission': createAdmissionTables,
   '008-islamic': createIslamicTables,
   '009-sign-ins': upgradeSignIns,
+  '013-islamic': upgradeIslamic,
 };
