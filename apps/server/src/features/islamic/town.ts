@@ -18,6 +18,5 @@ export const townHandlers: HandlersFor<typeof townEndpoints> = {
         .onConflict((conflict) => conflict.column('id').doUpdateSet(input))
         .execute();
       await audit(tx, { action: 'town.set', detail: { to: input.name } });
-      tx.emit('everyone', 'flags:changed', {});
     }),
 };
