@@ -73,12 +73,26 @@ export async function pdfQrCodes(pdf) {
   );
 }
 
+function packedSpaces(megabytes) {
+  const block = deflateRawSync(Buffer.alloc(2 ** 20, ' '), { finishFlush: constants.Z_FULL_FLUSH });
+  return Buffer.concat([...Array(megabytes).fill(block), deflateRawSync('')]);
+}
+
+/** A small PDF with `streams` object streams that each unpack to this many megabytes. */
+export function swollenPdf(megabytes, streams = 1) {
+  const packed = `\x78\x9c${packedSpaces(megabytes).toString('latin1')}`;
+  const dictionary = `<< /Type /ObjStm /N 0 /First 0 /Filter /FlateDecode /Length ${packed.length} >>`;
+  const objects = Array.from(
+    { length: streams },
+    (_, index) => `${index + 1} 0 obj\n${dictionary}\nstream\n${packed}\nendstream\nendobj\n`,
+  );
+  return Buffer.from(`%PDF-1.5\n${objects.join('')}%%EOF`, 'latin1');
+}
+
 /** A small workbook whose sheet unpacks to this many megabytes, while its header claims a few. */
 export async function swollenWorkbook(megabytes) {
-  const block = deflateRawSync(Buffer.alloc(2 ** 20, ' '), { finishFlush: constants.Z_FULL_FLUSH });
-  const packed = Buffer.concat([...Array(megabytes).fill(block), deflateRawSync('')]);
   const zip = await new JSZip()
-    .file('xl/worksheets/sheet1.xml', packed, { createFolders: false })
+    .file('xl/worksheets/sheet1.xml', packedSpaces(megabytes), { createFolders: false })
     .generateAsync({ type: 'nodebuffer' });
   // Mark the stored bytes as deflated, in the entry's header and in the directory.
   zip[8] = zip[zip.lastIndexOf('PK\x01\x02') + 10] = 8;

@@ -16,6 +16,22 @@ export const coreErrorTexts = {
     'Isian sebelumnya sudah tercatat. Yang ini tidak dicatat.',
     'Your earlier entry is recorded. This one was not.',
   ],
+  pdf_unpacks_too_large: [
+    'Isi PDF ini melebihi 100 MB setelah dibuka. Cetak ulang menjadi PDF baru.',
+    'This PDF unpacks to more than 100 MB. Print it to a new PDF.',
+  ],
+  too_many_changes: [
+    'Satu akun dapat melakukan ini {{limit}} kali sehari. Coba lagi besok.',
+    'One account can do this {{limit}} times a day. Try again tomorrow.',
+  ],
+  too_many_files: [
+    'Terlalu banyak berkas Anda yang masih diproses. Coba lagi setelah selesai.',
+    'Too many of your files are under way. Try again once they are done.',
+  ],
+  server_busy: [
+    'Antrean berkas di server sedang penuh. Coba lagi satu menit lagi.',
+    'Too many files are waiting for the server. Try again in a minute.',
+  ],
   unexpected: ['Terjadi kesalahan. Coba lagi.', 'Something went wrong. Try again.'],
   bad_request: ['Permintaan tidak terbaca. Coba lagi.', 'The request could not be read. Try again.'],
   idempotency_key_needed: [

@@ -34,6 +34,8 @@ export interface Endpoint<Input = unknown, Output = unknown> {
   output: Schema<Output> | 'file';
   /** The body is a file's raw bytes, and the input travels in the query. */
   upload?: { maxBytes: number };
+  /** It makes a workbook or a PDF, and so takes its turn in the queue, as every upload does. */
+  heavy?: true;
   /** A money call, which carries both `moneyHeaders`. */
   money?: true;
   /** Sent again with the same Idempotency-Key, it gets its first answer. Its handler makes one `write`. */

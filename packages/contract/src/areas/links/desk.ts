@@ -79,6 +79,7 @@ export const linkDeskEndpoints = {
     changes: ['links'],
     input: object({ ...selection, studentId: optional(id) }),
     output: 'file',
+    heavy: true,
   }),
   getStudentLinks: endpoint({
     summary: "A student's link code, block and guardians",

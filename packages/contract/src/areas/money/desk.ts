@@ -89,6 +89,7 @@ export const financeDeskEndpoints = {
     reads: [],
     input: object({}),
     output: 'file',
+    heavy: true,
   }),
   exportPayments: endpoint({
     summary: 'A spreadsheet of the payments confirmed in a month',
@@ -98,6 +99,7 @@ export const financeDeskEndpoints = {
     reads: [],
     input: object({ month }),
     output: 'file',
+    heavy: true,
   }),
   recordCash: endpoint({
     summary: 'Take cash for bills or a deposit; a checkout that holds one of the bills is cancelled',

@@ -110,5 +110,6 @@ export const gradeEndpoints = {
     reads: [],
     input: object({ term, class: optional(label) }),
     output: 'file',
+    heavy: true,
   }),
 };

@@ -86,5 +86,6 @@ export const importEndpoints = {
     reads: [],
     input: object({ class: optional(label) }),
     output: 'file',
+    heavy: true,
   }),
 };
