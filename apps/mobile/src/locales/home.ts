@@ -44,6 +44,7 @@ export const home = {
     payment_failed: ['Pembayaran tidak berhasil', 'A payment did not go through'],
     withdrawal_decided: ['Ada keputusan atas penarikan uang saku', 'A withdrawal request was decided'],
     identity_decided: ['Ada hasil verifikasi identitas', 'Your identity check was decided'],
+    application_removed: ['Pesantren menghapus pendaftaran Anda', 'The school removed your application'],
     application_decided: ['Ada kabar pendaftaran', 'There is word on your application'],
     question_answered: ['Pertanyaan Anda sudah dijawab', 'Your question was answered'],
     answer_changed: ['Jawaban atas pertanyaan Anda diubah', 'The answer to your question was changed'],

@@ -10,6 +10,7 @@ import { createIslamicTables } from './008-islamic';
 import { upgradeSignIns } from './009-sign-ins';
 import { createUpkeepTable } from './010-upkeep';
 import { createLinkFailures } from './011-link-failures';
+import { linkNoticesToRecords } from './012-notice-records';
 import { upgradeIslamic } from './013-islamic';
 
 /** Applied in the order of their names. A released migration never changes. */
@@ -25,5 +26,6 @@ export const migrations: Migrations = {
   '009-sign-ins': upgradeSignIns,
   '010-upkeep': createUpkeepTable,
   '011-link-failures': createLinkFailures,
+  '012-notice-records': linkNoticesToRecords,
   '013-islamic': upgradeIslamic,
 };

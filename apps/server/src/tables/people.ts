@@ -68,6 +68,8 @@ declare module '../platform/db/tables' {
       studentId: string | null;
       /** What the reader must still be allowed, over that student, to see the notice. */
       permission: StudentPermission | null;
+      /** The record that takes the notice with it, if it is taken back. */
+      recordId: string | null;
       createdAt: string;
       readAt: string | null;
     };

@@ -19,6 +19,7 @@ const noticeKinds = [
   'withdrawal_decided',
   'identity_decided',
   'application_decided',
+  'application_removed',
   'question_answered',
   'answer_changed',
   'question_published',
