@@ -11,12 +11,14 @@ import {
 } from '@pesantren/contract';
 import contentDisposition from 'content-disposition';
 import buildSerializer from 'fast-json-stringify';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, validated } from '../platform/errors';
 import type { FileReply } from '../platform/files';
+import { FileTraffic, type Turn } from '../platform/http/fileTraffic';
 import { writeIdempotently } from '../platform/idempotency';
 import { readContext, type RequestContext, type Services } from '../platform/services';
 import { transact, type Transaction } from '../platform/transaction';
+import { withinAllowance } from './allowance';
 import { announce, isSchoolTopic } from './announce';
 import { authenticate, type Caller, requireGrant } from './caller';
 import type { Handlers } from './handlers';
@@ -43,6 +45,21 @@ async function authorise(
   if (typeof access === 'string' || 'roles' in access) return viewer;
   const studentId = validated(field.id, (request.params as { studentId?: string }).studentId);
   return Object.assign(viewer, { student: await requireStudent(viewer, studentId, access.student) });
+}
+
+/** Counts a call that sends or gets a file. One that makes heavy work gets a turn in the queue. */
+function admitFile(
+  traffic: FileTraffic,
+  { upload, heavy, output }: Endpoint,
+  { id, roles }: Caller,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Turn | undefined {
+  const sender = { id, isStranger: roles.includes('applicant') };
+  if (output === 'file') traffic.startDownload(sender, request, reply);
+  if (!upload && !heavy) return undefined;
+  const bytes = Math.min(Number(request.headers['content-length'] ?? Infinity), upload?.maxBytes ?? 0);
+  return traffic.joinLine(sender, bytes, request, reply);
 }
 
 function inputOf(endpoint: Endpoint, request: FastifyRequest): object {
@@ -83,10 +100,12 @@ async function announceChanges(
 function mountEndpoint(
   app: FastifyInstance,
   services: Services,
+  traffic: FileTraffic,
   endpoint: Endpoint,
   handler: (call: object) => Promise<unknown>,
 ) {
   const authorisations = new WeakMap<FastifyRequest, Authorisation>();
+  const turns = new WeakMap<FastifyRequest, Turn>();
 
   app.route({
     method: endpoint.method,
@@ -95,26 +114,31 @@ function mountEndpoint(
     // Before the body is read, so that a stranger can't make the server buffer an upload.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      authorisations.set(request, await authorise(services, endpoint, request));
+      const authorisation = await authorise(services, endpoint, request);
+      authorisations.set(request, authorisation);
+      const turn = authorisation.caller && admitFile(traffic, endpoint, authorisation.caller, request, reply);
+      if (turn) turns.set(request, turn);
     },
     async handler(request, reply) {
       const authorisation = authorisations.get(request);
+      const caller = authorisation?.caller;
+      const transaction = <T>(run: (tx: Transaction) => Promise<T>) =>
+        transact(services, caller?.id ?? null, run);
       const call = {
         services,
         request,
         reply,
         input: inputOf(endpoint, request),
         file: endpoint.upload && uploadOf(request),
-        write: <T>(run: (tx: Transaction) => Promise<T>) =>
-          transact(services, authorisation?.caller?.id ?? null, run),
+        write: caller ? withinAllowance(transaction, endpoint, caller, reply) : transaction,
         ...authorisation,
       };
-      const { caller } = call;
       const write: typeof call.write =
         endpoint.idempotent && caller && idempotencyHeaders.key in request.headers
           ? (run) => writeIdempotently('entry', { ...call, caller }, run)
           : call.write;
-      const result = await handler({ ...call, write });
+      const handle = () => handler({ ...call, write });
+      const result = await (turns.get(request)?.(handle) ?? handle());
       if (authorisation && caller) await announceChanges(services, authorisation, endpoint, caller);
       if (reply.sent) return reply;
       if (endpoint.output === 'file') {
@@ -134,7 +158,14 @@ export function mountEndpoints(app: FastifyInstance, services: Services, handler
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
+  const traffic = new FileTraffic();
   for (const name of Object.keys(endpoints) as EndpointName[]) {
-    mountEndpoint(app, services, endpoints[name], handlers[name] as (call: object) => Promise<unknown>);
+    mountEndpoint(
+      app,
+      services,
+      traffic,
+      endpoints[name],
+      handlers[name] as (call: object) => Promise<unknown>,
+    );
   }
 }

@@ -1,16 +1,27 @@
 import { limits } from '@pesantren/contract';
 import JSZip from 'jszip';
 import { readFileSync } from 'node:fs';
+import { get } from 'node:http';
 import { expect, test } from 'vitest';
-import { refusal } from '../../test';
+import { outcomesOf, refusal } from '../../test';
 import { blankImage } from '../../test/admission';
 import { smallDemo, testCli } from '../../test/cli';
-import { demoSignIn } from '../../test/clients';
-import { sampleUpload, swollenWorkbook } from '../../test/documents';
+import { demoSignIn, httpClient } from '../../test/clients';
+import { authoredPdf, sampleUpload, swollenPdf, swollenWorkbook } from '../../test/documents';
+import { DEMO_CODE, DEMO_PIN } from '../demo/people';
 import { seededRandom } from '../demo/random';
+import { writeSpreadsheet } from '../tools/spreadsheets/write';
 
 const HEAP_MB = 256;
 const PEAK_MB = 768;
+
+/** Buffers and images lie outside the heap. Only Linux tells another process's peak. */
+function expectPeakUnder(pid, megabytes) {
+  if (process.platform !== 'linux') return;
+  const peakKb = Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1]);
+  console.info(`Peak memory: ${Math.round(peakKb / 1024)} MB`);
+  expect(peakKb / 1024).toBeLessThan(megabytes);
+}
 
 async function cappedServer() {
   const cli = await testCli({ NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}` });
@@ -45,10 +56,77 @@ test('each limit is refused by name under a memory cap, and the server carries o
     expect((await refusal(call())).message, String(call)).toMatch(named);
 
   expect((await admin.getProfile({ studentId })).student.id).toBe(studentId);
-  // Buffers and images lie outside the heap. Only Linux tells another process's peak.
-  if (process.platform !== 'linux') return;
-  const peakKb = Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1]);
-  expect(peakKb / 1024).toBeLessThan(PEAK_MB);
+  expectPeakUnder(pid, PEAK_MB);
+});
+
+test('floods of the heaviest photos, workbooks, PDFs and downloads stay under 1 GB', async () => {
+  // No heap option, which would also hold the worker threads down.
+  const { address, pid } = await (await testCli()).start(...smallDemo);
+  const [admin, mother] = [await demoSignIn(address, 'admin'), await demoSignIn(address, 'mother')];
+  const card = { studentId: (await mother.listOwnStudents()).items[0].id, term: '2020/2021-1' };
+  const strangers = [];
+  for (const phone of ['081299990001', '081299990002', '081299990003', '081299990004']) {
+    await httpClient(address).requestCode({ phone });
+    const { accessToken } = await httpClient(address).verifyCode({ phone, code: DEMO_CODE });
+    await httpClient(address, accessToken).setFirstPin({ pin: DEMO_PIN, name: 'Tamu' });
+    strangers.push(httpClient(address, accessToken));
+  }
+
+  // Their decoders hold every pixel at once.
+  const huge = () => blankImage(7000, 7000);
+  const jpeg = await huge().jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer();
+  const png = await huge().ensureAlpha().toColourspace('rgb16').png({ progressive: true }).toBuffer();
+  const sendPhoto = (file) => (index) => strangers[index % 4].uploadIdentityPhoto({}, { file });
+  expect(await outcomesOf(8, sendPhoto(jpeg))).toEqual({ ok: 8 });
+
+  const denseRow = `<row>${'<c><v>1</v></c>'.repeat(130)}</row>`;
+  const zip = await JSZip.loadAsync(sampleUpload('roster-dapodik-layout.xlsx').file);
+  const rows = Array.from({ length: 45_000 }, (_, index) =>
+    denseRow.replace('<row><c', `<row r="${index + 1}"><c r="A${index + 1}"`),
+  );
+  const dense = await zip
+    .file('xl/worksheets/sheet1.xml', `<worksheet><sheetData>${rows.join('')}</sheetData></worksheet>`)
+    .generateAsync({ type: 'nodebuffer', compression: 'DEFLATE' });
+  const preview = (file) => admin.importStudents({ dryRun: true }, { file });
+  const padded = Buffer.concat([png], limits.imageBytes);
+  const [workbooks, photos] = await Promise.all([
+    outcomesOf(3, () => preview(dense)),
+    outcomesOf(40, sendPhoto(padded)),
+  ]);
+  expect(workbooks).toEqual({ sheet_too_heavy: 3 });
+  expect(photos).toMatchObject({ ok: 6, server_busy: expect.any(Number) });
+  expect(await outcomesOf(3, () => admin.uploadReport(card, { file: swollenPdf(4096) }))).toEqual({
+    pdf_unpacks_too_large: 3,
+  });
+
+  // The longest roster that is allowed still fits.
+  const header = ['NIS', 'Nama', 'Kelas', 'Asrama', ...Array.from({ length: 8 }, (_, n) => `Catatan ${n}`)];
+  const students = Array.from({ length: limits.importRows }, (_, n) => [
+    String(100_000 + n),
+    `Santri ${n}`,
+    ...Array(10).fill('VII-A'),
+  ]);
+  const roster = await writeSpreadsheet('', header, students);
+  expect((await preview(roster.bytes)).added).toBe(limits.importRows);
+  // Once more, now that the process has grown.
+  await sendPhoto(png)(0);
+  expect((await refusal(preview(dense))).code).toBe('sheet_too_heavy');
+
+  const attach = (pdf) => pdf.ref({}).end(Buffer.alloc(limits.pdfBytes - 2 ** 16));
+  const book = await authoredPdf({ compress: false, ownerPassword: 'rahasia' }, attach);
+  const { id } = await admin.uploadReport(card, { file: book });
+  const headers = { authorization: `Bearer ${mother.accessToken}` };
+  const unread = await Promise.all(
+    Array.from(
+      { length: 80 },
+      () => new Promise((resolve) => get(`${address}/reports/${id}/file`, { headers }, resolve)),
+    ),
+  );
+  expect(unread.filter(({ statusCode }) => statusCode === 200)).toHaveLength(10);
+  for (const reply of unread) reply.destroy();
+
+  expect((await mother.getProfile({ studentId: card.studentId })).student.id).toBe(card.studentId);
+  expectPeakUnder(pid, 1024);
 });
 
 test('a damaged workbook is imported whole or refused', async () => {

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Db } from './db/tables';
 import { found } from './errors';
 import { newId } from './ids';
@@ -24,11 +25,16 @@ export async function storeFile(
   return id;
 }
 
+/** A file never changes, so all who are downloading it share one copy, which goes with the last of them. */
+const inMemory = new LRUCache<string, WeakRef<Buffer>>({ max: 1_000 });
+
 export async function readStoredFile(db: Db, id: string, fileName: string): Promise<FileReply> {
-  const file = await db
-    .selectFrom('files')
-    .select(['bytes', 'contentType'])
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return { ...found(file), fileName };
+  const file = db.selectFrom('files').where('id', '=', id);
+  const { contentType } = found(await file.select('contentType').executeTakeFirst());
+  const shared = () => inMemory.get(id)?.deref();
+  const read = shared() ?? found(await file.select('bytes').executeTakeFirst()).bytes;
+  // Another request may have read it meanwhile.
+  const bytes = shared() ?? read;
+  inMemory.set(id, new WeakRef(bytes));
+  return { bytes, contentType, fileName };
 }

@@ -13,6 +13,12 @@ import {
 } from '@cantoo/pdf-lib';
 import type { ErrorCode } from '@pesantren/contract';
 import { parentPort, workerData } from 'node:worker_threads';
+import { unpacksPast } from './pdfSize';
+
+export interface PdfRequest {
+  upload: Uint8Array;
+  maxUnpackedBytes: number;
+}
 
 /** XMP packets and an editor's private data, which the document, a page or a picture may carry. */
 const METADATA_KEYS = [PDFName.of('Metadata'), PDFName.of('PieceInfo')];
@@ -31,7 +37,8 @@ function objectsInUse(context: PDFContext): Set<PDFObject | undefined> {
   return used;
 }
 
-async function withoutMetadata(upload: Uint8Array): Promise<Uint8Array | ErrorCode> {
+async function withoutMetadata({ upload, maxUnpackedBytes }: PdfRequest): Promise<Uint8Array | ErrorCode> {
+  if (await unpacksPast(upload, maxUnpackedBytes)) return 'pdf_unpacks_too_large';
   const pdf = await PDFDocument.load(upload, {
     ignoreEncryption: true,
     updateMetadata: false,
@@ -56,6 +63,6 @@ async function withoutMetadata(upload: Uint8Array): Promise<Uint8Array | ErrorCo
   return pdf.save({ addDefaultPage: false, updateFieldAppearances: false, objectsPerTick: Infinity });
 }
 
-void withoutMetadata(workerData as Uint8Array)
+void withoutMetadata(workerData as PdfRequest)
   .catch((): ErrorCode => 'not_a_pdf')
   .then((answer) => parentPort?.postMessage(answer));

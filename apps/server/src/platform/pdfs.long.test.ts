@@ -1,6 +1,7 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from 'vitest';
 import { refusal } from '../../test/clients';
-import { authoredPdf } from '../../test/documents';
+import { authoredPdf, pdfText, swollenPdf } from '../../test/documents';
 import { cleanPdf } from './pdfs';
 
 test('a signed or an encrypted PDF stays as it came', async () => {
@@ -12,4 +13,12 @@ test('a signed or an encrypted PDF stays as it came', async () => {
 test('a PDF with an unreadable part is refused, and not stored without it', async () => {
   const damaged = (await authoredPdf()).toString('latin1').replace('/MediaBox [', '/MediaBox )');
   expect((await refusal(cleanPdf(Buffer.from(damaged, 'latin1')))).code).toBe('not_a_pdf');
+});
+
+test('object streams count together towards the unpacked limit, and ordinary ones are cleaned', async () => {
+  expect((await refusal(cleanPdf(swollenPdf(40, 3)))).code).toBe('pdf_unpacks_too_large');
+  const packed = await (await PDFDocument.load(await authoredPdf())).save({ useObjectStreams: true });
+  const cleaned = await cleanPdf(Buffer.from(packed));
+  expect(await pdfText(cleaned)).toBe('Rapor');
+  expect((await PDFDocument.load(cleaned, { updateMetadata: false })).getAuthor()).toBeUndefined();
 });

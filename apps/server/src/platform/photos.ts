@@ -18,6 +18,8 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
 
   // Loaded here, so that commands which handle no photo start without it.
   const { default: sharp } = await import('sharp');
+  // No photo comes twice, and the cache would keep each one's decoder with all its pixels.
+  sharp.cache(false);
   const image = sharp(upload, { limitInputPixels: false, autoOrient: true, failOn: 'truncated' });
   const { width, height } = await image.metadata().catch(refuseAsDamaged);
   if (width * height > limits.imagePixels) throw new Refusal('too_many_pixels');

@@ -15,7 +15,12 @@ export function startWorker(moduleUrl: string, name: `${string}Worker`, options?
   return new Worker(loads.join(''), { ...options, eval: true, execArgv: [] });
 }
 
-const HEAP_MB = 768;
+const HEAP_MB = 640;
+/** Buffers lie outside the heap, so the whole process is watched too. */
+const PROCESS_BYTES = 800 * 2 ** 20;
+/** However large the process already is, an ordinary file must still be read. */
+const LEAST_ROOM_BYTES = 350 * 2 ** 20;
+const WATCH_MS = 20;
 const TIME_LIMIT_MS = 60_000;
 
 /**
@@ -32,15 +37,21 @@ export async function runInWorker<Answer extends object>(
     workerData,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
   });
+  const overLimit = new AbortController();
+  const ceiling = Math.max(PROCESS_BYTES, process.memoryUsage.rss() + LEAST_ROOM_BYTES);
+  const deadline = performance.now() + TIME_LIMIT_MS;
+  const watch = setInterval(() => {
+    if (process.memoryUsage.rss() > ceiling || performance.now() > deadline) overLimit.abort();
+  }, WATCH_MS);
   try {
-    const signal = AbortSignal.timeout(TIME_LIMIT_MS);
-    const [answer] = (await once(worker, 'message', { signal })) as [Answer | ErrorCode];
+    const [answer] = (await once(worker, 'message', { signal: overLimit.signal })) as [Answer | ErrorCode];
     if (typeof answer === 'string') throw new Refusal(answer);
     return answer;
   } catch (error) {
     const { code } = error as { code?: string };
     throw code === 'ABORT_ERR' || code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(tooHeavy) : error;
   } finally {
+    clearInterval(watch);
     await worker.terminate();
   }
 }

@@ -7,6 +7,8 @@ export const limits = {
   /** A photo is shrunk to this on its longer side, which keeps the small print of a family card readable. */
   photoEdgePixels: 2_000,
   pdfBytes: 20 * MEGABYTE,
+  /** The packed lists of a PDF's objects, which cleaning unpacks. Pages and pictures stay packed. */
+  pdfUnpackedBytes: 100 * MEGABYTE,
   importBytes: 10 * MEGABYTE,
   importUnpackedBytes: 100 * MEGABYTE,
   importRows: 50_000,
@@ -19,4 +21,14 @@ export const limits = {
   batchRows: 1_000,
   guardiansPerStudent: 4,
   applicationsPerPeriod: 10,
+  /** One account's documents in a period, not counting applications that the selection has taken up. */
+  documentBytesPerAccount: 25 * MEGABYTE,
+  /** The documents of all the school's drafts and unpaid applications. */
+  unpaidDocumentBytes: 2048 * MEGABYTE,
+  /** Of one guardian for one student, cancelled ones included. */
+  permitRequestsPerDay: 10,
+  /** Of one guardian for one student. */
+  waitingPermits: 10,
+  /** Through one endpoint, by an account without a staff role. */
+  changesPerDay: 100,
 } as const;

@@ -3,6 +3,7 @@ import type { ErrorCode } from '@pesantren/contract';
 import Excel from 'exceljs';
 import JSZip from 'jszip';
 import { Readable } from 'node:stream';
+import { StringDecoder } from 'node:string_decoder';
 import { parentPort, workerData } from 'node:worker_threads';
 import { format } from 'numfmt';
 import { filledRow, type Sheet } from './sheet';
@@ -52,13 +53,14 @@ async function slimmed({
   const copy = new JSZip();
   let [unpackedBytes, rows] = [0, 0];
   for (const part of (await JSZip.loadAsync(bytes)).file(PARTS_WITH_CELLS)) {
-    const chunks: Buffer[] = [];
+    // Gathered as text: the heap goes with the thread, while small buffers would leave the process swollen.
+    const decoder = new StringDecoder();
+    let text = '';
     for await (const chunk of new Readable().wrap(part.nodeStream()) as AsyncIterable<Buffer>) {
       if ((unpackedBytes += chunk.length) > maxUnpackedBytes) return 'unpacks_too_large';
-      chunks.push(chunk);
+      text += decoder.write(chunk);
     }
-    const xml = Buffer.concat(chunks)
-      .toString()
+    const xml = text
       // Programs built on .NET put a prefix on every tag, which exceljs does not know.
       .replace(/<(\/?)x:/g, '<$1')
       .replace(/<definedNames>.*<\/definedNames>/s, '');
