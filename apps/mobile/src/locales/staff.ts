@@ -233,6 +233,14 @@ export const staffErrorTexts = {
     'Sudah ada izin pada waktu itu: {{from}} sampai {{to}}.',
     'There is already a permit at that time: {{from}} to {{to}}.',
   ],
+  too_many_permit_requests: [
+    'Anda sudah mengajukan {{limit}} izin untuk santri ini hari ini. Hubungi bagian perizinan, atau coba lagi besok.',
+    'You have requested {{limit}} permits for this student today. Ask the permit desk, or try again tomorrow.',
+  ],
+  too_many_waiting_permits: [
+    '{{limit}} pengajuan Anda untuk santri ini masih menunggu. Batalkan salah satu, atau tunggu keputusannya.',
+    '{{limit}} of your requests for this student are still waiting. Cancel one, or wait for a decision.',
+  ],
   permit_not_approved: [
     'Santri hanya boleh keluar dengan izin yang sudah disetujui.',
     'A student can leave only on an approved permit.',

@@ -17,6 +17,7 @@ const featureOfKind: Partial<Record<NoticeKind, FeatureKey>> = {
   announcement: 'news',
   bills_issued: 'bills',
   application_decided: 'admission',
+  application_removed: 'admission',
   question_answered: 'islamic',
 };
 

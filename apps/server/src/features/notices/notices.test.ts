@@ -28,7 +28,7 @@ test('the inbox pages latest first, and reading marks only what the reader had s
 test('a notice reaches only those who may read its subject, and hides while its feature is off', async () => {
   const { school, student, guardian, teacher, admin } = await familySchool();
   await school.write(async (tx) => {
-    await noticeAbout(tx, student, 'health', 'clinic_visit', ['guardian', 'teacher']);
+    await noticeAbout(tx, student, 'health', 'clinic_visit', { roles: ['guardian', 'teacher'] });
     await sendNotice(tx, [guardian.id], { kind: 'announcement', path: 'news' });
     await sendNotice(tx, [guardian.id], { kind: 'bills_issued', path: 'bills' });
   });

@@ -1,6 +1,6 @@
 import type { NoticeKind, ProfileSection, Role, Student, StudentPermission } from '@pesantren/contract';
 import { readersOf } from '../../access/readers';
-import { insertMany } from '../../platform/db/batches';
+import { inBatches, insertMany } from '../../platform/db/batches';
 import { newId } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
 
@@ -10,20 +10,22 @@ export interface NoticeDraft {
   /** Public words only: never a user's name or a diagnosis. */
   subject?: string;
   about?: { student: Pick<Student, 'id' | 'name'>; permission: StudentPermission };
+  /** For `removeNotices`. */
+  recordId?: string;
 }
 
 /** Stores a notice in each user's inbox, and shows it at once to those who are connected. */
 export async function sendNotice(
   tx: Transaction,
   userIds: readonly string[],
-  { kind, path, subject = '', about }: NoticeDraft,
+  { kind, path, subject = '', about, recordId }: NoticeDraft,
 ): Promise<void> {
   const notice = { id: newId(), kind, path, subject, createdAt: tx.now, readAt: null };
   const access = { studentId: about?.student.id ?? null, permission: about?.permission ?? null };
   await insertMany(
     tx.db,
     'notices',
-    userIds.map((userId) => ({ ...notice, ...access, userId })),
+    userIds.map((userId) => ({ ...notice, ...access, userId, recordId: recordId ?? null })),
   );
   tx.emit(userIds, 'notice:new', { ...notice, studentName: about?.student.name ?? null });
 }
@@ -34,7 +36,7 @@ export async function noticeAbout(
   student: Pick<Student, 'id' | 'name'>,
   section: ProfileSection,
   kind: NoticeKind,
-  roles: readonly Role[] = ['guardian'],
+  { roles = ['guardian'], recordId }: { roles?: readonly Role[]; recordId?: string } = {},
 ): Promise<string[]> {
   const readers = await readersOf(tx, [student.id], section, roles);
   const userIds = readers(student.id).filter((id) => id !== tx.actorId);
@@ -42,6 +44,15 @@ export async function noticeAbout(
     kind,
     path: `students/${student.id}/${section}`,
     about: { student, permission: section },
+    recordId,
   });
   return userIds;
+}
+
+/** Takes the notices about these records out of every inbox. */
+export async function removeNotices(tx: Transaction, recordIds: readonly string[]): Promise<void> {
+  const removed = await inBatches(recordIds, (ids) =>
+    tx.db.deleteFrom('notices').where('recordId', 'in', ids).returning('userId').execute(),
+  );
+  tx.emit([...new Set(removed.map(({ userId }) => userId))], 'notice:removed', {});
 }

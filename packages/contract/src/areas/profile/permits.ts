@@ -50,6 +50,8 @@ export const isOverdue = ({ status, to }: Pick<Permit, 'status' | 'to'>, now: st
 
 export const permitErrors = {
   permit_overlaps: [409, 'The student already has a permit in that period.'],
+  too_many_permit_requests: [429, 'A guardian can request 10 permits a day for one student.'],
+  too_many_waiting_permits: [429, '10 of your requests for this student are still waiting for a decision.'],
   permit_not_approved: [409, 'A student can leave only on an approved permit.'],
   permit_not_current: [409, 'The permit is not valid at this time.'],
   already_out: [409, 'The student is still out on another permit.'],

@@ -1,5 +1,6 @@
 import { permitEndpoints, type PermitMove } from '@pesantren/contract';
 import type { Call, HandlersFor } from '../../../access/handlers';
+import { checkPermitAllowance } from './allowance';
 import { listDeskPermits } from './desk';
 import { movePermit } from './moves';
 import { permitsOf } from './queries';
@@ -12,7 +13,11 @@ const moving =
 
 export const permitHandlers: HandlersFor<typeof permitEndpoints> = {
   listPermits: ({ db, input }) => permitsOf(db, input.studentId, input),
-  requestPermit: ({ student, input, write }) => write((tx) => requestPermit(tx, student, input)),
+  requestPermit: ({ student, input, write }) =>
+    write(async (tx) => {
+      await checkPermitAllowance(tx, student);
+      return requestPermit(tx, student, input);
+    }),
   correctPermit: ({ input, write }) => write((tx) => correctPermit(tx, input)),
   cancelPermit: moving('cancel'),
   approvePermit: moving('approve'),

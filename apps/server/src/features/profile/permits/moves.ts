@@ -3,7 +3,7 @@ import type { Row } from '../../../platform/db/tables';
 import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
-import { noticeAbout } from '../../notices/send';
+import { noticeAbout, removeNotices } from '../../notices/send';
 import { requireEnrolled } from '../../students/records/guards';
 import { announceLateness } from './notices';
 import { permitOutOn } from './queries';
@@ -75,6 +75,8 @@ export async function movePermit(
   }
   await recordPermit(tx, permit.status, permit);
 
+  // A request that was taken back leaves nobody anything to do.
+  if (move === 'cancel' && before.status === 'requested') await removeNotices(tx, [id]);
   if (permit.status === 'late') await announceLateness(tx, student, id, 'permit_late');
   if (permit.status === 'approved' || permit.status === 'rejected')
     await noticeAbout(tx, student, 'permits', `permit_${permit.status}`);

@@ -15,8 +15,9 @@ export async function tellFamilyAndDesk(
   tx: Transaction,
   student: Pick<Student, 'id' | 'name'>,
   kind: keyof typeof deskStageOf,
+  recordId?: string,
 ): Promise<string[]> {
-  const family = await noticeAbout(tx, student, 'permits', kind);
+  const family = await noticeAbout(tx, student, 'permits', kind, { recordId });
   const holdersOf = async (role: Role) => (await readersOf(tx, [student.id], 'permits', [role]))(student.id);
   const officers = await holdersOf('permits');
   // In a small school the admins are the desk.
@@ -27,6 +28,7 @@ export async function tellFamilyAndDesk(
     kind,
     path: `staff/permits?stage=${deskStageOf[kind]}`,
     about: { student, permission: 'permits' },
+    recordId,
   });
   return [...family, ...desk];
 }

@@ -73,7 +73,7 @@ export async function requestPermit(
   await checkPeriod(tx, permit);
   await tx.db.insertInto('permits').values(permit).execute();
   await recordPermit(tx, 'added', permit);
-  await tellFamilyAndDesk(tx, student, 'permit_requested');
+  await tellFamilyAndDesk(tx, student, 'permit_requested', permit.id);
   return permit;
 }
 
