@@ -13,6 +13,7 @@ import { chooseFile } from '../../services/chooseFile';
 import { askToConfirm } from '../../stores/overlays';
 import { joinWithDots, termText } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
+import { askToWithdraw } from './askToWithdraw';
 
 interface Props {
   student: CardStatus;
@@ -51,6 +52,13 @@ export function CardActions({ student, term, onClose }: Props) {
     );
   }
 
+  async function withdraw() {
+    if (!(await askToWithdraw(t('reports.cards.withdrawQuestion', { name }), term))) return undefined;
+    const { withdrawn } = await api.withdrawReport(card);
+    onClose();
+    return t('reports.cards.withdrawn', { count: withdrawn });
+  }
+
   return (
     <Sheet title={joinWithDots(name, student.studentNo)} onClose={onClose}>
       <Rows>
@@ -81,6 +89,9 @@ export function CardActions({ student, term, onClose }: Props) {
         label={t('reports.cards.upload')}
         take={upload}
       />
+      {report && (
+        <StepButton isSmall={false} kind="danger" label={t('reports.cards.withdrawOne')} take={withdraw} />
+      )}
     </Sheet>
   );
 }

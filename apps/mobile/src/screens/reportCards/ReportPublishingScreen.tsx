@@ -13,6 +13,7 @@ import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { askToConfirm } from '../../stores/overlays';
 import { joinWithDots, termText } from '../../utils/recordText';
+import { askToWithdraw } from './askToWithdraw';
 import { CardActions } from './CardActions';
 import { RunProgress } from './RunProgress';
 
@@ -30,12 +31,26 @@ function CardPill({ report }: Pick<CardStatus, 'report'>) {
   );
 }
 
+function WithdrawButton({ term, inClass }: { term: string; inClass?: string }) {
+  const label = inClass
+    ? t('reports.cards.withdrawClass', { name: inClass })
+    : t('reports.cards.withdrawAll');
+
+  async function withdraw() {
+    if (!(await askToWithdraw(`${label}?`, term, t('reports.cards.withdrawManyEffect')))) return undefined;
+    const { withdrawn } = await api.withdrawReports({ term, class: inClass });
+    return t('reports.cards.withdrawn', { count: withdrawn });
+  }
+  return <StepButton kind="danger" label={label} take={withdraw} />;
+}
+
 export function ReportPublishingScreen() {
   const { term, termPicker } = useTermPicker();
   const { inClass, classPicker } = useClassPicker();
   const { search, header, empty } = useListSearch(useNoStudents());
   const cards = usePages('listCardStatuses', { term, class: inClass, search });
   const [opened, setOpened] = useState<CardStatus>();
+  const mayHavePublished = Boolean(cards.loadMore) || cards.data?.some(({ report }) => report);
   const label = inClass ? t('reports.cards.publishClass', { name: inClass }) : t('reports.cards.publishAll');
 
   async function publishAll() {
@@ -58,6 +73,7 @@ export function ReportPublishingScreen() {
             <Select {...termPicker} />
             <Select {...classPicker} />
             <RunProgress term={term} onFinished={cards.reload} />
+            {!search && mayHavePublished && <WithdrawButton term={term} inClass={inClass} />}
             {header}
           </>
         }

@@ -18,6 +18,7 @@ const outcomeTones = {
   uploaded: 'info',
   empty: 'waiting',
   failed: 'bad',
+  withdrawn: 'neutral',
 } as const;
 const finalOutcomes = Object.keys(outcomeTones) as (keyof typeof outcomeTones)[];
 

@@ -16,6 +16,8 @@ const runOutcomes = object({
   /** Nothing is recorded in that term. */
   empty: integer(),
   failed: integer(),
+  /** Taken back since, or before its turn. */
+  withdrawn: integer(),
 });
 export type CardOutcome = keyof Infer<typeof runOutcomes>;
 
@@ -45,6 +47,8 @@ const studentsInTerm = object({ term, class: optional(label), search: optional(o
 const oneCard = object({ studentId: id, term });
 /** `isNew` is false if the same card was published already. */
 const publication = object({ id, revision: integer(1), isNew: boolean });
+/** How many published cards were taken back. */
+const withdrawal = object({ withdrawn: integer() });
 
 export const reportCardErrors = {
   nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
@@ -78,6 +82,7 @@ export const reportCardEndpoints = {
     reads: [],
     input: oneCard,
     output: 'file',
+    heavy: true,
   }),
   listCardStatuses: endpoint({
     summary:
@@ -109,6 +114,25 @@ export const reportCardEndpoints = {
     changes: ['reports'],
     input: oneCard,
     output: publication,
+  }),
+  withdrawReport: endpoint({
+    summary: "Take back one student's published report for a term, with its timeline entry and notices",
+    method: 'POST',
+    path: '/students/:studentId/reports/withdraw',
+    idempotent: true,
+    access: { student: 'publishReports' },
+    input: oneCard,
+    output: withdrawal,
+  }),
+  withdrawReports: endpoint({
+    summary: "Take back a term's reports from a class or, without one, the school, and stop publishing them",
+    method: 'POST',
+    path: '/report-cards/withdraw',
+    idempotent: true,
+    access: adminsOnly,
+    feature: 'reports',
+    input: object({ term, class: optional(label) }),
+    output: withdrawal,
   }),
   startReportRun: endpoint({
     summary: "Start publishing a term's cards for a class or, without one, the school",

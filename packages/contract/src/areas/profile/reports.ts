@@ -9,7 +9,7 @@ export const report = object({
   fileUrl: token,
   sizeBytes: integer(),
   publishedAt: instant,
-  /** 1 for the first publication of this term's report, and one more for each correction. */
+  /** 1 for the first publication of this term's report, and one more for each later one, also after a withdrawal. */
   revision: integer(1),
 });
 export type Report = Infer<typeof report>;

@@ -6,6 +6,7 @@ import type { Transaction } from '../../../platform/transaction';
 import { lockStudents } from '../../students/records/changes';
 import { cardFingerprint, readCardContent } from './cardContent';
 import { publishReport } from './publish';
+import { nextRevision } from './queries';
 
 /** The reports that families see, each with its fingerprint if it was generated. */
 export const currentReports = (db: Db, term: string) =>
@@ -21,6 +22,7 @@ const currentReport = (db: Db, studentId: string, term: string) =>
 
 /** What the records say now, beside what is published. */
 export async function reviewCard(context: RequestContext, student: Student, term: string) {
+  const revision = await nextRevision(context.db, student.id, term);
   const current = await currentReport(context.db, student.id, term);
   const content = await readCardContent(context, student, term);
   const fingerprint = cardFingerprint(content);
@@ -30,7 +32,7 @@ export async function reviewCard(context: RequestContext, student: Student, term
     fingerprint,
     current,
     isUnchanged: current?.fingerprint === fingerprint,
-    order: { content, revision: (current?.revision ?? 0) + 1, now: context.now, today: context.today },
+    order: { content, revision, now: context.now, today: context.today },
   };
 }
 
@@ -39,11 +41,11 @@ export type CardReview = Awaited<ReturnType<typeof reviewCard>>;
 /** A card is drawn outside the transaction. If another was published meanwhile, this one is dropped. */
 export async function publishCard(
   tx: Transaction,
-  { student, content, fingerprint, current }: CardReview,
+  { student, content, fingerprint, order }: CardReview,
   pdf: Buffer,
 ) {
   await lockStudents(tx, [student.id]);
-  if ((await currentReport(tx.db, student.id, content.term))?.id !== current?.id) return undefined;
+  if ((await nextRevision(tx.db, student.id, content.term)) !== order.revision) return undefined;
   const report = await publishReport(tx, student, content.term, pdf);
   await tx.db.insertInto('generatedReports').values({ reportId: report.id, fingerprint }).execute();
   return report;

@@ -14,7 +14,7 @@ export const reportHandlers: HandlersFor<typeof reportEndpoints> = {
       await call.db.selectFrom('reports').selectAll().where('id', '=', call.input.id).executeTakeFirst(),
     );
     const student = await requireStudent(call, report.studentId, 'reports');
-    // An upload may have been replaced because it was another child's card.
+    // An upload may have been replaced or withdrawn because it was another child's card.
     if (report.replacedAt && !isAdmin(call.caller)) throw new Refusal('not_found');
     return readStoredFile(call.db, report.fileId, `Rapor ${student.name} ${report.term}.pdf`);
   },

@@ -6,6 +6,7 @@ import type { Transaction } from '../../../platform/transaction';
 import { noticeAbout } from '../../notices/send';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { factsOf } from '../../students/records/timelineFacts';
+import { nextRevision } from './queries';
 
 /** A published file never changes: a correction is the next revision, and the earlier one leaves the list. */
 export async function publishReport(
@@ -27,7 +28,7 @@ export async function publishReport(
     id: newId(),
     studentId,
     term,
-    revision: (replaced?.revision ?? 0) + 1,
+    revision: await nextRevision(tx.db, studentId, term),
     fileId: await storeFile(tx, pdf, 'application/pdf'),
     sizeBytes: pdf.length,
     publishedAt: tx.now,
@@ -40,6 +41,9 @@ export async function publishReport(
     ...(replaced ? [{ studentId, id: replaced.id, verb: 'replaced' }] : []),
     { studentId, id: report.id, verb: 'added', facts, detail: facts },
   ]);
-  await noticeAbout(tx, student, 'reports', 'report_published', ['guardian', 'student']);
+  await noticeAbout(tx, student, 'reports', 'report_published', {
+    roles: ['guardian', 'student'],
+    recordId: report.id,
+  });
   return report;
 }

@@ -57,11 +57,19 @@ async function settleCards(services: Services, waiting: readonly WaitingCard[]):
       waiting.map(({ id }) => id),
     );
     for (const { runId, startedBy, review, pdf, outcome } of cards) {
+      const card = { runId, studentId: review.student.id, outcome: 'waiting' } as const;
+      const isWaiting = await tx.db
+        .selectFrom('reportRunCards')
+        .select('runId')
+        .where((eb) => eb.and(card))
+        .executeTakeFirst();
+      // It may have been withdrawn while it was drawn.
+      if (!isWaiting) continue;
       if (pdf && !(await publishCard({ ...tx, actorId: startedBy }, review, pdf))) continue;
       await tx.db
         .updateTable('reportRunCards')
         .set({ outcome })
-        .where((eb) => eb.and({ runId, studentId: review.student.id, outcome: 'waiting' }))
+        .where((eb) => eb.and(card))
         .execute();
     }
   });

@@ -13,6 +13,7 @@ import { cardThread } from './cardThread';
 import { saveHomeroomNote, studentsWithNotes } from './homeroomNotes';
 import { publishWaitingCards } from './publisher';
 import { queueRun, withProgress } from './runs';
+import { withdrawReports } from './withdraw';
 
 export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
   async listHomeroomNotes(call) {
@@ -73,6 +74,12 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
     const pdf = await cleanPdf(file);
     return write((tx) => publishUpload(tx, student, input.term, pdf));
   },
+
+  withdrawReport: ({ student, input, write }) =>
+    write((tx) => withdrawReports(tx, input.term, { id: student.id })),
+
+  withdrawReports: ({ input, write }) =>
+    write((tx) => withdrawReports(tx, input.term, { class: input.class })),
 
   async startReportRun({ services, caller, input, write }) {
     const run = await write(async (tx) => withProgress(tx.db, await queueRun(tx, caller.id, input)));

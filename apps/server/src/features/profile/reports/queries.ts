@@ -13,3 +13,13 @@ export async function reportsOf(db: Db, studentId: string, request: PageRequest)
     fileUrl: `/reports/${report.id}/file`,
   }));
 }
+
+/** A withdrawn card keeps its number, so that no two papers of a term ever bear the same one. */
+export async function nextRevision(db: Db, studentId: string, term: string): Promise<number> {
+  const { latest } = await db
+    .selectFrom('reports')
+    .select((eb) => eb.fn.max<number | null>('revision').as('latest'))
+    .where((eb) => eb.and({ studentId, term }))
+    .executeTakeFirstOrThrow();
+  return (latest ?? 0) + 1;
+}

@@ -6,7 +6,7 @@ import { cardThread } from './cardThread';
 import { publishWaitingCards, resumePublishing, stopPublishing } from './publisher';
 
 const term = '2026/2027-1';
-const none = { waiting: 0, published: 0, unchanged: 0, uploaded: 0, empty: 0, failed: 0 };
+const none = { waiting: 0, published: 0, unchanged: 0, uploaded: 0, empty: 0, failed: 0, withdrawn: 0 };
 
 async function gradedClass(size) {
   const family = await familySchool();
@@ -88,4 +88,33 @@ test("the demo's named students have published cards", async () => {
       `NIS ${studentNo} Semester Ganjil 2026/2027`,
     );
   }
+});
+
+test('a class’s or a whole term’s cards are withdrawn, leavers’ too, and other terms’ stay', async () => {
+  const { school, admin, guardian, studentId, publish, outcomes } = await gradedClass(2);
+  const upload = (id, inTerm) =>
+    admin.uploadReport({ studentId: id, term: inTerm }, { file: Buffer.from('%PDF-1.4\n%%EOF') });
+  await upload(studentId, '2025/2026-2');
+  await upload((await school.addStudent({ status: 'withdrawn' })).id, term);
+  await upload((await school.addStudent({ class: 'IX-A' })).id, term);
+  await publish({ class: 'VIII-A' });
+
+  expect(await admin.withdrawReports({ term, class: 'VIII-A' })).toEqual({ withdrawn: 3 });
+  expect(await outcomes()).toEqual({ ...none, withdrawn: 2 });
+  expect(await admin.withdrawReports({ term })).toEqual({ withdrawn: 1 });
+  expect((await guardian.listReports({ studentId })).items).toMatchObject([{ term: '2025/2026-2' }]);
+  expect((await guardian.listNotices()).items).toHaveLength(1);
+
+  expect(await publish({ class: 'VIII-A' })).toEqual({ ...none, published: 2 });
+  expect((await guardian.listReports({ studentId })).items[0]).toMatchObject({ term, revision: 2 });
+});
+
+test('a withdrawal stops a run, also for the card that is being drawn', async () => {
+  const { admin, publish, revisions } = await gradedClass(2);
+  vi.spyOn(cardThread, 'draw').mockImplementation(async () => {
+    await admin.withdrawReports({ term });
+    return Buffer.from('%PDF');
+  });
+  expect(await publish()).toEqual({ ...none, withdrawn: 2 });
+  expect(await revisions()).toEqual([]);
 });

@@ -30,7 +30,7 @@ export async function withProgress(db: Db, run: Row<'reportRuns'>): Promise<Repo
     .where('runId', '=', run.id)
     .groupBy('outcome')
     .execute();
-  const outcomes = { waiting: 0, published: 0, unchanged: 0, uploaded: 0, empty: 0, failed: 0 };
+  const outcomes = { waiting: 0, published: 0, unchanged: 0, uploaded: 0, empty: 0, failed: 0, withdrawn: 0 };
   for (const { outcome, cards } of groups) outcomes[outcome] = cards;
   return { ...run, outcomes, total: groups.reduce((total, { cards }) => total + cards, 0) };
 }
