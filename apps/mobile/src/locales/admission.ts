@@ -142,6 +142,18 @@ export const admissionErrorTexts = {
     'Satu akun dapat mendaftarkan paling banyak 10 anak per periode.',
     'One account can apply for at most 10 children in a period.',
   ],
+  documents_too_large: [
+    'Dokumen satu akun paling banyak {{limitBytes}} per periode. Hapus dulu draf atau dokumen yang tidak wajib.',
+    'One account’s documents can take {{limitBytes}} in a period. Delete a draft or an optional document first.',
+  ],
+  no_room_for_documents: [
+    'Ruang dokumen pendaftaran di pesantren penuh. Minta kantor menghapus draf lama, lalu coba lagi.',
+    'The school has no room for more documents. Ask the office to remove old drafts, then try again.',
+  ],
+  not_removable: [
+    'Pendaftaran yang sudah dibayar, sedang diseleksi atau diterima tidak dapat dihapus.',
+    'An application that is paid for, in selection or accepted cannot be removed.',
+  ],
   documents_missing: [
     'Akta kelahiran dan kartu keluarga wajib dilampirkan.',
     'The birth certificate and the family card are required.',

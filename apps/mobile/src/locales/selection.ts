@@ -33,6 +33,22 @@ export const selection = {
     rejected: ['Misalnya alasannya.', 'Such as the reason.'],
   },
   familyTold: ['Tersimpan. Keluarga sudah diberi tahu.', 'Saved. The family has been told.'],
+  remove: ['Hapus pendaftaran ini', 'Remove this application'],
+  removeEffect: [
+    'Isian dan dokumennya terhapus selamanya. Keluarga diberi tahu.',
+    'Its details and documents are deleted for good. The family is told.',
+  ],
+  removeAll: ['Hapus semua dari akun ini', 'Remove all from this account'],
+  removeAllEffect: [
+    'Semua draf dan pendaftaran tanpa pembayaran dari akun ini terhapus selamanya, beserta dokumennya. Yang sedang diseleksi atau diterima tetap ada.',
+    'Every draft and unpaid application of this account is deleted for good, with its documents. Those in selection or accepted stay.',
+  ],
+  removeConfirm: ['Hapus', 'Remove'],
+  removed: [
+    '{{count}} pendaftaran dihapus',
+    '{{count}} application removed',
+    '{{count}} applications removed',
+  ],
   enrol: ['Jadikan santri', 'Enrol as a student'],
   enrolHint: [
     'Santri baru langsung terhubung dengan akun yang mendaftarkannya.',

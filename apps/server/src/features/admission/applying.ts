@@ -12,7 +12,7 @@ import { readPage } from '../../platform/db/paging';
 import { found, Refusal } from '../../platform/errors';
 import { readStoredFile } from '../../platform/files';
 import { cleanPhoto } from '../../platform/photos';
-import { deleteDocuments, replaceDocument } from './documents';
+import { checkDocumentRoom, deleteDocuments, replaceDocument } from './documents';
 import { changeApplication, deleteApplication, lockOpenForm, startApplication } from './forms';
 import { moveApplication } from './moves';
 import { findApplication, lockOwnApplication, selectApplications, withDetails } from './queries';
@@ -44,8 +44,9 @@ export const applyingHandlers: HandlersFor<typeof applyingEndpoints> = {
   async attachDocument({ input: { id, kind }, file, write }) {
     const photo = await cleanPhoto(file);
     await write(async (tx) => {
-      await lockOpenForm(tx, id);
+      const application = await lockOpenForm(tx, id);
       await replaceDocument(tx, id, kind, photo);
+      await checkDocumentRoom(tx, application);
     });
   },
 

@@ -10,15 +10,16 @@ import { sendNotice } from '../notices/send';
 import { addStudent } from '../students/roster';
 import { moveApplication } from './moves';
 import { lockApplication, selectApplications, updateApplication, withDetails } from './queries';
+import { removeApplications } from './removal';
 
 const tellFamily = (tx: Transaction, { id, userId }: Application) =>
-  sendNotice(tx, [userId], { kind: 'application_decided', path: `applications/${id}` });
+  sendNotice(tx, [userId], { kind: 'application_decided', path: `applications/${id}`, recordId: id });
 
 export const selectionHandlers: HandlersFor<typeof selectionEndpoints> = {
   async listApplicants({ db, input: { periodId, status, search, ...request } }) {
     let query = selectApplications(db)
       .where((eb) => eb.and({ periodId, status }))
-      .where('status', '<>', 'draft');
+      .$if(!status, (all) => all.where('status', '<>', 'draft'));
     if (search) query = query.where(contains('applicantName', search));
     return withDetails(db, await readPage(query, ['applicantName', 'applications.id'], request, 'asc'));
   },
@@ -31,6 +32,8 @@ export const selectionHandlers: HandlersFor<typeof selectionEndpoints> = {
       await moveApplication(tx, application, status, { note });
       await tellFamily(tx, application);
     }),
+
+  removeApplication: ({ input, write }) => write((tx) => removeApplications(tx, input)),
 
   enrolApplicant: ({ input: { id, ...placement }, write }) =>
     write(async (tx) => {

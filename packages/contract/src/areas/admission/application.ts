@@ -94,3 +94,7 @@ export function feeDueOn({ status, feePaidAt, period }: Application): AdmissionF
   if (!feePaidAt && period.fee > 0) return { kind: 'registration', amount: period.fee };
   return status === 'accepted' ? { kind: 're_registration', amount: period.reRegisterFee } : undefined;
 }
+
+/** Whether the office may delete it: the school has taken no money for it, and is not selecting it. */
+export const isRemovable = ({ status, feePaidAt, period }: Application): boolean =>
+  (status === 'draft' || status === 'submitted' || status === 'rejected') && !(feePaidAt && period.fee);

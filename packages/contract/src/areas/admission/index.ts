@@ -13,6 +13,12 @@ export const admissionErrors = {
   selection_started: [409, 'The selection has started, so the form can no longer be changed.'],
   already_applied: [409, 'You already have an application for this child in this period.'],
   too_many_applications: [409, 'One account can have at most 10 applications in a period.'],
+  documents_too_large: [413, "One account's documents can take 25 MB in a period. Delete some first."],
+  no_room_for_documents: [
+    409,
+    "Drafts and unpaid applications fill the school's 2 GB for them. Tell the office.",
+  ],
+  not_removable: [409, 'An application that is paid for, in selection or accepted cannot be removed.'],
   documents_missing: [409, 'The birth certificate and the family card are required.'],
   fee_unpaid: [409, 'A fee has not been paid yet.'],
   no_fee_due: [409, 'This application has no fee to pay now.'],

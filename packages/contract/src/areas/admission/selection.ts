@@ -1,13 +1,14 @@
 import { endpoint } from '../../core/endpoint';
 import { done, id, label, page, paging, remark } from '../../core/fields';
-import { object, oneOf, optional, orBlank } from '../../core/schema';
+import { boolean, integer, object, oneOf, optional, orBlank } from '../../core/schema';
 import { studentFields, studentNo } from '../students/directory';
 import { application, applicationStatuses, selectionDecisions } from './application';
 import { forAdmissionOffice } from './periods';
 
 export const selectionEndpoints = {
   listApplicants: endpoint({
-    summary: "A period's submitted applications, by name; `search` is part of the child's name",
+    summary:
+      "A period's applications by name, drafts only if `status` asks for them; `search` is part of the child's name",
     method: 'GET',
     path: '/admission/periods/:periodId/applications',
     ...forAdmissionOffice,
@@ -28,6 +29,16 @@ export const selectionEndpoints = {
     changes: ['admission'],
     input: object({ id, status: oneOf(selectionDecisions), note: optional(remark) }),
     output: done,
+  }),
+  removeApplication: endpoint({
+    summary:
+      "Delete a draft or an unpaid application with its documents; `wholeAccount` adds its account's others of that kind",
+    method: 'POST',
+    path: '/applications/:id/remove',
+    idempotent: true,
+    ...forAdmissionOffice,
+    input: object({ id, wholeAccount: optional(boolean) }),
+    output: object({ removed: integer() }),
   }),
   enrolApplicant: endpoint({
     summary: 'Make a re-registered applicant a student, linked to the user who applied',

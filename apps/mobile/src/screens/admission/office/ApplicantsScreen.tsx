@@ -10,10 +10,12 @@ import { useListSearch } from '../../../hooks/useListSearch';
 import { usePages } from '../../../hooks/usePages';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
+import { joinWithDots, phoneText } from '../../../utils/recordText';
 import { yearText } from '../admissionText';
 import { ApplicationRow } from '../ApplicationRow';
 
-const submittedStatuses = applicationStatuses.filter((status) => status !== 'draft');
+/** Drafts come last, and are left out of "All": the family has not sent them. */
+const statusTabs = [...applicationStatuses.filter((status) => status !== 'draft'), 'draft' as const];
 
 export function ApplicantsScreen({ periodId }: { periodId: string }) {
   const navigation = useNavigation();
@@ -41,7 +43,7 @@ export function ApplicantsScreen({ periodId }: { periodId: string }) {
         <TabStrip
           tabs={[
             { value: '' as const, label: t('common.all') },
-            ...submittedStatuses.map((value) => ({ value, label: t(`admission.standing.${value}`) })),
+            ...statusTabs.map((value) => ({ value, label: t(`admission.standing.${value}`) })),
           ]}
           value={status}
           onChange={setStatus}
@@ -52,7 +54,11 @@ export function ApplicantsScreen({ periodId }: { periodId: string }) {
       renderItem={(application) => (
         <ApplicationRow
           application={application}
-          caption={application.priorSchool}
+          caption={
+            status === 'draft'
+              ? joinWithDots(application.guardianName, phoneText(application.guardianPhone ?? ''))
+              : application.priorSchool
+          }
           onPress={() => navigation.navigate('ApplicantReview', { id: application.id })}
         />
       )}
