@@ -1,4 +1,5 @@
 import { type Application, type InputOf, isRemovable } from '@pesantren/contract';
+import { announce } from '../../access/announce';
 import { audit } from '../../platform/audit';
 import { found, Refusal } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
@@ -45,6 +46,7 @@ export async function removeApplications(
     await removeNotices(tx, [recordId]);
     await audit(tx, { action: 'application.removed', userId, recordId });
   }
+  await announce(tx, 'admission', [chosen.userId]);
   await sendNotice(tx, [chosen.userId], { kind: 'application_removed', path: 'admission' });
   return { removed: removed.length };
 }

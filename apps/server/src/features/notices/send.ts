@@ -54,5 +54,5 @@ export async function removeNotices(tx: Transaction, recordIds: readonly string[
   const removed = await inBatches(recordIds, (ids) =>
     tx.db.deleteFrom('notices').where('recordId', 'in', ids).returning('userId').execute(),
   );
-  tx.emit([...new Set(removed.map(({ userId }) => userId))], 'notice:removed', {});
+  tx.emit([...new Set(removed.map(({ userId }) => userId))], 'data:changed', { topic: 'notices' });
 }

@@ -37,6 +37,7 @@ export const selectionEndpoints = {
     path: '/applications/:id/remove',
     idempotent: true,
     ...forAdmissionOffice,
+    changes: ['admission'],
     input: object({ id, wholeAccount: optional(boolean) }),
     output: object({ removed: integer() }),
   }),

@@ -23,7 +23,7 @@ test('a withdrawn report leaves the family’s list, timeline, inbox and files, 
   expect((await guardian.listTimeline({ studentId })).items).toEqual([]);
   expect((await guardian.listNotices()).items).toEqual([]);
   expect((await refusal(guardian.getReportFile({ id }))).code).toBe('not_found');
-  expect(await events('notice:removed')).toHaveLength(1);
+  expect(await events('data:changed')).toEqual([{ topic: 'notices' }]);
   expect(await admin.withdrawReport(card)).toEqual({ withdrawn: 0 });
   expect(
     await school.db.selectFrom('audit').selectAll().where('action', '=', 'reports.withdrawn').execute(),
