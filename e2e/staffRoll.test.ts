@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '@pesantren/contract';
 import { expect, test } from 'vitest';
+import { placeStudents } from '../apps/server/src/features/students/history/placement';
 import { TEST_NOW } from '../apps/server/test';
 import { servedClassroom } from './harness/classroom';
 
@@ -165,8 +166,7 @@ test('an earlier tap on a phone whose clock is a day ahead loses, although it is
 
 test('the mark of a student who has moved class is refused visibly, and the rest of the roll arrives', async () => {
   const { school, teacher, studentId, openStaffTab } = await servedClassroom({ size: 2 });
-  const moveTo = (name) =>
-    school.db.updateTable('students').set({ class: name }).where('id', '=', studentId).execute();
+  const moveTo = (name) => school.write((tx) => placeStudents(tx, [{ studentId, class: name }]));
   const phone = await openStaffTab(teacher);
   await phone.tap('Absensi', 'Tandai semua hadir');
   await phone.setNetwork('offline');

@@ -1,4 +1,4 @@
-import { normalisePhone } from '@pesantren/contract';
+import { BEGINNING, normalisePhone } from '@pesantren/contract';
 import { pino } from 'pino';
 import { buildApp } from '../src/app';
 import { assembleServices } from '../src/assemble';
@@ -7,6 +7,8 @@ import { DEMO_CODE, DEMO_PIN } from '../src/demo/people';
 import { jobs } from '../src/features';
 import { addGuardian } from '../src/features/links/guardians';
 import { createSchool } from '../src/features/school/createSchool';
+import { enrolStudents } from '../src/features/students/history/arrivals';
+import { assignGroups } from '../src/features/students/history/assignments';
 import { newStudent } from '../src/features/students/queries';
 import { newUser } from '../src/features/users/accounts';
 import { fixedCodeSender } from '../src/features/users/auth/otpSender';
@@ -89,8 +91,7 @@ export async function startSchool({ demo, now, settings, webRoot, location, isSt
         class: 'VIII-A',
         ...fields,
       });
-      await db.insertInto('students').values(student).execute();
-      return student;
+      return (await write((tx) => enrolStudents(tx, [{ firstDay: BEGINNING, ...student }])))[0];
     },
 
     /** `teaches` lists classes and `children` students. Other fields are columns of `users`. */
@@ -110,8 +111,14 @@ export async function startSchool({ demo, now, settings, webRoot, location, isSt
         ...fields,
       };
       await db.insertInto('users').values(user).execute();
-      for (const name of teaches)
-        await db.insertInto('assignments').values({ userId: user.id, kind: 'class', name }).execute();
+      if (teaches.length)
+        await write((tx) =>
+          assignGroups(
+            tx,
+            user.id,
+            teaches.map((name) => ({ kind: 'class', name })),
+          ),
+        );
       for (const child of children) await write((tx) => addGuardian(tx, child, user.id, 'mother'));
       return signIn(user.id);
     },

@@ -9,7 +9,7 @@ import { mentoringEndpoints } from './areas/logbooks/mentoring';
 import { moneyEndpoints, moneyErrors } from './areas/money';
 import { newsEndpoints } from './areas/news';
 import { noticeEndpoints } from './areas/notices';
-import { gradeEndpoints } from './areas/profile/academic';
+import { gradeEndpoints, gradeErrors } from './areas/profile/academic';
 import { activityEndpoints } from './areas/profile/activities';
 import { attendanceEndpoints } from './areas/profile/attendance';
 import { gateEndpoints, gateErrors } from './areas/profile/gate';
@@ -72,6 +72,7 @@ export const errors = {
   ...authErrors,
   ...studentErrors,
   ...linkErrors,
+  ...gradeErrors,
   ...permitErrors,
   ...importErrors,
   ...linkDeskErrors,

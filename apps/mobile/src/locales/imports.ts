@@ -54,6 +54,10 @@ const remark = {
     'Baris ini untuk semester {{value}}, bukan {{other}}.',
     'This row is for the term {{value}}, not {{other}}.',
   ],
+  not_your_subject: [
+    'Anda tidak mengajar {{column}} untuk santri ini.',
+    'You do not teach {{column}} to this student.',
+  ],
   not_author: [
     'Nilai {{column}} diisi guru lain. Hanya guru itu atau admin yang dapat mengubahnya.',
     'Another teacher entered the grade for {{column}}. Only they or an admin can change it.',

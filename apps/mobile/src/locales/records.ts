@@ -35,7 +35,15 @@ export const records = {
     reading: ['Tilawah', 'Reading'],
   },
   recitationGrade: { A: ['A', 'A'], B: ['B', 'B'], C: ['C', 'C'], repeat: ['Ulang', 'Repeat'] },
+  groupKind: {
+    class: ['Kelas', 'Class'],
+    diniyah: ['Kelas diniyah', 'Diniyah class'],
+    halaqah: ['Halaqah', 'Halaqah'],
+    dorm: ['Asrama', 'Dorm'],
+    room: ['Kamar', 'Room'],
+  },
   studentStatus: {
+    incoming: ['Belum masuk', 'Not yet arrived'],
     active: ['Aktif', 'Active'],
     on_leave: ['Cuti', 'On leave'],
     graduated: ['Lulus', 'Graduated'],

@@ -80,6 +80,10 @@ export const reports = {
 } satisfies Wording;
 
 export const reportErrorTexts = {
+  not_the_lead: [
+    'Catatan ini hanya ditulis oleh wali kelas atau admin.',
+    'Only the class’s lead or an admin writes this note.',
+  ],
   nothing_to_report: [
     'Belum ada catatan santri ini pada semester itu.',
     'Nothing is recorded for this student in that term.',

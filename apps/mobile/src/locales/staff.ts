@@ -229,6 +229,10 @@ export const staffErrorTexts = {
     'Catatan ini berasal dari izin, jadi tidak dapat diubah.',
     'A permit wrote this entry, so it cannot be changed.',
   ],
+  not_your_subject: [
+    'Anda tidak mengajar mata pelajaran ini untuk santri ini.',
+    'You do not teach this subject to this student.',
+  ],
   permit_overlaps: [
     'Sudah ada izin pada waktu itu: {{from}} sampai {{to}}.',
     'There is already a permit at that time: {{from}} to {{to}}.',

@@ -63,6 +63,11 @@ export const students = {
 export const studentErrorTexts = {
   student_no_taken: ['Nomor induk ini sudah dipakai santri lain.', 'Another student has this number.'],
   nisn_taken: ['NISN ini sudah dipakai santri lain.', 'Another student has this NISN.'],
+  not_enrolled_then: [
+    'Pada hari itu santri ini belum atau tidak lagi terdaftar.',
+    'The student was not enrolled on that day.',
+  ],
+  group_name_taken: ['Nama ini sudah dipakai kelompok lain.', 'Another group has this name.'],
   class_not_empty: ['Kelas tujuan masih berisi santri.', 'That class still has students.'],
   student_not_enrolled: ['Santri ini sudah tidak belajar di pesantren.', 'This student has left the school.'],
   no_students: ['Tidak ada santri aktif pada pilihan ini.', 'No enrolled student matches this choice.'],

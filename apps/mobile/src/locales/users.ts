@@ -18,6 +18,9 @@ export const users = {
   ],
   teaches: {
     class: ['Kelas yang diajar', 'Classes taught'],
+    diniyah: ['Kelas diniyah yang diajar', 'Diniyah classes taught'],
+    dorm: ['Asrama yang diasuh', 'Dorms led'],
+    room: ['Kamar yang diasuh', 'Rooms led'],
     halaqah: ['Halaqah yang diampu', 'Halaqah groups led'],
   },
   assigned: ['Sudah ditugaskan', 'Assigned'],

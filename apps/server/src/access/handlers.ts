@@ -18,7 +18,9 @@ interface Exchange<Input> extends RequestContext {
 /** What a handler gets. The endpoint's access rule and input schema have been applied already. */
 export type Call<N extends EndpointName> = Exchange<InputOf<N>> &
   (Endpoints[N]['access'] extends 'public' ? unknown : { caller: Caller }) &
-  (Endpoints[N]['access'] extends { student: string } ? { student: StudentView } : unknown) &
+  (Endpoints[N]['access'] extends { student: string; formerTeachers?: never }
+    ? { student: StudentView }
+    : unknown) &
   (Endpoints[N] extends { upload: object } ? { file: Buffer } : unknown);
 
 type Result<N extends EndpointName> = Endpoints[N]['output'] extends 'file'

@@ -8,6 +8,7 @@ import {
   limits,
   type Schema,
   shape,
+  studentGrants,
 } from '@pesantren/contract';
 import contentDisposition from 'content-disposition';
 import buildSerializer from 'fast-json-stringify';
@@ -37,12 +38,20 @@ async function authorise(
     services,
     request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
   );
+  if (context.rosterDay !== context.today) {
+    await services.turnDay(services);
+    Object.assign(context, await readContext(services));
+  }
   if (access !== 'beforePin' && !caller.unlocked) throw new Refusal('pin_required');
   const roles = typeof access === 'object' && 'roles' in access ? access.roles : caller.roles;
   requireGrant({ roles, feature }, caller.roles, context.flags);
 
   const viewer = Object.assign(context, { caller });
   if (typeof access === 'string' || 'roles' in access) return viewer;
+  if (access.formerTeachers && caller.roles.includes('teacher')) {
+    requireGrant(studentGrants[access.student], caller.roles, context.flags);
+    return viewer;
+  }
   const studentId = validated(field.id, (request.params as { studentId?: string }).studentId);
   return Object.assign(viewer, { student: await requireStudent(viewer, studentId, access.student) });
 }

@@ -4,7 +4,7 @@ import { inBatches } from '../platform/db/batches';
 import type { Db } from '../platform/db/tables';
 import type { RequestContext } from '../platform/services';
 import { parseRoles } from './caller';
-import { coversStudent } from './students';
+import { covers } from './teaching';
 
 export async function staffWithRoles(db: Db): Promise<{ id: string; roles: StaffRole[] }[]> {
   // The literal lets both engines use the partial index on staff.
@@ -33,10 +33,10 @@ const tiedUsers = (db: Db, ids: string[]) =>
     )
     .unionAll(
       db
-        .selectFrom('students')
-        .innerJoin('assignments as a', (join) => join.on(coversStudent))
-        .select(['students.id as studentId', 'a.userId', sql.lit<Role>('teacher').as('role')])
-        .where('students.id', 'in', ids),
+        .selectFrom('memberships as m')
+        .innerJoin('assignments as a', (join) => join.on(covers()))
+        .select(['m.studentId', 'a.userId', sql.lit<Role>('teacher').as('role')])
+        .where('m.studentId', 'in', ids),
     )
     .execute();
 

@@ -1,5 +1,4 @@
 import {
-  enrolledStatuses,
   isPermitted,
   type Role,
   type Student,
@@ -12,7 +11,8 @@ import { prepared } from '../platform/db/prepared';
 import type { Db } from '../platform/db/tables';
 import { found, Refusal } from '../platform/errors';
 import type { RequestContext } from '../platform/services';
-import { type Caller, requireGrant } from './caller';
+import { type Caller, requireAuthor, requireGrant } from './caller';
+import { isTaughtBy, type When } from './teaching';
 
 export const studentColumns = [
   'students.id',
@@ -21,6 +21,8 @@ export const studentColumns = [
   'students.class',
   'students.dorm',
   'students.halaqah',
+  'students.diniyah',
+  'students.room',
   'students.status',
 ] as const;
 
@@ -33,6 +35,8 @@ export interface StudentView extends Student {
 
 export interface Viewer extends RequestContext {
   caller: Caller;
+  /** A teacher counts for the students that she had then. By default, today. */
+  when?: When;
 }
 
 interface Ties {
@@ -45,22 +49,18 @@ interface Ties {
 const tiedRoles = ['guardian', 'teacher', 'student'] as const;
 const isTied = (role: Role): role is keyof Ties => tiedRoles.some((tied) => tied === role);
 
-/** Whether the assignment aliased `a` covers the row of `students`. A leaver keeps the name of a class that others now fill. */
-export const coversStudent = sql<SqlBool>`((a.kind = 'class' and a.name = students.class) or (a.kind = 'halaqah' and a.name = students.halaqah))
-  and students.status in (${sql.join(enrolledStatuses.map(sql.lit))})`;
-
 /** The one definition of whose students are whose, as conditions on the `students` table. */
-const tiesTo = (userId: string) => ({
+const tiesTo = (userId: string, when?: When) => ({
   guardian: sql<SqlBool>`exists (select 1 from "guardianLinks" l where l."userId" = ${userId} and l."studentId" = students.id)`,
-  teacher: sql<SqlBool>`exists (select 1 from assignments a where a."userId" = ${userId} and ${coversStudent})`,
+  teacher: isTaughtBy(userId, when),
   student: sql<SqlBool>`exists (select 1 from users u where u.id = ${userId} and u."studentId" = students.id)`,
 });
 
 const rolesOver = (held: readonly Role[], ties: Ties): Role[] =>
   held.filter((role) => (isTied(role) ? ties[role] : role !== 'applicant'));
 
-function selectViews(db: Db, userId: string) {
-  const ties = tiesTo(userId);
+function selectViews(db: Db, userId: string, when?: When) {
+  const ties = tiesTo(userId, when);
   return db
     .selectFrom('students')
     .select([
@@ -78,13 +78,13 @@ const selectView = prepared(['userId', 'id'], (db, { userId, id }) =>
 
 /** The students among these that the caller may see at all. */
 export async function viewStudents(
-  { db, caller }: Viewer,
+  { db, caller, when }: Viewer,
   ids: readonly string[],
 ): Promise<Map<string, StudentView>> {
   const rows = await inBatches([...new Set(ids)], (batch) =>
-    batch.length === 1 && batch[0]
+    !when && batch.length === 1 && batch[0]
       ? selectView(db, { userId: caller.id, id: batch[0] })
-      : selectViews(db, caller.id).where('id', 'in', batch).execute(),
+      : selectViews(db, caller.id, when).where('id', 'in', batch).execute(),
   );
   const views = new Map<string, StudentView>();
   for (const { guardian, teacher, student, ...row } of rows) {
@@ -95,10 +95,15 @@ export async function viewStudents(
 }
 
 /** A student that the caller may not see answers 404, like one that does not exist. */
-export async function requireStudents(viewer: Viewer, ids: readonly string[], permission: StudentPermission) {
+export async function requireStudents(
+  viewer: Viewer,
+  ids: readonly string[],
+  permission: StudentPermission,
+  namesStudent = ids.length > 1,
+) {
   const views = await viewStudents(viewer, ids);
   for (const studentId of ids) {
-    const details = ids.length > 1 ? { studentId } : undefined;
+    const details = namesStudent ? { studentId } : undefined;
     const view = views.get(studentId);
     if (!view) throw new Refusal('not_found', details);
     requireGrant(studentGrants[permission], view.roles, viewer.flags, details);
@@ -111,14 +116,25 @@ export const requireStudent = async (viewer: Viewer, id: string, permission: Stu
 
 /** A condition on the `students` table: those over whom the caller has the permission, through one of `roles`. */
 export function permittedStudents(
-  { caller, flags }: Viewer,
+  { caller, flags, when }: Viewer,
   permission: StudentPermission,
   roles: readonly Role[] = caller.roles,
 ) {
   const granting = caller.roles.filter(
     (role) => roles.includes(role) && isPermitted(permission, [role], flags),
   );
-  const ties = tiesTo(caller.id);
+  const ties = tiesTo(caller.id, when);
   const conditions = granting.map((role) => (isTied(role) ? ties[role] : sql<SqlBool>`1 = 1`));
   return sql<SqlBool>`(${sql.join([sql`1 = 0`, ...conditions], sql` or `)})`;
+}
+
+/** An author may correct her record also after the student has moved on. Anyone else must be an admin. */
+export async function requireAuthorOf(
+  viewer: Viewer,
+  studentId: string,
+  authorId: string | null,
+): Promise<void> {
+  if (authorId === viewer.caller.id) return;
+  found((await viewStudents(viewer, [studentId])).get(studentId));
+  requireAuthor(viewer.caller, authorId);
 }

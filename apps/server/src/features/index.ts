@@ -36,6 +36,7 @@ import { reportCardHandlers } from './profile/reports/publishingHandlers';
 import { schoolHandlers } from './school/handlers';
 import { oversightHandlers } from './school/oversight';
 import { studentHandlers } from './students/handlers';
+import { turnDay } from './students/history/turnDay';
 import { importHandlers } from './students/import/handlers';
 import { rosterEditingHandlers } from './students/rosterHandlers';
 import { authHandlers } from './users/auth/handlers';
@@ -81,6 +82,7 @@ export const handlers: Handlers = {
 };
 
 export const jobs: Job[] = [
+  turnDay,
   announceOverduePermits,
   dropExpiredSignIns,
   dropExpiredCounters,

@@ -12,6 +12,7 @@ import { createUpkeepTable } from './010-upkeep';
 import { createLinkFailures } from './011-link-failures';
 import { linkNoticesToRecords } from './012-notice-records';
 import { upgradeIslamic } from './013-islamic';
+import { addHistory } from './014-history';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -28,4 +29,5 @@ export const migrations: Migrations = {
   '011-link-failures': createLinkFailures,
   '012-notice-records': linkNoticesToRecords,
   '013-islamic': upgradeIslamic,
+  '014-history': addHistory,
 };

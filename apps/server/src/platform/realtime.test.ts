@@ -3,7 +3,7 @@ import { familySchool, TEST_NOW } from '../../test';
 import { connectSocket } from '../../test/sockets';
 
 async function connectedSchool() {
-  const family = await familySchool();
+  const family = await familySchool({ settings: { subjects: ['Fikih'] } });
   const { school, guardian, teacher, admin, studentId } = family;
   const users = {
     guardian,

@@ -9,6 +9,8 @@ export interface SchoolState {
   isDemo: boolean;
   /** Grows with every change that can alter any student's profile. */
   schoolVersion: number;
+  /** The day whose groups and status the `students` table shows. */
+  rosterDay: string;
 }
 
 const selectSchool = prepared([], (db) => db.selectFrom('school').selectAll());
@@ -21,6 +23,7 @@ export async function findSchoolState(db: Db): Promise<SchoolState | undefined> 
       flags: JSON.parse(row.flags) as Flags,
       isDemo: row.kind === 'demo',
       schoolVersion: row.version,
+      rosterDay: row.rosterDay,
     }
   );
 }

@@ -13,6 +13,8 @@ export interface Services extends Database {
   secrets: Secrets;
   realtime: Realtime;
   log: Logger;
+  /** Brings `rosterDay` up to today. It runs before the first request of each day. */
+  turnDay(services: Services): Promise<void>;
   /** Where families reach the web version, with its last slash, if the school has said so. */
   webAddress?: string;
 }

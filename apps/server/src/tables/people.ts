@@ -1,5 +1,4 @@
 import type {
-  GroupKind,
   IdentityStatus,
   Language,
   NoticeKind,
@@ -58,7 +57,6 @@ declare module '../platform/db/tables' {
       consentedAt: string;
       createdAt: string;
     };
-    assignments: { userId: string; kind: GroupKind; name: string };
     notices: {
       id: string;
       userId: string;

@@ -11,7 +11,7 @@ import type {
 } from '@pesantren/contract';
 declare module '../platform/db/tables' {
   interface Tables {
-    grades: Omit<Grade, 'score'> & { scoreHundredths: number };
+    grades: Omit<Grade, 'score' | 'subject' | 'class'> & { scoreHundredths: number };
     attendance: AttendanceRecord;
     /** A removal counts as a tap, so that an earlier one which is uploaded later can't undo it. */
     removedMarks: Omit<Mark, 'status'>;

@@ -11,8 +11,11 @@ type Access =
   | 'signedIn'
   /** Any of these roles. Admins always pass. */
   | { roles: readonly Role[] }
-  /** This permission over the student named by the `studentId` input. */
-  | { student: StudentPermission };
+  /**
+   * This permission over the student named by the `studentId` input. With `formerTeachers`, any teacher reaches
+   * the handler, which checks her against the record's author or term.
+   */
+  | { student: StudentPermission; formerTeachers?: true };
 
 export const adminsOnly = { roles: ['admin'] } as const;
 

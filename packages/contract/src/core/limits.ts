@@ -19,6 +19,8 @@ export const limits = {
   amountRupiah: 1_000_000_000,
   pageRows: 100,
   batchRows: 1_000,
+  /** Retired ones included. */
+  subjects: 300,
   guardiansPerStudent: 4,
   applicationsPerPeriod: 10,
   /** One account's documents in a period, not counting applications that the selection has taken up. */

@@ -2,12 +2,18 @@ import { expect, test } from 'vitest';
 import { rollMoment, sessionAt, suggestedStatus } from './roll';
 import { instantAt } from './schoolTime';
 
+const weekdays = [0, 1, 2, 3, 4, 5, 6];
 const [halaqah, subuh, madrasah] = [
-  { key: 'halaqah', startsAt: '18:30' },
-  { key: 'subuh', startsAt: '04:30' },
-  { key: 'madrasah', startsAt: '07:00' },
+  { key: 'halaqah', startsAt: '18:30', weekdays },
+  { key: 'subuh', startsAt: '04:30', weekdays },
+  { key: 'madrasah', startsAt: '07:00', weekdays },
 ];
-const school = { timeZone: 'Asia/Makassar', sessions: [halaqah, subuh, madrasah] };
+const school = {
+  timeZone: 'Asia/Makassar',
+  sessions: [halaqah, subuh, madrasah],
+  pastSessions: [],
+  holidays: [],
+};
 const at = (time, date = '2027-01-20') => instantAt(date, time, school.timeZone);
 
 test.each([

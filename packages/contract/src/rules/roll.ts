@@ -1,17 +1,39 @@
 import type { ExpectedAbsence } from '../areas/profile/attendance';
 import type { SchoolSession, SchoolSettings } from '../areas/school/settings';
+import { type Holiday } from '../areas/school/settings';
 import type { Student } from '../areas/students/directory';
-import { instantAt, later, MINUTE_MS, schoolDate } from './schoolTime';
+import { instantAt, later, MINUTE_MS, schoolDate, weekdayOf } from './schoolTime';
 
 // Students gather, and are counted, a little before a session starts.
 const GATHERING_MS = 30 * MINUTE_MS;
 
-type Timetable = Pick<SchoolSettings, 'sessions' | 'timeZone'>;
+type Timetable = Pick<SchoolSettings, 'sessions' | 'pastSessions' | 'holidays' | 'timeZone'>;
+
+/** The school's sessions as they were set up on that day. */
+export const sessionsOn = ({ sessions, pastSessions }: Timetable, date: string): SchoolSession[] =>
+  pastSessions.find(({ last }) => date <= last)?.sessions ?? sessions;
+
+/** A session that was added or removed since is found too, for a roll that is entered late. */
+export const findSession = (school: Timetable, key: string, date: string): SchoolSession | undefined =>
+  [...sessionsOn(school, date), ...school.sessions].find((session) => session.key === key);
+
+export const holidayOn = ({ holidays }: Timetable, date: string): Holiday | undefined =>
+  holidays.find(({ first, last }) => first <= date && date <= last);
+
+/** The sessions for which a roll is expected on that day. */
+export const sessionsDueOn = (school: Timetable, date: string): SchoolSession[] =>
+  holidayOn(school, date)
+    ? []
+    : sessionsOn(school, date).filter(({ weekdays }) => weekdays.includes(weekdayOf(date)));
 
 /** The session that a roll taken now is most likely for: the last that has begun, or the day's first. */
-export function sessionAt(now: string, { sessions, timeZone }: Timetable): SchoolSession | undefined {
+export function sessionAt(now: string, school: Timetable): SchoolSession | undefined {
+  const { timeZone } = school;
   const today = schoolDate(now, timeZone);
-  const inOrder = [...sessions].sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+  const due = sessionsDueOn(school, today);
+  const inOrder = [...(due.length ? due : school.sessions)].sort((a, b) =>
+    a.startsAt.localeCompare(b.startsAt),
+  );
   const begun = inOrder.filter(
     ({ startsAt }) => instantAt(today, startsAt, timeZone) <= later(now, GATHERING_MS),
   );

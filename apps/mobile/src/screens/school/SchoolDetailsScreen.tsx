@@ -1,11 +1,11 @@
 import {
   field,
+  nextTerm,
   previousTerm,
   schoolFields,
+  type SchoolSettings,
   schoolZones,
   shape,
-  shiftDate,
-  termDates,
   termOf,
   zoneLabel,
 } from '@pesantren/contract';
@@ -23,9 +23,9 @@ const { sessions, subjects, ...detailFields } = schoolFields;
 const details = shape.object({ ...detailFields, currentTerm: shape.orBlank(field.term) });
 
 /** A school may run a term behind the calendar or ahead of it. */
-function termChoices(pinned: string | null) {
-  const now = termOf(schoolToday());
-  const terms = new Set([previousTerm(now), now, termOf(shiftDate(termDates(now).last, 1)), pinned ?? now]);
+function termChoices(school: SchoolSettings) {
+  const now = termOf(schoolToday(), school);
+  const terms = new Set([previousTerm(now), now, nextTerm(now), school.currentTerm ?? now]);
   return [
     { value: '', label: t('school.settings.byCalendar') },
     ...[...terms].sort().map((value) => ({ value, label: termText(value) })),
@@ -33,7 +33,8 @@ function termChoices(pinned: string | null) {
 }
 
 export function SchoolDetailsScreen() {
-  const { name, address, timeZone, clinicPhone, currentTerm, passMark } = useMe().school;
+  const { school } = useMe();
+  const { name, address, timeZone, clinicPhone, currentTerm, passMark } = school;
   const form = useEntryForm({
     schema: details,
     initial: {
@@ -68,7 +69,7 @@ export function SchoolDetailsScreen() {
         name="currentTerm"
         label={t('school.settings.term')}
         hint={t('school.settings.termHint')}
-        choices={termChoices(currentTerm)}
+        choices={termChoices(school)}
       />
       <NumberField form={form} name="passMark" label={t('school.settings.passMark')} />
     </FormScreen>

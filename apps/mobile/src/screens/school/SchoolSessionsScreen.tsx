@@ -24,7 +24,7 @@ const typedSession = shape.object({
 const typedSessions = shape.object({ sessions: shape.list(typedSession) });
 
 /** Rolls refer to a session by its key. One made from the name still reads well after the session is removed. */
-function withKeys(sessions: SchoolSession[]): SchoolSession[] {
+function withKeys<Session extends Pick<SchoolSession, 'key' | 'name'>>(sessions: Session[]): Session[] {
   const taken = new Set(sessions.map(({ key }) => key));
   return sessions.map((session) => {
     if (session.key) return session;
@@ -39,7 +39,9 @@ function withKeys(sessions: SchoolSession[]): SchoolSession[] {
 export function SchoolSessionsScreen() {
   const form = useEntryForm({
     schema: typedSessions,
-    initial: { sessions: useMe().school.sessions },
+    initial: {
+      sessions: useMe().school.sessions.map(({ key, name, startsAt }) => ({ key, name, startsAt })),
+    },
     send: ({ sessions }) =>
       api.updateSchool({ sessions: withKeys(sessions).sort((a, b) => a.startsAt.localeCompare(b.startsAt)) }),
   });

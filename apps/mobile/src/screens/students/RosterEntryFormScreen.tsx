@@ -17,6 +17,8 @@ const blankEntry: Entry = {
   class: '',
   dorm: '',
   halaqah: '',
+  diniyah: '',
+  room: '',
   status: 'active',
 };
 

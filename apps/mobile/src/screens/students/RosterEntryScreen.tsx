@@ -18,7 +18,7 @@ export function RosterEntryScreen({ studentId }: { studentId: string }) {
   const entry = useResource('getStudent', { studentId });
   return (
     <LoadedScreen title={entry.data?.name ?? t('common.student')} resource={entry}>
-      {({ account, ...student }) => (
+      {({ account, firstDay, ...student }) => (
         <>
           <Card>
             <Grid>
@@ -35,7 +35,11 @@ export function RosterEntryScreen({ studentId }: { studentId: string }) {
               isSmall
               icon={PencilIcon}
               label={t('students.roster.edit')}
-              onPress={() => navigation.navigate('RosterEntryForm', { student })}
+              onPress={() =>
+                navigation.navigate('RosterEntryForm', {
+                  student: { ...student, status: student.status === 'incoming' ? 'active' : student.status },
+                })
+              }
             />
           </Card>
           <Rows>

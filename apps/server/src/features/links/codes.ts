@@ -10,8 +10,8 @@ import { audit } from '../../platform/audit';
 import { readableCode } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
 import { lockStudents } from '../students/records/changes';
-import { selectedStudents, type StudentSelection } from '../students/selection';
 import { forgiveStudent } from './blocks';
+import { byClass, selectedStudents, type StudentSelection } from '../students/selection';
 
 export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 'class'> {
   /** As printed: `K7MP-4XRA`. */
@@ -40,7 +40,6 @@ export async function reissueCode(tx: Transaction, studentId: string) {
 export async function ensureCodes(tx: Transaction, only: StudentSelection): Promise<IssuedCode[]> {
   const query = selectedStudents(tx.db, only)
     .select(['id', 'studentNo', 'name', 'class', 'linkCode', 'linkCodeExpiresAt'])
-    .orderBy('class')
     .orderBy('studentNo');
   await lockStudents(
     tx,
@@ -55,5 +54,5 @@ export async function ensureCodes(tx: Transaction, only: StudentSelection): Prom
         : await reissueCode(tx, student.id);
     codes.push({ ...student, code: formatLinkCode(valid.linkCode), expiresAt: valid.linkCodeExpiresAt });
   }
-  return codes;
+  return codes.sort(byClass);
 }

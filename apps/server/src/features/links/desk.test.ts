@@ -35,14 +35,14 @@ test('the desk finds the students without a guardian, and prints each class on i
   for (let count = 0; count < 9; count++) await school.addStudent({ class: 'IX-A' });
 
   expect((await admin.listLinkProgress()).items).toEqual([
-    { class: 'IX-A', students: 9, linked: 0 },
     { class: 'VIII-A', students: 2, linked: 1 },
+    { class: 'IX-A', students: 9, linked: 0 },
   ]);
   expect((await admin.listLinkDeskStudents({ class: 'VIII-A', withoutGuardian: true })).items).toMatchObject([
     { id: alone.id, guardians: 0 },
   ]);
   const pages = await pdfPages(await admin.printLinkSlips({ withoutGuardian: true }));
-  expect(pages.map((page) => page.match(/Kode penghubung/g).length)).toEqual([8, 1, 1]);
+  expect(pages.map((page) => page.match(/Kode penghubung/g).length)).toEqual([1, 8, 1]);
   expect((await refusal(admin.printLinkSlips({ class: 'X' }))).code).toBe('no_students');
 });
 

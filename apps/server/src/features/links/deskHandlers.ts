@@ -3,9 +3,9 @@ import type { HandlersFor } from '../../access/handlers';
 import { studentColumns } from '../../access/students';
 import { readPage, wholeList } from '../../platform/db/paging';
 import { Refusal } from '../../platform/errors';
-import { guardianCount, selectedStudents } from '../students/selection';
 import { blockOf, countBlocks, readBlockedAccounts, readBlockedStudents } from './blockLists';
 import { forgiveAccount, forgiveStudent, freeBlockedStudents } from './blocks';
+import { byClass, guardianCount, selectedStudents } from '../students/selection';
 import { ensureCodes, reissueCode } from './codes';
 import { guardiansOf } from './guardians';
 import { drawSlips } from './slips';
@@ -19,9 +19,8 @@ export const linkDeskHandlers: HandlersFor<typeof linkDeskEndpoints> = {
         eb.fn.countAll<number>().filterWhere(guardianCount, '>', 0).as('linked'),
       ])
       .groupBy('class')
-      .orderBy('class')
       .execute()
-      .then(wholeList),
+      .then((classes) => wholeList(classes.sort(byClass))),
 
   listLinkDeskStudents: ({ db, input }) =>
     readPage(

@@ -5,23 +5,22 @@ import { readPage } from '../../platform/db/paging';
 import { found, invalidField } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
+import { listGroups } from '../students/members';
 import { refuseFutureDate } from '../students/records/guards';
 import { logbook } from './logbook';
 
 const journals = logbook('journals', 'teacherId', 'journal');
 
-async function requireOwnGroup({ db }: Transaction, caller: Caller, name: string): Promise<void> {
-  const matching = isAdmin(caller)
-    ? db
-        .selectFrom('students')
-        .select('name')
-        .where((eb) => eb.or({ class: name, halaqah: name }))
-        .limit(1)
-    : db
-        .selectFrom('assignments')
-        .select('name')
-        .where((eb) => eb.and({ userId: caller.id, name }));
-  if (!(await matching.executeTakeFirst())) throw invalidField('class', 'not_a_choice');
+async function requireOwnGroup(
+  tx: Transaction,
+  caller: Caller,
+  entry: { class: string; date: string },
+): Promise<void> {
+  for (const date of [entry.date, tx.today]) {
+    const groups = await listGroups({ ...tx, caller }, { assignedOnly: !isAdmin(caller), date });
+    if (groups.some(({ name }) => name === entry.class)) return;
+  }
+  throw invalidField('class', 'not_a_choice');
 }
 
 export const journalHandlers: HandlersFor<typeof journalEndpoints> = {
@@ -38,7 +37,7 @@ export const journalHandlers: HandlersFor<typeof journalEndpoints> = {
   addJournal: ({ caller, input, write }) =>
     write(async (tx) => {
       refuseFutureDate(tx, 'date', input.date);
-      await requireOwnGroup(tx, caller, input.class);
+      await requireOwnGroup(tx, caller, input);
       return journals.add(tx, { id: newId(), notes: '', ...input, teacherId: caller.id });
     }),
 
@@ -51,7 +50,7 @@ export const journalHandlers: HandlersFor<typeof journalEndpoints> = {
         .where('id', '=', input.id)
         .executeTakeFirst();
       // An entry stays correctable after its class has gone to another teacher.
-      if (found(stored).class !== input.class) await requireOwnGroup(tx, caller, input.class);
+      if (found(stored).class !== input.class) await requireOwnGroup(tx, caller, input);
       await journals.correct(tx, caller, input, input);
     }),
 

@@ -1,15 +1,18 @@
 import { mentoringEndpoints } from '@pesantren/contract';
+import { sql } from 'kysely';
 import { isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
-import { permittedStudents } from '../../access/students';
+import { lastGroup, onDay } from '../../access/teaching';
 import { readPage } from '../../platform/db/paging';
 import { newId } from '../../platform/ids';
-import { studentCaption } from '../students/members';
 import { matchesStudent } from '../students/queries';
 import { refuseFutureDate } from '../students/records/guards';
 import { logbook } from './logbook';
 
 const notes = logbook('mentoringNotes', 'mentorId', 'mentoring');
+
+/** A mentor learns nothing newer about a student who has moved on. */
+const classOnItsDay = lastGroup('name', 'class', onDay(sql.ref('mentoringNotes.date')));
 
 export const mentoringHandlers: HandlersFor<typeof mentoringEndpoints> = {
   listMentoringNotes(call) {
@@ -19,9 +22,8 @@ export const mentoringHandlers: HandlersFor<typeof mentoringEndpoints> = {
       .innerJoin('students', 'students.id', 'mentoringNotes.studentId')
       .innerJoin('users', 'users.id', 'mentoringNotes.mentorId')
       .selectAll('mentoringNotes')
-      .select([...studentCaption, 'users.name as mentorName']);
-    if (!isAdmin(caller))
-      query = query.where('mentorId', '=', caller.id).where(permittedStudents(call, 'mentor'));
+      .select(['students.name as studentName', classOnItsDay.as('studentClass'), 'users.name as mentorName']);
+    if (!isAdmin(caller)) query = query.where('mentorId', '=', caller.id);
     if (input.search) query = query.where(matchesStudent(input.search));
     return readPage(query, ['date', 'mentoringNotes.id'], input);
   },

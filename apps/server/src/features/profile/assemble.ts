@@ -37,7 +37,7 @@ const sectionReaders: Record<
   ProfileSection,
   (context: RequestContext, student: StudentView) => Promise<Partial<Profile>>
 > = {
-  academic: async ({ db }, { id }) => ({ academic: await termResults(db, id) }),
+  academic: async (context, { id }) => ({ academic: await termResults(context, id) }),
   attendance: async (context, student) => ({
     attendance: await attendanceMonthOf(context, student, monthOf(context.today)),
   }),
@@ -73,7 +73,7 @@ export async function assembleProfile(context: RequestContext, student: StudentV
     sections,
     canRequestPermit: isPermitted('requestPermit', student.roles, flags) && isEnrolled(student),
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
-    timeline: await timelineOf(db, student.id, sections, LONGER_FIRST_PAGE),
+    timeline: await timelineOf(context, student.id, sections, LONGER_FIRST_PAGE),
     latest: await latestBySection(db, student.id, sections),
   };
   for (const section of sections) Object.assign(profile, await sectionReaders[section](context, student));

@@ -12,5 +12,5 @@ export const profileHandlers: HandlersFor<typeof profileEndpoints> = {
     return assembleProfile(call, call.student);
   },
 
-  listTimeline: (call) => timelineOf(call.db, call.student.id, sectionsFor(call, call.student), call.input),
+  listTimeline: (call) => timelineOf(call, call.student.id, sectionsFor(call, call.student), call.input),
 };

@@ -128,7 +128,7 @@ test('a cached profile is never stale after a write', async () => {
 });
 
 test("another student's records leave a cached profile current", async () => {
-  const { school, guardian, teacher, studentId } = await familySchool();
+  const { school, guardian, teacher, studentId } = await familySchool({ settings: { subjects: ['Fikih'] } });
   const classmate = await school.addStudent();
   const read = cachingPhone(school, guardian, studentId);
   const before = await read();

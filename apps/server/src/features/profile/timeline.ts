@@ -13,6 +13,7 @@ import { mapPage, type PageRequest, studentPages, wholeList } from '../../platfo
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 import type { RequestContext } from '../../platform/services';
+import { subjectName } from './academic/subjects';
 
 export const sectionsFor = ({ flags }: RequestContext, student: StudentView): ProfileSection[] =>
   profileSections.filter((section) => isPermitted(section, student.roles, flags));
@@ -36,7 +37,7 @@ const timelinePages = new LRUCache<string, ReturnType<typeof pagesOfSections>>({
 });
 
 export async function timelineOf(
-  db: Db,
+  { db, school }: RequestContext,
   studentId: string,
   sections: readonly ProfileSection[],
   request: PageRequest,
@@ -44,12 +45,10 @@ export async function timelineOf(
   if (!sections.length) return wholeList([]);
   return mapPage(
     await timelinePages.memo(sections.join())(db, studentId, request),
-    ({ section, id, at, facts }) => ({
-      section,
-      id,
-      at,
-      ...(JSON.parse(facts) as TimelineFacts),
-    }),
+    ({ section, id, at, facts }) => {
+      const entry = { section, id, at, ...(JSON.parse(facts) as TimelineFacts) };
+      return entry.subjectId ? { ...entry, title: subjectName(school, entry.subjectId) } : entry;
+    },
   );
 }
 

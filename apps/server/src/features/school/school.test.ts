@@ -10,6 +10,7 @@ test('settings change in part, and reach every user', async () => {
     name: 'Darul Ulum',
     clinicPhone: '+6281200001111',
     passMark: 70.5,
+    passMarks: [{ from: '', passMark: 70.5, bySubject: {} }],
   });
   expect(await school.anonymous.health()).toMatchObject({
     status: 'ok',

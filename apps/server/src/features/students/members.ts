@@ -1,40 +1,91 @@
-import { enrolledStatuses, type Group, type Me, type StudentPermission } from '@pesantren/contract';
+import { type Group, type InputOf, type Me, staffRoles, type StudentPermission } from '@pesantren/contract';
+import { sql, type SqlBool } from 'kysely';
 import { permittedStudents, studentColumns, type Viewer } from '../../access/students';
+import { covers, holds, inTerm, lastGroup, onDay, type When } from '../../access/teaching';
+import { assignmentsOf, byKindAndName } from './history/assignments';
 
-/** The group's enrolled students over whom the caller has the permission. */
-export const selectMembers = (viewer: Viewer, { kind, name }: Group, permission: StudentPermission) =>
+/** The groups that had this name then; or else those that have it now, having been renamed since. */
+function groupIdsNamed({ kind, name }: Group, when: When) {
+  const then = sql`select n."groupId" from memberships n where n.kind = ${kind} and n.name = ${name} and ${holds('n', when)}`;
+  return sql`${then} union select id from "groups" where kind = ${kind} and name = ${name} and not exists (${then})`;
+}
+
+/** A condition on the `students` table: in the group at any time in the period. */
+export const wasInGroup = (group: Group, when: When) =>
+  sql<SqlBool>`students.id in (select m."studentId" from memberships m where m."groupId" in (${groupIdsNamed(group, when)}) and ${holds('m', when)})`;
+
+/** A condition on the `students` table: the group is their last of its kind in the period. */
+export const isInGroup = (group: Group, when: When) =>
+  when.first === when.last
+    ? wasInGroup(group, when)
+    : sql<SqlBool>`(${wasInGroup(group, when)} and ${lastGroup('groupId', group.kind, when)} in (${groupIdsNamed(group, when)}))`;
+
+/** The student's columns, with the class that they had then. */
+export const studentColumnsThen = (when: When) =>
+  [
+    ...studentColumns.filter((column) => column !== 'students.class'),
+    lastGroup('name', 'class', when).as('class'),
+  ] as const;
+
+/** The group's students over whom the caller has the permission, today or at the viewer's `when`. */
+export const selectMembers = (viewer: Viewer, group: Group, permission: StudentPermission) =>
   viewer.db
     .selectFrom('students')
-    .where(`students.${kind}`, '=', name)
-    .where('students.status', 'in', enrolledStatuses)
+    .where(isInGroup(group, viewer.when ?? onDay(viewer.today)))
     .where(permittedStudents(viewer, permission));
 
 /** A group's students by name, and a subquery for their ids. */
 export async function readMembers(viewer: Viewer, group: Group, permission: StudentPermission) {
   const members = selectMembers(viewer, group, permission);
   return {
-    students: await members.select(studentColumns).orderBy('name').orderBy('id').execute(),
+    students: await members
+      .select(studentColumnsThen(viewer.when ?? onDay(viewer.today)))
+      .orderBy('name')
+      .orderBy('id')
+      .execute(),
     ids: members.select('students.id'),
   };
 }
 
 export const studentCaption = ['students.name as studentName', 'students.class as studentClass'] as const;
 
+export async function listGroups(viewer: Viewer, { assignedOnly, date, term }: InputOf<'listGroups'>) {
+  const { db, caller, today } = viewer;
+  const when = term ? inTerm(viewer, term) : onDay(date ?? today);
+  const seesAll = staffRoles.some((role) => role !== 'teacher' && caller.roles.includes(role));
+  let query = db
+    .selectFrom('memberships as m')
+    .select((eb) => [
+      eb.fn.max('m.groupId').as('id'),
+      'm.kind',
+      'm.name',
+      eb.fn.countAll<number>().as('size'),
+    ])
+    .where(holds('m', when))
+    .groupBy(['m.kind', 'm.name']);
+  if (term)
+    query = query.where(sql<SqlBool>`not exists (select 1 from memberships n
+      where n."studentId" = m."studentId" and n.kind = m.kind and n."firstDay" > m."firstDay" and ${holds('n', when)})`);
+  if (assignedOnly || !seesAll)
+    query = query.where(
+      sql<SqlBool>`exists (select 1 from assignments a where a."userId" = ${caller.id} and ${covers(when)})`,
+    );
+  return (await query.execute()).sort(byKindAndName);
+}
+
 export async function teachingOf(viewer: Viewer): Promise<Pick<Me, 'groups' | 'taughtStudentIds'>> {
   const { db, caller } = viewer;
   if (!caller.roles.includes('teacher')) return { groups: [], taughtStudentIds: [] };
   const students = await db
-    .selectFrom('students')
-    .select('id')
-    .where(permittedStudents(viewer, 'directory', ['teacher']))
-    .orderBy('id')
+    .selectFrom('assignments as a')
+    .innerJoin('memberships as m', (join) => join.on(covers()))
+    .select('m.studentId')
+    .distinct()
+    .where('a.userId', '=', caller.id)
+    .orderBy('m.studentId')
     .execute();
   return {
-    groups: await db
-      .selectFrom('assignments')
-      .select(['kind', 'name'])
-      .where('userId', '=', caller.id)
-      .execute(),
-    taughtStudentIds: students.map(({ id }) => id),
+    groups: await assignmentsOf(db, caller.id),
+    taughtStudentIds: students.map(({ studentId }) => studentId),
   };
 }

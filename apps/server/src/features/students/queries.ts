@@ -3,17 +3,20 @@ import { sql } from 'kysely';
 import type { Caller } from '../../access/caller';
 import { studentColumns } from '../../access/students';
 import { contains } from '../../platform/db/search';
-import type { Db, Row } from '../../platform/db/tables';
+import type { Db } from '../../platform/db/tables';
 import { newId } from '../../platform/ids';
+import { type NewStudent } from './history/arrivals';
 
 export const newStudent = (
-  fields: Pick<Student, 'studentNo' | 'name'> & Partial<Row<'students'>>,
-): Row<'students'> => ({
+  fields: Pick<Student, 'studentNo' | 'name'> & Partial<NewStudent>,
+): NewStudent => ({
   id: newId(),
   nisn: null,
   class: '',
   dorm: '',
   halaqah: '',
+  diniyah: '',
+  room: '',
   status: 'active',
   linkCode: null,
   linkCodeExpiresAt: null,

@@ -1,9 +1,6 @@
-import { rosterEditingEndpoints } from '@pesantren/contract';
+import { BEGINNING, rosterEditingEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import { Refusal } from '../../platform/errors';
-import { lockRoster } from './changes';
-import { isSameGroupName, readGroupSpeller } from './groupNames';
-import { addStudent, changeClass, enrolledIn, updateStudent } from './roster';
+import { addStudent, graduateClass, moveClass, updateStudent } from './roster';
 
 export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> = {
   addStudent: ({ input, write }) => write((tx) => addStudent(tx, input)),
@@ -19,26 +16,19 @@ export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> =
       .select(['id', 'name'])
       .where('studentId', '=', student.id)
       .executeTakeFirst();
-    return { ...student, nisn: nisn ?? '', account: account ?? null };
+    const arrival = await db
+      .selectFrom('enrolments')
+      .select('firstDay')
+      .where('studentId', '=', student.id)
+      .orderBy('firstDay')
+      .executeTakeFirst();
+    const firstDay = arrival && arrival.firstDay !== BEGINNING ? arrival.firstDay : null;
+    return { ...student, firstDay, nisn: nisn ?? '', account: account ?? null };
   },
 
   updateStudent: ({ input, write }) => write((tx) => updateStudent(tx, input)),
 
-  moveClass: ({ input: { from, to: typed, merge }, write }) =>
-    write(async (tx) => {
-      await lockRoster(tx);
-      const respell = await readGroupSpeller(tx.db);
-      const to = isSameGroupName(from, typed) ? typed : respell({ class: typed }).class;
-      // Moving VII up before VIII has left would mix two years, and nothing could part them again.
-      const occupant = await tx.db
-        .selectFrom('students')
-        .select('id')
-        .where(enrolledIn(to))
-        .limit(1)
-        .executeTakeFirst();
-      if (occupant && !merge) throw new Refusal('class_not_empty');
-      return changeClass(tx, from, { class: to });
-    }),
+  moveClass: ({ input, write }) => write((tx) => moveClass(tx, input)),
 
-  graduateClass: ({ input, write }) => write((tx) => changeClass(tx, input.class, { status: 'graduated' })),
+  graduateClass: ({ input, write }) => write((tx) => graduateClass(tx, input.class)),
 };

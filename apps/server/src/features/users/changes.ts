@@ -1,4 +1,6 @@
-import type { Group, InputOf } from '@pesantren/contract';
+import type { InputOf } from '@pesantren/contract';
+import { type AssignmentInput } from '@pesantren/contract';
+import { isDeepStrictEqual } from 'node:util';
 import { parseRoles } from '../../access/caller';
 import { staffWithRoles } from '../../access/readers';
 import { audit } from '../../platform/audit';
@@ -8,6 +10,7 @@ import type { Row } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
 import { guardiansOf } from '../links/guardians';
+import { assignGroups, assignmentsOf } from '../students/history/assignments';
 import { lockStudents } from '../students/records/changes';
 import { findOrAddUser, lockUser, renameUser, setStaffRoles } from './accounts';
 import { endSignIns } from './auth/signIns';
@@ -28,14 +31,16 @@ export async function refuseLastAdmin(tx: Transaction, user: Row<'users'>): Prom
     throw new Refusal('last_admin');
 }
 
-async function assignGroups(tx: Transaction, userId: string, groups: readonly Group[]): Promise<void> {
-  for (const group of groups)
-    await tx.db
-      .insertInto('assignments')
-      .values({ userId, ...group })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  await audit(tx, { action: 'user.groups_set', userId, detail: { count: groups.length } });
+async function setGroups(
+  tx: Transaction,
+  userId: string,
+  groups: readonly AssignmentInput[],
+  endsOthers: boolean,
+): Promise<void> {
+  const before = await assignmentsOf(tx.db, userId);
+  await assignGroups(tx, userId, groups, { endsOthers });
+  if (!isDeepStrictEqual(before, await assignmentsOf(tx.db, userId)))
+    await audit(tx, { action: 'user.groups_set', userId, detail: { count: groups.length } });
 }
 
 async function bindStudent(tx: Transaction, user: Row<'users'>, studentId: string | null): Promise<void> {
@@ -60,7 +65,7 @@ export async function addUser(tx: Transaction, { phone, name, roles, groups }: I
   const user = await lockUser(tx, (await findOrAddUser(tx, phone)).id);
   if (!user.name) await renameUser(tx, user.id, name);
   await setStaffRoles(tx, user.id, [...parseRoles(user.roles), ...roles]);
-  if (groups?.length) await assignGroups(tx, user.id, groups);
+  if (groups?.length) await setGroups(tx, user.id, groups, false);
   return user;
 }
 
@@ -77,13 +82,7 @@ export async function updateUser(
     if (!roles.includes('admin')) await refuseLastAdmin(tx, user);
     await setStaffRoles(tx, id, roles);
   }
-  if (groups) {
-    const { numDeletedRows } = await tx.db
-      .deleteFrom('assignments')
-      .where('userId', '=', id)
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows || groups.length) await assignGroups(tx, id, groups);
-  }
+  if (groups) await setGroups(tx, id, groups, true);
   if (studentId !== undefined && studentId !== user.studentId) await bindStudent(tx, user, studentId);
   tx.emit([id], 'me:changed', {});
 }

@@ -5,6 +5,7 @@ import { mapPage, readPage } from '../../platform/db/paging';
 import { contains } from '../../platform/db/search';
 import type { Db, Row } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
+import { assignmentsOf } from '../students/history/assignments';
 import { ownStudents } from '../students/queries';
 
 const isStaff = sql<boolean>`users.roles <> '[]'`;
@@ -52,13 +53,7 @@ export async function readManagedUser(db: Db, id: string): Promise<ManagedUser> 
   const students = await ownStudents(db, user);
   return {
     ...describeUser(user),
-    groups: await db
-      .selectFrom('assignments')
-      .select(['kind', 'name'])
-      .where('userId', '=', id)
-      .orderBy('kind')
-      .orderBy('name')
-      .execute(),
+    groups: await assignmentsOf(db, id),
     student: students.find((student) => student.id === user.studentId) ?? null,
     children: students.filter((student) => student.id !== user.studentId),
   };

@@ -19,7 +19,14 @@ export interface Tables {
     recordId: string | null;
     detail: string | null;
   };
-  school: { id: 1; kind: 'real' | 'demo'; settings: string; flags: string; version: number };
+  school: {
+    id: 1;
+    kind: 'real' | 'demo';
+    settings: string;
+    flags: string;
+    version: number;
+    rosterDay: string;
+  };
 }
 
 export type Db = Kysely<Tables>;

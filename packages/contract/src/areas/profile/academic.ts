@@ -1,4 +1,5 @@
 import { endpoint } from '../../core/endpoint';
+import { type ErrorTable } from '../../core/errors';
 import { id, label, page, paging, term } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
@@ -26,6 +27,7 @@ export const score = refine(decimal(0, 100), (value) => {
 const grade = object({
   id,
   studentId: id,
+  subjectId: id,
   subject: label,
   term,
   score,
@@ -34,10 +36,16 @@ const grade = object({
 });
 export type Grade = Infer<typeof grade>;
 
+export const gradeErrors = {
+  not_your_subject: [403, 'You do not teach this subject to this student.'],
+} as const satisfies ErrorTable;
+
 export const termResult = object({
   term,
   class: orBlank(label),
-  scores: list(object({ subject: label, score })),
+  passMark: score,
+  /** In the school's order. */
+  scores: list(object({ subjectId: id, subject: label, score, passMark: score })),
 });
 export type TermResult = Infer<typeof termResult>;
 

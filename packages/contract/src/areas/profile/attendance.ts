@@ -89,7 +89,7 @@ export const attendanceEndpoints = {
     summary: 'Remove a mark',
     method: 'DELETE',
     path: '/students/:studentId/attendance/:date/:session',
-    access: { student: 'writeAttendance' },
+    access: { student: 'writeAttendance', formerTeachers: true },
     changes: ['attendance'],
     input: object({ studentId: id, date, session: markFields.session }),
     output: done,

@@ -51,6 +51,7 @@ const publication = object({ id, revision: integer(1), isNew: boolean });
 const withdrawal = object({ withdrawn: integer() });
 
 export const reportCardErrors = {
+  not_the_lead: [403, "Only the class's lead or an admin writes the homeroom note."],
   nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
 } as const satisfies ErrorTable;
 
@@ -69,7 +70,7 @@ export const reportCardEndpoints = {
     summary: "Write the note for a student's report card; a blank one removes it",
     method: 'PUT',
     path: '/students/:studentId/homeroom-note',
-    access: { student: 'writeHomeroomNote' },
+    access: { student: 'writeHomeroomNote', formerTeachers: true },
     changes: ['homeroomNotes'],
     input: object({ studentId: id, term, note: remark }),
     output: done,
@@ -78,7 +79,7 @@ export const reportCardEndpoints = {
     summary: 'The card that the records would give now, as a PDF marked as a draft',
     method: 'GET',
     path: '/students/:studentId/report-card',
-    access: { student: 'writeHomeroomNote' },
+    access: { student: 'writeHomeroomNote', formerTeachers: true },
     reads: [],
     input: oneCard,
     output: 'file',

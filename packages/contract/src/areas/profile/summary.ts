@@ -32,6 +32,7 @@ const timelineFacts = partial({
   status: label,
   date,
   term,
+  subjectId: id,
   score,
   session: label,
   kind: oneOf(recitationKinds),

@@ -1,10 +1,11 @@
 import { adminsOnly, endpoint } from '../../core/endpoint';
-import { label, phone, term, timeOfDay } from '../../core/fields';
+import { date, id, label, phone, term, timeOfDay } from '../../core/fields';
 import {
   boolean,
   dictionary,
   Fault,
   type Infer,
+  integer,
   list,
   nullable,
   object,
@@ -20,9 +21,30 @@ import { featureKeys, type Flags } from '../../rules/features';
 import { roles } from '../../rules/roles';
 import { schoolZones } from '../../rules/schoolTime';
 import { score } from '../profile/academic';
+import { groupKinds } from '../students/directory';
 
-const session = object({ key: text(40), name: label, startsAt: timeOfDay });
+const sessionFields = { key: text(40), name: label, startsAt: timeOfDay };
+/** The kind of group that takes the roll, and its weekdays, from 0 for Monday. */
+const sessionRules = { kind: oneOf(groupKinds), weekdays: list(integer(0, 6), { min: 1, max: 7 }) };
+const session = object({ ...sessionFields, ...sessionRules });
 export type SchoolSession = Infer<typeof session>;
+
+export const subjectSections = ['formal', 'diniyah'] as const;
+
+export const subjectFields = {
+  name: label,
+  section: oneOf(subjectSections),
+  /** Other names that an import or a call may use. */
+  spellings: list(label, { max: 50 }),
+  /** No longer offered for new grades. */
+  isRetired: boolean,
+};
+const subject = object({ id, ...subjectFields });
+export type Subject = Infer<typeof subject>;
+
+export const holidayFields = { name: label, first: date, last: date };
+const holiday = object({ id, ...holidayFields });
+export type Holiday = Infer<typeof holiday>;
 
 const distinct = <T>(entries: Schema<T[]>, keyOf: (entry: T) => string) =>
   refine(entries, (values) => {
@@ -38,11 +60,27 @@ export const schoolFields = {
   clinicPhone: orBlank(phone),
   /** Null follows the calendar. */
   currentTerm: nullable(term),
-  sessions: distinct(list(session, { min: 1, max: 20 }), ({ key }) => key),
+  sessions: distinct(
+    list(object({ ...sessionFields, ...partial(sessionRules) }), { min: 1, max: 20 }),
+    ({ key }) => key,
+  ),
+  /** The names of those on offer, in order. */
   subjects: distinct(list(label, { max: 100 }), (subject) => subject),
+  /** A change holds from the current term on. */
   passMark: score,
 };
-export const schoolSettings = object(schoolFields);
+export const schoolSettings = object({
+  ...schoolFields,
+  sessions: list(session),
+  /** The sessions as they were up to and including each `last` day, oldest first. */
+  pastSessions: list(object({ last: date, sessions: list(session) })),
+  /** Every subject that the school has or had, in order. */
+  curriculum: list(subject),
+  /** Each holds from its term until the next one's. The first has no term. */
+  passMarks: list(object({ from: orBlank(term), passMark: score, bySubject: dictionary(score) })),
+  termStarts: dictionary(date),
+  holidays: list(holiday),
+});
 export type SchoolSettings = Infer<typeof schoolSettings>;
 
 const flagFields = { enabled: boolean, roles: list(oneOf(roles), { max: roles.length }) };

@@ -23,6 +23,7 @@ const remarkTexts = {
   bad_score: '{column} "{value}" is not a number from 0 to 100',
   too_precise: '{column} {value} has more than two decimals; round it in the spreadsheet',
   other_term: 'the row is for the term {value}, not {other}',
+  not_your_subject: 'You do not teach {column} to this student.',
   not_author: 'the grade for {column} was entered by another teacher',
   // The rest are warnings, which stop nothing.
   name_differs: 'the file says "{value}", but that number belongs to {other}',

@@ -13,7 +13,7 @@ import {
   partial,
 } from '../../core/schema';
 import { roles, staffRoles } from '../../rules/roles';
-import { group, student } from '../students/directory';
+import { assignment, assignmentInput, student } from '../students/directory';
 import { identityStatuses } from './me';
 
 export const userKinds = ['staff', 'guardian', 'student', 'applicant'] as const;
@@ -21,7 +21,7 @@ export type UserKind = (typeof userKinds)[number];
 
 const grantedRoles = list(oneOf(staffRoles), { max: staffRoles.length });
 
-const taughtGroups = list(group, { max: 200 });
+const taughtGroups = list(assignmentInput, { max: 200 });
 
 /** The name is blank until the user or an admin gives one. */
 const listedFields = { id, name: orBlank(label), phone, roles: list(oneOf(roles)), hasPin: boolean };
@@ -32,7 +32,7 @@ const managedUser = object({
   ...listedFields,
   identityStatus: oneOf(identityStatuses),
   deletionRequestedAt: nullable(instant),
-  groups: list(group),
+  groups: list(assignment),
   /** The student that this account belongs to. */
   student: nullable(student),
   children: list(student),

@@ -3,7 +3,7 @@ import { done, id, instant, label, phone } from '../../core/fields';
 import { boolean, type Infer, list, nullable, object, oneOf, partial } from '../../core/schema';
 import { roles } from '../../rules/roles';
 import { flagsByKey, schoolSettings } from '../school/settings';
-import { group, student } from '../students/directory';
+import { assignment, student } from '../students/directory';
 import { languages } from './signIn';
 
 export const identityStatuses = ['none', 'pending', 'verified', 'rejected'] as const;
@@ -21,7 +21,7 @@ const me = object({
   studentId: nullable(id),
   students: list(student),
   /** A teacher's groups, and the students in them. The app erases what it holds of any others. */
-  groups: list(group),
+  groups: list(assignment),
   taughtStudentIds: list(id),
   school: schoolSettings,
   flags: flagsByKey,

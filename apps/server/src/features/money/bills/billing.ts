@@ -2,7 +2,9 @@ import {
   type Bill,
   type BillingOutcome,
   type BillingRun,
-  enrolledStatuses,
+  type Period,
+  shiftDate,
+  shiftMonth,
   totalOf,
 } from '@pesantren/contract';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
@@ -15,7 +17,17 @@ import type { Db, Tables } from '../../../platform/db/tables';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { sendNotice } from '../../notices/send';
+import { isInGroup } from '../../students/members';
 import { lockStudents } from '../../students/records/changes';
+import { wasEnrolled } from '../../students/selection';
+const monthDays = (month: string): Period => ({
+  first: `${month}-01`,
+  last: shiftDate(`${shiftMonth(month, 1)}-01`, -1),
+});
+
+export const isInClassThatMonth = (name: string, month: string) =>
+  isInGroup({ kind: 'class', name }, monthDays(month));
+
 /** The bills that a run would add, and what it would skip. */
 export async function planBills(db: Db, { period, amount, dueDate, class: className }: BillingRun) {
   let roll = db
@@ -28,8 +40,8 @@ export async function planBills(db: Db, { period, amount, dueDate, class: classN
         .on('bills.status', '<>', 'void'),
     )
     .select(['students.id as studentId', 'rate.amount as ownRate', 'bills.id as billId'])
-    .where('students.status', 'in', enrolledStatuses);
-  if (className) roll = roll.where('class', '=', className);
+    .where(wasEnrolled(monthDays(period)));
+  if (className) roll = roll.where(isInClassThatMonth(className, period));
 
   const students = await roll.execute();
   const unbilled = students.filter(({ billId }) => !billId);

@@ -4,7 +4,7 @@ import { studentColumns } from '../../../access/students';
 import { audit } from '../../../platform/audit';
 import { mapPage, readPage, wholeList } from '../../../platform/db/paging';
 import { found, Refusal } from '../../../platform/errors';
-import { generateBills, planBills, voidBills } from './billing';
+import { generateBills, isInClassThatMonth, planBills, voidBills } from './billing';
 
 export const billHandlers: HandlersFor<typeof billEndpoints> = {
   listBills: ({ db, student }) =>
@@ -29,7 +29,7 @@ export const billHandlers: HandlersFor<typeof billEndpoints> = {
         return ofMonth.and(
           'studentId',
           'in',
-          eb.selectFrom('students').select('id').where('class', '=', input.class),
+          eb.selectFrom('students').select('id').where(isInClassThatMonth(input.class, input.period)),
         );
       }),
     })),

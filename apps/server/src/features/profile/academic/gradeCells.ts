@@ -1,4 +1,4 @@
-import { isTerm, limits, parseScore, roundScore } from '@pesantren/contract';
+import { isTerm, limits, parseScore, roundScore, type Subject } from '@pesantren/contract';
 import { Refusal } from '../../../platform/errors';
 import { isBesideTheSubjects, plainWords } from '../../students/import/headings';
 import { namesAgree } from '../../students/import/names';
@@ -10,9 +10,19 @@ import { ambiguousColumns, type Column, missingColumn, type Table } from '../../
 export interface GradeCell {
   row: RowReader;
   student: StoredStudent;
+  studentId: string;
   subject: string;
   score: number;
 }
+
+/** Each subject's name, by any way of writing it. */
+const spellingsOf = (subjects: readonly Subject[]) =>
+  new Map([
+    ...subjects.flatMap(({ name, spellings }) =>
+      spellings.map((spelling) => [plainWords(spelling), name] as const),
+    ),
+    ...subjects.map(({ name }) => [plainWords(name), name] as const),
+  ]);
 
 /**
  * Either one score column beside a subject column, or a ledger with a column for each subject. There,
@@ -20,13 +30,13 @@ export interface GradeCell {
  */
 export function scoreColumns(
   { sheet, columns, byKind, key, rows }: Table,
-  subjects: readonly string[],
+  subjects: readonly Subject[],
 ): Column[] {
   if (byKind.subject) {
     if (!byKind.score) throw missingColumn('score', sheet);
     return [byKind.score];
   }
-  const known = new Set(subjects.map(plainWords));
+  const known = spellingsOf(subjects);
   const holdsScores = ({ index, heading }: Column) =>
     (heading || index > key.index) && rows.some(({ cells }) => /^\p{Nd}/u.test(cells[index] ?? ''));
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), columns.length);
@@ -76,9 +86,9 @@ export function readGradeCells(
     subjects,
     index,
     remarks,
-  }: { term: string; subjects: readonly string[]; index: StudentIndex; remarks: Remarks },
+  }: { term: string; subjects: readonly Subject[]; index: StudentIndex; remarks: Remarks },
 ): GradeCell[] {
-  const spellings = new Map(subjects.map((subject) => [plainWords(subject), subject]));
+  const spellings = spellingsOf(subjects);
   const claims = new Map<string, RowReader>();
   const cells: GradeCell[] = [];
   let count = 0;
@@ -111,7 +121,7 @@ export function readGradeCells(
         const score = readScore(row, column);
         if (!student || !subject || score === undefined) continue;
         row.claim(claims, `${student.id} ${subject}`, { column: subject, value: student.studentNo });
-        if (!row.isWrong) cells.push({ row, student, subject, score });
+        if (!row.isWrong) cells.push({ row, student, studentId: student.id, subject, score });
       }
     }
   }

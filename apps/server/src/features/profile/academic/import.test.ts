@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { familySchool, refusal } from '../../../../test';
 import { csvUpload, sampleUpload, xlsxUpload } from '../../../../test/documents';
+import { subjectName } from './subjects';
 
 const term = '2026/2027-1';
 
@@ -14,7 +15,10 @@ async function rosteredSchool(options) {
       .selectAll()
       .where('term', '=', term)
       .execute();
-    return rows.map((row) => `${row.studentNo} ${row.subject} ${row.scoreHundredths / 100}`).sort();
+    const { school } = await family.admin.getMe();
+    return rows
+      .map((row) => `${row.studentNo} ${subjectName(school, row.subjectId)} ${row.scoreHundredths / 100}`)
+      .sort();
   };
   return {
     ...family,

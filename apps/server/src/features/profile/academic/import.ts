@@ -1,7 +1,7 @@
 import type { GradeImport } from '@pesantren/contract';
-import { type Caller, isAdmin } from '../../../access/caller';
+import { type Caller } from '../../../access/caller';
 import { permittedStudents } from '../../../access/students';
-import { found } from '../../../platform/errors';
+import { inTerm } from '../../../access/teaching';
 import { readContext, type RequestContext, type Services } from '../../../platform/services';
 import { transact } from '../../../platform/transaction';
 import { Remarks } from '../../students/import/remarks';
@@ -9,7 +9,7 @@ import { indexStudents, selectStoredStudents } from '../../students/import/stude
 import { type ImportFile, readImportFile } from '../../students/import/table';
 import { refuseFutureTerm } from '../../students/records/guards';
 import { readGradeCells, scoreColumns } from './gradeCells';
-import { gradeKey, planGrades, saveGrades } from './save';
+import { gradeGuard, planGrades, saveGrades } from './save';
 
 interface GradeImportOptions {
   term: string;
@@ -24,8 +24,11 @@ async function planGradeImport(
   { term, caller }: GradeImportOptions,
 ) {
   let students = selectStoredStudents(context.db);
-  if (caller) students = students.where(permittedStudents({ ...context, caller }, 'writeAcademic'));
-  const { subjects } = context.school;
+  if (caller)
+    students = students.where(
+      permittedStudents({ ...context, caller, when: inTerm(context, term) }, 'writeAcademic'),
+    );
+  const subjects = context.school.curriculum;
   const remarks = new Remarks(warnings);
   const cells = readGradeCells(tables, {
     term,
@@ -34,12 +37,15 @@ async function planGradeImport(
     index: indexStudents(await students.execute()),
   });
 
-  const cellOf = new Map(cells.map((cell) => [gradeKey(cell.student.id, cell.subject), cell]));
-  const rows = (await planGrades(context, term, cells, null)).map(({ before, after }) => {
-    const { studentId, subject } = found(after);
-    const { row, student, score } = found(cellOf.get(gradeKey(studentId, subject)));
-    if (caller && before?.teacherId && before.teacherId !== caller.id && !isAdmin(caller))
-      row.fault('not_author', { column: subject });
+  const changes = await planGrades(context, term, cells, null);
+  const guard = caller && (await gradeGuard({ ...context, caller }, term, changes));
+  const rows = changes.map((change) => {
+    const {
+      before,
+      entry: { row, student, subject, score },
+    } = change;
+    const refusal = guard?.(change);
+    if (refusal) row.fault(refusal, { column: subject });
     return {
       studentNo: student.studentNo,
       name: student.name,

@@ -1,90 +1,112 @@
-import { type Student, termOf, toHundredths } from '@pesantren/contract';
-import { type Caller, requireAuthor } from '../../../access/caller';
+import { findSubject, type Subject, toHundredths } from '@pesantren/contract';
+import { type Caller, isAdmin } from '../../../access/caller';
+import { type Viewer } from '../../../access/students';
 import { inBatches, insertMany } from '../../../platform/db/batches';
 import type { Row } from '../../../platform/db/tables';
-import { found } from '../../../platform/errors';
+import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { factsOf } from '../../students/records/timelineFacts';
+import { curriculumWith, ensureSubjects, teachingTest } from './subjects';
 
 export interface GradeEntry {
-  student: Pick<Student, 'id' | 'class'>;
+  studentId: string;
+  /** Any of the subject's spellings. */
   subject: string;
   /** Null removes the grade. */
   score: number | null;
 }
 
-export interface GradeChange {
+export interface GradeChange<Entry = GradeEntry> {
+  entry: Entry;
+  subject: Subject;
   before?: Row<'grades'>;
   after?: Row<'grades'>;
 }
 
-export const gradeKey = (studentId: string, subject: string) => `${studentId} ${subject.toLowerCase()}`;
+export const gradeKey = (studentId: string, subjectId: string) => `${studentId} ${subjectId}`;
 
-/** What saving these entries would change. `fikih` and `Fikih` are one subject, spelt as the school spells it. */
-export async function planGrades(
-  { db, school, today }: RequestContext,
+/** What saving these entries would change. */
+export async function planGrades<Entry extends GradeEntry>(
+  { db, school }: RequestContext,
   term: string,
-  entries: readonly GradeEntry[],
+  entries: readonly Entry[],
   teacherId: string | null,
-): Promise<GradeChange[]> {
-  const studentIds = [...new Set(entries.map(({ student }) => student.id))];
+): Promise<GradeChange<Entry>[]> {
+  const studentIds = [...new Set(entries.map(({ studentId }) => studentId))];
   const stored = await inBatches(studentIds, (ids) =>
     db.selectFrom('grades').selectAll().where('studentId', 'in', ids).where('term', '=', term).execute(),
   );
-  const storedByKey = new Map(stored.map((grade) => [gradeKey(grade.studentId, grade.subject), grade]));
-  // The student may have moved up since a past term.
-  const pastClasses = new Map(
-    term < termOf(today) ? stored.map((grade) => [grade.studentId, grade.class]) : [],
+  const storedByKey = new Map(stored.map((grade) => [gradeKey(grade.studentId, grade.subjectId), grade]));
+  const names = new Set(entries.map(({ subject }) => subject));
+  const curriculum = curriculumWith(school, names);
+  const subjects = new Map([...names].map((name) => [name, findSubject({ curriculum }, name)]));
+  const lastEntries = new Map(
+    entries.map((entry) => {
+      const subject = found(subjects.get(entry.subject));
+      return [gradeKey(entry.studentId, subject.id), { entry, subject }];
+    }),
   );
-  const spellings = new Map(school.subjects.map((subject) => [subject.toLowerCase(), subject]));
-  const lastEntries = new Map(entries.map((entry) => [gradeKey(entry.student.id, entry.subject), entry]));
 
-  return [...lastEntries].flatMap(([key, { student, subject, score }]): GradeChange[] => {
+  return [...lastEntries].flatMap(([key, { entry, subject }]): GradeChange<Entry>[] => {
     const before = storedByKey.get(key);
-    if (score === null) return before ? [{ before }] : [];
-    const scoreHundredths = toHundredths(score);
-    if (before)
-      return before.scoreHundredths === scoreHundredths
-        ? []
-        : [{ before, after: { ...before, scoreHundredths, teacherId: before.teacherId ?? teacherId } }];
-    const spelling = spellings.get(subject.toLowerCase()) ?? subject;
-    return [
-      {
-        after: {
-          id: newId(),
-          studentId: student.id,
-          term,
-          subject: spelling,
-          scoreHundredths,
-          class: pastClasses.get(student.id) ?? student.class,
-          teacherId,
-        },
-      },
-    ];
+    if (entry.score === null) return before ? [{ entry, subject, before }] : [];
+    const scoreHundredths = toHundredths(entry.score);
+    if (before?.scoreHundredths === scoreHundredths) return [];
+    const after = {
+      id: before?.id ?? newId(),
+      studentId: entry.studentId,
+      term,
+      subjectId: subject.id,
+      scoreHundredths,
+      teacherId: before?.teacherId ?? teacherId,
+    };
+    return [{ entry, subject, before, after }];
   });
 }
 
-/** A grade imported on the command line has no author, so any of the student's teachers may correct it. */
+/**
+ * Why the caller may not make a change, if she may not. An author can always correct her own grade. One that was
+ * imported on the command line has none, so any teacher of the subject can.
+ */
+export async function gradeGuard(viewer: Viewer, term: string, changes: readonly GradeChange[]) {
+  const { caller } = viewer;
+  const teaches = await teachingTest(
+    viewer,
+    term,
+    changes.map(({ entry }) => entry.studentId),
+  );
+  return ({ entry, subject, before }: GradeChange): 'not_author' | 'not_your_subject' | undefined => {
+    if (isAdmin(caller) || before?.teacherId === caller.id) return undefined;
+    if (!teaches(entry.studentId, subject)) return 'not_your_subject';
+    return before?.teacherId ? 'not_author' : undefined;
+  };
+}
+
 export async function saveGrades(
   tx: Transaction,
   term: string,
   entries: readonly GradeEntry[],
   caller?: Caller,
 ): Promise<GradeChange[]> {
+  const school = await ensureSubjects(
+    tx,
+    new Set(entries.flatMap(({ subject, score }) => (score === null ? [] : subject))),
+  );
   await lockStudents(
     tx,
-    entries.map(({ student }) => student.id),
+    entries.map(({ studentId }) => studentId),
   );
-  const changes = await planGrades(tx, term, entries, tx.actorId);
+  const changes = await planGrades({ ...tx, school }, term, entries, tx.actorId);
+  const refused = caller && changes.map(await gradeGuard({ ...tx, caller }, term, changes)).find(Boolean);
+  if (refused) throw new Refusal(refused);
   for (const { before } of changes) {
     if (!before) continue;
-    if (caller && before.teacherId) requireAuthor(caller, before.teacherId);
     await tx.db
       .deleteFrom('grades')
-      .where((eb) => eb.and({ studentId: before.studentId, term, subject: before.subject }))
+      .where((eb) => eb.and({ studentId: before.studentId, term, subjectId: before.subjectId }))
       .execute();
   }
   await insertMany(
@@ -97,15 +119,15 @@ export async function saveGrades(
   await recordChanges(
     tx,
     'academic',
-    changes.map(({ before, after }) => {
-      const { studentId, id, subject } = found(after ?? before);
+    changes.map(({ subject, before, after }) => {
+      const { studentId, id } = found(after ?? before);
       const verb = !before ? 'added' : after ? 'corrected' : 'removed';
       return {
         studentId,
         id,
         verb,
         facts: after && factsOf.academic(after),
-        detail: { subject, term, from: scoreOf(before), to: scoreOf(after) },
+        detail: { subject: subject.name, term, from: scoreOf(before), to: scoreOf(after) },
       };
     }),
   );

@@ -1,7 +1,7 @@
 import { type Activity, activityEndpoints } from '@pesantren/contract';
-import { type Caller, requireAuthor } from '../../../access/caller';
+import { type Caller } from '../../../access/caller';
 import type { HandlersFor } from '../../../access/handlers';
-import { requireStudents } from '../../../access/students';
+import { requireAuthorOf, requireStudents } from '../../../access/students';
 import { insertMany } from '../../../platform/db/batches';
 import { Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
@@ -30,10 +30,12 @@ async function requireOwnActivities(tx: Transaction, caller: Caller, ids: readon
     .where('id', 'in', ids)
     .execute();
   if (stored.length < new Set(ids).size) throw new Refusal('not_found');
-  const studentIds = stored.map(({ studentId }) => studentId);
-  await requireStudents({ ...tx, caller }, studentIds, 'writeActivities');
-  for (const { recordedBy } of stored) requireAuthor(caller, recordedBy);
-  await lockStudents(tx, studentIds);
+  for (const { studentId, recordedBy } of stored)
+    await requireAuthorOf({ ...tx, caller }, studentId, recordedBy);
+  await lockStudents(
+    tx,
+    stored.map(({ studentId }) => studentId),
+  );
 }
 
 export const activityHandlers: HandlersFor<typeof activityEndpoints> = {
@@ -42,7 +44,11 @@ export const activityHandlers: HandlersFor<typeof activityEndpoints> = {
   async addActivity(call) {
     const { studentIds, title, date, note = '' } = call.input;
     refuseFutureDate(call, 'date', date);
-    await requireStudents(call, studentIds, 'writeActivities');
+    await requireStudents(
+      { ...call, when: { first: date, last: call.today } },
+      studentIds,
+      'writeActivities',
+    );
     const activities = [...new Set(studentIds)].map((studentId) => ({
       id: newId(),
       studentId,

@@ -52,22 +52,21 @@ test('a roll at 04:45 WIB on the first of a month lands on the first', async () 
   expect(await calendar('2027-01')).toEqual([]);
 });
 
-test("saving last week's roll again keeps the marks of a student who has moved class", async () => {
+test("last week's roll still lists a student who has moved class, and its teacher can correct it", async () => {
   const { school, teacher, group, studentId } = at;
   const date = '2027-01-13';
   const stays = await school.addStudent({ class: group.name });
   await send(teacher, mark('sick', { date }), mark('absent', { date, studentId: stays.id }));
-  await school.db.updateTable('students').set({ class: 'IX-Z' }).where('id', '=', studentId).execute();
+  await at.admin.updateStudent({ studentId, class: 'IX-Z' });
 
   school.clock.advance(MINUTE_MS);
-  const { students } = await teacher.getRollSheet({ ...group, date });
+  const { students } = await at.colleague.getRollSheet({ ...group, date });
   const again = students.map(({ id }) => mark('present', { date, studentId: id }));
-  expect(await send(teacher, ...again)).toEqual({ changed: 1 });
-  expect(await calendar()).toMatchObject([{ date, status: 'sick', class: group.name }]);
+  expect(await send(at.colleague, ...again)).toEqual({ changed: 2 });
+  expect(await calendar()).toMatchObject([{ date, status: 'present', class: group.name }]);
 
-  await send(at.admin, mark('permitted', { date }));
-  expect(await calendar()).toMatchObject([{ status: 'permitted', class: group.name }]);
-  expect(await refusal(send(teacher, ...again, mark('present', { date })))).toMatchObject({
+  expect((await teacher.getRollSheet(group)).students).toMatchObject([{ id: stays.id }]);
+  expect(await refusal(send(teacher, ...again, mark('present')))).toMatchObject({
     code: 'not_found',
     studentId,
   });

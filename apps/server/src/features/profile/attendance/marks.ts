@@ -1,10 +1,15 @@
 import type { Mark } from '@pesantren/contract';
-import { type Caller, requireAuthor } from '../../../access/caller';
-import { found, invalidField } from '../../../platform/errors';
+import { type AttendanceRecord, findSession } from '@pesantren/contract';
+import { type Caller } from '../../../access/caller';
+import { requireAuthorOf, requireStudents, viewStudents } from '../../../access/students';
+import { lastGroup, onDay } from '../../../access/teaching';
+import { inBatches } from '../../../platform/db/batches';
+import { found, invalidField, Refusal } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { refuseFutureDate } from '../../students/records/guards';
 import { factsOf } from '../../students/records/timelineFacts';
+import { wasEnrolled } from '../../students/selection';
 
 type MarkKey = Pick<Mark, 'studentId' | 'date' | 'session'>;
 
@@ -13,15 +18,14 @@ export const markId = ({ date, session }: MarkKey) => `${date} ${session}`;
 function checkMarks(tx: Transaction, marks: readonly Mark[]): void {
   marks.forEach(({ date, session }, index) => {
     refuseFutureDate(tx, `marks.${index}.date`, date);
-    if (!tx.school.sessions.some(({ key }) => key === session))
-      throw invalidField(`marks.${index}.session`, 'not_a_choice');
+    if (!findSession(tx.school, session, date)) throw invalidField(`marks.${index}.session`, 'not_a_choice');
   });
 }
 
 const slotOf = (key: MarkKey) => `${key.studentId} ${markId(key)}`;
 
 /** A mark, or without a status, its removal. */
-type StoredTap = Omit<Mark, 'status'> & Partial<Mark>;
+type StoredTap = Omit<Mark, 'status'> & Partial<AttendanceRecord>;
 
 /** Two queries for each roll that the marks belong to. */
 async function storedTaps({ db }: Transaction, marks: readonly Mark[]): Promise<Map<string, StoredTap>> {
@@ -41,17 +45,48 @@ async function storedTaps({ db }: Transaction, marks: readonly Mark[]): Promise<
   return stored;
 }
 
+/** A mark is for a student who was enrolled, and the caller's, on its day; or else it corrects her own. */
+async function requireMarkable(
+  tx: Transaction,
+  caller: Caller,
+  marks: readonly Mark[],
+  stored: Map<string, StoredTap>,
+) {
+  const classes = new Map<string, string>();
+  for (const date of new Set(marks.map((mark) => mark.date))) {
+    const when = onDay(date);
+    const ids = marks
+      .filter((mark) => mark.date === date && stored.get(slotOf(mark))?.recordedBy !== caller.id)
+      .map(({ studentId }) => studentId);
+    const enrolled = await inBatches(ids, (batch) =>
+      tx.db
+        .selectFrom('students')
+        .select(['id', lastGroup('name', 'class', when).as('class')])
+        .where('id', 'in', batch)
+        .where(wasEnrolled(when))
+        .execute(),
+    );
+    for (const student of enrolled) classes.set(`${student.id} ${date}`, student.class);
+    const stranger = ids.find((id) => !classes.has(`${id} ${date}`));
+    if (stranger) {
+      const isKnown = (await viewStudents({ ...tx, caller }, [stranger])).has(stranger);
+      throw new Refusal(
+        isKnown ? 'not_enrolled_then' : 'not_found',
+        marks.length > 1 ? { studentId: stranger } : {},
+      );
+    }
+    await requireStudents({ ...tx, caller, when }, ids, 'writeAttendance', marks.length > 1);
+  }
+  return ({ studentId, date }: Mark) => classes.get(`${studentId} ${date}`) ?? '';
+}
+
 const outvotes = (mark: Mark, stored: StoredTap | undefined) =>
   !stored ||
   mark.markedAt > stored.markedAt ||
   (mark.markedAt === stored.markedAt && mark.status !== stored.status);
 
 /** The last tap wins, whichever phone uploads first. Returns how many marks changed. */
-export async function saveMarks(
-  tx: Transaction,
-  marks: readonly Mark[],
-  classOf: (studentId: string) => string,
-): Promise<number> {
+export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly Mark[]): Promise<number> {
   checkMarks(tx, marks);
   await lockStudents(
     tx,
@@ -59,6 +94,7 @@ export async function saveMarks(
   );
 
   const stored = await storedTaps(tx, marks);
+  const classOf = await requireMarkable(tx, caller, marks, stored);
   const byTapTime = [...marks].sort((a, b) => Date.parse(a.markedAt) - Date.parse(b.markedAt));
   const lastTaps = new Map(byTapTime.map((mark) => [slotOf(mark), mark]));
   const winners = [...lastTaps.values()]
@@ -70,7 +106,7 @@ export async function saveMarks(
   const recordedBy = found(tx.actorId);
   await tx.db
     .insertInto('attendance')
-    .values(winners.map((mark) => ({ ...mark, class: classOf(mark.studentId), recordedBy })))
+    .values(winners.map((mark) => ({ ...mark, class: classOf(mark), recordedBy })))
     // A corrected mark keeps the class that it was made in.
     .onConflict((conflict) =>
       conflict.columns(['studentId', 'date', 'session']).doUpdateSet((eb) => ({
@@ -106,7 +142,7 @@ export async function removeMark(tx: Transaction, caller: Caller, key: MarkKey):
       .returningAll()
       .executeTakeFirst(),
   );
-  requireAuthor(caller, removed.recordedBy);
+  await requireAuthorOf({ ...tx, caller, when: onDay(key.date) }, key.studentId, removed.recordedBy);
   const markedAt = tx.now;
   await tx.db
     .insertInto('removedMarks')

@@ -9,6 +9,7 @@ import {
   shiftDate,
 } from '@pesantren/contract';
 import type { Handlers } from '../../../access/handlers';
+import { onDay } from '../../../access/teaching';
 import type { RequestContext } from '../../../platform/services';
 import { readMembers } from '../../students/members';
 import { refuseFutureDate } from '../../students/records/guards';
@@ -74,7 +75,7 @@ export const getRollSheet: Handlers['getRollSheet'] = async (call) => {
   const { db, flags, caller, input } = call;
   const date = input.date ?? call.today;
   refuseFutureDate(call, 'date', date);
-  const { students, ids } = await readMembers(call, input, 'writeAttendance');
+  const { students, ids } = await readMembers({ ...call, when: onDay(date) }, input, 'writeAttendance');
   return {
     date,
     students,

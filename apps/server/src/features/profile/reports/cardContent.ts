@@ -3,10 +3,11 @@ import {
   attendanceRate,
   attendanceTotals,
   type AttendanceTotals,
+  passMarkOf,
+  type Period,
   type SchoolSettings,
   type Student,
   termDates,
-  type TermResult,
 } from '@pesantren/contract';
 import {
   countVerses,
@@ -20,7 +21,7 @@ import {
 import { hash } from 'node:crypto';
 import type { Db } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
-import { termResults } from '../academic/queries';
+import { termClasses, termResults } from '../academic/queries';
 import { memorisationOf } from '../recitation/memorisation';
 import { findHomeroomNote } from './homeroomNotes';
 
@@ -29,32 +30,29 @@ export interface CardContent {
   school: Pick<SchoolSettings, 'name' | 'address' | 'passMark'>;
   student: Pick<Student, 'studentNo' | 'name' | 'class'>;
   term: string;
-  scores: TermResult['scores'];
+  /** `passMark` only where the subject has its own. */
+  scores: { subject: string; score: number; passMark?: number }[];
   attendance: AttendanceTotals;
   memorisation: { juz: number; verses: number; wholeJuz: number[]; newVerses: number; sittings: number };
   activities: { title: string; times: number }[];
   note: string;
 }
 
-async function attendanceIn(db: Db, studentId: string, term: string) {
-  const { first, last } = termDates(term);
+async function attendanceIn(db: Db, studentId: string, { first, last }: Period) {
   const groups = await db
     .selectFrom('attendance')
-    .select((eb) => ['status', 'class', eb.fn.countAll<number>().as('marks')])
+    .select((eb) => ['status', eb.fn.countAll<number>().as('marks')])
     .where('studentId', '=', studentId)
     .where((eb) => eb.between('date', first, last))
-    .groupBy(['status', 'class'])
-    .orderBy((eb) => eb.fn.max('date'))
-    .orderBy('class')
+    .groupBy('status')
     .execute();
   const totals = attendanceTotals([]);
-  for (const { status, marks } of groups) totals[status] += marks;
-  return { totals, lastClass: groups.at(-1)?.class };
+  for (const { status, marks } of groups) totals[status] = marks;
+  return totals;
 }
 
 /** As it stood at the term's end, so that an old card does not grow with later progress. */
-async function memorisationIn(context: RequestContext, studentId: string, term: string) {
-  const { first, last } = termDates(term);
+async function memorisationIn(context: RequestContext, studentId: string, { first, last }: Period) {
   const { knownJuz } = await memorisationOf(context, studentId);
   const recitations = await context.db
     .selectFrom('recitations')
@@ -75,8 +73,7 @@ async function memorisationIn(context: RequestContext, studentId: string, term: 
   };
 }
 
-function activitiesIn(db: Db, studentId: string, term: string) {
-  const { first, last } = termDates(term);
+function activitiesIn(db: Db, studentId: string, { first, last }: Period) {
   return db
     .selectFrom('activities')
     .select((eb) => ['title', eb.fn.countAll<number>().as('times')])
@@ -87,33 +84,31 @@ function activitiesIn(db: Db, studentId: string, term: string) {
     .execute();
 }
 
-/** The school's own order of subjects first, then any others. */
-function inSchoolOrder(scores: TermResult['scores'], subjects: readonly string[]) {
-  const place = (subject: string) =>
-    subjects.includes(subject) ? subjects.indexOf(subject) : subjects.length;
-  return scores.toSorted((a, b) => place(a.subject) - place(b.subject));
-}
-
 export async function readCardContent(
   context: RequestContext,
   student: Student,
   term: string,
 ): Promise<CardContent> {
   const { db, school } = context;
-  const result = (await termResults(db, student.id)).find((candidate) => candidate.term === term);
-  const { totals, lastClass } = await attendanceIn(db, student.id, term);
+  const result = (await termResults(context, student.id)).find((candidate) => candidate.term === term);
+  const days = termDates(term, school);
+  const passMark = passMarkOf(school, term);
   return {
-    school: { name: school.name, address: school.address, passMark: school.passMark },
+    school: { name: school.name, address: school.address, passMark },
     student: {
       studentNo: student.studentNo,
       name: student.name,
-      class: result?.class || lastClass || student.class,
+      class: (await termClasses(context, student.id))(term),
     },
     term,
-    scores: inSchoolOrder(result?.scores ?? [], school.subjects),
-    attendance: totals,
-    memorisation: await memorisationIn(context, student.id, term),
-    activities: await activitiesIn(db, student.id, term),
+    scores: (result?.scores ?? []).map(({ subject, score, passMark: own }) => ({
+      subject,
+      score,
+      ...(own !== passMark && { passMark: own }),
+    })),
+    attendance: await attendanceIn(db, student.id, days),
+    memorisation: await memorisationIn(context, student.id, days),
+    activities: await activitiesIn(db, student.id, days),
     note: (await findHomeroomNote(db, student.id, term))?.note ?? '',
   };
 }

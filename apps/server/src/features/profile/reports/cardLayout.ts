@@ -66,12 +66,23 @@ function drawGrades(flow: Flow, { scores, school: { passMark } }: CardContent): 
     cells('No', 'Mata pelajaran', 'Nilai', `Keterangan (KKM ${formatScore(passMark, 'id')})`),
     tableHead,
   );
-  scores.forEach(({ subject, score }, index) => {
-    const [verdict, color] = hasPassed(score, passMark) ? ['Tuntas', ink.text] : ['Belum tuntas', ink.alert];
-    flow.row(cells(String(index + 1), subject, formatScore(score, 'id'), verdict, color), {
-      ruled: true,
-      padding: 1.5,
-    });
+  scores.forEach(({ subject, score, passMark: own }, index) => {
+    const [verdict, color] = hasPassed(score, own ?? passMark)
+      ? ['Tuntas', ink.text]
+      : ['Belum tuntas', ink.alert];
+    flow.row(
+      cells(
+        String(index + 1),
+        subject,
+        formatScore(score, 'id'),
+        own === undefined ? verdict : `${verdict} (KKM ${formatScore(own, 'id')})`,
+        color,
+      ),
+      {
+        ruled: true,
+        padding: 1.5,
+      },
+    );
   });
   const average = averageScore(scores.map(({ score }) => score));
   flow.row(cells('', 'Rata-rata', formatScore(average, 'id'), ''), { bold: true, ruled: true });

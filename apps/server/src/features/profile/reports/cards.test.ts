@@ -36,7 +36,7 @@ test("a card holds that term's records, in the class of that term; 74.99 is not 
   for (const date of ['2026-08-01', '2026-09-01', '2027-01-02'])
     await teacher.addActivity({ studentIds: [studentId], title: 'Pramuka', date });
   await teacher.saveHomeroomNote({ studentId, term, note: 'Rajin <b>sekali</b> 👍' });
-  await school.db.updateTable('students').set({ class: 'IX-A' }).execute();
+  await admin.updateStudent({ studentId, class: 'IX-A' });
 
   const { id } = await admin.publishReportCard({ studentId, term });
   const [page, ...more] = await pdfPages(await guardian.getReportFile({ id }));

@@ -1,12 +1,18 @@
 import type { InputOf } from '@pesantren/contract';
-import { type Caller, requireAuthor } from '../../../access/caller';
-import { studentColumns } from '../../../access/students';
+import { type JoinBuilder, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Caller, isAdmin } from '../../../access/caller';
+import { requireStudent, type Viewer } from '../../../access/students';
+import { inTerm, isTaughtBy, lastGroup } from '../../../access/teaching';
 import { audit } from '../../../platform/audit';
 import { insertMany } from '../../../platform/db/batches';
 import type { Db } from '../../../platform/db/tables';
+import { type Tables } from '../../../platform/db/tables';
+import { Refusal } from '../../../platform/errors';
+import { type RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
+import { studentColumnsThen } from '../../students/members';
 import { lockStudents } from '../../students/records/changes';
-import { selectedStudents, type StudentSelection } from '../../students/selection';
+import { termStudents } from '../../students/selection';
 
 export const findHomeroomNote = (db: Db, studentId: string, term: string) =>
   db
@@ -15,12 +21,23 @@ export const findHomeroomNote = (db: Db, studentId: string, term: string) =>
     .where((eb) => eb.and({ studentId, term }))
     .executeTakeFirst();
 
-export const studentsWithNotes = (db: Db, { term, ...only }: StudentSelection & { term: string }) =>
-  selectedStudents(db, only)
-    .leftJoin('homeroomNotes', (join) =>
-      join.onRef('homeroomNotes.studentId', '=', 'students.id').on('homeroomNotes.term', '=', term),
-    )
-    .select([...studentColumns, 'note', 'authorId']);
+const onNoteOf = (term: string) => (join: JoinBuilder<Tables, 'students' | 'homeroomNotes'>) =>
+  join.onRef('homeroomNotes.studentId', '=', 'students.id').on('homeroomNotes.term', '=', term);
+
+export const studentsWithNotes = (context: RequestContext, only: Parameters<typeof termStudents>[1]) =>
+  termStudents(context, only)
+    .leftJoin('homeroomNotes', onNoteOf(only.term))
+    .select([...studentColumnsThen(inTerm(context, only.term)), 'note', 'authorId']);
+
+/** The class's lead writes the note, and replaces one that is not another lead's. An author corrects her own. */
+export function mayWriteNote(viewer: Viewer, term: string) {
+  const when = inTerm(viewer, term);
+  const leads = (userId: string | RawBuilder<string>) =>
+    isTaughtBy(userId, when, sql`a.role = 'lead' and m."groupId" = ${lastGroup('groupId', 'class', when)}`);
+  const { caller } = viewer;
+  const author = sql.ref<string>('homeroomNotes.authorId');
+  return sql<SqlBool>`(${isAdmin(caller) ? sql`1 = 1` : sql`${author} = ${caller.id} or (${leads(caller.id)} and not ${leads(author)})`})`;
+}
 
 export async function saveHomeroomNote(
   tx: Transaction,
@@ -29,8 +46,18 @@ export async function saveHomeroomNote(
 ): Promise<void> {
   await lockStudents(tx, [studentId]);
   const before = await findHomeroomNote(tx.db, studentId, term);
+  if (before?.authorId !== caller.id) {
+    const viewer = { ...tx, caller, when: inTerm(tx, term) };
+    await requireStudent(viewer, studentId, 'writeHomeroomNote');
+    const allowed = tx.db
+      .selectFrom('students')
+      .leftJoin('homeroomNotes', onNoteOf(term))
+      .select('id')
+      .where('id', '=', studentId)
+      .where(mayWriteNote(viewer, term));
+    if (!(await allowed.executeTakeFirst())) throw new Refusal(before ? 'not_author' : 'not_the_lead');
+  }
   if (note === (before?.note ?? '')) return;
-  if (before) requireAuthor(caller, before.authorId);
 
   await tx.db
     .deleteFrom('homeroomNotes')
@@ -38,7 +65,7 @@ export async function saveHomeroomNote(
     .execute();
   if (note)
     await insertMany(tx.db, 'homeroomNotes', [
-      { studentId, term, note, authorId: before?.authorId ?? caller.id },
+      { studentId, term, note, authorId: isAdmin(caller) ? (before?.authorId ?? caller.id) : caller.id },
     ]);
   const verb = !before ? 'added' : note ? 'corrected' : 'removed';
   await audit(tx, { action: `homeroom_note.${verb}`, studentId, detail: { term } });

@@ -1,8 +1,8 @@
 import { reportCardEndpoints } from '@pesantren/contract';
 import { sql } from 'kysely';
-import { isAdmin } from '../../../access/caller';
 import type { HandlersFor } from '../../../access/handlers';
-import { permittedStudents } from '../../../access/students';
+import { permittedStudents, requireStudent } from '../../../access/students';
+import { inTerm } from '../../../access/teaching';
 import { inBatches } from '../../../platform/db/batches';
 import { mapPage, readPage } from '../../../platform/db/paging';
 import { Refusal } from '../../../platform/errors';
@@ -10,26 +10,38 @@ import { cleanPdf } from '../../../platform/pdfs';
 import { isEmptyCard } from './cardContent';
 import { currentReports, publishCard, publishUpload, reviewCard } from './cards';
 import { cardThread } from './cardThread';
-import { saveHomeroomNote, studentsWithNotes } from './homeroomNotes';
+import { mayWriteNote, saveHomeroomNote, studentsWithNotes } from './homeroomNotes';
 import { publishWaitingCards } from './publisher';
 import { queueRun, withProgress } from './runs';
 import { withdrawReports } from './withdraw';
 
 export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
   async listHomeroomNotes(call) {
-    const { db, input, caller } = call;
-    const query = studentsWithNotes(db, input).where(permittedStudents(call, 'writeHomeroomNote'));
+    const { input, caller } = call;
+    const query = studentsWithNotes(call, input)
+      .select(mayWriteNote(call, input.term).as('mayEdit'))
+      .where((eb) =>
+        eb.or([
+          permittedStudents({ ...call, when: inTerm(call, input.term) }, 'writeHomeroomNote'),
+          eb('authorId', '=', caller.id),
+        ]),
+      );
     return mapPage(await readPage(query, ['name', 'id'], input, 'asc'), (row) => ({
       ...row,
       note: row.note ?? '',
-      mayEdit: !row.authorId || row.authorId === caller.id || isAdmin(caller),
+      mayEdit: Boolean(row.mayEdit),
     }));
   },
 
   saveHomeroomNote: ({ caller, input, write }) => write((tx) => saveHomeroomNote(tx, caller, input)),
 
   async previewReportCard(call) {
-    const { student, input } = call;
+    const { input } = call;
+    const student = await requireStudent(
+      { ...call, when: inTerm(call, input.term) },
+      input.studentId,
+      'writeHomeroomNote',
+    );
     const { order } = await reviewCard(call, student, input.term);
     return {
       bytes: await cardThread.draw({ ...order, revision: 'draft' }),
@@ -38,8 +50,9 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
     };
   },
 
-  async listCardStatuses({ db, input }) {
-    const query = studentsWithNotes(db, input).select(
+  async listCardStatuses(call) {
+    const { db, input } = call;
+    const query = studentsWithNotes(call, input).select(
       sql<number>`(select count(*) from grades g where g."studentId" = students.id and g.term = ${input.term})`.as(
         'grades',
       ),

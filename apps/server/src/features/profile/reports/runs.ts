@@ -4,14 +4,14 @@ import type { Db, Row } from '../../../platform/db/tables';
 import { Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
-import { selectedStudents } from '../../students/selection';
+import { termStudents } from '../../students/selection';
 
 export async function queueRun(
   tx: Transaction,
   startedBy: string,
   input: InputOf<'startReportRun'>,
 ): Promise<Row<'reportRuns'>> {
-  const students = await selectedStudents(tx.db, input).select('id').execute();
+  const students = await termStudents(tx, input).select('id').execute();
   if (!students.length) throw new Refusal('no_students');
   const run = { id: newId(), term: input.term, class: input.class ?? null, startedBy, startedAt: tx.now };
   await tx.db.insertInto('reportRuns').values(run).execute();

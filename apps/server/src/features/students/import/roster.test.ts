@@ -16,7 +16,11 @@ beforeAll(async () => {
   school = await startSchool();
   admin = await school.addUser({ roles: ['admin'] });
 });
-afterEach(() => school.db.deleteFrom('students').execute());
+async function emptyRoster() {
+  for (const table of ['memberships', 'enrolments', 'assignments', 'groups', 'students', 'audit'])
+    await school.db.deleteFrom(table).execute();
+}
+afterEach(emptyRoster);
 afterAll(() => school.close());
 
 const store = (upload) => admin.importStudents({}, upload);
@@ -218,7 +222,7 @@ test('an export imports back to the same students, with long numbers and = names
   const before = await withoutIds();
   const file = await admin.exportStudents();
 
-  await school.db.deleteFrom('students').execute();
+  await emptyRoster();
   await store({ file });
   expect(await withoutIds()).toEqual(before);
 });

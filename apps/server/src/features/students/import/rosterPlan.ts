@@ -5,8 +5,8 @@ import {
   type StudentStatus,
   studentStatuses,
 } from '@pesantren/contract';
-import type { Row } from '../../../platform/db/tables';
-import type { GroupSpeller } from '../groupNames';
+import { type NewStudent } from '../history/arrivals';
+import { type GroupDirectory } from '../history/groups';
 import { newStudent } from '../queries';
 import { plainWords } from './headings';
 import { checkSameChild } from './identity';
@@ -17,6 +17,7 @@ import { type ImportFile, missingColumn, type Table } from './table';
 
 /** The first word of each is what an export writes. */
 export const statusWords: Record<StudentStatus, [string, ...string[]]> = {
+  incoming: ['Calon'],
   active: ['Aktif', 'active', 'mukim', 'non mukim'],
   on_leave: ['Cuti', 'on leave'],
   graduated: ['Lulus', 'alumni', 'tamat', 'graduated'],
@@ -38,10 +39,10 @@ const statusOfWord = new Map(
 );
 
 /** What a row says. A blank cell, like a missing column, says nothing. */
-type RosterValues = Partial<Pick<StoredStudent, RosterField>>;
+type RosterValues = Partial<Pick<NewStudent, RosterField>>;
 
 export interface RosterPlan {
-  additions: Row<'students'>[];
+  additions: NewStudent[];
   updates: { student: StoredStudent; values: RosterValues }[];
   preview: RosterImport;
 }
@@ -85,7 +86,7 @@ export const changedFields = ({ student, values }: RosterPlan['updates'][number]
 export function planRoster(
   { tables, warnings }: ImportFile,
   stored: readonly StoredStudent[],
-  respell: GroupSpeller,
+  directory: GroupDirectory,
 ): RosterPlan {
   const remarks = new Remarks(warnings);
   const index = indexStudents(stored);
@@ -99,7 +100,7 @@ export function planRoster(
       const row = new RowReader(table, source, remarks);
       if (!rosterColumns(table).some((column) => row.raw(column))) continue;
 
-      const values = respell(readValues(row));
+      const values = directory.respell(readValues(row));
       for (const field of ['studentNo', 'nisn'] as const) {
         const value = values[field];
         if (value) row.claim(claims, `${field} ${value}`, { column: table.byKind[field]?.heading, value });

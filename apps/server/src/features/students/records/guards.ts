@@ -1,6 +1,7 @@
 import { isEnrolled, later, MINUTE_MS, type Student, termOf } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { type Caller, requireAuthor } from '../../../access/caller';
+import { requireAuthorOf } from '../../../access/students';
 import type { Tables } from '../../../platform/db/tables';
 import { found, invalidField, Refusal } from '../../../platform/errors';
 import type { RequestContext } from '../../../platform/services';
@@ -19,16 +20,17 @@ export function refuseFutureInstant({ now }: RequestContext, field: string, inst
 }
 
 export function refuseFutureTerm({ today, school }: RequestContext, term: string): void {
-  if (term > termOf(today) && term !== school.currentTerm) throw invalidField('term', 'in_future');
+  if (term > termOf(today, school) && term !== school.currentTerm) throw invalidField('term', 'in_future');
 }
 
 export function requireEnrolled(student: Student): void {
-  if (!isEnrolled(student)) throw new Refusal('student_not_enrolled');
+  if (!isEnrolled(student))
+    throw new Refusal(student.status === 'incoming' ? 'not_enrolled_then' : 'student_not_enrolled');
 }
 
 export interface RecordKey {
   id: string;
-  /** The student that the caller was admitted for, where the record is a student's. */
+  /** Whose it is, where the record is a student's. */
   studentId?: string;
 }
 
@@ -47,5 +49,7 @@ export async function requireOwnRecord(
   }>`select ${sql.ref(authorColumn)} as author from ${sql.table(table)} where id = ${id} ${ofStudent}`.execute(
     tx.db,
   );
-  requireAuthor(caller, found(rows[0]).author);
+  const { author } = found(rows[0]);
+  if (studentId) await requireAuthorOf({ ...tx, caller }, studentId, author);
+  else requireAuthor(caller, author);
 }

@@ -3,8 +3,8 @@ import type { Row } from '../../../platform/db/tables';
 
 /** What each kind of record shows on the timeline. */
 export const factsOf = {
-  academic: ({ subject, term, scoreHundredths }: Row<'grades'>) => ({
-    title: subject,
+  academic: ({ subjectId, term, scoreHundredths }: Row<'grades'>) => ({
+    subjectId,
     term,
     score: scoreHundredths / 100,
   }),

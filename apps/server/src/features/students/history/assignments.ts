@@ -1,0 +1,113 @@
+import {
+  type Assignment,
+  type AssignmentInput,
+  BEGINNING,
+  compareGroupNames,
+  FOREVER,
+  groupKinds,
+  groupNameKey,
+} from '@pesantren/contract';
+import { insertMany } from '../../../platform/db/batches';
+import type { Db, Row } from '../../../platform/db/tables';
+import { invalidField } from '../../../platform/errors';
+import type { Transaction } from '../../../platform/transaction';
+import { lockRoster } from '../changes';
+import { GroupDirectory } from './groups';
+import { dayBefore } from './spans';
+
+const selectOpen = (db: Db, userId: string) =>
+  db
+    .selectFrom('assignments')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .selectAll('assignments')
+    .select(['kind', 'name', 'year'])
+    .where('userId', '=', userId)
+    .where('lastDay', '=', FOREVER)
+    .orderBy('year');
+
+const keyOf = ({ kind, name }: Pick<Assignment, 'kind' | 'name'>) => `${kind} ${groupNameKey(name)}`;
+
+export const byKindAndName = (
+  a: Pick<Assignment, 'kind' | 'name'>,
+  b: Pick<Assignment, 'kind' | 'name'>,
+): number => groupKinds.indexOf(a.kind) - groupKinds.indexOf(b.kind) || compareGroupNames(a.name, b.name);
+
+/** A user's assignments that have not ended, one for each name: a class stands for its next years' too. */
+export async function assignmentsOf(db: Db, userId: string): Promise<Assignment[]> {
+  const latest = new Map((await selectOpen(db, userId).execute()).map((row) => [keyOf(row), row]));
+  return [...latest.values()]
+    .map(({ kind, name, role, subjectIds, firstDay }) => ({
+      kind,
+      name,
+      role,
+      subjectIds: JSON.parse(subjectIds) as string[],
+      from: firstDay === BEGINNING ? null : firstDay,
+    }))
+    .sort(byKindAndName);
+}
+
+async function endAssignment(
+  { db }: Transaction,
+  { userId, groupId, firstDay }: Row<'assignments'>,
+  endsBefore: string,
+): Promise<void> {
+  const key = { userId, groupId, firstDay };
+  if (firstDay >= endsBefore)
+    await db
+      .deleteFrom('assignments')
+      .where((eb) => eb.and(key))
+      .execute();
+  else
+    await db
+      .updateTable('assignments')
+      .set({ lastDay: dayBefore(endsBefore) })
+      .where((eb) => eb.and(key))
+      .execute();
+}
+
+/** Gives a user these groups. With `endsOthers`, the rest end with yesterday. */
+export async function assignGroups(
+  tx: Transaction,
+  userId: string,
+  wanted: readonly AssignmentInput[],
+  { endsOthers = false } = {},
+): Promise<void> {
+  const { db, today, school } = tx;
+  await lockRoster(tx);
+  const directory = await GroupDirectory.read(tx);
+  const open = await selectOpen(db, userId).execute();
+  const byKey = new Map(wanted.map((input) => [keyOf(input), input]));
+  for (const held of open) if (endsOthers && !byKey.has(keyOf(held))) await endAssignment(tx, held, today);
+
+  const added: Row<'assignments'>[] = [];
+  for (const [key, { kind, name, role, subjectIds, from }] of byKey) {
+    if (subjectIds?.some((id) => !school.curriculum.some((subject) => subject.id === id)))
+      throw invalidField('groups', 'not_a_choice');
+    const inUse = directory.named(kind, name).filter((group) => directory.isInUse(group));
+    const latest = open.findLast((held) => keyOf(held) === key);
+    const terms = {
+      role: role ?? latest?.role ?? 'lead',
+      subjectIds: subjectIds ? JSON.stringify([...new Set(subjectIds)].sort()) : (latest?.subjectIds ?? '[]'),
+    };
+    for (const group of inUse.length ? inUse : [directory.groupFor(kind, name, today)]) {
+      const held = open.find(({ groupId }) => groupId === group.id);
+      const isRedated = Boolean(from) && from !== held?.firstDay;
+      if (held && !isRedated && held.role === terms.role && held.subjectIds === terms.subjectIds) continue;
+      const firstDay = from && (isRedated || from > today) ? from : today;
+      if (held) await endAssignment(tx, held, firstDay);
+      await db
+        .deleteFrom('assignments')
+        .where((eb) => eb.and({ userId, groupId: group.id, firstDay }))
+        .execute();
+      added.push({ userId, groupId: group.id, ...terms, firstDay, lastDay: FOREVER });
+    }
+  }
+  await directory.store(tx);
+  for (const row of added)
+    // A new year's group may have brought this one along.
+    await db
+      .deleteFrom('assignments')
+      .where((eb) => eb.and({ userId, groupId: row.groupId, lastDay: FOREVER }))
+      .execute();
+  await insertMany(db, 'assignments', added);
+}
