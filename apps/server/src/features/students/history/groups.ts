@@ -6,6 +6,7 @@ import {
   groupKinds,
   groupNameKey,
   shiftDate,
+  termIn,
   termOf,
   yearOfTerm,
 } from '@pesantren/contract';
@@ -24,12 +25,6 @@ export const isYearly = (kind: GroupKind): boolean => kind === 'class' || kind =
 /** This near to a year's end, a class that moves up is next year's. */
 const CLOSING_DAYS = 60;
 
-/** The group that a student comes from, and whether their year's last term has its grades. */
-export interface Origin {
-  leftName?: string;
-  isGraded?: boolean;
-}
-
 /** The school's groups, found by name however it is typed. Those that it adds are stored by `store`. */
 export class GroupDirectory {
   private readonly byName = new Map<string, GroupRow[]>();
@@ -42,6 +37,8 @@ export class GroupDirectory {
     private readonly lastDays: ReadonlyMap<string, string>,
     /** The school years that today's classes belong to. */
     private readonly yearsInUse: ReadonlySet<number>,
+    /** Today's term, if it has grades. */
+    private readonly gradedTerm?: string,
   ) {
     for (const group of groups) this.named(group.kind, group.name).push(group);
   }
@@ -67,11 +64,19 @@ export class GroupDirectory {
       .where('kind', '=', 'class')
       .where(overlaps('memberships', onDay(context.today)))
       .execute();
+    const graded = await context.db
+      .selectFrom('students')
+      .innerJoin('grades', 'grades.studentId', 'students.id')
+      .select('term')
+      .where('term', '=', termOf(context.today, context.school))
+      .limit(1)
+      .executeTakeFirst();
     return new GroupDirectory(
       context,
       groups.map(({ lastDay, ...group }) => group),
       new Map(groups.flatMap(({ id, lastDay }) => (lastDay ? [[id, lastDay] as const] : []))),
       new Set(years.map(({ year }) => year)),
+      graded?.term,
     );
   }
 
@@ -106,21 +111,20 @@ export class GroupDirectory {
     return yearOfTerm(termOf(date === BEGINNING ? today : date, school));
   }
 
-  /** The year is over for classes near its end, or once one has moved up. */
+  /** The year is over for classes near its end, once its last term has grades, or once one has moved up. */
   private isClosing(date: string): boolean {
     const year = this.yearOn(date);
-    return this.yearOn(shiftDate(date, CLOSING_DAYS)) > year || this.yearsInUse.has(year + 1);
+    return (
+      this.yearOn(shiftDate(date, CLOSING_DAYS)) > year ||
+      this.gradedTerm === termIn(year, 2) ||
+      this.yearsInUse.has(year + 1)
+    );
   }
 
-  private yearFor(
-    kind: GroupKind,
-    name: string,
-    date: string,
-    { leftName = '', isGraded = false }: Origin,
-  ): number {
+  private yearFor(kind: GroupKind, name: string, date: string, leftName = ''): number {
     if (!isYearly(kind)) return 0;
     const year = this.yearOn(date);
-    if (date === BEGINNING || !(isGraded || this.isClosing(date))) return year;
+    if (date === BEGINNING || !this.isClosing(date)) return year;
     const movesUp = (classLevel(name) ?? 0) > (classLevel(leftName) ?? Infinity);
     const hasLeft = this.named(kind, name).some(
       (group) => group.year === year && this.lastDays.has(group.id) && !this.isInUse(group, date),
@@ -130,9 +134,9 @@ export class GroupDirectory {
     return movesUp || hasLeft || isTaken ? year + 1 : year;
   }
 
-  /** The group that a student joins on that day, added if the school has none. */
-  groupFor(kind: GroupKind, name: string, date: string, origin: Origin = {}): GroupRow {
-    const year = this.yearFor(kind, name, date, origin);
+  /** The group that a student joins on that day, added if the school has none. They come from `leftName`. */
+  groupFor(kind: GroupKind, name: string, date: string, leftName?: string): GroupRow {
+    const year = this.yearFor(kind, name, date, leftName);
     const known = this.named(kind, name);
     const spelling = known.some((group) => group.name === name) ? name : (known.at(-1)?.name ?? name);
     const existing = known.find((group) => group.year === year && group.name === spelling);

@@ -5,11 +5,8 @@ import {
   groupKinds,
   groupNameKey,
   isEnrolled,
-  termOf,
-  termParts,
 } from '@pesantren/contract';
 import { isDeepStrictEqual } from 'node:util';
-import { inBatches } from '../../../platform/db/batches';
 import { invalidField } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
 import { lockRoster } from '../changes';
@@ -73,12 +70,7 @@ function setStatus(
 function setGroup(
   history: History,
   directory: GroupDirectory,
-  {
-    studentId,
-    kind,
-    name,
-    isGraded,
-  }: { studentId: string; kind: GroupKind; name: string; isGraded: boolean },
+  { studentId, kind, name }: { studentId: string; kind: GroupKind; name: string },
   from: string,
   today: string,
 ): void {
@@ -90,9 +82,7 @@ function setGroup(
       kind === 'class' && !spans.length && from <= today ? (history.enrolments[0]?.firstDay ?? from) : from,
     lastDay: untilNextChange(spans, from > today ? from : today),
   };
-  const group = name
-    ? directory.groupFor(kind, name, from, { leftName: (spanOn(spans, from) ?? left)?.name, isGraded })
-    : undefined;
+  const group = name ? directory.groupFor(kind, name, from, (spanOn(spans, from) ?? left)?.name) : undefined;
   history[kind] = group
     ? overlay(spans, { studentId, kind, groupId: group.id, name: group.name, year: group.year, ...days })
     : without(spans, days);
@@ -106,7 +96,6 @@ export function place(
   directory: GroupDirectory,
   { studentId, status, firstDay, ...placement }: Placement,
   today: string,
-  isGraded = false,
 ): void {
   const { from = today } = placement;
   if (firstDay) moveFirstDay(history, firstDay);
@@ -119,27 +108,8 @@ export function place(
   const day = effectiveDay(history, from, today);
   for (const kind of groupKinds) {
     const name = placement[kind] ?? (resumes ? before[kind] : undefined);
-    if (day && name !== undefined)
-      setGroup(history, directory, { studentId, kind, name, isGraded }, day, today);
+    if (day && name !== undefined) setGroup(history, directory, { studentId, kind, name }, day, today);
   }
-}
-
-/** Those who have grades in the year's second term, if that is now. */
-async function gradedInLastTerm(
-  { db, school, today }: Transaction,
-  studentIds: readonly string[],
-): Promise<Set<string>> {
-  const term = termOf(today, school);
-  const rows = await inBatches(termParts(term).isOdd ? [] : studentIds, (ids) =>
-    db
-      .selectFrom('grades')
-      .select('studentId')
-      .distinct()
-      .where('studentId', 'in', ids)
-      .where('term', '=', term)
-      .execute(),
-  );
-  return new Set(rows.map(({ studentId }) => studentId));
 }
 
 /** Every change of a student's status or groups goes through here. Returns the students whose history changed. */
@@ -150,12 +120,10 @@ export async function placeStudents(tx: Transaction, placements: readonly Placem
     tx.db,
     placements.map(({ studentId }) => studentId),
   );
-  const graded = await gradedInLastTerm(tx, [...stored.keys()]);
   const histories = structuredClone(stored);
   for (const placement of placements) {
     const history = histories.get(placement.studentId);
-    if (history)
-      place(history, directory, placement, tx.today, !placement.from && graded.has(placement.studentId));
+    if (history) place(history, directory, placement, tx.today);
   }
   const changed = new Map(
     [...histories].filter(([id, history]) => !isDeepStrictEqual(history, stored.get(id))),
