@@ -1,9 +1,10 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { refusal } from '../../test';
+import { outcomesOf, refusal } from '../../test';
 import { testCli } from '../../test/cli';
 import { httpClient } from '../../test/clients';
+import { connectSocket } from '../../test/sockets';
 
 const phone = '0812-3456-7890';
 const init = ['init', '--name', 'Darul Ulum', '--admin-phone', phone, '--timezone', 'Asia/Makassar'];
@@ -30,7 +31,8 @@ test('a real school is created once, served with real codes, kept from the demo,
   await anonymous.requestCode({ phone });
   await expect.poll(server.log, { timeout: 30_000 }).toMatch(/\+6281234567890: \d{6}/);
   const [, code] = /: (\d{6})/.exec(server.log());
-  const admin = httpClient(server.address, (await anonymous.verifyCode({ phone, code })).accessToken);
+  const { accessToken } = await anonymous.verifyCode({ phone, code });
+  const admin = httpClient(server.address, accessToken);
   await admin.setFirstPin({ name: 'Abdul Hakim', pin: '123456' });
   expect(await admin.getMe()).toMatchObject({
     roles: ['admin'],
@@ -38,12 +40,24 @@ test('a real school is created once, served with real codes, kept from the demo,
     school: { timeZone: 'Asia/Makassar' },
   });
 
+  const closed = (await connectSocket(server.address, accessToken)).next('disconnect');
+  expect(await outcomesOf(6, () => anonymous.requestCode({ phone }))).toEqual({ ok: 5, too_many_codes: 1 });
   const [rescued, deputy] = await Promise.all([
-    cli.run('user', phone, '--reset-pin', '--verify-identity'),
+    cli.run('user', phone, '--reset-pin', '--verify-identity', '--lift-code-limit'),
     cli.run('user', '081200000002', '--make-admin'),
   ]);
   expect(rescued.json).toMatchObject({ name: 'Abdul Hakim', hasPin: false, identityStatus: 'verified' });
   expect(deputy.json).toMatchObject({ phone: '+6281200000002', roles: ['admin'] });
   expect((await refusal(admin.getMe())).httpStatus).toBe(401);
+  expect(await closed).toBe('io server disconnect');
+
+  await anonymous.requestCode({ phone });
+  const [, laterCode] = [...server.log().matchAll(/7890: (\d{6})/g)][1];
+  const again = httpClient(
+    server.address,
+    (await anonymous.verifyCode({ phone, code: laterCode })).accessToken,
+  );
+  expect((await refusal(again.setFirstPin({ pin: '246810' }))).code).toBe('reset_code_needed');
+  await again.setFirstPin({ pin: '246810', resetCode: rescued.json.resetCode });
   expect(await server.stop()).toEqual([0, null]);
 }, 180_000);

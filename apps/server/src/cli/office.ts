@@ -3,10 +3,12 @@ import type { Command } from 'commander';
 import { parseRoles } from '../access/caller';
 import { createSchool } from '../features/school/createSchool';
 import { findOrAddUser, readUser, setStaffRoles } from '../features/users/accounts';
-import { resetPin } from '../features/users/auth/pins';
+import { liftCodeBlock } from '../features/users/auth/codeBlocks';
+import { resetPin } from '../features/users/auth/pinResets';
 import { decideIdentity } from '../features/users/identity/claims';
 import { validated } from '../platform/errors';
 import { findSchoolState } from '../platform/schoolState';
+import type { Services } from '../platform/services';
 import { transact, type Transaction } from '../platform/transaction';
 import { dataDirFor } from './environment';
 import { asTable, report } from './output';
@@ -22,19 +24,21 @@ interface Rescue {
   makeAdmin?: boolean;
   resetPin?: boolean;
   verifyIdentity?: boolean;
+  liftCodeLimit?: boolean;
 }
 
-async function rescueUser(tx: Transaction, phone: string, rescue: Rescue) {
+async function rescueUser(services: Services, tx: Transaction, phone: string, rescue: Rescue) {
   const user = rescue.makeAdmin
     ? await findOrAddUser(tx, phone)
     : await tx.db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
   if (!user) throw commandError(`No user has the number ${phone}.`);
 
   if (rescue.makeAdmin) await setStaffRoles(tx, user.id, [...parseRoles(user.roles), 'admin']);
-  if (rescue.resetPin) await resetPin(tx, user.id);
+  const reset = rescue.resetPin ? await resetPin(services, tx, user.id) : undefined;
+  if (rescue.liftCodeLimit) await liftCodeBlock(tx, 'phone', phone);
   if (rescue.verifyIdentity) await decideIdentity(tx, user.id, 'verified');
   const { name, roles, identityStatus, pinHash } = await readUser(tx.db, user.id);
-  return { phone, name, roles: parseRoles(roles), identityStatus, hasPin: pinHash !== null };
+  return { phone, name, roles: parseRoles(roles), identityStatus, hasPin: pinHash !== null, ...reset };
 }
 
 export function addOfficeCommands(program: Command): void {
@@ -55,7 +59,7 @@ export function addOfficeCommands(program: Command): void {
       const existing = await findSchoolState(services.db);
       if (existing) throw commandError(`"${existing.school.name}" is here already. Nothing was changed.`);
       await createSchool(services, 'real', { name, timeZone: timezone }, (tx) =>
-        rescueUser(tx, adminPhone, { makeAdmin: true }),
+        rescueUser(services, tx, adminPhone, { makeAdmin: true }),
       );
       await services.db.destroy();
       report(
@@ -69,18 +73,21 @@ export function addOfficeCommands(program: Command): void {
     .command('user <phone>')
     .description('show a user, or rescue a school whose only admin is stuck')
     .option('--make-admin', 'give the admin role, adding the user if needed')
-    .option('--reset-pin', 'clear the PIN and end every sign-in')
+    .option('--reset-pin', 'clear the PIN, end every sign-in, and print the code that sets the next PIN')
+    .option('--lift-code-limit', 'let the number ask for sign-in codes again')
     .option('--verify-identity', 'mark the identity as verified')
     .action(async (typed: string, rescue: Rescue, command: Command) => {
       const { phone } = validated(shape.object({ phone: field.phone }), { phone: typed });
       const user = await withSchool((services) =>
-        transact(services, null, (tx) => rescueUser(tx, phone, rescue)),
+        transact(services, null, (tx) => rescueUser(services, tx, phone, rescue)),
       );
-      report(
-        command,
-        user,
-        asTable([{ ...user, roles: user.roles.join(' '), hasPin: user.hasPin ? 'yes' : 'no' }], ''),
+      const { resetCode, expiresAt, ...facts } = user;
+      const table = asTable(
+        [{ ...facts, roles: user.roles.join(' '), hasPin: user.hasPin ? 'yes' : 'no' }],
+        '',
       );
+      const reset = `\n\nReset code: ${resetCode}\nGive it to this person only. They enter it with their new PIN, before ${expiresAt}.`;
+      report(command, user, resetCode ? table + reset : table);
     });
 
   program

@@ -1,4 +1,5 @@
 import type {
+  CodeLimitKind,
   GroupKind,
   IdentityStatus,
   Language,
@@ -22,6 +23,9 @@ declare module '../platform/db/tables' {
       identityStatus: IdentityStatus;
       language: Language;
       pinHash: string | null;
+      /** From a reset until the next PIN is set, which then takes the reset code. */
+      pinResetAt: string | null;
+      resetCodeHash: string | null;
       pinFailCount: number;
       pinLockedUntil: string | null;
       /** Guesses on sign-ins that were never unlocked, which may come from a stranger with a recycled number. */
@@ -34,6 +38,10 @@ declare module '../platform/db/tables' {
       id: string;
       userId: string;
       unlocked: 0 | 1;
+      /** The phone's model, as its app reported it. */
+      device: string | null;
+      /** Null for a sign-in from release 0.1.0. */
+      startedAt: string | null;
       accessHash: string;
       accessExpiresAt: string;
       refreshHash: string;
@@ -41,7 +49,28 @@ declare module '../platform/db/tables' {
       previousRefreshHash: string | null;
       refreshExpiresAt: string;
     };
-    oneTimeCodes: { phone: string; codeHash: string; guesses: number; expiresAt: string };
+    oneTimeCodes: {
+      id: string;
+      phone: string;
+      codeHash: string;
+      /** A keyed hash of the network that asked for it. */
+      network: string;
+      /** Whether the school knew the number then, which decides the limits that it counts against. */
+      isKnown: 0 | 1;
+      guesses: number;
+      /** Those of the guesses that came from another network. */
+      outsideGuesses: number;
+      expiresAt: string;
+    };
+    /** The limits on sending codes that have refused someone. */
+    codeBlocks: {
+      id: string;
+      scope: string;
+      kind: CodeLimitKind;
+      phone: string | null;
+      startedAt: string;
+      endsAt: string;
+    };
     pinTokens: { tokenHash: string; signInId: string; expiresAt: string };
     students: Student & {
       nisn: string | null;

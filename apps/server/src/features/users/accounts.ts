@@ -2,13 +2,15 @@ import { type StaffRole, staffRoles } from '@pesantren/contract';
 import { audit } from '../../platform/audit';
 import { lock } from '../../platform/db/lock';
 import type { Db, Row } from '../../platform/db/tables';
-import { found } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import { touchSchool } from '../../platform/schoolState';
-import type { Transaction } from '../../platform/transaction';
+import { throwIfRefusal, type Transaction } from '../../platform/transaction';
 
 export const withoutPin = {
   pinHash: null,
+  pinResetAt: null,
+  resetCodeHash: null,
   pinFailCount: 0,
   pinLockedUntil: null,
   signInFailCount: 0,
@@ -46,9 +48,18 @@ export async function findOrAddUser({ db, now }: Transaction, phone: string): Pr
   return db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirstOrThrow();
 }
 
+/** A name that an admin is comparing with a card stays as it is, whoever asks. */
+const renameRefusal = ({ identityStatus }: Row<'users'>) =>
+  identityStatus === 'pending' ? new Refusal('name_in_review') : undefined;
+
+/** Why users can't change their own name now, if so. */
+export const ownRenameRefusal = (user: Row<'users'>): Refusal | undefined =>
+  user.name && user.identityStatus === 'verified' ? new Refusal('name_verified') : renameRefusal(user);
+
 export async function renameUser(tx: Transaction, id: string, name: string): Promise<void> {
   const user = await lockUser(tx, id);
   if (user.name === name) return;
+  throwIfRefusal(renameRefusal(user));
   await tx.db.updateTable('users').set({ name }).where('id', '=', id).execute();
   // Profiles name guardians and staff. Someone who has never set a PIN is on none of them yet.
   if (user.pinHash || user.name) await touchSchool(tx.db);

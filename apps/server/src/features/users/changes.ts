@@ -11,6 +11,7 @@ import { guardiansOf } from '../links/guardians';
 import { lockStudents } from '../students/records/changes';
 import { findOrAddUser, lockUser, renameUser, setStaffRoles } from './accounts';
 import { endSignIns } from './auth/signIns';
+import { readManagedUser } from './queries';
 
 /** A deleted user answers 404, so that their blank row can't be brought back to life. */
 export async function lockLivingUser(tx: Transaction, id: string): Promise<Row<'users'>> {
@@ -56,8 +57,17 @@ async function bindStudent(tx: Transaction, user: Row<'users'>, studentId: strin
   if (studentId) await audit(tx, { action: 'user.bound', userId: user.id, studentId });
 }
 
-export async function addUser(tx: Transaction, { phone, name, roles, groups }: InputOf<'addUser'>) {
+export async function addUser(tx: Transaction, { phone, name, roles, groups, holderId }: InputOf<'addUser'>) {
   const user = await lockUser(tx, (await findOrAddUser(tx, phone)).id);
+  const isHeld = user.name || user.studentId || parseRoles(user.roles).length;
+  // A mistyped digit would hand the roles to someone else.
+  if (isHeld && holderId !== user.id) {
+    const holder = await readManagedUser(tx.db, user.id);
+    throw new Refusal('phone_has_account', {
+      holder: { id: holder.id, name: holder.name, roles: holder.roles },
+      message: `This number belongs to ${holder.name || 'a user without a name'}. To give them the roles, send their id as holderId.`,
+    });
+  }
   if (!user.name) await renameUser(tx, user.id, name);
   await setStaffRoles(tx, user.id, [...parseRoles(user.roles), ...roles]);
   if (groups?.length) await assignGroups(tx, user.id, groups);
@@ -100,7 +110,7 @@ async function releaseUnusedNumber(tx: Transaction, phone: string): Promise<void
   if (released) await endSignIns(tx, 'userId', released.id);
 }
 
-/** The PIN stays. Guesses made from the old number are forgotten, since they may be its next owner's. */
+/** The PIN stays, or the need for a reset code. Guesses made from the old number are forgotten, since they may be its next owner's. */
 export async function changePhone(tx: Transaction, user: Row<'users'>, phone: string): Promise<void> {
   if (phone === user.phone) return;
   await releaseUnusedNumber(tx, phone);

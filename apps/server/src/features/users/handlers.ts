@@ -2,7 +2,7 @@ import { userEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { Refusal } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
-import { resetPin } from './auth/pins';
+import { resetPin } from './auth/pinResets';
 import { addUser, changePhone, lockLivingUser, updateUser } from './changes';
 import { readManagedUser, searchUsers } from './queries';
 
@@ -17,8 +17,8 @@ export const userHandlers: HandlersFor<typeof userEndpoints> = {
   getUser: ({ db, input }) => readManagedUser(db, input.id),
   addUser: ({ input, write }) => write((tx) => addUser(tx, input)),
   updateUser: ({ input, write }) => write((tx) => updateUser(tx, input)),
-  resetUserPin: ({ input, write }) =>
-    write(async (tx) => resetPin(tx, (await lockAnotherUser(tx, input.id)).id)),
+  resetUserPin: ({ services, input, write }) =>
+    write(async (tx) => resetPin(services, tx, (await lockAnotherUser(tx, input.id)).id)),
   changeUserPhone: ({ input, write }) =>
     write(async (tx) => changePhone(tx, await lockAnotherUser(tx, input.id), input.phone)),
 };

@@ -1,9 +1,9 @@
 import { meEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
-import { Refusal } from '../../platform/errors';
+import { throwIfRefusal } from '../../platform/transaction';
 import { teachingOf } from '../students/members';
 import { ownStudents } from '../students/queries';
-import { readUser, renameUser } from './accounts';
+import { lockUser, ownRenameRefusal, readUser, renameUser } from './accounts';
 
 export const meHandlers: HandlersFor<typeof meEndpoints> = {
   async getMe(call) {
@@ -25,8 +25,11 @@ export const meHandlers: HandlersFor<typeof meEndpoints> = {
 
   updateMe: ({ caller, input: { name, language }, write }) =>
     write(async (tx) => {
-      if (name && caller.identityStatus === 'verified') throw new Refusal('name_verified');
-      if (name) await renameUser(tx, caller.id, name);
+      if (name) {
+        // Not the caller's status, which an approval may have overtaken.
+        throwIfRefusal(ownRenameRefusal(await lockUser(tx, caller.id)));
+        await renameUser(tx, caller.id, name);
+      }
       if (language) await tx.db.updateTable('users').set({ language }).where('id', '=', caller.id).execute();
     }),
 };

@@ -6,6 +6,7 @@ import { contains } from '../../platform/db/search';
 import type { Db, Row } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
 import { ownStudents } from '../students/queries';
+import { resetCodeExpiry } from './auth/pinResets';
 
 const isStaff = sql<boolean>`users.roles <> '[]'`;
 const isStudent = sql<boolean>`users."studentId" is not null`;
@@ -52,6 +53,8 @@ export async function readManagedUser(db: Db, id: string): Promise<ManagedUser> 
   const students = await ownStudents(db, user);
   return {
     ...describeUser(user),
+    needsResetCode: user.pinResetAt !== null,
+    resetCodeExpiresAt: resetCodeExpiry(user),
     groups: await db
       .selectFrom('assignments')
       .select(['kind', 'name'])

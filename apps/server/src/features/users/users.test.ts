@@ -26,14 +26,30 @@ test('a teacher who was added by phone signs in and sees the assigned class and 
   expect((await refusal(teacher.getProfile({ studentId }))).httpStatus).toBe(404);
 });
 
-test('adding a number that has an account gives it the roles, and takes nothing away', async () => {
-  const { admin, guardian } = await familySchool();
-  for (const role of ['library', 'health'])
-    await admin.addUser({ phone: guardian.phone, name: 'Lain', roles: [role] });
+test('adding a number that has an account names its holder, and gives the roles only once that is confirmed', async () => {
+  const { admin, guardian, teacher } = await familySchool();
+  const add = (role, holderId) =>
+    admin.addUser({ phone: guardian.phone, name: 'Lain', roles: [role], holderId });
+  for (const holderId of [undefined, teacher.id])
+    expect(await refusal(add('finance', holderId))).toMatchObject({
+      httpStatus: 409,
+      message: expect.stringContaining('Siti Rahmah'),
+      holder: { id: guardian.id, name: 'Siti Rahmah', roles: ['guardian'] },
+    });
+
+  for (const role of ['library', 'health']) await add(role, guardian.id);
   expect(await guardian.getMe()).toMatchObject({
     name: 'Siti Rahmah',
     roles: ['health', 'library', 'guardian'],
   });
+});
+
+test('of two people added under one number at once, the second is asked about; a sign-up without a name is nobody', async () => {
+  const { school, admin } = await familySchool();
+  const phone = '085700001111';
+  await school.verifyPhone(phone);
+  const add = (index) => admin.addUser({ phone, name: `Guru ${index}`, roles: ['teacher'] });
+  expect(await outcomesOf(2, add)).toEqual({ ok: 1, phone_has_account: 1 });
 });
 
 test('users are found by name, by number as people type it, and by kind', async () => {
@@ -84,10 +100,10 @@ test("a bound account reads its own student, takes no guardian's place, and can 
 
 test("a PIN reset ends the user's sign-ins and keeps their children; nobody resets their own", async () => {
   const { school, admin, guardian, studentId } = await familySchool();
-  await admin.resetUserPin({ id: guardian.id });
+  const { resetCode } = await admin.resetUserPin({ id: guardian.id });
   expect((await refusal(guardian.getMe())).httpStatus).toBe(401);
   const again = await school.verifyPhone(guardian.phone);
-  await again.setFirstPin({ name: 'Siti Rahmah', pin: '135790' });
+  await again.setFirstPin({ pin: '135790', resetCode });
   await again.getProfile({ studentId });
 
   expect((await refusal(admin.resetUserPin({ id: admin.id }))).code).toBe('not_on_own_account');

@@ -15,6 +15,7 @@ import {
 import { roles, staffRoles } from '../../rules/roles';
 import { group, student } from '../students/directory';
 import { identityStatuses } from './me';
+import { resetCode } from './signIn';
 
 export const userKinds = ['staff', 'guardian', 'student', 'applicant'] as const;
 export type UserKind = (typeof userKinds)[number];
@@ -32,12 +33,19 @@ const managedUser = object({
   ...listedFields,
   identityStatus: oneOf(identityStatuses),
   deletionRequestedAt: nullable(instant),
+  /** The PIN was reset, and no new one is set yet. */
+  needsResetCode: boolean,
+  /** Null also after a reset by release 0.1.0, which gave no code. */
+  resetCodeExpiresAt: nullable(instant),
   groups: list(group),
   /** The student that this account belongs to. */
   student: nullable(student),
   children: list(student),
 });
 export type ManagedUser = Infer<typeof managedUser>;
+
+/** The `holder` of a `phone_has_account` refusal. */
+export type NumberHolder = Pick<ListedUser, 'id' | 'name' | 'roles'>;
 
 export const userEndpoints = {
   listUsers: endpoint({
@@ -50,13 +58,20 @@ export const userEndpoints = {
     output: page(listedUser),
   }),
   addUser: endpoint({
-    summary: 'Add a user by phone. A number that has an account keeps its name and gains the rest.',
+    summary:
+      'Add a user by phone. A number that has an account is refused with its `holder`; sent again with `holderId`, that account keeps its name and gains the rest.',
     method: 'POST',
     path: '/users',
     idempotent: true,
     access: adminsOnly,
     changes: ['users', 'me', 'groups'],
-    input: object({ phone, name: label, roles: grantedRoles, groups: optional(taughtGroups) }),
+    input: object({
+      phone,
+      name: label,
+      roles: grantedRoles,
+      groups: optional(taughtGroups),
+      holderId: optional(id),
+    }),
     output: created,
   }),
   getUser: endpoint({
@@ -86,13 +101,14 @@ export const userEndpoints = {
     output: done,
   }),
   resetUserPin: endpoint({
-    summary: "Clear another user's PIN and end their sign-ins",
+    summary:
+      "Clear another user's PIN and end their sign-ins. The next PIN takes the code, which is shown only here",
     method: 'DELETE',
     path: '/users/:id/pin',
     access: adminsOnly,
     changes: ['users'],
     input: object({ id }),
-    output: done,
+    output: object({ resetCode, expiresAt: instant }),
   }),
   changeUserPhone: endpoint({
     summary: "Move another user's account to a new number and end their sign-ins",
@@ -109,5 +125,10 @@ export const userErrors = {
   not_on_own_account: [403, 'Another admin must do this for your own account.'],
   last_admin: [409, "The school's last admin cannot be removed."],
   phone_taken: [409, 'Another account uses this number.'],
+  phone_has_account: [409, 'This number has an account already.'],
+  name_in_review: [
+    409,
+    'This name is being compared with an ID card, and can be changed once that is decided.',
+  ],
   student_has_account: [409, 'Another account is bound to this student.'],
 } as const satisfies ErrorTable;

@@ -1,49 +1,81 @@
 import { authEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../../access/handlers';
+import { audit } from '../../../platform/audit';
+import { mapPage, readPage } from '../../../platform/db/paging';
 import { found, Refusal } from '../../../platform/errors';
 import { throwIfRefusal } from '../../../platform/transaction';
-import { findOrAddUser, lockUser, readUser, renameUser } from '../accounts';
+import { findOrAddUser, readUser } from '../accounts';
+import { liftCodeBlock, selectCodeBlocks } from './codeBlocks';
+import { setFirstPin } from './firstPin';
 import { sendCode, spendCode } from './oneTimeCodes';
 import { hashPin, issuePinToken, replacePin, withPin } from './pins';
-import { endSignIns, rotateTokens, startSignIn, unlockSignIn } from './signIns';
+import { endOtherSignIns, endSignIns, rotateTokens, startSignIn, unlockSignIn } from './signIns';
 
 export const authHandlers: HandlersFor<typeof authEndpoints> = {
   requestCode: ({ services, input, request }) => sendCode(services, input.phone, request.ip),
 
-  verifyCode: ({ services, input, write }) =>
+  verifyCode: ({ services, input: { phone, code, device }, request, write }) =>
     write(async (tx) => {
-      if (!(await spendCode(services, tx, input.phone, input.code))) return new Refusal('wrong_code');
-      const user = await findOrAddUser(tx, input.phone);
-      return { ...(await startSignIn(tx, user.id)), userId: user.id, hasPin: user.pinHash !== null };
+      if (!(await spendCode(services, tx, { phone, code, address: request.ip })))
+        return new Refusal('wrong_code');
+      const user = await findOrAddUser(tx, phone);
+      return {
+        ...(await startSignIn(tx, user.id, device)),
+        userId: user.id,
+        hasPin: user.pinHash !== null,
+        hasName: user.name !== '',
+        needsResetCode: user.pinResetAt !== null,
+      };
     }).then(throwIfRefusal),
 
   refreshTokens: (call) => rotateTokens(call, call.input.refreshToken),
 
-  async setFirstPin({ services, caller, input, write }) {
-    const pinHash = await hashPin(services, input.pin);
-    await write(async (tx) => {
-      if ((await lockUser(tx, caller.id)).pinHash) throw new Refusal('pin_already_set');
-      // After a PIN reset, a name that was checked against an ID card stays.
-      if (caller.identityStatus !== 'verified') await renameUser(tx, caller.id, input.name);
-      await tx.db.updateTable('users').set({ pinHash }).where('id', '=', caller.id).execute();
-      await unlockSignIn(tx, caller.signInId);
-    });
-  },
+  setFirstPin: ({ services, caller, input }) => setFirstPin(services, caller, input),
 
   checkPin: ({ services, caller, input }) =>
-    withPin(services, caller, input.pin, async (tx) => {
+    withPin(services, caller, input.pin, 'access', async (tx) => {
       await unlockSignIn(tx, caller.signInId);
       return { pinToken: await issuePinToken(tx, caller.signInId) };
     }),
 
-  async changePin({ services, caller, input }) {
-    const pinHash = await hashPin(services, input.newPin);
-    await withPin(services, caller, input.oldPin, async (tx) => {
-      const { phone } = await readUser(tx.db, caller.id);
-      if (!(await spendCode(services, tx, found(phone), input.code))) return new Refusal('wrong_code');
-      return replacePin(tx, caller, pinHash);
+  async changePin({ services, caller, input: { oldPin, newPin, code }, request, write }) {
+    await withPin(services, caller, oldPin, 'shutOut', async (tx) => {
+      const phone = found((await readUser(tx.db, caller.id)).phone);
+      return (
+        (await spendCode(services, tx, { phone, code, address: request.ip })) || new Refusal('wrong_code')
+      );
     });
+    const pinHash = await hashPin(services, newPin);
+    await write((tx) => replacePin(tx, caller, pinHash));
   },
 
   signOut: ({ caller, write }) => write((tx) => endSignIns(tx, 'id', caller.signInId)),
+
+  async listOtherSignIns({ db, caller, input }) {
+    const query = db
+      .selectFrom('signIns')
+      .select(['id', 'device', 'startedAt', 'unlocked'])
+      .where('userId', '=', caller.id)
+      .where('id', '<>', caller.signInId);
+    return mapPage(await readPage(query, ['id'], input), (row) => ({
+      ...row,
+      isUnlocked: row.unlocked === 1,
+    }));
+  },
+
+  endOtherSignIns: ({ services, caller, input }) =>
+    withPin(services, caller, input.pin, 'shutOut', async (tx) => {
+      const count = await endOtherSignIns(tx, caller, input.id);
+      if (count) await audit(tx, { action: 'user.signed_out', userId: caller.id, detail: { count } });
+    }),
+
+  listCodeBlocks: (call) =>
+    readPage(
+      selectCodeBlocks(call).selectAll('codeBlocks').select('users.name'),
+      ['codeBlocks.kind', 'codeBlocks.id'],
+      call.input,
+      'asc',
+    ),
+
+  liftCodeBlock: ({ input, write }) => write((tx) => liftCodeBlock(tx, 'id', input.id)),
 };

@@ -3,7 +3,8 @@ import { DAY_MS, later, MINUTE_MS } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { outcomesOf, refusal, TEST_NOW, testSchool } from '../../../../test';
 import { authenticate } from '../../../access/caller';
-import { resetPin, spendPinToken } from './pins';
+import { resetPin } from './pinResets';
+import { spendPinToken } from './pins';
 
 const right = { pin: '123456' };
 const wrong = { pin: '654321' };
@@ -73,9 +74,9 @@ test("a stranger with a recycled number gets ten guesses in all, and can't lock 
   school.clock.advance(30 * DAY_MS);
   expect((await refusal((await signInAnew()).checkPin(right))).code).toBe('pin_reset_needed');
 
-  await school.write((tx) => resetPin(tx, owner.id));
+  const { resetCode } = await school.write((tx) => resetPin(school.services, tx, owner.id));
   expect((await refusal(owner.getMe())).httpStatus).toBe(401);
-  await (await signInAnew()).setFirstPin({ name: 'Siti', pin: '111222' });
+  await (await signInAnew()).setFirstPin({ pin: '111222', resetCode });
   await (await signInAnew()).checkPin({ pin: '111222' });
 });
 
@@ -83,7 +84,7 @@ test('a sign-in that a reset ends while its request is under way cannot choose t
   const school = await testSchool();
   const owner = await school.addUser();
   school.app.addHook('preHandler', async ({ url }) => {
-    if (url === '/auth/pin') await school.write((tx) => resetPin(tx, owner.id));
+    if (url === '/auth/pin') await school.write((tx) => resetPin(school.services, tx, owner.id));
   });
   const stranger = await school.verifyPhone(owner.phone);
   expect((await refusal(stranger.setFirstPin({ name: 'Orang Lain', ...wrong }))).code).toBe(

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, later } from '@pesantren/contract';
+import type { Caller } from '../../../access/caller';
 import { Refusal } from '../../../platform/errors';
 import { hashToken, newId, newToken } from '../../../platform/ids';
 import type { RequestContext, Services } from '../../../platform/services';
@@ -19,23 +20,23 @@ function issueTokens(now: string) {
 }
 
 /** The sign-in serves no data until its PIN is set or entered. */
-export async function startSignIn({ db, now }: Transaction, userId: string) {
+export async function startSignIn({ db, now }: Transaction, userId: string, device?: string) {
   const { tokens, columns } = issueTokens(now);
   await db
     .insertInto('signIns')
-    .values({ id: newId(), userId, unlocked: 0, ...columns })
+    .values({ id: newId(), userId, unlocked: 0, device, startedAt: now, ...columns })
     .execute();
   return tokens;
 }
 
 /** Refuses a sign-in that was ended while its request was under way. */
+export async function requireSignIn({ db }: Transaction, signInId: string): Promise<void> {
+  if (!(await db.selectFrom('signIns').select('id').where('id', '=', signInId).executeTakeFirst()))
+    throw new Refusal('unauthenticated');
+}
+
 export async function unlockSignIn({ db }: Transaction, signInId: string): Promise<void> {
-  const { numUpdatedRows } = await db
-    .updateTable('signIns')
-    .set({ unlocked: 1 })
-    .where('id', '=', signInId)
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw new Refusal('unauthenticated');
+  await db.updateTable('signIns').set({ unlocked: 1 }).where('id', '=', signInId).execute();
 }
 
 export async function rotateTokens({ db, now }: RequestContext, refreshToken: string) {
@@ -54,6 +55,14 @@ export async function rotateTokens({ db, now }: RequestContext, refreshToken: st
 export async function endSignIns(tx: Transaction, by: 'id' | 'userId', value: string): Promise<void> {
   await tx.db.deleteFrom('signIns').where(by, '=', value).execute();
   tx.afterCommit((realtime) => realtime.disconnect([value]));
+}
+
+/** Ends all but the caller's own, or only that with `onlyId`. Returns how many. */
+export async function endOtherSignIns(tx: Transaction, caller: Caller, onlyId?: string): Promise<number> {
+  const all = await tx.db.selectFrom('signIns').select('id').where('userId', '=', caller.id).execute();
+  const others = all.filter(({ id }) => id !== caller.signInId && id === (onlyId ?? id));
+  for (const { id } of others) await endSignIns(tx, 'id', id);
+  return others.length;
 }
 
 export async function dropExpiredSignIns({ db, clock }: Services): Promise<void> {

@@ -117,11 +117,40 @@ test('a verified name is changed only by an admin, even after a PIN reset', asyn
   await admin.approveIdentity(await firstClaim(admin));
   expect((await refusal(guardian.updateMe({ name: 'Orang Lain' }))).code).toBe('name_verified');
 
-  await admin.resetUserPin({ id: guardian.id });
+  const { resetCode } = await admin.resetUserPin({ id: guardian.id });
   const returning = await school.verifyPhone(guardian.phone);
-  await returning.setFirstPin({ name: 'Orang Lain', pin: '246810' });
+  await returning.setFirstPin({ name: 'Orang Lain', pin: '246810', resetCode });
   expect((await returning.getMe()).name).toBe('Siti Rahmah');
 
   await admin.updateUser({ id: guardian.id, name: 'Siti Rahmah Lubis' });
   expect((await returning.getMe()).name).toBe('Siti Rahmah Lubis');
+});
+
+test('nobody changes a name while its check is open, and a rejection frees it', async () => {
+  const { school, guardian, admin } = await familySchool();
+  const { id, phone } = guardian;
+  const name = 'Orang Lain';
+  await claimIdentity(guardian);
+  for (const rename of [() => guardian.updateMe({ name }), () => admin.updateUser({ id, name })])
+    expect((await refusal(rename())).code).toBe('name_in_review');
+  await admin.updateUser({ id, name: 'Siti Rahmah', roles: ['library'] });
+  await admin.addUser({ phone, name, roles: [], holderId: id });
+  const { resetCode } = await admin.resetUserPin({ id });
+  const returning = await school.verifyPhone(phone);
+  await returning.setFirstPin({ name, pin: '246810', resetCode });
+  expect((await returning.getMe()).name).toBe('Siti Rahmah');
+
+  await admin.rejectIdentity({ ...(await firstClaim(admin)), reason: 'Nama berbeda' });
+  await returning.updateMe({ name });
+  expect((await returning.getMe()).name).toBe(name);
+});
+
+test('a change of name that was under way when the identity was approved is refused', async () => {
+  const { school, guardian, admin } = await familySchool();
+  school.app.addHook('preHandler', async ({ url, method }) => {
+    if (url !== '/me' || method !== 'PATCH') return;
+    await claimIdentity(guardian);
+    await admin.approveIdentity(await firstClaim(admin));
+  });
+  expect((await refusal(guardian.updateMe({ name: 'Orang Lain' }))).code).toBe('name_verified');
 });
