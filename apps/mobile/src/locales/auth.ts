@@ -26,6 +26,17 @@ export const auth = {
   code: ['Kode SMS', 'One-time code'],
   resend: ['Kirim ulang kode', 'Send a new code'],
   resent: ['Kode baru sudah dikirim', 'A new code was sent'],
+  haveCode: ['Saya sudah menerima kode', 'I have a code already'],
+  resetTitle: ['Buat PIN baru', 'Set a new PIN'],
+  resetText: [
+    'PIN akun ini telah diatur ulang. Masukkan kode dari kantor pesantren.',
+    'This account’s PIN was reset. Enter the code from the school office.',
+  ],
+  resetCode: ['Kode atur ulang', 'Reset code'],
+  resetCodeHint: [
+    'Delapan huruf dan angka, bukan kode SMS. Belum punya? Mintalah ke kantor pesantren.',
+    'Eight letters and digits, not the texted code. If you have none, ask the school office.',
+  ],
   accountTitle: ['Buat akun', 'Create your account'],
   accountText: [
     'PIN melindungi data santri dan setiap transaksi Anda.',
@@ -60,6 +71,18 @@ export const authErrorTexts = {
   pin_already_set: ['Akun ini sudah memiliki PIN.', 'This account already has a PIN.'],
   pin_not_set: ['Akun ini belum memiliki PIN.', 'This account has no PIN yet.'],
   wrong_pin: ['PIN salah. Sisa {{attemptsLeft}} percobaan.', 'Wrong PIN. Attempts left: {{attemptsLeft}}.'],
+  reset_code_needed: [
+    'Akun ini tidak punya kode yang masih berlaku. Mintalah kode baru ke kantor pesantren.',
+    'This account has no code that is still valid. Ask the school office for a new one.',
+  ],
+  wrong_reset_code: [
+    'Kode atur ulang salah. Sisa {{attemptsLeft}} percobaan.',
+    'Wrong reset code. Attempts left: {{attemptsLeft}}.',
+  ],
+  too_many_pin_checks: [
+    'PIN dimasukkan {{limit}} kali dalam semenit. Tunggu sebentar, lalu coba lagi.',
+    'The PIN was entered {{limit}} times within a minute. Wait a moment and try again.',
+  ],
   pin_locked: [
     'PIN terkunci selama 30 menit karena lima kali salah. Terbuka lagi: {{lockedUntil}}.',
     'The PIN is locked for 30 minutes after five wrong entries. It unlocks: {{lockedUntil}}.',
@@ -69,8 +92,8 @@ export const authErrorTexts = {
     'Too many wrong PINs. Ask the school office to reset your PIN.',
   ],
   too_many_codes: [
-    'Terlalu sering meminta kode. Coba lagi: {{retryAt}}.',
-    'Too many codes were requested. Try again: {{retryAt}}.',
+    'Terlalu sering meminta kode. Coba lagi: {{retryAt}}. Agar lebih cepat, beralihlah antara Wi-Fi dan data seluler, atau hubungi kantor pesantren.',
+    'Too many codes were requested. Try again: {{retryAt}}. To get in sooner, switch between Wi-Fi and mobile data, or call the school office.',
   ],
   code_not_sent: ['SMS gagal dikirim. Coba lagi.', 'The text message could not be sent. Try again.'],
 } satisfies Wording;

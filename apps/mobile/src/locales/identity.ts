@@ -34,6 +34,10 @@ export const identity = {
   submit: ['Kirim untuk diperiksa', 'Send for review'],
   submittedAt: ['Dikirim', 'Sent'],
   none: ['Belum diverifikasi', 'Not verified'],
+  nameHint: [
+    'Nama ini dicocokkan dengan kartu, dan terkunci setelah Anda mengirim. Jika berbeda, ubah dulu di Pengaturan.',
+    'This name is compared with the card, and is locked once you send. If it differs, change it in Settings first.',
+  ],
   pending: ['Sedang diperiksa', 'Under review'],
   pendingHint: [
     'Kantor pesantren akan memeriksa kartu Anda. Hasilnya muncul di pemberitahuan.',

@@ -14,6 +14,27 @@ export const settings = {
   ],
   oldPin: ['PIN lama', 'Old PIN'],
   newPinHint: ['Akun Anda akan keluar dari HP lain.', 'Your other phones will be signed out.'],
+  signIns: {
+    title: ['HP lain', 'Other phones'],
+    caption: ['Keluarkan HP yang hilang', 'Sign a lost phone out'],
+    text: [
+      'Akun Anda juga masuk di HP atau peramban ini. Keluarkan yang hilang atau tidak Anda kenal.',
+      'Your account is also signed in on these phones or browsers. Sign out any that is lost or not yours.',
+    ],
+    empty: ['Hanya di HP ini', 'Only on this phone'],
+    emptyText: ['Akun Anda tidak masuk di tempat lain.', 'Your account is not signed in anywhere else.'],
+    unnamed: ['HP tanpa nama', 'An unnamed phone'],
+    since: ['Masuk {{when}}', 'Signed in {{when}}'],
+    locked: ['PIN belum dimasukkan', 'PIN not entered'],
+    end: ['Keluarkan', 'Sign out'],
+    endNamed: ['Keluarkan {{device}}', 'Sign {{device}} out'],
+    endAll: ['Keluarkan semuanya', 'Sign them all out'],
+    enterPin: [
+      'Masukkan PIN Anda. Data di sana terhapus begitu aplikasinya tersambung.',
+      'Enter your PIN. The data there is erased as soon as its app connects.',
+    ],
+    ended: ['Sudah dikeluarkan', 'Signed out'],
+  },
   banners: ['Tampilkan saat tiba', 'Show as they arrive'],
   bannersHint: [
     'Semua pemberitahuan tetap tersimpan di lonceng Beranda. HP tidak berbunyi saat aplikasi tertutup.',

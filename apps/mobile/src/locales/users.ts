@@ -11,6 +11,12 @@ export const users = {
     'Periksa dengan teliti: pemilik nomor ini mendapat peran yang Anda pilih.',
     'Check it with care: whoever holds this number gets the roles you choose.',
   ],
+  holderQuestion: ['Nomor ini milik {{name}}', 'This number belongs to {{name}}'],
+  holderEffect: [
+    '{{phone}} sudah terdaftar ({{held}}). Jika dilanjutkan, {{name}} mendapat peran: {{roles}}. Jika bukan orang yang Anda maksud, periksa nomornya.',
+    '{{phone}} has an account ({{held}}). If you go on, {{name}} gets the roles: {{roles}}. If you meant someone else, check the number.',
+  ],
+  holderConfirm: ['Ya, beri peran', 'Yes, give the roles'],
   roles: ['Peran', 'Roles'],
   rolesHint: [
     'Boleh lebih dari satu. Wali dan santri tidak memerlukan peran.',
@@ -32,10 +38,27 @@ export const users = {
   reset: ['Atur ulang PIN', 'Reset the PIN'],
   resetQuestion: ['Atur ulang PIN {{name}}?', 'Reset the PIN of {{name}}?'],
   resetEffect: [
-    'Pastikan ia sendiri yang meminta. Akunnya keluar dari semua HP, dan pemegang nomornya dapat membuat PIN baru.',
-    'Make sure that they asked for it themselves. They are signed out everywhere, and whoever holds the number can set a new PIN.',
+    'Pastikan ia sendiri yang meminta. Akunnya keluar dari semua HP, dan Anda mendapat kode yang ia perlukan untuk membuat PIN baru.',
+    'Make sure that they asked for it themselves. They are signed out everywhere, and you get a code that they need to set a new PIN.',
   ],
-  wasReset: ['PIN sudah diatur ulang', 'The PIN was reset'],
+  newResetCode: ['Buat kode atur ulang baru', 'Issue a new reset code'],
+  resetCodeValid: [
+    'Menunggu PIN baru. Kode terakhir berlaku sampai {{when}}.',
+    'Waiting for a new PIN. The last code is valid until {{when}}.',
+  ],
+  resetCodeMissing: [
+    'PIN telah diatur ulang. Ia tidak dapat masuk sebelum diberi kode baru.',
+    'The PIN was reset. They can’t sign in until they are given a new code.',
+  ],
+  resetCodeText: [
+    'Sampaikan kepada {{name}} secara langsung, atau lewat telepon jika Anda mengenali suaranya. Jangan kirim lewat pesan ke nomornya: HP itu mungkin di tangan orang lain.',
+    'Give it to {{name}} in person, or by phone if you know their voice. Don’t message it to their number: someone else may hold that phone.',
+  ],
+  resetCodeOnce: [
+    'Hanya ditampilkan sekali. Berlaku sampai {{when}}.',
+    'It is shown only once, and is valid until {{when}}.',
+  ],
+  resetCodeNoted: ['Sudah saya catat', 'I have noted it'],
   changePhone: ['Ganti nomor HP', 'Change the phone number'],
   newPhone: ['Nomor HP baru', 'New phone number'],
   changePhoneEffect: [
@@ -54,6 +77,47 @@ export const users = {
   ],
   unbind: ['Lepaskan dari santri', 'Detach from the student'],
   unbindQuestion: ['Lepaskan akun ini dari santri?', 'Detach this account from the student?'],
+  codeBlocks: {
+    title: ['Batas kode masuk', 'Sign-in code limits'],
+    card: ['Ada permintaan kode masuk yang ditolak', 'Sign-in codes are being refused'],
+    empty: ['Tidak ada yang tertahan', 'Nobody is held up'],
+    emptyText: [
+      'Jumlah SMS dibatasi agar biayanya terjaga. Batas yang menolak permintaan muncul di sini.',
+      'Text messages are limited, to bound their cost. A limit that refuses a request appears here.',
+    ],
+    kind: {
+      number: ['Satu nomor', 'One number'],
+      network: ['Satu jaringan', 'One network'],
+      newNumbers: ['Semua nomor baru', 'All new numbers'],
+      foreignNumbers: ['Semua nomor luar negeri yang baru', 'All new foreign numbers'],
+    },
+    why: {
+      number: [
+        'Terlalu banyak kode diminta untuk nomor ini, mungkin oleh orang lain.',
+        'Too many codes were requested for this number, perhaps by someone else.',
+      ],
+      network: [
+        'Satu jaringan meminta terlalu banyak kode yang tidak dipakai. Jaringan lain tidak terpengaruh.',
+        'One network asked for too many codes that nobody used. Other networks are not affected.',
+      ],
+      newNumbers: [
+        'Jatah SMS harian untuk nomor yang belum dikenal habis. Wali yang sudah terhubung dan petugas tetap dapat masuk.',
+        'The day’s messages for numbers that the school doesn’t know are used up. Linked guardians and staff can still sign in.',
+      ],
+      foreignNumbers: [
+        'Jatah SMS harian untuk nomor luar negeri yang belum dikenal habis. Wali yang sudah terhubung dan petugas tetap dapat masuk.',
+        'The day’s messages for foreign numbers that the school doesn’t know are used up. Linked guardians and staff can still sign in.',
+      ],
+    },
+    period: ['Sejak {{since}}, sampai {{until}}', 'Since {{since}}, until {{until}}'],
+    lift: ['Buka batas', 'Lift the limit'],
+    liftQuestion: ['Buka batas ini?', 'Lift this limit?'],
+    liftEffect: [
+      'Jatahnya penuh kembali. Setiap kode adalah SMS yang dibayar pesantren.',
+      'Its allowance starts afresh. Each code is a text message that the school pays for.',
+    ],
+    lifted: ['Batas sudah dibuka', 'The limit was lifted'],
+  },
   deletion: {
     title: ['Permintaan hapus data', 'Deletion requests'],
     empty: ['Tidak ada permintaan', 'No requests'],
@@ -85,6 +149,14 @@ export const userErrorTexts = {
     'This is the last admin. Make someone else an admin first.',
   ],
   phone_taken: ['Nomor ini sudah dipakai akun lain.', 'Another account uses this number.'],
+  phone_has_account: [
+    'Nomor ini milik pengguna lain. Periksa lagi.',
+    'This number is another user’s. Check it again.',
+  ],
+  name_in_review: [
+    'Nama ini sedang dicocokkan dengan kartu identitas, dan terkunci sampai kantor pesantren memutuskan.',
+    'This name is being compared with an ID card, and is locked until the school office has decided.',
+  ],
   student_has_account: ['Santri ini sudah punya akun lain.', 'This student already has another account.'],
   deletion_not_requested: ['Permintaan ini sudah dibatalkan.', 'This request was taken back.'],
 } satisfies Wording;

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CodeStep } from '../screens/auth/CodeStep';
-import { NewAccountStep } from '../screens/auth/NewAccountStep';
+import { NewPinStep } from '../screens/auth/NewPinStep';
 import { PhoneStep } from '../screens/auth/PhoneStep';
 import { PinStep } from '../screens/auth/PinStep';
 import type { SignInSteps } from '../screens/auth/steps';
@@ -14,7 +14,7 @@ export function SignInNavigator() {
       <Steps.Navigator screenOptions={{ headerShown: false }}>
         <Steps.Screen name="Phone" component={PhoneStep} />
         <Steps.Screen name="Code" component={CodeStep} />
-        <Steps.Screen name="NewAccount" component={NewAccountStep} />
+        <Steps.Screen name="NewPin" component={NewPinStep} />
         <Steps.Screen name="Pin" component={PinStep} />
       </Steps.Navigator>
     </NavigationContainer>

@@ -1,4 +1,5 @@
-import { endpoints } from '@pesantren/contract';
+import { endpoints, limits } from '@pesantren/contract';
+import Constants from 'expo-constants';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
@@ -12,6 +13,9 @@ import { showToast } from '../../stores/overlays';
 import { phoneText } from '../../utils/recordText';
 import type { StepProps } from './steps';
 
+/** The model or the browser, by which the user tells her sign-ins apart. */
+const device = Constants.deviceName?.trim().slice(0, limits.nameLength) || undefined;
+
 export function CodeStep({ navigation, route }: StepProps<'Code'>) {
   const { phone } = route.params;
   const form = useEntryForm({
@@ -19,8 +23,10 @@ export function CodeStep({ navigation, route }: StepProps<'Code'>) {
     initial: { phone, code: '' },
     fieldOfError: { wrong_code: 'code' },
     async send(values) {
-      const { hasPin, ...locked } = await api.verifyCode(values);
-      navigation.replace(hasPin ? 'Pin' : 'NewAccount', locked);
+      const { hasPin, hasName, needsResetCode, ...locked } = await api.verifyCode({ ...values, device });
+      if (hasPin) navigation.replace('Pin', locked);
+      // Someone whom an admin added may respell the name that the admin typed.
+      else navigation.replace('NewPin', { locked, needsResetCode, needsName: !(needsResetCode && hasName) });
     },
   });
   const resend = useAction(async () => {

@@ -3,6 +3,7 @@ import MoonStarIcon from 'lucide-react-native/icons/moon-star';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconTile } from '../../components/Badges';
+import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { SubmitButton } from '../../components/form/FormScreen';
 import { Labelled } from '../../components/form/Labelled';
@@ -24,11 +25,16 @@ export function PhoneStep({ navigation }: StepProps<'Phone'>) {
   // The connection bar reports a failure, and the form works without the school's name.
   useEffect(() => void api.health().then(setSchool, () => {}), []);
 
+  // An earlier code may have arrived, whoever asked for it.
+  const [refusedPhone, setRefusedPhone] = useState<string>();
   const form = useEntryForm({
     schema: endpoints.requestCode.input,
     initial: { phone: '' },
     async send({ phone }) {
-      await api.requestCode({ phone });
+      await api.requestCode({ phone }).catch((error: unknown) => {
+        setRefusedPhone(phone);
+        throw error;
+      });
       navigation.navigate('Code', { phone });
     },
   });
@@ -48,7 +54,18 @@ export function PhoneStep({ navigation }: StepProps<'Phone'>) {
       lead={lead}
       title={t('auth.welcome')}
       text={t('auth.welcomeText')}
-      footer={<SubmitButton form={form} label={t(form.failure ? 'common.retry' : 'auth.sendCode')} />}
+      footer={
+        <>
+          <SubmitButton form={form} label={t(form.failure ? 'common.retry' : 'auth.sendCode')} />
+          {form.failure && refusedPhone ? (
+            <Button
+              kind="plain"
+              label={t('auth.haveCode')}
+              onPress={() => navigation.navigate('Code', { phone: refusedPhone })}
+            />
+          ) : null}
+        </>
+      }
     >
       <Stack gap="xl">
         <TextField

@@ -4,7 +4,7 @@ import type { Credentials } from '../../services/credentials';
 export type SignInSteps = {
   Phone: undefined;
   Code: { phone: string };
-  NewAccount: Credentials;
+  NewPin: { locked: Credentials; needsName: boolean; needsResetCode: boolean };
   Pin: Credentials;
 };
 

@@ -1,4 +1,5 @@
 import { endpoints, identityCards } from '@pesantren/contract';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -23,10 +24,11 @@ interface Props {
 }
 
 export function IdentityForm({ rejection, onSent }: Props) {
+  const me = useMe();
   const [photo, setPhoto] = useState<Uint8Array>();
   const form = useEntryForm({
     schema: endpoints.submitIdentity.input,
-    initial: { card: useMe().studentId ? 'kia' : 'ktp', idNumber: '' },
+    initial: { card: me.studentId ? 'kia' : 'ktp', idNumber: '' },
     async send(claim) {
       if (!photo) throw new CallError('identity_photo_needed');
       await api.uploadIdentityPhoto({}, { file: photo });
@@ -47,6 +49,7 @@ export function IdentityForm({ rejection, onSent }: Props) {
       ) : (
         <Callout icon={ShieldCheckIcon} text={t('identity.why')} />
       )}
+      <Callout icon={IdCardIcon} tone="neutral" title={me.name} text={t('identity.nameHint')} />
       <ChoiceField
         form={form}
         name="card"

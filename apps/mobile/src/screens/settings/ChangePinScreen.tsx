@@ -56,7 +56,17 @@ export function ChangePinScreen() {
 
   if (!isCodeSent) {
     return (
-      <Screen title={t('settings.changePin')} footer={<Button label={t('auth.sendCode')} {...codeButton} />}>
+      <Screen
+        title={t('settings.changePin')}
+        footer={
+          <>
+            <Button label={t('auth.sendCode')} {...codeButton} />
+            {sendCode.error ? (
+              <Button kind="plain" label={t('auth.haveCode')} onPress={() => setCodeSent(true)} />
+            ) : null}
+          </>
+        }
+      >
         <Placeholder
           icon={KeyRoundIcon}
           title={t('settings.codeFirst')}

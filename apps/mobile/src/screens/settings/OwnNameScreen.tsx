@@ -17,10 +17,14 @@ export function OwnNameScreen() {
   const { name, phone, identityStatus } = useMe();
   const form = useEntryForm({ schema: ownName, initial: { name }, send: api.updateMe });
   const number = <Callout icon={SmartphoneIcon} title={phoneText(phone)} text={t('settings.numberHint')} />;
-  if (identityStatus === 'verified')
+  if (name && (identityStatus === 'verified' || identityStatus === 'pending'))
     return (
       <Screen title={t('settings.account')}>
-        <Callout icon={IdCardIcon} title={name} text={t('error.name_verified')} />
+        <Callout
+          icon={IdCardIcon}
+          title={name}
+          text={t(identityStatus === 'pending' ? 'error.name_in_review' : 'error.name_verified')}
+        />
         {number}
       </Screen>
     );

@@ -3,6 +3,7 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import { Monogram } from '../../components/Badges';
@@ -46,6 +47,12 @@ export function SettingsScreen() {
             icon={KeyRoundIcon}
             title={t('settings.changePin')}
             onPress={() => navigation.navigate('ChangePin')}
+          />
+          <Row
+            icon={SmartphoneIcon}
+            title={t('settings.signIns.title')}
+            caption={t('settings.signIns.caption')}
+            onPress={() => navigation.navigate('OtherSignIns')}
           />
           <Row
             icon={UserPlusIcon}

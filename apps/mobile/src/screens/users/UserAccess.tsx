@@ -1,5 +1,4 @@
 import { endpoints, type ManagedUser, type Student } from '@pesantren/contract';
-import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { Rows, Section } from '../../components/Card';
@@ -16,7 +15,7 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { askToConfirm, showToast } from '../../stores/overlays';
-import { nameOfUser } from '../../utils/peopleText';
+import { PinResetRow } from './PinResetRow';
 
 function NewNumberSheet({ user, onClose }: { user: ManagedUser; onClose: () => void }) {
   const form = useEntryForm({
@@ -48,25 +47,10 @@ function NewNumberSheet({ user, onClose }: { user: ManagedUser; onClose: () => v
 /** What the office does for someone who can't sign in. */
 export function SignInHelp({ user }: { user: ManagedUser }) {
   const [isChangingNumber, setChangingNumber] = useState(false);
-  const reset = useAction(async () => {
-    const question = {
-      title: t('users.resetQuestion', { name: nameOfUser(user) }),
-      text: t('users.resetEffect'),
-      confirmLabel: t('users.reset'),
-      isDestructive: true,
-    };
-    if (!(await askToConfirm(question))) return;
-    await api.resetUserPin({ id: user.id });
-    showToast(t('users.wasReset'));
-  });
   return (
     <Section title={t('users.signIn')}>
       <Rows>
-        {user.hasPin ? (
-          <Row icon={KeyRoundIcon} title={t('users.reset')} onPress={reset.run} />
-        ) : (
-          <Row icon={KeyRoundIcon} tone="waiting" title={t('users.noPin')} caption={t('users.noPinText')} />
-        )}
+        <PinResetRow user={user} />
         <Row icon={SmartphoneIcon} title={t('users.changePhone')} onPress={() => setChangingNumber(true)} />
       </Rows>
       {isChangingNumber && <NewNumberSheet user={user} onClose={() => setChangingNumber(false)} />}

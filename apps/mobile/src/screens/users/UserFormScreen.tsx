@@ -1,4 +1,11 @@
-import { endpoints, groupKinds, type ManagedUser, staffRoles } from '@pesantren/contract';
+import {
+  endpoints,
+  groupKinds,
+  type InputOf,
+  type ManagedUser,
+  type NumberHolder,
+  staffRoles,
+} from '@pesantren/contract';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { AssignedGroupsField } from '../../components/form/GroupFields';
@@ -6,7 +13,33 @@ import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { roleChoices } from '../../utils/peopleText';
+import { CallError } from '../../services/callError';
+import { askToConfirm } from '../../stores/overlays';
+import { nameOfUser, roleChoices, rolesText } from '../../utils/peopleText';
+import { phoneText } from '../../utils/recordText';
+
+/** If the number is someone's already, it names them and asks. */
+async function addUser(entry: InputOf<'addUser'>) {
+  try {
+    return await api.addUser(entry);
+  } catch (error) {
+    if (!(error instanceof CallError && error.code === 'phone_has_account')) throw error;
+    const holder = error.details.holder as NumberHolder;
+    const name = nameOfUser(holder);
+    const isMeant = await askToConfirm({
+      title: t('users.holderQuestion', { name }),
+      text: t('users.holderEffect', {
+        name,
+        phone: phoneText(entry.phone),
+        held: rolesText(holder.roles),
+        roles: rolesText(entry.roles) || '–',
+      }),
+      confirmLabel: t('users.holderConfirm'),
+    });
+    if (!isMeant) throw error;
+    return api.addUser({ ...entry, holderId: holder.id });
+  }
+}
 
 export function UserFormScreen({ user }: { user?: ManagedUser }) {
   const form = useEntryForm({
@@ -17,9 +50,10 @@ export function UserFormScreen({ user }: { user?: ManagedUser }) {
       roles: staffRoles.filter((role) => user?.roles.includes(role)),
       groups: user?.groups ?? [],
     },
+    fieldOfError: { phone_has_account: 'phone', name_in_review: 'name' },
     send({ phone, ...values }) {
       const fields = { ...values, groups: values.roles.includes('teacher') ? values.groups : [] };
-      return user ? api.updateUser({ id: user.id, ...fields }) : api.addUser({ phone, ...fields });
+      return user ? api.updateUser({ id: user.id, ...fields }) : addUser({ phone, ...fields });
     },
   });
   return (
