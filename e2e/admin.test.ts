@@ -65,8 +65,8 @@ test("an admin binds a student's account, changes a number and resets a PIN, and
   await office.fill({ 'Nomor HP baru': '0857-0000-1111' });
   await office.tap('Simpan');
   await office.see('085700001111');
-  await office.tap('Atur ulang PIN', 'Atur ulang PIN');
-  await office.see('Belum punya PIN');
+  await office.tap('Atur ulang PIN', 'Atur ulang PIN', 'Sudah saya catat');
+  await office.see(/^Menunggu PIN baru/);
   expect(await admin.getUser({ id })).toMatchObject({ roles: ['student'], student: { id: studentId } });
 
   await office.tap('Kembali', 'Bu Dewi', 'Ubah nama atau peran', 'Admin', 'Simpan');

@@ -1,12 +1,11 @@
 import compress from '@fastify/compress';
 import { MINUTE_MS } from '@pesantren/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { authenticate } from './access/caller';
 import { mountEndpoints } from './access/mount';
+import { socketAccess } from './access/sockets';
 import { handlers } from './features';
 import { stopPublishing } from './features/profile/reports/publisher';
-import { Refusal } from './platform/errors';
-import { refuseOutdatedApps, requireServedApp } from './platform/http/appVersion';
+import { refuseOutdatedApps } from './platform/http/appVersion';
 import { drainOnClose } from './platform/http/drain';
 import { replyToErrors, replyWithRefusal } from './platform/http/errorReplies';
 import { openApiDocument } from './platform/http/openApi';
@@ -49,16 +48,7 @@ export async function buildApp(
   app.get('/openapi.json', async () => (openApi ??= openApiDocument()));
   if (webRoot) serveWebApp(app, webRoot);
 
-  services.realtime.attach(
-    app.server,
-    async (accessToken, appVersion) => {
-      requireServedApp(appVersion);
-      const { caller } = await authenticate(services, accessToken);
-      if (!caller.unlocked) throw new Refusal('pin_required');
-      return { userId: caller.id, signInId: caller.signInId };
-    },
-    services.location,
-  );
+  services.realtime.attach(app.server, socketAccess(services), services.location);
   app.addHook('preClose', () => services.realtime.close());
   drainOnClose(app);
   app.addHook('onClose', () => stopPublishing(services));

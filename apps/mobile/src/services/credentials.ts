@@ -4,7 +4,7 @@ import { CallError, codeOf } from './callError';
 import { secretStore } from './secretStore';
 import { type AbortableCall, exchange } from './transport';
 
-export type Credentials = Omit<OutputOf<'verifyCode'>, 'hasPin'>;
+export type Credentials = Pick<OutputOf<'verifyCode'>, 'userId' | 'accessToken' | 'refreshToken'>;
 
 /** `isRevoked` turns true when the server has ended this sign-in. */
 export const credentials = createStore<{ current?: Credentials; isRevoked?: boolean }>(() => ({}));

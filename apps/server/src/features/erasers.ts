@@ -3,6 +3,7 @@ import { eraseApplications } from './admission/forms';
 import { eraseQuestions } from './islamic/questions';
 import { eraseLinkFailures } from './links/blocks';
 import { eraseMoneyTraces } from './money/erase';
+import { eraseCodeBlock } from './users/auth/codeBlocks';
 import { eraseInbox, eraseLinks, type Eraser, eraseSignIns } from './users/deletion/erasers';
 import { eraseMentions } from './users/deletion/mentions';
 import { eraseIdentity } from './users/identity/claims';
@@ -18,6 +19,7 @@ export const erasers: Eraser[] = [
   eraseStoredResults,
   eraseLinks,
   eraseSignIns,
+  eraseCodeBlock,
   // Last, since the others may send notices.
   eraseInbox,
 ];

@@ -38,6 +38,7 @@ import { oversightHandlers } from './school/oversight';
 import { studentHandlers } from './students/handlers';
 import { importHandlers } from './students/import/handlers';
 import { rosterEditingHandlers } from './students/rosterHandlers';
+import { dropEndedCodeBlocks } from './users/auth/codeBlocks';
 import { authHandlers } from './users/auth/handlers';
 import { dropExpiredSignIns } from './users/auth/signIns';
 import { deletionHandlers } from './users/deletion/handlers';
@@ -83,6 +84,7 @@ export const handlers: Handlers = {
 export const jobs: Job[] = [
   announceOverduePermits,
   dropExpiredSignIns,
+  dropEndedCodeBlocks,
   dropExpiredCounters,
   dropOldLinkFailures,
   resumePublishing,

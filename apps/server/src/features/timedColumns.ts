@@ -1,14 +1,16 @@
 import { DAY_MS, LINK_CODE_VALID_DAYS } from '@pesantren/contract';
 import type { TimedColumn } from '../platform/clockWatch';
 import { CHECKOUT_LIFETIME_MS } from './money/payments/create';
-import { CODE_LIFETIME_MS } from './users/auth/oneTimeCodes';
-import { LOCK_MS, PIN_TOKEN_LIFETIME_MS } from './users/auth/pins';
+import { CODE_LIFETIME_MS } from './users/auth/codeLimits';
+import { LOCK_MS } from './users/auth/guesses';
+import { PIN_TOKEN_LIFETIME_MS } from './users/auth/pins';
 import { ACCESS_LIFETIME_MS, REFRESH_LIFETIME_MS } from './users/auth/signIns';
 
 /** Every deadline and lock that the server sets by its clock belongs here. */
 export const timedColumns: TimedColumn[] = [
   { table: 'counters', column: 'expiresAt', kind: 'brief', aheadMs: DAY_MS },
   { table: 'oneTimeCodes', column: 'expiresAt', kind: 'brief', aheadMs: CODE_LIFETIME_MS },
+  { table: 'codeBlocks', column: 'endsAt', kind: 'brief', aheadMs: DAY_MS },
   { table: 'pinTokens', column: 'expiresAt', kind: 'brief', aheadMs: PIN_TOKEN_LIFETIME_MS },
   { table: 'users', column: 'pinLockedUntil', kind: 'brief', aheadMs: LOCK_MS },
   { table: 'users', column: 'signInLockedUntil', kind: 'brief', aheadMs: LOCK_MS },
@@ -18,6 +20,7 @@ export const timedColumns: TimedColumn[] = [
   { table: 'identityPhotos', column: 'uploadedAt', kind: 'lease', aheadMs: 0 },
   { table: 'students', column: 'linkCodeExpiresAt', kind: 'lasting', aheadMs: LINK_CODE_VALID_DAYS * DAY_MS },
   { table: 'payments', column: 'expiresAt', kind: 'lasting', aheadMs: CHECKOUT_LIFETIME_MS },
+  { table: 'users', column: 'pinResetAt', kind: 'lasting', aheadMs: 0 },
   { table: 'users', column: 'deletionRequestedAt', kind: 'lasting', aheadMs: 0 },
   // The last tap wins, so one from the future could never be corrected.
   { table: 'attendance', column: 'markedAt', kind: 'lasting', aheadMs: 0 },
