@@ -39,6 +39,7 @@ import { studentHandlers } from './students/handlers';
 import { turnDay } from './students/history/turnDay';
 import { importHandlers } from './students/import/handlers';
 import { rosterEditingHandlers } from './students/rosterHandlers';
+import { dropEndedCodeBlocks } from './users/auth/codeBlocks';
 import { authHandlers } from './users/auth/handlers';
 import { dropExpiredSignIns } from './users/auth/signIns';
 import { deletionHandlers } from './users/deletion/handlers';
@@ -85,6 +86,7 @@ export const jobs: Job[] = [
   turnDay,
   announceOverduePermits,
   dropExpiredSignIns,
+  dropEndedCodeBlocks,
   dropExpiredCounters,
   dropOldLinkFailures,
   resumePublishing,

@@ -7,6 +7,7 @@ import type { Db, Row } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
 import { assignmentsOf } from '../students/history/assignments';
 import { ownStudents } from '../students/queries';
+import { resetCodeExpiry } from './auth/pinResets';
 
 const isStaff = sql<boolean>`users.roles <> '[]'`;
 const isStudent = sql<boolean>`users."studentId" is not null`;
@@ -54,6 +55,8 @@ export async function readManagedUser(db: Db, id: string): Promise<ManagedUser> 
   return {
     ...describeUser(user),
     groups: await assignmentsOf(db, id),
+    needsResetCode: user.pinResetAt !== null,
+    resetCodeExpiresAt: resetCodeExpiry(user),
     student: students.find((student) => student.id === user.studentId) ?? null,
     children: students.filter((student) => student.id !== user.studentId),
   };
