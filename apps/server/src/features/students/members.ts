@@ -4,21 +4,23 @@ import { permittedStudents, studentColumns, type Viewer } from '../../access/stu
 import { covers, holds, inTerm, lastGroup, onDay, type When } from '../../access/teaching';
 import { assignmentsOf, byKindAndName } from './history/assignments';
 
-/** The groups that had this name then; or else those that have it now, having been renamed since. */
-function groupIdsNamed({ kind, name }: Group, when: When) {
-  const then = sql`select n."groupId" from memberships n where n.kind = ${kind} and n.name = ${name} and ${holds('n', when)}`;
-  return sql`${then} union select id from "groups" where kind = ${kind} and name = ${name} and not exists (${then})`;
+/** The name that the group went by then, which is another if it has been renamed since. */
+function nameThen({ kind, name }: Group, when: When) {
+  const then = sql`select n.name from memberships n where n.kind = ${kind} and ${holds('n', when)}`;
+  return sql<string>`coalesce((${then} and n.name = ${name} limit 1),
+    (${then} and n."groupId" in (select id from "groups" where kind = ${kind} and name = ${name}) order by n."lastDay" desc limit 1))`;
 }
 
 /** A condition on the `students` table: in the group at any time in the period. */
 export const wasInGroup = (group: Group, when: When) =>
-  sql<SqlBool>`students.id in (select m."studentId" from memberships m where m."groupId" in (${groupIdsNamed(group, when)}) and ${holds('m', when)})`;
+  sql<SqlBool>`students.id in (select m."studentId" from memberships m
+    where m.kind = ${group.kind} and m.name = ${nameThen(group, when)} and ${holds('m', when)})`;
 
 /** A condition on the `students` table: the group is their last of its kind in the period. */
 export const isInGroup = (group: Group, when: When) =>
   when.first === when.last
     ? wasInGroup(group, when)
-    : sql<SqlBool>`(${wasInGroup(group, when)} and ${lastGroup('groupId', group.kind, when)} in (${groupIdsNamed(group, when)}))`;
+    : sql<SqlBool>`(${wasInGroup(group, when)} and ${lastGroup('name', group.kind, when)} = ${nameThen(group, when)})`;
 
 /** The student's columns, with the class that they had then. */
 export const studentColumnsThen = (when: When) =>

@@ -36,8 +36,7 @@ async function evidenceOf(db: Db, studentId: string, zone: SchoolZone) {
   );
   const { rows: others } = await sql<{ first: string | null; last: string | null }>`
     select min(date) as first, max(date) as last from recitations where "studentId" = ${studentId} union all
-    select min(date), max(date) from activities where "studentId" = ${studentId} union all
-    select min(period) || '-01', null from bills where "studentId" = ${studentId}`.execute(db);
+    select min(date), max(date) from activities where "studentId" = ${studentId}`.execute(db);
   const lastLogged = (action: string, field: string) => {
     const entry = log.findLast((line) => line.action === action || line.detail?.includes(`"${field}"`));
     return entry && schoolDate(entry.at, zone);
@@ -52,12 +51,7 @@ async function evidenceOf(db: Db, studentId: string, zone: SchoolZone) {
     addedAt: log.find(({ action }) => action === 'student.added')?.at,
     movedOn: lastLogged('student.moved', 'class'),
     statusSetOn: lastLogged('student.graduated', 'status'),
-    recordDays: [
-      days[0]?.date,
-      days.at(-1)?.date,
-      ...others.flatMap(({ first, last }) => [first, last]),
-      ...graded.map(([term]) => daysOf(term).first),
-    ]
+    recordDays: [days[0]?.date, days.at(-1)?.date, ...others.flatMap(({ first, last }) => [first, last])]
       .filter((day) => typeof day === 'string')
       .sort(),
   };
@@ -90,11 +84,14 @@ export async function rebuildHistories(
   for (const student of students) {
     const { id: studentId, status } = student;
     const { addedAt, statusSetOn, recordDays, ...stamps } = await evidenceOf(db, studentId, zone);
+    const terms = stamps.graded.map(([term]) => daysOf(term));
     const addedOn = addedAt && schoolDate(addedAt, zone);
     const isLaterArrival = addedOn && addedOn > schoolDate(founding?.at ?? today, zone);
-    const firstDay = isLaterArrival ? ([addedOn, today, ...recordDays].sort()[0] ?? addedOn) : BEGINNING;
+    const firstDay = isLaterArrival
+      ? ([addedOn, today, ...recordDays, ...terms.map(({ last }) => last)].sort()[0] ?? addedOn)
+      : BEGINNING;
     const hasLeft = status === 'graduated' || status === 'withdrawn';
-    const lastRecorded = recordDays.at(-1);
+    const lastRecorded = [...recordDays, ...terms.map(({ first }) => first)].sort().at(-1);
     if (hasLeft && !statusSetOn && !lastRecorded) {
       enrolments.push({ studentId, status, firstDay: BEGINNING, lastDay: FOREVER });
       continue;

@@ -19,6 +19,9 @@ import type { Transaction } from '../../../platform/transaction';
 
 export type GroupRow = Row<'groups'>;
 
+/** The group that a student comes from. */
+type LeftGroup = Pick<GroupRow, 'name' | 'year'>;
+
 /** These kinds are new groups each school year. */
 export const isYearly = (kind: GroupKind): boolean => kind === 'class' || kind === 'diniyah';
 
@@ -111,32 +114,23 @@ export class GroupDirectory {
     return yearOfTerm(termOf(date === BEGINNING ? today : date, school));
   }
 
-  /** The year is over for classes near its end, once its last term has grades, or once one has moved up. */
-  private isClosing(date: string): boolean {
-    const year = this.yearOn(date);
-    return (
-      this.yearOn(shiftDate(date, CLOSING_DAYS)) > year ||
-      this.gradedTerm === termIn(year, 2) ||
-      this.yearsInUse.has(year + 1)
-    );
-  }
-
-  private yearFor(kind: GroupKind, name: string, date: string, leftName = ''): number {
+  /** Schools also move their classes up before the new year's first day, and last year's cards must not follow. */
+  private yearFor(kind: GroupKind, name: string, date: string, left?: LeftGroup): number {
     if (!isYearly(kind)) return 0;
     const year = this.yearOn(date);
-    if (date === BEGINNING || !this.isClosing(date)) return year;
-    const movesUp = (classLevel(name) ?? 0) > (classLevel(leftName) ?? Infinity);
-    const hasLeft = this.named(kind, name).some(
-      (group) => group.year === year && this.lastDays.has(group.id) && !this.isInUse(group, date),
-    );
-    const isTaken =
-      !leftName && this.named(kind, name).some((group) => group.year > year) && this.yearsInUse.has(year + 1);
-    return movesUp || hasLeft || isTaken ? year + 1 : year;
+    if (date === BEGINNING) return year;
+    if (left && left.year > year) return left.year;
+    const isNearEnd = this.yearOn(shiftDate(date, CLOSING_DAYS)) > year;
+    const hasMovedUp = this.yearsInUse.has(year + 1);
+    if ((classLevel(name) ?? 0) > (classLevel(left?.name ?? '') ?? Infinity))
+      return isNearEnd || hasMovedUp || this.gradedTerm === termIn(year, 2) ? year + 1 : year;
+    const isVacant = !this.named(kind, name).some((group) => group.year <= year && this.isInUse(group, date));
+    return isVacant && hasMovedUp ? year + 1 : year;
   }
 
-  /** The group that a student joins on that day, added if the school has none. They come from `leftName`. */
-  groupFor(kind: GroupKind, name: string, date: string, leftName?: string): GroupRow {
-    const year = this.yearFor(kind, name, date, leftName);
+  /** The group that a student joins on that day, added if the school has none.  */
+  groupFor(kind: GroupKind, name: string, date: string, left?: LeftGroup): GroupRow {
+    const year = this.yearFor(kind, name, date, left);
     const known = this.named(kind, name);
     const spelling = known.some((group) => group.name === name) ? name : (known.at(-1)?.name ?? name);
     const existing = known.find((group) => group.year === year && group.name === spelling);

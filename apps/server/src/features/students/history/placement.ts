@@ -75,14 +75,13 @@ function setGroup(
   today: string,
 ): void {
   const spans = history[kind];
-  const left = spans.findLast(({ firstDay }) => firstDay < from);
   const days = {
     // A first class was the student's all along: the office had only not entered it.
     firstDay:
       kind === 'class' && !spans.length && from <= today ? (history.enrolments[0]?.firstDay ?? from) : from,
     lastDay: untilNextChange(spans, from > today ? from : today),
   };
-  const group = name ? directory.groupFor(kind, name, from, (spanOn(spans, from) ?? left)?.name) : undefined;
+  const group = name ? directory.groupFor(kind, name, from, spanOn(spans, from)) : undefined;
   history[kind] = group
     ? overlay(spans, { studentId, kind, groupId: group.id, name: group.name, year: group.year, ...days })
     : without(spans, days);
