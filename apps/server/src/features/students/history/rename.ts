@@ -3,7 +3,8 @@ import { audit } from '../../../platform/audit';
 import { found, Refusal } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
 import { announceRosterChanges, lockRoster } from '../changes';
-import { GroupDirectory } from './groups';
+import { followYearEnd, renameInYearEnd } from '../yearEnd/settle';
+import { GroupDirectory, isYearly } from './groups';
 import { readHistories, storeHistories } from './history';
 import { overlay } from './spans';
 
@@ -39,6 +40,10 @@ export async function renameGroup(tx: Transaction, { kind, name }: Group, to: st
     });
   }
   await storeHistories(tx, histories);
+  if (isYearly(kind)) {
+    await renameInYearEnd(tx, kind, name, to);
+    await followYearEnd(tx, [...histories.keys()]);
+  }
   await audit(tx, { action: 'group.renamed', recordId: ids[0], detail: { from: name, to } });
   await announceRosterChanges(tx, [...histories.keys()]);
   return histories.size;
