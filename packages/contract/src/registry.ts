@@ -22,8 +22,10 @@ import { profileEndpoints } from './areas/profile/summary';
 import { oversightEndpoints } from './areas/school/oversight';
 import { schoolEndpoints } from './areas/school/settings';
 import { studentEndpoints, studentErrors } from './areas/students/directory';
+import { groupEndpoints } from './areas/students/groups';
 import { importEndpoints, importErrors } from './areas/students/imports';
 import { rosterEditingEndpoints, rosterErrors } from './areas/students/roster';
+import { yearEndEndpoints, yearEndErrors } from './areas/students/yearEnd';
 import { deletionEndpoints, deletionErrors } from './areas/users/deletion';
 import { identityEndpoints, identityErrors } from './areas/users/identity';
 import { userEndpoints, userErrors } from './areas/users/manage';
@@ -56,6 +58,8 @@ export const endpoints = {
   ...mentoringEndpoints,
   ...loanEndpoints,
   ...rosterEditingEndpoints,
+  ...groupEndpoints,
+  ...yearEndEndpoints,
   ...userEndpoints,
   ...oversightEndpoints,
   ...newsEndpoints,
@@ -79,6 +83,7 @@ export const errors = {
   ...reportCardErrors,
   ...gateErrors,
   ...rosterErrors,
+  ...yearEndErrors,
   ...userErrors,
   ...deletionErrors,
   ...moneyErrors,

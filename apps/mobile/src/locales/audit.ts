@@ -2,6 +2,7 @@ import { records } from './records';
 import { school } from './school';
 import { students } from './students';
 import type { Wording } from './wording';
+import { yearEnd } from './yearEnd';
 
 /** The server logs an action as `subject.verb`. */
 export const audit = {
@@ -31,6 +32,7 @@ export const audit = {
     donation_program: ['Program donasi', 'Donation program'],
     flag: ['Fitur', 'Feature'],
     gate: ['Buku gerbang', 'Gate log'],
+    group: ['Kelompok', 'Group'],
     hijri: ['Awal bulan Hijriah', 'Start of a Hijri month'],
     homeroom_note: ['Catatan wali kelas', 'Homeroom note'],
     identity: ['Identitas', 'Identity'],
@@ -49,12 +51,14 @@ export const audit = {
     user: ['Pengguna', 'User'],
     withdrawal: ['Penarikan', 'Withdrawal'],
     writing: ['Khotbah atau pustaka', 'Sermon or book'],
+    year_end: yearEnd.title,
   },
   verb: {
     accepted: ['diterima', 'accepted'],
     account_blocked: ['akun diblokir karena kode salah', 'account blocked for wrong codes'],
     added: ['ditambahkan', 'added'],
     answered: ['dijawab', 'answered'],
+    applied: ['diterapkan', 'applied'],
     approved: ['disetujui', 'approved'],
     block_lifted: ['blokir dibuka', 'block lifted'],
     blocked: ['nomor diblokir karena kode salah', 'number blocked by wrong codes'],
@@ -106,6 +110,7 @@ export const audit = {
     transfer_in: ['transfer masuk', 'transfer in'],
     transfer_out: ['transfer keluar', 'transfer out'],
     unbound: ['dilepaskan dari santri', 'detached from a student'],
+    undone: ['diurungkan', 'undone'],
     verified: ['terverifikasi', 'verified'],
     voided: ['dibatalkan', 'voided'],
     withdraw: ['penarikan', 'withdrawal'],
@@ -133,6 +138,7 @@ export const audit = {
     date: ['tanggal', 'date'],
     subject: ['pelajaran', 'subject'],
     term: ['semester', 'term'],
+    outcome: ['keputusan', 'decision'],
     revision: ['revisi', 'revision'],
     surah: ['surah', 'surah'],
     fromVerse: ['dari ayat', 'from verse'],
@@ -160,6 +166,7 @@ export const audit = {
   },
   /** What was changed about a student or the school. */
   field: {
+    ...records.groupKind,
     ...school.settings,
     ...students.roster,
     timeZone: school.settings.zone,

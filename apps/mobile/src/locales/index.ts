@@ -6,6 +6,7 @@ import { common } from './common';
 import { donations } from './donations';
 import { coreErrorTexts, fault } from './errors';
 import { finance } from './finance';
+import { groups } from './groups';
 import { home } from './home';
 import { identity, photo } from './identity';
 import { importErrorTexts, imports } from './imports';
@@ -23,6 +24,7 @@ import { staff, staffErrorTexts } from './staff';
 import { studentErrorTexts, students } from './students';
 import { userErrorTexts, users } from './users';
 import type { Phrase } from './wording';
+import { yearEnd, yearEndErrorTexts } from './yearEnd';
 
 const error = {
   ...coreErrorTexts,
@@ -32,6 +34,7 @@ const error = {
   ...reportErrorTexts,
   ...staffErrorTexts,
   ...studentErrorTexts,
+  ...yearEndErrorTexts,
   ...userErrorTexts,
   ...moneyErrorTexts,
   ...admissionErrorTexts,
@@ -51,6 +54,8 @@ export const wording = {
   reports,
   staff,
   students,
+  groups,
+  yearEnd,
   users,
   school,
   audit,

@@ -27,37 +27,6 @@ export const students = {
       'None yet. Add the user, then choose this student.',
     ],
   },
-  yearEnd: {
-    title: ['Kenaikan kelas', 'Move classes up'],
-    hint: [
-      'Terbitkan rapor lebih dulu. Lalu mulai dari kelas tertinggi: luluskan, kemudian naikkan kelas di bawahnya.',
-      'Publish the report cards first. Then start at the top: graduate the highest class, and move up the one below.',
-    ],
-    to: ['Kelas tujuan', 'New class'],
-    move: ['Naikkan', 'Move up'],
-    moved: [
-      '{{count}} santri pindah ke {{to}}',
-      '{{count}} student moved to {{to}}',
-      '{{count}} students moved to {{to}}',
-    ],
-    mergeQuestion: ['{{to}} masih berisi santri', '{{to}} still has students'],
-    mergeEffect: [
-      'Naikkan atau luluskan {{to}} lebih dulu. Kelas yang sudah digabung hanya dapat dipisah satu per satu.',
-      'Move up or graduate {{to}} first. Merged classes can be parted only one student at a time.',
-    ],
-    merge: ['Tetap gabungkan', 'Merge them anyway'],
-    graduate: ['Luluskan', 'Graduate'],
-    graduateQuestion: [
-      'Luluskan {{count}} santri {{name}}?',
-      'Graduate {{count}} student of {{name}}?',
-      'Graduate {{count}} students of {{name}}?',
-    ],
-    graduateEffect: [
-      'Wali tetap dapat membaca catatan dan melunasi tagihan.',
-      'Their guardians can still read records and settle bills.',
-    ],
-    graduated: ['{{count}} santri lulus', '{{count}} student graduated', '{{count}} students graduated'],
-  },
 } satisfies Wording;
 
 export const studentErrorTexts = {

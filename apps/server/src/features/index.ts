@@ -35,11 +35,13 @@ import { resumePublishing } from './profile/reports/publisher';
 import { reportCardHandlers } from './profile/reports/publishingHandlers';
 import { schoolHandlers } from './school/handlers';
 import { oversightHandlers } from './school/oversight';
+import { groupHandlers } from './students/groupHandlers';
 import { studentHandlers } from './students/handlers';
 import { turnDay } from './students/history/turnDay';
 import { importHandlers } from './students/import/handlers';
 import { rosterEditingHandlers } from './students/rosterHandlers';
 import { dropEndedCodeBlocks } from './users/auth/codeBlocks';
+import { yearEndHandlers } from './students/yearEnd/handlers';
 import { authHandlers } from './users/auth/handlers';
 import { dropExpiredSignIns } from './users/auth/signIns';
 import { deletionHandlers } from './users/deletion/handlers';
@@ -71,6 +73,8 @@ export const handlers: Handlers = {
   ...mentoringHandlers,
   ...loanHandlers,
   ...rosterEditingHandlers,
+  ...groupHandlers,
+  ...yearEndHandlers,
   ...userHandlers,
   ...oversightHandlers,
   ...newsHandlers,

@@ -13,6 +13,7 @@ import { createLinkFailures } from './011-link-failures';
 import { linkNoticesToRecords } from './012-notice-records';
 import { upgradeIslamic } from './013-islamic';
 import { addHistory } from './014-history';
+import { createYearEndTables } from './016-year-end';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -30,4 +31,5 @@ export const migrations: Migrations = {
   '012-notice-records': linkNoticesToRecords,
   '013-islamic': upgradeIslamic,
   '014-history': addHistory,
+  '016-year-end': createYearEndTables,
 };

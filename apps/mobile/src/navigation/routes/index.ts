@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AppRoute } from '../route';
 import { admissionRoutes } from './admission';
 import { coreRoutes } from './core';
+import { groupRoutes } from './groups';
 import { islamicRoutes } from './islamic';
 import { linkRoutes } from './links';
 import { moneyRoutes } from './money';
@@ -19,6 +20,7 @@ const table = {
   ...reportRoutes,
   ...newsRoutes,
   ...studentRoutes,
+  ...groupRoutes,
   ...userRoutes,
   ...schoolRoutes,
   ...moneyRoutes,

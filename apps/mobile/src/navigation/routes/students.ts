@@ -22,7 +22,7 @@ export const studentRoutes = {
     screen: YearEndScreen,
     path: 'admin/year-end',
     roles: ['admin'],
-    tool: { group: 'students', label: 'students.yearEnd.title', icon: GraduationCapIcon, order: 140 },
+    tool: { group: 'students', label: 'yearEnd.title', icon: GraduationCapIcon, order: 140 },
   },
   RosterImport: {
     screen: RosterImportScreen,

@@ -39,6 +39,7 @@ const readers: Record<string, (value: string) => string> = {
   to: changedValue,
   status: codeIn('records.recitationGrade', 'audit.accountStatus'),
   kind: codeIn('records.recitationKind'),
+  outcome: codeIn('yearEnd.outcome'),
   roles: codeIn('records.role'),
   relation: codeIn('records.relation'),
   method: codeIn('money.methods'),

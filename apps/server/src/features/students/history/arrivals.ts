@@ -3,6 +3,7 @@ import { insertMany } from '../../../platform/db/batches';
 import type { Db, Row } from '../../../platform/db/tables';
 import type { Transaction } from '../../../platform/transaction';
 import { lockRoster } from '../changes';
+import { followYearEnd } from '../yearEnd/settle';
 import { GroupDirectory } from './groups';
 import { emptyHistory, insertHistories, standingOn } from './history';
 import { place } from './placement';
@@ -62,6 +63,10 @@ export async function enrolStudents(
   await insertHistories(
     tx.db,
     arrivals.map(({ history }) => history),
+  );
+  await followYearEnd(
+    tx,
+    rows.map(({ id }) => id),
   );
   return rows;
 }

@@ -8,6 +8,8 @@ import {
   shiftDate,
   termIn,
   termOf,
+  type YearlyKind,
+  yearlyKinds,
   yearOfTerm,
 } from '@pesantren/contract';
 import { onDay, overlaps } from '../../../access/teaching';
@@ -23,7 +25,8 @@ export type GroupRow = Row<'groups'>;
 type LeftGroup = Pick<GroupRow, 'name' | 'year'>;
 
 /** These kinds are new groups each school year. */
-export const isYearly = (kind: GroupKind): boolean => kind === 'class' || kind === 'diniyah';
+export const isYearly = (kind: GroupKind): kind is YearlyKind =>
+  yearlyKinds.some((yearly) => yearly === kind);
 
 /** This near to a year's end, a class that moves up is next year's. */
 const CLOSING_DAYS = 60;

@@ -10,6 +10,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { invalidField } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
 import { lockRoster } from '../changes';
+import { followYearEnd } from '../yearEnd/settle';
 import { GroupDirectory } from './groups';
 import { type History, readHistories, standingOn, storeHistories } from './history';
 import { overlay, spanOn, untilNextChange, without } from './spans';
@@ -129,5 +130,6 @@ export async function placeStudents(tx: Transaction, placements: readonly Placem
   );
   await directory.store(tx);
   await storeHistories(tx, changed);
+  await followYearEnd(tx, [...changed.keys()]);
   return [...changed.keys()];
 }
