@@ -1,10 +1,9 @@
 import {
-  areParallel,
+  classLevel,
   groupNameKey,
   isEnrolled,
   type PlannedClass,
   shiftDate,
-  type YearlyKind,
   yearlyKinds,
   type YearOutcome,
 } from '@pesantren/contract';
@@ -23,7 +22,7 @@ export const isLeaving = (outcome: YearOutcome | null): outcome is 'graduated' |
   outcome === 'graduated' || outcome === 'withdrawn';
 
 /** What the office has set for the new year outside the plan, which the plan keeps. */
-function placedVerdict(plan: Plan, history: History, kind: YearlyKind, name: string): Verdict | undefined {
+function placedVerdict(plan: Plan, history: History, { kind, name, to }: PlannedClass): Verdict | undefined {
   const { year, firstDay, lastDay } = plan;
   const next = history[kind].find((span) => span.year > year && span.lastDay >= firstDay);
   const leaving = history.enrolments.find((span) => span.firstDay > lastDay && !isEnrolled(span));
@@ -41,7 +40,9 @@ function placedVerdict(plan: Plan, history: History, kind: YearlyKind, name: str
     return spanOn(history[kind], firstDay)
       ? undefined
       : { basis: 'placed', outcome: 'unchanged', toName: '' };
-  const hasMovedUp = !areParallel(name, next.name) && groupNameKey(name) !== groupNameKey(next.name);
+  const hasMovedUp =
+    (classLevel(next.name) ?? 0) > (classLevel(name) ?? Infinity) ||
+    groupNameKey(next.name) === groupNameKey(to);
   return { basis: 'placed', outcome: hasMovedUp ? 'promoted' : 'unchanged', toName: next.name };
 }
 
@@ -53,7 +54,7 @@ export function decider(plan: Plan): (studentId: string, history: History) => De
 
   function verdictOf(studentId: string, history: History, planned: PlannedClass): Verdict {
     const { kind, name } = planned;
-    const placed = placedVerdict(plan, history, kind, name);
+    const placed = placedVerdict(plan, history, planned);
     if (placed) return placed;
     const verdict = (basis: Verdict['basis'], outcome: Verdict['outcome'], to = '') => ({
       basis,
