@@ -25,7 +25,8 @@ export const termParts = (term: string) => ({ year: term.slice(0, 9), isOdd: ter
 
 /** A school year goes by the calendar year in which it starts. */
 export const yearOfTerm = (term: string): number => Number(term.slice(0, 4));
-export const termIn = (year: number, half: 1 | 2): string => `${year}/${year + 1}-${half}`;
+export const termIn = (year: number, half: 1 | 2): string =>
+  `${String(year).padStart(4, '0')}/${year + 1}-${half}`;
 
 export const previousTerm = (term: string): string =>
   termParts(term).isOdd ? termIn(yearOfTerm(term) - 1, 2) : termIn(yearOfTerm(term), 1);
