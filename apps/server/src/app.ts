@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import { MINUTE_MS } from '@pesantren/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { maxHeaderSize } from 'node:http';
 import { mountEndpoints } from './access/mount';
 import { socketAccess } from './access/sockets';
 import { handlers } from './features';
@@ -30,6 +31,8 @@ export async function buildApp(
     // Longer than Caddy's two minutes: if this side hung up first, a request sent at that moment would get 502.
     keepAliveTimeout: 3 * MINUTE_MS,
     return503OnClosing: false,
+    // So that a long part of a path is refused by its schema, which names the field and the limit.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: replyWithRefusal(services),
   });
   await app.register(compress, {

@@ -27,6 +27,8 @@ import { requireStudent, type StudentView } from './students';
 
 type Authorisation = RequestContext & { caller?: Caller; student?: StudentView };
 
+const namedStudent = shape.object({ studentId: field.id });
+
 async function authorise(
   services: Services,
   { access, feature }: Endpoint,
@@ -52,7 +54,9 @@ async function authorise(
     requireGrant(studentGrants[access.student], caller.roles, context.flags);
     return viewer;
   }
-  const studentId = validated(field.id, (request.params as { studentId?: string }).studentId);
+  const { studentId } = validated(namedStudent, {
+    studentId: (request.params as { studentId?: string }).studentId,
+  });
   return Object.assign(viewer, { student: await requireStudent(viewer, studentId, access.student) });
 }
 

@@ -16,7 +16,7 @@ export const currentPeriod = async ({ db, today }: RequestContext): Promise<Admi
   (await selectPeriods(db).where('closesAt', '>=', today).orderBy('opensAt').executeTakeFirst()) ??
   selectPeriods(db).orderBy('opensAt', 'desc').limit(1).executeTakeFirst();
 
-const readPeriod = async (db: Db, id: string) =>
+export const readPeriod = async (db: Db, id: string) =>
   found(await selectPeriods(db).where('id', '=', id).executeTakeFirst());
 
 async function savePeriod(

@@ -9,6 +9,7 @@ import { addGuardian } from '../links/guardians';
 import { sendNotice } from '../notices/send';
 import { addStudent } from '../students/roster';
 import { moveApplication } from './moves';
+import { readPeriod } from './periods';
 import { lockApplication, selectApplications, updateApplication, withDetails } from './queries';
 import { removeApplications } from './removal';
 
@@ -17,6 +18,7 @@ const tellFamily = (tx: Transaction, { id, userId }: Application) =>
 
 export const selectionHandlers: HandlersFor<typeof selectionEndpoints> = {
   async listApplicants({ db, input: { periodId, status, search, ...request } }) {
+    await readPeriod(db, periodId);
     let query = selectApplications(db)
       .where((eb) => eb.and({ periodId, status }))
       .$if(!status, (all) => all.where('status', '<>', 'draft'));

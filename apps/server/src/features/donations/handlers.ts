@@ -47,8 +47,9 @@ export const donationHandlers: HandlersFor<typeof donationEndpoints> = {
   changeDonationProgram: ({ input, write }) =>
     write(async (tx) => saveProgram(tx, { ...(await readProgram(tx.db, input.id)), ...input })),
 
-  listDonors({ db, input }) {
-    const query = confirmedDonations(db, input.id)
+  async listDonors({ db, input }) {
+    const program = await readProgram(db, input.id);
+    const query = confirmedDonations(db, program.id)
       .leftJoin('users', 'users.id', 'userId')
       .select(['payments.id', 'name', 'amount', 'paidAt'])
       .$narrowType<{ paidAt: string }>();

@@ -11,9 +11,13 @@ export interface PageRequest {
   limit?: number;
 }
 
+const cursorAt = (position: string) => Buffer.from(position).toString('base64url');
+
 function readCursor(cursor: string, length: number): string[] {
-  const values = Buffer.from(cursor, 'base64url').toString().split('\0');
-  if (values.length !== length) throw invalidField('cursor', 'invalid');
+  const position = Buffer.from(cursor, 'base64url').toString();
+  const values = position.split('\0');
+  // Decoding skips what it can't read, so only the way back shows that the text was a cursor.
+  if (values.length !== length || cursorAt(position) !== cursor) throw invalidField('cursor', 'invalid');
   return values;
 }
 
@@ -39,7 +43,7 @@ function pageOf<Item>(rows: Item[], order: Order<Item>, limit: number): Page<Ite
     last && order.map((name) => last[name.slice(name.indexOf('.') + 1) as keyof Item]).join('\0');
   return {
     items: rows.slice(0, limit),
-    nextCursor: position ? Buffer.from(position).toString('base64url') : null,
+    nextCursor: position ? cursorAt(position) : null,
   };
 }
 
