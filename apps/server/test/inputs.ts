@@ -1,4 +1,4 @@
-import { limits } from '@pesantren/contract';
+import { hasJsonBody, limits, pathFields } from '@pesantren/contract';
 import { TEST_NOW } from './clock';
 
 const usualTexts = [
@@ -25,6 +25,7 @@ const usualByField = {
 const accepts = (schema, value) => !schema.validate(value).error;
 const limitOf = (schema, rule) => schema.$_getRule(rule)?.args.limit;
 const fieldsOf = (schema) => schema.$_terms.keys ?? [];
+const isId = (schema, name) => /^id$|Id$/.test(name) && accepts(schema, 'x');
 
 /** An input that a joi schema is likely to take. `idFor` supplies the id for a field's name. */
 export function usualInput(schema, idFor, name = '') {
@@ -33,7 +34,7 @@ export function usualInput(schema, idFor, name = '') {
     return Object.fromEntries(fields.map(({ key, schema: field }) => [key, usualInput(field, idFor, key)]));
   }
   if (schema.type === 'array') return [usualInput(schema.$_terms.items[0], idFor, name.replace(/s$/, ''))];
-  if (/^id$|Id$/.test(name) && accepts(schema, 'x')) return idFor(name);
+  if (isId(schema, name)) return idFor(name);
   const candidates = [
     usualByField[name],
     ...usualTexts,
@@ -45,51 +46,87 @@ export function usualInput(schema, idFor, name = '') {
   return candidates.find((value) => value !== undefined && accepts(schema, value));
 }
 
-const wrongTypes = [null, true, 1.5, 'x', [], [null], {}];
-const oddTexts = [
-  '',
-  ' ',
-  '%',
-  "'; --",
-  '\\',
-  '<b>=1+1',
-  '😀عبد',
-  '__proto__',
-  'constructor',
-  '../..',
-  'AAAA',
-];
-const edges = {
-  number: [0, -1, 2 ** 31, limits.amountRupiah, Number.MAX_SAFE_INTEGER],
-  string: [
-    '1000-01-01',
-    '2999-12-31',
-    '2027-02-30',
-    '2999-12',
-    '2999-12-31T23:59:59-23:59',
-    '2027-01-20T25:00:00Z',
-  ],
-};
-const oversized = { string: 'x'.repeat(limits.articleLength + 1), number: 1e300 };
+/** Copies of `value` in which one part, at any depth, is replaced by each of `replacements(part)`. */
+function* variants(schema, value, replacements, path = [], name = '') {
+  const field = path.join('.');
+  for (const input of replacements({ schema, value, name, field })) yield { field, input };
 
-/**
- * Copies of `input` with one thing changed. Every field is left out, given a NUL and oversized; `some` chooses
- * among the other faults.
- */
-export function* spoiledInputs(schema, input, some) {
   if (schema.type === 'object') {
-    yield { ...input, surprise: 1 };
-    for (const { key, schema: field } of fieldsOf(schema)) {
-      for (const value of [undefined, ...some(wrongTypes), ...spoiledInputs(field, input[key], some)])
-        yield { ...input, [key]: value };
-    }
+    for (const { key, schema: inner } of fieldsOf(schema))
+      for (const variant of variants(inner, value[key], replacements, [...path, key], key))
+        yield { ...variant, input: { ...value, [key]: variant.input } };
   } else if (schema.type === 'array') {
-    yield* [[], [...input, ...input], Array(limits.batchRows + 1).fill(input[0])];
-    for (const item of spoiledInputs(schema.$_terms.items[0], input[0], some)) yield [item];
-  } else if (schema.type !== 'boolean') {
-    yield* ['a\0b', oversized[schema.type]];
-    // What the schema takes goes furthest into the server.
-    const choices = schema.describe().allow ?? [];
-    yield* some([...oddTexts, ...edges[schema.type], ...choices].filter((value) => accepts(schema, value)));
+    const [inner] = schema.$_terms.items;
+    for (const variant of variants(inner, value[0], replacements, [...path, 0], name.replace(/s$/, '')))
+      yield { ...variant, input: [variant.input] };
   }
 }
+
+const ofEachType = { string: 'x', number: 1.5, boolean: true, array: [], object: {} };
+
+/** What no field of its type or name may take, whatever its schema says, and what lies just past its own limits. */
+function outOfBounds({ schema, value, name }, isInUrl) {
+  switch (schema.type) {
+    case 'string':
+      return [
+        'a\0b',
+        'x'.repeat((isInUrl ? limits.textLength : limits.articleLength) + 1),
+        ...(/^date$|Date$|At$|^(month|period|term)$/.test(name) ? ['Uji', '2027-02-30', '2027-13'] : []),
+      ];
+    case 'number':
+      return [
+        1e300,
+        limitOf(schema, 'min') - 1,
+        limitOf(schema, 'max') + 1,
+        ...(/amount$/i.test(name) ? [-1, 10_000.5] : []),
+      ];
+    case 'array':
+      return [Array(limits.batchRows + 1).fill(value[0])];
+    case 'object':
+      return fieldsOf(schema).length || !name ? [{ ...value, surprise: 1 }] : [];
+    default:
+      return [];
+  }
+}
+
+/** Inputs with one fault each, which the server must refuse by the field's name. */
+export const faultyInputs = (endpoint, input) =>
+  variants(endpoint.input.joi, input, (part) => {
+    const { schema, field } = part;
+    const isInPath = pathFields(endpoint).includes(field);
+    const isInUrl = isInPath || !hasJsonBody(endpoint);
+    const faults = outOfBounds(part, isInUrl);
+    if (!field) return faults;
+    const { flags, allow = [] } = schema.describe();
+    if (flags?.presence === 'required' && !isInPath) faults.push(undefined);
+    // A URL holds only text.
+    if (isInUrl) return schema.type === 'string' ? faults : [...faults, 'x'];
+    if (!allow.includes(null)) faults.push(null);
+    for (const [type, value] of Object.entries(ofEachType)) if (type !== schema.type) faults.push(value);
+    return faults;
+  });
+
+/** Inputs that may pass the schema and must still fail: an id or cursor that names nothing, or too large an amount. */
+export const hopelessInputs = (endpoint, input) =>
+  variants(endpoint.input.joi, input, ({ schema, name }) => {
+    if (/amount$/i.test(name)) return [limits.amountRupiah + 1];
+    return isId(schema, name) || name === 'cursor' ? ['nothing'] : [];
+  });
+
+const oddValues = {
+  string: [
+    ...['', ' ', '%', "'; --", '\\', '<b>=1+1', '😀عبد', '__proto__', 'constructor', '../..', 'AAAA'],
+    ...['1000-01-01', '2999-12-31', '2999-12', '2999-12-31T23:59:59-23:59'],
+  ],
+  number: [0, -1, 1.5, 2 ** 31, limits.amountRupiah, Number.MAX_SAFE_INTEGER],
+  boolean: [false],
+};
+
+/** Inputs that the schema takes, and which so go furthest into the server. `some` chooses among a field's odd values. */
+export const oddInputs = (endpoint, input, some) =>
+  variants(endpoint.input.joi, input, ({ schema, value, field }) => {
+    if (!field) return [];
+    const taken = (values) => values.filter((odd) => accepts(schema, odd));
+    const odd = schema.type === 'array' ? [[], [...value, ...value]] : (oddValues[schema.type] ?? []);
+    return [...taken([undefined]), ...some(taken([...odd, ...(schema.describe().allow ?? [])]))];
+  });

@@ -1,14 +1,14 @@
-import { describeCall, endpoints, errors, hasJsonBody, limits, validate } from '@pesantren/contract';
+import { describeCall, endpoints, errors, hasJsonBody, limits, pathFields } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startSchool } from '../../test';
 import { tablesOf } from '../../test/dump';
-import { spoiledInputs, usualInput } from '../../test/inputs';
+import { faultyInputs, hopelessInputs, oddInputs, usualInput } from '../../test/inputs';
 import { seededRandom } from '../demo/random';
 import { issuePinToken } from '../features/users/auth/pins';
 import { hashToken, newId } from '../platform/ids';
 
-// `npm run test:long` tries every fault on every field; the default run a seeded share of them.
+// `npm run test:long` tries every odd value on every field; the default run a seeded share of them.
 const triesEverything = process.env.TEST_LONG === 'true';
 
 let school, tables, recordIds;
@@ -47,16 +47,16 @@ beforeEach(async () => {
 
 /** A token for a live sign-in, and a PIN token for it. An earlier call may have signed the account out. */
 async function credentialsOf(account) {
-  const session = await school.db
+  const signIn = await school.db
     .selectFrom('signIns')
     .select('id')
     .where('accessHash', '=', hashToken(tokens[account] ?? ''))
     .executeTakeFirst();
-  if (!session) {
+  if (!signIn) {
     tokens[account] = (await school.signIn(school.demo.users[account])).accessToken;
     return credentialsOf(account);
   }
-  const pinToken = await school.write((tx) => issuePinToken(tx, session.id));
+  const pinToken = await school.write((tx) => issuePinToken(tx, signIn.id));
   return { authorization: `Bearer ${tokens[account]}`, 'x-pin-token': pinToken };
 }
 
@@ -70,36 +70,44 @@ async function footprint() {
   ).rows;
 }
 
+async function inject(name, credentials, input, rawBody) {
+  const { endpoint, url, headers, body } = describeCall(name, input, {
+    file: Buffer.from('NIS;Nama\n1;Uji'),
+  });
+  const response = await school.app.inject({
+    method: endpoint.method,
+    url,
+    headers: {
+      ...(body && { 'content-type': 'application/json' }),
+      ...headers,
+      ...credentials,
+      'idempotency-key': newId(),
+    },
+    body: rawBody ?? (endpoint.upload ? body : JSON.stringify(body)),
+  });
+  const isJson = response.headers['content-type'].includes('json');
+  return { ...(isJson && response.json()), httpStatus: response.statusCode };
+}
+
+const inWords = (input) => JSON.stringify(input).slice(0, 500);
+
+/** Sends input that may reach the handler. It succeeds, or gets a known refusal and stores nothing. */
 function senderFor(name) {
+  const isRead = endpoints[name].method === 'GET';
   let credentials = {};
   let before;
-  return async (account, input, rawBody) => {
-    const { endpoint, url, headers, body } = describeCall(name, input, {
-      file: Buffer.from('NIS;Nama\n1;Uji'),
-    });
+  return async (account, input) => {
     credentials[account] ??= await credentialsOf(account).finally(() => (before = undefined));
-    before ??= await footprint();
-    const response = await school.app.inject({
-      method: endpoint.method,
-      url,
-      headers: {
-        ...(body && { 'content-type': 'application/json' }),
-        ...headers,
-        ...credentials[account],
-        'idempotency-key': newId(),
-      },
-      body: rawBody ?? (endpoint.upload ? body : JSON.stringify(body)),
-    });
-    const status = response.statusCode;
-    const call = `${account} sent ${JSON.stringify(input).slice(0, 500)}`;
-    expect(status, call).toBeLessThan(500);
-    if (status === 200) credentials = {};
+    before ??= isRead || (await footprint());
+    const reply = await inject(name, credentials[account], input);
+    const call = `${account} sent ${inWords(input)}`;
+    expect(reply.httpStatus, call).toBeLessThan(500);
+    if (reply.httpStatus === 200) credentials = {};
     else {
-      expect(errors, call).toHaveProperty(response.json().code);
-      // Input that the schema refuses reaches no handler.
-      if (!validate(endpoint.input, input).faults) expect(await footprint(), call).toEqual(before);
+      expect(errors, call).toHaveProperty(reply.code);
+      if (!isRead) expect(await footprint(), call).toEqual(before);
     }
-    return status;
+    return reply;
   };
 }
 
@@ -114,7 +122,7 @@ async function usualCall({ input: schema }, send) {
   let nearest = { account: 'admin', input: inputs[0] };
   for (const account of ['mother', 'admin']) {
     for (const input of inputs) {
-      const status = await send(account, input);
+      const { httpStatus: status } = await send(account, input);
       if (status === 403) break;
       if (status === 200) return { account, input };
       if (status !== 404) nearest = { account, input };
@@ -123,19 +131,46 @@ async function usualCall({ input: schema }, send) {
   return nearest;
 }
 
-test.each(Object.keys(endpoints))('%s answers bad input with a refusal, and stores nothing', async (name) => {
+async function expectFaultsNamed(name, credentials, input) {
+  for (const { field, input: faulty } of faultyInputs(endpoints[name], input)) {
+    const { code = 'no refusal', fields = {} } = await inject(name, credentials, faulty);
+    const isNamed = Object.keys(fields).some((named) => named && named.startsWith(field));
+    if (code !== 'invalid_input' || !isNamed)
+      expect.fail(`"${field}" of ${inWords(faulty)} got ${code}, naming ${inWords(fields)}`);
+  }
+}
+
+const deepArray = '['.repeat(50_000) + ']'.repeat(50_000);
+const senselessBodies = ['{', '[]', '"x"', '{"__proto__": {}}', deepArray, Buffer.from([0xff, 0, 0x80])];
+
+async function expectBodiesRefused(name, credentials, input) {
+  const { upload } = endpoints[name];
+  const codeFor = async (body) => (await inject(name, credentials, input, body)).code;
+  // Starting a reader for each of them would take most of the test's time.
+  for (const body of upload && !triesEverything ? senselessBodies.slice(-1) : senselessBodies)
+    expect(upload ? Object.keys(errors) : ['bad_request']).toContain(await codeFor(body));
+  expect(await codeFor(Buffer.alloc((upload?.maxBytes ?? limits.jsonBytes) + 1))).toBe('too_large');
+}
+
+test.each(Object.keys(endpoints))('%s refuses bad input, and stores nothing', async (name) => {
   const endpoint = endpoints[name];
   const send = senderFor(name);
   const { account, input } = await usualCall(endpoint, send);
+
+  for (const { field, input: hopeless } of hopelessInputs(endpoint, input)) {
+    const reply = await send(account, hopeless);
+    const isFilter = endpoint.method === 'GET' && field !== 'cursor' && !pathFields(endpoint).includes(field);
+    if (isFilter) expect(reply.items ?? [], field).toEqual([]);
+    else expect(reply.httpStatus, field).not.toBe(200);
+  }
+
   const random = seededRandom(name.length);
   const some = (choices) => (triesEverything || !choices.length ? choices : [random.pick(choices)]);
-  for (const spoiled of spoiledInputs(endpoint.input.joi, input, some)) await send(account, spoiled);
+  for (const odd of oddInputs(endpoint, input, some)) await send(account, odd.input);
 
-  if (!hasJsonBody(endpoint) && !endpoint.upload) return;
-  const noise = Buffer.from(Array.from({ length: 300 }, () => random.between(0, 255)));
-  for (const body of ['{', '[]', '"x"', '{"__proto__": {}}', '['.repeat(50_000) + ']'.repeat(50_000), noise])
-    await send(account, input, body);
-  expect(await send(account, input, Buffer.alloc((endpoint.upload?.maxBytes ?? limits.jsonBytes) + 1))).toBe(
-    413,
-  );
+  const credentials = await credentialsOf(account);
+  const before = await footprint();
+  await expectFaultsNamed(name, credentials, input);
+  if (hasJsonBody(endpoint) || endpoint.upload) await expectBodiesRefused(name, credentials, input);
+  expect(await footprint()).toEqual(before);
 });
