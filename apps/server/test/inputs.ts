@@ -97,11 +97,10 @@ export const faultyInputs = (endpoint, input) =>
     const isInUrl = isInPath || !hasJsonBody(endpoint);
     const faults = outOfBounds(part, isInUrl);
     if (!field) return faults;
-    const { flags, allow = [] } = schema.describe();
-    if (flags?.presence === 'required' && !isInPath) faults.push(undefined);
+    if (schema.$_getFlag('presence') === 'required' && !isInPath) faults.push(undefined);
     // A URL holds only text.
     if (isInUrl) return schema.type === 'string' ? faults : [...faults, 'x'];
-    if (!allow.includes(null)) faults.push(null);
+    if (!accepts(schema, null)) faults.push(null);
     for (const [type, value] of Object.entries(ofEachType)) if (type !== schema.type) faults.push(value);
     return faults;
   });
