@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
+import { chmodSync, mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { migrations } from '../src/migrations';
@@ -26,7 +27,7 @@ export function startPostgres() {
       '-D',
       data,
       '-o',
-      `-k ${folder} -c listen_addresses='' -c max_connections=200 -c fsync=off`,
+      `-k ${folder} -c listen_addresses='' -c max_connections=200 -c fsync=off -c full_page_writes=off -c autovacuum=off`,
     );
   const stop = () => run('pg_ctl', 'stop', '-w', '-D', data, '-m', 'immediate');
   start();
@@ -34,9 +35,10 @@ export function startPostgres() {
     url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
     start,
     stop,
-    remove() {
+    async remove() {
       stop();
-      rmSync(folder, { recursive: true });
+      // Hundreds of files for each test. Vitest times its last worker's exit meanwhile, and must be able to hear of it.
+      await rm(folder, { recursive: true });
     },
   };
 }
