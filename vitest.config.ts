@@ -1,4 +1,6 @@
+import { readdirSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
+import { dependsOnEngine } from './apps/server/test/engineRule.ts';
 import { programs } from './apps/server/test/programs.ts';
 
 function isInstalled(program: keyof typeof programs): boolean {
@@ -8,6 +10,10 @@ function isInstalled(program: keyof typeof programs): boolean {
   console.warn(`${program} is not installed: the tests that need it are skipped.`);
   return false;
 }
+
+const serverTests = readdirSync('apps/server/src', { recursive: true, encoding: 'utf8' })
+  .filter((path) => path.endsWith('.test.ts'))
+  .map((path) => `apps/server/src/${path}`);
 
 export default defineConfig(({ mode }) => {
   const isLong = mode === 'long';
@@ -32,6 +38,13 @@ export default defineConfig(({ mode }) => {
   const postgres = {
     ...project('postgres', 'apps/server', { TEST_ENGINE: 'postgres' }),
     globalSetup: 'apps/server/test/postgres.ts',
+    ...(isLong
+      ? { include: serverTests }
+      : {
+          include: serverTests.filter((path) => dependsOnEngine(path)),
+          setupFiles: 'apps/server/test/skipRepeats.ts',
+          includeTaskLocation: true,
+        }),
   };
   const projects = [
     project('packages', 'packages/*/src'),
