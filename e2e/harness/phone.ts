@@ -1,10 +1,13 @@
-import axe from 'axe-core';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { chromium } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 import { programs } from '../../apps/server/test/programs';
 import { switchableNetwork } from './network';
 
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch'];
+
+const axeSource = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 let browser;
 
@@ -13,7 +16,12 @@ export async function closeBrowser() {
   browser = undefined;
 }
 
-export const launchChromium = (args) => chromium.launch({ executablePath: programs.chromium, args });
+export const launchChromium = (args = []) =>
+  chromium.launch({
+    executablePath: programs.chromium,
+    // A page lives for seconds, too short for optimised code to repay its compiling.
+    args: ['--js-flags=--no-opt --no-maglev', ...args],
+  });
 
 function storageOf(user, language) {
   const entries = { preferences: { state: { language }, version: 0 } };
@@ -52,9 +60,9 @@ export async function openPhone(
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error.stack));
 
-  // A tab that was left stays laid out behind the current one.
+  // A tab that was left stays laid out behind the current one. XPath runs natively, and Playwright's CSS in script.
   const shown = (locator) =>
-    locator.and(page.locator(':not([aria-hidden=true] *)')).filter({ visible: true });
+    locator.locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]').filter({ visible: true });
   const text = (words) => shown(page.getByText(words, { exact: true }));
   const input = (label) => shown(page.getByLabel(label, { exact: true })).last();
   const shoot = (name) => page.screenshot({ path: `e2e/screenshots/${name}.png` });
@@ -67,7 +75,7 @@ export async function openPhone(
 
   /** The control with this name, or else this text. A sheet's controls come before the screen's. */
   const control = (name) => {
-    const context = page.locator('body:not(:has([aria-modal])), [aria-modal]').last();
+    const context = page.locator('xpath=(//body | //*[@aria-modal])[last()]');
     return shown(
       TAPPABLE.reduce(
         (any, role) => any.or(context.getByRole(role, { name, exact: true })),
@@ -105,7 +113,7 @@ export async function openPhone(
     screenshot: (name) => process.env.SCREENSHOTS && shoot(name),
     /** What axe calls serious or critical on the screen. */
     async accessFaults() {
-      await page.evaluate(`if (!window.axe) { ${axe.source} }`);
+      if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
       const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
       return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
