@@ -16,23 +16,30 @@ const compiled = [
 
 const tests = ['src', 'test']
   .flatMap((folder) =>
-    readdirSync(join(__dirname, folder), { recursive: true }).map((path) => join(__dirname, folder, path)),
+    readdirSync(join(__dirname, folder), { recursive: true }).map((path) => `${folder}/${path}`),
   )
   .filter((path) => /\.test\.tsx?$/.test(path));
 
-/** The other tests take the same steps on both, so `npm run test:long` repeats them on iOS. */
-const dependsOnPlatform = (path) => readFileSync(path, 'utf8').includes('Platform.OS');
+const dependsOnPlatform = (path) => readFileSync(join(__dirname, path), 'utf8').includes('Platform.OS');
+
+const testsOn = {
+  android: tests,
+  // The others take the same steps on both, and are repeated only by `npm run test:long`.
+  ios: process.env.TEST_LONG === 'true' ? tests : tests.filter(dependsOnPlatform),
+};
 
 module.exports = {
   testTimeout: 120_000,
   globalSetup: '<rootDir>/test/startDemo.js',
-  projects: ['ios', 'android'].map((platform) => ({
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    testMatch:
-      platform === 'ios' && process.env.TEST_LONG !== 'true' ? tests.filter(dependsOnPlatform) : tests,
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/device.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${compiled.join('|')})`],
-  })),
+  projects: Object.entries(testsOn).map(([platform, paths]) => {
+    const babel = ['<rootDir>/test/compileOnce.js', { caller: { name: 'metro', bundler: 'jest', platform } }];
+    return {
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: paths.map((path) => `<rootDir>/${path}`),
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/device.ts'],
+      transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+      transformIgnorePatterns: [`/node_modules/(?!${compiled.join('|')})`],
+    };
+  }),
 };
