@@ -19,8 +19,10 @@ export default defineConfig(({ mode }) => {
   const isLong = mode === 'long';
   const project = (name: string, folder: string, env = {}) => ({
     name,
-    // The bad-input test runs in both modes, and tries more in the long one.
-    include: (isLong ? ['*.long', 'badInput'] : ['*']).map((stem) => `${folder}/**/${stem}.test.ts`),
+    // The long mode tries more bad input, and repeats linking on the minified web build.
+    include: (isLong ? ['*.long', 'badInput', 'linking'] : ['*']).map(
+      (stem) => `${folder}/**/${stem}.test.ts`,
+    ),
     exclude: [
       '**/node_modules',
       ...(isLong ? [] : ['**/*.long.test.ts']),

@@ -29,6 +29,8 @@ const testsOn = {
 };
 
 module.exports = {
+  // Each worker would compile the app for itself.
+  maxWorkers: 1,
   testTimeout: 120_000,
   globalSetup: '<rootDir>/test/startDemo.js',
   projects: Object.entries(testsOn).map(([platform, paths]) => {
