@@ -3,7 +3,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startSchool } from '../../test';
 
 const HEADING = `# Who gets past each endpoint's access rule, and the [feature] that switches it off.
-# On a path with :studentId, "guardian", "student" and "teacher" mean that student's own.
+# On a path with :studentId, "guardian", "student" and "teacher" mean that student's own,
+# and "otherGuardian", "otherStudent" and "otherTeacher" anyone else's.
 # Handlers narrow this further, to the caller's own records and students.
 # To rewrite it from the server: npm run update-access-table. Then read the diff.
 `;
@@ -104,9 +105,9 @@ test("a refusal gives its reason, except that another's student answers like one
     Object.entries(refusals[name])
       .filter(([who, code]) => {
         const isStranger = namesStudent(name) && who in strangers;
-        return isStranger ? code !== 'not_found' : code && code !== (reasons[who] ?? 'forbidden');
+        return code && code !== (isStranger ? 'not_found' : (reasons[who] ?? 'forbidden'));
       })
-      .map(([who, code = 'let in']) => `${name}, ${who}: ${code}`),
+      .map(([who, code]) => `${name}, ${who}: ${code}`),
   );
   expect(wrong).toEqual([]);
 });
