@@ -1,10 +1,9 @@
 import type { SchoolSettings } from '@pesantren/contract';
-import { schoolDate } from '@pesantren/contract';
+import { EVERY_DAY, schoolDate } from '@pesantren/contract';
 import type { Row } from '../../platform/db/tables';
 import type { Services } from '../../platform/services';
 import { transact, type Transaction } from '../../platform/transaction';
 import { newSubject, withCurriculum } from './curriculum';
-import { EVERY_DAY } from './settings';
 
 const defaults = {
   address: '',

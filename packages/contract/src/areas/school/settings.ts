@@ -1,4 +1,5 @@
 import { adminsOnly, endpoint } from '../../core/endpoint';
+import type { ErrorTable } from '../../core/errors';
 import { date, id, label, phone, term, timeOfDay } from '../../core/fields';
 import {
   boolean,
@@ -23,11 +24,19 @@ import { schoolZones } from '../../rules/schoolTime';
 import { score } from '../profile/academic';
 import { groupKinds } from '../students/directory';
 
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
 const sessionFields = { key: text(40), name: label, startsAt: timeOfDay };
 /** The kind of group that takes the roll, and its weekdays, from 0 for Monday. */
-const sessionRules = { kind: oneOf(groupKinds), weekdays: list(integer(0, 6), { min: 1, max: 7 }) };
+export const sessionRules = {
+  kind: oneOf(groupKinds),
+  weekdays: refine(list(integer(0, 6), { min: 1, max: 7 }), (days) => [...new Set(days)].sort()),
+};
 const session = object({ ...sessionFields, ...sessionRules });
 export type SchoolSession = Infer<typeof session>;
+
+export const MAX_OFFERED_SUBJECTS = 100;
+export const MAX_SPELLINGS = 50;
 
 export const subjectSections = ['formal', 'diniyah'] as const;
 
@@ -35,7 +44,7 @@ export const subjectFields = {
   name: label,
   section: oneOf(subjectSections),
   /** Other names that an import or a call may use. */
-  spellings: list(label, { max: 50 }),
+  spellings: list(label, { max: MAX_SPELLINGS }),
   /** No longer offered for new grades. */
   isRetired: boolean,
 };
@@ -65,7 +74,7 @@ export const schoolFields = {
     ({ key }) => key,
   ),
   /** The names of those on offer, in order. */
-  subjects: distinct(list(label, { max: 100 }), (subject) => subject),
+  subjects: distinct(list(label, { max: MAX_OFFERED_SUBJECTS }), (subject) => subject),
   /** A change holds from the current term on. */
   passMark: score,
 };
@@ -86,6 +95,10 @@ export type SchoolSettings = Infer<typeof schoolSettings>;
 const flagFields = { enabled: boolean, roles: list(oneOf(roles), { max: roles.length }) };
 export const flagsByKey: Schema<Flags> = dictionary(object(flagFields));
 
+export const schoolErrors = {
+  sessions_changed: [409, 'Someone else has changed the sessions since you read them.'],
+} as const satisfies ErrorTable;
+
 export const schoolEndpoints = {
   health: endpoint({
     summary: 'Whether the server and its database answer, and there is room to save',
@@ -102,7 +115,11 @@ export const schoolEndpoints = {
     path: '/school',
     access: adminsOnly,
     changes: ['school'],
-    input: object(partial(schoolFields)),
+    input: object({
+      ...partial(schoolFields),
+      /** The sessions that the caller edited. With it, `sessions` can't undo another admin's change. */
+      sessionsBefore: optional(list(session, { max: 20 })),
+    }),
     output: schoolSettings,
   }),
   setFlag: endpoint({
