@@ -24,6 +24,7 @@ import type { RequestContext } from '../../../platform/services';
 import { termClasses, termResults } from '../academic/queries';
 import { memorisationOf } from '../recitation/memorisation';
 import { findHomeroomNote } from './homeroomNotes';
+import type { CardTemplate } from './template';
 
 /** Everything that a report card says, apart from its date. */
 export interface CardContent {
@@ -88,24 +89,29 @@ export async function readCardContent(
   context: RequestContext,
   student: Student,
   term: string,
+  { name, address, subjects }: CardTemplate,
 ): Promise<CardContent> {
   const { db, school } = context;
   const result = (await termResults(context, student.id)).find((candidate) => candidate.term === term);
   const days = termDates(term, school);
   const passMark = passMarkOf(school, term);
   return {
-    school: { name: school.name, address: school.address, passMark },
+    school: { name, address, passMark },
     student: {
       studentNo: student.studentNo,
       name: student.name,
       class: (await termClasses(context, student.id))(term),
     },
     term,
-    scores: (result?.scores ?? []).map(({ subject, score, passMark: own }) => ({
-      subject,
-      score,
-      ...(own !== passMark && { passMark: own }),
-    })),
+    scores: subjects.flatMap(({ id, name: subject }) => {
+      const grade = result?.scores.find(({ subjectId }) => subjectId === id);
+      if (!grade) return [];
+      return {
+        subject,
+        score: grade.score,
+        ...(grade.passMark !== passMark && { passMark: grade.passMark }),
+      };
+    }),
     attendance: await attendanceIn(db, student.id, days),
     memorisation: await memorisationIn(context, student.id, days),
     activities: await activitiesIn(db, student.id, days),
@@ -116,5 +122,6 @@ export async function readCardContent(
 export const isEmptyCard = ({ scores, attendance, memorisation, activities, note }: CardContent): boolean =>
   !scores.length && !attendanceRate(attendance) && !memorisation.sittings && !activities.length && !note;
 
+/** Published cards hold this hash, so a part that is added to the content must be left out where it is unused. */
 export const cardFingerprint = (content: CardContent): string =>
   hash('sha256', JSON.stringify(content), 'base64url');

@@ -7,13 +7,14 @@ import { lockStudents } from '../../students/records/changes';
 import { cardFingerprint, readCardContent } from './cardContent';
 import { publishReport } from './publish';
 import { nextRevision } from './queries';
+import { storeTemplate, templateFor } from './template';
 
 /** The reports that families see, each with its fingerprint if it was generated. */
 export const currentReports = (db: Db, term: string) =>
   db
     .selectFrom('reports')
     .leftJoin('generatedReports', 'generatedReports.reportId', 'reports.id')
-    .select(['id', 'studentId', 'revision', 'publishedAt', 'fileId', 'fingerprint'])
+    .select(['id', 'studentId', 'revision', 'publishedAt', 'fileId', 'fingerprint', 'templateId'])
     .where('term', '=', term)
     .where('replacedAt', 'is', null);
 
@@ -24,11 +25,13 @@ const currentReport = (db: Db, studentId: string, term: string) =>
 export async function reviewCard(context: RequestContext, student: Student, term: string) {
   const revision = await nextRevision(context.db, student.id, term);
   const current = await currentReport(context.db, student.id, term);
-  const content = await readCardContent(context, student, term);
+  const template = await templateFor(context, term, current?.templateId);
+  const content = await readCardContent(context, student, term, template);
   const fingerprint = cardFingerprint(content);
   return {
     student,
     content,
+    template,
     fingerprint,
     current,
     isUnchanged: current?.fingerprint === fingerprint,
@@ -41,13 +44,17 @@ export type CardReview = Awaited<ReturnType<typeof reviewCard>>;
 /** A card is drawn outside the transaction. If another was published meanwhile, this one is dropped. */
 export async function publishCard(
   tx: Transaction,
-  { student, content, fingerprint, order }: CardReview,
+  { student, content, template, fingerprint, order }: CardReview,
   pdf: Buffer,
 ) {
   await lockStudents(tx, [student.id]);
   if ((await nextRevision(tx.db, student.id, content.term)) !== order.revision) return undefined;
   const report = await publishReport(tx, student, content.term, pdf);
-  await tx.db.insertInto('generatedReports').values({ reportId: report.id, fingerprint }).execute();
+  const templateId = await storeTemplate(tx, template);
+  await tx.db
+    .insertInto('generatedReports')
+    .values({ reportId: report.id, fingerprint, templateId })
+    .execute();
   return report;
 }
 

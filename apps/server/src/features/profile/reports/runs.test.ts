@@ -95,17 +95,19 @@ test('a class’s or a whole term’s cards are withdrawn, leavers’ too, and o
   const upload = (id, inTerm) =>
     admin.uploadReport({ studentId: id, term: inTerm }, { file: Buffer.from('%PDF-1.4\n%%EOF') });
   await upload(studentId, '2025/2026-2');
-  await upload((await school.addStudent({ status: 'withdrawn' })).id, term);
+  const leaver = await school.addStudent();
+  await admin.updateStudent({ studentId: leaver.id, status: 'withdrawn' });
+  await upload(leaver.id, term);
   await upload((await school.addStudent({ class: 'IX-A' })).id, term);
   await publish({ class: 'VIII-A' });
 
   expect(await admin.withdrawReports({ term, class: 'VIII-A' })).toEqual({ withdrawn: 3 });
-  expect(await outcomes()).toEqual({ ...none, withdrawn: 2 });
+  expect(await outcomes()).toEqual({ ...none, withdrawn: 3 });
   expect(await admin.withdrawReports({ term })).toEqual({ withdrawn: 1 });
   expect((await guardian.listReports({ studentId })).items).toMatchObject([{ term: '2025/2026-2' }]);
   expect((await guardian.listNotices()).items).toHaveLength(1);
 
-  expect(await publish({ class: 'VIII-A' })).toEqual({ ...none, published: 2 });
+  expect(await publish({ class: 'VIII-A' })).toEqual({ ...none, published: 2, empty: 1 });
   expect((await guardian.listReports({ studentId })).items[0]).toMatchObject({ term, revision: 2 });
 });
 

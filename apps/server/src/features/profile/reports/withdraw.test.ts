@@ -57,3 +57,16 @@ test('the notices of reports that release 0.1.0 published go with them', async (
     await admin.withdrawReports(stored);
   expect(await notices.execute()).toEqual([]);
 });
+
+test("withdrawing a class's cards takes those of the term's class, after the classes have moved up", async () => {
+  const { school, admin, guardian, studentId } = await familySchool();
+  const younger = await school.addStudent({ class: 'VII-A' });
+  for (const id of [studentId, younger.id]) await admin.uploadReport({ studentId: id, term }, pdf(id));
+  school.clock.set('2027-07-12T03:00:00Z');
+  await admin.moveClass({ from: 'VIII-A', to: 'IX-A' });
+  await admin.moveClass({ from: 'VII-A', to: 'VIII-A' });
+
+  expect(await admin.withdrawReports({ term, class: 'VIII-A' })).toEqual({ withdrawn: 1 });
+  expect((await guardian.listReports({ studentId })).items).toEqual([]);
+  expect((await admin.listReports({ studentId: younger.id })).items).toHaveLength(1);
+});

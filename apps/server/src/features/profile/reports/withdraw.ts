@@ -1,9 +1,10 @@
 import type { Transaction } from '../../../platform/transaction';
 import { removeNotices } from '../../notices/send';
 import { lockStudents, recordChanges } from '../../students/records/changes';
+import { termStudents } from '../../students/selection';
 
 /**
- * Takes a term's cards back from one student, a class or the school, leavers included. Like a replaced
+ * Takes a term's cards back from one student, the term's class or the school, leavers included. Like a replaced
  * card, a withdrawn one stays for admins alone.
  */
 export async function withdrawReports(
@@ -12,10 +13,9 @@ export async function withdrawReports(
   only: { id?: string; class?: string },
 ): Promise<{ withdrawn: number }> {
   const { db } = tx;
-  const students = db
-    .selectFrom('students')
+  const students = (only.class ? termStudents(tx, { term, class: only.class }) : db.selectFrom('students'))
     .select('id')
-    .where((eb) => eb.and(only));
+    .where((eb) => eb.and({ id: only.id }));
   await lockStudents(
     tx,
     (await students.execute()).map(({ id }) => id),
