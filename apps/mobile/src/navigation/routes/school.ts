@@ -6,10 +6,15 @@ import { AuditTrailScreen } from '../../screens/school/AuditTrailScreen';
 import { BackupAlertCard, BackupsScreen } from '../../screens/school/BackupsScreen';
 import { FeaturesScreen } from '../../screens/school/FeaturesScreen';
 import { FirstStepsCard, FirstStepsScreen } from '../../screens/school/FirstStepsScreen';
+import { HolidayScreen, HolidaysScreen } from '../../screens/school/HolidayScreens';
+import { MergeSubjectScreen } from '../../screens/school/MergeSubjectScreen';
+import { PassMarksScreen, TermPassMarksScreen } from '../../screens/school/PassMarkScreens';
 import { SchoolDetailsScreen } from '../../screens/school/SchoolDetailsScreen';
 import { SchoolSessionsScreen } from '../../screens/school/SchoolSessionsScreen';
 import { SchoolSettingsScreen } from '../../screens/school/SchoolSettingsScreen';
 import { SchoolSubjectsScreen } from '../../screens/school/SchoolSubjectsScreen';
+import { AddSubjectsScreen, SubjectScreen } from '../../screens/school/SubjectForms';
+import { TermScreen, TermsScreen } from '../../screens/school/TermScreens';
 import type { RouteTable } from '../route';
 
 export const schoolRoutes = {
@@ -27,6 +32,15 @@ export const schoolRoutes = {
   },
   SchoolDetails: { screen: SchoolDetailsScreen, path: 'admin/school/details', roles: ['admin'] },
   SchoolSubjects: { screen: SchoolSubjectsScreen, path: 'admin/school/subjects', roles: ['admin'] },
+  AddSubjects: { screen: AddSubjectsScreen, roles: ['admin'] },
+  SchoolSubject: { screen: SubjectScreen, roles: ['admin'] },
+  MergeSubject: { screen: MergeSubjectScreen, roles: ['admin'] },
+  PassMarks: { screen: PassMarksScreen, path: 'admin/school/pass-marks', roles: ['admin'] },
+  TermPassMarks: { screen: TermPassMarksScreen, roles: ['admin'] },
+  SchoolTerms: { screen: TermsScreen, path: 'admin/school/terms', roles: ['admin'] },
+  SchoolTerm: { screen: TermScreen, roles: ['admin'] },
+  SchoolHolidays: { screen: HolidaysScreen, path: 'admin/school/holidays', roles: ['admin'] },
+  SchoolHoliday: { screen: HolidayScreen, roles: ['admin'] },
   SchoolSessions: { screen: SchoolSessionsScreen, path: 'admin/school/sessions', roles: ['admin'] },
   Features: {
     screen: FeaturesScreen,

@@ -28,7 +28,7 @@ const excerptOf = (note: string) =>
 export function HomeroomNotesScreen({ term: asked }: { term?: string }) {
   const navigation = useNavigation();
   const { term, termPicker } = useTermPicker(asked);
-  const { inClass, classPicker } = useClassPicker();
+  const { inClass, classPicker } = useClassPicker(term);
   return (
     <ListScreen
       title={t('reports.notes.title')}

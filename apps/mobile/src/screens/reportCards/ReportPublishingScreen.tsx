@@ -46,7 +46,7 @@ function WithdrawButton({ term, inClass }: { term: string; inClass?: string }) {
 
 export function ReportPublishingScreen() {
   const { term, termPicker } = useTermPicker();
-  const { inClass, classPicker } = useClassPicker();
+  const { inClass, classPicker } = useClassPicker(term);
   const { search, header, empty } = useListSearch(useNoStudents());
   const cards = usePages('listCardStatuses', { term, class: inClass, search });
   const [opened, setOpened] = useState<CardStatus>();

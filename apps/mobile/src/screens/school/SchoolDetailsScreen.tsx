@@ -9,6 +9,7 @@ import {
   termOf,
   zoneLabel,
 } from '@pesantren/contract';
+import { useState } from 'react';
 import { ChoiceField, SelectField } from '../../components/form/ChoiceFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { NumberField, TextField } from '../../components/form/TextFields';
@@ -18,6 +19,7 @@ import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
 import { phoneText, termText } from '../../utils/recordText';
+import { changedValues } from './editing';
 
 const { sessions, subjects, ...detailFields } = schoolFields;
 const details = shape.object({ ...detailFields, currentTerm: shape.orBlank(field.term) });
@@ -35,17 +37,24 @@ function termChoices(school: SchoolSettings) {
 export function SchoolDetailsScreen() {
   const { school } = useMe();
   const { name, address, timeZone, clinicPhone, currentTerm, passMark } = school;
+  const [initial] = useState({
+    name,
+    address,
+    timeZone,
+    clinicPhone,
+    currentTerm: currentTerm ?? '',
+    passMark,
+  });
   const form = useEntryForm({
     schema: details,
-    initial: {
-      name,
-      address,
-      timeZone,
-      clinicPhone: phoneText(clinicPhone),
-      currentTerm: currentTerm ?? '',
-      passMark,
+    initial: { ...initial, clinicPhone: phoneText(initial.clinicPhone) },
+    send(values) {
+      const changes = changedValues(initial, values);
+      return api.updateSchool({
+        ...changes,
+        currentTerm: changes.currentTerm === '' ? null : changes.currentTerm,
+      });
     },
-    send: (values) => api.updateSchool({ ...values, currentTerm: values.currentTerm || null }),
   });
   return (
     <FormScreen title={t('school.settings.details')} form={form}>
@@ -71,7 +80,12 @@ export function SchoolDetailsScreen() {
         hint={t('school.settings.termHint')}
         choices={termChoices(school)}
       />
-      <NumberField form={form} name="passMark" label={t('school.settings.passMark')} />
+      <NumberField
+        form={form}
+        name="passMark"
+        label={t('school.settings.passMark')}
+        hint={t('school.settings.passMarkHint')}
+      />
     </FormScreen>
   );
 }

@@ -1,9 +1,12 @@
-import { activeTerm, zoneLabel } from '@pesantren/contract';
+import { activeTerm, termDates, zoneLabel } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
+import CalendarRangeIcon from 'lucide-react-native/icons/calendar-range';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import SchoolIcon from 'lucide-react-native/icons/school';
+import TargetIcon from 'lucide-react-native/icons/target';
 import { Rows } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -11,10 +14,13 @@ import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { schoolToday } from '../../services/clock';
 import { joinWithDots, scoreText, termText } from '../../utils/recordText';
+import { periodText } from './periodText';
 
 export function SchoolSettingsScreen() {
   const navigation = useNavigation();
   const { school } = useMe();
+  const term = activeTerm(school, schoolToday());
+  const holiday = school.holidays.find(({ last }) => last >= schoolToday());
   return (
     <Screen title={t('school.settings.title')} subtitle={school.name}>
       <Rows>
@@ -23,16 +29,34 @@ export function SchoolSettingsScreen() {
           title={t('school.settings.details')}
           caption={joinWithDots(
             zoneLabel(school.timeZone),
-            termText(activeTerm(school, schoolToday())),
+            termText(term),
             `${t('school.settings.passMark')} ${scoreText(school.passMark)}`,
           )}
           onPress={() => navigation.navigate('SchoolDetails')}
+        />
+        <Row
+          icon={CalendarRangeIcon}
+          title={t('school.terms.title')}
+          caption={periodText(termDates(term, school))}
+          onPress={() => navigation.navigate('SchoolTerms')}
+        />
+        <Row
+          icon={CalendarOffIcon}
+          title={t('school.holidays.title')}
+          caption={holiday ? joinWithDots(holiday.name, periodText(holiday)) : t('school.holidays.noneAhead')}
+          onPress={() => navigation.navigate('SchoolHolidays')}
         />
         <Row
           icon={BookOpenIcon}
           title={t('school.settings.subjects')}
           caption={t('school.settings.subjectCount', { count: school.subjects.length })}
           onPress={() => navigation.navigate('SchoolSubjects')}
+        />
+        <Row
+          icon={TargetIcon}
+          title={t('school.passMarks.title')}
+          caption={t('school.passMarks.aim')}
+          onPress={() => navigation.navigate('PassMarks')}
         />
         <Row
           icon={ClockIcon}

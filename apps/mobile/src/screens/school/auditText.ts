@@ -1,4 +1,4 @@
-import { type AuditLine, formatRupiah } from '@pesantren/contract';
+import { type AuditLine, formatRupiah, isCalendarDate } from '@pesantren/contract';
 import { surahName } from '@pesantren/islamic';
 import { hasText, t } from '../../locales/translate';
 import { joinWithDots, numberText, termText } from '../../utils/recordText';
@@ -15,7 +15,8 @@ const codeIn =
   (code: string) =>
     wordFor(code, ...groups);
 const rupiah = (amount: string) => formatRupiah(Number(amount));
-const changedValue = codeIn('records.attendance', 'records.studentStatus');
+const changedValue = (value: string) =>
+  isCalendarDate(value) ? dateText(value) : wordFor(value, 'records.attendance', 'records.studentStatus');
 
 /** How each detail that is not plain text, a count or a yes or no is put into words. */
 const readers: Record<string, (value: string) => string> = {
@@ -31,6 +32,8 @@ const readers: Record<string, (value: string) => string> = {
   closesAt: dateText,
   endsAt: dateText,
   startsOn: dateText,
+  first: dateText,
+  last: dateText,
   period: monthText,
   term: termText,
   year: String,
