@@ -21,13 +21,16 @@ export function useTermPicker(initial?: string) {
 }
 
 /** The chosen class, or none for all of the user's classes, and the props for the `Select` that changes it. */
-export function useClassPicker() {
-  const [value, onChange] = useState('');
-  const groups = useResource('listGroups', groupsToRecord(useMe())).data?.items ?? [];
+export function useClassPicker(term?: string) {
+  const [chosen, onChange] = useState('');
+  const loaded = useResource('listGroups', { ...groupsToRecord(useMe()), ...(term && { term }) }).data?.items;
+  const groups = loaded ?? [];
   const choices = [
     { value: '', label: t('common.allClasses') },
     ...groups.flatMap(({ kind, name }) => (kind === 'class' ? { value: name, label: name } : [])),
   ];
+  // Another term may have no class of that name.
+  const value = !loaded || choices.some((choice) => choice.value === chosen) ? chosen : '';
   return {
     inClass: value || undefined,
     classPicker: { label: t('students.roster.class'), choices, value, onChange },

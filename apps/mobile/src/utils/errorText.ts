@@ -1,8 +1,8 @@
 import { type FieldFault, formatRupiah } from '@pesantren/contract';
 import { hasText, t } from '../locales/translate';
 import { CallError, codeOf } from '../services/callError';
-import { numberText } from './recordText';
-import { momentText } from './timeText';
+import { numberText, termText } from './recordText';
+import { dateText, momentText } from './timeText';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -10,6 +10,8 @@ const rupiahDetails = ['available', 'due'];
 
 function detailText(name: string, value: unknown): string {
   if (rupiahDetails.includes(name)) return formatRupiah(Number(value));
+  if (name === 'term') return termText(String(value));
+  if (name === 'date') return dateText(String(value));
   if (typeof value === 'number') return name.endsWith('Bytes') ? `${value / MEGABYTE} MB` : numberText(value);
   return /^\d{4}-\d\d-\d\dT.*Z$/.test(String(value)) ? momentText(String(value)) : String(value);
 }
