@@ -19,8 +19,10 @@ import { recitationEndpoints } from './areas/profile/recitation';
 import { reportCardEndpoints, reportCardErrors } from './areas/profile/reportCards';
 import { reportEndpoints } from './areas/profile/reports';
 import { profileEndpoints } from './areas/profile/summary';
+import { calendarErrors, holidayEndpoints, termEndpoints } from './areas/school/calendar';
 import { oversightEndpoints } from './areas/school/oversight';
-import { schoolEndpoints } from './areas/school/settings';
+import { schoolEndpoints, schoolErrors } from './areas/school/settings';
+import { subjectEndpoints, subjectErrors, subjectMergeEndpoints } from './areas/school/subjects';
 import { studentEndpoints, studentErrors } from './areas/students/directory';
 import { groupEndpoints } from './areas/students/groups';
 import { importEndpoints, importErrors } from './areas/students/imports';
@@ -38,6 +40,10 @@ import type { Infer } from './core/schema';
 export const endpoints = {
   ...authEndpoints,
   ...schoolEndpoints,
+  ...termEndpoints,
+  ...holidayEndpoints,
+  ...subjectEndpoints,
+  ...subjectMergeEndpoints,
   ...meEndpoints,
   ...studentEndpoints,
   ...linkEndpoints,
@@ -74,6 +80,9 @@ export const endpoints = {
 export const errors = {
   ...coreErrors,
   ...authErrors,
+  ...schoolErrors,
+  ...calendarErrors,
+  ...subjectErrors,
   ...studentErrors,
   ...linkErrors,
   ...gradeErrors,

@@ -17,7 +17,7 @@ import { news } from './news';
 import { profile } from './profile';
 import { records } from './records';
 import { reportErrorTexts, reports } from './reports';
-import { school } from './school';
+import { school, schoolErrorTexts } from './school';
 import { selection } from './selection';
 import { settings } from './settings';
 import { staff, staffErrorTexts } from './staff';
@@ -32,6 +32,7 @@ const error = {
   ...linkErrorTexts,
   ...importErrorTexts,
   ...reportErrorTexts,
+  ...schoolErrorTexts,
   ...staffErrorTexts,
   ...studentErrorTexts,
   ...yearEndErrorTexts,

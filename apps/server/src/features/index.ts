@@ -22,6 +22,7 @@ import { topupPurpose } from './money/wallet/topupPurpose';
 import { newsHandlers } from './news/handlers';
 import { noticeHandlers } from './notices/handlers';
 import { gradeHandlers } from './profile/academic/handlers';
+import { subjectMergeHandlers } from './profile/academic/merge';
 import { activityHandlers } from './profile/activities/handlers';
 import { attendanceHandlers } from './profile/attendance/handlers';
 import { profileHandlers } from './profile/handlers';
@@ -37,6 +38,7 @@ import { schoolHandlers } from './school/handlers';
 import { oversightHandlers } from './school/oversight';
 import { groupHandlers } from './students/groupHandlers';
 import { studentHandlers } from './students/handlers';
+import { termHandlers } from './students/history/moveTerm';
 import { turnDay } from './students/history/turnDay';
 import { importHandlers } from './students/import/handlers';
 import { rosterEditingHandlers } from './students/rosterHandlers';
@@ -53,6 +55,8 @@ import { meHandlers } from './users/me';
 export const handlers: Handlers = {
   ...authHandlers,
   ...schoolHandlers,
+  ...termHandlers,
+  ...subjectMergeHandlers,
   ...meHandlers,
   ...studentHandlers,
   ...linkHandlers,

@@ -14,6 +14,7 @@ import { linkNoticesToRecords } from './012-notice-records';
 import { upgradeIslamic } from './013-islamic';
 import { addHistory } from './014-history';
 import { createYearEndTables } from './016-year-end';
+import { addCardTemplates } from './018-card-templates';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -32,4 +33,5 @@ export const migrations: Migrations = {
   '013-islamic': upgradeIslamic,
   '014-history': addHistory,
   '016-year-end': createYearEndTables,
+  '018-card-templates': addCardTemplates,
 };
