@@ -2,7 +2,7 @@ import { shiftDate } from '@pesantren/contract';
 import { expect } from 'vitest';
 import { refusal, testSchool } from '.';
 import { seededRandom } from '../src/demo/random';
-import { readCardContent } from '../src/features/profile/reports/cardContent';
+import { reviewCard } from '../src/features/profile/reports/cards';
 import { renameGroup } from '../src/features/students/history/rename';
 import { readContext } from '../src/platform/services';
 import { DAYS, FIRST_DAY, historyModel, termOn, yearOn } from './historyModel';
@@ -61,7 +61,7 @@ export async function simulateHistory({ seed, daysPerStep }) {
       ];
     });
     watched.set(`${term} card of ${id}`, async () => {
-      const card = await readCardContent(await readContext(school.services), { id }, term);
+      const { content: card } = await reviewCard(await readContext(school.services), { id }, term);
       const { student, scores, attendance } = card;
       return [
         { class: student.class, passMark: card.school.passMark, scores, absent: attendance.absent },
