@@ -109,3 +109,25 @@ test.each([
   expect((await lead.getMe()).groups).toMatchObject([{ from: first }]);
   expect((await admin.getProfile({ studentId: leaver.id })).student.status).toBe('graduated');
 });
+
+test.each(['2027-06-20', '2027-07-19'])(
+  "a year's end that has moved to %s can still be undone",
+  async (first) => {
+    const { school, admin, studentId } = await familySchool({ now: '2027-06-15T03:00:00Z' });
+    await school.addStudent({ class: 'IX-A' });
+    const stored = () =>
+      Promise.all(
+        ['memberships', 'enrolments'].map((table) =>
+          school.db.selectFrom(table).selectAll().orderBy('studentId').orderBy('firstDay').execute(),
+        ),
+      );
+    const before = await stored();
+    await admin.applyYearEnd({ year: 2026, fingerprint: (await admin.getYearEnd()).fingerprint });
+    await admin.moveTerm({ term: nextOdd, first });
+    expect((await stored())[0]).toContainEqual(
+      expect.objectContaining({ studentId, name: 'IX-A', firstDay: first }),
+    );
+    await admin.undoYearEnd({ year: 2026 });
+    expect(await stored()).toEqual(before);
+  },
+);
