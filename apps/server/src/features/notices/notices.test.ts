@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@pesantren/contract';
+import { DAY_MS, MINUTE_MS } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { familySchool, TEST_NOW } from '../../../test';
+import { watchClock } from '../../platform/clockWatch';
 import { noticeAbout, sendNotice } from './send';
 
 test('the inbox pages latest first, and reading marks only what the reader had seen', async () => {
@@ -48,4 +49,25 @@ test('hidden notices do not leave a page empty while older ones can be shown', a
   });
   await admin.setFlag({ key: 'health', enabled: false });
   expect((await guardian.listNotices({ limit: 2 })).items).toMatchObject([{ kind: 'report_published' }]);
+});
+
+test('a notice goes after 180 days, read or not, but not on the word of a clock that has leapt', async () => {
+  const { school, guardian } = await familySchool();
+  const send = (subject) =>
+    school.write((tx) => sendNotice(tx, [guardian.id], { kind: 'announcement', path: 'news', subject }));
+  async function inboxAfter(...steps) {
+    for (const days of steps) {
+      school.clock.advance(days * DAY_MS);
+      await watchClock(school.services, []).check();
+      await school.runJobs();
+    }
+    const { items } = await (await school.signIn(guardian.id)).listNotices();
+    return items.map(({ subject }) => subject);
+  }
+  await send('Lama');
+  expect(await inboxAfter(0, 365)).toEqual(['Lama']);
+  await inboxAfter(-365, 30);
+  await send('Baru');
+  expect(await inboxAfter(30, 30, 30, 30, 30)).toEqual(['Baru', 'Lama']);
+  expect(await inboxAfter(1)).toEqual(['Baru']);
 });
