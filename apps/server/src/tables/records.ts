@@ -1,6 +1,5 @@
 import type {
   Activity,
-  AttendanceRecord,
   Grade,
   HealthVisit,
   Mark,
@@ -9,13 +8,25 @@ import type {
   Recitation,
   Report,
 } from '@pesantren/contract';
+import type { Generated } from 'kysely';
+
 declare module '../platform/db/tables' {
   interface Tables {
     grades: Omit<Grade, 'score' | 'subject' | 'class'> & { scoreHundredths: number };
-    attendance: AttendanceRecord;
+    studentKeys: { key: Generated<number>; id: string };
+    userKeys: { key: Generated<number>; id: string };
+    attendance: Pick<Mark, 'session' | 'status'> & {
+      studentKey: number;
+      /** Days since 1970. */
+      day: number;
+      markedAtMs: number;
+      recorderKey: number;
+      /** Only on a mark from release 0.1.0 that named another class than the student's history does. */
+      stampedClass: string | null;
+    };
     /** A removal counts as a tap, so that an earlier one which is uploaded later can't undo it. */
     removedMarks: Omit<Mark, 'status'>;
-    recitations: Recitation;
+    recitations: Omit<Recitation, 'studentId' | 'teacherId'> & { studentKey: number; teacherKey: number };
     /** Derived from a student's recitations on every write, so that reading it takes the same time at any history. */
     memorisation: { studentId: string; knownJuz: string; spans: string; versesByWeek: string };
     permits: Omit<Permit, 'requestedByName'> & { overdueNotifiedAt: string | null };
@@ -32,6 +43,6 @@ declare module '../platform/db/tables' {
     healthVisits: Omit<HealthVisit, 'staffName'>;
     activities: Activity;
     reports: Omit<Report, 'fileUrl'> & { fileId: string; replacedAt: string | null };
-    timeline: { studentId: string; section: ProfileSection; id: string; at: string; facts: string };
+    timeline: { studentKey: number; section: ProfileSection; id: string; at: string; facts: string };
   }
 }

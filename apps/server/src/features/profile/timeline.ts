@@ -4,7 +4,6 @@ import {
   type ProfileSection,
   profileSections,
   type TimelineEntry,
-  type TimelineFacts,
 } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -13,19 +12,21 @@ import { mapPage, type PageRequest, studentPages, wholeList } from '../../platfo
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 import type { RequestContext } from '../../platform/services';
+import { ofStudent } from '../students/records/keys';
+import { unpackFacts } from '../students/records/timelineFacts';
 import { subjectName } from './academic/subjects';
 
 export const sectionsFor = ({ flags }: RequestContext, student: StudentView): ProfileSection[] =>
   profileSections.filter((section) => isPermitted(section, student.roles, flags));
 
-// The concatenation keeps SQLite off the per-section index, which would make it sort the whole history.
+// The concatenation keeps the engine off the per-section index, which would make it sort the whole history.
 const pagesOfSections = (sections: string[]) =>
   studentPages(
     (db, studentId) =>
       db
         .selectFrom('timeline')
         .select(['section', 'id', 'at', 'facts'])
-        .where('studentId', '=', studentId)
+        .where(ofStudent(studentId))
         .where(sql`section || ''`, 'in', sections),
     ['at', 'id'],
   );
@@ -46,23 +47,37 @@ export async function timelineOf(
   return mapPage(
     await timelinePages.memo(sections.join())(db, studentId, request),
     ({ section, id, at, facts }) => {
-      const entry = { section, id, at, ...(JSON.parse(facts) as TimelineFacts) };
+      const entry = { section, id, at, ...unpackFacts(facts) };
       return entry.subjectId ? { ...entry, title: subjectName(school, entry.subjectId) } : entry;
     },
   );
 }
 
+/**
+ * The index by section leaves out recitations, which are most of the timeline and so are soon found without it.
+ * SQLite uses such an index only if the query repeats its condition.
+ */
+const inSection = (section: ProfileSection) =>
+  section === 'recitation'
+    ? sql<boolean>`section = 'recitation'`
+    : sql<boolean>`section = ${sql.lit(section)} and section <> 'recitation'`;
+
 const selectLatest = prepared(['studentId'], (db, { studentId }) =>
-  db.selectNoFrom((eb) =>
-    profileSections.map((section) =>
-      eb
-        .selectFrom('timeline')
-        .select((inner) => inner.fn.max('at').as('at'))
-        .where('studentId', '=', studentId)
-        .where('section', '=', section)
-        .as(section),
+  db
+    .selectFrom('studentKeys')
+    .where('studentKeys.id', '=', studentId)
+    .select((eb) =>
+      profileSections.map((section) =>
+        eb
+          .selectFrom('timeline')
+          .select('at')
+          .whereRef('studentKey', '=', 'key')
+          .where(inSection(section))
+          .orderBy('at', 'desc')
+          .limit(sql.lit(1))
+          .as(section),
+      ),
     ),
-  ),
 );
 
 export async function latestBySection(

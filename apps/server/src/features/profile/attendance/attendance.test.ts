@@ -129,3 +129,63 @@ test('an upload takes up to 1,000 marks, new or corrected', async () => {
     marks: { code: 'too_many', limit: 1000 },
   });
 });
+
+test('a roll is logged as one entry, with one more for each absence, correction and removal', async () => {
+  const { school, teacher, admin, group, studentId } = at;
+  const [second, third] = [
+    await school.addStudent({ class: group.name }),
+    await school.addStudent({ class: group.name }),
+  ];
+  await send(
+    teacher,
+    mark('present'),
+    mark('present', { studentId: second.id }),
+    mark('absent', { studentId: third.id }),
+  );
+  school.clock.advance(MINUTE_MS);
+  await send(teacher, mark('present', { studentId: third.id }));
+  await teacher.removeMark({ studentId, date: '2027-01-20', session: 'subuh' });
+  school.clock.advance(MINUTE_MS);
+  await send(teacher, mark('present'));
+
+  const { items } = await admin.listAudit({ actorId: teacher.id });
+  expect(items.reverse().map((line) => [line.action, line.studentId, JSON.parse(line.detail)])).toEqual([
+    ['attendance.taken', null, { date: '2027-01-20', session: expect.stringMatching(/Subuh/), present: 2 }],
+    ['attendance.added', third.id, { to: 'absent' }],
+    ['attendance.corrected', third.id, { from: 'absent', to: 'present' }],
+    ['attendance.removed', studentId, { from: 'present' }],
+    ['attendance.added', studentId, { to: 'present' }],
+  ]);
+});
+
+test('correcting one absence leaves the same roll on the timeline of another student', async () => {
+  const other = await at.school.addStudent({ class: at.group.name });
+  const theirs = (status, fields) => mark(status, { studentId: other.id, ...fields });
+  const madrasah = { session: 'madrasah' };
+  await send(
+    at.teacher,
+    mark('absent'),
+    mark('absent', madrasah),
+    theirs('absent'),
+    theirs('absent', madrasah),
+  );
+  await send(at.teacher, mark('present'), theirs('present', madrasah));
+  const sessionsOf = async (studentId) =>
+    (await at.admin.listTimeline({ studentId })).items.flatMap(({ session }) => session ?? []);
+  expect([await sessionsOf(at.studentId), await sessionsOf(other.id)]).toEqual([['madrasah'], ['subuh']]);
+});
+
+test('first marks that arrive together, by one teacher for several students, are all stored', async () => {
+  const students = [];
+  while (students.length < 5) students.push(await at.school.addStudent({ class: at.group.name }));
+  await Promise.all(students.map(({ id }) => send(at.teacher, mark('sick', { studentId: id }))));
+  expect((await at.teacher.getRollSheet(at.group)).marks).toMatchObject(
+    students.map(({ id }) => ({ studentId: id, recordedBy: at.teacher.id })),
+  );
+});
+
+test('a mark keeps its class when the student is withdrawn that day', async () => {
+  await send(at.teacher, mark('present'));
+  await at.admin.updateStudent({ studentId: at.studentId, status: 'withdrawn' });
+  expect(await calendar()).toMatchObject([{ class: at.group.name }]);
+});

@@ -1,15 +1,20 @@
 import type { Mark } from '@pesantren/contract';
-import { type AttendanceRecord, findSession } from '@pesantren/contract';
+import { findSession } from '@pesantren/contract';
 import { type Caller } from '../../../access/caller';
 import { requireAuthorOf, requireStudents, viewStudents } from '../../../access/students';
-import { lastGroup, onDay } from '../../../access/teaching';
+import { onDay } from '../../../access/teaching';
+import { audit } from '../../../platform/audit';
 import { inBatches } from '../../../platform/db/batches';
+import { epochDay } from '../../../platform/db/epoch';
 import { found, invalidField, Refusal } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { refuseFutureDate } from '../../students/records/guards';
+import { idOf, ofStudent } from '../../students/records/keys';
 import { factsOf } from '../../students/records/timelineFacts';
 import { wasEnrolled } from '../../students/selection';
+import { marksOn } from './queries';
+import { markRows, type SignedMark } from './rows';
 
 type MarkKey = Pick<Mark, 'studentId' | 'date' | 'session'>;
 
@@ -25,24 +30,32 @@ function checkMarks(tx: Transaction, marks: readonly Mark[]): void {
 const slotOf = (key: MarkKey) => `${key.studentId} ${markId(key)}`;
 
 /** A mark, or without a status, its removal. */
-type StoredTap = Omit<Mark, 'status'> & Partial<AttendanceRecord>;
+type StoredTap = Omit<Mark, 'status'> & Partial<SignedMark>;
 
-/** Two queries for each roll that the marks belong to. */
-async function storedTaps({ db }: Transaction, marks: readonly Mark[]): Promise<Map<string, StoredTap>> {
-  const stored = new Map<string, StoredTap>();
-  for (const [roll, { date, session }] of new Map(marks.map((mark) => [markId(mark), mark]))) {
-    const studentIds = marks.filter((mark) => markId(mark) === roll).map(({ studentId }) => studentId);
-    for (const table of ['removedMarks', 'attendance'] as const) {
-      const rows = await db
-        .selectFrom(table)
-        .selectAll()
-        .where('studentId', 'in', studentIds)
-        .where((eb) => eb.and({ date, session }))
-        .execute();
-      for (const row of rows) stored.set(slotOf(row), row);
-    }
+/** Whose marks there are for each date and session. */
+function byRoll(marks: readonly Mark[]) {
+  const rolls = new Map<string, { date: string; session: string; studentIds: string[] }>();
+  for (const mark of marks) {
+    const roll = rolls.get(markId(mark)) ?? { date: mark.date, session: mark.session, studentIds: [] };
+    roll.studentIds.push(mark.studentId);
+    rolls.set(markId(mark), roll);
   }
-  return stored;
+  return rolls;
+}
+
+async function storedTaps({ db }: Transaction, marks: readonly Mark[]): Promise<Map<string, StoredTap>> {
+  const taps: StoredTap[] = [];
+  for (const { date, session, studentIds } of byRoll(marks).values()) {
+    const removals = await db
+      .selectFrom('removedMarks')
+      .selectAll()
+      .where('studentId', 'in', studentIds)
+      .where((eb) => eb.and({ date, session }))
+      .execute();
+    const students = studentIds.map((id) => ({ id, class: '' }));
+    taps.push(...removals, ...(await marksOn(db, students, date)).filter((mark) => mark.session === session));
+  }
+  return new Map(taps.map((tap) => [slotOf(tap), tap]));
 }
 
 /** A mark is for a student who was enrolled, and the caller's, on its day; or else it corrects her own. */
@@ -51,23 +64,17 @@ async function requireMarkable(
   caller: Caller,
   marks: readonly Mark[],
   stored: Map<string, StoredTap>,
-) {
-  const classes = new Map<string, string>();
+): Promise<void> {
   for (const date of new Set(marks.map((mark) => mark.date))) {
     const when = onDay(date);
     const ids = marks
       .filter((mark) => mark.date === date && stored.get(slotOf(mark))?.recordedBy !== caller.id)
       .map(({ studentId }) => studentId);
     const enrolled = await inBatches(ids, (batch) =>
-      tx.db
-        .selectFrom('students')
-        .select(['id', lastGroup('name', 'class', when).as('class')])
-        .where('id', 'in', batch)
-        .where(wasEnrolled(when))
-        .execute(),
+      tx.db.selectFrom('students').select('id').where('id', 'in', batch).where(wasEnrolled(when)).execute(),
     );
-    for (const student of enrolled) classes.set(`${student.id} ${date}`, student.class);
-    const stranger = ids.find((id) => !classes.has(`${id} ${date}`));
+    const enrolledIds = new Set(enrolled.map(({ id }) => id));
+    const stranger = ids.find((id) => !enrolledIds.has(id));
     if (stranger) {
       const isKnown = (await viewStudents({ ...tx, caller }, [stranger])).has(stranger);
       throw new Refusal(
@@ -77,13 +84,23 @@ async function requireMarkable(
     }
     await requireStudents({ ...tx, caller, when }, ids, 'writeAttendance', marks.length > 1);
   }
-  return ({ studentId, date }: Mark) => classes.get(`${studentId} ${date}`) ?? '';
 }
 
 const outvotes = (mark: Mark, stored: StoredTap | undefined) =>
   !stored ||
   mark.markedAt > stored.markedAt ||
   (mark.markedAt === stored.markedAt && mark.status !== stored.status);
+
+/** An entry for each "present" would take ten times the room of the marks, which name who made them. */
+const logRolls = (tx: Transaction, present: readonly Mark[]) =>
+  audit(
+    tx,
+    [...byRoll(present)].map(([recordId, { date, session, studentIds }]) => ({
+      action: 'attendance.taken',
+      recordId,
+      detail: { date, session: findSession(tx.school, session, date)?.name, present: studentIds.length },
+    })),
+  );
 
 /** The last tap wins, whichever phone uploads first. Returns how many marks changed. */
 export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly Mark[]): Promise<number> {
@@ -94,7 +111,7 @@ export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly
   );
 
   const stored = await storedTaps(tx, marks);
-  const classOf = await requireMarkable(tx, caller, marks, stored);
+  await requireMarkable(tx, caller, marks, stored);
   const byTapTime = [...marks].sort((a, b) => Date.parse(a.markedAt) - Date.parse(b.markedAt));
   const lastTaps = new Map(byTapTime.map((mark) => [slotOf(mark), mark]));
   const winners = [...lastTaps.values()]
@@ -106,16 +123,22 @@ export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly
   const recordedBy = found(tx.actorId);
   await tx.db
     .insertInto('attendance')
-    .values(winners.map((mark) => ({ ...mark, class: classOf(mark), recordedBy })))
-    // A corrected mark keeps the class that it was made in.
+    .values(
+      await markRows(
+        tx.db,
+        winners.map((mark) => ({ ...mark, recordedBy })),
+      ),
+    )
     .onConflict((conflict) =>
-      conflict.columns(['studentId', 'date', 'session']).doUpdateSet((eb) => ({
+      conflict.columns(['studentKey', 'day', 'session']).doUpdateSet((eb) => ({
         status: eb.ref('excluded.status'),
-        markedAt: eb.ref('excluded.markedAt'),
-        recordedBy,
+        markedAtMs: eb.ref('excluded.markedAtMs'),
+        recorderKey: eb.ref('excluded.recorderKey'),
       })),
     )
     .execute();
+  const isRoutine = (mark: Mark) => mark.status === 'present' && !stored.has(slotOf(mark));
+  await logRolls(tx, winners.filter(isRoutine));
   await recordChanges(
     tx,
     'attendance',
@@ -127,6 +150,7 @@ export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly
         verb: from ? 'corrected' : 'added',
         facts: factsOf.attendance(mark),
         detail: { from, to: mark.status },
+        isLoggedInBulk: isRoutine(mark),
       };
     }),
   );
@@ -138,8 +162,9 @@ export async function removeMark(tx: Transaction, caller: Caller, key: MarkKey):
   const removed = found(
     await tx.db
       .deleteFrom('attendance')
-      .where((eb) => eb.and(key))
-      .returningAll()
+      .where(ofStudent(key.studentId))
+      .where((eb) => eb.and({ day: epochDay(key.date), session: key.session }))
+      .returning(['status', idOf('userKeys', 'recorderKey').as('recordedBy')])
       .executeTakeFirst(),
   );
   await requireAuthorOf({ ...tx, caller, when: onDay(key.date) }, key.studentId, removed.recordedBy);

@@ -10,6 +10,7 @@ import { prepared } from '../../../platform/db/prepared';
 import type { Row } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
+import { ofStudent } from '../../students/records/keys';
 
 const PACE_WEEKS = 8;
 
@@ -77,7 +78,7 @@ export async function recountMemorisation(
   const recitations = await tx.db
     .selectFrom('recitations')
     .select(['date', 'kind', 'grade', 'surah', 'fromVerse', 'toVerse'])
-    .where('studentId', '=', studentId)
+    .where(ofStudent(studentId))
     .where('kind', '=', 'memorisation')
     .orderBy('date')
     .execute();

@@ -24,3 +24,18 @@ export const factsOf = {
   activities: ({ title, date }: Activity) => ({ title, date }),
   reports: ({ term, revision }: Row<'reports'>) => ({ term, revision }),
 } satisfies Record<ProfileSection, (record: never) => TimelineFacts | undefined>;
+
+// Three lines in four are recitations, so theirs are stored as a list, without the names.
+export function packFacts(section: ProfileSection, facts: TimelineFacts): string {
+  const { surah, fromVerse, toVerse, kind, date, status } = facts;
+  return JSON.stringify(section === 'recitation' ? [surah, fromVerse, toVerse, kind, date, status] : facts);
+}
+
+type PackedRecitation = [number, number, number, Recitation['kind'], string, string];
+
+export function unpackFacts(packed: string): TimelineFacts {
+  const facts = JSON.parse(packed) as TimelineFacts | PackedRecitation;
+  if (!Array.isArray(facts)) return facts;
+  const [surah, fromVerse, toVerse, kind, date, status] = facts;
+  return { surah, fromVerse, toVerse, kind, date, status };
+}

@@ -1,0 +1,57 @@
+import type { AttendanceRecord, Mark } from '@pesantren/contract';
+import { dateOfEpochDay, epochDay, instantOfEpochMs } from '../../../platform/db/epoch';
+import type { Db, NewRow } from '../../../platform/db/tables';
+import { keysOf } from '../../students/records/keys';
+
+export type SignedMark = Omit<AttendanceRecord, 'class'>;
+
+export async function markRows(db: Db, marks: readonly SignedMark[]): Promise<NewRow<'attendance'>[]> {
+  const studentKey = await keysOf(
+    db,
+    'studentKeys',
+    marks.map(({ studentId }) => studentId),
+  );
+  const userKey = await keysOf(
+    db,
+    'userKeys',
+    marks.map(({ recordedBy }) => recordedBy),
+  );
+  return marks.map(({ studentId, date, session, status, markedAt, recordedBy }) => ({
+    studentKey: studentKey(studentId),
+    day: epochDay(date),
+    session,
+    status,
+    markedAtMs: Date.parse(markedAt),
+    recorderKey: userKey(recordedBy),
+  }));
+}
+
+export const selectMarks = (db: Db) =>
+  db
+    .selectFrom('attendance')
+    .innerJoin('userKeys', 'userKeys.key', 'recorderKey')
+    .select(['day', 'session', 'status', 'markedAtMs', 'stampedClass', 'userKeys.id as recordedBy']);
+
+interface SelectedMark extends Pick<Mark, 'session' | 'status'> {
+  day: number;
+  markedAtMs: number;
+  stampedClass: string | null;
+  recordedBy: string;
+}
+
+export function markOf(
+  studentId: string,
+  { day, session, status, markedAtMs, stampedClass, recordedBy }: SelectedMark,
+  classOn: (date: string) => string,
+): AttendanceRecord {
+  const date = dateOfEpochDay(day);
+  return {
+    studentId,
+    date,
+    session,
+    status,
+    markedAt: instantOfEpochMs(markedAtMs),
+    class: stampedClass ?? classOn(date),
+    recordedBy,
+  };
+}

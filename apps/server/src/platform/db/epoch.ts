@@ -1,0 +1,25 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pesantren/contract';
+import { LRUCache } from 'lru-cache';
+
+/** A date as days since 1970. */
+export const epochDay = (date: string): number => Date.parse(date) / DAY_MS;
+
+const dates = new LRUCache<number, string>({
+  max: 4096,
+  memoMethod: (day) => new Date(day * DAY_MS).toISOString().slice(0, 10),
+});
+
+export const dateOfEpochDay = (day: number): string => dates.get(day) ?? dates.memo(day);
+
+const digits = (count: number, length: number) =>
+  Array.from({ length: count }, (_, value) => String(value).padStart(length, '0'));
+const [SIXTIETHS, THOUSANDTHS] = [digits(60, 2), digits(1000, 3)];
+const sixtieths = (value: number) => SIXTIETHS[Math.floor(value) % 60];
+
+/** What `toISOString` gives. That alone would take longer than the query for a month's marks. */
+export function instantOfEpochMs(ms: number): string {
+  const day = Math.floor(ms / DAY_MS);
+  const rest = ms - day * DAY_MS;
+  const time = `${sixtieths(rest / HOUR_MS)}:${sixtieths(rest / MINUTE_MS)}:${sixtieths(rest / 1000)}`;
+  return `${dateOfEpochDay(day)}T${time}.${THOUSANDTHS[rest % 1000]}Z`;
+}
