@@ -10,7 +10,8 @@ const key = (phone, student, status) =>
 async function storedMarks({ db }) {
   const marks = await db
     .selectFrom('attendance')
-    .innerJoin('students', 'students.id', 'studentId')
+    .innerJoin('studentKeys', 'key', 'studentKey')
+    .innerJoin('students', 'students.id', 'studentKeys.id')
     .select(['name', 'attendance.status'])
     .execute();
   return Object.fromEntries(marks.map(({ name, status }) => [name, status]));

@@ -7,6 +7,7 @@ import { faultyInputs, hopelessInputs, oddInputs, usualInput } from '../../test/
 import { seededRandom } from '../demo/random';
 import { issuePinToken } from '../features/users/auth/pins';
 import { hashToken, newId } from '../platform/ids';
+import { ofStudent } from '../features/students/records/keys';
 
 // `npm run test:long` tries every odd value and senseless body; the default run a seeded share of them.
 const triesEverything = process.env.TEST_LONG === 'true';
@@ -24,6 +25,7 @@ beforeAll(async () => {
   for (const { name, columns } of tables) {
     const has = (wanted) => columns.some((column) => column.name === wanted);
     if (!has('id') || ['school', 'audit', 'timeline', 'users', 'students'].includes(name)) continue;
+    if (has('key')) continue;
     let query = school.db.selectFrom(name).select((eb) => eb.fn.max('id').as('id'));
     if (has('status')) query = query.groupBy('status');
     if (has('studentId'))
@@ -32,6 +34,7 @@ beforeAll(async () => {
         '=',
         school.demo.firstChild.id,
       );
+    if (has('studentKey')) query = query.where(ofStudent(school.demo.firstChild.id));
     recordIds.push(...(await query.execute()).flatMap(({ id }) => id ?? []));
   }
   recordIds.push(school.demo.users.father, school.demo.otherChild.id);

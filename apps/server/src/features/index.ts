@@ -20,6 +20,7 @@ import { expirePayments } from './money/payments/status';
 import { type PaymentPurposes } from './money/purpose';
 import { topupPurpose } from './money/wallet/topupPurpose';
 import { newsHandlers } from './news/handlers';
+import { dropOldNotices } from './notices/expiry';
 import { noticeHandlers } from './notices/handlers';
 import { gradeHandlers } from './profile/academic/handlers';
 import { subjectMergeHandlers } from './profile/academic/merge';
@@ -101,6 +102,7 @@ export const jobs: Job[] = [
   expirePayments,
   dropOldIdempotencyKeys,
   dropUnsubmittedPhotos,
+  dropOldNotices,
 ];
 
 export const paymentPurposes: PaymentPurposes = {

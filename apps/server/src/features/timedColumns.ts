@@ -23,7 +23,7 @@ export const timedColumns: TimedColumn[] = [
   { table: 'users', column: 'pinResetAt', kind: 'lasting', aheadMs: 0 },
   { table: 'users', column: 'deletionRequestedAt', kind: 'lasting', aheadMs: 0 },
   // The last tap wins, so one from the future could never be corrected.
-  { table: 'attendance', column: 'markedAt', kind: 'lasting', aheadMs: 0 },
+  { table: 'attendance', column: 'markedAtMs', kind: 'lasting', aheadMs: 0, isEpochMs: true },
   { table: 'removedMarks', column: 'markedAt', kind: 'lasting', aheadMs: 0 },
   { table: 'permits', column: 'overdueNotifiedAt', kind: 'done', aheadMs: 0 },
 ];

@@ -13,6 +13,7 @@ import { createLinkFailures } from './011-link-failures';
 import { linkNoticesToRecords } from './012-notice-records';
 import { upgradeIslamic } from './013-islamic';
 import { addHistory } from './014-history';
+import { makeRecordsLean } from './015-lean-records';
 import { createYearEndTables } from './016-year-end';
 import { addCardTemplates } from './018-card-templates';
 
@@ -32,6 +33,7 @@ export const migrations: Migrations = {
   '012-notice-records': linkNoticesToRecords,
   '013-islamic': upgradeIslamic,
   '014-history': addHistory,
+  '015-lean-records': makeRecordsLean,
   '016-year-end': createYearEndTables,
   '018-card-templates': addCardTemplates,
 };

@@ -31,6 +31,8 @@ export type TimedColumn = {
 }[keyof Tables] & {
   /** The furthest ahead of the present that it is ever set. */
   aheadMs: number;
+  /** It is stored as milliseconds since 1970. */
+  isEpochMs?: true;
   /**
    * - `brief` costs little to lose. It ends as soon as it is found too far ahead.
    * - `lasting` is brought back in range once the clock is set back.
@@ -76,11 +78,14 @@ const reconcile = (services: Services, columns: readonly TimedColumn[]): Promise
     // A leap into the past that nothing bears out is more likely a dead battery than a correction.
     const wasSetBack = now < later(before.seenAt, -SKEW_MS) && note.leap?.to !== now;
 
-    for (const { table, column, aheadMs, kind } of columns) {
+    for (const { table, column, aheadMs, kind, isEpochMs } of columns) {
+      const stored = (instant: string) => (isEpochMs ? Date.parse(instant) : instant);
       const set = (value: string | null, where: RawBuilder<unknown>) =>
-        sql`update ${sql.table(table)} set ${sql.ref(column)} = ${value} where ${where}`.execute(db);
+        sql`update ${sql.table(table)} set ${sql.ref(column)} = ${value && stored(value)} where ${where}`.execute(
+          db,
+        );
       const furthest = later(now, aheadMs);
-      const isTooFar = sql`${sql.ref(column)} > ${later(furthest, SKEW_MS)}`;
+      const isTooFar = sql`${sql.ref(column)} > ${stored(later(furthest, SKEW_MS))}`;
       if (kind === 'brief') await set(now, isTooFar);
       else if (wasSetBack) await set(kind === 'done' ? null : furthest, isTooFar);
       else if (leaptAhead && kind === 'lease') await set(furthest, sql`true`);

@@ -2,6 +2,7 @@ import { profileSections } from '@pesantren/contract';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { familySchool, TEST_NOW, testSchool } from '../../../test';
+import { ofStudent } from '../students/records/keys';
 import { publishReport } from './reports/publish';
 
 const TODAY = '2027-01-20';
@@ -46,7 +47,7 @@ test('six years of history come in one answer of at most 12 kB, and then as 304'
     entries.push(...page.items);
     cursor = page.nextCursor;
   }
-  const stored = school.db.selectFrom('timeline').select('id').where('studentId', '=', studentId);
+  const stored = school.db.selectFrom('timeline').select('id').where(ofStudent(studentId));
   expect(entries.map(({ id }) => ({ id }))).toEqual(
     await stored.orderBy('at', 'desc').orderBy('id', 'desc').execute(),
   );

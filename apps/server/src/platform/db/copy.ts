@@ -25,6 +25,16 @@ async function* readRows(
   await sql`close copying`.execute(db);
 }
 
+/** PostgreSQL's sequences don't notice rows that are inserted with their numbers. */
+async function continueNumbering(db: Db): Promise<void> {
+  const { rows } = await sql<{ table: string; column: string }>`
+    select table_name as "table", column_name as "column" from information_schema.columns
+    where is_identity = 'YES' and table_schema = current_schema()`.execute(db);
+  for (const { table, column } of rows)
+    await sql`select setval(pg_get_serial_sequence(quote_ident(${table}), ${column}), max(${sql.ref(column)}))
+      from ${sql.table(table)}`.execute(db);
+}
+
 /** One transaction in which tables can be filled in any order. */
 async function withoutForeignKeys({ db, engine }: Database, fill: (db: Db) => Promise<void>): Promise<void> {
   if (engine === 'sqlite') {
@@ -42,6 +52,7 @@ async function withoutForeignKeys({ db, engine }: Database, fill: (db: Db) => Pr
     for (const { drop } of keys) await sql.raw(drop).execute(trx);
     await fill(trx);
     for (const { add } of keys) await sql.raw(add).execute(trx);
+    await continueNumbering(trx);
     await sql`analyze`.execute(trx);
   });
 }

@@ -2,6 +2,7 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 import { type Ddl, ddlFor } from './ddl';
 import { lock } from './lock';
 import type { Database } from './open';
+import { releaseFreePages } from './sqlite';
 import type { Db } from './tables';
 
 export type Migrations = Record<string, (ddl: Ddl) => Promise<void>>;
@@ -43,6 +44,7 @@ export async function migrate(
     const migrator = new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
+    if (applied && engine === 'sqlite') await releaseFreePages(db);
   }
   if (engine === 'sqlite') return upgrade();
   // Processes that start together take turns, so that none migrates under another's backup.

@@ -86,6 +86,18 @@ export function sqliteDialect(path: string): Dialect {
   });
 }
 
+/** Shrinks the file to its rows. Without the room or the lock for that, later writes fill its gaps. */
+export async function releaseFreePages(db: Db): Promise<void> {
+  try {
+    await emptyWriteAheadLog(db);
+    await sql`vacuum`.execute(db);
+    await emptyWriteAheadLog(db);
+  } catch (error) {
+    if (!(error instanceof Sqlite.SqliteError && ['SQLITE_FULL', 'SQLITE_BUSY'].includes(error.code)))
+      throw error;
+  }
+}
+
 /** Gives up quickly while a backup is reading, since waiting would stop the whole process. */
 export const emptyWriteAheadLog = (db: Db): Promise<void> =>
   db.connection().execute(async (connection) => {

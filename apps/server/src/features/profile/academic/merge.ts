@@ -91,7 +91,14 @@ async function moveGrades(tx: Transaction, { merged, into }: Pair): Promise<numb
   await tx.db
     .updateTable('timeline')
     .set({ facts: sql`replace(facts, ${merged.id}, ${into.id})` })
-    .where('studentId', 'in', gradesIn(tx.db, merged).select('studentId'))
+    .where(
+      'studentKey',
+      'in',
+      tx.db
+        .selectFrom('studentKeys')
+        .select('key')
+        .where('id', 'in', gradesIn(tx.db, merged).select('studentId')),
+    )
     .where('section', '=', 'academic')
     .execute();
   const moved = await tx.db

@@ -13,6 +13,7 @@ import { onDay } from '../../../access/teaching';
 import type { RequestContext } from '../../../platform/services';
 import { readMembers } from '../../students/members';
 import { refuseFutureDate } from '../../students/records/guards';
+import { marksOn } from './queries';
 
 // A student is unwell for a while before reaching the clinic, and one seen at night misses the dawn prayer.
 const SICK_BEFORE_VISIT_MS = HOUR_MS;
@@ -79,12 +80,7 @@ export const getRollSheet: Handlers['getRollSheet'] = async (call) => {
   return {
     date,
     students,
-    marks: await db
-      .selectFrom('attendance')
-      .selectAll()
-      .where('studentId', 'in', ids)
-      .where('date', '=', date)
-      .execute(),
+    marks: await marksOn(db, students, date),
     absences: [
       ...(isFeatureOn(flags, 'permits', caller.roles) ? await permittedFrom(call, ids, date) : []),
       ...(isFeatureOn(flags, 'health', caller.roles) ? await sickOn(call, ids, date) : []),

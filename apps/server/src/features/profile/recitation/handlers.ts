@@ -1,14 +1,17 @@
 import { type Recitation, recitationEndpoints } from '@pesantren/contract';
+import type { Caller } from '../../../access/caller';
 import type { HandlersFor } from '../../../access/handlers';
+import { requireAuthorOf } from '../../../access/students';
 import { audit } from '../../../platform/audit';
-import { invalidField } from '../../../platform/errors';
+import { found, invalidField } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents, recordChanges, touchStudents } from '../../students/records/changes';
-import { refuseFutureDate, requireOwnRecord } from '../../students/records/guards';
+import { refuseFutureDate } from '../../students/records/guards';
+import { ofStudent } from '../../students/records/keys';
 import { factsOf } from '../../students/records/timelineFacts';
 import { memorisationOf, recountMemorisation } from './memorisation';
-import { recitationsOf } from './queries';
+import { recitationRows, recitationsOf, selectRecitations } from './queries';
 import { listReciters } from './reciters';
 
 async function afterChange(tx: Transaction, verb: string, recitation: Recitation): Promise<void> {
@@ -24,6 +27,20 @@ async function afterChange(tx: Transaction, verb: string, recitation: Recitation
   });
 }
 
+async function lockOwnRecitation(
+  tx: Transaction,
+  caller: Caller,
+  studentId: string,
+  id: string,
+): Promise<Recitation> {
+  await lockStudents(tx, [studentId]);
+  const recitation = found(
+    await selectRecitations(tx.db).where(ofStudent(studentId)).where('id', '=', id).executeTakeFirst(),
+  );
+  await requireAuthorOf({ ...tx, caller }, studentId, recitation.teacherId);
+  return recitation;
+}
+
 export const recitationHandlers: HandlersFor<typeof recitationEndpoints> = {
   listRecitations: ({ db, input }) => recitationsOf(db, input.studentId, input),
 
@@ -33,33 +50,32 @@ export const recitationHandlers: HandlersFor<typeof recitationEndpoints> = {
     write(async (tx) => {
       refuseFutureDate(tx, 'date', fields.date);
       await lockStudents(tx, [fields.studentId]);
-      const earlier = await tx.db
-        .selectFrom('recitations')
-        .select('studentId')
-        .where('id', '=', id)
-        .executeTakeFirst();
+      const earlier = await selectRecitations(tx.db).where('id', '=', id).executeTakeFirst();
       if (earlier && earlier.studentId !== fields.studentId) throw invalidField('id', 'repeated');
       if (!earlier) {
         const recitation = { id, kind, ...fields, teacherId: caller.id };
-        await tx.db.insertInto('recitations').values(recitation).execute();
+        await tx.db
+          .insertInto('recitations')
+          .values(await recitationRows(tx.db, [recitation]))
+          .execute();
         await afterChange(tx, 'added', recitation);
       }
       return { id };
     }),
 
-  correctRecitation: ({ caller, input, write }) =>
+  correctRecitation: ({ caller, input: { studentId, id, ...fields }, write }) =>
     write(async (tx) => {
-      refuseFutureDate(tx, 'date', input.date);
-      await requireOwnRecord(tx, caller, 'recitations', 'teacherId', input);
-      const corrected = tx.db.updateTable('recitations').set(input).where('id', '=', input.id).returningAll();
-      await afterChange(tx, 'corrected', await corrected.executeTakeFirstOrThrow());
+      refuseFutureDate(tx, 'date', fields.date);
+      const stored = await lockOwnRecitation(tx, caller, studentId, id);
+      await tx.db.updateTable('recitations').set(fields).where('id', '=', id).execute();
+      await afterChange(tx, 'corrected', { ...stored, ...fields, kind: fields.kind ?? stored.kind });
     }),
 
-  removeRecitation: ({ caller, input, write }) =>
+  removeRecitation: ({ caller, input: { studentId, id }, write }) =>
     write(async (tx) => {
-      await requireOwnRecord(tx, caller, 'recitations', 'teacherId', input);
-      const removed = tx.db.deleteFrom('recitations').where('id', '=', input.id).returningAll();
-      await afterChange(tx, 'removed', await removed.executeTakeFirstOrThrow());
+      const stored = await lockOwnRecitation(tx, caller, studentId, id);
+      await tx.db.deleteFrom('recitations').where('id', '=', id).execute();
+      await afterChange(tx, 'removed', stored);
     }),
 
   setKnownJuz: ({ input: { studentId, juz }, write }) =>

@@ -1,10 +1,13 @@
 import { recitationKinds } from '@pesantren/contract';
 import type { Span } from '@pesantren/islamic';
+import { sql } from 'kysely';
 import type { Handlers } from '../../../access/handlers';
 import { studentColumns } from '../../../access/students';
 import { inBatches } from '../../../platform/db/batches';
 import { wholeList } from '../../../platform/db/paging';
 import { selectMembers } from '../../students/members';
+import { ofStudent } from '../../students/records/keys';
+import { selectRecitations } from './queries';
 
 export const listReciters: Handlers['listReciters'] = async (call) => {
   const members = await selectMembers(call, call.input, 'writeRecitation')
@@ -15,7 +18,7 @@ export const listReciters: Handlers['listReciters'] = async (call) => {
         eb
           .selectFrom('recitations')
           .select('recitations.id')
-          .whereRef('recitations.studentId', '=', 'students.id')
+          .where(ofStudent(sql.ref('students.id')))
           .where('kind', '=', kind)
           .orderBy('date', 'desc')
           .orderBy('recitations.id', 'desc')
@@ -28,7 +31,7 @@ export const listReciters: Handlers['listReciters'] = async (call) => {
     .execute();
   const latest = await inBatches(
     members.flatMap((member) => recitationKinds.flatMap((kind) => member[kind] ?? [])),
-    (ids) => call.db.selectFrom('recitations').selectAll().where('id', 'in', ids).execute(),
+    (ids) => selectRecitations(call.db).where('id', 'in', ids).execute(),
   );
   return wholeList(
     members.map(({ knownJuz, spans, ...student }) => ({

@@ -19,8 +19,10 @@ import {
   spanOf,
 } from '@pesantren/islamic';
 import { hash } from 'node:crypto';
+import { epochDay } from '../../../platform/db/epoch';
 import type { Db } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
+import { ofStudent } from '../../students/records/keys';
 import { termClasses, termResults } from '../academic/queries';
 import { memorisationOf } from '../recitation/memorisation';
 import { findHomeroomNote } from './homeroomNotes';
@@ -43,8 +45,8 @@ async function attendanceIn(db: Db, studentId: string, { first, last }: Period) 
   const groups = await db
     .selectFrom('attendance')
     .select((eb) => ['status', eb.fn.countAll<number>().as('marks')])
-    .where('studentId', '=', studentId)
-    .where((eb) => eb.between('date', first, last))
+    .where(ofStudent(studentId))
+    .where((eb) => eb.between('day', epochDay(first), epochDay(last)))
     .groupBy('status')
     .execute();
   const totals = attendanceTotals([]);
@@ -58,7 +60,7 @@ async function memorisationIn(context: RequestContext, studentId: string, { firs
   const recitations = await context.db
     .selectFrom('recitations')
     .select(['date', 'kind', 'grade', 'surah', 'fromVerse', 'toVerse'])
-    .where('studentId', '=', studentId)
+    .where(ofStudent(studentId))
     .where('date', '<=', last)
     .execute();
   const earlier = recitations.filter(({ date }) => date < first);

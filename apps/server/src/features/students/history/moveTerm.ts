@@ -11,6 +11,7 @@ import type { HandlersFor } from '../../../access/handlers';
 import { audit } from '../../../platform/audit';
 import { Refusal } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
+import { recordedDay } from '../records/recordedDays';
 import { lockSettings, storeSettings } from '../../school/settings';
 import { lockRoster } from '../changes';
 import { moveChanges } from './moveChanges';
@@ -31,18 +32,9 @@ async function refuseRecordedDays(
   to: string,
 ): Promise<void> {
   const isEarlier = to < from;
-  const days: string[] = [];
-  for (const table of ['attendance', 'recitations', 'activities'] as const) {
-    const { date } = await db
-      .selectFrom(table)
-      .select((eb) => eb.fn.agg<string | null>(isEarlier ? 'max' : 'min', ['date']).as('date'))
-      // These tables are indexed by student first.
-      .where('studentId', 'in', db.selectFrom('students').select('id'))
-      .where((eb) => eb.between('date', isEarlier ? to : from, dayBefore(isEarlier ? from : to)))
-      .executeTakeFirstOrThrow();
-    if (date) days.push(date);
-  }
-  const date = days.sort().at(isEarlier ? -1 : 0);
+  const date = await (isEarlier
+    ? recordedDay(db, 'max', { first: to, last: dayBefore(from) })
+    : recordedDay(db, 'min', { first: from, last: dayBefore(to) }));
   if (!date) return;
   const recordedIn = isEarlier ? previousTerm(term) : term;
   throw new Refusal('term_has_records', {

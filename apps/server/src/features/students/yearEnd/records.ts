@@ -1,6 +1,7 @@
 import { termIn } from '@pesantren/contract';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../../platform/services';
+import { recordedDay } from '../records/recordedDays';
 
 // Only what is kept by class counts. A permit or a clinic visit in the holidays reads the same in any class.
 
@@ -10,16 +11,13 @@ export async function lastRecordDay(
   since: string,
 ): Promise<string | undefined> {
   if (today < since) return undefined;
-  const inPeriod = sql`date between ${since} and ${today}`;
-  // These tables are keyed by student, so one look-up each beats a scan.
-  const byStudent = (['attendance', 'recitations', 'activities'] as const).map(
-    (table) =>
-      sql`select max((select max(date) from ${sql.table(table)} where "studentId" = students.id and ${inPeriod})) from students`,
-  );
-  const { rows } = await sql<{ day: string | null }>`select max(day) as day from (
-    select max(date) as day from journals where ${inPeriod} union all ${sql.join(byStudent, sql` union all `)}
-  ) as days`.execute(db);
-  return rows[0]?.day ?? undefined;
+  const { journalled } = await db
+    .selectFrom('journals')
+    .select((eb) => eb.fn.max<string | null>('date').as('journalled'))
+    .where((eb) => eb.between('date', since, today))
+    .executeTakeFirstOrThrow();
+  const recorded = await recordedDay(db, 'max', { first: since, last: today });
+  return journalled && journalled > (recorded ?? '') ? journalled : recorded;
 }
 
 /** Whether anything is recorded in the classes that a plan makes. */

@@ -3,6 +3,7 @@ import type { Db, Row, Tables } from '../../../platform/db/tables';
 import { found } from '../../../platform/errors';
 import { editStoredResults } from '../../../platform/idempotency';
 import type { Transaction } from '../../../platform/transaction';
+import { ofStudent } from '../../students/records/keys';
 import { type Blanker, blankersFor } from './blanking';
 import { blankGateLog } from './gateLog';
 
@@ -54,11 +55,7 @@ async function blankRecords(
     for (const column of columns)
       await blankColumn(db, table, column, rows, nameColumns.includes(column) ? inName : inProse);
   }
-  const lines = await db
-    .selectFrom('timeline')
-    .select(['id', 'facts'])
-    .where('studentId', '=', studentId)
-    .execute();
+  const lines = await db.selectFrom('timeline').select(['id', 'facts']).where(ofStudent(studentId)).execute();
   for (const { id, facts } of lines) {
     const blanked = JSON.stringify(JSON.parse(facts), (key, value: unknown) =>
       key === 'title' ? inProse(String(value)) : value,
@@ -67,7 +64,8 @@ async function blankRecords(
       await db
         .updateTable('timeline')
         .set({ facts: blanked })
-        .where((eb) => eb.and({ studentId, id }))
+        .where(ofStudent(studentId))
+        .where('id', '=', id)
         .execute();
   }
 }
