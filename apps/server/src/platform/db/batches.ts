@@ -14,19 +14,22 @@ export async function inBatches<T, R>(items: readonly T[], run: (batch: T[]) => 
   return results;
 }
 
-/** Every row must have the same keys. Full batches share one compiled statement. */
+/** Every row must have the same keys, in any order. Full batches share one compiled statement. */
 export async function insertMany<T extends keyof Tables>(
   db: Db,
   table: T,
   rows: readonly NewRow<T>[],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof NewRow<T> & string)[];
+  let columns: (keyof NewRow<T> & string)[] = [];
   let statement: CompiledQuery | undefined;
   for (const batch of batchesOf(rows)) {
+    if (statement?.parameters.length !== batch.length * columns.length) {
+      statement = db.insertInto(table).values(batch).compile();
+      // A statement has its columns in the order of its own first row.
+      columns = Object.keys(batch[0] ?? {}) as typeof columns;
+    }
     const parameters: unknown[] = [];
     for (const row of batch) for (const column of columns) parameters.push(row[column]);
-    if (statement?.parameters.length !== parameters.length)
-      statement = db.insertInto(table).values(batch).compile();
     await db.executeQuery({ ...statement, parameters });
   }
 }
