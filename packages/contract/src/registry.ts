@@ -26,6 +26,7 @@ import { subjectEndpoints, subjectErrors, subjectMergeEndpoints } from './areas/
 import { studentEndpoints, studentErrors } from './areas/students/directory';
 import { groupEndpoints } from './areas/students/groups';
 import { importEndpoints, importErrors } from './areas/students/imports';
+import { studentPhotoEndpoints, studentPhotoErrors } from './areas/students/photos';
 import { rosterEditingEndpoints, rosterErrors } from './areas/students/roster';
 import { yearEndEndpoints, yearEndErrors } from './areas/students/yearEnd';
 import { deletionEndpoints, deletionErrors } from './areas/users/deletion';
@@ -46,6 +47,7 @@ export const endpoints = {
   ...subjectMergeEndpoints,
   ...meEndpoints,
   ...studentEndpoints,
+  ...studentPhotoEndpoints,
   ...linkEndpoints,
   ...gradeEndpoints,
   ...attendanceEndpoints,
@@ -84,6 +86,7 @@ export const errors = {
   ...calendarErrors,
   ...subjectErrors,
   ...studentErrors,
+  ...studentPhotoErrors,
   ...linkErrors,
   ...gradeErrors,
   ...permitErrors,

@@ -45,6 +45,7 @@ export const audit = {
     news: ['Berita', 'News'],
     pass_mark: school.settings.passMark,
     payment: ['Pembayaran', 'Payment'],
+    photo: ['Foto santri', 'Student photo'],
     question: ['Pertanyaan', 'Question'],
     school: ['Pengaturan pesantren', 'School settings'],
     student: ['Santri', 'Student'],

@@ -14,6 +14,7 @@ import { islamic, islamicErrorTexts } from './islamic';
 import { linkErrorTexts, linking } from './linking';
 import { money, moneyErrorTexts } from './money';
 import { news } from './news';
+import { photoErrorTexts, photoUpload } from './photoUpload';
 import { profile } from './profile';
 import { records } from './records';
 import { reportErrorTexts, reports } from './reports';
@@ -31,6 +32,7 @@ const error = {
   ...authErrorTexts,
   ...linkErrorTexts,
   ...importErrorTexts,
+  ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
   ...staffErrorTexts,
@@ -65,6 +67,7 @@ export const wording = {
   money,
   finance,
   photo,
+  photoUpload,
   identity,
   admission,
   selection,

@@ -21,6 +21,10 @@ export const fileStore = {
   async write(name: string, bytes: Uint8Array): Promise<void> {
     new File(kept(), name).write(bytes);
   },
+  async remove(name: string): Promise<void> {
+    const file = new File(kept(), name);
+    if (file.exists) file.delete();
+  },
   async removeAll(namePart = ''): Promise<void> {
     for (const entry of kept().list()) if (entry.name.includes(namePart)) entry.delete();
     for (const name of copyFolders) folder(Paths.cache, name).delete();

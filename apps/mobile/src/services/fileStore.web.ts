@@ -8,6 +8,9 @@ export const fileStore = {
   async write(name: string, bytes: Uint8Array): Promise<void> {
     await (await kept()).put(`/${name}`, new Response(bytes.slice()));
   },
+  async remove(name: string): Promise<void> {
+    await (await kept()).delete(`/${name}`);
+  },
   async removeAll(namePart = ''): Promise<void> {
     const cache = await kept();
     for (const request of await cache.keys()) if (request.url.includes(namePart)) await cache.delete(request);

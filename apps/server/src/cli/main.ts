@@ -5,6 +5,7 @@ import { Refusal } from '../platform/errors';
 import { addImportCommands } from './imports';
 import { addOfficeCommands } from './office';
 import { wantsJson } from './output';
+import { addPhotoCommand } from './photos';
 import { addSafekeepingCommands } from './safekeeping';
 import { addServingCommands } from './serving';
 
@@ -17,6 +18,7 @@ const program = new Command('pesantren')
 addServingCommands(program);
 addOfficeCommands(program);
 addImportCommands(program);
+addPhotoCommand(program);
 addSafekeepingCommands(program);
 
 try {

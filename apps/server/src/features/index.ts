@@ -41,6 +41,7 @@ import { studentHandlers } from './students/handlers';
 import { termHandlers } from './students/history/moveTerm';
 import { turnDay } from './students/history/turnDay';
 import { importHandlers } from './students/import/handlers';
+import { studentPhotoHandlers } from './students/photos/handlers';
 import { rosterEditingHandlers } from './students/rosterHandlers';
 import { dropEndedCodeBlocks } from './users/auth/codeBlocks';
 import { yearEndHandlers } from './students/yearEnd/handlers';
@@ -59,6 +60,7 @@ export const handlers: Handlers = {
   ...subjectMergeHandlers,
   ...meHandlers,
   ...studentHandlers,
+  ...studentPhotoHandlers,
   ...linkHandlers,
   ...gradeHandlers,
   ...attendanceHandlers,

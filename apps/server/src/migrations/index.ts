@@ -15,6 +15,7 @@ import { upgradeIslamic } from './013-islamic';
 import { addHistory } from './014-history';
 import { createYearEndTables } from './016-year-end';
 import { addCardTemplates } from './018-card-templates';
+import { createStudentPhotos } from './019-student-photos';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -34,4 +35,5 @@ export const migrations: Migrations = {
   '014-history': addHistory,
   '016-year-end': createYearEndTables,
   '018-card-templates': addCardTemplates,
+  '019-student-photos': createStudentPhotos,
 };

@@ -7,6 +7,7 @@ import { islamicRoutes } from './islamic';
 import { linkRoutes } from './links';
 import { moneyRoutes } from './money';
 import { newsRoutes } from './news';
+import { photoRoutes } from './photos';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
@@ -17,6 +18,7 @@ const table = {
   ...coreRoutes,
   ...staffRoutes,
   ...linkRoutes,
+  ...photoRoutes,
   ...reportRoutes,
   ...newsRoutes,
   ...studentRoutes,

@@ -38,7 +38,7 @@ function wordsFor(entry: OutboxEntry, school: SchoolSettings) {
   return {
     title: t('staff.roll.of', { name: groupName }),
     caption: joinWithDots(
-      first && sessionName(first.session, school),
+      first && sessionName(first.session, school, first.date),
       first && dayText(first.date),
       marks.length > NAMED_MARKS
         ? t('staff.studentCount', { count: marks.length })

@@ -8,7 +8,7 @@ import { RowReader } from './rowReader';
 export type StoredStudent = Student & { nisn: string | null };
 
 /** What is left of a number once a spreadsheet has dropped its zeros or grouped its thousands. */
-const bareDigits = (studentNo: string) => plainWords(studentNo).replace(/^0+/, '');
+export const bareDigits = (studentNo: string) => plainWords(studentNo).replace(/^0+/, '');
 
 function groupBy(students: readonly StoredStudent[], keyOf: (student: StoredStudent) => string | null) {
   const groups = new Map<string, StoredStudent[]>();
