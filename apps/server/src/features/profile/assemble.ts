@@ -12,10 +12,12 @@ import { prepared } from '../../platform/db/prepared';
 import { hashToken } from '../../platform/ids';
 import type { RequestContext } from '../../platform/services';
 import { guardiansOf } from '../links/guardians';
+import { photoIdOf } from '../students/photos/photos';
 import { termResults } from './academic/queries';
 import { activitiesOf } from './activities/queries';
 import { attendanceMonthOf } from './attendance/queries';
 import { healthVisitsOf } from './health/queries';
+import { milestonesOf } from './milestones';
 import { permitOutOn, permitsOf } from './permits/queries';
 import { memorisationOf } from './recitation/memorisation';
 import { recitationsOf } from './recitation/queries';
@@ -60,11 +62,19 @@ const sectionReaders: Record<
   reports: async ({ db }, { id }) => ({ reports: await reportsOf(db, id, LONGER_FIRST_PAGE) }),
 };
 
-/** Names everything that a profile depends on: the records, the school, the date and what the reader may see. */
-export const profileTag = ({ schoolVersion, today }: RequestContext, student: StudentView): string =>
-  `W/"${hashToken([student.id, student.version, schoolVersion, today, student.roles].join()).slice(0, 22)}"`;
+/** Names everything that a profile depends on: the records, the school, the date and what the reader may see and do. */
+export const profileTag = (
+  { schoolVersion, today }: RequestContext,
+  student: StudentView,
+  canChangePhoto: boolean,
+): string =>
+  `W/"${hashToken([student.id, student.version, schoolVersion, today, student.roles, canChangePhoto].join()).slice(0, 22)}"`;
 
-export async function assembleProfile(context: RequestContext, student: StudentView): Promise<Profile> {
+export async function assembleProfile(
+  context: RequestContext,
+  student: StudentView,
+  canChangePhoto: boolean,
+): Promise<Profile> {
   const { db, today, flags } = context;
   const sections = sectionsFor(context, student);
   const profile: Profile = {
@@ -72,6 +82,9 @@ export async function assembleProfile(context: RequestContext, student: StudentV
     today,
     sections,
     canRequestPermit: isPermitted('requestPermit', student.roles, flags) && isEnrolled(student),
+    photoId: await photoIdOf(db, student.id),
+    canChangePhoto,
+    ...(await milestonesOf(context, student.id)),
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
     timeline: await timelineOf(context, student.id, sections, LONGER_FIRST_PAGE),
     latest: await latestBySection(db, student.id, sections),

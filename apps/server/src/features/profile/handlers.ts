@@ -1,15 +1,17 @@
 import { profileEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
+import { mayChangePhoto } from '../students/photos/photos';
 import { assembleProfile, profileTag } from './assemble';
 import { sectionsFor, timelineOf } from './timeline';
 
 export const profileHandlers: HandlersFor<typeof profileEndpoints> = {
   async getProfile(call) {
-    const tag = profileTag(call, call.student);
+    const canChangePhoto = await mayChangePhoto(call, call.student);
+    const tag = profileTag(call, call.student, canChangePhoto);
     // Whether a child is overdue depends on the time, so the app corrects its clock by this too.
     call.reply.header('etag', tag).header('x-now', call.now);
     if (call.request.headers['if-none-match']?.includes(tag)) return call.reply.code(304).send();
-    return assembleProfile(call, call.student);
+    return assembleProfile(call, call.student, canChangePhoto);
   },
 
   listTimeline: (call) => timelineOf(call, call.student.id, sectionsFor(call, call.student), call.input),

@@ -15,7 +15,7 @@ import {
 } from '../../core/schema';
 import { profileSections } from '../../rules/features';
 import { relations } from '../links/linking';
-import { student } from '../students/directory';
+import { groupKinds, student } from '../students/directory';
 import { score, termResult } from './academic';
 import { activity } from './activities';
 import { attendanceMonth } from './attendance';
@@ -46,12 +46,44 @@ export type TimelineFacts = ObjectOf<typeof timelineFacts>;
 const timelineEntry = object({ section: oneOf(profileSections), id: token, at: instant, ...timelineFacts });
 export type TimelineEntry = Infer<typeof timelineEntry>;
 
+/** A change of the student's status, or of one of their groups. */
+const milestone = object({
+  date,
+  event: oneOf([
+    'arrived',
+    'on_leave',
+    /** Back from leave. */
+    'resumed',
+    'graduated',
+    'withdrawn',
+    /** Enrolled again after leaving. */
+    'returned',
+    'moved',
+    'promoted',
+    /** In a kind of group that the student had none of, or no longer in any. */
+    'placed',
+    'unplaced',
+  ]),
+  /** `from` and `to` are the names that groups of this kind had then. */
+  ...partial({ kind: oneOf(groupKinds), from: label, to: label }),
+});
+export type Milestone = Infer<typeof milestone>;
+
 /** A section that the reader may not see is left out. */
 const profile = object({
   student,
   today: date,
   sections: list(oneOf(profileSections)),
   canRequestPermit: boolean,
+  /** Changes with the photo, and is left out if there is none. */
+  photoId: optional(id),
+  canChangePhoto: boolean,
+  /** When the student has been enrolled so far. An open end is 0001-01-01 or 9999-12-31. */
+  stays: list(object({ first: date, last: date })),
+  /** The first day of a student who has yet to arrive, or to return. */
+  arrivesOn: optional(date),
+  /** All of them up to today, latest first. They are apart from `timeline`, whose sections older apps must know. */
+  milestones: list(milestone),
   guardians: optional(list(object({ userId: id, name: orBlank(label), relation: oneOf(relations) }))),
   timeline: page(timelineEntry),
   /** When each section last got a timeline entry. */
