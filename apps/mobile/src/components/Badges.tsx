@@ -21,14 +21,19 @@ export function IconTile({ icon: Icon, tone = 'good' }: { icon: LucideIcon; tone
   );
 }
 
-export function Monogram({ name }: { name: string }) {
+export function Monogram({ name, size = sizes.target }: { name: string; size?: number }) {
   const letters = name
     .trim()
     .split(/\s+/, 2)
     .map((word) => [...word][0]);
   return (
-    <View style={styles.monogram} aria-hidden>
-      <Text variant="subtitle" color="white" maxFontSizeMultiplier={1.2}>
+    <View style={[styles.monogram, { width: size, height: size }]} aria-hidden>
+      <Text
+        variant="subtitle"
+        color="white"
+        maxFontSizeMultiplier={1.2}
+        style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
+      >
         {letters.join('').toUpperCase()}
       </Text>
     </View>
@@ -43,8 +48,6 @@ const styles = StyleSheet.create({
   pill: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.full },
   tile: { width: 40, height: 40, borderRadius: radii.tile, alignItems: 'center', justifyContent: 'center' },
   monogram: {
-    width: sizes.target,
-    height: sizes.target,
     borderRadius: radii.full,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,9 +5,9 @@ import { useMe } from '../hooks/useMe';
 import { t } from '../locales/translate';
 import { colors } from '../theme';
 import { joinWithDots } from '../utils/recordText';
-import { Monogram } from './Badges';
 import { Rows } from './Card';
 import { IconButton } from './IconButton';
+import { OwnPortrait } from './Portrait';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 
@@ -35,7 +35,7 @@ export function SiblingSwitch({
             {students.map((student) => (
               <Row
                 key={student.id}
-                leading={<Monogram name={student.name} />}
+                leading={<OwnPortrait student={student} />}
                 title={student.name}
                 caption={joinWithDots(student.studentNo, student.class)}
                 trailing={student.id === currentId && <CheckIcon size={20} color={colors.accentInk} />}

@@ -84,7 +84,9 @@ export async function eraseOutOfReach({
   await removeStoredQueries(filter);
   if (before.roles.includes('admin') && !roles.includes('admin')) await fileStore.removeAll();
   for (const id of [...before.ownStudentIds, ...before.taughtStudentIds])
-    if (!isPermitted('reports', rolesOver(now, id), flags)) await fileStore.removeAll(id);
+    if (!isPermitted('profile', rolesOver(now, id), flags)) await fileStore.removeAll(id);
+    // A report's name starts with the student's id, and a photo's ends with it.
+    else if (!isPermitted('reports', rolesOver(now, id), flags)) await fileStore.removeAll(`${id}-`);
   await useReach.setState({ reach: now });
   if (!stored) return;
   // What the user has gained shows in answers that are on screen already.
@@ -97,15 +99,21 @@ export async function eraseOutOfReach({
   ]);
 }
 
-const listedReports = new WeakMap<object, string[]>();
+export const photoFileName = (studentId: string, photoId: string): string => `photo-${photoId}-${studentId}`;
 
-// A card that leaves the profile was withdrawn or replaced, and may be another child's.
+const listedFiles = new WeakMap<object, { reportIds: string[]; photoId?: string }>();
+
+// A card or photo that leaves the profile was withdrawn or replaced, and may be another child's.
 queryClient.getQueryCache().subscribe(({ type, query }) => {
   const profile =
     type === 'updated' && query.queryKey[0] === 'getProfile' && (query.state.data as Profile | undefined);
   if (!profile) return;
-  const ids = profile.reports?.items.map(({ id }) => id) ?? [];
-  for (const id of listedReports.get(query) ?? [])
-    if (!ids.includes(id)) fileStore.removeAll(id).catch(() => {});
-  listedReports.set(query, ids);
+  const { student, reports, photoId } = profile;
+  const reportIds = reports?.items.map(({ id }) => id) ?? [];
+  const before = listedFiles.get(query);
+  for (const id of before?.reportIds ?? [])
+    if (!reportIds.includes(id)) fileStore.removeAll(id).catch(() => {});
+  if (before?.photoId && before.photoId !== photoId)
+    fileStore.remove(photoFileName(student.id, before.photoId)).catch(() => {});
+  listedFiles.set(query, { reportIds, photoId });
 });

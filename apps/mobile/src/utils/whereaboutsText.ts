@@ -1,16 +1,35 @@
-import type { Permit, SchoolSettings, Whereabouts } from '@pesantren/contract';
+import {
+  findSession,
+  holidayOn,
+  type Permit,
+  type Profile,
+  schoolDate,
+  type SchoolSettings,
+  type Whereabouts,
+  whereaboutsOf,
+} from '@pesantren/contract';
 import { t } from '../locales/translate';
 import type { Tone } from '../theme';
 import { joinWithDots } from './recordText';
 import { attendanceTones, permitTones } from './recordTones';
-import { durationText, inlineMomentText, timeText } from './timeText';
+import { dateText, durationText, inlineMomentText, timeText } from './timeText';
 
-export const sessionName = (key: string, school: SchoolSettings): string =>
-  school.sessions.find((session) => session.key === key)?.name ?? key;
+/** The name that a session had on that day. */
+export const sessionName = (key: string, school: SchoolSettings, date: string): string =>
+  findSession(school, key, date)?.name ?? key;
+
+/** It stays true on a phone that has had no signal since before that day. */
+export const arrivalText = (date: string): string => t('profile.where.arrivesOn', { date: dateText(date) });
 
 /** Where a student is, in words. */
-export function describeWhereabouts(
+export function describeWhereabouts(profile: Profile, now: string, school: SchoolSettings) {
+  const where = whereaboutsOf(profile, now, school);
+  return { kind: where.kind, ...wordsFor(where, profile, now, school) };
+}
+
+function wordsFor(
   where: Whereabouts,
+  { arrivesOn }: Profile,
   now: string,
   school: SchoolSettings,
 ): { title: string; text?: string; tone: Tone } {
@@ -23,6 +42,8 @@ export function describeWhereabouts(
         tone: permitTones[where.kind],
       };
     case 'not_enrolled':
+      if (arrivesOn)
+        return { title: arrivalText(arrivesOn), text: t('profile.where.fromFirstDay'), tone: 'info' };
       return {
         title: t(`records.studentStatus.${where.status}`),
         text: t('profile.where.recordsStay'),
@@ -41,22 +62,26 @@ export function describeWhereabouts(
         tone: 'good',
       };
     case 'marked': {
-      const { status, session, markedAt } = where.record;
+      const { status, session, date, markedAt } = where.record;
       return {
         title: t(`profile.where.${status}`),
         text: t('profile.where.lastRoll', {
-          session: sessionName(session, school),
+          session: sessionName(session, school, date),
           time: timeText(markedAt),
         }),
         tone: attendanceTones[status],
       };
     }
-    case 'unrecorded':
+    case 'unrecorded': {
+      const holiday = holidayOn(school, schoolDate(now, school.timeZone));
       return {
         title: t('profile.where.unrecorded'),
-        text: t('profile.where.unrecordedText'),
+        text: holiday
+          ? t('profile.where.holiday', { name: holiday.name })
+          : t('profile.where.unrecordedText'),
         tone: 'neutral',
       };
+    }
   }
 }
 

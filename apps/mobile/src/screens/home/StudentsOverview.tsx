@@ -1,11 +1,12 @@
-import { type Student, whereaboutsOf } from '@pesantren/contract';
+import { type Student } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
-import { Monogram, NewDot, Pill } from '../../components/Badges';
+import { NewDot, Pill } from '../../components/Badges';
 import { IconButton } from '../../components/IconButton';
 import { Inline, Stack } from '../../components/Layout';
+import { Portrait } from '../../components/Portrait';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
@@ -18,6 +19,8 @@ import { colors, radii, sizes, space } from '../../theme';
 import { joinWithDots } from '../../utils/recordText';
 import { describeWhereabouts } from '../../utils/whereaboutsText';
 import { NightCard } from './NightCard';
+
+const CHIP_PHOTO = 32;
 
 /** The first word of a name that no sibling shares, since brothers are often all Muhammad. */
 function shortName({ id, name }: Student, family: readonly Student[]): string {
@@ -37,8 +40,9 @@ function StudentChip({ student, isChosen }: { student: Student; isChosen: boolea
       aria-checked={isChosen}
       aria-label={hasNews ? t('home.hasNews', { name }) : name}
       onPress={() => selectStudent(student.id)}
-      style={[styles.chip, isChosen && styles.chosen]}
+      style={[styles.chip, Boolean(profile?.photoId) && styles.withPhoto, isChosen && styles.chosen]}
     >
+      {profile?.photoId ? <Portrait student={student} photoId={profile.photoId} size={CHIP_PHOTO} /> : null}
       <Text variant="label" color={isChosen ? 'ink' : 'white'}>
         {name}
       </Text>
@@ -53,12 +57,12 @@ function StudentCard({ student }: { student: Student }) {
   const now = useNow();
   const figures = useMenu('studentFigures');
   const profile = useResource('getProfile', { studentId: student.id }).data;
-  const whereabouts = profile && describeWhereabouts(whereaboutsOf(profile, now, school), now, school);
+  const whereabouts = profile && describeWhereabouts(profile, now, school);
   return (
     <NightCard>
       <Tappable onPress={() => navigation.navigate('Profile', { studentId: student.id })}>
         <Inline>
-          <Monogram name={student.name} />
+          <Portrait student={student} photoId={profile?.photoId} size={sizes.control} />
           <Stack fills gap="none" style={styles.words}>
             <Text variant="heading" color="white">
               {student.name}
@@ -123,6 +127,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.nightBorder,
   },
+  withPhoto: { paddingLeft: (sizes.target - CHIP_PHOTO) / 2, gap: space.s },
   chosen: { backgroundColor: colors.white },
   words: { alignItems: 'flex-start' },
   figures: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.nightBorder },

@@ -14,7 +14,7 @@ export function ActivitiesTab({ profile, resource }: TabProps) {
   const months = new Set(activities.map(({ date }) => monthOf(date)));
   return (
     <HistoryBody resource={resource} history={history}>
-      {!months.size && <Placeholder {...emptyTab('activities')} />}
+      {!months.size && <Placeholder {...emptyTab('activities', profile)} />}
       {[...months].map((month) => (
         <Section key={month} title={monthText(month)}>
           <Rows>

@@ -25,7 +25,7 @@ export function HealthTab({ profile, resource }: TabProps) {
       {clinicPhone ? (
         <Button kind="outline" icon={PhoneIcon} label={t('profile.health.call')} onPress={call.run} />
       ) : null}
-      {!history.data.length && <Placeholder {...emptyTab('health')} />}
+      {!history.data.length && <Placeholder {...emptyTab('health', profile)} />}
       {visits.map(({ id, date, complaint, action, staffName }) => (
         <Card key={id}>
           <Inline>

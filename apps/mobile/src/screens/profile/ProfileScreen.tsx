@@ -1,11 +1,12 @@
 import { type NavigationProp, type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
 import { type ComponentType, useEffect, useState } from 'react';
-import { Monogram } from '../../components/Badges';
 import { Frame } from '../../components/Frame';
 import { LoadFailure, Skeleton } from '../../components/Loaded';
+import { Portrait } from '../../components/Portrait';
 import { ScrollBody } from '../../components/Screen';
 import { SiblingSwitch } from '../../components/SiblingSwitch';
 import { TabStrip } from '../../components/TabStrip';
+import { Tappable } from '../../components/Tappable';
 import { TopBar } from '../../components/TopBar';
 import { useMe, useSelectedStudent } from '../../hooks/useMe';
 import { useResource } from '../../hooks/useResource';
@@ -55,6 +56,8 @@ export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string;
   const TabView = tabViews[tab];
   useSeenMarks(profile, tab);
 
+  const portrait = student && <Portrait student={student} photoId={profile?.photoId} />;
+
   function switchTo(siblingId: string) {
     selectStudent(siblingId);
     navigation.setParams({ studentId: siblingId, tab });
@@ -70,7 +73,18 @@ export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string;
       <TopBar
         title={student?.name ?? t('profile.title')}
         subtitle={joinWithDots(student?.class, student?.dorm)}
-        leading={student && <Monogram name={student.name} />}
+        leading={
+          profile?.photoId ? (
+            <Tappable
+              aria-label={t('profile.photo.title')}
+              onPress={() => navigation.navigate('StudentPhoto', { studentId })}
+            >
+              {portrait}
+            </Tappable>
+          ) : (
+            portrait
+          )
+        }
         action={own && <SiblingSwitch currentId={studentId} onSwitch={switchTo} />}
         below={
           profile && (

@@ -10,6 +10,7 @@ import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import type { PlaceholderProps } from '../../components/Placeholder';
 import type { Resource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
+import { arrivalText } from '../../utils/whereaboutsText';
 
 export type ProfileTab = 'summary' | ProfileSection;
 
@@ -29,8 +30,20 @@ export const sectionIcons: Record<ProfileSection, LucideIcon> = {
   reports: FileTextIcon,
 };
 
-export const emptyTab = (section: Exclude<ProfileSection, 'attendance'>): PlaceholderProps => ({
+export const beforeArrival = (section: ProfileSection, arrivesOn: string): PlaceholderProps => ({
   icon: sectionIcons[section],
-  title: t(`profile.${section}.empty`),
-  text: t(`profile.${section}.emptyText`),
+  title: arrivalText(arrivesOn),
+  text: t('profile.where.fromFirstDay'),
 });
+
+export const emptyTab = (
+  section: Exclude<ProfileSection, 'attendance'>,
+  { arrivesOn }: Profile,
+): PlaceholderProps =>
+  arrivesOn
+    ? beforeArrival(section, arrivesOn)
+    : {
+        icon: sectionIcons[section],
+        title: t(`profile.${section}.empty`),
+        text: t(`profile.${section}.emptyText`),
+      };

@@ -1,4 +1,4 @@
-import { hasPassed, previousTerm } from '@pesantren/contract';
+import { hasPassed, previousTerm, subjectSections } from '@pesantren/contract';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill } from '../../../components/Badges';
@@ -20,8 +20,9 @@ import { TrendChart } from './TrendChart';
 
 const TERMS_IN_CHART = 4;
 
-function SubjectRow({ subject, score, change }: TermStanding['subjects'][number]) {
-  const { passMark } = useMe().school;
+type SubjectRowProps = TermStanding['subjects'][number] & { usualPassMark: number };
+
+function SubjectRow({ subject, score, change, passMark, usualPassMark }: SubjectRowProps) {
   const isPassed = hasPassed(score, passMark);
   return (
     <Stack gap="s" style={styles.subject}>
@@ -40,20 +41,28 @@ function SubjectRow({ subject, score, change }: TermStanding['subjects'][number]
         <Text variant="subtitle">{scoreText(score)}</Text>
       </Inline>
       <Meter share={score / 100} mark={passMark / 100} color={isPassed ? 'accent' : 'gold'} />
+      {passMark !== usualPassMark && (
+        <Text variant="caption">{t('profile.academic.ownPassMark', { passMark: scoreText(passMark) })}</Text>
+      )}
     </Stack>
   );
 }
 
 export function AcademicTab({ profile, resource }: TabProps) {
-  const { passMark } = useMe().school;
+  const { curriculum } = useMe().school;
   const standings = termStandings(profile.academic ?? []);
   const [chosenTerm, setChosenTerm] = useState<string>();
   const shown = standings.find(({ term }) => term === chosenTerm) ?? standings[0];
-  const subjects = useFirstScreenful(shown?.subjects ?? [], 5);
+  const sectionOf = ({ subjectId }: { subjectId: string }) =>
+    curriculum.find(({ id }) => id === subjectId)?.section ?? 'formal';
+  const inOrder = subjectSections.flatMap(
+    (section) => shown?.subjects.filter((one) => sectionOf(one) === section) ?? [],
+  );
+  const subjects = useFirstScreenful(inOrder, 5);
   if (!shown)
     return (
       <ScrollBody resource={resource}>
-        <Placeholder {...emptyTab('academic')} />
+        <Placeholder {...emptyTab('academic', profile)} />
       </ScrollBody>
     );
 
@@ -77,6 +86,9 @@ export function AcademicTab({ profile, resource }: TabProps) {
             <Text variant="display" color="accentInk">
               {scoreText(shown.average)}
             </Text>
+            {shown.class ? (
+              <Text variant="caption">{t('profile.academic.inClass', { name: shown.class })}</Text>
+            ) : null}
           </Stack>
           {shown.change !== undefined && (
             <Pill tone={shown.change < 0 ? 'waiting' : 'good'} label={signedText(shown.change)} />
@@ -84,18 +96,25 @@ export function AcademicTab({ profile, resource }: TabProps) {
         </Inline>
         {charted.length > 1 && <TrendChart standings={charted} chosenTerm={shown.term} />}
       </Card>
-      <Section title={t('profile.academic.subjects', { passMark: scoreText(passMark) })}>
-        <Rows>
-          {subjects.map((subject) => (
-            <SubjectRow key={subject.subject} {...subject} />
-          ))}
-        </Rows>
-        {shown.change !== undefined && (
-          <Text variant="caption">
-            {t('profile.academic.comparedWith', { term: termText(previousTerm(shown.term)) })}
-          </Text>
-        )}
-      </Section>
+      {[...new Set(subjects.map(sectionOf))].map((section) => (
+        <Section
+          key={section}
+          title={t(`profile.academic.${section}`, { passMark: scoreText(shown.passMark) })}
+        >
+          <Rows>
+            {subjects
+              .filter((subject) => sectionOf(subject) === section)
+              .map((subject) => (
+                <SubjectRow key={subject.subjectId} {...subject} usualPassMark={shown.passMark} />
+              ))}
+          </Rows>
+        </Section>
+      ))}
+      {shown.change !== undefined && (
+        <Text variant="caption">
+          {t('profile.academic.comparedWith', { term: termText(previousTerm(shown.term)) })}
+        </Text>
+      )}
     </ScrollBody>
   );
 }

@@ -14,14 +14,18 @@ export const termStandings = (results: readonly TermResult[]) =>
     const average = averageOf(result);
     return {
       term: result.term,
+      class: result.class,
+      passMark: result.passMark,
       average,
       change: changeFrom(before && averageOf(before), average),
       subjects: [...result.scores]
         .sort((a, b) => b.score - a.score)
-        .map(({ subject, score }) => ({
-          subject,
-          score,
-          change: changeFrom(before?.scores.find((old) => old.subject === subject)?.score, score),
+        .map((graded) => ({
+          ...graded,
+          change: changeFrom(
+            before?.scores.find((old) => old.subjectId === graded.subjectId)?.score,
+            graded.score,
+          ),
         })),
     };
   });

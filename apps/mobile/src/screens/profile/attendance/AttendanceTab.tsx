@@ -15,16 +15,19 @@ import { Card } from '../../../components/Card';
 import { Inline } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
 import { MonthGrid, MonthStepper } from '../../../components/MonthGrid';
+import { Placeholder } from '../../../components/Placeholder';
 import { ScrollBody } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { useMe } from '../../../hooks/useMe';
 import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { space } from '../../../theme';
 import { attendanceTones } from '../../../utils/recordTones';
-import { monthText } from '../../../utils/timeText';
-import type { TabProps } from '../tabs';
+import { dateText, monthText } from '../../../utils/timeText';
+import { beforeArrival, type TabProps } from '../tabs';
 import { DayCell } from './DayCell';
 import { DaySessions } from './DaySessions';
+import { dayOffOn } from './daysOff';
 
 function Totals({ records }: { records: AttendanceRecord[] }) {
   const totals = attendanceTotals(records);
@@ -54,6 +57,7 @@ function Totals({ records }: { records: AttendanceRecord[] }) {
 }
 
 export function AttendanceTab({ profile, resource }: TabProps) {
+  const { school } = useMe();
   const thisMonth = monthOf(profile.today);
   const [month, setMonth] = useState(thisMonth);
   const [tappedDate, setTappedDate] = useState<string>();
@@ -68,6 +72,13 @@ export function AttendanceTab({ profile, resource }: TabProps) {
   );
   const shown = month === thisMonth ? { ...resource, data: profile.attendance } : pastMonth;
   const recordsOn = (day: string) => shown.data?.items.filter(({ date }) => date === day) ?? [];
+  const firstDay = profile.stays[0]?.first;
+  if (!firstDay && profile.arrivesOn && !profile.attendance?.items.length)
+    return (
+      <ScrollBody resource={resource}>
+        <Placeholder {...beforeArrival('attendance', profile.arrivesOn)} />
+      </ScrollBody>
+    );
 
   return (
     <ScrollBody resource={shown}>
@@ -88,12 +99,18 @@ export function AttendanceTab({ profile, resource }: TabProps) {
                     date={date}
                     dayNumber={dayNumber}
                     status={dayStatus(recordsOn(date))}
+                    offFor={dayOffOn(profile, school, date)?.reason}
                     isChosen={date === chosenDate}
                     onPress={setTappedDate}
                   />
                 )}
               />
-              <Totals records={items} />
+              {(items.length > 0 || month >= monthOf(firstDay ?? month)) && <Totals records={items} />}
+              {firstDay && month <= monthOf(firstDay) ? (
+                <Text variant="caption" isCentred>
+                  {t('profile.attendance.firstDay', { date: dateText(firstDay) })}
+                </Text>
+              ) : null}
             </>
           )}
         </Loaded>
@@ -101,6 +118,7 @@ export function AttendanceTab({ profile, resource }: TabProps) {
       {shown.data && monthOf(chosenDate) === month && (
         <BelowTheFold>
           <DaySessions
+            profile={profile}
             date={chosenDate}
             records={recordsOn(chosenDate)}
             causes={shown.data.causes}

@@ -6,27 +6,35 @@ import { t } from '../../../locales/translate';
 import { colors, radii, tones } from '../../../theme';
 import { attendanceLetter } from '../../../utils/recordText';
 import { attendanceTones } from '../../../utils/recordTones';
+import type { DayOff } from './daysOff';
 
 interface Props {
   date: string;
   dayNumber: number;
   status?: AttendanceStatus;
+  /** It shows only on a day without a mark. */
+  offFor?: DayOff['reason'];
   isChosen: boolean;
   onPress: (date: string) => void;
 }
 
-export const DayCell = memo(function DayCell({ date, dayNumber, status, isChosen, onPress }: Props) {
-  const shown = status ? `${dayNumber}\n${attendanceLetter(status)}` : dayNumber;
+export const DayCell = memo(function DayCell({ date, dayNumber, status, offFor, isChosen, onPress }: Props) {
+  const words = t(
+    status ? `records.attendance.${status}` : offFor ? `profile.attendance.${offFor}` : 'profile.notRecorded',
+  );
+  const sign = status ? attendanceLetter(status) : offFor && (offFor === 'holiday' ? words.charAt(0) : '–');
+  const shown = sign ? `${dayNumber}\n${sign}` : dayNumber;
+  const look = status ? statusStyles[status] : styles[offFor ?? 'unrecorded'];
   // One Text renders several times faster than a Tappable around one, and a month has 31.
   return (
     <Text
       role="button"
-      aria-label={`${shown}, ${t(status ? `records.attendance.${status}` : 'profile.notRecorded')}`}
+      aria-label={`${shown}, ${words}`}
       onPress={() => onPress(date)}
       variant="label"
       isCentred
       maxFontSizeMultiplier={1.4}
-      style={[styles.day, status ? statusStyles[status] : styles.unrecorded, isChosen && styles.chosen]}
+      style={[styles.day, look, isChosen && styles.chosen]}
     >
       {shown}
     </Text>
@@ -52,5 +60,8 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   unrecorded: { paddingVertical: 12, color: colors.inkSoft },
+  holiday: { color: tones.neutral.ink, backgroundColor: tones.neutral.tint },
+  beforeArrival: { color: colors.inkSoft, fontWeight: '400' },
+  notEnrolled: { color: colors.inkSoft, fontWeight: '400' },
   chosen: { borderColor: colors.ink },
 });

@@ -1,4 +1,13 @@
-import { type AbsenceCause, type AttendanceRecord, causeOf, schoolDate } from '@pesantren/contract';
+import {
+  type AbsenceCause,
+  type AttendanceRecord,
+  causeOf,
+  type Profile,
+  schoolDate,
+  sessionsDueOn,
+  sessionsOn,
+} from '@pesantren/contract';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import { Rows, Section } from '../../../components/Card';
@@ -9,10 +18,12 @@ import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { schoolZone } from '../../../services/clock';
 import { attendanceTones } from '../../../utils/recordTones';
-import { inlineMomentText, timeText, weekdayDateText } from '../../../utils/timeText';
+import { dateText, inlineMomentText, timeText, weekdayDateText } from '../../../utils/timeText';
 import { sessionName } from '../../../utils/whereaboutsText';
+import { dayOffOn } from './daysOff';
 
 interface Props {
+  profile: Profile;
   date: string;
   records: AttendanceRecord[];
   causes: AbsenceCause[];
@@ -28,18 +39,40 @@ function explain(record: AttendanceRecord, causes: AbsenceCause[]): string {
   return t('profile.recordedAt', { when: (isSameDay ? timeText : inlineMomentText)(record.markedAt) });
 }
 
-export function DaySessions({ date, records, causes, isAskedFor }: Props) {
+export function DaySessions({ profile, date, records, causes, isAskedFor }: Props) {
   const view = useScrollIntoView(isAskedFor && date);
   const { school } = useMe();
-  // A session that the school has dropped since still shows its mark.
+  const dayOff = dayOffOn(profile, school, date);
+  const firstDay = profile.stays[0]?.first ?? profile.arrivesOn;
+  const due = dayOff ? [] : sessionsDueOn(school, date).map(({ key }) => key);
+  // A roll that was taken shows, whether or not one was expected.
+  const marked = records.map(({ session }) => session);
   const sessions = new Set([
-    ...school.sessions.map(({ key }) => key),
-    ...records.map(({ session }) => session),
+    ...sessionsOn(school, date)
+      .map(({ key }) => key)
+      .filter((key) => due.includes(key) || marked.includes(key)),
+    ...marked,
   ]);
   return (
     <View ref={view}>
       <Section title={weekdayDateText(date)}>
         <Rows>
+          {(dayOff?.reason === 'holiday' || !sessions.size) && (
+            <Row
+              icon={CalendarOffIcon}
+              tone="neutral"
+              title={
+                dayOff?.reason === 'holiday'
+                  ? dayOff.name
+                  : t(`profile.attendance.${dayOff?.reason ?? 'noSessions'}`)
+              }
+              caption={
+                dayOff?.reason === 'beforeArrival' && firstDay
+                  ? t('profile.attendance.firstDay', { date: dateText(firstDay) })
+                  : dayOff && t('profile.attendance.noRollDue')
+              }
+            />
+          )}
           {[...sessions].map((key) => {
             const record = records.find(({ session }) => session === key);
             return (
@@ -47,7 +80,7 @@ export function DaySessions({ date, records, causes, isAskedFor }: Props) {
                 key={key}
                 icon={ClockIcon}
                 tone={record ? attendanceTones[record.status] : 'neutral'}
-                title={sessionName(key, school)}
+                title={sessionName(key, school, date)}
                 caption={record ? explain(record, causes) : t('profile.notRecorded')}
                 trailing={record && <AttendancePill status={record.status} />}
               />

@@ -33,7 +33,7 @@ export function PermitsTab({ profile, resource }: TabProps) {
 
   return (
     <HistoryBody resource={resource} history={history}>
-      {!history.data.length && <Placeholder {...emptyTab('permits')} />}
+      {!history.data.length && <Placeholder {...emptyTab('permits', profile)} />}
       {open.map((permit) => (
         <PermitCard key={permit.id} permit={permit} profile={profile} />
       ))}

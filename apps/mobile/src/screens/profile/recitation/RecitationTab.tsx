@@ -100,7 +100,7 @@ export function RecitationTab({ profile, resource }: TabProps) {
           </Section>
         </BelowTheFold>
       ) : (
-        <Placeholder {...emptyTab('recitation')} />
+        <Placeholder {...emptyTab('recitation', profile)} />
       )}
     </HistoryBody>
   );

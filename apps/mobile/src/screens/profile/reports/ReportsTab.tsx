@@ -43,7 +43,7 @@ export function ReportsTab({ profile, resource }: TabProps) {
           <Text variant="caption">{t('profile.reports.keptHint')}</Text>
         </>
       ) : (
-        <Placeholder {...emptyTab('reports')} />
+        <Placeholder {...emptyTab('reports', profile)} />
       )}
     </HistoryBody>
   );

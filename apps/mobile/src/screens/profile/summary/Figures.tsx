@@ -64,12 +64,16 @@ const healthFigure = (count: number): Figure => ({
 
 export function Figures({ profile, openTab }: Pick<TabProps, 'profile' | 'openTab'>) {
   const { attendance, academic, memorisation, health, visitsInLast30Days = 0 } = profile;
+  // One who has yet to arrive may bring grades or memorisation along, and lacks nothing.
   const figures = [
     attendance && attendanceFigure(attendance),
     academic && academicFigure(academic),
     memorisation && recitationFigure(memorisation),
     health && healthFigure(visitsInLast30Days),
-  ];
+  ].filter(
+    (figure) => profile.student.status !== 'incoming' || (figure?.value && figure.section !== 'health'),
+  );
+  if (!figures.length) return null;
   return (
     <Grid>
       {figures.map(

@@ -1,5 +1,7 @@
-import { type TimelineEntry, type Whereabouts, whereaboutsOf } from '@pesantren/contract';
+import type { Whereabouts } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import CameraIcon from 'lucide-react-native/icons/camera';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import InfoIcon from 'lucide-react-native/icons/info';
@@ -11,6 +13,7 @@ import { BelowTheFold } from '../../../components/BelowTheFold';
 import { Callout } from '../../../components/Callout';
 import { Rows, Section } from '../../../components/Card';
 import { Placeholder } from '../../../components/Placeholder';
+import { Row } from '../../../components/Row';
 import { useMe } from '../../../hooks/useMe';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../locales/translate';
@@ -19,8 +22,11 @@ import { describeWhereabouts } from '../../../utils/whereaboutsText';
 import { HistoryBody, useHistory } from '../History';
 import type { TabProps } from '../tabs';
 import { Figures } from './Figures';
+import { Groups } from './Groups';
 import { Guardians } from './Guardians';
+import { MilestoneRow } from './MilestoneRow';
 import { TimelineRow } from './TimelineRow';
+import { type TimelineLine, withMilestones } from './withMilestones';
 
 const whereaboutsIcons: Record<Whereabouts['kind'], LucideIcon> = {
   overdue: TriangleAlertIcon,
@@ -33,34 +39,57 @@ const whereaboutsIcons: Record<Whereabouts['kind'], LucideIcon> = {
 };
 
 export function SummaryTab({ profile, resource, openTab }: TabProps) {
+  const navigation = useNavigation();
   const { school } = useMe();
   const now = useNow();
-  const where = whereaboutsOf(profile, now, school);
+  const { kind, ...whereabouts } = describeWhereabouts(profile, now, school);
   const timeline = useHistory('listTimeline', profile.student.id, profile.timeline);
   const seen = useSwitcher((switcher) => switcher.seenThrough[profile.student.id]);
-  const fresh = timeline.data.filter(({ section, at }) => seen && at > seen[section]);
-  const earlier = timeline.data.filter((entry) => !fresh.includes(entry));
+  const lines = withMilestones(timeline.data, profile.milestones, {
+    hasMore: Boolean(timeline.loadMore),
+    zone: school.timeZone,
+  });
+  const unseen = timeline.data.filter(({ section, at }) => seen && at > seen[section]);
+  // A milestone has no mark of its own. It is new if it came after a record that is.
+  const fresh = lines.filter((line) =>
+    'milestone' in line ? unseen.some(({ at }) => at < line.at) : unseen.includes(line),
+  );
+  const earlier = lines.filter((line) => !fresh.includes(line));
 
-  const renderEntries = (title: string, entries: TimelineEntry[]) =>
+  const renderEntries = (title: string, entries: TimelineLine[]) =>
     entries.length > 0 && (
       <Section title={title}>
         <Rows>
-          {entries.map((entry) => (
-            <TimelineRow key={entry.id} entry={entry} onOpen={openTab} />
-          ))}
+          {entries.map((entry) =>
+            'milestone' in entry ? (
+              <MilestoneRow key={entry.id} milestone={entry.milestone} />
+            ) : (
+              <TimelineRow key={entry.id} entry={entry} onOpen={openTab} />
+            ),
+          )}
         </Rows>
       </Section>
     );
 
   return (
     <HistoryBody resource={resource} history={timeline}>
-      <Callout icon={whereaboutsIcons[where.kind]} {...describeWhereabouts(where, now, school)} />
+      <Callout icon={whereaboutsIcons[kind]} {...whereabouts} />
       <Figures profile={profile} openTab={openTab} />
       <BelowTheFold>
         {renderEntries(t('profile.timeline.fresh'), fresh)}
+        <Groups student={profile.student} />
         <Guardians guardians={profile.guardians} />
+        {profile.canChangePhoto && (
+          <Rows>
+            <Row
+              icon={CameraIcon}
+              title={t(profile.photoId ? 'profile.photo.change' : 'profile.photo.add')}
+              onPress={() => navigation.navigate('StudentPhoto', { studentId: profile.student.id })}
+            />
+          </Rows>
+        )}
         {renderEntries(t(fresh.length ? 'profile.timeline.earlier' : 'profile.timeline.latest'), earlier)}
-        {!timeline.data.length && (
+        {!lines.length && !profile.arrivesOn && (
           <Placeholder
             icon={ClockIcon}
             title={t('profile.timeline.empty')}

@@ -31,7 +31,7 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
       };
     case 'attendance':
       return {
-        title: sessionName(entry.session ?? '', school),
+        title: sessionName(entry.session ?? '', school, date),
         caption: heldOn,
         trailing: <AttendancePill status={entry.status as AttendanceStatus} />,
       };

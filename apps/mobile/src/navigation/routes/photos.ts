@@ -1,0 +1,15 @@
+import { studentGrants } from '@pesantren/contract';
+import ImagesIcon from 'lucide-react-native/icons/images';
+import { StudentPhotoScreen } from '../../screens/profile/StudentPhotoScreen';
+import { PhotoUploadScreen } from '../../screens/students/photos/PhotoUploadScreen';
+import type { RouteTable } from '../route';
+
+export const photoRoutes = {
+  StudentPhoto: { screen: StudentPhotoScreen, path: 'photos/:studentId', ...studentGrants.profile },
+  PhotoUpload: {
+    screen: PhotoUploadScreen,
+    path: 'office/photos',
+    ...studentGrants.manage,
+    tool: { group: 'students', label: 'photoUpload.title', icon: ImagesIcon, order: 190 },
+  },
+} satisfies RouteTable;
