@@ -7,6 +7,16 @@ export const profile = {
   notRecorded: ['Belum tercatat', 'Not recorded'],
   recordedAt: ['Dicatat {{when}}', 'Recorded {{when}}'],
   where: {
+    lasting: {
+      referred: ['Dirujuk untuk berobat', 'Referred for treatment'],
+      home: ['Dipulangkan karena sakit', 'Sent home ill'],
+      resting: ['Istirahat di klinik', 'Resting in the sickbay'],
+      sick: ['Sedang sakit', 'Sick'],
+      gate: ['Keluar gerbang tanpa izin tercatat', 'Out of the gate, with no permit on record'],
+    },
+    since: ['Sejak {{when}}', 'Since {{when}}'],
+    enteredAt: ['Masuk gerbang pukul {{time}}', 'In through the gate at {{time}}'],
+    recovered: ['Dinyatakan sembuh', 'Recovered'],
     present: ['Di pondok', 'At school'],
     sick: ['Tercatat sakit', 'Marked sick'],
     permitted: ['Tercatat izin', 'Marked on leave'],

@@ -19,13 +19,35 @@ export function describeWhereabouts(
     case 'overdue':
       return {
         title: t(`profile.where.${where.kind}`),
-        text: deadlineText(where.permit, now),
+        text: deadlineText({ to: where.until ?? now }, now),
         tone: permitTones[where.kind],
       };
     case 'not_enrolled':
       return {
         title: t(`records.studentStatus.${where.status}`),
         text: t('profile.where.recordsStay'),
+        tone: 'neutral',
+      };
+    case 'referred':
+    case 'home':
+    case 'resting':
+    case 'sick':
+    case 'gate':
+      return {
+        title: t(`profile.where.lasting.${where.kind}`),
+        text: t('profile.where.since', { when: inlineMomentText(where.since) }),
+        tone: where.kind === 'referred' || where.kind === 'gate' ? 'bad' : 'waiting',
+      };
+    case 'entered':
+      return {
+        title: t('profile.where.present'),
+        text: t('profile.where.enteredAt', { time: timeText(where.at) }),
+        tone: 'good',
+      };
+    case 'recovered':
+      return {
+        title: t('profile.where.recovered'),
+        text: t('profile.recordedAt', { when: timeText(where.at) }),
         tone: 'neutral',
       };
     case 'clinic':
@@ -60,7 +82,7 @@ export function describeWhereabouts(
   }
 }
 
-export function deadlineText({ to }: Permit, now: string): string {
+export function deadlineText({ to }: Pick<Permit, 'to'>, now: string): string {
   const leftMs = Date.parse(to) - Date.parse(now);
   return joinWithDots(
     t('profile.permits.dueBack', { when: inlineMomentText(to) }),

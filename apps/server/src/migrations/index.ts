@@ -16,6 +16,7 @@ import { addHistory } from './014-history';
 import { makeRecordsLean } from './015-lean-records';
 import { createYearEndTables } from './016-year-end';
 import { addCardTemplates } from './018-card-templates';
+import { addSpells } from './020-spells';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -36,4 +37,5 @@ export const migrations: Migrations = {
   '015-lean-records': makeRecordsLean,
   '016-year-end': createYearEndTables,
   '018-card-templates': addCardTemplates,
+  '020-spells': addSpells,
 };

@@ -8,6 +8,7 @@ import type {
   Recitation,
   Report,
 } from '@pesantren/contract';
+import { type Spell } from '@pesantren/contract';
 import type { Generated } from 'kysely';
 
 declare module '../platform/db/tables' {
@@ -21,15 +22,24 @@ declare module '../platform/db/tables' {
       day: number;
       markedAtMs: number;
       recorderKey: number;
+      /** What a bulk mark was sent as. `status` differs from it while a permit or illness covers the session. */
+      bulkStatus: Mark['status'] | null;
       /** Only on a mark from release 0.1.0 that named another class than the student's history does. */
       stampedClass: string | null;
     };
     /** A removal counts as a tap, so that an earlier one which is uploaded later can't undo it. */
-    removedMarks: Omit<Mark, 'status'>;
+    removedMarks: Omit<Mark, 'status' | 'isBulk'>;
     recitations: Omit<Recitation, 'studentId' | 'teacherId'> & { studentKey: number; teacherKey: number };
     /** Derived from a student's recitations on every write, so that reading it takes the same time at any history. */
     memorisation: { studentId: string; knownJuz: string; spans: string; versesByWeek: string };
     permits: Omit<Permit, 'requestedByName'> & { overdueNotifiedAt: string | null };
+    /** Derived from a student's permits, clinic visits and gate entries on every write. An open one lasts to `OPEN_END`. */
+    spells: Omit<Spell, 'to' | 'isEnded'> & {
+      studentId: string;
+      recordId: string;
+      to: string;
+      isEnded: 0 | 1;
+    };
     securityLogs: {
       id: string;
       studentId: string | null;

@@ -1,5 +1,8 @@
 import type { AbsenceCause, AttendanceStatus } from '../areas/profile/attendance';
-import { schoolDate, type SchoolZone } from './schoolTime';
+import { type Mark } from '../areas/profile/attendance';
+import { type SchoolSettings } from '../areas/school/settings';
+import { findSession, markMoment } from './roll';
+import { HOUR_MS, instantAt, later } from './schoolTime';
 
 export type AttendanceTotals = Record<AttendanceStatus, number>;
 
@@ -21,15 +24,21 @@ const byConcern: readonly AttendanceStatus[] = ['absent', 'sick', 'permitted', '
 export const dayStatus = (records: readonly { status: AttendanceStatus }[]): AttendanceStatus | undefined =>
   byConcern.find((status) => records.some((record) => record.status === status));
 
-/** The permit or clinic visit on the day of a mark that accounts for its status. */
+// A child is unwell for a while before reaching the clinic, and packs before leaving.
+const LEAD_MS = { clinic: 2 * HOUR_MS, permit: HOUR_MS };
+
+/** The permit or illness that covers a mark's session and fits its status. An unexcused absence never has one. */
 export function causeOf(
-  { date, status }: { date: string; status: AttendanceStatus },
+  mark: Pick<Mark, 'date' | 'session' | 'status' | 'markedAt'>,
   causes: readonly AbsenceCause[],
-  zone: SchoolZone,
+  school: SchoolSettings,
 ): AbsenceCause | undefined {
-  if (status === 'present') return undefined;
-  const thatDay = causes.filter(
-    ({ from, to }) => schoolDate(from, zone) <= date && date <= schoolDate(to, zone),
+  const fitting = mark.status === 'sick' ? 'clinic' : mark.status === 'permitted' ? 'permit' : undefined;
+  const moment = markMoment(mark, school);
+  const startsAt = findSession(school, mark.session, mark.date)?.startsAt;
+  const start = startsAt ? instantAt(mark.date, startsAt, school.timeZone) : moment;
+  return causes.find(
+    ({ kind, from, to }) =>
+      kind === fitting && [start, moment].some((at) => later(from, -LEAD_MS[kind]) <= at && at < to),
   );
-  return thatDay.find(({ kind }) => kind === (status === 'sick' ? 'clinic' : 'permit')) ?? thatDay[0];
 }

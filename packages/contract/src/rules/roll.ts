@@ -1,4 +1,5 @@
 import type { ExpectedAbsence } from '../areas/profile/attendance';
+import { type Mark } from '../areas/profile/attendance';
 import type { SchoolSession, SchoolSettings } from '../areas/school/settings';
 import { type Holiday } from '../areas/school/settings';
 import type { Student } from '../areas/students/directory';
@@ -31,7 +32,7 @@ export function sessionAt(now: string, school: Timetable): SchoolSession | undef
   const { timeZone } = school;
   const today = schoolDate(now, timeZone);
   const due = sessionsDueOn(school, today);
-  const inOrder = [...(due.length ? due : school.sessions)].sort((a, b) =>
+  const inOrder = [...(due.length ? due : sessionsOn(school, today))].sort((a, b) =>
     a.startsAt.localeCompare(b.startsAt),
   );
   const begun = inOrder.filter(
@@ -44,6 +45,16 @@ export function sessionAt(now: string, school: Timetable): SchoolSession | undef
 export function rollMoment(date: string, session: SchoolSession, now: string, school: Timetable): string {
   const isUnderWay = date === schoolDate(now, school.timeZone) && sessionAt(now, school)?.key === session.key;
   return isUnderWay ? now : instantAt(date, session.startsAt, school.timeZone);
+}
+
+/** The moment that a mark describes. A morning roll that is corrected in the evening still describes the morning. */
+export function markMoment(
+  { date, session: key, markedAt }: Pick<Mark, 'date' | 'session' | 'markedAt'>,
+  school: Timetable,
+): string {
+  const session = findSession(school, key, date);
+  const moment = session ? rollMoment(date, session, markedAt, school) : markedAt;
+  return moment < markedAt ? moment : markedAt;
 }
 
 /** A student who was sent home from the clinic is sick rather than permitted. */

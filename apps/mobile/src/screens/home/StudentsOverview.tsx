@@ -1,4 +1,4 @@
-import { type Student, whereaboutsOf } from '@pesantren/contract';
+import { type Student, whereaboutsIn } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import PlusIcon from 'lucide-react-native/icons/plus';
@@ -53,7 +53,7 @@ function StudentCard({ student }: { student: Student }) {
   const now = useNow();
   const figures = useMenu('studentFigures');
   const profile = useResource('getProfile', { studentId: student.id }).data;
-  const whereabouts = profile && describeWhereabouts(whereaboutsOf(profile, now, school), now, school);
+  const whereabouts = profile && describeWhereabouts(whereaboutsIn(profile, now, school), now, school);
   return (
     <NightCard>
       <Tappable onPress={() => navigation.navigate('Profile', { studentId: student.id })}>

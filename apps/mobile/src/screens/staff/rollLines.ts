@@ -3,6 +3,7 @@ import {
   later,
   type Mark,
   type RollSheet,
+  spellCovers,
   type Student,
   suggestedStatus,
 } from '@pesantren/contract';
@@ -26,7 +27,7 @@ export interface RollLine {
 }
 
 export function rollLines(
-  { students, absences }: RollSheet,
+  { students, absences, exits }: RollSheet,
   marks: readonly Mark[],
   roll: RollKey & { moment: string },
   { taps, allPresentAt }: RollDraft,
@@ -35,19 +36,23 @@ export function rollLines(
   const { date, session, moment } = roll;
   const inTapOrder = marks
     .filter((mark) => mark.date === date && mark.session === session)
-    .sort((a, b) => Date.parse(a.markedAt) - Date.parse(b.markedAt));
+    .sort((a, b) => Number(!a.isBulk) - Number(!b.isBulk) || Date.parse(a.markedAt) - Date.parse(b.markedAt));
   const saved = new Map(inTapOrder.map((mark) => [mark.studentId, mark]));
 
   return students.map((student): RollLine => {
     const [mark, tap] = [saved.get(student.id), taps[student.id]];
-    const changeTo = (status: AttendanceStatus, markedAt: string, isSuggested = false) => ({
+    const changeTo = (
+      status: AttendanceStatus,
+      markedAt: string,
+      { isSuggested = false, isBulk = false } = {},
+    ) => ({
       student,
       status,
       isSuggested,
-      change: { studentId: student.id, date, session, status, markedAt },
+      change: { studentId: student.id, date, session, status, markedAt, ...(isBulk && { isBulk }) },
     });
     // A tap that corrects the mark on screen came after it, whatever two phones' clocks say.
-    if (tap && tap.status !== mark?.status)
+    if (tap && (tap.status !== mark?.status || mark.isBulk))
       return changeTo(
         tap.status,
         mark && mark.markedAt >= tap.markedAt ? later(mark.markedAt, 1) : tap.markedAt,
@@ -55,7 +60,10 @@ export function rollLines(
     if (mark) return { student, status: mark.status, isSuggested: false };
 
     const suggestion = suggestedStatus(student, absences, moment);
-    if (suggestion) return changeTo(suggestion, now, true);
-    return allPresentAt ? changeTo('present', allPresentAt) : { student, isSuggested: false };
+    if (suggestion) return changeTo(suggestion, now, { isSuggested: true, isBulk: true });
+    const isOut = exits.some((exit) => exit.studentId === student.id && spellCovers(exit, moment));
+    return allPresentAt && !isOut
+      ? changeTo('present', allPresentAt, { isBulk: true })
+      : { student, isSuggested: false };
   });
 }

@@ -15,6 +15,7 @@ import { guardiansOf } from '../links/guardians';
 import { termResults } from './academic/queries';
 import { activitiesOf } from './activities/queries';
 import { attendanceMonthOf } from './attendance/queries';
+import { currentSpells } from './attendance/spells/read';
 import { healthVisitsOf } from './health/queries';
 import { permitOutOn, permitsOf } from './permits/queries';
 import { memorisationOf } from './recitation/memorisation';
@@ -73,6 +74,7 @@ export async function assembleProfile(context: RequestContext, student: StudentV
     sections,
     canRequestPermit: isPermitted('requestPermit', student.roles, flags) && isEnrolled(student),
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
+    spells: await currentSpells(context, student),
     timeline: await timelineOf(context, student.id, sections, LONGER_FIRST_PAGE),
     latest: await latestBySection(db, student.id, sections),
   };

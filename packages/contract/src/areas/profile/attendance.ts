@@ -2,6 +2,7 @@ import { endpoint } from '../../core/endpoint';
 import { date, done, freeText, id, instant, label, month, token } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
+  boolean,
   type Infer,
   integer,
   list,
@@ -24,11 +25,49 @@ const markFields = {
   status: oneOf(attendanceStatuses),
   markedAt: instant,
 };
-const mark = object(markFields);
+/**
+ * `isBulk` is set on a mark that nobody tapped: "Mark all present", or a suggestion left as it was. It never
+ * replaces another mark, and follows the permits and illnesses that cover its session.
+ */
+const mark = object({ ...markFields, isBulk: optional(boolean) });
 export type Mark = Infer<typeof mark>;
 
-export const attendanceRecord = object({ ...markFields, class: orBlank(label), recordedBy: id });
+export const attendanceRecord = object({
+  ...markFields,
+  isBulk: optional(boolean),
+  class: orBlank(label),
+  recordedBy: id,
+});
 export type AttendanceRecord = Infer<typeof attendanceRecord>;
+
+/**
+ * `permit` is out on one, `approved` has one that is not used yet, and `gate` is out without one. `visit` ended
+ * in lessons. A reader who may not see health records gets `sick` for each of the three illnesses.
+ */
+export const spellKinds = [
+  'permit',
+  'approved',
+  'gate',
+  'referred',
+  'home',
+  'resting',
+  'sick',
+  'visit',
+] as const;
+export type SpellKind = (typeof spellKinds)[number];
+
+/** A time in which a student is out or ill. */
+export const spell = object({
+  kind: oneOf(spellKinds),
+  from: instant,
+  /** Null until the student is back. */
+  to: nullable(instant),
+  /** A permit's deadline. */
+  due: nullable(instant),
+  /** Whether `to` is a recorded return or recovery, and not just time running out. */
+  isEnded: boolean,
+});
+export type Spell = Infer<typeof spell>;
 
 /** What may explain an absence. A reader who may not see health records gets no clinic visits. */
 const absenceCause = object({
@@ -62,6 +101,8 @@ const rollSheet = object({
   students: list(student),
   marks: list(attendanceRecord),
   absences: list(expectedAbsence),
+  /** Out of the gate without a permit. "Mark all present" leaves them unmarked. */
+  exits: list(object({ studentId: id, from: instant, to: nullable(instant) })),
 });
 export type RollSheet = Infer<typeof rollSheet>;
 
@@ -100,7 +141,7 @@ export const attendanceEndpoints = {
     path: '/groups/roll',
     access: { roles: ['teacher'] },
     feature: 'attendance',
-    reads: ['attendance', 'permits', 'health', 'roster'],
+    reads: ['attendance', 'roster'],
     neededOffline: true,
     input: object({ ...groupFields, date: optional(date) }),
     output: rollSheet,

@@ -1,14 +1,23 @@
 import { endpoint } from '../../core/endpoint';
-import { created, done, freeText, id, instant, label, page, paging } from '../../core/fields';
-import { type Infer, object, orBlank } from '../../core/schema';
+import { created, date, done, freeText, id, instant, label, page, paging } from '../../core/fields';
+import { type Infer, nullable, object, oneOf, optional, orBlank } from '../../core/schema';
 import { aboutStudent, searchable } from '../students/directory';
 
+/** All but `back` to lessons last through the day `until`, or until the clinic records recovery. */
+export const visitOutcomes = ['back', 'resting', 'referred', 'home'] as const;
+export type VisitOutcome = (typeof visitOutcomes)[number];
+
 const visitFields = { date: instant, complaint: freeText, action: freeText };
+/** By default `back`, and the day of the visit. A correction keeps what it leaves out. */
+const outcomeInput = { outcome: optional(oneOf(visitOutcomes)), until: optional(date) };
 
 export const healthVisitFields = {
   id,
   studentId: id,
   ...visitFields,
+  outcome: oneOf(visitOutcomes),
+  until: nullable(date),
+  recoveredAt: nullable(instant),
   staffId: id,
   staffName: orBlank(label),
 };
@@ -34,8 +43,8 @@ export const healthEndpoints = {
     path: '/students/:studentId/health',
     idempotent: true,
     access: { student: 'writeHealth' },
-    changes: ['health'],
-    input: object({ studentId: id, ...visitFields }),
+    changes: ['health', 'attendance'],
+    input: object({ studentId: id, ...visitFields, ...outcomeInput }),
     output: created,
   }),
   correctHealthVisit: endpoint({
@@ -43,8 +52,8 @@ export const healthEndpoints = {
     method: 'PUT',
     path: '/students/:studentId/health/:id',
     access: { student: 'writeHealth' },
-    changes: ['health'],
-    input: object({ studentId: id, id, ...visitFields }),
+    changes: ['health', 'attendance'],
+    input: object({ studentId: id, id, ...visitFields, ...outcomeInput }),
     output: done,
   }),
   removeHealthVisit: endpoint({
@@ -52,7 +61,7 @@ export const healthEndpoints = {
     method: 'DELETE',
     path: '/students/:studentId/health/:id',
     access: { student: 'writeHealth' },
-    changes: ['health'],
+    changes: ['health', 'attendance'],
     input: object({ studentId: id, id }),
     output: done,
   }),

@@ -18,7 +18,7 @@ import { relations } from '../links/linking';
 import { student } from '../students/directory';
 import { score, termResult } from './academic';
 import { activity } from './activities';
-import { attendanceMonth } from './attendance';
+import { attendanceMonth, spell } from './attendance';
 import { healthVisit } from './health';
 import { permit } from './permits';
 import { memorisation, recitation, recitationKinds } from './recitation';
@@ -56,6 +56,8 @@ const profile = object({
   timeline: page(timelineEntry),
   /** When each section last got a timeline entry. */
   latest: dictionary(instant),
+  /** Those that last into today or later. With today's marks, they say where the student is. */
+  spells: list(spell),
   academic: optional(list(termResult)),
   attendance: optional(attendanceMonth),
   recitations: optional(page(recitation)),

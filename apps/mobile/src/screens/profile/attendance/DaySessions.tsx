@@ -21,7 +21,7 @@ interface Props {
 }
 
 function explain(record: AttendanceRecord, causes: AbsenceCause[]): string {
-  const cause = causeOf(record, causes, schoolZone());
+  const cause = causeOf(record, causes, useMe().school);
   if (cause)
     return t(`profile.attendance.${cause.kind}`, { time: timeText(cause.from), detail: cause.detail });
   const isSameDay = schoolDate(record.markedAt, schoolZone()) === record.date;

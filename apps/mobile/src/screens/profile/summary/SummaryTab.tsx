@@ -1,4 +1,4 @@
-import { type TimelineEntry, type Whereabouts, whereaboutsOf } from '@pesantren/contract';
+import { type TimelineEntry, type Whereabouts, whereaboutsIn } from '@pesantren/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
@@ -26,6 +26,13 @@ const whereaboutsIcons: Record<Whereabouts['kind'], LucideIcon> = {
   overdue: TriangleAlertIcon,
   out: DoorOpenIcon,
   not_enrolled: InfoIcon,
+  gate: DoorOpenIcon,
+  referred: StethoscopeIcon,
+  home: StethoscopeIcon,
+  resting: StethoscopeIcon,
+  sick: StethoscopeIcon,
+  recovered: StethoscopeIcon,
+  entered: MapPinCheckIcon,
   clinic: StethoscopeIcon,
   returned: MapPinCheckIcon,
   marked: MapPinIcon,
@@ -35,7 +42,7 @@ const whereaboutsIcons: Record<Whereabouts['kind'], LucideIcon> = {
 export function SummaryTab({ profile, resource, openTab }: TabProps) {
   const { school } = useMe();
   const now = useNow();
-  const where = whereaboutsOf(profile, now, school);
+  const where = whereaboutsIn(profile, now, school);
   const timeline = useHistory('listTimeline', profile.student.id, profile.timeline);
   const seen = useSwitcher((switcher) => switcher.seenThrough[profile.student.id]);
   const fresh = timeline.data.filter(({ section, at }) => seen && at > seen[section]);

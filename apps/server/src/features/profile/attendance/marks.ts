@@ -14,11 +14,11 @@ import { idOf, ofStudent } from '../../students/records/keys';
 import { factsOf } from '../../students/records/timelineFacts';
 import { wasEnrolled } from '../../students/selection';
 import { marksOn } from './queries';
-import { markRows, type SignedMark } from './rows';
+import { markId, markRows, type SignedMark } from './rows';
+import { bulkRule } from './spells/bulk';
+import { refreshExits } from './spells/refresh';
 
 type MarkKey = Pick<Mark, 'studentId' | 'date' | 'session'>;
-
-export const markId = ({ date, session }: MarkKey) => `${date} ${session}`;
 
 function checkMarks(tx: Transaction, marks: readonly Mark[]): void {
   marks.forEach(({ date, session }, index) => {
@@ -86,10 +86,14 @@ async function requireMarkable(
   }
 }
 
-const outvotes = (mark: Mark, stored: StoredTap | undefined) =>
-  !stored ||
-  mark.markedAt > stored.markedAt ||
-  (mark.markedAt === stored.markedAt && mark.status !== stored.status);
+/** Bulk never beats a person, whichever came first. Otherwise the last tap wins. */
+function outvotes(mark: Mark, stored: StoredTap | undefined): boolean {
+  if (!stored) return true;
+  if (stored.status && (mark.isBulk || stored.isBulk)) return !mark.isBulk;
+  return (
+    mark.markedAt > stored.markedAt || (mark.markedAt === stored.markedAt && mark.status !== stored.status)
+  );
+}
 
 /** An entry for each "present" would take ten times the room of the marks, which name who made them. */
 const logRolls = (tx: Transaction, present: readonly Mark[]) =>
@@ -112,12 +116,22 @@ export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly
 
   const stored = await storedTaps(tx, marks);
   await requireMarkable(tx, caller, marks, stored);
-  const byTapTime = [...marks].sort((a, b) => Date.parse(a.markedAt) - Date.parse(b.markedAt));
+  const byTapTime = [...marks].sort(
+    (a, b) => Number(!a.isBulk) - Number(!b.isBulk) || Date.parse(a.markedAt) - Date.parse(b.markedAt),
+  );
   const lastTaps = new Map(byTapTime.map((mark) => [slotOf(mark), mark]));
+  const bulkStatusOf = await bulkRule(
+    tx,
+    marks.filter(({ isBulk }) => isBulk),
+  );
   const winners = [...lastTaps.values()]
     // Capped, or a phone whose clock runs ahead would outvote every later correction.
     .map((mark) => (mark.markedAt < tx.now ? mark : { ...mark, markedAt: tx.now }))
-    .filter((mark) => outvotes(mark, stored.get(slotOf(mark))));
+    .filter((mark) => outvotes(mark, stored.get(slotOf(mark))))
+    .flatMap((mark) => {
+      const status = mark.isBulk ? bulkStatusOf(mark) : mark.status;
+      return status ? { ...mark, status, bulkStatus: mark.isBulk ? mark.status : null } : [];
+    });
   if (!winners.length) return 0;
 
   const recordedBy = found(tx.actorId);
@@ -134,6 +148,7 @@ export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly
         status: eb.ref('excluded.status'),
         markedAtMs: eb.ref('excluded.markedAtMs'),
         recorderKey: eb.ref('excluded.recorderKey'),
+        bulkStatus: eb.ref('excluded.bulkStatus'),
       })),
     )
     .execute();
@@ -153,6 +168,10 @@ export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly
         isLoggedInBulk: isRoutine(mark),
       };
     }),
+  );
+  await refreshExits(
+    tx,
+    winners.filter(({ isBulk }) => !isBulk),
   );
   return winners.length;
 }
@@ -180,4 +199,5 @@ export async function removeMark(tx: Transaction, caller: Caller, key: MarkKey):
     verb: 'removed',
     detail: { from: removed.status },
   });
+  await refreshExits(tx, [key]);
 }

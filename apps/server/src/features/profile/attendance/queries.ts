@@ -16,6 +16,7 @@ import type { Db } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
 import { ofStudent } from '../../students/records/keys';
 import { markOf, selectMarks } from './rows';
+import { OPEN_END } from './spells/derive';
 
 /** One day's marks of a group or of the whole school, by one look-up each. `class` is the student's on that day. */
 export async function marksOn(
@@ -56,30 +57,20 @@ const selectClassesOf = prepared(['studentId'], (db, { studentId }) =>
 
 const selectCauses = prepared(['studentId', 'start', 'end'], (db, { studentId, start, end }) =>
   db
-    .selectFrom('healthVisits')
-    .select([
-      sql.lit<AbsenceCause['kind']>('clinic').as('kind'),
-      'date as from',
-      'date as to',
-      'complaint as detail',
+    .selectFrom('spells')
+    .leftJoin('permits', 'permits.id', 'recordId')
+    .leftJoin('healthVisits', 'healthVisits.id', 'recordId')
+    .select((eb) => [
+      sql<AbsenceCause['kind']>`case kind when 'permit' then 'permit' else 'clinic' end`.as('kind'),
+      'spells.from',
+      'spells.to',
+      eb.fn.coalesce('reason', 'complaint').$notNull().as('detail'),
     ])
-    .where('studentId', '=', studentId)
-    .where('date', '>=', start)
-    .where('date', '<', end)
-    .unionAll(
-      db
-        .selectFrom('permits')
-        .select((eb) => [
-          sql.lit<AbsenceCause['kind']>('permit').as('kind'),
-          eb.fn.coalesce('leftAt', 'from').as('from'),
-          eb.fn.coalesce('returnedAt', 'to').as('to'),
-          'reason as detail',
-        ])
-        .where('studentId', '=', studentId)
-        .where('from', '<', end)
-        .where((eb) => eb(eb.fn.coalesce('returnedAt', 'to'), '>=', start))
-        .where('status', 'in', ['approved', 'out', 'returned', 'late']),
-    ),
+    .where('spells.studentId', '=', studentId)
+    .where('spells.to', '>=', start)
+    .where('spells.from', '<', end)
+    .where('kind', 'not in', ['approved', 'gate'])
+    .orderBy('spells.from', 'desc'),
 );
 
 export async function attendanceMonthOf(
@@ -105,8 +96,10 @@ export async function attendanceMonthOf(
     month,
     items,
     nextCursor: null,
-    causes: causes.filter(({ kind }) =>
-      isPermitted(kind === 'clinic' ? 'health' : 'permits', student.roles, flags),
-    ),
+    causes: causes
+      .filter(({ kind }) => isPermitted(kind === 'clinic' ? 'health' : 'permits', student.roles, flags))
+      .map((cause) =>
+        cause.to === OPEN_END ? { ...cause, to: instantAt(next, '00:00', school.timeZone) } : cause,
+      ),
   };
 }

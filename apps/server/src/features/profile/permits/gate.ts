@@ -9,7 +9,9 @@ import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { logbook } from '../../logbooks/logbook';
 import { matchesStudent } from '../../students/queries';
+import { lockStudents } from '../../students/records/changes';
 import { refuseFutureInstant } from '../../students/records/guards';
+import { refreshSpells } from '../attendance/spells/refresh';
 import { permitOutOn } from './queries';
 
 const gateLog = logbook('securityLogs', 'recordedBy', 'gate');
@@ -31,13 +33,27 @@ async function refuseBypassedCheckIn(
   if (await permitOutOn(tx.db, studentId)) throw new Refusal('out_on_permit');
 }
 
-async function refusePermitEntry({ db }: Transaction, id: string): Promise<void> {
+/** Returns whose entry it is. */
+async function refusePermitEntry({ db }: Transaction, id: string): Promise<string | null> {
   const entry = await db
     .selectFrom('securityLogs')
-    .select('permitId')
+    .select(['permitId', 'studentId'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (entry?.permitId) throw new Refusal('written_by_permit');
+  return entry?.studentId ?? null;
+}
+
+async function forStudents<T>(
+  tx: Transaction,
+  studentIds: (string | null)[],
+  change: () => Promise<T>,
+): Promise<T> {
+  const ids = studentIds.filter((id) => id !== null);
+  await lockStudents(tx, ids);
+  const result = await change();
+  await refreshSpells(tx, ids);
+  return result;
 }
 
 export const gateHandlers: HandlersFor<typeof gateEndpoints> = {
@@ -56,18 +72,21 @@ export const gateHandlers: HandlersFor<typeof gateEndpoints> = {
     write(async (tx) => {
       const passing = await checkedPassing(tx, caller, input);
       await refuseBypassedCheckIn(tx, caller, input);
-      return gateLog.add(tx, { id: newId(), ...passing, permitId: null, recordedBy: caller.id });
+      const entry = { id: newId(), ...passing, permitId: null, recordedBy: caller.id };
+      return forStudents(tx, [passing.studentId], () => gateLog.add(tx, entry));
     }),
 
   correctGateEntry: ({ caller, input: { id, ...input }, write }) =>
     write(async (tx) => {
-      await refusePermitEntry(tx, id);
-      await gateLog.correct(tx, caller, { id }, await checkedPassing(tx, caller, input));
+      const studentId = await refusePermitEntry(tx, id);
+      const passing = await checkedPassing(tx, caller, input);
+      await forStudents(tx, [studentId, passing.studentId], () =>
+        gateLog.correct(tx, caller, { id }, passing),
+      );
     }),
 
   removeGateEntry: ({ caller, input, write }) =>
     write(async (tx) => {
-      await refusePermitEntry(tx, input.id);
-      await gateLog.remove(tx, caller, input);
+      await forStudents(tx, [await refusePermitEntry(tx, input.id)], () => gateLog.remove(tx, caller, input));
     }),
 };

@@ -1,4 +1,4 @@
-import { HOUR_MS, later, MINUTE_MS, whereaboutsOf } from '@pesantren/contract';
+import { HOUR_MS, later, MINUTE_MS, whereaboutsIn } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { refusal, TEST_NOW } from '../../../../test';
 import { eventsFor } from '../../../../test/sockets';
@@ -181,5 +181,5 @@ test('the permits of a student who has left the school are closed, and raise no 
   expect((await refusal(at.permits.approvePermit(undecided))).code).toBe('student_not_enrolled');
   const profile = await at.guardian.getProfile({ studentId: at.studentId });
   const { school } = await at.guardian.getMe();
-  expect(whereaboutsOf(profile, inHours(4), school)).toEqual({ kind: 'not_enrolled', status: 'withdrawn' });
+  expect(whereaboutsIn(profile, inHours(4), school)).toEqual({ kind: 'not_enrolled', status: 'withdrawn' });
 });
