@@ -6,7 +6,7 @@ import {
   schoolDate,
   type SchoolSettings,
   type Whereabouts,
-  whereaboutsOf,
+  whereaboutsIn,
 } from '@pesantren/contract';
 import { t } from '../locales/translate';
 import type { Tone } from '../theme';
@@ -23,7 +23,7 @@ export const arrivalText = (date: string): string => t('profile.where.arrivesOn'
 
 /** Where a student is, in words. */
 export function describeWhereabouts(profile: Profile, now: string, school: SchoolSettings) {
-  const where = whereaboutsOf(profile, now, school);
+  const where = whereaboutsIn(profile, now, school);
   return { kind: where.kind, ...wordsFor(where, profile, now, school) };
 }
 
@@ -38,7 +38,7 @@ function wordsFor(
     case 'overdue':
       return {
         title: t(`profile.where.${where.kind}`),
-        text: deadlineText(where.permit, now),
+        text: deadlineText({ to: where.until ?? now }, now),
         tone: permitTones[where.kind],
       };
     case 'not_enrolled':
@@ -47,6 +47,28 @@ function wordsFor(
       return {
         title: t(`records.studentStatus.${where.status}`),
         text: t('profile.where.recordsStay'),
+        tone: 'neutral',
+      };
+    case 'referred':
+    case 'home':
+    case 'resting':
+    case 'sick':
+    case 'gate':
+      return {
+        title: t(`profile.where.lasting.${where.kind}`),
+        text: t('profile.where.since', { when: inlineMomentText(where.since) }),
+        tone: where.kind === 'referred' || where.kind === 'gate' ? 'bad' : 'waiting',
+      };
+    case 'entered':
+      return {
+        title: t('profile.where.present'),
+        text: t('profile.where.enteredAt', { time: timeText(where.at) }),
+        tone: 'good',
+      };
+    case 'recovered':
+      return {
+        title: t('profile.where.recovered'),
+        text: t('profile.recordedAt', { when: timeText(where.at) }),
         tone: 'neutral',
       };
     case 'clinic':
@@ -85,7 +107,7 @@ function wordsFor(
   }
 }
 
-export function deadlineText({ to }: Permit, now: string): string {
+export function deadlineText({ to }: Pick<Permit, 'to'>, now: string): string {
   const leftMs = Date.parse(to) - Date.parse(now);
   return joinWithDots(
     t('profile.permits.dueBack', { when: inlineMomentText(to) }),

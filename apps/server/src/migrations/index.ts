@@ -17,6 +17,7 @@ import { makeRecordsLean } from './015-lean-records';
 import { createYearEndTables } from './016-year-end';
 import { addCardTemplates } from './018-card-templates';
 import { createStudentPhotos } from './019-student-photos';
+import { addSpells } from './020-spells';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -38,4 +39,5 @@ export const migrations: Migrations = {
   '016-year-end': createYearEndTables,
   '018-card-templates': addCardTemplates,
   '019-student-photos': createStudentPhotos,
+  '020-spells': addSpells,
 };

@@ -16,6 +16,7 @@ import { photoIdOf } from '../students/photos/photos';
 import { termResults } from './academic/queries';
 import { activitiesOf } from './activities/queries';
 import { attendanceMonthOf } from './attendance/queries';
+import { currentSpells } from './attendance/spells/read';
 import { healthVisitsOf } from './health/queries';
 import { milestonesOf } from './milestones';
 import { permitOutOn, permitsOf } from './permits/queries';
@@ -86,6 +87,7 @@ export async function assembleProfile(
     canChangePhoto,
     ...(await milestonesOf(context, student.id)),
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
+    spells: await currentSpells(context, student),
     timeline: await timelineOf(context, student.id, sections, LONGER_FIRST_PAGE),
     latest: await latestBySection(db, student.id, sections),
   };
