@@ -1,4 +1,12 @@
-import { BEGINNING, type EnrolmentStatus, isEnrolled } from '@pesantren/contract';
+import {
+  BEGINNING,
+  type EnrolmentStatus,
+  isEnrolled,
+  termDates,
+  termIn,
+  termOf,
+  yearOfTerm,
+} from '@pesantren/contract';
 import { insertMany } from '../../../platform/db/batches';
 import type { Db, Row } from '../../../platform/db/tables';
 import type { Transaction } from '../../../platform/transaction';
@@ -47,6 +55,7 @@ export async function enrolStudents(
   await lockRoster(tx);
   const directory = await GroupDirectory.read(tx);
   const isOfFirstRoster = await firstRosterTest(tx);
+  const yearStart = termDates(termIn(yearOfTerm(termOf(tx.today, tx.school)), 1), tx.school).first;
   const arrivals = students.map(({ firstDay, ...typed }) => {
     const student = directory.respell(typed);
     const history = emptyHistory();
@@ -54,7 +63,15 @@ export async function enrolStudents(
     const from = !isEnrolled(student)
       ? BEGINNING
       : (firstDay ?? (isOfFirstRoster(student.class) ? BEGINNING : tx.today));
-    place(history, directory, { ...student, studentId: student.id, from }, tx.today);
+    // One who arrived in an earlier year is entered with today's class, which is this year's group.
+    const isOfEarlierYear = from < yearStart;
+    place(
+      history,
+      directory,
+      { ...student, studentId: student.id, from: isOfEarlierYear ? BEGINNING : from },
+      tx.today,
+    );
+    if (isOfEarlierYear) place(history, directory, { studentId: student.id, firstDay: from }, tx.today);
     return { history, row: { ...student, ...standingOn(history, tx.today) } };
   });
   const rows = arrivals.map(({ row }) => row);

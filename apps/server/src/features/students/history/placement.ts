@@ -105,9 +105,11 @@ export function place(
   if (status) setStatus(history, studentId, status, from, today);
   // Without another class, a return only undoes the leaving.
   const resumes = isReturning && groupNameKey(placement.class ?? before.class) === groupNameKey(before.class);
+  // An arrival that is put off may fall in another school year, whose classes are other groups.
+  const isPostponed = firstDay !== undefined && firstDay > today;
   const day = effectiveDay(history, from, today);
   for (const kind of groupKinds) {
-    const name = placement[kind] ?? (resumes ? before[kind] : undefined);
+    const name = placement[kind] ?? (resumes || isPostponed ? before?.[kind] : undefined);
     if (day && name !== undefined) setGroup(history, directory, { studentId, kind, name }, day, today);
   }
 }
