@@ -11,11 +11,19 @@ test('a school starts from its own files on the command line', { timeout: 180_00
   writeFileSync(huge, Buffer.alloc(11 * 2 ** 20, 'a'));
 
   const [dry, faulty, tooLarge] = await Promise.all([
-    run('import', 'students', samplePath('roster-formatted-numbers.xlsx'), '--dry-run'),
+    run(
+      'import',
+      'students',
+      samplePath('roster-formatted-numbers.xlsx'),
+      '--dry-run',
+      '--from',
+      '2027-07-12',
+    ),
     run('import', 'students', samplePath('roster-faults.csv')),
     run('import', 'students', huge),
   ]);
   expect(dry).toMatchObject({ exitCode: 0, json: { added: 5, dryRun: true } });
+  expect(dry.json.newRows[0].firstDay).toBe('2027-07-12');
   expect(faulty).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/Row 3.*\nRow 4.*\nRow 5/) });
   expect(tooLarge).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('10 MB') });
 

@@ -31,7 +31,7 @@ async function readLimited(path: string): Promise<Buffer> {
 /** A dry run lists its rows. Faults end the command with exit code 1, on a dry run too. */
 function reportImport(
   command: Command,
-  result: ImportSummary,
+  result: ImportSummary & { usedRoomAsDorm?: boolean },
   what: string,
   rows: Record<string, string>[],
 ): void {
@@ -42,6 +42,8 @@ function reportImport(
     dryRun && asTable(rows, ''),
     ...warnings.map(describeRemark),
     usedNisn && 'The file has no student numbers, so the NISN was used.',
+    result.usedRoomAsDorm &&
+      'Kamar holds the names of dorms, so it was read as the dorm. For rooms, add a column Asrama.',
     ignoredColumns.length && `Columns not used: ${ignoredColumns.join(', ')}.`,
     `${what}: ${added} new, ${changed} changed, ${unchanged} unchanged.`,
     dryRun && 'This was a dry run. Nothing was stored.',
@@ -49,14 +51,15 @@ function reportImport(
   report(command, { dryRun, ...result }, lines.filter(Boolean).join('\n'));
 }
 
-async function importStudentsCommand(path: string, options: { dryRun?: boolean }, command: Command) {
+async function importStudentsCommand(path: string, options: unknown, command: Command) {
+  const input = validated(endpoints.importStudents.input, options);
   const bytes = await readLimited(path);
-  const result = await withSchool((services) => importRoster(services, bytes, options));
+  const result = await withSchool((services) => importRoster(services, bytes, input));
   reportImport(command, result, 'Students', [
-    ...result.newRows.map(({ studentNo, name, ...place }) => ({
+    ...result.newRows.map(({ studentNo, name, nisn, ...fields }) => ({
       studentNo,
       name,
-      change: ['new', place.class, place.dorm].filter(Boolean).join(', '),
+      change: ['new', ...Object.values(fields)].filter(Boolean).join(', '),
     })),
     ...result.changedRows.map(({ changes, ...student }) => ({
       ...student,
@@ -104,6 +107,7 @@ export function addImportCommands(program: Command): void {
   importing
     .command('students <file>')
     .description('add and update students, all or nothing')
+    .option('--from <date>', 'the day on which arrivals and moves take effect, such as 2027-07-12')
     .addOption(dryRun)
     .action(importStudentsCommand);
   importing

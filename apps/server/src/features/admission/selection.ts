@@ -37,14 +37,22 @@ export const selectionHandlers: HandlersFor<typeof selectionEndpoints> = {
 
   removeApplication: ({ input, write }) => write((tx) => removeApplications(tx, input)),
 
-  enrolApplicant: ({ input: { id, ...placement }, write }) =>
+  enrolApplicant: ({ input: { id, firstDay, ...placement }, write }) =>
     write(async (tx) => {
       const application = found(await lockApplication(tx, id));
-      const { status, userId, applicantName, relation } = application;
+      const { status, userId, applicantName, gender, birthDate, relation, guardianName, guardianPhone } =
+        application;
       if (application.studentId) throw new Refusal('already_enrolled');
       if (status !== 're_registered') throw new Refusal('wrong_status', { status });
 
-      const student = await addStudent(tx, { ...placement, name: applicantName });
+      const student = await addStudent(tx, {
+        ...placement,
+        name: applicantName,
+        gender,
+        birthDate,
+        firstDay: firstDay ?? tx.today,
+        contacts: [{ relation, name: guardianName, phone: guardianPhone ?? '' }],
+      });
       const studentId = student.id;
       await addGuardian(tx, student, userId, relation);
       await updateApplication(tx, id, { studentId });

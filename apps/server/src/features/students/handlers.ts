@@ -3,7 +3,7 @@ import type { HandlersFor } from '../../access/handlers';
 import { permittedStudents, studentColumns } from '../../access/students';
 import { readPage, wholeList } from '../../platform/db/paging';
 import { listGroups } from './members';
-import { matchesStudent, ownStudents } from './queries';
+import { leftInYear, matchesStudent, ownStudents } from './queries';
 
 export const studentHandlers: HandlersFor<typeof studentEndpoints> = {
   listOwnStudents: async ({ db, caller }) => wholeList(await ownStudents(db, caller)),
@@ -18,6 +18,7 @@ export const studentHandlers: HandlersFor<typeof studentEndpoints> = {
       const wanted = input[column];
       if (wanted) query = query.where(column, '=', wanted);
     }
+    if (input.leftIn) query = query.where(leftInYear(call, input.leftIn));
     if (input.search) query = query.where(matchesStudent(input.search));
     return readPage(query, ['name', 'id'], input, 'asc');
   },

@@ -1,10 +1,19 @@
-import { enrolledStatuses, groupNameKey, type InputOf, type Student } from '@pesantren/contract';
+import {
+  type Contact,
+  enrolledStatuses,
+  groupKinds,
+  groupNameKey,
+  type InputOf,
+  type Student,
+} from '@pesantren/contract';
+import { isDeepStrictEqual } from 'node:util';
 import { type AuditEntry } from '../../platform/audit';
 import { onDuplicate } from '../../platform/db/duplicates';
 import { type Db } from '../../platform/db/tables';
-import { found, Refusal } from '../../platform/errors';
+import { found, invalidField, Refusal } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
 import { lockRoster, recordRosterChanges } from './changes';
+import { readContacts, storeContacts, tidyContacts } from './contacts';
 import { enrolStudents } from './history/arrivals';
 import { GroupDirectory } from './history/groups';
 import { type Placement, placeStudents } from './history/placement';
@@ -17,43 +26,62 @@ async function refuseTakenNisn({ db }: Transaction, nisn?: string | null): Promi
     throw new Refusal('nisn_taken');
 }
 
+function refuseUnborn({ today }: Transaction, birthDate = ''): void {
+  if (birthDate > today) throw invalidField('birthDate', 'in_future');
+}
+
+/** Returns whether they differ from the stored ones. */
+async function replaceContacts(
+  { db }: Transaction,
+  id: string,
+  contacts: readonly Contact[],
+): Promise<boolean> {
+  if (isDeepStrictEqual(tidyContacts(contacts), (await readContacts(db, [id]))(id))) return false;
+  await storeContacts(db, [{ id, contacts }]);
+  return true;
+}
+
 export async function updateStudent(
   tx: Transaction,
-  { studentId, from, firstDay, ...input }: InputOf<'updateStudent'>,
+  { studentId, from, firstDay, contacts, ...input }: InputOf<'updateStudent'>,
 ) {
+  refuseUnborn(tx, input.birthDate);
   await lockRoster(tx);
-  const stored = await tx.db
-    .selectFrom('students')
-    .selectAll()
-    .where('id', '=', studentId)
-    .executeTakeFirstOrThrow();
+  const stored = found(
+    await tx.db.selectFrom('students').selectAll().where('id', '=', studentId).executeTakeFirst(),
+  );
   const typed = {
     ...(await GroupDirectory.read(tx)).respell(input),
     ...(input.nisn !== undefined && { nisn: input.nisn || null }),
   };
-  // A form sends its unchanged fields too, and those must not be dated anew.
+  // The app of 0.1.0 sends its unchanged fields too. With a day, today's group may well be a change.
+  const isDated = (key: string) => from !== undefined && [...groupKinds, 'status'].includes(key);
   const changes: Partial<typeof typed> = Object.fromEntries(
-    Object.entries(typed).filter(([key, value]) => value !== stored[key as keyof typeof typed]),
+    Object.entries(typed).filter(
+      ([key, value]) => isDated(key) || value !== stored[key as keyof typeof typed],
+    ),
   );
-  const { studentNo, name, nisn, ...placement } = changes;
+  const { studentNo, name, nisn, gender, birthDate, ...placement } = changes;
   await refuseTakenNisn(tx, nisn);
-  const identity = { studentNo, name, nisn };
-  if (Object.values(identity).some((value) => value !== undefined))
+  const details = { studentNo, name, nisn, gender, birthDate };
+  const filledKeys = (values: object) =>
+    Object.entries(values).flatMap(([key, value]) => (value === undefined ? [] : key));
+  if (filledKeys(details).length)
     await tx.db
       .updateTable('students')
-      .set(identity)
+      .set(details)
       .where('id', '=', studentId)
       .execute()
       .catch(onDuplicate('student_no_taken'));
-  const placed = await placeStudents(tx, [{ studentId, from, firstDay, ...placement }]);
-  const fields = [...Object.keys(changes), ...(firstDay && placed.length ? ['firstDay'] : [])];
+  const isPlaced = (await placeStudents(tx, [{ studentId, from, firstDay, ...placement }])).length > 0;
+  const fields = [
+    ...filledKeys({ ...details, ...(isPlaced && { ...placement, firstDay }) }),
+    ...(contacts && (await replaceContacts(tx, studentId, contacts)) ? ['contacts'] : []),
+  ];
   if (!fields.length) return;
+  const statuses = fields.includes('status') && { from: stored.status, to: changes.status };
   await recordRosterChanges(tx, [
-    {
-      action: 'student.changed',
-      studentId,
-      detail: { fields, date: from, ...(changes.status && { from: stored.status, to: changes.status }) },
-    },
+    { action: 'student.changed', studentId, detail: { fields, date: from, ...statuses } },
   ]);
 }
 
@@ -99,12 +127,17 @@ export async function graduateClass(tx: Transaction, name: string) {
   return placeClass(tx, name, { status: 'graduated' }, { action: 'student.graduated' });
 }
 
-export async function addStudent(tx: Transaction, input: InputOf<'addStudent'>): Promise<Student> {
+export async function addStudent(
+  tx: Transaction,
+  { contacts = [], ...input }: InputOf<'addStudent'>,
+): Promise<Student> {
+  refuseUnborn(tx, input.birthDate);
   await lockRoster(tx);
   await refuseTakenNisn(tx, input.nisn);
   const [student] = await enrolStudents(tx, [newStudent({ ...input, nisn: input.nisn || null })]).catch(
     onDuplicate('student_no_taken'),
   );
+  await storeContacts(tx.db, [{ id: found(student).id, contacts }]);
   await recordRosterChanges(tx, [{ action: 'student.added', studentId: found(student).id }]);
   return found(student);
 }

@@ -1,30 +1,15 @@
-import { BEGINNING, rosterEditingEndpoints } from '@pesantren/contract';
+import { rosterEditingEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
+import { removeStudent } from './removal';
 import { addStudent, graduateClass, moveClass, updateStudent } from './roster';
+import { readRosterEntry } from './rosterEntry';
 
 export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> = {
   addStudent: ({ input, write }) => write((tx) => addStudent(tx, input)),
 
-  async getStudent({ db, student }) {
-    const { nisn } = await db
-      .selectFrom('students')
-      .select('nisn')
-      .where('id', '=', student.id)
-      .executeTakeFirstOrThrow();
-    const account = await db
-      .selectFrom('users')
-      .select(['id', 'name'])
-      .where('studentId', '=', student.id)
-      .executeTakeFirst();
-    const arrival = await db
-      .selectFrom('enrolments')
-      .select('firstDay')
-      .where('studentId', '=', student.id)
-      .orderBy('firstDay')
-      .executeTakeFirst();
-    const firstDay = arrival && arrival.firstDay !== BEGINNING ? arrival.firstDay : null;
-    return { ...student, firstDay, nisn: nisn ?? '', account: account ?? null };
-  },
+  getStudent: ({ db, student }) => readRosterEntry(db, student),
+
+  removeStudent: ({ student, write }) => write((tx) => removeStudent(tx, student.id)),
 
   updateStudent: ({ input, write }) => write((tx) => updateStudent(tx, input)),
 

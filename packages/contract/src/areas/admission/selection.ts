@@ -1,9 +1,11 @@
 import { endpoint } from '../../core/endpoint';
-import { done, id, label, page, paging, remark } from '../../core/fields';
-import { boolean, integer, object, oneOf, optional, orBlank } from '../../core/schema';
-import { studentFields, studentNo } from '../students/directory';
+import { date, done, id, label, page, paging, remark } from '../../core/fields';
+import { boolean, integer, object, oneOf, optional, orBlank, partial } from '../../core/schema';
+import { studentNo } from '../students/directory';
 import { application, applicationStatuses, selectionDecisions } from './application';
 import { forAdmissionOffice } from './periods';
+
+const groupName = orBlank(label);
 
 export const selectionEndpoints = {
   listApplicants: endpoint({
@@ -42,7 +44,8 @@ export const selectionEndpoints = {
     output: object({ removed: integer() }),
   }),
   enrolApplicant: endpoint({
-    summary: 'Make a re-registered applicant a student, linked to the user who applied',
+    summary:
+      'Make a re-registered applicant a student from `firstDay`, by default today, linked to the user who applied',
     method: 'POST',
     path: '/applications/:id/enrol',
     idempotent: true,
@@ -51,8 +54,14 @@ export const selectionEndpoints = {
     input: object({
       id,
       studentNo,
-      class: optional(studentFields.class),
-      dorm: optional(studentFields.dorm),
+      ...partial({
+        class: groupName,
+        diniyah: groupName,
+        halaqah: groupName,
+        dorm: groupName,
+        room: groupName,
+      }),
+      firstDay: optional(date),
     }),
     output: object({ studentId: id }),
   }),

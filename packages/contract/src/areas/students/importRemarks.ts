@@ -19,6 +19,12 @@ const remarkTexts = {
   too_long: '{column} is longer than {other} characters',
   garbled: '{column} holds a spreadsheet error or unreadable letters ({value})',
   bad_status: 'the status "{value}" is not one of Aktif, Cuti, Lulus or Keluar',
+  no_first_day:
+    'a student who has yet to arrive needs a first day; fill in Tanggal Masuk, or give the import a day',
+  // For a birth date these two only warn.
+  bad_date: '{column} "{value}" is no possible date and was not read; write it like 5 Mei 2012 or 2012-05-05',
+  ambiguous_date:
+    '{column} "{value}" was not read, since its day and month may be swapped; write the month as a word, like 5 Mei 2012',
   unknown_student: 'there is no student {value} that you can give grades to',
   bad_score: '{column} "{value}" is not a number from 0 to 100',
   too_precise: '{column} {value} has more than two decimals; round it in the spreadsheet',
@@ -27,6 +33,16 @@ const remarkTexts = {
   not_author: 'the grade for {column} was entered by another teacher',
   // The rest are warnings, which stop nothing.
   name_differs: 'the file says "{value}", but that number belongs to {other}',
+  bad_gender: '{column} "{value}" was not read; write L or P',
+  bad_phone:
+    '{column} "{value}" is no phone number and was not read; format the column as text, and start a foreign number with +',
+  returns: '{value} had left, and returns as a student',
+  stays_left:
+    '{value} has left, and this row does not bring them back; for a return, fill in Tanggal Masuk with its day, or change the status in the app',
+  first_day_kept:
+    'the first day of students who are already here was not changed (rows: {other}); correct it in the app',
+  room_in_two_dorms:
+    'the room {value} is in more than one dorm ({other}) and would be one group; give each room a name of its own',
   row_skipped: 'skipped as a total, note or signature ({value})',
   sheet_skipped: 'the sheet was skipped, since it has no row of column names',
 } as const;

@@ -1,6 +1,6 @@
 import { adminsOnly, endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
-import { label } from '../../core/fields';
+import { date, label } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
   boolean,
@@ -12,6 +12,7 @@ import {
   oneOf,
   optional,
   orBlank,
+  partial,
 } from '../../core/schema';
 import { studentNo } from './directory';
 import { rowRemark } from './importRemarks';
@@ -33,7 +34,34 @@ export const importErrors = {
   bad_rows: [422, 'Some rows are wrong. Nothing was stored.'],
 } as const satisfies ErrorTable;
 
-export const rosterFields = ['studentNo', 'nisn', 'name', 'class', 'dorm', 'halaqah', 'status'] as const;
+/** A contact's columns in a roster. */
+export const contactFields = {
+  father: { name: 'fatherName', phone: 'fatherPhone' },
+  mother: { name: 'motherName', phone: 'motherPhone' },
+  guardian: { name: 'guardianName', phone: 'guardianPhone' },
+} as const;
+
+/** In the order of an export's columns. */
+export const rosterFields = [
+  'studentNo',
+  'nisn',
+  'name',
+  'class',
+  'dorm',
+  'halaqah',
+  'status',
+  'diniyah',
+  'room',
+  'gender',
+  'birthDate',
+  'firstDay',
+  'fatherName',
+  'fatherPhone',
+  'motherName',
+  'motherPhone',
+  'guardianName',
+  'guardianPhone',
+] as const;
 export type RosterField = (typeof rosterFields)[number];
 
 /** Each list in an import's answer is cut to this length. The counts are whole. */
@@ -53,9 +81,18 @@ export const importSummaryFields = {
 };
 export type ImportSummary = ObjectOf<typeof importSummaryFields>;
 
+const rosterCells = Object.fromEntries(rosterFields.map((field) => [field, orBlank(label)])) as Record<
+  RosterField,
+  typeof label
+>;
+
 const rosterImport = object({
   ...importSummaryFields,
-  newRows: list(object({ studentNo, name: label, class: orBlank(label), dorm: orBlank(label) })),
+  /** The file has no Asrama, and its Kamar holds the names of the school's dorms. */
+  usedRoomAsDorm: boolean,
+  newRows: list(
+    object({ ...partial(rosterCells), studentNo, name: label, class: orBlank(label), dorm: orBlank(label) }),
+  ),
   changedRows: list(
     object({
       studentNo,
@@ -69,13 +106,13 @@ export type RosterImport = Infer<typeof rosterImport>;
 export const importEndpoints = {
   importStudents: endpoint({
     summary:
-      'Add and update students from a .xlsx, .csv or .txt file, all or nothing; `dryRun` only previews',
+      'Add and update students from a .xlsx, .csv or .txt file, all or nothing; arrivals and moves take effect on `from`, by default today; `dryRun` only previews',
     method: 'POST',
     path: '/imports/students',
     access: adminsOnly,
     upload: { maxBytes: limits.importBytes },
     changes: ['roster', 'groups'],
-    input: object({ dryRun: optional(boolean) }),
+    input: object({ dryRun: optional(boolean), from: optional(date) }),
     output: rosterImport,
   }),
   exportStudents: endpoint({

@@ -1,10 +1,12 @@
 import { adminsOnly, endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
-import { created, date, done, id, label } from '../../core/fields';
+import { created, date, done, id, label, phone } from '../../core/fields';
 import {
   boolean,
   Fault,
+  type Infer,
   integer,
+  list,
   nullable,
   object,
   oneOf,
@@ -14,11 +16,38 @@ import {
   refine,
   text,
 } from '../../core/schema';
-import { studentFields, studentStatuses } from './directory';
+import { genders } from '../admission/application';
+import { relations } from '../links/linking';
+import { groupKinds, studentFields, studentStatuses } from './directory';
+
+const contact = object({ relation: oneOf(relations), name: orBlank(label), phone: orBlank(phone) });
+export type Contact = Infer<typeof contact>;
+
+/** One of each relation at most. One with neither a name nor a phone is dropped. */
+const contacts = refine(list(contact, { max: relations.length }), (all) => {
+  if (new Set(all.map(({ relation }) => relation)).size < all.length) throw new Fault('repeated');
+  return all;
+});
 
 /** `nisn` is the national student number. */
-const editedFields = { ...studentFields, status: oneOf(studentStatuses), nisn: orBlank(text(40)) };
-export const studentForm = object(editedFields);
+const editedFields = {
+  ...studentFields,
+  status: oneOf(studentStatuses),
+  nisn: orBlank(text(40)),
+  gender: oneOf([...genders, '']),
+  birthDate: orBlank(date),
+  contacts,
+};
+export const studentForm = object({ ...editedFields, from: optional(date), firstDay: optional(date) });
+
+/** The days on which a student had a status or was in a group. An open end is null. */
+const studentSpan = object({
+  field: oneOf([...groupKinds, 'status']),
+  value: label,
+  firstDay: nullable(date),
+  lastDay: nullable(date),
+});
+export type StudentSpan = Infer<typeof studentSpan>;
 
 const affected = object({ students: integer() });
 
@@ -39,7 +68,7 @@ export const rosterEditingEndpoints = {
     output: created,
   }),
   getStudent: endpoint({
-    summary: "A student's roster entry, and the account that is bound to it",
+    summary: "A student's roster entry, their groups over time, and the account that is bound to it",
     method: 'GET',
     path: '/students/:studentId',
     access: { student: 'manage' },
@@ -50,7 +79,9 @@ export const rosterEditingEndpoints = {
       ...editedFields,
       status: studentFields.status,
       firstDay: nullable(date),
+      history: list(studentSpan),
       account: nullable(object({ id, name: orBlank(label) })),
+      applicationId: nullable(id),
     }),
   }),
   updateStudent: endpoint({
@@ -65,6 +96,15 @@ export const rosterEditingEndpoints = {
       from: optional(date),
       firstDay: optional(date),
     }),
+    output: done,
+  }),
+  removeStudent: endpoint({
+    summary: 'Remove a student who was entered by mistake and has no records',
+    method: 'DELETE',
+    path: '/students/:studentId',
+    access: { student: 'manage' },
+    changes: ['roster', 'groups', 'links', 'users', 'tuition', 'admission'],
+    input: object({ studentId: id }),
     output: done,
   }),
   moveClass: endpoint({
@@ -95,6 +135,10 @@ export const rosterEditingEndpoints = {
 export const rosterErrors = {
   student_no_taken: [409, 'Another student has this number.'],
   nisn_taken: [409, 'Another student has this NISN.'],
+  student_has_records: [
+    409,
+    'The student has records, bills, money or an account. Set the status to withdrawn instead.',
+  ],
   group_name_taken: [409, 'Another group has this name.'],
   class_not_empty: [409, 'That class still has students. Move it first, or merge the two.'],
 } as const satisfies ErrorTable;

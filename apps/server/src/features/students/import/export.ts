@@ -1,27 +1,47 @@
-import { type InputOf, rosterFields } from '@pesantren/contract';
+import { type InputOf, type RosterField, rosterFields } from '@pesantren/contract';
 import type { FileReply } from '../../../platform/files';
 import type { RequestContext } from '../../../platform/services';
 import { fileName, writeSpreadsheet } from '../../../tools/spreadsheets/write';
 import { byClass } from '../selection';
-import { statusWords } from './rosterPlan';
-import { selectStoredStudents } from './studentIndex';
+import { genderWords, statusWords } from './rosterValues';
+import { readRoster, type RosterStudent } from './storedRoster';
+
+const headings: Record<RosterField, string> = {
+  studentNo: 'NIS',
+  nisn: 'NISN',
+  name: 'Nama',
+  class: 'Kelas',
+  dorm: 'Asrama',
+  halaqah: 'Halaqah',
+  status: 'Status',
+  diniyah: 'Kelas Diniyah',
+  room: 'Kamar',
+  gender: 'Jenis Kelamin',
+  birthDate: 'Tanggal Lahir',
+  firstDay: 'Tanggal Masuk',
+  fatherName: 'Nama Ayah',
+  fatherPhone: 'No HP Ayah',
+  motherName: 'Nama Ibu',
+  motherPhone: 'No HP Ibu',
+  guardianName: 'Nama Wali',
+  guardianPhone: 'No HP Wali',
+};
+
+function cellOf(student: RosterStudent, field: RosterField): string {
+  if (field === 'status') return statusWords[student.status][0];
+  if (field === 'gender') return student.gender && genderWords[student.gender][0];
+  return student[field] ?? '';
+}
 
 /** Students who have left are included, with their status. */
 export async function rosterSpreadsheet(
   { db, today }: RequestContext,
   only: InputOf<'exportStudents'>,
 ): Promise<FileReply> {
-  let query = selectStoredStudents(db).orderBy('studentNo');
-  if (only.class) query = query.where('class', '=', only.class);
+  const students = (await readRoster(db, only.class)).sort(byClass);
   return writeSpreadsheet(
     fileName('Santri', only.class, today),
-    ['NIS', 'NISN', 'Nama', 'Kelas', 'Asrama', 'Halaqah', 'Status'],
-    (await query.execute())
-      .sort(byClass)
-      .map((student) =>
-        rosterFields.map((field) =>
-          field === 'status' ? statusWords[student.status][0] : (student[field] ?? ''),
-        ),
-      ),
+    rosterFields.map((field) => headings[field]),
+    students.map((student) => rosterFields.map((field) => cellOf(student, field))),
   );
 }

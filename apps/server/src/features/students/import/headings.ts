@@ -38,7 +38,7 @@ export function columnKindOf(heading: string): ColumnKind | undefined {
 const BESIDE_THE_SUBJECTS = new RegExp(
   `^(${[
     '(no|nomor|nomer)(urut|absen|presensi|hp|peserta|ujian)?|number|id|index|nik|hp|wa|telp|telepon|phone|alamat|tingkat|umur|usia|age',
-    'jk|lp|jeniskelamin|gender|sex|(tanggal|tgl|tempat|tahun).*|date|year',
+    '(kelas|kls)(diniyah|madin)|jk|lp|jeniskelamin|gender|sex|(tanggal|tgl|tempat|tahun).*|date|year',
     '(nilai)?(jumlah|jml|total|ratarata|rata2|rerata|average|avg|mean|sum)(nilai|score)?',
     'rank|rang?king|peringkat.*|predikat|kkm|ket|keterangan|catatan|deskripsi|notes?|remarks?|comments?',
     '[hsia]|hadir|sakit|i[zj]in|alp?[pfh]a|absen|absensi|(ketidak|ke)hadiran|tanpaketerangan',

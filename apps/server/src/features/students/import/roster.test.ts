@@ -17,7 +17,7 @@ beforeAll(async () => {
   admin = await school.addUser({ roles: ['admin'] });
 });
 async function emptyRoster() {
-  for (const table of ['memberships', 'enrolments', 'assignments', 'groups', 'students', 'audit'])
+  for (const table of ['contacts', 'memberships', 'enrolments', 'assignments', 'groups', 'students', 'audit'])
     await school.db.deleteFrom(table).execute();
 }
 afterEach(emptyRoster);

@@ -1,44 +1,64 @@
-import type { RosterImport } from '@pesantren/contract';
+import { contactFields, groupKinds, type InputOf, type RosterImport } from '@pesantren/contract';
 import type { Caller } from '../../../access/caller';
 import { audit } from '../../../platform/audit';
 import type { Services } from '../../../platform/services';
 import { readContext, type RequestContext } from '../../../platform/services';
 import { transact, type Transaction } from '../../../platform/transaction';
 import { lockRoster, recordRosterChanges } from '../changes';
+import { storeContacts } from '../contacts';
 import { enrolStudents } from '../history/arrivals';
 import { GroupDirectory } from '../history/groups';
-import { type Placement, placeStudents } from '../history/placement';
-import { changedFields, planRoster, type RosterPlan } from './rosterPlan';
-import { selectStoredStudents } from './studentIndex';
+import { placeStudents } from '../history/placement';
+import { planRoster, type RosterPlan } from './rosterPlan';
+import { contactsIn } from './rosterValues';
+import { readRoster } from './storedRoster';
 import { readImportFile } from './table';
 
+const ownColumns = ['studentNo', 'nisn', 'name', 'gender', 'birthDate'] as const;
+
 async function storeRoster(tx: Transaction, { additions, updates }: RosterPlan): Promise<void> {
-  const placements: Placement[] = [];
-  for (const update of updates) {
-    const { studentNo, nisn, name, ...placement } = Object.fromEntries(
-      changedFields(update).map((field) => [field, update.values[field]]),
-    ) as typeof update.values;
-    if (studentNo ?? nisn ?? name)
-      await tx.db
-        .updateTable('students')
-        .set({ studentNo, nisn, name })
-        .where('id', '=', update.student.id)
-        .execute();
-    placements.push({ studentId: update.student.id, ...placement });
-  }
-  await placeStudents(tx, placements);
-  await enrolStudents(tx, additions);
+  const touching = (fields: readonly string[]) =>
+    updates.filter(({ changes }) => changes.some(({ field }) => fields.includes(field)));
+  for (const { student, details } of touching(ownColumns))
+    await tx.db
+      .updateTable('students')
+      .set(Object.fromEntries(ownColumns.map((column) => [column, details[column]])))
+      .where('id', '=', student.id)
+      .execute();
+  await placeStudents(
+    tx,
+    touching([...groupKinds, 'status', 'firstDay']).map(({ student, move }) => ({
+      ...move,
+      studentId: student.id,
+    })),
+  );
+  await enrolStudents(
+    tx,
+    additions.map(({ student }) => student),
+  );
+  await storeContacts(tx.db, [
+    ...additions.map(({ student, contacts }) => ({ id: student.id, contacts })),
+    ...touching(Object.values(contactFields).flatMap(({ name, phone }) => [name, phone])).map(
+      ({ student: { nisn, ...student }, details }) => ({
+        id: student.id,
+        contacts: contactsIn({ ...student, ...details }),
+      }),
+    ),
+  ]);
   if (additions.length) await audit(tx, { action: 'student.imported', detail: { count: additions.length } });
   await audit(
     tx,
-    additions.map(({ id }) => ({ action: 'student.added', studentId: id })),
+    additions.map(({ student }) => ({ action: 'student.added', studentId: student.id })),
   );
   await recordRosterChanges(
     tx,
-    updates.map((update) => ({
+    updates.map(({ student, changes, move }) => ({
       action: 'student.changed',
-      studentId: update.student.id,
-      detail: { fields: changedFields(update) },
+      studentId: student.id,
+      detail: {
+        fields: changes.map(({ field }) => field),
+        date: move.from === tx.today ? undefined : move.from,
+      },
     })),
   );
 }
@@ -47,11 +67,14 @@ async function storeRoster(tx: Transaction, { additions, updates }: RosterPlan):
 export async function importRoster(
   services: Services,
   bytes: Buffer,
-  { dryRun, caller }: { dryRun?: boolean; caller?: Caller },
+  { dryRun, from, caller }: InputOf<'importStudents'> & { caller?: Caller },
 ): Promise<RosterImport> {
   const file = await readImportFile(bytes);
   const planOn = async (context: RequestContext) =>
-    planRoster(file, await selectStoredStudents(context.db).execute(), await GroupDirectory.read(context));
+    planRoster(file, await readRoster(context.db), await GroupDirectory.read(context), {
+      today: context.today,
+      from,
+    });
   if (dryRun) return (await planOn(await readContext(services))).preview;
 
   return transact(services, caller?.id ?? null, async (tx) => {

@@ -1,71 +1,32 @@
-import {
-  type RosterField,
-  rosterFields,
-  type RosterImport,
-  type StudentStatus,
-  studentStatuses,
-} from '@pesantren/contract';
+import { type Contact, type RosterField, rosterFields, type RosterImport } from '@pesantren/contract';
 import { type NewStudent } from '../history/arrivals';
 import { type GroupDirectory } from '../history/groups';
 import { newStudent } from '../queries';
-import { plainWords } from './headings';
 import { checkSameChild } from './identity';
 import { Remarks } from './remarks';
+import { roomsAreDorms, rosterColumnsOf } from './rosterColumns';
+import { contactsIn, type RosterValues, valueReader } from './rosterValues';
+import { type ImportDays, type Move, planMove, standingIn } from './rowPlacement';
 import { RowReader } from './rowReader';
-import { indexStudents, type StoredStudent, type StudentIndex } from './studentIndex';
+import type { RosterStudent } from './storedRoster';
+import { indexStudents, type StudentIndex } from './studentIndex';
 import { type ImportFile, missingColumn, type Table } from './table';
 
-/** The first word of each is what an export writes. */
-export const statusWords: Record<StudentStatus, [string, ...string[]]> = {
-  incoming: ['Calon'],
-  active: ['Aktif', 'active', 'mukim', 'non mukim'],
-  on_leave: ['Cuti', 'on leave'],
-  graduated: ['Lulus', 'alumni', 'tamat', 'graduated'],
-  withdrawn: [
-    'Keluar',
-    'pindah',
-    'mutasi keluar',
-    'berhenti',
-    'boyong',
-    'tidak aktif',
-    'non aktif',
-    'inactive',
-    'withdrawn',
-  ],
-};
-
-const statusOfWord = new Map(
-  studentStatuses.flatMap((status) => statusWords[status].map((word) => [plainWords(word), status] as const)),
-);
-
-/** What a row says. A blank cell, like a missing column, says nothing. */
-type RosterValues = Partial<Pick<NewStudent, RosterField>>;
+interface Update {
+  student: RosterStudent;
+  /** The fields that have no history, as they will be. */
+  details: RosterValues;
+  move: Move;
+  changes: { field: RosterField; from: string; to: string }[];
+}
 
 export interface RosterPlan {
-  additions: NewStudent[];
-  updates: { student: StoredStudent; values: RosterValues }[];
+  additions: { student: NewStudent; contacts: Contact[] }[];
+  updates: Update[];
   preview: RosterImport;
 }
 
-function readValues(row: RowReader): RosterValues {
-  const { byKind, key } = row.table;
-  const status = row.raw(byKind.status);
-  const values = {
-    studentNo: row.identifier(byKind.studentNo),
-    nisn: row.identifier(byKind.nisn),
-    name: row.text(byKind.name),
-    // EMIS writes the level before the class: `Kelas 8 - VIII-A`.
-    class: row.text(byKind.class).replace(/^kelas \d+ - (?=([IVX]+|\d+)\W*\p{L}|[IVX]+\W*\d)/iu, ''),
-    dorm: row.text(byKind.dorm),
-    halaqah: row.text(byKind.halaqah),
-    status: status && (statusOfWord.get(plainWords(status)) ?? row.fault('bad_status', { value: status })),
-  };
-  if (!(key.kind === 'nisn' ? values.nisn : values.studentNo)) row.fault('no_student_no');
-  if (!values.name) row.fault('no_name');
-  return Object.fromEntries(Object.entries(values).filter(([, value]) => value));
-}
-
-function matchStudent(row: RowReader, values: RosterValues, index: StudentIndex) {
+function matchStudent(row: RowReader, values: RosterValues, index: StudentIndex<RosterStudent>) {
   const { studentNo, nisn } = values;
   const holders = nisn ? index.withNisn(nisn) : [];
   // A student who was numbered by NISN takes the school's own number once a file brings it.
@@ -77,28 +38,70 @@ function matchStudent(row: RowReader, values: RosterValues, index: StudentIndex)
   return student;
 }
 
-const rosterColumns = ({ byKind }: Table) => rosterFields.map((field) => byKind[field]);
+/** Groups go by name, so Kamar 1 of the boys' dorm and Kamar 1 of the girls' would share a roll. */
+function roomWatcher() {
+  const dorms = new Map<string, string | null>();
+  return (row: RowReader, { room, dorm }: RosterValues) => {
+    if (!room || !dorm) return;
+    const first = dorms.get(room);
+    if (first === undefined) dorms.set(room, dorm);
+    if (!first || first === dorm) return;
+    row.warn('room_in_two_dorms', { value: room, other: `${first}, ${dorm}` });
+    dorms.set(room, null);
+  };
+}
 
-export const changedFields = ({ student, values }: RosterPlan['updates'][number]): RosterField[] =>
-  rosterFields.filter((field) => field in values && values[field] !== student[field]);
+function planAddition(values: RosterValues & { studentNo: string; name: string }) {
+  const { studentNo, name, nisn = null, gender = '', birthDate = '', firstDay } = values;
+  return {
+    student: newStudent({ studentNo, name, nisn, gender, birthDate, firstDay, ...standingIn(values) }),
+    contacts: contactsIn(values),
+    shown: { class: '', dorm: '', ...values },
+  };
+}
+
+function planUpdate(row: RowReader, student: RosterStudent, values: RosterValues, days: ImportDays) {
+  const { before, move, keepsFirstDay } = planMove(row, student, values, days);
+  const { class: _class, diniyah, halaqah, dorm, room, status, firstDay, ...details } = values;
+  const [old, wanted]: [Partial<Record<RosterField, string | null>>, RosterValues] = [
+    { ...student, ...before },
+    { ...details, ...move },
+  ];
+  const changes = rosterFields.flatMap((field) => {
+    const [from, to] = [old[field] ?? '', wanted[field]];
+    return to && to !== from ? { field, from, to } : [];
+  });
+  return { student, details, move, changes, row, keepsFirstDay };
+}
 
 /** What importing the file would do to these students. */
 export function planRoster(
   { tables, warnings }: ImportFile,
-  stored: readonly StoredStudent[],
+  stored: readonly RosterStudent[],
   directory: GroupDirectory,
+  days: ImportDays,
 ): RosterPlan {
   const remarks = new Remarks(warnings);
   const index = indexStudents(stored);
   const claims = new Map<string, RowReader>();
-  const additions: RosterPlan['additions'] = [];
-  const matches: RosterPlan['updates'] = [];
+  const watchRooms = roomWatcher();
+  const additions: ReturnType<typeof planAddition>[] = [];
+  const matches: ReturnType<typeof planUpdate>[] = [];
+  const usedRoomAsDorm = roomsAreDorms(tables, directory);
+  const columnsOf = (table: Table) => ({
+    ...rosterColumnsOf(table),
+    ...(usedRoomAsDorm && { dorm: table.byKind.room, room: undefined }),
+  });
 
   for (const table of tables) {
     if (!table.byKind.name) throw missingColumn('name', table.sheet);
+    const columns = columnsOf(table);
+    const readValues = valueReader(table, columns, days.today);
+    // A row that only continues the details of the one above is no student.
+    const studentColumns = Object.values(columns).filter((column) => column?.kind);
     for (const source of table.rows) {
       const row = new RowReader(table, source, remarks);
-      if (!rosterColumns(table).some((column) => row.raw(column))) continue;
+      if (!studentColumns.some((column) => row.raw(column))) continue;
 
       const values = directory.respell(readValues(row));
       for (const field of ['studentNo', 'nisn'] as const) {
@@ -113,15 +116,20 @@ export function planRoster(
         column: table.key.heading,
         value: studentNo,
       });
+      const firstDay = values.firstDay ?? days.from;
+      if (!student && values.status === 'incoming' && !firstDay) row.fault('no_first_day');
       if (row.isWrong) continue;
-      if (!student) additions.push(newStudent({ ...values, studentNo, name: values.name }));
+      watchRooms(row, values);
+      if (!student) additions.push(planAddition({ ...values, studentNo, name: values.name, firstDay }));
       else if (student.studentNo === values.nisn && !student.studentNo.endsWith(studentNo))
-        matches.push({ student, values });
-      else matches.push({ student, values: { ...values, studentNo: student.studentNo } });
+        matches.push(planUpdate(row, student, values, days));
+      else matches.push(planUpdate(row, student, { ...values, studentNo: student.studentNo }, days));
     }
   }
+  const kept = matches.filter(({ keepsFirstDay }) => keepsFirstDay);
+  kept[0]?.row.warn('first_day_kept', { other: String(kept.length) });
 
-  const updates = matches.filter((match) => changedFields(match).length);
+  const updates = matches.filter(({ changes }) => changes.length);
   return {
     additions,
     updates,
@@ -129,22 +137,10 @@ export function planRoster(
       added: additions.length,
       changed: updates.length,
       unchanged: matches.length - updates.length,
-      ...remarks.summarise(tables, rosterColumns),
-      newRows: additions.map((added) => ({
-        studentNo: added.studentNo,
-        name: added.name,
-        class: added.class,
-        dorm: added.dorm,
-      })),
-      changedRows: updates.map(({ student, values }) => ({
-        studentNo: student.studentNo,
-        name: student.name,
-        changes: changedFields({ student, values }).map((field) => ({
-          field,
-          from: student[field] ?? '',
-          to: values[field] ?? '',
-        })),
-      })),
+      ...remarks.summarise(tables, (table) => Object.values(columnsOf(table))),
+      usedRoomAsDorm,
+      newRows: additions.map(({ shown }) => shown),
+      changedRows: updates.map(({ student: { studentNo, name }, changes }) => ({ studentNo, name, changes })),
     },
   };
 }

@@ -10,8 +10,8 @@ export type StoredStudent = Student & { nisn: string | null };
 /** What is left of a number once a spreadsheet has dropped its zeros or grouped its thousands. */
 export const bareDigits = (studentNo: string) => plainWords(studentNo).replace(/^0+/, '');
 
-function groupBy(students: readonly StoredStudent[], keyOf: (student: StoredStudent) => string | null) {
-  const groups = new Map<string, StoredStudent[]>();
+function groupBy<S>(students: readonly S[], keyOf: (student: S) => string | null) {
+  const groups = new Map<string, S[]>();
   for (const student of students) {
     const key = keyOf(student);
     if (key !== null) groups.set(key, [...(groups.get(key) ?? []), student]);
@@ -22,12 +22,12 @@ function groupBy(students: readonly StoredStudent[], keyOf: (student: StoredStud
 export const selectStoredStudents = (db: Db) => db.selectFrom('students').select([...studentColumns, 'nisn']);
 
 /** Finds the stored student that a row means. */
-export function indexStudents(students: readonly StoredStudent[]) {
+export function indexStudents<S extends StoredStudent>(students: readonly S[]) {
   const withDigits = groupBy(students, ({ studentNo }) => bareDigits(studentNo));
   const withNisn = groupBy(students, ({ nisn }) => nisn);
 
   /** Excel saves `0024017` as `24017`. The name decides whether that is the same student. */
-  function byNumber(row: RowReader, value: string): StoredStudent | undefined {
+  function byNumber(row: RowReader, value: string): S | undefined {
     const alike = withDigits(bareDigits(value));
     const name = row.raw(row.table.byKind.name);
     const match =
@@ -37,7 +37,7 @@ export function indexStudents(students: readonly StoredStudent[]) {
     return match ?? (longer && row.fault('zeros_lost', { value, other: longer.studentNo }));
   }
 
-  function find(row: RowReader, value: string): StoredStudent | undefined {
+  function find(row: RowReader, value: string): S | undefined {
     const [holder, rival] = row.table.key.kind === 'nisn' ? withNisn(value) : [];
     if (holder && rival)
       return row.fault('nisn_taken', { value, other: `${holder.studentNo}, ${rival.studentNo}` });
@@ -47,4 +47,4 @@ export function indexStudents(students: readonly StoredStudent[]) {
   return { find, withNisn };
 }
 
-export type StudentIndex = ReturnType<typeof indexStudents>;
+export type StudentIndex<S extends StoredStudent = StoredStudent> = ReturnType<typeof indexStudents<S>>;

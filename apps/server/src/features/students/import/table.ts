@@ -16,6 +16,8 @@ const STUDENT_NO = /^\S*\d\d\d\S*$/;
 export interface Column {
   index: number;
   heading: string;
+  /** In a header of two rows, what stands over the heading, such as `Data Ayah` over `Nama`. */
+  above?: string;
   kind?: ColumnKind;
 }
 
@@ -69,7 +71,7 @@ function readHeader(
   upper: readonly string[],
   next: readonly string[] = [],
 ): { columns: Column[]; height: number } {
-  const columns = Array.from({ length: Math.max(upper.length, next.length) }, (_, index) => {
+  const columns: Column[] = Array.from({ length: Math.max(upper.length, next.length) }, (_, index) => {
     const heading = upper[index] ?? '';
     return { index, heading, kind: columnKindOf(heading) };
   });
@@ -80,10 +82,13 @@ function readHeader(
   if (identifying.some(({ index }) => lower[index]) || lower.some((cell) => parseScore(cell) !== undefined))
     return { columns, height: 1 };
 
+  let above = '';
   lower.forEach((heading, index) => {
+    // A cell that is merged sideways stands only over its first column.
+    above = heading && (upper[index] || above);
     const isOverSubjects = [undefined, 'subject', 'score'].includes(columns[index]?.kind);
     if (isOverSubjects && headingKey(heading) && columnKindOf(heading) !== 'score')
-      columns[index] = { index, heading, kind: undefined };
+      columns[index] = { index, heading, above };
   });
   return { columns, height: 2 };
 }
@@ -96,7 +101,7 @@ function columnsByKind(columns: readonly Column[]): Table['byKind'] {
     if (rival) throw ambiguousColumns(rival, column);
     byKind[column.kind] = column;
   }
-  return { ...byKind, dorm: byKind.dorm ?? byKind.room };
+  return byKind;
 }
 
 /** Printed tables repeat their header on each page, and often number their columns in a row under it. */
