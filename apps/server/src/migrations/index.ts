@@ -15,6 +15,7 @@ import { upgradeIslamic } from './013-islamic';
 import { addHistory } from './014-history';
 import { makeRecordsLean } from './015-lean-records';
 import { createYearEndTables } from './016-year-end';
+import { addContacts } from './017-contacts';
 import { addCardTemplates } from './018-card-templates';
 import { createStudentPhotos } from './019-student-photos';
 import { addSpells } from './020-spells';
@@ -37,6 +38,7 @@ export const migrations: Migrations = {
   '014-history': addHistory,
   '015-lean-records': makeRecordsLean,
   '016-year-end': createYearEndTables,
+  '017-contacts': addContacts,
   '018-card-templates': addCardTemplates,
   '019-student-photos': createStudentPhotos,
   '020-spells': addSpells,

@@ -73,6 +73,9 @@ declare module '../platform/db/tables' {
     pinTokens: { tokenHash: string; signInId: string; expiresAt: string };
     students: Student & {
       nisn: string | null;
+      /** Blank if unknown, as is the birth date. */
+      gender: 'male' | 'female' | '';
+      birthDate: string;
       linkCode: string | null;
       linkCodeExpiresAt: string | null;
       /** Grows with every change to the student's profile. */

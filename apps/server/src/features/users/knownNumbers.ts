@@ -17,5 +17,6 @@ export async function isKnownNumber(db: Db, phone: string): Promise<boolean> {
       ]),
     )
     .executeTakeFirst();
-  return Boolean(user);
+  const onRoster = db.selectFrom('contacts').select('studentId').where('phone', '=', phone).limit(1);
+  return Boolean(user ?? (await onRoster.executeTakeFirst()));
 }

@@ -98,6 +98,8 @@ export const studentEndpoints = {
       search: optional(orBlank(label)),
       ...partial({ class: label, diniyah: label, halaqah: label, dorm: label, room: label }),
       status: optional(studentFields.status),
+      /** The school year in which they left: 2026 for 2026/2027. */
+      leftIn: optional(integer(2000, 2998)),
       ...paging,
     }),
     output: page(student),

@@ -5,6 +5,7 @@ import { editStoredResults } from '../../../platform/idempotency';
 import type { Transaction } from '../../../platform/transaction';
 import { ofStudent } from '../../students/records/keys';
 import { type Blanker, blankersFor } from './blanking';
+import { eraseContacts } from './contacts';
 import { blankGateLog } from './gateLog';
 
 /** Typed text in a student's records, where a guardian may be named: "collected by Siti Rahmah, 0812…". */
@@ -84,6 +85,7 @@ export async function eraseMentions(tx: Transaction, user: Row<'users'>): Promis
     .where('id', 'in', everLinked)
     .execute();
   for (const student of students) await blankRecords(tx, user, student);
+  await eraseContacts(tx, user, students);
   await blankGateLog(tx.db, user, students);
 
   const { inName, inProse } = blankersFor(found(user.phone), user.name);
