@@ -38,6 +38,42 @@ const remark = {
     'Status “{{value}}” tidak dikenal. Pakai Aktif, Cuti, Lulus atau Keluar.',
     'The status “{{value}}” is not Active, On leave, Graduated or Withdrawn.',
   ],
+  no_first_day: [
+    'Calon santri perlu tanggal masuk. Isi kolom Tanggal Masuk, atau pilih Berlaku mulai.',
+    'A student who has yet to arrive needs a first day. Fill in Tanggal Masuk, or choose when the import takes effect.',
+  ],
+  bad_date: [
+    '{{column}} “{{value}}” tidak dibaca karena bukan tanggal yang mungkin. Tulis seperti 5 Mei 2012.',
+    '{{column}} “{{value}}” is no possible date, and was not read. Write it like 5 May 2012.',
+  ],
+  ambiguous_date: [
+    '{{column}} “{{value}}” tidak dibaca karena tanggal dan bulannya mungkin tertukar. Tulis nama bulannya, seperti 5 Mei 2012.',
+    '{{column}} “{{value}}” was not read, since its day and month may be swapped. Write the month as a word, like 5 May 2012.',
+  ],
+  bad_gender: [
+    '{{column}} “{{value}}” tidak dibaca. Tulis L atau P.',
+    '{{column}} “{{value}}” was not read. Write M or F.',
+  ],
+  bad_phone: [
+    '{{column}} “{{value}}” tidak dibaca karena bukan nomor HP. Atur format kolom menjadi Teks, dan awali nomor luar negeri dengan +.',
+    '{{column}} “{{value}}” is no phone number, and was not read. Format the column as Text, and start a foreign number with +.',
+  ],
+  returns: [
+    '{{value}} sudah lulus atau keluar, dan akan menjadi santri lagi.',
+    '{{value}} had left, and returns as a student.',
+  ],
+  stays_left: [
+    '{{value}} sudah lulus atau keluar, dan baris ini tidak mengaktifkannya. Jika ia kembali, isi Tanggal Masuk dengan hari kembalinya, atau ubah status di halamannya.',
+    '{{value}} has left, and this row does not bring them back. For a return, fill in Tanggal Masuk with its day, or change the status on their page.',
+  ],
+  first_day_kept: [
+    'Tanggal masuk santri lama tidak diubah ({{other}} baris). Koreksi di halaman santri itu.',
+    'The first day of students who are already here was not changed (rows: {{other}}). Correct it on the student’s page.',
+  ],
+  room_in_two_dorms: [
+    'Kamar “{{value}}” ada di lebih dari satu asrama ({{other}}) dan akan menjadi satu kelompok. Beri tiap kamar nama sendiri.',
+    'The room “{{value}}” is in more than one dorm ({{other}}) and would be one group. Give each room a name of its own.',
+  ],
   unknown_student: [
     'Nomor {{value}} tidak ada di antara santri Anda.',
     'None of your students has the number {{value}}.',
@@ -126,8 +162,16 @@ export const imports = {
     title: ['Impor santri', 'Import students'],
     fileTitle: ['Dari Excel, CSV, Dapodik atau EMIS', 'From Excel, CSV, Dapodik or EMIS'],
     fileText: [
-      'Berkas perlu kolom NIS (atau NISN) dan Nama. Kelas, Asrama, Halaqah dan Status boleh ada. Sel kosong tidak menghapus data, dan Anda memeriksa hasilnya sebelum disimpan.',
-      'The file needs the columns NIS (or NISN) and Name. Class, Dorm, Halaqah and Status are optional. A blank cell erases nothing, and you check the result before it is saved.',
+      'Berkas perlu kolom NIS (atau NISN) dan Nama. Kelas, Kelas Diniyah, Halaqah, Asrama, Kamar, Status, Jenis Kelamin, Tanggal Lahir, Tanggal Masuk, serta nama dan No HP ayah, ibu atau wali boleh ada. Sel kosong tidak menghapus data, dan Anda memeriksa hasilnya sebelum disimpan.',
+      'The file needs the columns NIS (or NISN) and Name. Class, Diniyah Class, Halaqah, Dorm, Room, Status, Gender, Birth Date, First Day and the name and phone of father, mother or guardian are optional. A blank cell erases nothing, and you check the result before it is saved.',
+    ],
+    fromHint: [
+      'Hari santri baru masuk dan perpindahan berlaku. Jika kosong, hari ini.',
+      'The day on which new students arrive and moves hold. If blank, today.',
+    ],
+    usedRoomAsDorm: [
+      'Kolom Kamar berisi nama asrama, jadi dibaca sebagai asrama. Untuk mengisi kamar, tambahkan kolom Asrama.',
+      'The column Kamar holds the names of dorms, so it was read as the dorm. For rooms, add a column Asrama.',
     ],
     exportTitle: ['Ekspor daftar santri', 'Export the roster'],
     exportText: [

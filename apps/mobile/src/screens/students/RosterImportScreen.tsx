@@ -1,13 +1,19 @@
-import type { RosterField, StudentStatus } from '@pesantren/contract';
+import type { InputOf } from '@pesantren/contract';
+import { useState } from 'react';
+import { Card } from '../../components/Card';
+import { Labelled } from '../../components/form/Labelled';
 import { ImportFlow } from '../../components/import/ImportFlow';
 import type { PreviewedImport } from '../../components/import/ImportPreview';
 import { SampleSheet } from '../../components/import/SampleSheet';
 import { SpreadsheetDownload } from '../../components/import/SpreadsheetDownload';
+import { DateInput } from '../../components/inputs/DateInput';
 import { useOpener } from '../../hooks/useMenu';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
 import { joinWithDots } from '../../utils/recordText';
+import { dateText } from '../../utils/timeText';
+import { rosterFactText, rosterValueText } from './rosterText';
 
 const SAMPLE = [
   ['NIS', 'Nama', 'Kelas'],
@@ -15,24 +21,35 @@ const SAMPLE = [
   ['0025001', 'Aisyah', 'VII-B'],
 ];
 
-const valueText = (name: RosterField, value: string) =>
-  name === 'status' ? t(`records.studentStatus.${value as StudentStatus}`) : value || '–';
+const readFields = [
+  'diniyah',
+  'room',
+  'gender',
+  'birthDate',
+  'firstDay',
+  'fatherPhone',
+  'motherPhone',
+  'guardianPhone',
+] as const;
 
-async function sendRoster(file: Uint8Array, dryRun: boolean): Promise<PreviewedImport> {
-  const result = await api.importStudents({ dryRun }, { file });
+async function sendRoster(file: Uint8Array, input: InputOf<'importStudents'>): Promise<PreviewedImport> {
+  const result = await api.importStudents(input, { file });
   return {
     ...result,
+    remark: result.usedRoomAsDorm ? t('imports.roster.usedRoomAsDorm') : undefined,
     newRows: result.newRows.map((row) => ({
       title: row.name,
-      caption: joinWithDots(row.studentNo, row.class, row.dorm),
+      caption: joinWithDots(
+        row.studentNo,
+        row.class,
+        row.dorm,
+        ...readFields.map((field) => row[field] && rosterFactText(field, row[field])),
+      ),
     })),
     changedRows: result.changedRows.map(({ name, studentNo, changes }) => ({
       title: joinWithDots(name, studentNo),
       caption: changes
-        .map(
-          ({ field, from, to }) =>
-            `${t(`students.roster.${field}`)}: ${valueText(field, from)} → ${valueText(field, to)}`,
-        )
+        .map(({ field, from, to }) => `${rosterFactText(field, from)} → ${rosterValueText(field, to)}`)
         .join('\n'),
     })),
   };
@@ -40,13 +57,20 @@ async function sendRoster(file: Uint8Array, dryRun: boolean): Promise<PreviewedI
 
 export function RosterImportScreen() {
   const openLinkDesk = useOpener('LinkDesk');
+  const [from, setFrom] = useState('');
   return (
     <ImportFlow
       title={t('imports.roster.title')}
-      send={sendRoster}
+      target={from && t('students.roster.since', { day: dateText(from) })}
+      send={(file, dryRun) => sendRoster(file, { dryRun, from: from || undefined })}
       nextStep={openLinkDesk && { label: t('linking.desk.printSlips'), onPress: openLinkDesk }}
     >
       <SampleSheet title={t('imports.roster.fileTitle')} text={t('imports.roster.fileText')} rows={SAMPLE} />
+      <Card>
+        <Labelled label={t('students.roster.from')} hint={t('imports.roster.fromHint')}>
+          <DateInput label={t('students.roster.from')} mode="date" value={from} onChange={setFrom} />
+        </Labelled>
+      </Card>
       <SpreadsheetDownload
         title={t('imports.roster.exportTitle')}
         text={t('imports.roster.exportText')}

@@ -5,7 +5,6 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
-import { Select } from '../../components/inputs/Select';
 import { Inline } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { RosterRow } from '../../components/PeopleRows';
@@ -13,28 +12,27 @@ import { TabStrip } from '../../components/TabStrip';
 import { useListSearch } from '../../hooks/useListSearch';
 import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
-import { useClassPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { statusChoices } from '../../utils/peopleText';
+import { useRosterFilters } from './useRosterFilters';
 
 export function RosterScreen() {
   const navigation = useNavigation();
   const [status, setStatus] = useState<StudentStatus | ''>('');
-  const { inClass, classPicker } = useClassPicker();
+  const { filter, isFiltered, pickers } = useRosterFilters(status);
   const noStudents = useNoStudents();
   const {
     search,
     header: searchBox,
     empty,
   } = useListSearch(
-    status || inClass
+    isFiltered
       ? { icon: UsersIcon, tone: 'neutral', title: t('common.noStudentFound'), text: t('common.otherFilter') }
       : noStudents,
   );
   const students = usePages('searchDirectory', {
     search,
-    status: status || undefined,
-    class: inClass,
+    ...filter,
     limit: 60,
   });
 
@@ -57,7 +55,11 @@ export function RosterScreen() {
       }
       below={
         <TabStrip
-          tabs={[{ value: '' as const, label: t('common.all') }, ...statusChoices()]}
+          tabs={[
+            { value: '' as const, label: t('common.all') },
+            ...statusChoices(),
+            { value: 'incoming' as const, label: t('records.studentStatus.incoming') },
+          ]}
           value={status}
           onChange={setStatus}
         />
@@ -65,7 +67,7 @@ export function RosterScreen() {
       header={
         <>
           {searchBox}
-          <Select {...classPicker} />
+          {pickers}
         </>
       }
       pages={students}

@@ -1,16 +1,18 @@
 import { endpoints } from '@pesantren/contract';
 import { Callout } from '../../../components/Callout';
+import { DateField } from '../../../components/form/DateFields';
 import { FormScreen } from '../../../components/form/FormScreen';
-import { GroupNameField } from '../../../components/form/GroupFields';
+import { StudentGroupFields } from '../../../components/form/StudentGroupFields';
 import { TextField } from '../../../components/form/TextFields';
 import { useEntryForm } from '../../../hooks/useEntryForm';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
+import { schoolToday } from '../../../services/clock';
 
 export function EnrolmentScreen({ id, applicantName }: { id: string; applicantName: string }) {
   const form = useEntryForm({
     schema: endpoints.enrolApplicant.input,
-    initial: { id, studentNo: '', class: '', dorm: '' },
+    initial: { id, studentNo: '', firstDay: schoolToday() },
     send: api.enrolApplicant,
     fieldOfError: { student_no_taken: 'studentNo' },
   });
@@ -23,8 +25,13 @@ export function EnrolmentScreen({ id, applicantName }: { id: string; applicantNa
     >
       <Callout text={t('selection.enrolHint')} />
       <TextField form={form} name="studentNo" label={t('students.roster.studentNo')} autoCorrect={false} />
-      <GroupNameField form={form} name="class" kind="class" label={t('students.roster.class')} />
-      <TextField form={form} name="dorm" label={t('students.roster.dorm')} autoCapitalize="words" />
+      <DateField
+        form={form}
+        name="firstDay"
+        label={t('students.roster.firstDay')}
+        hint={t('students.roster.firstDayHint')}
+      />
+      <StudentGroupFields form={form} />
     </FormScreen>
   );
 }
