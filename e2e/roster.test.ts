@@ -19,7 +19,7 @@ test('the office imports a full roster, filters it, plans and cancels a move, an
   await phone.fill({ 'Berlaku mulai': '2027-01-18' });
   await review(phone, 'import');
   await pickFile(phone, 'Pilih berkas', samplePath('roster-full.csv'));
-  await phone.see(/Mulai 18 Januari 2027/, /Tanggal lahir: 6 Mei 2012.*HP wali: 081234567802/);
+  await phone.see(/Mulai 18 Januari 2027/, /Tanggal lahir: 6 Mei 2012/, /HP wali: 081234567802/);
   await review(phone, 'preview');
   await phone.tap('Simpan', 'Selesai');
 

@@ -26,10 +26,7 @@ export const students = {
     birthDate: ['Tanggal lahir', 'Date of birth'],
     firstDay: ['Tanggal masuk', 'First day'],
     firstDayHint: ['Absensi dan tagihan dimulai pada tanggal ini.', 'Rolls and bills start on this day.'],
-    newFirstDayHint: [
-      'Isi jika santri tidak masuk hari ini.',
-      'Fill this in unless the student starts today.',
-    ],
+    newFirstDayHint: ['Kosongkan jika santri mulai hari ini.', 'Leave blank if the student starts today.'],
     from: ['Berlaku mulai', 'Takes effect on'],
     fromHint: [
       'Untuk perubahan kelompok dan status. Jika kosong, mulai hari ini.',

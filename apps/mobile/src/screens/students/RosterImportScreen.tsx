@@ -39,12 +39,10 @@ async function sendRoster(file: Uint8Array, input: InputOf<'importStudents'>): P
     remark: result.usedRoomAsDorm ? t('imports.roster.usedRoomAsDorm') : undefined,
     newRows: result.newRows.map((row) => ({
       title: row.name,
-      caption: joinWithDots(
-        row.studentNo,
-        row.class,
-        row.dorm,
-        ...readFields.map((field) => row[field] && rosterFactText(field, row[field])),
-      ),
+      caption: [
+        joinWithDots(row.studentNo, row.class, row.dorm),
+        ...readFields.flatMap((field) => (row[field] ? rosterFactText(field, row[field]) : [])),
+      ].join('\n'),
     })),
     changedRows: result.changedRows.map(({ name, studentNo, changes }) => ({
       title: joinWithDots(name, studentNo),

@@ -79,15 +79,21 @@ function dateOf({ year, month, day }: Parts, latest: string): string | undefined
 export type DateReading = { date: string; problem?: undefined } | { problem: 'bad_date' | 'ambiguous_date' };
 
 /**
- * Reads the dates of one column, none later than `latest`. Figures are day first, unless the column as a whole
- * casts doubt on that.
+ * Reads the dates of one column, none later than `latest`. Figures are day first, unless the column as a whole,
+ * or the other dates `beside` it, cast doubt on that.
  */
-export function dateReader(column: readonly string[], latest: string): (cell: string) => DateReading {
+export function dateReader(
+  column: readonly string[],
+  latest: string,
+  beside: readonly string[] = [],
+): (cell: string) => DateReading {
   const all = new Map([...new Set(column)].map((cell) => [cell, partsOf(cell)]));
   const inForm = (form: Parts['form']) =>
     [...all.values()].flatMap((parts) => (parts?.form === form ? parts : []));
   const [figures, yearFirst] = [inForm('figures'), inForm('yearFirst')];
-  const hasMonthFirst = figures.some(({ day, month }) => day <= 12 && month > 12 && month <= 31);
+  const hasMonthFirst = [...figures, ...[...new Set(beside)].flatMap((cell) => partsOf(cell) ?? [])].some(
+    ({ form, day, month }) => form === 'figures' && day <= 12 && month > 12 && month <= 31,
+  );
   const hasDayFirst = figures.some(({ day }) => day > 12);
   // An American Excel turns a typed 05/06/2012 into 6 May, and leaves 17/08/2012 as text.
   const isSwappedByExcel =

@@ -97,6 +97,8 @@ test('a detail that cannot be read is named and left out, and a first day stops 
     store('NIS,Nama,Status,Tanggal Masuk', '104,Ali,,07/12/27', '105,Isa,Calon,'),
   );
   expect(codesByRow(faults)).toEqual(['2 ambiguous_date', '3 no_first_day']);
+  const american = await refusal(store('NIS,Nama,TTL,Tanggal Masuk', '104,Ali,8/17/2012,7/12/2027'));
+  expect(codesByRow(american.faults)).toEqual(['2 ambiguous_date']);
 });
 
 test('a blank cell leaves a contact alone', async () => {

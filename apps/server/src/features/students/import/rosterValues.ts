@@ -97,7 +97,8 @@ function readDetail<Value>(
 
 export function valueReader(table: Table, columns: RosterColumns, today: string) {
   const datesIn = (column: Column | undefined, latest: string, severity: 'warn' | 'fault') => {
-    const read = dateReader(cellsOf(table, column), latest);
+    const other = column === columns.birthDate ? columns.firstDay : columns.birthDate;
+    const read = dateReader(cellsOf(table, column), latest, cellsOf(table, other));
     return (row: RowReader) => {
       const value = row.raw(column);
       if (!value) return undefined;
