@@ -16,7 +16,7 @@ test('a deletion removes ID numbers, photos and applications, while financial re
   await payFee(enrolled, january.reRegisterFee);
   const { studentId } = await admin.enrolApplicant({ id: enrolled, studentNo: '0027001' });
   const onTheWay = await startFee(
-    await acceptForm({ applicantName: 'Salma Azzahra' }),
+    await acceptForm({ applicantName: 'Salma Azzahra', birthDate: '2015-03-09' }),
     january.reRegisterFee,
   );
 
@@ -54,8 +54,12 @@ test('a deletion removes ID numbers, photos and applications, while financial re
     payments: before.payments,
     donationPrograms: before.donationPrograms,
   });
-  for (const personal of ['Lilis', parent.phone, 'Salma', child.birthDate, child.address, child.priorSchool])
+  for (const personal of ['Lilis', parent.phone, 'Salma', '2015-03-09', child.address, child.priorSchool])
     expect(JSON.stringify(after)).not.toContain(personal);
-  expect((await admin.getStudent({ studentId })).name).toBe(child.applicantName);
+  expect(await admin.getStudent({ studentId })).toMatchObject({
+    name: child.applicantName,
+    birthDate: child.birthDate,
+    contacts: [],
+  });
   expect((await confirm(onTheWay)).refundAmount).toBe(january.reRegisterFee);
 });
