@@ -36,7 +36,16 @@ const blankEntry: Entry = {
   contacts: [],
 };
 
-const entryOf = ({ id, account, applicationId, history, status, firstDay, ...fields }: Stored): Entry => ({
+const entryOf = ({
+  id,
+  account,
+  applicationId,
+  history,
+  yearEndDay,
+  status,
+  firstDay,
+  ...fields
+}: Stored): Entry => ({
   ...fields,
   status: status === 'incoming' ? 'active' : status,
   firstDay: firstDay ?? undefined,

@@ -104,7 +104,7 @@ export function RosterEntryScreen({ studentId }: { studentId: string }) {
               onPress={() => navigation.navigate('AuditTrail', { student })}
             />
           </Rows>
-          <RosterHistory studentId={studentId} arrival={student.firstDay} history={student.history} />
+          <RosterHistory student={student} />
           <DestructiveButton
             label={t('students.roster.remove')}
             effect={t('students.roster.removeEffect')}

@@ -1,4 +1,5 @@
-import { shiftDate, type StudentSpan } from '@pesantren/contract';
+import { type OutputOf, shiftDate, type StudentSpan } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
 import { Rows, Section } from '../../components/Card';
 import { DestructiveButton } from '../../components/DestructiveButton';
 import { Row } from '../../components/Row';
@@ -14,18 +15,16 @@ function daysText({ firstDay, lastDay }: StudentSpan): string {
   return first ? t('students.roster.since', { day: first }) : t('students.roster.until', { day: last ?? '' });
 }
 
-interface Props {
-  studentId: string;
-  /** The student's first day. What starts on it is no change. */
-  arrival: string | null;
-  history: readonly StudentSpan[];
-}
-
 /** The changes that are planned, and the groups and statuses that are over or began after the arrival. */
-export function RosterHistory({ studentId, arrival, history }: Props) {
+export function RosterHistory({ student }: { student: OutputOf<'getStudent'> }) {
+  const { id: studentId, firstDay: arrival, history, yearEndDay } = student;
+  const navigation = useNavigation();
   const today = schoolToday();
   const changes = history.filter(({ firstDay, lastDay }) => lastDay || firstDay !== arrival);
   const isPlanned = ({ firstDay }: StudentSpan) => firstDay !== arrival && (firstDay ?? '') > today;
+  // The plan would only make such a change again.
+  const isOfYearEnd = ({ field, firstDay }: StudentSpan) =>
+    firstDay === yearEndDay && ['class', 'diniyah', 'status'].includes(field);
 
   function cancelButton({ field, value, firstDay }: StudentSpan) {
     if (!firstDay) return undefined;
@@ -54,7 +53,10 @@ export function RosterHistory({ studentId, arrival, history }: Props) {
                 key={`${span.field} ${span.firstDay}`}
                 title={rosterFactText(span.field, span.value)}
                 caption={daysText(span)}
-                trailing={isPlanned(span) && cancelButton(span)}
+                {...(isPlanned(span) &&
+                  (isOfYearEnd(span)
+                    ? { onPress: () => navigation.navigate('YearEnd') }
+                    : { trailing: cancelButton(span) }))}
               />
             ))}
           </Rows>

@@ -1,8 +1,9 @@
 import { BEGINNING, FOREVER, groupKinds, isEnrolled, type OutputOf, type Student } from '@pesantren/contract';
-import type { Db } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
+import type { RequestContext } from '../../platform/services';
 import { readContacts } from './contacts';
 import { type History, readHistories } from './history/history';
+import { readPlan } from './yearEnd/plan';
 
 /** None for the school's first roster, and for one who was entered as a leaver. */
 export function firstDayOf({ enrolments }: History): string | undefined {
@@ -24,7 +25,11 @@ const spansOf = (history: History) =>
       lastDay: lastDay === FOREVER ? null : lastDay,
     }));
 
-export async function readRosterEntry(db: Db, student: Student): Promise<OutputOf<'getStudent'>> {
+export async function readRosterEntry(
+  context: RequestContext,
+  student: Student,
+): Promise<OutputOf<'getStudent'>> {
+  const { db } = context;
   const { id } = student;
   const { nisn, ...personal } = found(
     await db
@@ -44,6 +49,7 @@ export async function readRosterEntry(db: Db, student: Student): Promise<OutputO
     .where('studentId', '=', id)
     .executeTakeFirst();
   const history = found((await readHistories(db, [id])).get(id));
+  const yearEnd = await readPlan(context);
   return {
     ...student,
     ...personal,
@@ -51,6 +57,7 @@ export async function readRosterEntry(db: Db, student: Student): Promise<OutputO
     contacts: (await readContacts(db, [id]))(id),
     firstDay: firstDayOf(history) ?? null,
     history: spansOf(history),
+    yearEndDay: yearEnd.appliedAt ? yearEnd.firstDay : null,
     account: account ?? null,
     applicationId: application?.id ?? null,
   };

@@ -7,7 +7,7 @@ import { readRosterEntry } from './rosterEntry';
 export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> = {
   addStudent: ({ input, write }) => write((tx) => addStudent(tx, input)),
 
-  getStudent: ({ db, student }) => readRosterEntry(db, student),
+  getStudent: (call) => readRosterEntry(call, call.student),
 
   removeStudent: ({ student, write }) => write((tx) => removeStudent(tx, student.id)),
 

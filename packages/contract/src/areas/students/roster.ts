@@ -80,6 +80,8 @@ export const rosterEditingEndpoints = {
       status: studentFields.status,
       firstDay: nullable(date),
       history: list(studentSpan),
+      /** The day on which an applied year's end takes effect. Its changes are altered in the plan. */
+      yearEndDay: nullable(date),
       account: nullable(object({ id, name: orBlank(label) })),
       applicationId: nullable(id),
     }),

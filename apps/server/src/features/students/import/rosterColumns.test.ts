@@ -193,3 +193,24 @@ test('an old roster revives nobody, and a graduate in a new class returns with t
   expect((await entry('Zaid')).history[0]).toMatchObject({ value: 'active', firstDay: '2027-01-18' });
   expect(await store(...file)).toMatchObject({ unchanged: 2, warnings: [] });
 });
+
+test.each(['2027-07-01', '2027-07-12'])(
+  "a roster for %s, imported in June, keeps on one whom the year's end would graduate",
+  async (from) => {
+    const { school, admin, entry } = await office(await testSchool({ now: '2027-06-15T03:00:00Z' }));
+    await school.addStudent({ studentNo: '101', name: 'Umar', class: 'IX-A' });
+    await school.addStudent({ studentNo: '102', name: 'Zaid', class: 'VIII-A' });
+    await admin.applyYearEnd({ year: 2026, fingerprint: (await admin.getYearEnd()).fingerprint });
+    expect((await entry('Umar')).yearEndDay).toBe('2027-07-01');
+
+    const file = csvUpload('NIS,Nama,Kelas', '101,Umar,X-A', '102,Zaid,IX-A');
+    await admin.importStudents({ from }, file);
+    expect(await admin.importStudents({ from }, file)).toMatchObject({ unchanged: 2 });
+    expect((await entry('Umar')).history).toContainEqual({
+      field: 'class',
+      value: 'X-A',
+      firstDay: '2027-07-01',
+      lastDay: null,
+    });
+  },
+);
