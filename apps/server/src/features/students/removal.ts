@@ -13,7 +13,7 @@ const belongings = [
   'guardianLinks',
   'notices',
   'tuitionRates',
-  'timeline',
+  'spells',
   'removedMarks',
   'memorisation',
   'reportRunCards',
@@ -21,6 +21,9 @@ const belongings = [
 
 async function deleteStudent(db: Db, studentId: string): Promise<void> {
   for (const table of belongings) await db.deleteFrom(table).where('studentId', '=', studentId).execute();
+  const key = db.selectFrom('studentKeys').select('key').where('id', '=', studentId);
+  await db.deleteFrom('timeline').where('studentKey', 'in', key).execute();
+  await db.deleteFrom('studentKeys').where('id', '=', studentId).execute();
   await db
     .deleteFrom('accounts')
     .where((eb) => eb.and({ studentId, entryCount: 0 }))

@@ -80,9 +80,15 @@ test('a student without records can be removed, with what the entry brought alon
 test('only the tables that mean to let a student be removed lack the foreign key that stops it', async () => {
   const { db } = await testSchool({ location: { sqlitePath: ':memory:' } });
   const { rows } = await sql`select t.name from sqlite_master t, pragma_table_info(t.name) c
-    where t.type = 'table' and c.name = 'studentId' and not exists (select 1 from pragma_foreign_key_list(t.name) k
+    where t.type = 'table' and c.name in ('studentId', 'studentKey') and not exists (select 1 from pragma_foreign_key_list(t.name) k
       where k."from" = c.name and k.on_delete = 'NO ACTION') order by t.name`.execute(db);
-  expect(rows.map(({ name }) => name)).toEqual(['applications', 'audit', 'promotions', 'yearEndExceptions']);
+  expect(rows.map(({ name }) => name)).toEqual([
+    'applications',
+    'audit',
+    'promotions',
+    'studentPhotos',
+    'yearEndExceptions',
+  ]);
 });
 
 test('a deleted user leaves the contacts: by number anywhere, by name beside their own child', async () => {
