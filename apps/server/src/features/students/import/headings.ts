@@ -21,19 +21,23 @@ const headings = {
   term: 'semester|term',
 };
 
-export type ColumnKind = keyof typeof headings;
-
-const patterns = Object.entries(headings).map(
-  ([kind, pattern]) => [kind as ColumnKind, new RegExp(`^(${pattern})$`)] as const,
-);
+type StaffColumnKind = 'phone' | 'roles' | 'led' | 'taught';
+export type ColumnKind = keyof typeof headings | StaffColumnKind;
 
 /** A hint in brackets is left out, as in `Nama (sesuai ijazah)`. */
 export const headingKey = (heading: string) => plainWords(heading.slice(0, 200).replace(/\(.*\)|\[.*\]/, ''));
 
-export function columnKindOf(heading: string): ColumnKind | undefined {
-  const key = headingKey(heading);
-  return patterns.find(([, pattern]) => pattern.test(key))?.[0];
+export function columnFinder(sources: Partial<Record<ColumnKind, string>>) {
+  const patterns = Object.entries(sources).map(
+    ([kind, pattern]) => [kind as ColumnKind, new RegExp(`^(${pattern})$`)] as const,
+  );
+  return (heading: string): ColumnKind | undefined => {
+    const key = headingKey(heading);
+    return patterns.find(([, pattern]) => pattern.test(key))?.[0];
+  };
 }
+
+export const columnKindOf = columnFinder(headings);
 
 const BESIDE_THE_SUBJECTS = new RegExp(
   `^(${[

@@ -11,7 +11,20 @@ const HEADER_SEARCH_ROWS = 30;
 const CLOSING_LINE =
   /^(#\s|\*|((sub|grand )?total|jumlah|jml|rata[- ]?rata|rerata|average|nilai ter\w+|mengetahui|catatan|keterangan|notes?|sumber|source|dicetak|generated|wali kelas|kepala|nip|kkm)\b|[\p{L} ]+, \d\d? \p{L}+ \d{4}$)/iu;
 const TOTAL = /^((sub|grand )?total|jumlah)\b/i;
-const STUDENT_NO = /^\S*\d\d\d\S*$/;
+
+/** What a kind of file calls its columns, and which of them say whose a row is. */
+export interface Layout {
+  kindOf: (heading: string) => ColumnKind | undefined;
+  /** The best first. */
+  keys: readonly ['studentNo' | 'phone', ...ColumnKind[]];
+  keyPattern: RegExp;
+}
+
+const studentLayout: Layout = {
+  kindOf: columnKindOf,
+  keys: ['studentNo', 'nisn'],
+  keyPattern: /^\S*\d\d\d\S*$/,
+};
 
 export interface Column {
   index: number;
@@ -34,6 +47,7 @@ export interface Table {
 
 const usualHeadings = {
   studentNo: 'student number (NIS, NIPD or NISN)',
+  phone: 'phone number (No HP)',
   name: 'name (Nama)',
   subject: 'subject (Mapel, or one column named after each subject)',
   score: 'score (Nilai)',
@@ -55,10 +69,10 @@ export function ambiguousColumns(...columns: Column[]): Refusal {
 }
 
 /** The first of the top rows that names the most kinds of column. */
-function findHeader(rows: readonly SheetRow[]): number {
+function findHeader(rows: readonly SheetRow[], { kindOf, keys }: Layout): number {
   const counts = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => {
-    const kinds = new Set(cells.flatMap((cell) => columnKindOf(cell) ?? []));
-    return kinds.has('studentNo') || kinds.has('nisn') || kinds.has('name') ? kinds.size : 0;
+    const kinds = new Set(cells.flatMap((cell) => kindOf(cell) ?? []));
+    return keys.some((key) => kinds.has(key)) || kinds.has('name') ? kinds.size : 0;
   });
   return counts.indexOf(Math.max(1, ...counts));
 }
@@ -68,16 +82,17 @@ function findHeader(rows: readonly SheetRow[]): number {
  * is not the student's. The lower one names the subjects under `Mata Pelajaran`.
  */
 function readHeader(
+  { kindOf, keys }: Layout,
   upper: readonly string[],
   next: readonly string[] = [],
 ): { columns: Column[]; height: number } {
   const columns: Column[] = Array.from({ length: Math.max(upper.length, next.length) }, (_, index) => {
     const heading = upper[index] ?? '';
-    return { index, heading, kind: columnKindOf(heading) };
+    return { index, heading, kind: kindOf(heading) };
   });
   const lower = next.map((cell, index) => (cell === upper[index] ? '' : cell));
   const identifying = columns.filter(
-    ({ kind }) => kind === 'studentNo' || kind === 'nisn' || kind === 'name' || kind === 'class',
+    ({ kind }) => keys.some((key) => key === kind) || kind === 'name' || kind === 'class',
   );
   if (identifying.some(({ index }) => lower[index]) || lower.some((cell) => parseScore(cell) !== undefined))
     return { columns, height: 1 };
@@ -87,7 +102,7 @@ function readHeader(
     // A cell that is merged sideways stands only over its first column.
     above = heading && (upper[index] || above);
     const isOverSubjects = [undefined, 'subject', 'score'].includes(columns[index]?.kind);
-    if (isOverSubjects && headingKey(heading) && columnKindOf(heading) !== 'score')
+    if (isOverSubjects && headingKey(heading) && kindOf(heading) !== 'score')
       columns[index] = { index, heading, above };
   });
   return { columns, height: 2 };
@@ -105,36 +120,41 @@ function columnsByKind(columns: readonly Column[]): Table['byKind'] {
 }
 
 /** Printed tables repeat their header on each page, and often number their columns in a row under it. */
-const isHeaderAgain = ({ cells }: SheetRow, key: Column) =>
-  columnKindOf(cells[key.index] ?? '') === key.kind ||
+const isHeaderAgain = ({ cells }: SheetRow, key: Column, { kindOf }: Layout) =>
+  kindOf(cells[key.index] ?? '') === key.kind ||
   (cells.length > 2 && cells.every((cell, index) => plainWords(cell) === String(index + 1)));
 
-function dataRows({ sheet, key, rows }: Table, remarks: Remarks): SheetRow[] {
+function dataRows({ sheet, key, rows }: Table, layout: Layout, remarks: Remarks): SheetRow[] {
   let isBelowTable = false;
   return rows.filter((row) => {
-    if (isHeaderAgain(row, key)) return false;
+    if (isHeaderAgain(row, key, layout)) return false;
     const value = row.cells.find(Boolean) ?? '';
-    const isStudent = STUDENT_NO.test(clipped(row.cells[key.index] ?? '')) && !TOTAL.test(value);
+    const isStudent = layout.keyPattern.test(clipped(row.cells[key.index] ?? '')) && !TOTAL.test(value);
     isBelowTable = !isStudent && (isBelowTable || CLOSING_LINE.test(value));
     if (isBelowTable) remarks.warn({ sheet, row: row.number, code: 'row_skipped', value });
     return !isBelowTable;
   });
 }
 
-function tableOf({ rows }: Sheet, sheet: string | undefined, remarks: Remarks): Table | undefined {
-  const start = findHeader(rows);
+function tableOf(
+  { rows }: Sheet,
+  sheet: string | undefined,
+  layout: Layout,
+  remarks: Remarks,
+): Table | undefined {
+  const start = findHeader(rows, layout);
   const header = rows[start];
   if (!header) return void remarks.warn({ sheet, row: 1, code: 'sheet_skipped' });
 
-  const { columns, height } = readHeader(header.cells, rows[start + 1]?.cells);
+  const { columns, height } = readHeader(layout, header.cells, rows[start + 1]?.cells);
   const byKind = columnsByKind(columns);
   const body = rows.slice(start + height);
-  const keys = [byKind.studentNo, byKind.nisn].filter((column) => column !== undefined);
+  const keys = layout.keys.flatMap((kind) => byKind[kind] ?? []);
   const key = keys.find(({ index }) => body.some(({ cells }) => valueIn(cells, index))) ?? keys[0];
-  if (!key) throw missingColumn('studentNo', sheet);
+  if (!key) throw missingColumn(layout.keys[0], sheet);
 
   const table = { sheet, columns, byKind, key, rows: body };
-  return { ...table, rows: dataRows(table, remarks) };
+  return { ...table, rows: dataRows(table, layout, remarks) };
 }
 
 /** A dash is how offices write "none". */
@@ -146,15 +166,15 @@ export interface ImportFile {
   warnings: readonly RowRemark[];
 }
 
-export async function readImportFile(bytes: Buffer): Promise<ImportFile> {
-  const sheets = (await readSheets(bytes, (cell) => columnKindOf(cell) !== undefined)).filter(
+export async function readImportFile(bytes: Buffer, layout = studentLayout): Promise<ImportFile> {
+  const sheets = (await readSheets(bytes, (cell) => layout.kindOf(cell) !== undefined)).filter(
     ({ rows }) => rows.length,
   );
   const remarks = new Remarks();
   const tables = sheets.flatMap(
-    (sheet) => tableOf(sheet, sheets.length > 1 ? sheet.name : undefined, remarks) ?? [],
+    (sheet) => tableOf(sheet, sheets.length > 1 ? sheet.name : undefined, layout, remarks) ?? [],
   );
-  if (sheets.length && !tables.length) throw missingColumn('studentNo');
+  if (sheets.length && !tables.length) throw missingColumn(layout.keys[0]);
 
   const rowCount = tables.reduce((total, { rows }) => total + rows.length, 0);
   if (!rowCount) throw new Refusal('no_rows');
