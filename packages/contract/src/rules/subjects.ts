@@ -17,6 +17,12 @@ export function findSubject(
   );
 }
 
+/** In the school's order. */
+export const subjectNames = (
+  { curriculum }: Pick<SchoolSettings, 'curriculum'>,
+  ids: readonly string[] = [],
+): string[] => curriculum.flatMap(({ id, name }) => (ids.includes(id) ? name : []));
+
 export const passMarksIn = ({ passMarks }: Pick<SchoolSettings, 'passMarks'>, term: string) =>
   passMarks.reduce((held, next) => (next.from <= term ? next : held));
 

@@ -45,6 +45,8 @@ export type Student = Infer<typeof student>;
 /** A student is in at most one group of each kind on a day. The student's field of that name holds today's. */
 export const groupKinds = ['class', 'diniyah', 'halaqah', 'dorm', 'room'] as const;
 export type GroupKind = (typeof groupKinds)[number];
+/** The kinds in which subjects are taught. */
+export const taughtKinds: readonly GroupKind[] = ['class', 'diniyah', 'halaqah'];
 export const groupFields = { kind: oneOf(groupKinds), name: label };
 export const group = object(groupFields);
 export type Group = Infer<typeof group>;

@@ -3,7 +3,7 @@ import { done, id, instant, label, phone } from '../../core/fields';
 import { boolean, type Infer, list, nullable, object, oneOf, partial } from '../../core/schema';
 import { roles } from '../../rules/roles';
 import { flagsByKey, schoolSettings } from '../school/settings';
-import { assignment, student } from '../students/directory';
+import { assignment, groupKinds, student } from '../students/directory';
 import { languages } from './signIn';
 
 export const identityStatuses = ['none', 'pending', 'verified', 'rejected'] as const;
@@ -23,6 +23,8 @@ const me = object({
   /** A teacher's groups, and the students in them. The app erases what it holds of any others. */
   groups: list(assignment),
   taughtStudentIds: list(id),
+  /** For a teacher, the kinds of group that the school has students in. */
+  kindsInUse: list(oneOf(groupKinds)),
   school: schoolSettings,
   flags: flagsByKey,
   isDemo: boolean,

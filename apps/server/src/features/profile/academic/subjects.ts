@@ -1,4 +1,11 @@
-import { findSubject, limits, type SchoolSettings, type Subject } from '@pesantren/contract';
+import {
+  findSubject,
+  type GroupKind,
+  limits,
+  type SchoolSettings,
+  type Subject,
+  taughtKinds,
+} from '@pesantren/contract';
 import { isAdmin } from '../../../access/caller';
 import type { Viewer } from '../../../access/students';
 import { covers, inTerm } from '../../../access/teaching';
@@ -35,6 +42,15 @@ export async function ensureSubjects(tx: Transaction, names: ReadonlySet<string>
   return updateSettings(tx, (stored) => withCurriculum(curriculumWith(stored, names)));
 }
 
+/** Whether an assignment, with its stored list of subjects, teaches this one. */
+export function teachesSubject(
+  { kind, subjectIds }: { kind: GroupKind; subjectIds: string },
+  subject: Subject,
+): boolean {
+  const taught = JSON.parse(subjectIds) as string[];
+  return taught.length ? taught.includes(subject.id) : kind !== 'diniyah' || subject.section === 'diniyah';
+}
+
 /** Whether the caller teaches a subject to each of these students in the term. Dorms and rooms teach none. */
 export async function teachingTest(
   viewer: Viewer,
@@ -49,16 +65,11 @@ export async function teachingTest(
       .select(['m.studentId', 'm.kind', 'a.subjectIds'])
       .where('a.userId', '=', viewer.caller.id)
       .where('m.studentId', 'in', ids)
-      .where('m.kind', 'not in', ['dorm', 'room'])
+      .where('m.kind', 'in', taughtKinds)
       .execute(),
   );
   const byStudent = new Map<string, typeof rows>();
   for (const row of rows) byStudent.set(row.studentId, [...(byStudent.get(row.studentId) ?? []), row]);
   return (studentId, subject) =>
-    (byStudent.get(studentId) ?? []).some(({ kind, subjectIds }) => {
-      const taught = JSON.parse(subjectIds) as string[];
-      return taught.length
-        ? taught.includes(subject.id)
-        : kind !== 'diniyah' || subject.section === 'diniyah';
-    });
+    (byStudent.get(studentId) ?? []).some((assignment) => teachesSubject(assignment, subject));
 }

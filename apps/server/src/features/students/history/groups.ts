@@ -112,6 +112,11 @@ export class GroupDirectory {
     return (this.lastDays.get(id) ?? '') >= date;
   }
 
+  /** The groups that have a student today or later. */
+  inUse(): GroupRow[] {
+    return [...this.byName.values()].flat().filter((group) => this.isInUse(group));
+  }
+
   private yearOn(date: string): number {
     const { school, today } = this.context;
     return yearOfTerm(termOf(date === BEGINNING ? today : date, school));
