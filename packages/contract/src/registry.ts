@@ -14,6 +14,7 @@ import { activityEndpoints } from './areas/profile/activities';
 import { attendanceEndpoints } from './areas/profile/attendance';
 import { gateEndpoints, gateErrors } from './areas/profile/gate';
 import { healthEndpoints } from './areas/profile/health';
+import { ownEntryEndpoints } from './areas/profile/ownEntries';
 import { permitEndpoints, permitErrors } from './areas/profile/permits';
 import { recitationEndpoints } from './areas/profile/recitation';
 import { reportCardEndpoints, reportCardErrors } from './areas/profile/reportCards';
@@ -34,6 +35,7 @@ import { identityEndpoints, identityErrors } from './areas/users/identity';
 import { userEndpoints, userErrors } from './areas/users/manage';
 import { meEndpoints } from './areas/users/me';
 import { authEndpoints, authErrors } from './areas/users/signIn';
+import { staffImportEndpoints } from './areas/users/staffImport';
 import { coreErrors } from './core/errors';
 import type { FieldFaults } from './core/faults';
 import type { Infer } from './core/schema';
@@ -64,11 +66,13 @@ export const endpoints = {
   ...gateEndpoints,
   ...journalEndpoints,
   ...mentoringEndpoints,
+  ...ownEntryEndpoints,
   ...loanEndpoints,
   ...rosterEditingEndpoints,
   ...groupEndpoints,
   ...yearEndEndpoints,
   ...userEndpoints,
+  ...staffImportEndpoints,
   ...oversightEndpoints,
   ...newsEndpoints,
   ...deletionEndpoints,

@@ -98,6 +98,41 @@ const remark = {
     'Nilai {{column}} diisi guru lain. Hanya guru itu atau admin yang dapat mengubahnya.',
     'Another teacher entered the grade for {{column}}. Only they or an admin can change it.',
   ],
+  no_phone: ['Nomor HP kosong.', 'There is no phone number.'],
+  bad_phone: [
+    '{{column}} “{{value}}” bukan satu nomor HP yang sah.',
+    '{{column}} “{{value}}” is not one phone number.',
+  ],
+  phone_held: [
+    'Nomor pada baris “{{value}}” milik {{other}}. Periksa nomornya. Jika orangnya sama, pakai nama itu.',
+    'The number in the row of “{{value}}” belongs to {{other}}. Check the number. If it is the same person, use that name.',
+  ],
+  no_role: ['“{{value}}” tidak punya peran maupun kelompok.', '“{{value}}” has no role and no group.'],
+  bad_role: [
+    'Peran “{{value}}” tidak dikenal. Pakai {{other}}.',
+    'The role “{{value}}” is not Teacher, Clinic, Permits, Security, Library, Finance or Admin.',
+  ],
+  unknown_group: [
+    'Tidak ada kelompok berisi santri yang bernama “{{value}}” ({{column}}).',
+    'No group with students is named “{{value}}” ({{column}}).',
+  ],
+  ambiguous_group: [
+    'Beberapa kelompok bernama “{{value}}”. Tulis salah satu: {{other}}.',
+    'Several groups are named “{{value}}”. Write one of: {{other}}.',
+  ],
+  unknown_subject: [
+    'Mata pelajaran “{{value}}” belum ada. Tambahkan dahulu di pengaturan.',
+    'The school has no subject “{{value}}”. Add it in the settings first.',
+  ],
+  too_many_staff: ['Satu impor paling banyak {{other}} orang.', 'An import takes at most {{other}} people.'],
+  staff_namesake: [
+    '“{{value}}” sudah menjadi petugas dengan nomor {{other}}. Baris ini membuat akun kedua.',
+    '“{{value}}” is on the staff with the number {{other}}. This row makes a second account.',
+  ],
+  subjects_unused: [
+    'Mata pelajaran “{{value}}” dilewati karena baris ini tanpa kelas atau halaqah.',
+    'The subjects “{{value}}” were left out, since the row has no class or halaqah.',
+  ],
   name_differs: [
     'Di berkas tertulis “{{value}}”, tetapi nomor itu milik {{other}}.',
     'The file says “{{value}}”, but that number belongs to {{other}}.',
@@ -141,6 +176,10 @@ export const imports = {
   firstRowsOnly: ['Hanya {{rows}} pertama yang ditampilkan.', 'Only the first {{rows}} are shown.'],
   stored: ['Impor selesai', 'Import finished'],
   missing: {
+    phone: [
+      'Kolom nomor HP tidak ditemukan. Beri judul No HP.',
+      'There is no column of phone numbers. Name it No HP or Phone.',
+    ],
     studentNo: [
       'Kolom nomor induk tidak ditemukan. Beri judul NIS, NIPD atau NISN.',
       'There is no column of student numbers. Name it NIS, NISN or Student No.',

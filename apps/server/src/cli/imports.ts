@@ -8,6 +8,7 @@ import { drawSlips } from '../features/links/slips';
 import { importGrades } from '../features/profile/academic/import';
 import { refuseBadRows } from '../features/students/import/remarks';
 import { importRoster } from '../features/students/import/roster';
+import { importStaff } from '../features/users/import/staff';
 import { Refusal, validated } from '../platform/errors';
 import { readContext } from '../platform/services';
 import { transact } from '../platform/transaction';
@@ -79,6 +80,21 @@ async function importGradesCommand(path: string, options: unknown, command: Comm
   reportImport(command, result, `Grades for ${result.term} (${result.subjects.join(', ')})`, rows);
 }
 
+async function importStaffCommand(path: string, options: { dryRun?: boolean }, command: Command) {
+  const bytes = await readLimited(path);
+  const result = await withSchool((services) => importStaff(services, bytes, options));
+  const rows = [...result.newRows, ...result.changedRows].map(({ roles, groups, ...person }) => ({
+    ...person,
+    gains: [
+      ...roles,
+      ...groups.map(({ role, kind, name, subjects }) =>
+        [`${role} of ${kind} ${name}`, ...subjects].join(', '),
+      ),
+    ].join('; '),
+  }));
+  reportImport(command, result, 'Staff', rows);
+}
+
 async function linkCodesCommand(options: { class?: string; pdf?: string }, command: Command) {
   const codes = await withSchool(async (services) => {
     const issued = await transact(services, null, (tx) => ensureCodes(tx, options));
@@ -102,7 +118,7 @@ async function linkCodesCommand(options: { class?: string; pdf?: string }, comma
 export function addImportCommands(program: Command): void {
   const importing = program
     .command('import')
-    .description('read students or grades from a .xlsx, .csv or .txt file');
+    .description('read students, grades or staff from a .xlsx, .csv or .txt file');
   const dryRun = program.createOption('--dry-run', 'show what would change, and store nothing');
   importing
     .command('students <file>')
@@ -116,6 +132,11 @@ export function addImportCommands(program: Command): void {
     .requiredOption('--term <term>', 'such as 2026/2027-1')
     .addOption(dryRun)
     .action(importGradesCommand);
+  importing
+    .command('staff <file>')
+    .description('add staff with their roles and groups, all or nothing')
+    .addOption(dryRun)
+    .action(importStaffCommand);
 
   program
     .command('link-codes')

@@ -28,6 +28,7 @@ import { activityHandlers } from './profile/activities/handlers';
 import { attendanceHandlers } from './profile/attendance/handlers';
 import { profileHandlers } from './profile/handlers';
 import { healthHandlers } from './profile/health/handlers';
+import { ownEntryHandlers } from './profile/ownEntries';
 import { gateHandlers } from './profile/permits/gate';
 import { permitHandlers } from './profile/permits/handlers';
 import { announceOverduePermits } from './profile/permits/overdue';
@@ -52,6 +53,7 @@ import { deletionHandlers } from './users/deletion/handlers';
 import { userHandlers } from './users/handlers';
 import { identityHandlers } from './users/identity/handlers';
 import { dropUnsubmittedPhotos } from './users/identity/photos';
+import { staffImportHandlers } from './users/import/handlers';
 import { meHandlers } from './users/me';
 
 export const handlers: Handlers = {
@@ -78,11 +80,13 @@ export const handlers: Handlers = {
   ...gateHandlers,
   ...journalHandlers,
   ...mentoringHandlers,
+  ...ownEntryHandlers,
   ...loanHandlers,
   ...rosterEditingHandlers,
   ...groupHandlers,
   ...yearEndHandlers,
   ...userHandlers,
+  ...staffImportHandlers,
   ...oversightHandlers,
   ...newsHandlers,
   ...deletionHandlers(erasers),

@@ -31,7 +31,18 @@ const remarkTexts = {
   other_term: 'the row is for the term {value}, not {other}',
   not_your_subject: 'You do not teach {column} to this student.',
   not_author: 'the grade for {column} was entered by another teacher',
+  no_phone: 'there is no phone number',
+  bad_phone: '{column} "{value}" is not one phone number',
+  phone_held: 'the number in the row of "{value}" belongs to {other}; check the number, or use that name',
+  no_role: '"{value}" has no role and no group',
+  bad_role: 'the role "{value}" is not one of {other}',
+  unknown_group: 'no group with students is named "{value}" ({column})',
+  ambiguous_group: 'several groups are named "{value}"; write one of: {other}',
+  unknown_subject: 'the school has no subject "{value}"; add it in the settings first',
+  too_many_staff: 'an import takes at most {other} people',
   // The rest are warnings, which stop nothing.
+  staff_namesake: '"{value}" is on the staff with the number {other}; this row makes a second account',
+  subjects_unused: 'the subjects "{value}" were left out, since the row has no class or halaqah',
   name_differs: 'the file says "{value}", but that number belongs to {other}',
   bad_gender: '{column} "{value}" was not read; write L or P',
   bad_phone:

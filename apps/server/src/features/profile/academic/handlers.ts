@@ -10,7 +10,7 @@ import { ledgerSpreadsheet } from './export';
 import { importGrades } from './import';
 import { termClasses } from './queries';
 import { saveGrades } from './save';
-import { getScoreSheet } from './scoreSheet';
+import { getScoreSheet, listScoreSheets } from './scoreSheet';
 import { subjectName } from './subjects';
 
 export const gradeHandlers: HandlersFor<typeof gradeEndpoints> = {
@@ -50,6 +50,7 @@ export const gradeHandlers: HandlersFor<typeof gradeEndpoints> = {
     return { term, changed: changes.length };
   },
 
+  listScoreSheets,
   getScoreSheet,
   importGrades: async ({ services, file, input, caller }) =>
     importReply(await importGrades(services, file, { ...input, caller }), input.dryRun),
