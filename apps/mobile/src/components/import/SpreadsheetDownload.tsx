@@ -13,11 +13,15 @@ interface Props {
   title: string;
   text: string;
   name: string;
+  /** Whose classes are offered. By default, today's. */
+  term?: string;
+  /** For a file that is not about students. */
+  hasNoClasses?: boolean;
   download: (inClass: string | undefined) => Promise<Uint8Array>;
 }
 
-export function SpreadsheetDownload({ title, text, name, download }: Props) {
-  const { inClass, classPicker } = useClassPicker();
+export function SpreadsheetDownload({ title, text, name, term, hasNoClasses, download }: Props) {
+  const { inClass, classPicker } = useClassPicker(term);
   const { run, isBusy } = useAction(async () =>
     shareFile(fileNameOf('xlsx', name, inClass), await download(inClass)),
   );
@@ -25,7 +29,7 @@ export function SpreadsheetDownload({ title, text, name, download }: Props) {
     <Card>
       <Text variant="subtitle">{title}</Text>
       <Text color="inkSoft">{text}</Text>
-      <Select {...classPicker} />
+      {!hasNoClasses && <Select {...classPicker} />}
       <Button kind="outline" icon={DownloadIcon} label={t('common.download')} isBusy={isBusy} onPress={run} />
     </Card>
   );
