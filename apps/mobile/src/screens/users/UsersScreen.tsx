@@ -1,9 +1,11 @@
 import { type UserKind, userKinds } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
+import FileUpIcon from 'lucide-react-native/icons/file-up';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
+import { Inline } from '../../components/Layout';
 import { ListScreen } from '../../components/ListScreen';
 import { UserRow } from '../../components/PeopleRows';
 import { TabStrip } from '../../components/TabStrip';
@@ -30,7 +32,18 @@ export function UsersScreen() {
     <ListScreen
       title={t('users.title')}
       action={
-        <IconButton icon={PlusIcon} label={t('users.add')} onPress={() => navigation.navigate('UserForm')} />
+        <Inline gap="s">
+          <IconButton
+            icon={FileUpIcon}
+            label={t('users.import.title')}
+            onPress={() => navigation.navigate('UserImport')}
+          />
+          <IconButton
+            icon={PlusIcon}
+            label={t('users.add')}
+            onPress={() => navigation.navigate('UserForm')}
+          />
+        </Inline>
       }
       below={<TabStrip tabs={tabs} value={kind} onChange={setKind} />}
       pages={users}
