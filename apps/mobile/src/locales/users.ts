@@ -30,9 +30,41 @@ export const users = {
     halaqah: ['Halaqah yang diampu', 'Halaqah groups led'],
   },
   assigned: ['Sudah ditugaskan', 'Assigned'],
+  assignment: {
+    role: ['Tugas', 'Duty'],
+    roleHint: [
+      'Hanya wali kelas yang menulis catatan rapor.',
+      'Only the homeroom teacher writes the report card’s note.',
+    ],
+    lead: {
+      class: ['Wali kelas', 'Homeroom teacher'],
+      diniyah: ['Wali kelas', 'Homeroom teacher'],
+      halaqah: ['Pengampu', 'Lead'],
+      dorm: ['Musyrif', 'Musyrif'],
+      room: ['Musyrif', 'Musyrif'],
+    },
+    teacher: ['Pengajar', 'Teacher'],
+    helper: ['Pendamping', 'Assistant'],
+    subjectsHint: [
+      'Tanpa pilihan, ia dapat menilai semua pelajaran.',
+      'With none chosen, they can grade any subject.',
+    ],
+    from: ['Mulai tanggal', 'First day'],
+    starts: ['mulai {{date}}', 'from {{date}}'],
+    end: ['Lepas dari {{name}}', 'Take off {{name}}'],
+  },
+  import: {
+    title: ['Impor petugas', 'Import staff'],
+    fileTitle: ['Dari Excel atau CSV', 'From Excel or CSV'],
+    fileText: [
+      'Berkas perlu kolom Nama dan No HP. Peran, Memimpin (sebagai wali kelas atau musyrif), Mengajar dan Mata Pelajaran boleh berisi beberapa nama, dipisah koma. Satu orang boleh beberapa baris. Impor tidak mencabut peran atau kelompok.',
+      'The file needs the columns Name and Phone. Roles, Groups led, Groups taught and Subjects can each list several, with commas. A person can have several rows. An import takes no role or group away.',
+    ],
+    exportTitle: ['Ekspor daftar petugas', 'Export the staff'],
+  },
   noGroups: [
-    'Kelas dan halaqah diambil dari data santri. Isi data santri lebih dulu.',
-    'Classes and halaqah groups come from the students’ details. Fill those in first.',
+    'Kelas dan kelompok lain diambil dari data santri. Isi data santri lebih dulu.',
+    'Classes and other groups come from the students’ details. Fill those in first.',
   ],
   children: ['Wali dari', 'Guardian of'],
   signIn: ['Bantuan masuk', 'Sign-in help'],

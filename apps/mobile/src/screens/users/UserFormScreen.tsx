@@ -1,6 +1,5 @@
 import {
   endpoints,
-  groupKinds,
   type InputOf,
   type ManagedUser,
   type NumberHolder,
@@ -8,7 +7,6 @@ import {
 } from '@pesantren/contract';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { FormScreen } from '../../components/form/FormScreen';
-import { AssignedGroupsField } from '../../components/form/GroupFields';
 import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
@@ -17,6 +15,7 @@ import { CallError } from '../../services/callError';
 import { askToConfirm } from '../../stores/overlays';
 import { nameOfUser, roleChoices, rolesText } from '../../utils/peopleText';
 import { phoneText } from '../../utils/recordText';
+import { AssignmentsField } from './UserAssignments';
 
 /** If the number is someone's already, it names them and asks. */
 async function addUser(entry: InputOf<'addUser'>) {
@@ -76,16 +75,7 @@ export function UserFormScreen({ user }: { user?: ManagedUser }) {
         hint={t('users.rolesHint')}
         choices={roleChoices(staffRoles)}
       />
-      {form.watch('roles').includes('teacher') &&
-        groupKinds.map((kind) => (
-          <AssignedGroupsField
-            key={kind}
-            form={form}
-            name="groups"
-            kind={kind}
-            label={t(`users.teaches.${kind}`)}
-          />
-        ))}
+      {form.watch('roles').includes('teacher') && <AssignmentsField form={form} />}
     </FormScreen>
   );
 }

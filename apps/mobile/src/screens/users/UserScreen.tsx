@@ -14,18 +14,23 @@ import { t } from '../../locales/translate';
 import { nameOfUser, rolesText } from '../../utils/peopleText';
 import { phoneText } from '../../utils/recordText';
 import { SignInHelp, StudentBinding } from './UserAccess';
+import { termsText } from './UserAssignments';
 
 function UserFacts({ user }: { user: ManagedUser }) {
   const navigation = useNavigation();
-  const namesOf = (kind: GroupKind) =>
-    user.groups.flatMap((group) => (group.kind === kind ? group.name : [])).join(', ');
+  const { school } = useMe();
+  const linesOf = (kind: GroupKind) =>
+    user.groups
+      .flatMap((held) => (held.kind === kind ? `${held.name}: ${termsText(school, held)}` : []))
+      .join('\n');
+  const kinds = groupKinds.filter((kind) => (user.groups.length ? linesOf(kind) : kind === 'class'));
   return (
     <Card>
       <Fact label={t('auth.phone')} value={phoneText(user.phone)} />
       <Fact label={t('users.roles')} value={rolesText(user.roles)} />
       {user.roles.includes('teacher') &&
-        groupKinds.map((kind) => (
-          <Fact key={kind} label={t(`users.teaches.${kind}`)} value={namesOf(kind) || '–'} />
+        kinds.map((kind) => (
+          <Fact key={kind} label={t(`users.teaches.${kind}`)} value={linesOf(kind) || '–'} />
         ))}
       <Button
         kind="outline"

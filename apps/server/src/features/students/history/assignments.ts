@@ -25,7 +25,8 @@ const selectOpen = (db: Db, userId: string) =>
     .where('lastDay', '=', FOREVER)
     .orderBy('year');
 
-const keyOf = ({ kind, name }: Pick<Assignment, 'kind' | 'name'>) => `${kind} ${groupNameKey(name)}`;
+export const groupKey = ({ kind, name }: Pick<Assignment, 'kind' | 'name'>) =>
+  `${kind} ${groupNameKey(name)}`;
 
 export const byKindAndName = (
   a: Pick<Assignment, 'kind' | 'name'>,
@@ -34,7 +35,7 @@ export const byKindAndName = (
 
 /** A user's assignments that have not ended, one for each name: a class stands for its next years' too. */
 export async function assignmentsOf(db: Db, userId: string): Promise<Assignment[]> {
-  const latest = new Map((await selectOpen(db, userId).execute()).map((row) => [keyOf(row), row]));
+  const latest = new Map((await selectOpen(db, userId).execute()).map((row) => [groupKey(row), row]));
   return [...latest.values()]
     .map(({ kind, name, role, subjectIds, firstDay }) => ({
       kind,
@@ -46,23 +47,24 @@ export async function assignmentsOf(db: Db, userId: string): Promise<Assignment[
     .sort(byKindAndName);
 }
 
-async function endAssignment(
+/** Leaves the user no assignment to the group on that day or after it. */
+async function endAssignments(
   { db }: Transaction,
-  { userId, groupId, firstDay }: Row<'assignments'>,
-  endsBefore: string,
+  userId: string,
+  groupId: string,
+  day: string,
 ): Promise<void> {
-  const key = { userId, groupId, firstDay };
-  if (firstDay >= endsBefore)
-    await db
-      .deleteFrom('assignments')
-      .where((eb) => eb.and(key))
-      .execute();
-  else
-    await db
-      .updateTable('assignments')
-      .set({ lastDay: dayBefore(endsBefore) })
-      .where((eb) => eb.and(key))
-      .execute();
+  await db
+    .deleteFrom('assignments')
+    .where((eb) => eb.and({ userId, groupId }))
+    .where('firstDay', '>=', day)
+    .execute();
+  await db
+    .updateTable('assignments')
+    .set({ lastDay: dayBefore(day) })
+    .where((eb) => eb.and({ userId, groupId }))
+    .where('lastDay', '>=', day)
+    .execute();
 }
 
 /** Gives a user these groups. With `endsOthers`, the rest end with yesterday. */
@@ -76,29 +78,33 @@ export async function assignGroups(
   await lockRoster(tx);
   const directory = await GroupDirectory.read(tx);
   const open = await selectOpen(db, userId).execute();
-  const byKey = new Map(wanted.map((input) => [keyOf(input), input]));
-  for (const held of open) if (endsOthers && !byKey.has(keyOf(held))) await endAssignment(tx, held, today);
+  const byKey = new Map(wanted.map((input) => [groupKey(input), input]));
+  for (const held of open)
+    if (endsOthers && !byKey.has(groupKey(held))) await endAssignments(tx, userId, held.groupId, today);
 
   const added: Row<'assignments'>[] = [];
   for (const [key, { kind, name, role, subjectIds, from }] of byKey) {
     if (subjectIds?.some((id) => !school.curriculum.some((subject) => subject.id === id)))
       throw invalidField('groups', 'not_a_choice');
     const inUse = directory.named(kind, name).filter((group) => directory.isInUse(group));
-    const latest = open.findLast((held) => keyOf(held) === key);
+    const latest = open.findLast((held) => groupKey(held) === key);
     const terms = {
       role: role ?? latest?.role ?? 'lead',
       subjectIds: subjectIds ? JSON.stringify([...new Set(subjectIds)].sort()) : (latest?.subjectIds ?? '[]'),
     };
+    const isRedated = Boolean(from) && from !== latest?.firstDay;
     for (const group of inUse.length ? inUse : [directory.groupFor(kind, name, today)]) {
       const held = open.find(({ groupId }) => groupId === group.id);
-      const isRedated = Boolean(from) && from !== held?.firstDay;
-      if (held && !isRedated && held.role === terms.role && held.subjectIds === terms.subjectIds) continue;
+      const isAlike = held?.role === terms.role && held.subjectIds === terms.subjectIds;
+      if (isAlike && !isRedated) continue;
       const firstDay = from && (isRedated || from > today) ? from : today;
-      if (held) await endAssignment(tx, held, firstDay);
-      await db
-        .deleteFrom('assignments')
-        .where((eb) => eb.and({ userId, groupId: group.id, firstDay }))
-        .execute();
+      // A new first day alone corrects the old one. With new terms, it is the day on which they change.
+      await endAssignments(
+        tx,
+        userId,
+        group.id,
+        isAlike && held.firstDay < firstDay ? held.firstDay : firstDay,
+      );
       added.push({ userId, groupId: group.id, ...terms, firstDay, lastDay: FOREVER });
     }
   }
