@@ -2,7 +2,7 @@ import type { GroupKind } from '@pesantren/contract';
 import { useMemo } from 'react';
 import { usePages } from './usePages';
 
-/** The classes or halaqah groups that have enrolled students. */
+/** The groups of one kind that have enrolled students. */
 export function useGroupsOfKind(kind: GroupKind) {
   const groups = usePages('listGroups', {});
   const data = useMemo(() => groups.data?.filter((group) => group.kind === kind), [groups.data, kind]);

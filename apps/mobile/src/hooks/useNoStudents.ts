@@ -16,7 +16,7 @@ export function useNoStudents(): PlaceholderProps {
   };
 }
 
-/** The same for a tool that needs a class or halaqah, which an admin's students may still lack. */
+/** The same for a tool that needs a group, which an admin's students may still lack. */
 export function useNoGroups(): PlaceholderProps {
   const noStudents = useNoStudents();
   return useIsAdmin()

@@ -1,7 +1,7 @@
 import type { Wording } from './wording';
 
 export const staff = {
-  group: ['Kelas atau halaqah', 'Class or halaqah'],
+  group: ['Kelas atau kelompok', 'Class or group'],
   date: ['Tanggal', 'Date'],
   time: ['Waktu', 'Time'],
   note: ['Catatan', 'Note'],
@@ -14,8 +14,8 @@ export const staff = {
   studentRecords: ['Profil santri', 'Student profiles'],
   noGroups: ['Belum ada kelas untuk Anda', 'You have no class yet'],
   noGroupsHint: [
-    'Minta admin menugaskan Anda ke kelas atau halaqah yang sudah berisi santri.',
-    'Ask an admin to assign you a class or halaqah that has students.',
+    'Minta admin menugaskan Anda ke kelas, halaqah atau kamar yang sudah berisi santri.',
+    'Ask an admin to assign you a class, halaqah or room that has students.',
   ],
   emptyGroup: ['Belum ada santri di kelompok ini', 'This group has no students'],
   removeQuestion: ['Hapus catatan ini?', 'Remove this?'],
@@ -26,6 +26,14 @@ export const staff = {
     title: ['Absensi', 'Attendance roll'],
     of: ['Absensi {{name}}', 'Roll for {{name}}'],
     session: ['Sesi', 'Session'],
+    notExpected: ['Tidak perlu absensi', 'No roll is expected'],
+    holiday: ['Libur: {{name}}.', 'Holiday: {{name}}.'],
+    notThisWeekday: [
+      '{{name}} tidak dijadwalkan pada hari tersebut.',
+      '{{name}} is not held on this day of the week.',
+    ],
+    nobodyThen: ['Tidak ada santri Anda pada tanggal ini', 'You had no students here on this date'],
+    nobodyThenHint: ['Pilih tanggal atau kelompok lain.', 'Choose another date or group.'],
     allPresent: ['Tandai semua hadir', 'Mark all present'],
     unmarked: [
       '{{count}} santri belum ditandai',
@@ -66,6 +74,8 @@ export const staff = {
     title: ['Penilaian', 'Assessments'],
     subject: ['Mata pelajaran', 'Subject'],
     save: ['Simpan {{count}} nilai', 'Save {{count}} score', 'Save {{count}} scores'],
+    score: ['Nilai', 'Score'],
+    noGroups: ['Tidak ada kelas pada semester ini', 'No class in this term'],
     byColleague: ['Diisi guru lain', 'Entered by another teacher'],
     noSubjects: ['Belum ada mata pelajaran', 'There are no subjects yet'],
     noSubjectsHint: [
@@ -93,6 +103,17 @@ export const staff = {
     title: ['Catatan pembinaan', 'Mentoring notes'],
     add: ['Tulis catatan', 'Write a note'],
     none: ['Belum ada catatan pembinaan', 'No mentoring notes yet'],
+  },
+  former: {
+    title: ['Santri terdahulu', 'Former students'],
+    none: ['Belum ada santri terdahulu', 'No former students'],
+    noneHint: [
+      'Setelah santri pindah dari kelompok Anda, catatan Anda tentangnya dapat dibaca dan diubah di sini. Jika belum tampil, cari namanya.',
+      'Once a student has left your groups, you read and correct your entries about them here. Search by name for one who is not listed.',
+    ],
+    ownEntries: ['Yang Anda catat', 'What you recorded'],
+    noEntries: ['Tidak ada catatan Anda di bagian ini', 'You recorded nothing here'],
+    noEntriesHint: ['Coba bagian lain di atas.', 'Try another section above.'],
   },
   permit: {
     title: ['Meja perizinan', 'Permit desk'],
@@ -207,8 +228,8 @@ export const staff = {
     ],
     refusedBecause: ['Ditolak server: {{reason}}', 'Refused by the server: {{reason}}'],
     notYourStudent: [
-      'santri ini tidak lagi berada di kelas atau halaqah Anda.',
-      'this student is no longer in your class or halaqah.',
+      'santri ini tidak lagi berada di kelas atau kelompok Anda.',
+      'this student is no longer in your class or group.',
     ],
     discardQuestion: ['Buang entri ini?', 'Discard this entry?'],
     discardEffect: [

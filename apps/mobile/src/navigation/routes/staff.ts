@@ -4,6 +4,7 @@ import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import FileUpIcon from 'lucide-react-native/icons/file-up';
 import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
+import HistoryIcon from 'lucide-react-native/icons/history';
 import LibraryIcon from 'lucide-react-native/icons/library';
 import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
@@ -17,6 +18,8 @@ import {
   NewActivityScreen,
 } from '../../screens/staff/ActivityScreens';
 import { ClinicFormScreen, ClinicScreen } from '../../screens/staff/ClinicScreens';
+import { GradeCorrectionScreen, MarkCorrectionScreen } from '../../screens/staff/CorrectionScreens';
+import { FormerStudentsScreen, OwnEntriesScreen } from '../../screens/staff/FormerStudentScreens';
 import { GateFormScreen, GateLogScreen } from '../../screens/staff/GateScreens';
 import { GradeImportScreen } from '../../screens/staff/GradeImportScreen';
 import { JournalFormScreen, JournalScreen } from '../../screens/staff/JournalScreens';
@@ -33,6 +36,7 @@ import { RecitersScreen } from '../../screens/staff/RecitersScreen';
 import { RollScreen } from '../../screens/staff/RollScreen';
 import { ScoreSheetScreen } from '../../screens/staff/ScoreSheetScreen';
 import { StudentRecordsScreen } from '../../screens/staff/StudentRecordsScreen';
+import { UserImportScreen } from '../../screens/users/UserImportScreen';
 import type { RouteTable } from '../route';
 
 const { writeAttendance, writeRecitation, writeAcademic, writeActivities, mentor } = studentGrants;
@@ -96,6 +100,16 @@ export const staffRoutes = {
     tool: { group: 'teaching', label: 'staff.studentRecords', icon: UsersIcon, order: 590 },
   },
 
+  FormerStudents: {
+    roles: ['teacher'],
+    screen: FormerStudentsScreen,
+    path: 'staff/former-students',
+    tool: { group: 'teaching', label: 'staff.former.title', icon: HistoryIcon, order: 595 },
+  },
+  OwnEntries: { roles: ['teacher'], screen: OwnEntriesScreen },
+  MarkCorrection: { ...writeAttendance, screen: MarkCorrectionScreen },
+  GradeCorrection: { ...writeAcademic, screen: GradeCorrectionScreen },
+
   PermitDesk: {
     ...passGate,
     screen: PermitDeskScreen,
@@ -138,4 +152,5 @@ export const staffRoutes = {
     ...writeAcademic,
     tool: { group: 'teaching', label: 'imports.grades.title', icon: FileUpIcon, order: 560 },
   },
+  UserImport: { screen: UserImportScreen, path: 'office/staff', roles: ['admin'] },
 } satisfies RouteTable;

@@ -11,48 +11,29 @@ import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
-import { joinWithDots } from '../../utils/recordText';
-import { dateText, dayText } from '../../utils/timeText';
+import { activityLine } from './entryLines';
 import { Logbook } from './Logbook';
 import { ParticipantsField } from './ParticipantsField';
-import { type OwnGroups, useGroupChoice } from './useGroupChoice';
-import { WithGroups } from './WithGroups';
+import { useGroupChoice, useOwnGroups } from './useGroupChoice';
+import { NoGroupScreen } from './NoGroupScreen';
 
-function Activities({ groups }: { groups: OwnGroups }) {
+export function ActivitiesScreen() {
+  const groups = useOwnGroups();
   const navigation = useNavigation();
-  const { group, picker } = useGroupChoice(groups, 'activities');
+  const { group, picker } = useGroupChoice(groups.data ?? [], 'activities');
+  const pages = usePages('listGroupActivities', group ?? null);
+  if (!group) return <NoGroupScreen title={t('staff.activity.title')} groups={groups} />;
   return (
     <Logbook
       title={t('staff.activity.title')}
       header={<Select {...picker} />}
-      pages={usePages('listGroupActivities', group)}
+      pages={pages}
       empty={{ icon: SparklesIcon, title: t('staff.activity.none'), text: t('staff.shownToFamily') }}
       add={{ label: t('staff.activity.add'), onPress: () => navigation.navigate('NewActivity', { group }) }}
-      lineOf={(activity) => {
-        const names = activity.records.map(({ studentName }) => studentName);
-        return {
-          title: activity.title,
-          caption: joinWithDots(
-            dayText(activity.date),
-            names.length > 1 ? t('staff.studentCount', { count: names.length }) : names[0],
-          ),
-          facts: [
-            [t('staff.date'), dateText(activity.date)],
-            [t('staff.note'), activity.note],
-            [t('staff.activity.participants'), names.join(', ')],
-          ],
-          changes: {
-            authorId: activity.recordedBy,
-            correct: () => navigation.navigate('ActivityCorrection', { activity }),
-            remove: () => api.removeActivity({ ids: activity.records.map(({ id }) => id) }),
-          },
-        };
-      }}
+      lineOf={(activity) => activityLine(activity, navigation)}
     />
   );
 }
-
-export const ActivitiesScreen = () => <WithGroups title={t('staff.activity.title')} tool={Activities} />;
 
 function ActivityFields<Values extends Omit<InputOf<'addActivity'>, 'studentIds'>>({
   form,

@@ -45,6 +45,7 @@ export function GradeImportScreen({ term: asked }: { term?: string }) {
       <SpreadsheetDownload
         title={t('imports.grades.exportTitle')}
         text={t('imports.grades.exportText')}
+        term={term}
         name={`nilai-${term}`}
         download={(inClass) => api.exportGrades({ term, class: inClass })}
       />

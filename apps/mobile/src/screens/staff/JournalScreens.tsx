@@ -1,4 +1,4 @@
-import { endpoints, type Journal } from '@pesantren/contract';
+import { distinctGroupName, endpoints, type Group, type Journal } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import { SelectField } from '../../components/form/ChoiceFields';
@@ -16,10 +16,13 @@ import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
 import { useOwnGroups } from './useGroupChoice';
 
+/** An entry keeps its group as text. */
+const namesOf = (groups: readonly Group[] = []) => groups.map((group) => distinctGroupName(group, groups));
+
 export function JournalScreen() {
   const navigation = useNavigation();
   const pages = usePages('listJournals', {});
-  const groupNames = useOwnGroups().data?.map(({ name }) => name) ?? [];
+  const groupNames = namesOf(useOwnGroups().data);
   const usualClass = groupNames.find((name) => name === pages.data?.[0]?.class) ?? groupNames[0];
   return (
     <Logbook
@@ -56,14 +59,14 @@ export function JournalFormScreen({
   topic = '',
   notes = '',
 }: Partial<Journal>) {
-  const groups = useOwnGroups().data;
   const noGroups = useNoGroups();
-  const names = new Set([...(groups ?? []).map(({ name }) => name), group].filter(Boolean));
   const form = useEntryForm({
     schema: endpoints.addJournal.input,
     initial: { class: group, date, topic, notes },
     send: (values) => (id ? api.correctJournal({ ...values, id }) : api.addJournal(values)),
   });
+  const groups = useOwnGroups(form.watch('date')).data;
+  const names = new Set([...namesOf(groups), group, form.watch('class')].filter(Boolean));
   return (
     <FormScreen form={form} title={t(id ? 'staff.correction' : 'staff.journal.add')}>
       <SelectField

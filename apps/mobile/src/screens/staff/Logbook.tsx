@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { t } from '../../locales/translate';
 import { useMayCorrect } from './useMayCorrect';
 
-interface LogLine extends Omit<RowProps, 'onPress'> {
+export interface LogLine extends Omit<RowProps, 'onPress'> {
   /** Labels and values for the sheet that the row opens. Blank ones are left out. */
   facts: [label: string, value: string | null][];
   /** Left out for an entry that nobody may change. */

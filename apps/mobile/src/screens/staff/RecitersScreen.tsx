@@ -21,8 +21,8 @@ import { type OutboxEntry, useEntriesAfter } from '../../stores/outbox';
 import { distinctName, joinWithDots, passageText } from '../../utils/recordText';
 import { recitationTones } from '../../utils/recordTones';
 import { OutboxPrompt } from './OutboxPrompt';
-import { type OwnGroups, useGroupChoice } from './useGroupChoice';
-import { WithGroups } from './WithGroups';
+import { useGroupChoice, useOwnGroups } from './useGroupChoice';
+import { NoGroupScreen } from './NoGroupScreen';
 
 /** Counts what waits on the phone, so that the passages move on without signal too. */
 function standingOf(
@@ -41,11 +41,12 @@ function standingOf(
   return { last, next: nextPassage(kind, last, known) };
 }
 
-function Reciters({ groups }: { groups: OwnGroups }) {
+export function RecitersScreen() {
+  const groups = useOwnGroups();
   const navigation = useNavigation();
   const [kind, setKind] = useState<RecitationKind>('memorisation');
-  const { group, picker } = useGroupChoice(groups, 'recitation', 'halaqah');
-  const reciters = useResource('listReciters', group);
+  const { group, picker } = useGroupChoice(groups.data ?? [], 'recitation', 'halaqah');
+  const reciters = useResource('listReciters', group ?? null);
   const entries = useEntriesAfter(reciters.updatedAt);
   const students = reciters.data?.items.map(({ student }) => student) ?? [];
 
@@ -74,6 +75,7 @@ function Reciters({ groups }: { groups: OwnGroups }) {
     );
   }
 
+  if (!group) return <NoGroupScreen title={t('staff.recitation.title')} groups={groups} />;
   return (
     <ListScreen
       title={t('staff.recitation.title')}
@@ -96,5 +98,3 @@ function Reciters({ groups }: { groups: OwnGroups }) {
     />
   );
 }
-
-export const RecitersScreen = () => <WithGroups title={t('staff.recitation.title')} tool={Reciters} />;

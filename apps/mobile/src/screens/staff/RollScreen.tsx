@@ -4,11 +4,13 @@ import {
   attendanceTotals,
   isCalendarDate,
   rollMoment,
-  sessionAt,
+  sessionsOn,
 } from '@pesantren/contract';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import UsersIcon from 'lucide-react-native/icons/users';
 import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -19,10 +21,12 @@ import { DateInput } from '../../components/inputs/DateInput';
 import { Select } from '../../components/inputs/Select';
 import { Grid } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
+import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
+import { useNoGroups } from '../../hooks/useNoStudents';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
@@ -35,11 +39,11 @@ import { weekdayDateText } from '../../utils/timeText';
 import { OutboxPrompt } from './OutboxPrompt';
 import { type RollDraft, type RollLine, rollLines } from './rollLines';
 import { RollRow } from './RollRow';
+import { dayOffText, likelySession, ownSessions } from './rollSessions';
 import { useDraftGuard } from './useDraftGuard';
-import { type OwnGroups, useGroupChoice } from './useGroupChoice';
+import { useGroupChoice, useOwnGroups } from './useGroupChoice';
 import { useMayCorrect } from './useMayCorrect';
 import { useRollSheet } from './useRollSheet';
-import { WithGroups } from './WithGroups';
 
 const untouched: RollDraft = { taps: {} };
 
@@ -57,21 +61,31 @@ function dateFaultOf(date: string): string | undefined {
   return date > schoolToday() ? t('fault.in_future') : undefined;
 }
 
-function Roll({ groups }: { groups: OwnGroups }) {
-  const { school } = useMe();
+export function RollScreen() {
+  const { school, kindsInUse } = useMe();
+  const noGroups = useNoGroups();
   const now = useNow();
   const mayCorrect = useMayCorrect();
   // The roll follows the clock until the teacher chooses or marks something.
   const [pinned, pin] = useState<{ date: string; sessionKey?: string }>();
-  const { date, sessionKey } = pinned ?? { date: schoolToday(), sessionKey: sessionAt(now, school)?.key };
+  const date = pinned?.date ?? schoolToday();
+  const dateFault = dateFaultOf(date);
+  const groups = useOwnGroups(date);
+  const ownKinds = groups.data?.map(({ kind }) => kind) ?? [];
+  const sessions = dateFault ? school.sessions : sessionsOn(school, date);
+  const session =
+    sessions.find(({ key }) => key === pinned?.sessionKey) ??
+    likelySession(ownSessions(sessions, ownKinds, kindsInUse), now, school);
+  const sessionKey = session?.key;
+  const dayOff = session && !dateFault && dayOffText(school, date, session);
   const [draft, setDraft] = useState(untouched);
   if (!pinned && draft !== untouched) pin({ date, sessionKey });
 
-  const session = school.sessions.find(({ key }) => key === sessionKey);
-  const isHalaqah = /halaqah/i.test(session?.name ?? '');
-  const { group, picker } = useGroupChoice(groups, `roll ${sessionKey}`, isHalaqah ? 'halaqah' : 'class');
-
-  const dateFault = dateFaultOf(date);
+  const {
+    group,
+    groupName = '',
+    picker,
+  } = useGroupChoice(groups.data ?? [], `roll ${sessionKey} ${session?.kind}`, session?.kind);
   const sheet = useRollSheet(group, dateFault ? undefined : date);
   const queued = useEntriesAfter(sheet.updatedAt).flatMap((entry) =>
     entry.kind === 'roll' ? entry.marks : [],
@@ -102,14 +116,14 @@ function Roll({ groups }: { groups: OwnGroups }) {
 
   const save = useAction(() => {
     setDraft(untouched);
-    return enqueue({ kind: 'roll', groupName: group.name, marks });
+    return enqueue({ kind: 'roll', groupName, marks });
   });
 
   return (
     <Screen
-      title={t('staff.roll.of', { name: group.name })}
+      title={group ? t('staff.roll.of', { name: groupName }) : t('staff.roll.title')}
       subtitle={joinWithDots(session?.name, !dateFault && weekdayDateText(date))}
-      resource={sheet}
+      resource={group ? sheet : groups}
       footer={
         marks.length ? (
           <Button label={joinWithDots(t('common.save'), tally)} onPress={save.run} />
@@ -132,7 +146,7 @@ function Roll({ groups }: { groups: OwnGroups }) {
         <Select {...picker} onChange={leavingDraft(picker.onChange)} />
         <Select
           label={t('staff.roll.session')}
-          choices={school.sessions.map(({ key, name }) => ({ value: key, label: name }))}
+          choices={sessions.map(({ key, name }) => ({ value: key, label: name }))}
           value={sessionKey}
           onChange={leavingDraft((key: string) => pin({ date, sessionKey: key }))}
         />
@@ -142,59 +156,74 @@ function Roll({ groups }: { groups: OwnGroups }) {
           label={t('staff.date')}
           mode="date"
           value={date}
-          onChange={leavingDraft((day: string) => pin({ date: day, sessionKey }))}
+          onChange={leavingDraft((day: string) =>
+            pin({ date: day, sessionKey: group ? sessionKey : pinned?.sessionKey }),
+          )}
         />
       </Labelled>
+      {dayOff ? (
+        <Callout tone="info" icon={CalendarOffIcon} title={t('staff.roll.notExpected')} text={dayOff} />
+      ) : null}
       {roll && (
-        <Loaded resource={sheet}>
-          {() => (
-            <>
-              {sheet.lacksMarks && <Callout tone="waiting" text={t('staff.roll.lacksMarks')} />}
-              <Button
-                kind="outline"
-                icon={CheckCheckIcon}
-                label={t('staff.roll.allPresent')}
-                disabled={lines.every(({ status }) => status)}
-                onPress={() => setDraft({ ...draft, allPresentAt: serverNow() })}
+        <Loaded<unknown> resource={group ? sheet : groups}>
+          {() =>
+            !lines.length ? (
+              <Placeholder
+                {...(group || date < schoolToday()
+                  ? {
+                      icon: UsersIcon,
+                      title: t('staff.roll.nobodyThen'),
+                      text: t('staff.roll.nobodyThenHint'),
+                    }
+                  : noGroups)}
               />
-              <Rows>
-                {lines.map(({ change, ...line }) => (
-                  <RollRow
-                    key={line.student.id}
-                    {...line}
-                    name={distinctName(line.student, students)}
-                    onTap={tap}
-                  />
-                ))}
-              </Rows>
-              <Text variant="caption" isCentred>
-                {joinWithDots(
-                  ...attendanceStatuses.map(
-                    (status) => `${attendanceLetter(status)} = ${t(`records.attendance.${status}`)}`,
-                  ),
-                )}
-              </Text>
-              {ownMarks.length > 0 && (
-                <DestructiveButton
-                  label={t('staff.roll.remove', { count: ownMarks.length })}
-                  effect={t('staff.removeEffect')}
-                  confirmLabel={t('staff.confirmRemoval')}
-                  doneText={t('staff.removed')}
-                  act={() =>
-                    Promise.all(
-                      ownMarks.map(({ studentId }) =>
-                        api.removeMark({ studentId, date, session: roll.session }),
-                      ),
-                    )
-                  }
+            ) : (
+              <>
+                {sheet.lacksMarks && <Callout tone="waiting" text={t('staff.roll.lacksMarks')} />}
+                <Button
+                  kind="outline"
+                  icon={CheckCheckIcon}
+                  label={t('staff.roll.allPresent')}
+                  disabled={lines.every(({ status }) => status)}
+                  onPress={() => setDraft({ ...draft, allPresentAt: serverNow() })}
                 />
-              )}
-            </>
-          )}
+                <Rows>
+                  {lines.map(({ change, ...line }) => (
+                    <RollRow
+                      key={line.student.id}
+                      {...line}
+                      name={distinctName(line.student, students)}
+                      onTap={tap}
+                    />
+                  ))}
+                </Rows>
+                <Text variant="caption" isCentred>
+                  {joinWithDots(
+                    ...attendanceStatuses.map(
+                      (status) => `${attendanceLetter(status)} = ${t(`records.attendance.${status}`)}`,
+                    ),
+                  )}
+                </Text>
+                {ownMarks.length > 0 && (
+                  <DestructiveButton
+                    label={t('staff.roll.remove', { count: ownMarks.length })}
+                    effect={t('staff.removeEffect')}
+                    confirmLabel={t('staff.confirmRemoval')}
+                    doneText={t('staff.removed')}
+                    act={() =>
+                      Promise.all(
+                        ownMarks.map(({ studentId }) =>
+                          api.removeMark({ studentId, date, session: roll.session }),
+                        ),
+                      )
+                    }
+                  />
+                )}
+              </>
+            )
+          }
         </Loaded>
       )}
     </Screen>
   );
 }
-
-export const RollScreen = () => <WithGroups title={t('staff.roll.title')} tool={Roll} />;

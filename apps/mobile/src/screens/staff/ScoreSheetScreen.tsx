@@ -15,8 +15,8 @@ import { Placeholder } from '../../components/Placeholder';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
-import { useMe } from '../../hooks/useMe';
 import { useOpener } from '../../hooks/useMenu';
+import { useNoGroups } from '../../hooks/useNoStudents';
 import { useTermPicker } from '../../hooks/usePickers';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
@@ -26,25 +26,29 @@ import { radii, sizes, space } from '../../theme';
 import { faultText } from '../../utils/errorText';
 import { joinWithDots, scoreText, termText } from '../../utils/recordText';
 import { useDraftGuard } from './useDraftGuard';
-import { type OwnGroups, useGroupChoice, useRememberedChoice } from './useGroupChoice';
+import { useGroupChoice, useRememberedChoice } from './useGroupChoice';
 import { useMayCorrect } from './useMayCorrect';
-import { WithGroups } from './WithGroups';
 
 const scoreOrNone = shape.nullable(score);
 
 /** A cleared box removes the score. */
 const readScore = (typed: string) => validate(scoreOrNone, typed.trim() ? (parseScore(typed) ?? NaN) : null);
 
-function ScoreSheet({ groups }: { groups: OwnGroups }) {
-  const { school } = useMe();
+export function ScoreSheetScreen() {
+  const noGroups = useNoGroups();
   const mayCorrect = useMayCorrect();
-  const { group, picker } = useGroupChoice(groups, 'scores');
-  const [chosenSubject, chooseSubject] = useRememberedChoice('subject');
-  const subject = school.subjects.find((name) => name === chosenSubject) ?? school.subjects[0];
   const { term, termPicker } = useTermPicker();
+  const groups = useResource('listScoreSheets', { term });
+  const { group, groupName, picker } = useGroupChoice(groups.data?.items ?? [], 'scores');
+  const { chosen: chosenSubject, choose: chooseSubject } = useRememberedChoice('subject');
+  const subjects = group?.subjects ?? [];
+  const subject = subjects.find((name) => name === chosenSubject) ?? subjects[0];
   const hasNotes = Boolean(useOpener('HomeroomNotes'));
   const openSubjects = useOpener('SchoolSubjects');
-  const sheet = useResource('getScoreSheet', subject ? { ...group, subject, term } : null);
+  const sheet = useResource(
+    'getScoreSheet',
+    group && subject ? { kind: group.kind, name: group.name, subject, term } : null,
+  );
 
   const [typed, setTyped] = useState<Record<string, string>>({});
   const boxes = useRef<(TextInput | null)[]>([]);
@@ -111,8 +115,8 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
   return (
     <Screen
       title={t('staff.scores.title')}
-      subtitle={joinWithDots(group.name, subject, termText(term))}
-      resource={subject ? sheet : undefined}
+      subtitle={joinWithDots(groupName, subject, termText(term))}
+      resource={subject ? sheet : groups}
       footer={
         subject &&
         changed.length > 0 && (
@@ -128,7 +132,7 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
         <Select {...picker} onChange={leavingDraft(picker.onChange)} />
         <Select
           label={t('staff.scores.subject')}
-          choices={school.subjects.map((name) => ({ value: name, label: name }))}
+          choices={subjects.map((name) => ({ value: name, label: name }))}
           value={subject}
           onChange={leavingDraft(chooseSubject)}
         />
@@ -140,6 +144,10 @@ function ScoreSheet({ groups }: { groups: OwnGroups }) {
       </Grid>
       {subject ? (
         <Loaded resource={sheet}>{() => <Rows>{lines.map(renderLine)}</Rows>}</Loaded>
+      ) : !group ? (
+        <Loaded resource={groups}>
+          {() => <Placeholder {...noGroups} title={t('staff.scores.noGroups')} />}
+        </Loaded>
       ) : (
         <Placeholder
           icon={GraduationCapIcon}
@@ -167,8 +175,6 @@ function TermLink({
     <Button kind="outline" isSmall label={label} onPress={() => navigation.navigate(screen, { term })} />
   );
 }
-
-export const ScoreSheetScreen = () => <WithGroups title={t('staff.scores.title')} tool={ScoreSheet} />;
 
 const styles = StyleSheet.create({
   faulty: { paddingBottom: space.m },

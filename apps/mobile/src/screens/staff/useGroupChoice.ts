@@ -1,40 +1,62 @@
-import type { Group, GroupKind } from '@pesantren/contract';
+import { type Group, type GroupKind, isCalendarDate } from '@pesantren/contract';
 import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { type Resource, useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
+import { schoolToday } from '../../services/clock';
 import { groupsToRecord } from '../../services/rosters';
+import { useIsOnline } from '../../stores/connection';
 import { personalStore } from '../../stores/personal';
+import { groupText } from '../../utils/groupText';
 
 /** What was last chosen for each purpose, to be offered first the next time. */
 const useLastChoices = personalStore<Record<string, string>>('lastChoices', {});
 
+/** `lastPicked` is what was picked on this screen, for whichever purpose. */
 export function useRememberedChoice(purpose: string) {
   const remembered = useLastChoices((choices) => choices[purpose]);
-  const [picked, setPicked] = useState<string>();
+  const [picked, setPicked] = useState<{ purpose: string; value: string }>();
   function choose(value: string) {
-    setPicked(value);
+    setPicked({ purpose, value });
     void useLastChoices.setState({ [purpose]: value });
   }
-  return [picked ?? remembered, choose] as const;
+  return {
+    chosen: picked?.purpose === purpose ? picked.value : remembered,
+    lastPicked: picked?.value,
+    choose,
+  };
 }
 
-export function useOwnGroups(): Resource<Group[]> {
-  const listed = useResource('listGroups', groupsToRecord(useMe()));
+/** The user's groups of today, or of an earlier date. Today's stand in when those can't be loaded. */
+export function useOwnGroups(date = ''): Resource<Group[]> {
+  const input = groupsToRecord(useMe());
+  const isEarlier = isCalendarDate(date) && date < schoolToday();
+  const current = useResource('listGroups', input);
+  const dated = useResource('listGroups', isEarlier ? { ...input, date } : null);
+  const isOnline = useIsOnline();
+  const listed = isEarlier && (dated.data || (isOnline && !dated.error)) ? dated : current;
   return { ...listed, data: listed.data?.items.map(({ kind, name }) => ({ kind, name })) };
 }
 
 const keyOf = ({ kind, name }: Group) => `${kind} ${name}`;
 
-/** The chosen group, and the props for the `Select` that changes it. */
-export function useGroupChoice(groups: OwnGroups, purpose: string, usualKind: GroupKind = 'class') {
-  const [chosen, onChange] = useRememberedChoice(purpose);
+/** The chosen group, and the props for the `Select` that changes it. It stays for a new purpose of its kind. */
+export function useGroupChoice<Choice extends Group>(
+  groups: readonly Choice[],
+  purpose: string,
+  usualKind: GroupKind = 'class',
+) {
+  const { chosen, lastPicked, choose } = useRememberedChoice(purpose);
+  const usual = groups.filter(({ kind }) => kind === usualKind);
   const group =
+    usual.find((candidate) => keyOf(candidate) === lastPicked) ??
     groups.find((candidate) => keyOf(candidate) === chosen) ??
-    groups.find(({ kind }) => kind === usualKind) ??
+    usual[0] ??
     groups[0];
-  const choices = groups.map((choice) => ({ value: keyOf(choice), label: choice.name }));
-  return { group, picker: { label: t('staff.group'), choices, value: keyOf(group), onChange } };
+  const choices = groups.map((choice) => ({ value: keyOf(choice), label: groupText(choice, groups) }));
+  return {
+    group,
+    groupName: group && groupText(group, groups),
+    picker: { label: t('staff.group'), choices, value: group && keyOf(group), onChange: choose },
+  };
 }
-
-export type OwnGroups = readonly [Group, ...Group[]];

@@ -1,4 +1,4 @@
-import { journalEndpoints } from '@pesantren/contract';
+import { journalEndpoints, nameWithKind } from '@pesantren/contract';
 import { type Caller, isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
 import { readPage } from '../../platform/db/paging';
@@ -18,7 +18,7 @@ async function requireOwnGroup(
 ): Promise<void> {
   for (const date of [entry.date, tx.today]) {
     const groups = await listGroups({ ...tx, caller }, { assignedOnly: !isAdmin(caller), date });
-    if (groups.some(({ name }) => name === entry.class)) return;
+    if (groups.some((group) => [group.name, nameWithKind(group)].includes(entry.class))) return;
   }
   throw invalidField('class', 'not_a_choice');
 }

@@ -1,4 +1,13 @@
-import { type Group, type InputOf, type Me, staffRoles, type StudentPermission } from '@pesantren/contract';
+import {
+  enrolledStatuses,
+  type EnrolmentStatus,
+  type Group,
+  groupKinds,
+  type InputOf,
+  type Me,
+  staffRoles,
+  type StudentPermission,
+} from '@pesantren/contract';
 import { sql, type SqlBool } from 'kysely';
 import { permittedStudents, studentColumns, type Viewer } from '../../access/students';
 import { covers, holds, inTerm, lastGroup, onDay, type When } from '../../access/teaching';
@@ -10,6 +19,10 @@ function nameThen({ kind, name }: Group, when: When) {
   return sql<string>`coalesce((${then} and n.name = ${name} limit 1),
     (${then} and n."groupId" in (select id from "groups" where kind = ${kind} and name = ${name}) order by n."lastDay" desc limit 1))`;
 }
+
+/** The memberships, past and planned, of the group that went by this name in the period. */
+export const selectStays = ({ db }: Viewer, group: Group, when: When) =>
+  db.selectFrom('memberships as m').where(sql<SqlBool>`m."groupId" in (${groupIdsNamed(group, when)})`);
 
 /** A condition on the `students` table: in the group at any time in the period. */
 export const wasInGroup = (group: Group, when: When) =>
@@ -29,6 +42,25 @@ export const studentColumnsThen = (when: When) =>
     lastGroup('name', 'class', when).as('class'),
   ] as const;
 
+/** The student's columns as they were on their last day with the group in the period: nothing newer shows. */
+export function memberColumns(group: Group, period: When) {
+  const last =
+    period.first === period.last
+      ? period.last
+      : sql<string>`(select case when max(s."lastDay") < ${period.last} then max(s."lastDay") else ${period.last} end
+          from memberships s where s."studentId" = students.id and s."groupId" in (${groupIdsNamed(group, period)})
+          and ${holds('s', period)})`;
+  return [
+    'students.id',
+    'students.studentNo',
+    'students.name',
+    ...groupKinds.map((kind) => lastGroup('name', kind, { ...period, last }).as(kind)),
+    sql<EnrolmentStatus>`coalesce((select e.status from enrolments e where e."studentId" = students.id
+      and e."firstDay" <= ${last} and e.status in (${sql.join(enrolledStatuses.map(sql.lit))})
+      order by e."firstDay" desc limit 1), 'active')`.as('status'),
+  ] as const;
+}
+
 /** The group's students over whom the caller has the permission, today or at the viewer's `when`. */
 export const selectMembers = (viewer: Viewer, group: Group, permission: StudentPermission) =>
   viewer.db
@@ -41,7 +73,7 @@ export async function readMembers(viewer: Viewer, group: Group, permission: Stud
   const members = selectMembers(viewer, group, permission);
   return {
     students: await members
-      .select(studentColumnsThen(viewer.when ?? onDay(viewer.today)))
+      .select(memberColumns(group, viewer.when ?? onDay(viewer.today)))
       .orderBy('name')
       .orderBy('id')
       .execute(),
@@ -75,9 +107,11 @@ export async function listGroups(viewer: Viewer, { assignedOnly, date, term }: I
   return (await query.execute()).sort(byKindAndName);
 }
 
-export async function teachingOf(viewer: Viewer): Promise<Pick<Me, 'groups' | 'taughtStudentIds'>> {
+export async function teachingOf(
+  viewer: Viewer,
+): Promise<Pick<Me, 'groups' | 'taughtStudentIds' | 'kindsInUse'>> {
   const { db, caller } = viewer;
-  if (!caller.roles.includes('teacher')) return { groups: [], taughtStudentIds: [] };
+  if (!caller.roles.includes('teacher')) return { groups: [], taughtStudentIds: [], kindsInUse: [] };
   const students = await db
     .selectFrom('assignments as a')
     .innerJoin('memberships as m', (join) => join.on(covers()))
@@ -86,7 +120,17 @@ export async function teachingOf(viewer: Viewer): Promise<Pick<Me, 'groups' | 't
     .where('a.userId', '=', caller.id)
     .orderBy('m.studentId')
     .execute();
+  const kinds = await db
+    .selectFrom('groups')
+    .select('kind')
+    .distinct()
+    .where(
+      sql<SqlBool>`exists (select 1 from memberships m where m."groupId" = "groups".id and ${holds('m')})`,
+    )
+    .orderBy('kind')
+    .execute();
   return {
+    kindsInUse: kinds.map(({ kind }) => kind),
     groups: await assignmentsOf(db, caller.id),
     taughtStudentIds: students.map(({ studentId }) => studentId),
   };

@@ -2,7 +2,7 @@ import { endpoint } from '../../core/endpoint';
 import { created, date, done, id, label, page, paging, remark } from '../../core/fields';
 import { type Infer, object, optional, orBlank } from '../../core/schema';
 
-/** `class` names a class or a halaqah group. */
+/** `class` names any group, with its kind in brackets where two share a name: `1A (Kelas diniyah)`. */
 const journalFields = { class: label, date, topic: label, notes: optional(remark) };
 
 const journal = object({ id, ...journalFields, notes: remark, teacherId: id, teacherName: orBlank(label) });

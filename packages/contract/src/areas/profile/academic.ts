@@ -87,6 +87,16 @@ export const gradeEndpoints = {
     }),
     output: object({ term, changed: integer() }),
   }),
+  listScoreSheets: endpoint({
+    summary: 'The groups that the caller teaches in a term, each with her subjects',
+    method: 'GET',
+    path: '/score-sheets',
+    access: { roles: ['teacher'] },
+    feature: 'academic',
+    reads: ['groups', 'school'],
+    input: object({ term }),
+    output: page(object({ ...groupFields, subjects: list(label) })),
+  }),
   getScoreSheet: endpoint({
     summary: "A group's students, with their scores in one subject and term",
     method: 'GET',

@@ -103,6 +103,15 @@ const rollSheet = object({
   absences: list(expectedAbsence),
   /** Out of the gate without a permit. "Mark all present" leaves them unmarked. */
   exits: list(object({ studentId: id, from: instant, to: nullable(instant) })),
+  /** On the sheet that is asked for without a date, so that a phone without signal can list another day. */
+  otherDays: optional(
+    object({
+      /** Those who left the group in the last week, or join it in the next. */
+      students: list(student),
+      /** The days on which they, and the sheet's own students, are in the group. */
+      stays: list(object({ studentId: id, first: date, last: date })),
+    }),
+  ),
 });
 export type RollSheet = Infer<typeof rollSheet>;
 
@@ -141,7 +150,7 @@ export const attendanceEndpoints = {
     path: '/groups/roll',
     access: { roles: ['teacher'] },
     feature: 'attendance',
-    reads: ['attendance', 'roster'],
+    reads: ['attendance', 'roster', 'groups'],
     neededOffline: true,
     input: object({ ...groupFields, date: optional(date) }),
     output: rollSheet,

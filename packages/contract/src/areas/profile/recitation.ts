@@ -95,7 +95,7 @@ export const recitationEndpoints = {
     summary: 'Record a recitation; with an `id` chosen by the sender, a repeat adds nothing',
     method: 'POST',
     path: '/students/:studentId/recitations',
-    access: { student: 'writeRecitation' },
+    access: { student: 'writeRecitation', formerTeachers: true },
     changes: ['recitation'],
     input: refine(object({ studentId: id, id: optional(id), ...recitationFields }), withinSurah),
     output: created,

@@ -67,6 +67,7 @@ test("a group's sheets hold nothing for a teacher of another class", async () =>
   const stranger = await at.school.addUser({ roles: ['teacher', 'library'], teaches: ['IX-Z'] });
   expect(await stranger.getRollSheet(group)).toEqual({
     exits: [],
+    otherDays: { students: [], stays: [] },
     date: '2027-01-20',
     students: [],
     marks: [],

@@ -1,7 +1,7 @@
-import { type Recitation, recitationEndpoints } from '@pesantren/contract';
+import { type Recitation, recitationEndpoints, shiftDate } from '@pesantren/contract';
 import type { Caller } from '../../../access/caller';
 import type { HandlersFor } from '../../../access/handlers';
-import { requireAuthorOf } from '../../../access/students';
+import { requireAuthorOf, requireStudent } from '../../../access/students';
 import { audit } from '../../../platform/audit';
 import { found, invalidField } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
@@ -46,11 +46,16 @@ export const recitationHandlers: HandlersFor<typeof recitationEndpoints> = {
 
   getMemorisation: (call) => memorisationOf(call, call.input.studentId),
 
-  addRecitation: ({ caller, input: { id = newId(), kind = 'memorisation', ...fields }, write }) =>
+  addRecitation: ({ caller, input: { id: queuedId, kind = 'memorisation', ...fields }, write }) =>
     write(async (tx) => {
+      const id = queuedId ?? newId();
       refuseFutureDate(tx, 'date', fields.date);
       await lockStudents(tx, [fields.studentId]);
       const earlier = await selectRecitations(tx.db).where('id', '=', id).executeTakeFirst();
+      // A move counts from midnight, so what a phone held back may have been heard on its day, before it.
+      const when = { first: shiftDate(fields.date, queuedId ? -1 : 0), last: tx.today };
+      if (earlier?.teacherId !== caller.id)
+        await requireStudent({ ...tx, caller, when }, fields.studentId, 'writeRecitation');
       if (earlier && earlier.studentId !== fields.studentId) throw invalidField('id', 'repeated');
       if (!earlier) {
         const recitation = { id, kind, ...fields, teacherId: caller.id };

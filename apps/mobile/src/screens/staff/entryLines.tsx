@@ -1,0 +1,51 @@
+import type { GroupActivity, Recitation } from '@pesantren/contract';
+import type { NavigationProp } from '@react-navigation/native';
+import { RecitationPill } from '../../components/RecordPills';
+import { t } from '../../locales/translate';
+import { api } from '../../services/api';
+import { joinWithDots, passageText } from '../../utils/recordText';
+import { dateText, dayText } from '../../utils/timeText';
+import type { LogLine } from './Logbook';
+
+export type Navigator = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+
+export function recitationLine(recitation: Recitation, studentName: string, navigation: Navigator): LogLine {
+  const { id, studentId, date, grade } = recitation;
+  const kind = t(`records.recitationKind.${recitation.kind}`);
+  return {
+    title: passageText(recitation),
+    caption: joinWithDots(dayText(date), kind),
+    trailing: <RecitationPill grade={grade} />,
+    facts: [
+      [t('staff.date'), dateText(date)],
+      [t('staff.recitation.kind'), kind],
+      [t('staff.recitation.grade'), t(`records.recitationGrade.${grade}`)],
+    ],
+    changes: {
+      authorId: recitation.teacherId,
+      correct: () => navigation.navigate('RecitationForm', { studentName, recitation }),
+      remove: () => api.removeRecitation({ studentId, id }),
+    },
+  };
+}
+
+export function activityLine(activity: GroupActivity, navigation: Navigator): LogLine {
+  const names = activity.records.map(({ studentName }) => studentName);
+  return {
+    title: activity.title,
+    caption: joinWithDots(
+      dayText(activity.date),
+      names.length > 1 ? t('staff.studentCount', { count: names.length }) : names[0],
+    ),
+    facts: [
+      [t('staff.date'), dateText(activity.date)],
+      [t('staff.note'), activity.note],
+      [t('staff.activity.participants'), names.join(', ')],
+    ],
+    changes: {
+      authorId: activity.recordedBy,
+      correct: () => navigation.navigate('ActivityCorrection', { activity }),
+      remove: () => api.removeActivity({ ids: activity.records.map(({ id }) => id) }),
+    },
+  };
+}
