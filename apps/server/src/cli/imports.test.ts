@@ -7,7 +7,7 @@ import { pdfQrCodes, samplePath } from '../../test/documents';
 test('a school starts from its own files on the command line', { timeout: 180_000 }, async () => {
   const { run, dataDir } = await testCli({ PUBLIC_URL: 'https://portal.example.sch.id' });
   await run('init', '--name', 'Pesantren Uji', '--admin-phone', '081234567890');
-  const [huge, slips] = [join(dataDir, 'huge.csv'), join(dataDir, 'slips.pdf')];
+  const [huge, slips, staffFile] = ['huge.csv', 'slips.pdf', 'staff.csv'].map((name) => join(dataDir, name));
   writeFileSync(huge, Buffer.alloc(11 * 2 ** 20, 'a'));
 
   const [dry, faulty, tooLarge] = await Promise.all([
@@ -28,11 +28,17 @@ test('a school starts from its own files on the command line', { timeout: 180_00
   expect(tooLarge).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('10 MB') });
 
   expect((await run('import', 'students', samplePath('roster-excel-indonesia.csv'))).json.added).toBe(5);
-  const [future, grades, codes] = await Promise.all([
+  writeFileSync(staffFile, 'Nama,No HP,Memimpin\nHasan,081300000011,VII-B');
+  const [future, grades, codes, staff] = await Promise.all([
     run('import', 'grades', samplePath('grades-ledger.csv'), '--term', '2062/2063-1'),
     run('import', 'grades', samplePath('grades-ledger.csv'), '--term', '2026/2027-1'),
     run('link-codes', '--class', 'VII-B', '--pdf', slips),
+    run('import', 'staff', staffFile, '--dry-run'),
   ]);
+  expect(staff.json).toMatchObject({
+    dryRun: true,
+    newRows: [{ roles: ['teacher'], groups: [{ role: 'lead' }] }],
+  });
   expect(future).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/term.*future/) });
   expect(grades.json.added).toBe(7);
   expect(codes.json.map(({ studentNo }) => studentNo)).toEqual(['0025001', '0025002']);
