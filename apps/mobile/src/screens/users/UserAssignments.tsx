@@ -129,13 +129,15 @@ export function AssignmentsField({ form }: { form: EntryForm<UserEntry> }) {
     const ofKind = assigned.filter((held) => held.kind === kind);
     const free = groups.filter((group) => group.kind === kind && !ofKind.some((held) => isSame(held, group)));
     return (
-      <Labelled key={kind} label={label}>
-        <Select
-          label={label}
-          choices={free.map(({ name }) => ({ value: name, label: name }))}
-          value={undefined}
-          onChange={(name) => onChange([...assigned, { kind, name, role: 'lead', subjectIds: [] }])}
-        />
+      <Stack key={kind} gap="s">
+        <Labelled label={label}>
+          <Select
+            label={label}
+            choices={free.map(({ name }) => ({ value: name, label: name }))}
+            value={undefined}
+            onChange={(name) => onChange([...assigned, { kind, name, role: 'lead', subjectIds: [] }])}
+          />
+        </Labelled>
         {ofKind.length > 0 && (
           <Rows>
             {ofKind.map((held) => (
@@ -152,7 +154,7 @@ export function AssignmentsField({ form }: { form: EntryForm<UserEntry> }) {
             ))}
           </Rows>
         )}
-      </Labelled>
+      </Stack>
     );
   }
 

@@ -22,7 +22,8 @@ function nameThen({ kind, name }: Group, when: When) {
 
 /** The memberships, past and planned, of the group that went by this name in the period. */
 export const selectStays = ({ db }: Viewer, group: Group, when: When) =>
-  db.selectFrom('memberships as m').where(sql<SqlBool>`m."groupId" in (${groupIdsNamed(group, when)})`);
+  db.selectFrom('memberships as m').where(sql<SqlBool>`m."groupId" in (select s."groupId" from memberships s
+    where s.kind = ${group.kind} and s.name = ${nameThen(group, when)} and ${holds('s', when)})`);
 
 /** A condition on the `students` table: in the group at any time in the period. */
 export const wasInGroup = (group: Group, when: When) =>
@@ -48,8 +49,8 @@ export function memberColumns(group: Group, period: When) {
     period.first === period.last
       ? period.last
       : sql<string>`(select case when max(s."lastDay") < ${period.last} then max(s."lastDay") else ${period.last} end
-          from memberships s where s."studentId" = students.id and s."groupId" in (${groupIdsNamed(group, period)})
-          and ${holds('s', period)})`;
+          from memberships s where s."studentId" = students.id and s.kind = ${group.kind}
+          and s.name = ${nameThen(group, period)} and ${holds('s', period)})`;
   return [
     'students.id',
     'students.studentNo',
