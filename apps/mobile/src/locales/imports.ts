@@ -99,10 +99,6 @@ const remark = {
     'Another teacher entered the grade for {{column}}. Only they or an admin can change it.',
   ],
   no_phone: ['Nomor HP kosong.', 'There is no phone number.'],
-  bad_phone: [
-    '{{column}} “{{value}}” bukan satu nomor HP yang sah.',
-    '{{column}} “{{value}}” is not one phone number.',
-  ],
   phone_held: [
     'Nomor pada baris “{{value}}” milik {{other}}. Periksa nomornya. Jika orangnya sama, pakai nama itu.',
     'The number in the row of “{{value}}” belongs to {{other}}. Check the number. If it is the same person, use that name.',

@@ -32,7 +32,6 @@ const remarkTexts = {
   not_your_subject: 'You do not teach {column} to this student.',
   not_author: 'the grade for {column} was entered by another teacher',
   no_phone: 'there is no phone number',
-  bad_phone: '{column} "{value}" is not one phone number',
   phone_held: 'the number in the row of "{value}" belongs to {other}; check the number, or use that name',
   no_role: '"{value}" has no role and no group',
   bad_role: 'the role "{value}" is not one of {other}',

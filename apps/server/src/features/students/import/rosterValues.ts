@@ -72,7 +72,7 @@ export const contactsIn = (values: RosterValues): Contact[] =>
   }));
 
 /** Of two numbers in one cell, the first counts. */
-function phoneIn(cell: string): string | undefined {
+export function phoneIn(cell: string): string | undefined {
   const [typed = ''] = cell
     .replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replaceAll(',', ''))
     .replace(/^(\d+)[.,]0$/, '$1')

@@ -4,7 +4,6 @@ import {
   type Group,
   limits,
   nameWithKind,
-  normalisePhone,
   type SchoolSettings,
   type StaffRole,
   staffRoles,
@@ -12,6 +11,7 @@ import {
 } from '@pesantren/contract';
 import { groupKey } from '../../students/history/assignments';
 import type { Remarks } from '../../students/import/remarks';
+import { phoneIn } from '../../students/import/rosterValues';
 import { RowReader } from '../../students/import/rowReader';
 import { type Column, missingColumn, type Table } from '../../students/import/table';
 import { readLines, readList } from './cellLists';
@@ -95,7 +95,7 @@ function personIn(
       : roles.every((role) => role === 'teacher' || above?.roles.has(role));
     return (goesOn && above) || row.fault('no_phone');
   }
-  const phone = normalisePhone(typed);
+  const phone = phoneIn(typed);
   if (!phone) return row.isWrong ? undefined : row.fault('bad_phone', { column: key.heading, value: typed });
   const listed = people.get(phone);
   if (listed && name && !isSamePerson(name, listed.name))
