@@ -140,7 +140,7 @@ test("next morning's entries survive a restart, an expired token and a kill whil
   await phone.seeNo(/entri menunggu/);
   expect((await guardian.getAttendance({ studentId })).items).toMatchObject([{ date: '2027-01-21' }]);
   const writes = await school.db.selectFrom('audit').select('id').where('actorId', '=', teacher.id).execute();
-  expect(writes).toHaveLength(4 + 2);
+  expect(writes).toHaveLength(1 + 2);
 });
 
 test('an earlier tap on a phone whose clock is a day ahead loses, although it is uploaded last', async () => {

@@ -9,7 +9,7 @@ import {
   type StudentPermission,
 } from '@pesantren/contract';
 import { sql, type SqlBool } from 'kysely';
-import { permittedStudents, studentColumns, type Viewer } from '../../access/students';
+import { permittedStudents, type Viewer } from '../../access/students';
 import { covers, holds, inTerm, lastGroup, onDay, type When } from '../../access/teaching';
 import { assignmentsOf, byKindAndName } from './history/assignments';
 
@@ -36,11 +36,14 @@ export const isInGroup = (group: Group, when: When) =>
     ? wasInGroup(group, when)
     : sql<SqlBool>`(${wasInGroup(group, when)} and ${lastGroup('name', group.kind, when)} = ${nameThen(group, when)})`;
 
-/** The student's columns, with the class that they had then. */
+/** The student's columns, with the groups that they had then. */
 export const studentColumnsThen = (when: When) =>
   [
-    ...studentColumns.filter((column) => column !== 'students.class'),
-    lastGroup('name', 'class', when).as('class'),
+    'students.id',
+    'students.studentNo',
+    'students.name',
+    'students.status',
+    ...groupKinds.map((kind) => lastGroup('name', kind, when).as(kind)),
   ] as const;
 
 /** The student's columns as they were on their last day with the group in the period: nothing newer shows. */
