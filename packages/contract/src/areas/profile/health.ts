@@ -1,6 +1,6 @@
 import { endpoint } from '../../core/endpoint';
 import { created, date, done, freeText, id, instant, label, page, paging } from '../../core/fields';
-import { type Infer, nullable, object, oneOf, optional, orBlank } from '../../core/schema';
+import { type Infer, list, nullable, object, oneOf, optional, orBlank } from '../../core/schema';
 import { aboutStudent, searchable } from '../students/directory';
 
 /** All but `back` to lessons last through the day `until`, or until the clinic records recovery. */
@@ -8,24 +8,42 @@ export const visitOutcomes = ['back', 'resting', 'referred', 'home'] as const;
 export type VisitOutcome = (typeof visitOutcomes)[number];
 
 const visitFields = { date: instant, complaint: freeText, action: freeText };
-/** By default `back`, and the day of the visit. A correction keeps what it leaves out. */
-const outcomeInput = { outcome: optional(oneOf(visitOutcomes)), until: optional(date) };
+/** For a visit, by default `back` and its own day. A correction keeps what it leaves out. */
+export const outcomeInput = { outcome: optional(oneOf(visitOutcomes)), until: optional(date) };
+const author = { staffId: id, staffName: orBlank(label) };
 
+/** `outcome` and `until` are null where it changes neither. */
+const followUp = object({
+  id,
+  date: instant,
+  note: freeText,
+  outcome: nullable(oneOf(visitOutcomes)),
+  until: nullable(date),
+  ...author,
+});
+export type FollowUp = Infer<typeof followUp>;
+
+/** `outcome` and `until` are as decided at the visit. `illnessOn` gives them after the follow-ups. */
 export const healthVisitFields = {
   id,
   studentId: id,
   ...visitFields,
   outcome: oneOf(visitOutcomes),
   until: nullable(date),
+  /** In order of time. */
+  followUps: list(followUp),
   recoveredAt: nullable(instant),
-  staffId: id,
-  staffName: orBlank(label),
+  ...author,
 };
 export const healthVisit = object(healthVisitFields);
 export type HealthVisit = Infer<typeof healthVisit>;
 
-const clinicVisit = object({ ...healthVisitFields, ...aboutStudent });
+export const clinicVisit = object({ ...healthVisitFields, ...aboutStudent });
 export type ClinicVisit = Infer<typeof clinicVisit>;
+
+export const illnessErrors = {
+  already_recovered: [409, 'Recovery is recorded before this time. Undo it, or record a new visit.'],
+} as const;
 
 export const healthEndpoints = {
   listHealthVisits: endpoint({

@@ -1,4 +1,12 @@
-import type { Activity, Mark, ProfileSection, Recitation, TimelineFacts } from '@pesantren/contract';
+import {
+  type Activity,
+  type Illness,
+  latestEntryOf,
+  type Mark,
+  type ProfileSection,
+  type Recitation,
+  type TimelineFacts,
+} from '@pesantren/contract';
 import type { Row } from '../../../platform/db/tables';
 
 /** What each kind of record shows on the timeline. */
@@ -20,7 +28,11 @@ export const factsOf = {
     status: grade,
   }),
   permits: ({ reason, status }: Row<'permits'>) => ({ title: reason, status }),
-  health: ({ complaint }: Row<'healthVisits'>) => ({ title: complaint }),
+  // An illness has one line, which tells of its newest entry.
+  health({ followUps = [], ...visit }: Row<'healthVisits'> & Partial<Pick<Illness, 'followUps'>>) {
+    const { kind, at } = latestEntryOf({ ...visit, followUps });
+    return { title: visit.complaint, happenedAt: at, status: kind === 'visit' ? undefined : kind };
+  },
   activities: ({ title, date }: Activity) => ({ title, date }),
   reports: ({ term, revision }: Row<'reports'>) => ({ term, revision }),
 } satisfies Record<ProfileSection, (record: never) => TimelineFacts | undefined>;

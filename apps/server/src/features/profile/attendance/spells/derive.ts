@@ -1,5 +1,6 @@
-import { instantAt, schoolDate, type SchoolZone, shiftDate } from '@pesantren/contract';
+import { instantAt, schoolDate, type SchoolZone } from '@pesantren/contract';
 import type { Row } from '../../../../platform/db/tables';
+import { type FollowUpSource, illnessSpells } from './illness';
 
 export const OPEN_END = '9999-12-31T00:00:00.000Z';
 
@@ -9,18 +10,18 @@ type Entry = Pick<Row<'securityLogs'>, 'id' | 'direction' | 'at' | 'permitId'>;
 export interface SpellSources {
   permits: Pick<Row<'permits'>, 'id' | 'status' | 'from' | 'to' | 'leftAt' | 'returnedAt'>[];
   visits: Pick<Row<'healthVisits'>, 'id' | 'date' | 'outcome' | 'until' | 'recoveredAt'>[];
+  /** In order of time. They are read apart, since the migration that first derives spells precedes their table. */
+  followUps?: FollowUpSource[];
   /** In order of time. */
   entries: Entry[];
   /** The first day after this one on which a person marked the student present. */
   nextSeenAfter(date: string): Promise<string | undefined>;
 }
 
-const endOfDay = (date: string, zone: SchoolZone) => instantAt(shiftDate(date, 1), '00:00', zone);
-
 /** One student's spells. They depend only on what is recorded, never on the order in which it arrived. */
 export async function deriveSpells(
   studentId: string,
-  { permits, visits, entries, nextSeenAfter }: SpellSources,
+  { permits, visits, followUps = [], entries, nextSeenAfter }: SpellSources,
   zone: SchoolZone,
 ): Promise<SpellRow[]> {
   const spells: SpellRow[] = [];
@@ -38,10 +39,10 @@ export async function deriveSpells(
     else if (status === 'approved') add(id, 'approved', from, to);
   }
 
-  for (const { id, date, outcome, until, recoveredAt } of visits) {
-    const lastsTo = endOfDay(until ?? schoolDate(date, zone), zone);
-    const isRecovered = recoveredAt !== null && recoveredAt <= lastsTo;
-    add(id, outcome === 'back' ? 'visit' : outcome, date, isRecovered ? recoveredAt : lastsTo, isRecovered);
+  for (const visit of visits) {
+    const illness = { ...visit, followUps: followUps.filter(({ visitId }) => visitId === visit.id) };
+    for (const { kind, from, to, isEnded } of illnessSpells(illness, zone))
+      add(visit.id, kind, from, to, isEnded);
   }
 
   for (const [index, { id, direction, at, permitId }] of entries.entries()) {

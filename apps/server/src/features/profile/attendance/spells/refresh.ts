@@ -9,6 +9,7 @@ import { factsOf } from '../../../students/records/timelineFacts';
 import { markId, markOf, selectMarks } from '../rows';
 import { bulkRule } from './bulk';
 import { deriveSpells, type SpellSources } from './derive';
+import { readFollowUps } from './illness';
 import { selectSpells } from './read';
 
 export async function readSpellSources(db: Db, ids: readonly string[]): Promise<Map<string, SpellSources>> {
@@ -113,14 +114,19 @@ export async function refreshSpells(tx: Transaction, studentIds: readonly string
   const { db } = tx;
   const ids = [...new Set(studentIds)];
   const derived: Row<'spells'>[] = [];
+  const followUps = await readFollowUps(db, ids);
   for (const [id, sources] of await readSpellSources(db, ids))
-    derived.push(...(await deriveSpells(id, sources, tx.school.timeZone)));
+    derived.push(
+      ...(await deriveSpells(id, { ...sources, followUps: followUps.get(id) }, tx.school.timeZone)),
+    );
   const stored = await inBatches(ids, (batch) =>
     db.selectFrom('spells').selectAll().where('studentId', 'in', batch).execute(),
   );
   const [derivedTexts, storedTexts] = [new Set(derived.map(textOf)), new Set(stored.map(textOf))];
   const gone = stored.filter((spell) => !derivedTexts.has(textOf(spell)));
-  const added = derived.filter((spell) => !storedTexts.has(textOf(spell)));
+  // A record's spells are deleted together, and an illness has one for each stage.
+  const cleared = new Set(gone.map(({ recordId }) => recordId));
+  const added = derived.filter((spell) => cleared.has(spell.recordId) || !storedTexts.has(textOf(spell)));
   if (!gone.length && !added.length) return;
 
   await inBatches(gone, (batch) =>
