@@ -11,7 +11,10 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Grid } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useMe } from '../../../hooks/useMe';
+import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../locales/translate';
+import { describeHealth } from '../../../utils/illnessText';
 import { numberText, scoreText, termText } from '../../../utils/recordText';
 import { monthName } from '../../../utils/timeText';
 import { changeText, termStandings } from '../academic/standings';
@@ -55,21 +58,23 @@ function recitationFigure({ juz, verses, weeks }: Memorisation): Figure {
   };
 }
 
-const healthFigure = (count: number): Figure => ({
-  section: 'health',
-  label: t('records.section.health'),
-  value: t('profile.figures.visits', { count }),
-  note: t('profile.figures.last30Days'),
-});
+function healthFigure(count: number, openIllness: string | undefined): Figure {
+  const figure = { section: 'health', label: t('records.section.health') } as const;
+  const [value, note] = [t('profile.figures.visits', { count }), t('profile.figures.last30Days')];
+  return openIllness
+    ? { ...figure, value: openIllness, note: `${value} ${note}` }
+    : { ...figure, value, note };
+}
 
 export function Figures({ profile, openTab }: Pick<TabProps, 'profile' | 'openTab'>) {
   const { attendance, academic, memorisation, health, visitsInLast30Days = 0 } = profile;
+  const { badge } = describeHealth(profile, useNow(), useMe().school);
   // One who has yet to arrive may bring grades or memorisation along, and lacks nothing.
   const figures = [
     attendance && attendanceFigure(attendance),
     academic && academicFigure(academic),
     memorisation && recitationFigure(memorisation),
-    health && healthFigure(visitsInLast30Days),
+    health && healthFigure(visitsInLast30Days, badge),
   ].filter(
     (figure) => profile.student.status !== 'incoming' || (figure?.value && figure.section !== 'health'),
   );

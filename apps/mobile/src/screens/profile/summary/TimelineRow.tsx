@@ -47,8 +47,13 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
         caption: recordedAt,
         trailing: <PermitPill permit={{ status: entry.status as PermitStatus }} />,
       };
-    case 'health':
-      return { title, caption: joinWithDots(t('profile.timeline.clinic'), recordedAt) };
+    case 'health': {
+      const kind = entry.status === 'followUp' || entry.status === 'recovery' ? entry.status : 'visit';
+      return {
+        title,
+        caption: joinWithDots(t(`illness.entry.${kind}`), momentText(entry.happenedAt ?? entry.at)),
+      };
+    }
     case 'activities':
       return { title, caption: heldOn };
     case 'reports':
