@@ -13,7 +13,9 @@ import { gradeEndpoints, gradeErrors } from './areas/profile/academic';
 import { activityEndpoints } from './areas/profile/activities';
 import { attendanceEndpoints } from './areas/profile/attendance';
 import { gateEndpoints, gateErrors } from './areas/profile/gate';
-import { healthEndpoints } from './areas/profile/health';
+import { healthEndpoints, illnessErrors } from './areas/profile/health';
+import { healthNoteEndpoints } from './areas/profile/healthNotes';
+import { illnessEndpoints } from './areas/profile/illness';
 import { ownEntryEndpoints } from './areas/profile/ownEntries';
 import { permitEndpoints, permitErrors } from './areas/profile/permits';
 import { recitationEndpoints } from './areas/profile/recitation';
@@ -56,6 +58,8 @@ export const endpoints = {
   ...recitationEndpoints,
   ...permitEndpoints,
   ...healthEndpoints,
+  ...illnessEndpoints,
+  ...healthNoteEndpoints,
   ...activityEndpoints,
   ...reportEndpoints,
   ...profileEndpoints,
@@ -95,6 +99,7 @@ export const errors = {
   ...gradeErrors,
   ...permitErrors,
   ...importErrors,
+  ...illnessErrors,
   ...linkDeskErrors,
   ...reportCardErrors,
   ...gateErrors,

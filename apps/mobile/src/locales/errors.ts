@@ -109,6 +109,15 @@ export const fault = {
   in_future: ['Tidak boleh di masa depan.', 'This cannot be in the future.'],
   in_past: ['Waktu ini sudah lewat.', 'This time has passed.'],
   before_start: ['Harus sesudah awalnya.', 'This must come after the start.'],
+  before_last_entry: [
+    'Tidak boleh sebelum kunjungan atau perkembangan terakhir.',
+    'This must not be before the last visit or follow-up.',
+  ],
+  after_next_entry: [
+    'Tidak boleh setelah perkembangan atau catatan sembuh.',
+    'This must not be after a follow-up or the recovery.',
+  ],
+  too_many_days: ['Paling jauh {{limit}} hari ke depan.', 'At most {{limit}} days ahead.'],
   past_surah_end: ['Surah ini hanya {{limit}} ayat.', 'This surah has only {{limit}} verses.'],
   consent_needed: ['Persetujuan Anda diperlukan.', 'Your consent is needed.'],
   mismatch: ['Isian tidak sama.', 'The entries do not match.'],

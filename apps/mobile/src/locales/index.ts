@@ -9,6 +9,7 @@ import { finance } from './finance';
 import { groups } from './groups';
 import { home } from './home';
 import { identity, photo } from './identity';
+import { illness, illnessErrorTexts } from './illness';
 import { importErrorTexts, imports } from './imports';
 import { islamic, islamicErrorTexts } from './islamic';
 import { linkErrorTexts, linking } from './linking';
@@ -32,6 +33,7 @@ const error = {
   ...authErrorTexts,
   ...linkErrorTexts,
   ...importErrorTexts,
+  ...illnessErrorTexts,
   ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
@@ -53,6 +55,7 @@ export const wording = {
   home,
   linking,
   profile,
+  illness,
   imports,
   reports,
   staff,

@@ -214,8 +214,6 @@ export const profile = {
     ],
   },
   health: {
-    care: ['Penanganan', 'Care given'],
-    by: ['Ditangani oleh', 'Seen by'],
     call: ['Telepon klinik', 'Call the clinic'],
     empty: ['Belum ada kunjungan klinik yang tercatat', 'No clinic visit is on record'],
     emptyText: [

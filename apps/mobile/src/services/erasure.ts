@@ -46,11 +46,20 @@ function grantingRoles(
 
 const hasLost = <T>(before: readonly T[], now: readonly T[]) => before.some((one) => !now.includes(one));
 
+/** The lead of a room or dorm gets standing health notes with a profile. */
+const lodgingsLed = ({ groups }: Reach) =>
+  groups.flatMap(({ kind, name, role }) =>
+    role === 'lead' && (kind === 'room' || kind === 'dorm') ? `${kind} ${name}` : [],
+  );
+
 function outOfReach(now: Reach, before: Reach): QueryFilter {
   const hasLostStudent = hasLost(before.taughtStudentIds, now.taughtStudentIds);
+  const hasLostLodging = hasLost(lodgingsLed(before), lodgingsLed(now));
   return (endpoint, input) => {
     const roles = grantingRoles(now, endpoint, input);
     if (typeof endpoint.access === 'string' || !roles.length) return !roles.length;
+    if (hasLostLodging && endpoint.reads?.includes('health') && roles.every((role) => role === 'teacher'))
+      return true;
     const spansStudents =
       !input.studentId && !input.name && endpoint.reads?.some((topic) => topic in studentTopics);
     return (

@@ -14,7 +14,7 @@ import { keyMatches, QUERY_PREFIX, type QueryFilter, type QueryInput, queryStora
 
 const KEPT_PAGES = 5;
 /** Raised when a stored answer would lack a field that the app needs. */
-const QUERY_FORMAT = 2;
+const QUERY_FORMAT = 3;
 
 /** Cuts a list that was scrolled far, whose every page would be read again when it is next shown. */
 function firstPagesOf(answer: unknown): unknown {

@@ -28,6 +28,9 @@ import { activityHandlers } from './profile/activities/handlers';
 import { attendanceHandlers } from './profile/attendance/handlers';
 import { profileHandlers } from './profile/handlers';
 import { healthHandlers } from './profile/health/handlers';
+import { illnessHandlers } from './profile/health/illnessHandlers';
+import { healthNoteHandlers } from './profile/health/noteHandlers';
+import { askAboutDueCases } from './profile/health/openCases';
 import { ownEntryHandlers } from './profile/ownEntries';
 import { gateHandlers } from './profile/permits/gate';
 import { permitHandlers } from './profile/permits/handlers';
@@ -70,6 +73,8 @@ export const handlers: Handlers = {
   ...recitationHandlers,
   ...permitHandlers,
   ...healthHandlers,
+  ...illnessHandlers,
+  ...healthNoteHandlers,
   ...activityHandlers,
   ...reportHandlers,
   ...profileHandlers,
@@ -100,6 +105,7 @@ export const handlers: Handlers = {
 export const jobs: Job[] = [
   turnDay,
   announceOverduePermits,
+  askAboutDueCases,
   dropExpiredSignIns,
   dropEndedCodeBlocks,
   dropExpiredCounters,

@@ -19,6 +19,7 @@ import { addContacts } from './017-contacts';
 import { addCardTemplates } from './018-card-templates';
 import { createStudentPhotos } from './019-student-photos';
 import { addSpells } from './020-spells';
+import { addIllness } from './021-illness';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -42,4 +43,5 @@ export const migrations: Migrations = {
   '018-card-templates': addCardTemplates,
   '019-student-photos': createStudentPhotos,
   '020-spells': addSpells,
+  '021-illness': addIllness,
 };

@@ -50,7 +50,7 @@ declare module '../platform/db/tables' {
       note: string;
       recordedBy: string;
     };
-    healthVisits: Omit<HealthVisit, 'staffName'>;
+    healthVisits: Omit<HealthVisit, 'staffName' | 'followUps'>;
     activities: Activity;
     reports: Omit<Report, 'fileUrl'> & { fileId: string; replacedAt: string | null };
     timeline: { studentKey: number; section: ProfileSection; id: string; at: string; facts: string };

@@ -21,6 +21,10 @@ export const limits = {
   batchRows: 1_000,
   /** Retired ones included. */
   subjects: 300,
+  healthNoteLength: 300,
+  /** About one student: from the clinic, and again from the family. */
+  healthNotesPerSource: 10,
+  illnessDaysAhead: 180,
   guardiansPerStudent: 4,
   applicationsPerPeriod: 10,
   /** One account's documents in a period, not counting applications that the selection has taken up. */

@@ -41,6 +41,7 @@ export const studentGrants = {
   writeAttendance: { roles: ['teacher'], feature: 'attendance' },
   writeRecitation: { roles: ['teacher'], feature: 'recitation' },
   writeHealth: { roles: ['health'], feature: 'health' },
+  writeHealthNotes: { roles: ['guardian', 'health'], feature: 'health' },
   writeActivities: { roles: ['teacher'], feature: 'activities' },
   writeHomeroomNote: { roles: ['teacher'], feature: 'reports' },
   publishReports: { roles: [], feature: 'reports' },

@@ -3,6 +3,7 @@ import type { AppRoute } from '../route';
 import { admissionRoutes } from './admission';
 import { coreRoutes } from './core';
 import { groupRoutes } from './groups';
+import { illnessRoutes } from './illness';
 import { islamicRoutes } from './islamic';
 import { linkRoutes } from './links';
 import { moneyRoutes } from './money';
@@ -17,6 +18,7 @@ import { userRoutes } from './users';
 const table = {
   ...coreRoutes,
   ...staffRoutes,
+  ...illnessRoutes,
   ...linkRoutes,
   ...photoRoutes,
   ...reportRoutes,

@@ -35,7 +35,17 @@ export function InboxScreen() {
       renderItem={(notice) => (
         <Row
           icon={BellIcon}
-          tone={['permit_overdue', 'permit_late', 'payment_failed'].includes(notice.kind) ? 'bad' : 'good'}
+          tone={
+            [
+              'permit_overdue',
+              'permit_late',
+              'clinic_referred',
+              'clinic_sent_home',
+              'payment_failed',
+            ].includes(notice.kind)
+              ? 'bad'
+              : 'good'
+          }
           title={noticeTitle(notice)}
           caption={`${joinWithDots(notice.studentName, notice.subject)}\n${momentText(notice.createdAt)}`.trim()}
           trailing={!notice.readAt && <Pill tone="waiting" label={t('home.unread')} />}

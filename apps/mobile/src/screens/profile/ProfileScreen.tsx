@@ -16,7 +16,7 @@ import { joinWithDots } from '../../utils/recordText';
 import { AcademicTab } from './academic/AcademicTab';
 import { ActivitiesTab } from './ActivitiesTab';
 import { AttendanceTab } from './attendance/AttendanceTab';
-import { HealthTab } from './HealthTab';
+import { HealthTab } from './health/HealthTab';
 import { PermitRequestButton } from './permits/PermitRequestScreen';
 import { PermitsTab } from './permits/PermitsTab';
 import { RecitationTab } from './recitation/RecitationTab';

@@ -17,6 +17,7 @@ import { termResults } from './academic/queries';
 import { activitiesOf } from './activities/queries';
 import { attendanceMonthOf } from './attendance/queries';
 import { currentSpells } from './attendance/spells/read';
+import { healthNotesOf } from './health/notes';
 import { healthVisitsOf } from './health/queries';
 import { milestonesOf } from './milestones';
 import { permitOutOn, permitsOf } from './permits/queries';
@@ -63,18 +64,24 @@ const sectionReaders: Record<
   reports: async ({ db }, { id }) => ({ reports: await reportsOf(db, id, LONGER_FIRST_PAGE) }),
 };
 
+/** What depends on which of the student's groups the reader leads. */
+interface LeadRights {
+  canChangePhoto: boolean;
+  readsHealthNotes: boolean;
+}
+
 /** Names everything that a profile depends on: the records, the school, the date and what the reader may see and do. */
 export const profileTag = (
   { schoolVersion, today }: RequestContext,
   student: StudentView,
-  canChangePhoto: boolean,
+  rights: LeadRights,
 ): string =>
-  `W/"${hashToken([student.id, student.version, schoolVersion, today, student.roles, canChangePhoto].join()).slice(0, 22)}"`;
+  `W/"${hashToken([student.id, student.version, schoolVersion, today, student.roles, Object.values(rights)].join()).slice(0, 22)}"`;
 
 export async function assembleProfile(
   context: RequestContext,
   student: StudentView,
-  canChangePhoto: boolean,
+  { canChangePhoto, readsHealthNotes }: LeadRights,
 ): Promise<Profile> {
   const { db, today, flags } = context;
   const sections = sectionsFor(context, student);
@@ -87,6 +94,7 @@ export async function assembleProfile(
     canChangePhoto,
     ...(await milestonesOf(context, student.id)),
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
+    healthNotes: readsHealthNotes ? await healthNotesOf(context, student) : undefined,
     spells: await currentSpells(context, student),
     timeline: await timelineOf(context, student.id, sections, LONGER_FIRST_PAGE),
     latest: await latestBySection(db, student.id, sections),

@@ -20,6 +20,7 @@ import { score, termResult } from './academic';
 import { activity } from './activities';
 import { attendanceMonth, spell } from './attendance';
 import { healthVisit } from './health';
+import { healthNotes } from './healthNotes';
 import { permit } from './permits';
 import { memorisation, recitation, recitationKinds } from './recitation';
 import { report } from './reports';
@@ -28,9 +29,11 @@ import { report } from './reports';
 const timelineFacts = partial({
   /** The subject, the activity, the complaint or the permit's reason. */
   title: freeText,
-  /** An attendance or permit status, or a recitation's grade. */
+  /** An attendance or permit status, a recitation's grade, or an illness's `followUp` or `recovery`. */
   status: label,
   date,
+  /** When the clinic saw the student, which can be long before it was entered. */
+  happenedAt: instant,
   term,
   subjectId: id,
   score,
@@ -98,6 +101,8 @@ const profile = object({
   /** The permit that the student is out on, whichever page it is on. */
   outOn: optional(permit),
   health: optional(page(healthVisit)),
+  /** Also for the lead of the student's room or dorm. */
+  healthNotes: optional(healthNotes),
   visitsInLast30Days: optional(integer()),
   activities: optional(page(activity)),
   reports: optional(page(report)),

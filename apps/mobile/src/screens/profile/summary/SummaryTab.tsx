@@ -12,6 +12,7 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { BelowTheFold } from '../../../components/BelowTheFold';
 import { Callout } from '../../../components/Callout';
 import { Rows, Section } from '../../../components/Card';
+import { StandingNotes } from '../../../components/health/StandingNotes';
 import { Placeholder } from '../../../components/Placeholder';
 import { Row } from '../../../components/Row';
 import { useMe } from '../../../hooks/useMe';
@@ -82,6 +83,10 @@ export function SummaryTab({ profile, resource, openTab }: TabProps) {
     <HistoryBody resource={resource} history={timeline}>
       <Callout icon={whereaboutsIcons[kind]} {...whereabouts} />
       <Figures profile={profile} openTab={openTab} />
+      {/* The lead of a room has no Health tab. */}
+      {profile.healthNotes && !profile.health && (
+        <StandingNotes studentId={profile.student.id} notes={profile.healthNotes} />
+      )}
       <BelowTheFold>
         {renderEntries(t('profile.timeline.fresh'), fresh)}
         <Groups student={profile.student} />

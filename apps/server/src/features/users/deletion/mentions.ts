@@ -13,6 +13,8 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   permits: ['reason', 'collectedBy', 'decisionNote'],
   securityLogs: ['visitorName', 'note'],
   healthVisits: ['complaint', 'action'],
+  healthFollowUps: ['note'],
+  healthNotes: ['text'],
   activities: ['title', 'note'],
   mentoringNotes: ['note'],
   homeroomNotes: ['note'],
