@@ -1,10 +1,31 @@
 import { endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
 import { created, done, id, instant, label, page, remark } from '../../core/fields';
-import { Fault, type Infer, nullable, object, oneOf, optional, refine } from '../../core/schema';
+import { limits } from '../../core/limits';
+import {
+  boolean,
+  Fault,
+  type Infer,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  orBlank,
+  refine,
+} from '../../core/schema';
+import { schoolDate, type SchoolZone } from '../../rules/schoolTime';
 import { searchable } from '../students/directory';
 
 export const gateDirections = ['in', 'out'] as const;
+
+/** A parent may arrive early on the day, but not days ahead or after the deadline. */
+export const mayLeaveAt = (
+  { from, to }: { from: string; to: string },
+  at: string,
+  zone: SchoolZone,
+): boolean => schoolDate(from, zone) <= schoolDate(at, zone) && at <= to;
 
 const movement = { direction: oneOf(gateDirections), at: instant, note: optional(remark) };
 const passingFields = { studentId: optional(id), visitorName: optional(label), ...movement };
@@ -28,20 +49,87 @@ const gateEntry = object({
   studentName: nullable(label),
   visitorName: nullable(label),
   note: remark,
-  /** Set when a check-out or check-in wrote the entry. */
+  /** The permit on which the student left or returned. */
   permitId: nullable(id),
   recordedBy: id,
 });
 export type GateEntry = Infer<typeof gateEntry>;
 
+const passing = object({
+  /** Chosen by the phone. It becomes the id of the gate log's entry. */
+  id,
+  studentId: id,
+  permitId: optional(id),
+  direction: oneOf(gateDirections),
+  at: instant,
+  /** When `at` was corrected. The latest correction wins. */
+  revisedAt: optional(instant),
+  /** An undone passing stays so. */
+  isUndone: optional(boolean),
+});
+export type Passing = Infer<typeof passing>;
+
+function hasDistinctIds<T extends { passings: Passing[] }>(input: T): T {
+  if (new Set(input.passings.map((one) => one.id)).size < input.passings.length)
+    throw new Fault('invalid', { field: 'passings' });
+  return input;
+}
+
+/** The form that corrects a student's times. */
+export const gateTimes = refine(object({ out: instant, in: optional(instant) }), (times) => {
+  if (times.in && times.in < times.out) throw new Fault('before_start', { field: 'in' });
+  return times;
+});
+
+const passed = optional(object({ id, at: instant }));
+const gateTrip = object({
+  studentId: id,
+  permitId: optional(id),
+  name: label,
+  studentNo: label,
+  class: orBlank(label),
+  dorm: optional(label),
+  room: optional(label),
+  out: passed,
+  in: passed,
+});
+export type GateTrip = Infer<typeof gateTrip>;
+
+/** A holiday's permits share their period, which keeps the list small enough to be stored on a phone. */
+const gateList = object({
+  periods: list(object({ from: instant, to: instant, collectedBy: orBlank(label), trips: list(gateTrip) })),
+  withoutPermit: list(gateTrip),
+});
+export type GateList = Infer<typeof gateList>;
+
 export const gateErrors = {
-  out_on_permit: [409, 'The student is out on a permit. Check them in on that permit.'],
-  written_by_permit: [409, 'A check-out or check-in wrote this entry, so it cannot be changed.'],
+  return_before_exit: [409, 'A return cannot be earlier than its exit.'],
 } as const satisfies ErrorTable;
 
 const forSecurity = { access: { roles: ['security'] }, feature: 'security' } as const;
 
+const forGate = { access: { roles: ['permits', 'security'] }, feature: 'permits' } as const;
+
 export const gateEndpoints = {
+  getGateList: endpoint({
+    ...forGate,
+    summary: 'Who may leave within three days, is out, or came back in the last three; never a reason',
+    method: 'GET',
+    path: '/gate',
+    reads: ['permits', 'gate', 'roster'],
+    neededOffline: true,
+    input: object({}),
+    output: gateList,
+  }),
+  recordPassings: endpoint({
+    ...forGate,
+    summary: 'Record, correct or undo passings; safe to repeat, and the same in any order of arrival',
+    method: 'POST',
+    path: '/gate/passings',
+    changes: ['gate', 'permits', 'attendance'],
+    input: refine(object({ passings: list(passing, { min: 1, max: limits.batchRows }) }), hasDistinctIds),
+    output: object({ leftWithoutPermit: integer() }),
+  }),
   listGateEntries: endpoint({
     ...forSecurity,
     summary: "The gate log, latest first; `search` also finds visitors' names",
@@ -53,12 +141,12 @@ export const gateEndpoints = {
   }),
   addGateEntry: endpoint({
     ...forSecurity,
-    summary: 'Log either a student or a visitor passing the gate',
+    summary: 'Log a student, whose permit follows, or a visitor; a repeat of an `id` adds nothing',
     method: 'POST',
     path: '/gate-log',
     idempotent: true,
-    changes: ['gate', 'attendance'],
-    input: refine(object(passingFields), namesOnePerson),
+    changes: ['gate', 'permits', 'attendance'],
+    input: refine(object({ id: optional(id), ...passingFields }), namesOnePerson),
     output: created,
   }),
   correctGateEntry: endpoint({
@@ -66,7 +154,7 @@ export const gateEndpoints = {
     summary: 'Correct a gate log entry',
     method: 'PUT',
     path: '/gate-log/:id',
-    changes: ['gate', 'attendance'],
+    changes: ['gate', 'permits', 'attendance'],
     input: refine(object({ id, ...passingFields }), namesOnePerson),
     output: done,
   }),
@@ -75,7 +163,7 @@ export const gateEndpoints = {
     summary: 'Remove a gate log entry',
     method: 'DELETE',
     path: '/gate-log/:id',
-    changes: ['gate', 'attendance'],
+    changes: ['gate', 'permits', 'attendance'],
     input: object({ id }),
     output: done,
   }),
