@@ -12,8 +12,6 @@ const permitMoves = {
   approve: ['requested'],
   reject: ['requested'],
   cancel: ['requested', 'approved'],
-  checkOut: ['approved'],
-  checkIn: ['out'],
 } as const satisfies Record<string, readonly PermitStatus[]>;
 export type PermitMove = keyof typeof permitMoves;
 

@@ -2,6 +2,7 @@ import { permitEndpoints, type PermitMove } from '@pesantren/contract';
 import type { Call, HandlersFor } from '../../../access/handlers';
 import { checkPermitAllowance } from './allowance';
 import { listDeskPermits } from './desk';
+import { passNow } from './gate/passings';
 import { movePermit } from './moves';
 import { permitsOf } from './queries';
 import { correctPermit, requestPermit } from './requests';
@@ -22,8 +23,8 @@ export const permitHandlers: HandlersFor<typeof permitEndpoints> = {
   cancelPermit: moving('cancel'),
   approvePermit: moving('approve'),
   rejectPermit: moving('reject'),
-  checkOut: moving('checkOut'),
-  checkIn: moving('checkIn'),
+  checkOut: ({ student, input, write }) => write((tx) => passNow(tx, student, input.id, 'out')),
+  checkIn: ({ student, input, write }) => write((tx) => passNow(tx, student, input.id, 'in')),
 
   listDeskPermits,
 };

@@ -8,6 +8,7 @@ const deskStageOf = {
   permit_requested: 'waiting',
   permit_overdue: 'overdue',
   permit_late: 'closed',
+  left_without_permit: 'closed',
 } as const satisfies Partial<Record<NoticeKind, PermitStage>>;
 
 /** Returns who was told. */
@@ -38,6 +39,10 @@ export async function announceLateness(
   student: Pick<Student, 'id' | 'name'>,
   permitId: string,
   kind: 'permit_overdue' | 'permit_late',
+  recordId?: string,
 ): Promise<void> {
-  tx.emit(await tellFamilyAndDesk(tx, student, kind), 'permit:late', { studentId: student.id, permitId });
+  tx.emit(await tellFamilyAndDesk(tx, student, kind, recordId), 'permit:late', {
+    studentId: student.id,
+    permitId,
+  });
 }

@@ -6,7 +6,7 @@ import type { Transaction } from '../../../platform/transaction';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { requireEnrolled } from '../../students/records/guards';
 import { factsOf } from '../../students/records/timelineFacts';
-import { refreshSpells } from '../attendance/spells/refresh';
+import { settlePassings } from './gate/settle';
 import { tellFamilyAndDesk } from './notices';
 
 const openStatuses: readonly PermitStatus[] = ['requested', 'approved', 'out'];
@@ -24,7 +24,7 @@ export const untouchedPermit = {
 
 export async function recordPermit(tx: Transaction, verb: string, permit: Row<'permits'>): Promise<void> {
   await recordChanges(tx, 'permits', { ...permit, verb, facts: factsOf.permits(permit) });
-  await refreshSpells(tx, [permit.studentId]);
+  await settlePassings(tx, [permit.studentId]);
 }
 
 export async function lockPermit(
