@@ -1,4 +1,4 @@
-import { DAY_MS } from '@pesantren/contract';
+import { DAY_MS, limits } from '@pesantren/contract';
 import { getRandomBytes } from 'expo-crypto';
 import { v7 } from 'uuid';
 import { t } from '../locales/translate';
@@ -19,7 +19,7 @@ const entries = () => useOutbox.getState().entries;
 let lastIdMs = 0;
 
 /** Ids sort in the order of entry, even if the clock is put back, since they order the recitations of one day. */
-function newEntryId(): string {
+export function newEntryId(): string {
   lastIdMs = Math.max(lastIdMs + 1, Date.parse(serverNow()));
   return v7({ msecs: lastIdMs, random: getRandomBytes(16) });
 }
@@ -39,11 +39,30 @@ async function replace(id: string, successors: OutboxEntry[]): Promise<void> {
     await store(entries().flatMap((entry) => (entry.id === id ? successors : entry)));
 }
 
-/** Both are safe to repeat: a mark carries the time of its tap, and a recitation its id. */
-const post = (entry: OutboxEntry) =>
-  entry.kind === 'roll'
-    ? backgroundApi.markAttendance({ marks: entry.marks.map(({ studentName, ...mark }) => mark) })
-    : backgroundApi.addRecitation({ ...entry.recitation, id: entry.id });
+async function postPassings({ passings }: OutboxEntry & { kind: 'gate' }): Promise<void> {
+  let count = 0;
+  for (let start = 0; start < passings.length; start += limits.batchRows) {
+    const batch = passings
+      .slice(start, start + limits.batchRows)
+      .map(({ studentName, ...passing }) => passing);
+    count += (await backgroundApi.recordPassings({ passings: batch })).leftWithoutPermit;
+  }
+  if (count) showToast(t('gate.leftWithoutPermit', { count }), { isFailure: true });
+}
+
+/** All are safe to repeat: a mark carries the time of its tap, and the others their ids. */
+function post(entry: OutboxEntry): Promise<unknown> {
+  switch (entry.kind) {
+    case 'roll':
+      return backgroundApi.markAttendance({ marks: entry.marks.map(({ studentName, ...mark }) => mark) });
+    case 'recitation':
+      return backgroundApi.addRecitation({ ...entry.recitation, id: entry.id });
+    case 'gate':
+      return postPassings(entry);
+    case 'gateEntry':
+      return backgroundApi.addGateEntry({ ...entry.entry, id: entry.id });
+  }
+}
 
 /** An expired sign-in, an outdated app or a busy server says nothing about the entry. */
 const isRefusal = (error: unknown): error is CallError =>
@@ -52,18 +71,22 @@ const isRefusal = (error: unknown): error is CallError =>
   error.status < 500 &&
   ![401, 408, 426, 429].includes(error.status);
 
-/** A student who has changed class since the roll was taken must not hold back the others' marks. */
+/** One student, who has changed class since the roll was taken for example, must not hold back the others. */
 function afterRefusal(entry: OutboxEntry, { code, status, details }: CallError): OutboxEntry[] {
   const refusal = { code, status, details };
-  if (entry.kind !== 'roll' || !details.studentId) return [{ ...entry, refusal }];
-  return [
-    { ...entry, refusal, marks: entry.marks.filter(({ studentId }) => studentId === details.studentId) },
-    {
-      ...entry,
-      id: newEntryId(),
-      marks: entry.marks.filter(({ studentId }) => studentId !== details.studentId),
-    },
-  ].filter(({ marks }) => marks.length);
+  function split<Line extends { studentId: string }>(lines: Line[], entryOf: (some: Line[]) => OutboxEntry) {
+    const refused = lines.filter(({ studentId }) => studentId === details.studentId);
+    const others = lines.filter(({ studentId }) => studentId !== details.studentId);
+    return refused.length && others.length
+      ? [
+          { ...entryOf(refused), refusal },
+          { ...entryOf(others), id: newEntryId() },
+        ]
+      : [{ ...entry, refusal }];
+  }
+  if (entry.kind === 'roll') return split(entry.marks, (marks) => ({ ...entry, marks }));
+  if (entry.kind === 'gate') return split(entry.passings, (passings) => ({ ...entry, passings }));
+  return [{ ...entry, refusal }];
 }
 
 /** What keeps every entry from being sent, as the words for one that was stored meanwhile. */

@@ -1,10 +1,12 @@
-import type { ErrorDetails, Mark, Recitation } from '@pesantren/contract';
+import type { ErrorDetails, InputOf, Mark, Passing, Recitation } from '@pesantren/contract';
 import type { CallError } from '../services/callError';
 import { personalStore } from './personal';
 
 export type Submission =
   | { kind: 'roll'; groupName: string; marks: (Mark & { studentName: string })[] }
-  | { kind: 'recitation'; studentName: string; recitation: Omit<Recitation, 'id' | 'teacherId'> };
+  | { kind: 'recitation'; studentName: string; recitation: Omit<Recitation, 'id' | 'teacherId'> }
+  | { kind: 'gate'; passings: (Passing & { studentName: string })[] }
+  | { kind: 'gateEntry'; entry: InputOf<'addGateEntry'> };
 
 export type OutboxEntry = Submission & {
   id: string;
@@ -13,7 +15,7 @@ export type OutboxEntry = Submission & {
   sentAtMs?: number;
 };
 
-/** Rolls and recitations, oldest first. The send queue fills and empties it. */
+/** Rolls, recitations and the gate's entries, oldest first. The send queue fills and empties it. */
 export const useOutbox = personalStore<{ entries: OutboxEntry[] }>('outbox', { entries: [] });
 
 export const isUnsent = (entry: OutboxEntry): boolean => !entry.sentAtMs;
@@ -22,5 +24,8 @@ export const countRefused = (entries: readonly OutboxEntry[]): number =>
   entries.filter(({ refusal }) => refusal).length;
 
 /** What was entered on this phone and is missing from an answer that arrived at `answeredAtMs`. */
-export const useEntriesAfter = (answeredAtMs = 0): OutboxEntry[] =>
-  useOutbox().entries.filter(({ refusal, sentAtMs = Infinity }) => !refusal && sentAtMs >= answeredAtMs);
+export const entriesAfter = (entries: readonly OutboxEntry[], answeredAtMs = 0): OutboxEntry[] =>
+  entries.filter(({ refusal, sentAtMs = Infinity }) => !refusal && sentAtMs >= answeredAtMs);
+
+export const useEntriesAfter = (answeredAtMs?: number): OutboxEntry[] =>
+  entriesAfter(useOutbox().entries, answeredAtMs);

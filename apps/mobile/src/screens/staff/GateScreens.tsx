@@ -11,25 +11,36 @@ import { TextField } from '../../components/form/TextFields';
 import { Grid } from '../../components/Layout';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useListSearch } from '../../hooks/useListSearch';
+import { useMe } from '../../hooks/useMe';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
+import { CallError } from '../../services/callError';
 import { serverNow } from '../../services/clock';
+import { enqueue } from '../../services/sendQueue';
 import { joinWithDots } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
+import { OutboxPrompt } from './OutboxPrompt';
 
 const looks = { in: { icon: LogInIcon, tone: 'good' }, out: { icon: LogOutIcon, tone: 'info' } } as const;
 
 export function GateLogScreen() {
   const navigation = useNavigation();
-  const { search, ...searching } = useListSearch(
+  const me = useMe();
+  const { search, header, empty } = useListSearch(
     { icon: ShieldCheckIcon, title: t('staff.gate.none'), text: t('staff.gate.noneHint') },
     t('staff.gate.find'),
   );
   return (
     <Logbook
-      {...searching}
+      empty={empty}
+      header={
+        <>
+          <OutboxPrompt />
+          {header}
+        </>
+      }
       title={t('staff.gate.title')}
       pages={usePages('listGateEntries', { search })}
       footer={
@@ -48,7 +59,8 @@ export function GateLogScreen() {
           entry.permitId ? 'staff.gate.onPermit' : entry.studentId ? 'common.student' : 'staff.gate.visitor',
         );
         const changes = {
-          authorId: entry.recordedBy,
+          // Any guard may put right a passing on a permit.
+          authorId: entry.permitId ? me.id : entry.recordedBy,
           correct: () => navigation.navigate('GateForm', entry),
           remove: () => api.removeGateEntry({ id: entry.id }),
         };
@@ -60,7 +72,7 @@ export function GateLogScreen() {
             [joinWithDots(direction, who), momentText(entry.at)],
             [t('staff.gate.purpose'), entry.note],
           ],
-          changes: entry.permitId ? undefined : changes,
+          changes,
         };
       }}
     />
@@ -79,6 +91,7 @@ export function GateFormScreen({
   at = serverNow(),
   note = '',
 }: Props) {
+  const navigation = useNavigation();
   const form = useEntryForm<InputOf<'addGateEntry'>>({
     schema: isStudent ? gatePassing.ofStudent : gatePassing.ofVisitor,
     initial: {
@@ -87,12 +100,19 @@ export function GateFormScreen({
       at,
       note,
     },
-    send: (values) => (id ? api.correctGateEntry({ ...values, id }) : api.addGateEntry(values)),
+    fieldOfError: { return_before_exit: 'at' },
+    send(values) {
+      if (id) return api.correctGateEntry({ ...values, id });
+      if (values.at > serverNow())
+        throw new CallError('invalid_input', 422, { fields: { at: { code: 'in_future' } } });
+      return enqueue({ kind: 'gateEntry', entry: values });
+    },
   });
   return (
     <FormScreen
       form={form}
       title={t(id ? 'staff.correction' : isStudent ? 'staff.gate.addStudent' : 'staff.gate.addVisitor')}
+      onDone={id ? undefined : navigation.goBack}
     >
       {isStudent ? (
         <StudentField

@@ -7,12 +7,12 @@ import { t } from '../../locales/translate';
 import { useConnection } from '../../stores/connection';
 import { countRefused, useOutbox } from '../../stores/outbox';
 
-/** Leads to the unsent entries, while there are any. */
-export function OutboxPrompt() {
+/** Leads to the unsent entries, while there are any. `refusedOnly` keeps it from pushing a list down at each tap. */
+export function OutboxPrompt({ refusedOnly }: { refusedOnly?: boolean }) {
   const open = useOpener('Outbox');
   const unsent = useConnection((connection) => connection.unsent?.count);
   const refused = useOutbox(({ entries }) => countRefused(entries));
-  if (!unsent) return null;
+  if (!unsent || (refusedOnly && !refused)) return null;
   return (
     <Rows>
       <Row

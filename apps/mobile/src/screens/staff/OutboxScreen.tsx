@@ -16,10 +16,28 @@ import { discardEntry, sendEverything } from '../../services/sendQueue';
 import { isUnsent, type OutboxEntry, useOutbox } from '../../stores/outbox';
 import { errorText } from '../../utils/errorText';
 import { joinWithDots, passageText } from '../../utils/recordText';
-import { dayText } from '../../utils/timeText';
+import { dayText, momentText } from '../../utils/timeText';
 import { sessionName } from '../../utils/whereaboutsText';
+import type { NamedPassing } from './gate/useGate';
 
 const NAMED_MARKS = 3;
+
+function passingWords(passings: NamedPassing[]) {
+  const [first] = passings;
+  const names = new Set(passings.map(({ studentName }) => studentName));
+  return {
+    title:
+      names.size > NAMED_MARKS ? t('staff.studentCount', { count: passings.length }) : [...names].join(', '),
+    caption:
+      first &&
+      joinWithDots(
+        t('gate.title'),
+        first.isUndone ? t(`gate.undo.${first.direction}`) : t(`staff.gate.${first.direction}`),
+        first.revisedAt && t('gate.corrected'),
+        momentText(first.at),
+      ),
+  };
+}
 
 function wordsFor(entry: OutboxEntry, school: SchoolSettings) {
   if (entry.kind === 'recitation') {
@@ -33,6 +51,14 @@ function wordsFor(entry: OutboxEntry, school: SchoolSettings) {
       ),
     };
   }
+  if (entry.kind === 'gateEntry') {
+    const { visitorName, direction, at } = entry.entry;
+    return {
+      title: visitorName ?? t('common.student'),
+      caption: joinWithDots(t('staff.gate.title'), t(`staff.gate.${direction}`), momentText(at)),
+    };
+  }
+  if (entry.kind === 'gate') return passingWords(entry.passings);
   const { marks, groupName } = entry;
   const [first] = marks;
   return {
@@ -49,13 +75,19 @@ function wordsFor(entry: OutboxEntry, school: SchoolSettings) {
   };
 }
 
-function reasonText({ code, status, details }: NonNullable<OutboxEntry['refusal']>): string {
+function reasonText(
+  kind: OutboxEntry['kind'],
+  { code, status, details }: NonNullable<OutboxEntry['refusal']>,
+): string {
+  const isTeachers = kind === 'roll' || kind === 'recitation';
   const reason =
-    code === 'not_found' ? t('staff.outbox.notYourStudent') : errorText(new CallError(code, status, details));
+    code === 'not_found'
+      ? t(isTeachers ? 'staff.outbox.notYourStudent' : 'gate.notFound')
+      : errorText(new CallError(code, status, details));
   return t('staff.outbox.refusedBecause', { reason });
 }
 
-/** Rolls and recitations that are on this phone only, with the server's reason for each that it refused. */
+/** Entries that are on this phone only, with the server's reason for each that it refused. */
 export function OutboxScreen() {
   const { school } = useMe();
   const unsent = useOutbox().entries.filter(isUnsent);
@@ -73,7 +105,7 @@ export function OutboxScreen() {
       {unsent.map((entry) => (
         <Card key={entry.id}>
           <Row icon={CloudUploadIcon} tone={entry.refusal ? 'bad' : 'waiting'} {...wordsFor(entry, school)} />
-          {entry.refusal && <Callout tone="bad" text={reasonText(entry.refusal)} />}
+          {entry.refusal && <Callout tone="bad" text={reasonText(entry.kind, entry.refusal)} />}
           <DestructiveButton
             label={t('common.discard')}
             question={t('staff.outbox.discardQuestion')}

@@ -10,6 +10,8 @@ import { StepButton } from '../../components/StepButton';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { joinWithDots } from '../../utils/recordText';
+import { statusOf, type Trip } from './gate/trips';
+import { passingOf, queuePassings, useGate } from './gate/useGate';
 
 interface Props {
   permit: DeskPermit;
@@ -30,10 +32,20 @@ export function PermitSteps({ permit, stage, decides }: Props) {
     return joinWithDots(studentName, t(`records.permit.${status}`));
   };
 
+  const { lists, now } = useGate();
+  const isThis = ({ permitId }: Trip) => permitId === id;
+  const passing = (direction: 'in' | 'out') => async () => {
+    await queuePassings([passingOf({ studentId, permitId: id, name: studentName }, direction)]);
+    return undefined;
+  };
+
   // A button that stayed until the list is read again would invite a second tap, just as the next student's slides under it.
   if (movedTo) return <Callout icon={CircleCheckIcon} text={t(`records.permit.${movedTo}`)} />;
-  if (permit.status === 'out')
-    return <StepButton label={t('staff.permit.checkIn')} take={moving(api.checkIn)} />;
+  const passed = lists?.passed.find(isThis);
+  // The gate's list knows of this phone's taps before the server does.
+  if (stage !== 'closed' && passed && (passed.in || permit.status === 'approved'))
+    return <Callout icon={CircleCheckIcon} text={t(`records.permit.${statusOf(passed, now)}`)} />;
+  if (permit.status === 'out') return <StepButton label={t('staff.permit.checkIn')} take={passing('in')} />;
   if (stage === 'waiting')
     return (
       <Grid>
@@ -58,7 +70,7 @@ export function PermitSteps({ permit, stage, decides }: Props) {
             doneText={joinWithDots(studentName, t('records.permit.cancelled'))}
           />
         )}
-        <StepButton label={t('staff.permit.checkOut')} take={moving(api.checkOut)} />
+        {lists?.out.some(isThis) && <StepButton label={t('staff.permit.checkOut')} take={passing('out')} />}
       </Grid>
     )
   );
