@@ -133,6 +133,8 @@ export const audit = {
   },
   /** The names in an entry's detail. */
   word: {
+    at: ['waktu', 'time'],
+    direction: ['arah', 'direction'],
     from: ['dari', 'from'],
     to: ['menjadi', 'to'],
     fields: ['kolom', 'fields'],

@@ -36,6 +36,16 @@ export const home = {
     permit_rejected: ['Izin ditolak', 'Permit rejected'],
     permit_overdue: ['Belum kembali, batas izin sudah lewat', 'Not back yet, and the permit has run out'],
     permit_late: ['Kembali terlambat dari izin', 'Returned late from a permit'],
+    permit_left: ['Sudah keluar gerbang dengan izin', 'Checked out on a permit'],
+    permit_returned: ['Sudah kembali ke pondok', 'Back at school'],
+    left_without_permit: [
+      'Keluar gerbang, padahal izinnya tidak berlaku',
+      'Left, although the permit was not valid',
+    ],
+    passing_undone: [
+      'Catatan gerbang ini keliru dan ditarik',
+      'This gate entry was a mistake, and is withdrawn',
+    ],
     clinic_visit: ['Ada catatan klinik baru', 'There is a new clinic record'],
     clinic_referred: ['Dirujuk klinik untuk berobat', 'Referred by the clinic for treatment'],
     clinic_sent_home: ['Dipulangkan karena sakit', 'Sent home ill'],

@@ -6,6 +6,7 @@ import { common } from './common';
 import { donations } from './donations';
 import { coreErrorTexts, fault } from './errors';
 import { finance } from './finance';
+import { gate, gateErrorTexts } from './gate';
 import { groups } from './groups';
 import { home } from './home';
 import { identity, photo } from './identity';
@@ -38,6 +39,7 @@ const error = {
   ...reportErrorTexts,
   ...schoolErrorTexts,
   ...staffErrorTexts,
+  ...gateErrorTexts,
   ...studentErrorTexts,
   ...yearEndErrorTexts,
   ...userErrorTexts,
@@ -59,6 +61,7 @@ export const wording = {
   imports,
   reports,
   staff,
+  gate,
   students,
   groups,
   yearEnd,

@@ -168,8 +168,8 @@ export const staff = {
     visitor: ['Tamu', 'Visitor'],
     visitorName: ['Nama tamu', 'Visitor’s name'],
     studentHint: [
-      'Santri yang membawa izin dicatat di Meja perizinan.',
-      'For a student with a permit, use the permit desk.',
+      'Jika santri punya izin untuk waktu ini, izinnya ikut tercatat.',
+      'If the student has a permit for this time, it follows.',
     ],
     onPermit: ['Santri berizin', 'Student on a permit'],
     direction: ['Arah', 'Direction'],
@@ -242,14 +242,6 @@ export const staff = {
 } satisfies Wording;
 
 export const staffErrorTexts = {
-  out_on_permit: [
-    'Santri ini keluar dengan izin. Catat kembalinya di Meja perizinan.',
-    'This student is out on a permit. Check them in at the permit desk.',
-  ],
-  written_by_permit: [
-    'Catatan ini berasal dari izin, jadi tidak dapat diubah.',
-    'A permit wrote this entry, so it cannot be changed.',
-  ],
   not_your_subject: [
     'Anda tidak mengajar mata pelajaran ini untuk santri ini.',
     'You do not teach this subject to this student.',

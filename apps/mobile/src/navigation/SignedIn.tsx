@@ -9,6 +9,7 @@ import { t } from '../locales/translate';
 import { signOut } from '../services/account';
 import { eraseOutOfReach } from '../services/erasure';
 import { startRealtime } from '../services/realtime';
+import { watchGateList } from '../services/gateList';
 import { prefetchRosters } from '../services/rosters';
 import { startSendQueue } from '../services/sendQueue';
 import { useSignIn } from '../stores/signIn';
@@ -23,6 +24,7 @@ export function SignedIn() {
   useEffect(startRealtime, []);
   useEffect(startSendQueue, []);
   useEffect(() => prefetchRosters(me), [me]);
+  useEffect(() => watchGateList(me), [me]);
   useSharedLanguage(me?.language);
 
   useLayoutEffect(() => {

@@ -32,7 +32,7 @@ import { illnessHandlers } from './profile/health/illnessHandlers';
 import { healthNoteHandlers } from './profile/health/noteHandlers';
 import { askAboutDueCases } from './profile/health/openCases';
 import { ownEntryHandlers } from './profile/ownEntries';
-import { gateHandlers } from './profile/permits/gate';
+import { gateHandlers } from './profile/permits/gate/handlers';
 import { permitHandlers } from './profile/permits/handlers';
 import { announceOverduePermits } from './profile/permits/overdue';
 import { recitationHandlers } from './profile/recitation/handlers';

@@ -25,5 +25,6 @@ export const timedColumns: TimedColumn[] = [
   // The last tap wins, so one from the future could never be corrected.
   { table: 'attendance', column: 'markedAtMs', kind: 'lasting', aheadMs: 0, isEpochMs: true },
   { table: 'removedMarks', column: 'markedAt', kind: 'lasting', aheadMs: 0 },
+  { table: 'securityLogs', column: 'revisedAt', kind: 'lasting', aheadMs: 0 },
   { table: 'permits', column: 'overdueNotifiedAt', kind: 'done', aheadMs: 0 },
 ];

@@ -44,13 +44,22 @@ declare module '../platform/db/tables' {
       id: string;
       studentId: string | null;
       visitorName: string | null;
+      /** The permit that the entry is matched with. */
       permitId: string | null;
+      /** The one that the tap was made on. */
+      namedPermitId: string | null;
       direction: 'in' | 'out';
       at: string;
       note: string;
       recordedBy: string;
+      revisedAt: string | null;
+      /** The kind and time of its notice. */
+      toldAs: string | null;
+      /** Logged by hand in release 0.1.0, and so never matched with a permit. */
+      standsAlone: Generated<0 | 1>;
     };
     healthVisits: Omit<HealthVisit, 'staffName' | 'followUps'>;
+    undonePassings: { id: string };
     activities: Activity;
     reports: Omit<Report, 'fileUrl'> & { fileId: string; replacedAt: string | null };
     timeline: { studentKey: number; section: ProfileSection; id: string; at: string; facts: string };

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AppRoute } from '../route';
 import { admissionRoutes } from './admission';
 import { coreRoutes } from './core';
+import { gateRoutes } from './gate';
 import { groupRoutes } from './groups';
 import { illnessRoutes } from './illness';
 import { islamicRoutes } from './islamic';
@@ -19,6 +20,7 @@ const table = {
   ...coreRoutes,
   ...staffRoutes,
   ...illnessRoutes,
+  ...gateRoutes,
   ...linkRoutes,
   ...photoRoutes,
   ...reportRoutes,

@@ -39,6 +39,7 @@ export function InboxScreen() {
             [
               'permit_overdue',
               'permit_late',
+              'left_without_permit',
               'clinic_referred',
               'clinic_sent_home',
               'payment_failed',

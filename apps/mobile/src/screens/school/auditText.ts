@@ -16,7 +16,11 @@ const codeIn =
     wordFor(code, ...groups);
 const rupiah = (amount: string) => formatRupiah(Number(amount));
 const changedValue = (value: string) =>
-  isCalendarDate(value) ? dateText(value) : wordFor(value, 'records.attendance', 'records.studentStatus');
+  isCalendarDate(value)
+    ? dateText(value)
+    : /^\d{4}-.+Z$/.test(value)
+      ? momentText(value)
+      : wordFor(value, 'records.attendance', 'records.studentStatus');
 
 /** How each detail that is not plain text, a count or a yes or no is put into words. */
 const readers: Record<string, (value: string) => string> = {
@@ -34,6 +38,8 @@ const readers: Record<string, (value: string) => string> = {
   startsOn: dateText,
   first: dateText,
   last: dateText,
+  at: momentText,
+  direction: codeIn('staff.gate'),
   period: monthText,
   term: termText,
   year: String,

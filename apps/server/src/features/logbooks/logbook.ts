@@ -4,7 +4,7 @@ import type { Row, Tables } from '../../platform/db/tables';
 import type { Transaction } from '../../platform/transaction';
 import { type RecordKey, requireOwnRecord } from '../students/records/guards';
 
-type Book = 'journals' | 'mentoringNotes' | 'securityLogs' | 'libraryLoans';
+type Book = 'journals' | 'mentoringNotes' | 'libraryLoans';
 
 /** Audited writes to a book that staff keep for themselves, which no profile shows. */
 export function logbook<T extends Book>(table: T, authorColumn: keyof Row<T> & string, auditSubject: string) {
