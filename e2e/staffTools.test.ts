@@ -155,6 +155,7 @@ test('the desk files, rejects and approves permits, and the gate checks out and 
   await gate.tap('Catat keluar');
   await gate.see('Tidak ada santri yang akan keluar');
   school.clock.advance(DAY_MS + 8 * HOUR_MS);
+  await gate.page.clock.setSystemTime(Date.now() + DAY_MS + 8 * HOUR_MS);
   await school.runJobs();
   await gate.tap('Belum kembali');
   await gate.see('Catat kembali', /^Lewat batas \d/);

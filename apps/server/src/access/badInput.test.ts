@@ -14,6 +14,7 @@ const triesEverything = process.env.TEST_LONG === 'true';
 
 /** What these remove leaves no trace, so a repeat can't be told from an unknown id, and both succeed. */
 const takeUnknownIds = ['endOtherSignIns', 'liftCodeBlock'];
+const idsChosenByPhone = ['passings.0.id'];
 
 let school, tables, recordIds;
 const tokens = {};
@@ -169,7 +170,7 @@ test.each(Object.keys(endpoints))('%s refuses bad input, and stores nothing', as
     if (isFilter) expect(reply.items ?? [], field).toEqual([]);
     else
       expect(reply.httpStatus === 200, `an unknown or excessive ${field} is taken`).toBe(
-        takeUnknownIds.includes(name),
+        takeUnknownIds.includes(name) || idsChosenByPhone.includes(field),
       );
   }
 
