@@ -1,8 +1,11 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useMovedRows } from '../hooks/useHold';
 import { colors, radii, shadows, space } from '../theme';
 import { Stack } from './Layout';
-import { Tappable } from './Tappable';
+import { useMovingCard } from './MovingCards';
+import { TapCover } from './TapCover';
+import { InListContext, Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface CardProps extends PropsWithChildren {
@@ -12,23 +15,46 @@ interface CardProps extends PropsWithChildren {
 
 export function Card({ onPress, style, children }: CardProps) {
   const look = [cardStyles.surface, cardStyles.padded, style];
-  return onPress ? (
-    <Tappable onPress={onPress} style={look}>
-      {children}
-    </Tappable>
-  ) : (
-    <View style={look}>{children}</View>
+  const card = useMovingCard();
+  return (
+    <InListContext value>
+      {onPress ? (
+        <Tappable ref={card} onPress={onPress} style={look}>
+          {children}
+        </Tappable>
+      ) : (
+        <View ref={card} style={look}>
+          {children}
+        </View>
+      )}
+    </InListContext>
+  );
+}
+
+/** One place in a list. It takes no taps while `hasMoved`. */
+export function ListPlace({
+  hasMoved,
+  style,
+  children,
+}: PropsWithChildren<{ hasMoved: boolean; style?: StyleProp<ViewStyle> }>) {
+  return (
+    <View style={style}>
+      <InListContext value>{children}</InListContext>
+      {hasMoved && <TapCover />}
+    </View>
   );
 }
 
 /** A card of rows with hairlines between them. */
 export function Rows({ children }: PropsWithChildren) {
+  const rows = Children.toArray(children) as ReactElement[];
+  const hasMoved = useMovedRows(rows.map(({ key }) => key));
   return (
-    <View style={[cardStyles.surface, cardStyles.rows]}>
-      {Children.toArray(children).map((child, index) => (
-        <View key={(child as ReactElement).key} style={index > 0 && cardStyles.divided}>
-          {child}
-        </View>
+    <View ref={useMovingCard()} style={[cardStyles.surface, cardStyles.rows]}>
+      {rows.map((row, index) => (
+        <ListPlace key={row.key} hasMoved={hasMoved(index)} style={index > 0 && cardStyles.divided}>
+          {row}
+        </ListPlace>
       ))}
     </View>
   );

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMovedRows } from '../hooks/useHold';
 import type { Pages } from '../hooks/usePages';
 import { colors, radii, space } from '../theme';
-import { cardStyles } from './Card';
+import { cardStyles, ListPlace } from './Card';
 import { Frame } from './Frame';
 import { Freshness, MorePages, RefreshFailure, usePullToRefresh } from './Freshness';
 import { Stack } from './Layout';
@@ -24,6 +25,10 @@ interface Props<Item> extends TopBarProps {
   footer?: ReactNode;
 }
 
+/** An item without an id is known by its content. */
+const identityOf = (item: unknown) =>
+  item && typeof item === 'object' && 'id' in item ? item.id : JSON.stringify(item);
+
 /** A list of any length, which pages as it scrolls, with its loading, empty, error and offline states. */
 export function ListScreen<Item>({
   pages,
@@ -36,13 +41,18 @@ export function ListScreen<Item>({
 }: Props<Item>) {
   const { bottom } = useSafeAreaInsets();
   const items = pages.data ?? [];
+  const hasMoved = useMovedRows(items.map(identityOf));
 
   const renderCell = ({ item, index }: { item: Item; index: number }) =>
     hasCards ? (
-      <View style={styles.spaced}>{renderItem(item)}</View>
+      <ListPlace hasMoved={hasMoved(index)} style={styles.spaced}>
+        {renderItem(item)}
+      </ListPlace>
     ) : (
       <View style={[styles.cell, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
-        <View style={index > 0 && cardStyles.divided}>{renderItem(item)}</View>
+        <ListPlace hasMoved={hasMoved(index)} style={index > 0 && cardStyles.divided}>
+          {renderItem(item)}
+        </ListPlace>
       </View>
     );
 

@@ -1,8 +1,9 @@
 import XIcon from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useContext } from 'react';
+import { type PropsWithChildren, type ReactNode, useContext, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { WindowInsetsContext } from '../hooks/windowInsets';
 import { t } from '../locales/translate';
+import { noteTap, shieldLastTap } from '../stores/lastTap';
 import { colors, radii, sizes, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
@@ -22,6 +23,7 @@ export function SheetSurface({
   isCovered,
 }: SheetProps & { above?: ReactNode; isCovered?: boolean }) {
   const { top, bottom } = useContext(WindowInsetsContext);
+  useLayoutEffect(() => shieldLastTap, []);
   return (
     <Modal
       transparent
@@ -32,7 +34,15 @@ export function SheetSurface({
       aria-hidden={isCovered}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xxl }]}>
-        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} accessible={false} tabIndex={-1} />
+        <Pressable
+          style={StyleSheet.absoluteFill}
+          onPress={(event) => {
+            noteTap(event);
+            onClose();
+          }}
+          accessible={false}
+          tabIndex={-1}
+        />
         <View style={styles.sheet}>
           <Inline style={styles.titleLine}>
             <Stack fills>
