@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { space } from '../theme';
+import { MovingCards } from './MovingCards';
 
 interface Viewport {
   /** Scrolls just far enough to show the view. */
@@ -58,9 +59,9 @@ export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {
       }}
       {...rest}
     >
-      <View ref={content} collapsable={false}>
+      <MovingCards content={content}>
         <ViewportContext value={viewport}>{children}</ViewportContext>
-      </View>
+      </MovingCards>
     </ScrollView>
   );
 }
