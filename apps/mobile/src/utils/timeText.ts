@@ -56,11 +56,15 @@ export const timeText = (moment: Moment): string =>
 /** `Kemarin, 19.40 WIB` */
 export const momentText = (moment: Moment): string => `${dayOfText(moment)}, ${timeText(moment)}`;
 
-/** `kemarin, 19.40 WIB`, for the middle of a sentence. */
-export function inlineMomentText(moment: Moment): string {
+/** `kemarin`, for the middle of a sentence. */
+export function inlineDayText(date: string): string {
   const nearDays = [t('common.yesterday'), t('common.today'), t('common.tomorrow')];
-  return nearDays.reduce((text, word) => text.replace(word, word.toLowerCase()), momentText(moment));
+  return nearDays.reduce((text, word) => text.replace(word, word.toLowerCase()), dayText(date));
 }
+
+/** `kemarin, 19.40 WIB` */
+export const inlineMomentText = (moment: Moment): string =>
+  `${inlineDayText(schoolDate(moment, schoolZone()))}, ${timeText(moment)}`;
 
 /** `2 hari 3 jam` or `4 jam 50 menit` */
 export function durationText(ms: number): string {
