@@ -1,5 +1,5 @@
 import { endpoint } from '../../core/endpoint';
-import { date, done, freeText, id, instant, label, month, token } from '../../core/fields';
+import { date, done, freeText, id, instant, label, month, term, token } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
   boolean,
@@ -86,6 +86,24 @@ export const attendanceMonth = object({
 });
 export type AttendanceMonth = Infer<typeof attendanceMonth>;
 
+const termAttendance = object({
+  term,
+  /** Those in which the student has a mark, each with how many of every status. */
+  sessions: list(
+    object({
+      key: markFields.session,
+      name: label,
+      present: integer(),
+      sick: integer(),
+      permitted: integer(),
+      absent: integer(),
+    }),
+  ),
+  /** Whether the student has a mark in any earlier term. */
+  hasEarlier: boolean,
+});
+export type TermAttendance = Infer<typeof termAttendance>;
+
 /** A period in which a student is expected to miss roll calls. It never says why. */
 const expectedAbsence = object({
   studentId: id,
@@ -124,6 +142,15 @@ export const attendanceEndpoints = {
     reads: ['attendance', 'permits', 'health'],
     input: object({ studentId: id, month: optional(month) }),
     output: attendanceMonth,
+  }),
+  getTermAttendance: endpoint({
+    summary: "A student's attendance by session over a term, by default the one that today is in",
+    method: 'GET',
+    path: '/students/:studentId/attendance/sessions',
+    access: { student: 'attendance' },
+    reads: ['attendance', 'school'],
+    input: object({ studentId: id, term: optional(term) }),
+    output: termAttendance,
   }),
   markAttendance: endpoint({
     summary: 'Save marks; per student, date and session the latest `markedAt` wins',

@@ -4,6 +4,7 @@ import {
   causeOf,
   type Profile,
   schoolDate,
+  type SchoolSettings,
   sessionsDueOn,
   sessionsOn,
 } from '@pesantren/contract';
@@ -31,12 +32,18 @@ interface Props {
   isAskedFor: boolean;
 }
 
-function explain(record: AttendanceRecord, causes: AbsenceCause[]): string {
-  const cause = causeOf(record, causes, useMe().school);
+/** An illness can begin days before the session that it explains. */
+const whenText = (moment: string, date: string) =>
+  (schoolDate(moment, schoolZone()) === date ? timeText : inlineMomentText)(moment);
+
+function explain(record: AttendanceRecord, causes: AbsenceCause[], school: SchoolSettings): string {
+  const cause = causeOf(record, causes, school);
   if (cause)
-    return t(`profile.attendance.${cause.kind}`, { time: timeText(cause.from), detail: cause.detail });
-  const isSameDay = schoolDate(record.markedAt, schoolZone()) === record.date;
-  return t('profile.recordedAt', { when: (isSameDay ? timeText : inlineMomentText)(record.markedAt) });
+    return t(`profile.attendance.${cause.kind}`, {
+      time: whenText(cause.from, record.date),
+      detail: cause.detail,
+    });
+  return t('profile.recordedAt', { when: whenText(record.markedAt, record.date) });
 }
 
 export function DaySessions({ profile, date, records, causes, isAskedFor }: Props) {
@@ -81,7 +88,7 @@ export function DaySessions({ profile, date, records, causes, isAskedFor }: Prop
                 icon={ClockIcon}
                 tone={record ? attendanceTones[record.status] : 'neutral'}
                 title={sessionName(key, school, date)}
-                caption={record ? explain(record, causes) : t('profile.notRecorded')}
+                caption={record ? explain(record, causes, school) : t('profile.notRecorded')}
                 trailing={record && <AttendancePill status={record.status} />}
               />
             );
