@@ -16,9 +16,9 @@ import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { selectStudent, unseenSections, useSwitcher } from '../../stores/switcher';
 import { colors, radii, sizes, space } from '../../theme';
-import { joinWithDots } from '../../utils/recordText';
-import { describeWhereabouts } from '../../utils/whereaboutsText';
+import { type Description, describeToday } from '../../utils/whereaboutsText';
 import { NightCard } from './NightCard';
+import { SiblingAlert } from './SiblingAlert';
 
 const CHIP_PHOTO = 32;
 
@@ -51,32 +51,53 @@ function StudentChip({ student, isChosen }: { student: Student; isChosen: boolea
   );
 }
 
+function TodayLine({ title, text, tone, isUrgent }: Description) {
+  return (
+    <Stack gap="xs" style={styles.words}>
+      {isUrgent ? (
+        <Pill tone={tone} label={title} />
+      ) : (
+        <Text variant="strong" color="white">
+          {title}
+        </Text>
+      )}
+      <Text variant="caption" color="accentSoft">
+        {text}
+      </Text>
+    </Stack>
+  );
+}
+
 function StudentCard({ student }: { student: Student }) {
   const navigation = useNavigation();
   const { school } = useMe();
   const now = useNow();
   const figures = useMenu('studentFigures');
   const profile = useResource('getProfile', { studentId: student.id }).data;
-  const whereabouts = profile && describeWhereabouts(profile, now, school);
+  const today = profile ? describeToday(profile, now, school) : [];
   return (
     <NightCard>
-      <Tappable onPress={() => navigation.navigate('Profile', { studentId: student.id })}>
+      <Tappable
+        onPress={() => navigation.navigate('Profile', { studentId: student.id })}
+        style={styles.opener}
+      >
         <Inline>
           <Portrait student={student} photoId={profile?.photoId} size={sizes.control} />
-          <Stack fills gap="none" style={styles.words}>
+          <Stack fills gap="none">
             <Text variant="heading" color="white">
               {student.name}
             </Text>
-            {whereabouts?.tone === 'bad' ? (
-              <Pill tone="bad" label={whereabouts.title} />
-            ) : (
+            {student.class ? (
               <Text variant="caption" color="accentSoft">
-                {joinWithDots(student.class, whereabouts?.title)}
+                {student.class}
               </Text>
-            )}
+            ) : null}
           </Stack>
           <ChevronRightIcon size={20} color={colors.accentSoft} />
         </Inline>
+        {today.map((fact) => (
+          <TodayLine key={fact.title} {...fact} />
+        ))}
       </Tappable>
       {figures.length > 0 && (
         <Inline wraps gap="s" style={styles.figures}>
@@ -89,7 +110,7 @@ function StudentCard({ student }: { student: Student }) {
   );
 }
 
-/** The student switcher, and the chosen student's card. */
+/** The student switcher, the chosen student's card, and what is urgent about the others. */
 export function StudentsOverview({ selected }: { selected: Student }) {
   const navigation = useNavigation();
   const { students, studentId } = useMe();
@@ -112,6 +133,9 @@ export function StudentsOverview({ selected }: { selected: Student }) {
         </Inline>
       )}
       <StudentCard key={selected.id} student={selected} />
+      {students.map(
+        (student) => student.id !== selected.id && <SiblingAlert key={student.id} student={student} />,
+      )}
     </>
   );
 }
@@ -129,6 +153,7 @@ const styles = StyleSheet.create({
   },
   withPhoto: { paddingLeft: (sizes.target - CHIP_PHOTO) / 2, gap: space.s },
   chosen: { backgroundColor: colors.white },
+  opener: { gap: space.m },
   words: { alignItems: 'flex-start' },
   figures: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.nightBorder },
 });

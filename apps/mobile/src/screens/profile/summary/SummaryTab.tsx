@@ -19,7 +19,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../locales/translate';
 import { useSwitcher } from '../../../stores/switcher';
-import { describeWhereabouts } from '../../../utils/whereaboutsText';
+import { describeToday } from '../../../utils/whereaboutsText';
 import { HistoryBody, useHistory } from '../History';
 import type { TabProps } from '../tabs';
 import { Figures } from './Figures';
@@ -50,7 +50,6 @@ export function SummaryTab({ profile, resource, openTab }: TabProps) {
   const navigation = useNavigation();
   const { school } = useMe();
   const now = useNow();
-  const { kind, ...whereabouts } = describeWhereabouts(profile, now, school);
   const timeline = useHistory('listTimeline', profile.student.id, profile.timeline);
   const seen = useSwitcher((switcher) => switcher.seenThrough[profile.student.id]);
   const lines = withMilestones(timeline.data, profile.milestones, {
@@ -81,7 +80,15 @@ export function SummaryTab({ profile, resource, openTab }: TabProps) {
 
   return (
     <HistoryBody resource={resource} history={timeline}>
-      <Callout icon={whereaboutsIcons[kind]} {...whereabouts} />
+      {describeToday(profile, now, school).map(({ kind, title, text, tone, isUrgent }) => (
+        <Callout
+          key={title}
+          icon={kind === 'marked' && isUrgent ? TriangleAlertIcon : whereaboutsIcons[kind]}
+          title={title}
+          text={text}
+          tone={tone}
+        />
+      ))}
       <Figures profile={profile} openTab={openTab} />
       {/* The lead of a room has no Health tab. */}
       {profile.healthNotes && !profile.health && (
