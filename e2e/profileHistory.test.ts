@@ -13,7 +13,7 @@ test('a newcomer’s profile has his first day, and later his moves, sessions an
   });
   const studentId = child.id;
   const phone = await openPhone(school, { user: await school.addUser({ children: [child] }) });
-  await phone.see('VII-A · Masuk mulai 7 Desember 2026');
+  await phone.see('VII-A', 'Masuk mulai 7 Desember 2026');
   await phone.tap('Profil santri');
   await phone.see('Penempatan saat masuk', 'Umar 1');
   expect(await phone.text(/Belum tercatat|Asrama|Halaqah|Mulai menjadi/).count()).toBe(0);

@@ -65,7 +65,7 @@ test('"mark all present" leaves marks and suggestions alone, a future roll is re
   await phone.see('This cannot be in the future.');
   await phone.seeNo('Mark all present');
   await phone.fill({ Date: '2027-01-20' });
-  await phone.see('Suggested: clinic visit', 'Suggested: on leave');
+  await phone.see('Suggested: sick', 'Suggested: on leave');
   await phone.tap('Mark all present');
   await phone.screenshot('staff-roll-narrow');
   expect(await phone.accessFaults()).toEqual([]);

@@ -41,10 +41,16 @@ export const staff = {
       '{{count}} students have no mark',
     ],
     onPermit: ['Saran: sedang izin', 'Suggested: on leave'],
-    seenAtClinic: ['Saran: dari klinik', 'Suggested: clinic visit'],
+    sick: ['Saran: sakit', 'Suggested: sick'],
+    outOfGate: ['Di luar gerbang', 'Out of the gate'],
+    leftOver: ['Absensi ini belum disimpan', 'This roll was never saved'],
+    leftOverText: [
+      'Hari sudah berganti. Simpan tandanya untuk {{day}}, atau buang, lalu absensi hari ini terbuka.',
+      'The day has changed. Save its marks for {{day}}, or discard them, and today’s roll opens.',
+    ],
     lacksMarks: [
-      'Absensi yang sudah ada di server untuk tanggal ini belum termuat. Tanda yang Anda simpan akan menggantikannya.',
-      'Any marks that the server has for this date could not be loaded. Those you save will replace them.',
+      'Absensi yang sudah ada di server untuk tanggal ini belum termuat. Tanda yang Anda ketuk satu per satu akan menggantikannya.',
+      'Any marks that the server has for this date could not be loaded. Those you tap one by one will replace them.',
     ],
     remove: [
       'Hapus {{count}} tanda dari sesi ini',
