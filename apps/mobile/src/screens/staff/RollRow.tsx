@@ -15,15 +15,18 @@ interface Props extends Omit<RollLine, 'change'> {
   onTap: (studentId: string, status: AttendanceStatus) => void;
 }
 
-export const RollRow = memo(function RollRow({ student, status, isSuggested, name, onTap }: Props) {
+export const RollRow = memo(function RollRow({ student, status, isSuggested, isOut, name, onTap }: Props) {
   return (
     <Inline wraps gap="xs" style={styles.row}>
       <View style={styles.name}>
         <Text variant="strong">{name}</Text>
-        {isSuggested && (
-          <Text variant="caption">
-            {t(status === 'sick' ? 'staff.roll.seenAtClinic' : 'staff.roll.onPermit')}
+        {isOut && (
+          <Text variant="caption" color="danger">
+            {t('staff.roll.outOfGate')}
           </Text>
+        )}
+        {isSuggested && (
+          <Text variant="caption">{t(status === 'sick' ? 'staff.roll.sick' : 'staff.roll.onPermit')}</Text>
         )}
       </View>
       <Inline role="radiogroup" aria-label={name} gap="xs" style={styles.keys}>

@@ -11,7 +11,7 @@ import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import UsersIcon from 'lucide-react-native/icons/users';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
@@ -37,15 +37,14 @@ import { useEntriesAfter } from '../../stores/outbox';
 import { attendanceLetter, distinctName, joinWithDots } from '../../utils/recordText';
 import { weekdayDateText } from '../../utils/timeText';
 import { OutboxPrompt } from './OutboxPrompt';
-import { type RollDraft, type RollLine, rollLines } from './rollLines';
+import { type RollLine, rollLines } from './rollLines';
 import { RollRow } from './RollRow';
 import { dayOffText, likelySession, ownSessions } from './rollSessions';
 import { useDraftGuard } from './useDraftGuard';
 import { useGroupChoice, useOwnGroups } from './useGroupChoice';
 import { useMayCorrect } from './useMayCorrect';
+import { useRollDraft } from './useRollDraft';
 import { useRollSheet } from './useRollSheet';
-
-const untouched: RollDraft = { taps: {} };
 
 /** `28 hadir, 1 sakit, 1 izin` */
 function tallyText(lines: readonly RollLine[]): string {
@@ -67,7 +66,7 @@ export function RollScreen() {
   const now = useNow();
   const mayCorrect = useMayCorrect();
   // The roll follows the clock until the teacher chooses or marks something.
-  const [pinned, pin] = useState<{ date: string; sessionKey?: string }>();
+  const { pinned, pin, draft, isTouched, isLeftOver, edit, clear } = useRollDraft();
   const date = pinned?.date ?? schoolToday();
   const dateFault = dateFaultOf(date);
   const groups = useOwnGroups(date);
@@ -78,8 +77,7 @@ export function RollScreen() {
     likelySession(ownSessions(sessions, ownKinds, kindsInUse), now, school);
   const sessionKey = session?.key;
   const dayOff = session && !dateFault && dayOffText(school, date, session);
-  const [draft, setDraft] = useState(untouched);
-  if (!pinned && draft !== untouched) pin({ date, sessionKey });
+  if (!pinned && isTouched) pin({ date, sessionKey });
 
   const {
     group,
@@ -99,7 +97,8 @@ export function RollScreen() {
   );
   const ownMarks =
     sheet.data?.marks.filter((mark) => mark.session === sessionKey && mayCorrect(mark.recordedBy)) ?? [];
-  const leavingDraft = useDraftGuard(draft !== untouched && marks.length > 0, () => setDraft(untouched));
+  const leavingDraft = useDraftGuard(isLeftOver || (isTouched && marks.length > 0), clear);
+  if (isLeftOver && lines.length && !marks.length) clear();
 
   const students = lines.map(({ student }) => student);
   const tally = tallyText(lines);
@@ -109,13 +108,16 @@ export function RollScreen() {
     useConnection(({ hasUnstored }) => hasUnstored) &&
     queued.some((mark) => mark.date === date && mark.session === sessionKey);
 
-  const tap = useCallback((studentId: string, status: AttendanceStatus) => {
-    const markedAt = serverNow();
-    setDraft((before) => ({ ...before, taps: { ...before.taps, [studentId]: { status, markedAt } } }));
-  }, []);
+  const tap = useCallback(
+    (studentId: string, status: AttendanceStatus) => {
+      const markedAt = serverNow();
+      edit((before) => ({ ...before, taps: { ...before.taps, [studentId]: { status, markedAt } } }));
+    },
+    [edit],
+  );
 
   const save = useAction(() => {
-    setDraft(untouched);
+    clear();
     return enqueue({ kind: 'roll', groupName, marks });
   });
 
@@ -164,7 +166,18 @@ export function RollScreen() {
       {dayOff ? (
         <Callout tone="info" icon={CalendarOffIcon} title={t('staff.roll.notExpected')} text={dayOff} />
       ) : null}
-      {roll && (
+      {isLeftOver && (
+        <>
+          <Callout
+            tone="waiting"
+            icon={CircleAlertIcon}
+            title={t('staff.roll.leftOver')}
+            text={t('staff.roll.leftOverText', { day: weekdayDateText(date) })}
+          />
+          <Button kind="danger" label={t('common.discard')} onPress={leavingDraft<void>(clear)} />
+        </>
+      )}
+      {roll && !isLeftOver && (
         <Loaded<unknown> resource={group ? sheet : groups}>
           {() =>
             !lines.length ? (
@@ -184,8 +197,8 @@ export function RollScreen() {
                   kind="outline"
                   icon={CheckCheckIcon}
                   label={t('staff.roll.allPresent')}
-                  disabled={lines.every(({ status }) => status)}
-                  onPress={() => setDraft({ ...draft, allPresentAt: serverNow() })}
+                  disabled={lines.every(({ status, isOut }) => status || isOut)}
+                  onPress={() => edit((before) => ({ ...before, allPresentAt: serverNow() }))}
                 />
                 <Rows>
                   {lines.map(({ change, ...line }) => (

@@ -22,6 +22,8 @@ export interface RollLine {
   student: Student;
   status?: AttendanceStatus;
   isSuggested: boolean;
+  /** Out of the gate without a permit. */
+  isOut: boolean;
   /** What a save would send for this student. */
   change?: Mark;
 }
@@ -41,12 +43,14 @@ export function rollLines(
 
   return students.map((student): RollLine => {
     const [mark, tap] = [saved.get(student.id), taps[student.id]];
+    const isOut = exits.some((exit) => exit.studentId === student.id && spellCovers(exit, moment));
+    const line = { student, isOut, isSuggested: false };
     const changeTo = (
       status: AttendanceStatus,
       markedAt: string,
       { isSuggested = false, isBulk = false } = {},
     ) => ({
-      student,
+      ...line,
       status,
       isSuggested,
       change: { studentId: student.id, date, session, status, markedAt, ...(isBulk && { isBulk }) },
@@ -57,13 +61,12 @@ export function rollLines(
         tap.status,
         mark && mark.markedAt >= tap.markedAt ? later(mark.markedAt, 1) : tap.markedAt,
       );
-    if (mark) return { student, status: mark.status, isSuggested: false };
+    if (mark) return { ...line, status: mark.status };
 
     const suggestion = suggestedStatus(student, absences, moment);
+    // A permit that was never used does not explain an exit.
+    if (isOut && suggestion !== 'sick') return line;
     if (suggestion) return changeTo(suggestion, now, { isSuggested: true, isBulk: true });
-    const isOut = exits.some((exit) => exit.studentId === student.id && spellCovers(exit, moment));
-    return allPresentAt && !isOut
-      ? changeTo('present', allPresentAt, { isBulk: true })
-      : { student, isSuggested: false };
+    return allPresentAt ? changeTo('present', allPresentAt, { isBulk: true }) : line;
   });
 }
