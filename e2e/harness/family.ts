@@ -60,7 +60,7 @@ export async function recordEverything({ admin, studentId }) {
   await admin.markAttendance({
     marks: [
       mark('2026-12-02', 'absent'),
-      mark('2027-01-18', 'sick'),
+      { ...mark('2027-01-18', 'sick'), session: 'madrasah', markedAt: '2027-01-18T07:05:00+07:00' },
       mark('2027-01-19', 'present'),
       mark('2027-01-20', 'present'),
     ],
