@@ -14,7 +14,6 @@ const take = (...marks) =>
     })),
   });
 const read = (term) => at.guardian.getTermAttendance({ studentId: at.studentId, term });
-const change = (settings) => at.school.write((tx) => updateSettings(tx, () => settings));
 
 test('a term counts each session apart, in the order of the day, and knows of earlier terms', async () => {
   expect(await read()).toEqual({ term: '2026/2027-2', sessions: [], hasEarlier: false });
@@ -41,10 +40,8 @@ test('a term counts each session apart, in the order of the day, and knows of ea
 test('a moved boundary moves marks between terms, and a removed session keeps its name', async () => {
   await take(['2027-01-04', 'madrasah', 'absent']);
   const { sessions } = (await at.admin.getMe()).school;
-  await change({
-    termStarts: { '2026/2027-2': '2027-01-11' },
-    sessions: sessions.filter(({ key }) => key !== 'madrasah'),
-  });
+  await at.school.write((tx) => updateSettings(tx, () => ({ termStarts: { '2026/2027-2': '2027-01-11' } })));
+  await at.admin.updateSchool({ sessions: sessions.filter(({ key }) => key !== 'madrasah') });
   expect((await read()).sessions).toEqual([]);
   expect((await read('2026/2027-1')).sessions).toMatchObject([{ name: 'Madrasah', absent: 1 }]);
 });
