@@ -42,6 +42,9 @@ export const date = refine(text(40), (value) => {
   return value;
 });
 
+/** The first or last day of a period, which is `BEGINNING` or `FOREVER` where that is open. */
+export const dateOrOpen = matching(/^\d{4}-\d\d-\d\d$/, 'bad_date');
+
 export const month = matching(/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'bad_month');
 export const timeOfDay = matching(/^([01]\d|2[0-3]):[0-5]\d$/, 'bad_time');
 

@@ -1,5 +1,5 @@
 import { endpoint } from '../../core/endpoint';
-import { date, done, freeText, id, instant, label, month, token } from '../../core/fields';
+import { date, dateOrOpen, done, freeText, id, instant, label, month, token } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
   boolean,
@@ -109,7 +109,7 @@ const rollSheet = object({
       /** Those who left the group in the last week, or join it in the next. */
       students: list(student),
       /** The days on which they, and the sheet's own students, are in the group. */
-      stays: list(object({ studentId: id, first: date, last: date })),
+      stays: list(object({ studentId: id, first: dateOrOpen, last: dateOrOpen })),
     }),
   ),
 });

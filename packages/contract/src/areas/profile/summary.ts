@@ -1,5 +1,5 @@
 import { endpoint } from '../../core/endpoint';
-import { date, freeText, id, instant, label, page, paging, term, token } from '../../core/fields';
+import { date, dateOrOpen, freeText, id, instant, label, page, paging, term, token } from '../../core/fields';
 import {
   boolean,
   dictionary,
@@ -82,7 +82,7 @@ const profile = object({
   photoId: optional(id),
   canChangePhoto: boolean,
   /** When the student has been enrolled so far. An open end is 0001-01-01 or 9999-12-31. */
-  stays: list(object({ first: date, last: date })),
+  stays: list(object({ first: dateOrOpen, last: dateOrOpen })),
   /** The first day of a student who has yet to arrive, or to return. */
   arrivesOn: optional(date),
   /** All of them up to today, latest first. They are apart from `timeline`, whose sections older apps must know. */
