@@ -3,7 +3,7 @@ import { type Mark } from '../areas/profile/attendance';
 import type { SchoolSession, SchoolSettings } from '../areas/school/settings';
 import { type Holiday } from '../areas/school/settings';
 import type { Student } from '../areas/students/directory';
-import { instantAt, later, MINUTE_MS, schoolDate, weekdayOf } from './schoolTime';
+import { DAY_MS, instantAt, MINUTE_MS, msIntoDay, msOfDay, schoolDate, weekdayOf } from './schoolTime';
 
 // Students gather, and are counted, a little before a session starts.
 const GATHERING_MS = 30 * MINUTE_MS;
@@ -22,28 +22,37 @@ export const holidayOn = ({ holidays }: Timetable, date: string): Holiday | unde
   holidays.find(({ first, last }) => first <= date && date <= last);
 
 /** The sessions for which a roll is expected on that day. */
-export const sessionsDueOn = (school: Timetable, date: string): SchoolSession[] =>
-  holidayOn(school, date)
+export function sessionsDueOn(school: Timetable, date: string): SchoolSession[] {
+  const weekday = weekdayOf(date);
+  return holidayOn(school, date)
     ? []
-    : sessionsOn(school, date).filter(({ weekdays }) => weekdays.includes(weekdayOf(date)));
+    : sessionsOn(school, date).filter(({ weekdays }) => weekdays.includes(weekday));
+}
+
+// In numbers, since the board asks this for hundreds of marks, and writing out an instant costs more than all the rest.
+function sessionUnderWay(school: Timetable, date: string, intoDayMs: number): SchoolSession | undefined {
+  const due = sessionsDueOn(school, date);
+  let [first, lastBegun]: (SchoolSession | undefined)[] = [];
+  for (const session of due.length ? due : sessionsOn(school, date)) {
+    const { startsAt } = session;
+    if (!first || startsAt < first.startsAt) first = session;
+    if (msOfDay(startsAt) <= intoDayMs + GATHERING_MS && startsAt >= (lastBegun?.startsAt ?? ''))
+      lastBegun = session;
+  }
+  return lastBegun ?? first;
+}
 
 /** The session that a roll taken now is most likely for: the last that has begun, or the day's first. */
 export function sessionAt(now: string, school: Timetable): SchoolSession | undefined {
-  const { timeZone } = school;
-  const today = schoolDate(now, timeZone);
-  const due = sessionsDueOn(school, today);
-  const inOrder = [...(due.length ? due : sessionsOn(school, today))].sort((a, b) =>
-    a.startsAt.localeCompare(b.startsAt),
-  );
-  const begun = inOrder.filter(
-    ({ startsAt }) => instantAt(today, startsAt, timeZone) <= later(now, GATHERING_MS),
-  );
-  return begun[begun.length - 1] ?? inOrder[0];
+  const today = schoolDate(now, school.timeZone);
+  return sessionUnderWay(school, today, msIntoDay(now, today, school.timeZone));
 }
 
 /** The moment that a roll describes: now while its session lasts, and otherwise the session's start. */
 export function rollMoment(date: string, session: SchoolSession, now: string, school: Timetable): string {
-  const isUnderWay = date === schoolDate(now, school.timeZone) && sessionAt(now, school)?.key === session.key;
+  const intoDayMs = msIntoDay(now, date, school.timeZone);
+  const isUnderWay =
+    intoDayMs >= 0 && intoDayMs < DAY_MS && sessionUnderWay(school, date, intoDayMs)?.key === session.key;
   return isUnderWay ? now : instantAt(date, session.startsAt, school.timeZone);
 }
 

@@ -28,6 +28,14 @@ export const schoolDate = (moment: Moment, zone: SchoolZone): string => wallCloc
 /** `HH:mm` at the school. */
 export const schoolTime = (moment: Moment, zone: SchoolZone): string => wallClock(moment, zone).slice(11, 16);
 
+/** `HH:mm` as milliseconds since midnight. */
+export const msOfDay = (time: string): number =>
+  Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3, 5)) * MINUTE_MS;
+
+/** How far into that date at the school an instant is. */
+export const msIntoDay = (instant: string, date: string, zone: SchoolZone): number =>
+  Date.parse(instant) + zones[zone].offsetHours * HOUR_MS - Date.parse(date);
+
 /** The instant at which the school's clock shows this date and time. */
 export const instantAt = (date: string, time: string, zone: SchoolZone): string =>
   later(`${date}T${time}:00Z`, -zones[zone].offsetHours * HOUR_MS);

@@ -8,7 +8,7 @@ import { schoolDate } from './schoolTime';
 type Mark = Pick<AttendanceRecord, 'date' | 'session' | 'status' | 'markedAt'>;
 
 /** States that last, the most pressing first. */
-const lastingKinds = ['overdue', 'out', 'referred', 'home', 'resting', 'sick', 'gate'] as const;
+export const lastingKinds = ['overdue', 'out', 'referred', 'home', 'resting', 'sick', 'gate'] as const;
 export type LastingKind = (typeof lastingKinds)[number];
 
 export type Whereabouts =
@@ -71,12 +71,15 @@ export function whereaboutsOf(
   if (lasting) return lasting;
 
   const today = schoolDate(now, school.timeZone);
-  const facts: Fact[] = [
-    ...spells.flatMap(factsIn).filter(({ at }) => schoolDate(at, school.timeZone) === today),
-    ...marks
-      .filter(({ date }) => date === today)
-      .map((record) => ({ kind: 'marked' as const, at: markMoment(record, school), record })),
-  ];
+  const facts = spells.flatMap(factsIn).filter(({ at }) => schoolDate(at, school.timeZone) === today);
+  const lastTapFirst = marks
+    .filter(({ date }) => date === today)
+    .sort((a, b) => Number(a.markedAt < b.markedAt) - Number(a.markedAt > b.markedAt));
+  for (const record of lastTapFirst) {
+    // No mark describes a moment after its tap, so the rest can't be the newest fact.
+    if (facts.some(({ at }) => at > record.markedAt)) break;
+    facts.push({ kind: 'marked', at: markMoment(record, school), record });
+  }
   return (
     facts.sort((a, b) => Date.parse(b.at) - Date.parse(a.at) || concernOf(b) - concernOf(a))[0] ?? {
       kind: 'unrecorded',
