@@ -2,6 +2,7 @@ import {
   type AttendanceStatus,
   attendanceStatuses,
   attendanceTotals,
+  type Group,
   isCalendarDate,
   rollMoment,
   sessionsOn,
@@ -61,13 +62,16 @@ function dateFaultOf(date: string): string | undefined {
   return date > schoolToday() ? t('fault.in_future') : undefined;
 }
 
-export function RollScreen() {
+/** `asked` opens one of today's rolls. */
+export function RollScreen({ asked }: { asked?: Group & { session: string } }) {
   const { school, kindsInUse } = useMe();
   const noGroups = useNoGroups();
   const now = useNow();
   const mayCorrect = useMayCorrect();
   // The roll follows the clock until the teacher chooses or marks something.
-  const [pinned, pin] = useState<{ date: string; sessionKey?: string }>();
+  const [pinned, pin] = useState<{ date: string; sessionKey?: string } | undefined>(
+    asked && { date: schoolToday(), sessionKey: asked.session },
+  );
   const date = pinned?.date ?? schoolToday();
   const dateFault = dateFaultOf(date);
   const groups = useOwnGroups(date);
@@ -85,7 +89,7 @@ export function RollScreen() {
     group,
     groupName = '',
     picker,
-  } = useGroupChoice(groups.data ?? [], `roll ${sessionKey} ${session?.kind}`, session?.kind);
+  } = useGroupChoice(groups.data ?? [], `roll ${sessionKey} ${session?.kind}`, session?.kind, asked);
   const sheet = useRollSheet(group, dateFault ? undefined : date);
   const queued = useEntriesAfter(sheet.updatedAt).flatMap((entry) =>
     entry.kind === 'roll' ? entry.marks : [],

@@ -13,9 +13,9 @@ import { groupText } from '../../utils/groupText';
 const useLastChoices = personalStore<Record<string, string>>('lastChoices', {});
 
 /** `lastPicked` is what was picked on this screen, for whichever purpose. */
-export function useRememberedChoice(purpose: string) {
+export function useRememberedChoice(purpose: string, asked?: string) {
   const remembered = useLastChoices((choices) => choices[purpose]);
-  const [picked, setPicked] = useState<{ purpose: string; value: string }>();
+  const [picked, setPicked] = useState(asked ? { purpose, value: asked } : undefined);
   function choose(value: string) {
     setPicked({ purpose, value });
     void useLastChoices.setState({ [purpose]: value });
@@ -45,8 +45,9 @@ export function useGroupChoice<Choice extends Group>(
   groups: readonly Choice[],
   purpose: string,
   usualKind: GroupKind = 'class',
+  asked?: Group,
 ) {
-  const { chosen, lastPicked, choose } = useRememberedChoice(purpose);
+  const { chosen, lastPicked, choose } = useRememberedChoice(purpose, asked && keyOf(asked));
   const usual = groups.filter(({ kind }) => kind === usualKind);
   const group =
     usual.find((candidate) => keyOf(candidate) === lastPicked) ??
