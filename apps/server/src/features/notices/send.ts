@@ -49,6 +49,9 @@ export async function noticeAbout(
   return userIds;
 }
 
+export const hasNotices = async ({ db }: Transaction, recordId: string): Promise<boolean> =>
+  Boolean(await db.selectFrom('notices').select('id').where('recordId', '=', recordId).executeTakeFirst());
+
 /** Takes the notices about these records out of every inbox. */
 export async function removeNotices(tx: Transaction, recordIds: readonly string[]): Promise<void> {
   const removed = await inBatches(recordIds, (ids) =>

@@ -31,6 +31,8 @@ const sessionFields = { key: text(40), name: label, startsAt: timeOfDay };
 export const sessionRules = {
   kind: oneOf(groupKinds),
   weekdays: refine(list(integer(0, 6), { min: 1, max: 7 }), (days) => [...new Set(days)].sort()),
+  /** Whether guardians are told of an unexcused absence. They are, unless it is false. */
+  tellsGuardians: optional(boolean),
 };
 const session = object({ ...sessionFields, ...sessionRules });
 export type SchoolSession = Infer<typeof session>;

@@ -13,10 +13,12 @@ import { refuseFutureDate } from '../../students/records/guards';
 import { idOf, ofStudent } from '../../students/records/keys';
 import { factsOf } from '../../students/records/timelineFacts';
 import { wasEnrolled } from '../../students/selection';
+import { raiseAbsences, withdrawAbsences } from './absences';
 import { marksOn } from './queries';
 import { markId, markRows, type SignedMark } from './rows';
 import { bulkRule } from './spells/bulk';
 import { refreshExits } from './spells/refresh';
+import { noteTakenRolls, reopenRoll } from './takenRolls';
 
 type MarkKey = Pick<Mark, 'studentId' | 'date' | 'session'>;
 
@@ -173,6 +175,16 @@ export async function saveMarks(tx: Transaction, caller: Caller, marks: readonly
     tx,
     winners.filter(({ isBulk }) => !isBulk),
   );
+  for (const { studentIds, ...roll } of byRoll(winners).values()) await noteTakenRolls(tx, roll, studentIds);
+  const wasAbsent = (mark: Mark) => stored.get(slotOf(mark))?.status === 'absent';
+  await withdrawAbsences(
+    tx,
+    winners.filter((mark) => mark.status !== 'absent' && wasAbsent(mark)),
+  );
+  await raiseAbsences(
+    tx,
+    winners.filter((mark) => mark.status === 'absent' && !wasAbsent(mark)),
+  );
   return winners.length;
 }
 
@@ -200,4 +212,6 @@ export async function removeMark(tx: Transaction, caller: Caller, key: MarkKey):
     detail: { from: removed.status },
   });
   await refreshExits(tx, [key]);
+  await reopenRoll(tx, key, key.studentId);
+  if (removed.status === 'absent') await withdrawAbsences(tx, [key]);
 }
