@@ -11,7 +11,7 @@ import {
 import PlusIcon from 'lucide-react-native/icons/plus';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { Controller, useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -20,6 +20,7 @@ import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { IconButton } from '../../components/IconButton';
+import { SwitchRow } from '../../components/inputs/Toggles';
 import { Inline, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useEntryForm } from '../../hooks/useEntryForm';
@@ -106,6 +107,18 @@ export function SchoolSessionsScreen() {
             name={`sessions.${index}.weekdays`}
             label={t('school.settings.sessionDays')}
             choices={weekdays}
+          />
+          <Controller
+            control={form.control}
+            name={`sessions.${index}.tellsGuardians`}
+            render={({ field: { value, onChange } }) => (
+              <SwitchRow
+                label={t('today.tellsGuardians')}
+                caption={t('today.tellsGuardiansHint')}
+                value={value !== false}
+                onChange={onChange}
+              />
+            )}
           />
         </Card>
       ))}
