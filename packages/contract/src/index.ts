@@ -22,6 +22,7 @@ export * from './areas/profile/recitation';
 export * from './areas/profile/reportCards';
 export * from './areas/profile/reports';
 export * from './areas/profile/summary';
+export * from './areas/profile/today';
 export * from './areas/school/calendar';
 export * from './areas/school/oversight';
 export * from './areas/school/settings';

@@ -22,6 +22,7 @@ import { recitationEndpoints } from './areas/profile/recitation';
 import { reportCardEndpoints, reportCardErrors } from './areas/profile/reportCards';
 import { reportEndpoints } from './areas/profile/reports';
 import { profileEndpoints } from './areas/profile/summary';
+import { recapEndpoints, todayEndpoints } from './areas/profile/today';
 import { calendarErrors, holidayEndpoints, termEndpoints } from './areas/school/calendar';
 import { oversightEndpoints } from './areas/school/oversight';
 import { schoolEndpoints, schoolErrors } from './areas/school/settings';
@@ -63,6 +64,8 @@ export const endpoints = {
   ...activityEndpoints,
   ...reportEndpoints,
   ...profileEndpoints,
+  ...todayEndpoints,
+  ...recapEndpoints,
   ...noticeEndpoints,
   ...importEndpoints,
   ...linkDeskEndpoints,

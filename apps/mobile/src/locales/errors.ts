@@ -118,6 +118,7 @@ export const fault = {
     'This must not be after a follow-up or the recovery.',
   ],
   too_many_days: ['Paling jauh {{limit}} hari ke depan.', 'At most {{limit}} days ahead.'],
+  period_too_long: ['Paling lama {{limit}} hari.', 'The period can be {{limit}} days at most.'],
   past_surah_end: ['Surah ini hanya {{limit}} ayat.', 'This surah has only {{limit}} verses.'],
   consent_needed: ['Persetujuan Anda diperlukan.', 'Your consent is needed.'],
   mismatch: ['Isian tidak sama.', 'The entries do not match.'],

@@ -46,6 +46,8 @@ export const home = {
       'Catatan gerbang ini keliru dan ditarik',
       'This gate entry was a mistake, and is withdrawn',
     ],
+    absence_marked: ['Tercatat alpa', 'Marked absent'],
+    absence_standing: ['Tercatat tidak hadir tanpa keterangan', 'Marked absent without an excuse'],
     clinic_visit: ['Ada catatan klinik baru', 'There is a new clinic record'],
     clinic_referred: ['Dirujuk klinik untuk berobat', 'Referred by the clinic for treatment'],
     clinic_sent_home: ['Dipulangkan karena sakit', 'Sent home ill'],

@@ -25,6 +25,7 @@ import { selection } from './selection';
 import { settings } from './settings';
 import { staff, staffErrorTexts } from './staff';
 import { studentErrorTexts, students } from './students';
+import { today } from './today';
 import { userErrorTexts, users } from './users';
 import type { Phrase } from './wording';
 import { yearEnd, yearEndErrorTexts } from './yearEnd';
@@ -62,6 +63,7 @@ export const wording = {
   reports,
   staff,
   gate,
+  today,
   students,
   groups,
   yearEnd,

@@ -3,7 +3,10 @@ import { usePreferences } from '../stores/preferences';
 import { useSignIn } from '../stores/signIn';
 
 /** The time by the server's clock, however wrong the phone's is. */
-export const serverNow = (): string => later(Date.now(), usePreferences.getState().clockOffsetMs);
+export const serverNow = (): string => instantOfPhoneTime(Date.now());
+
+/** A timestamp of the phone's own, by the server's clock. */
+export const instantOfPhoneTime = (ms: number): string => later(ms, usePreferences.getState().clockOffsetMs);
 
 export const schoolZone = (): SchoolZone => useSignIn.getState().me?.school.timeZone ?? 'Asia/Jakarta';
 

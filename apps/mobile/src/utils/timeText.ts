@@ -1,6 +1,5 @@
 import {
   DAY_MS,
-  later,
   MINUTE_MS,
   type Moment,
   schoolDate,
@@ -13,7 +12,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 import { parseISO } from 'date-fns/parseISO';
 import { currentLanguage, t } from '../locales/translate';
-import { schoolToday, schoolZone, serverNow } from '../services/clock';
+import { instantOfPhoneTime, schoolToday, schoolZone } from '../services/clock';
 
 const spell = (date: string, pattern: string) =>
   format(parseISO(date), pattern, { locale: currentLanguage() === 'id' ? id : enUS });
@@ -74,4 +73,4 @@ export function durationText(ms: number): string {
 
 /** When an answer arrived, from the phone's own timestamp. */
 export const updatedText = (phoneTimeMs: number): string =>
-  t('common.updatedAt', { when: inlineMomentText(later(serverNow(), phoneTimeMs - Date.now())) });
+  t('common.updatedAt', { when: inlineMomentText(instantOfPhoneTime(phoneTimeMs)) });

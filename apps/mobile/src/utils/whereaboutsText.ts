@@ -27,9 +27,9 @@ export function describeWhereabouts(profile: Profile, now: string, school: Schoo
   return { kind: where.kind, ...wordsFor(where, profile, now, school) };
 }
 
-function wordsFor(
+export function wordsFor(
   where: Whereabouts,
-  { arrivesOn }: Profile,
+  { arrivesOn }: Partial<Pick<Profile, 'arrivesOn'>>,
   now: string,
   school: SchoolSettings,
 ): { title: string; text?: string; tone: Tone } {

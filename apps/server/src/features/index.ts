@@ -25,7 +25,10 @@ import { noticeHandlers } from './notices/handlers';
 import { gradeHandlers } from './profile/academic/handlers';
 import { subjectMergeHandlers } from './profile/academic/merge';
 import { activityHandlers } from './profile/activities/handlers';
+import { announceAbsences } from './profile/attendance/absences';
 import { attendanceHandlers } from './profile/attendance/handlers';
+import { recapHandlers } from './profile/attendance/recap';
+import { dropOldTakenRolls } from './profile/attendance/takenRolls';
 import { profileHandlers } from './profile/handlers';
 import { healthHandlers } from './profile/health/handlers';
 import { illnessHandlers } from './profile/health/illnessHandlers';
@@ -39,6 +42,7 @@ import { recitationHandlers } from './profile/recitation/handlers';
 import { reportHandlers } from './profile/reports/handlers';
 import { resumePublishing } from './profile/reports/publisher';
 import { reportCardHandlers } from './profile/reports/publishingHandlers';
+import { todayHandlers } from './profile/today/handlers';
 import { schoolHandlers } from './school/handlers';
 import { oversightHandlers } from './school/oversight';
 import { groupHandlers } from './students/groupHandlers';
@@ -78,6 +82,8 @@ export const handlers: Handlers = {
   ...activityHandlers,
   ...reportHandlers,
   ...profileHandlers,
+  ...todayHandlers,
+  ...recapHandlers,
   ...noticeHandlers,
   ...importHandlers,
   ...linkDeskHandlers,
@@ -106,6 +112,8 @@ export const jobs: Job[] = [
   turnDay,
   announceOverduePermits,
   askAboutDueCases,
+  announceAbsences,
+  dropOldTakenRolls,
   dropExpiredSignIns,
   dropEndedCodeBlocks,
   dropExpiredCounters,

@@ -1,6 +1,7 @@
 import { DAY_MS, LINK_CODE_VALID_DAYS } from '@pesantren/contract';
 import type { TimedColumn } from '../platform/clockWatch';
 import { CHECKOUT_LIFETIME_MS } from './money/payments/create';
+import { ABSENCE_GRACE_MS } from './profile/attendance/absences';
 import { CODE_LIFETIME_MS } from './users/auth/codeLimits';
 import { LOCK_MS } from './users/auth/guesses';
 import { PIN_TOKEN_LIFETIME_MS } from './users/auth/pins';
@@ -20,6 +21,7 @@ export const timedColumns: TimedColumn[] = [
   { table: 'identityPhotos', column: 'uploadedAt', kind: 'lease', aheadMs: 0 },
   { table: 'students', column: 'linkCodeExpiresAt', kind: 'lasting', aheadMs: LINK_CODE_VALID_DAYS * DAY_MS },
   { table: 'payments', column: 'expiresAt', kind: 'lasting', aheadMs: CHECKOUT_LIFETIME_MS },
+  { table: 'pendingAbsences', column: 'dueAt', kind: 'lasting', aheadMs: ABSENCE_GRACE_MS },
   { table: 'users', column: 'pinResetAt', kind: 'lasting', aheadMs: 0 },
   { table: 'users', column: 'deletionRequestedAt', kind: 'lasting', aheadMs: 0 },
   // The last tap wins, so one from the future could never be corrected.

@@ -21,6 +21,7 @@ import { createStudentPhotos } from './019-student-photos';
 import { addSpells } from './020-spells';
 import { addIllness } from './021-illness';
 import { addPassings } from './023-gate';
+import { createTodayTables } from './024-today';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -46,4 +47,5 @@ export const migrations: Migrations = {
   '020-spells': addSpells,
   '021-illness': addIllness,
   '023-gate': addPassings,
+  '024-today': createTodayTables,
 };

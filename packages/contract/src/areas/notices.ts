@@ -22,6 +22,8 @@ const noticeKinds = [
   'clinic_recovery_undone',
   'clinic_case_due',
   'report_published',
+  'absence_marked',
+  'absence_standing',
   'announcement',
   'bills_issued',
   'payment_paid',

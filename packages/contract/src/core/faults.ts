@@ -27,6 +27,7 @@ const faultTexts = {
   before_last_entry: 'comes before the last visit or follow-up',
   after_next_entry: 'comes after a follow-up or the recovery',
   too_many_days: 'is more than {limit} days ahead',
+  period_too_long: 'makes the period longer than {limit} days',
   past_surah_end: 'is past the end of the surah, which has {limit} verses',
   consent_needed: 'must be given',
   mismatch: 'does not match',

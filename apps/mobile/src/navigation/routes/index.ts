@@ -14,6 +14,7 @@ import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
 import { studentRoutes } from './students';
+import { todayRoutes } from './today';
 import { userRoutes } from './users';
 
 const table = {
@@ -21,6 +22,7 @@ const table = {
   ...staffRoutes,
   ...illnessRoutes,
   ...gateRoutes,
+  ...todayRoutes,
   ...linkRoutes,
   ...photoRoutes,
   ...reportRoutes,

@@ -42,6 +42,8 @@ export function InboxScreen() {
               'left_without_permit',
               'clinic_referred',
               'clinic_sent_home',
+              'absence_marked',
+              'absence_standing',
               'payment_failed',
             ].includes(notice.kind)
               ? 'bad'

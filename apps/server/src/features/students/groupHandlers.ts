@@ -1,26 +1,15 @@
 import { type groupEndpoints, type InputOf, isEnrolled } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { studentColumns } from '../../access/students';
-import { onDay, overlaps } from '../../access/teaching';
 import { inBatches } from '../../platform/db/batches';
 import { readPage, wholeList } from '../../platform/db/paging';
 import { found, Refusal } from '../../platform/errors';
-import type { RequestContext } from '../../platform/services';
 import type { Transaction } from '../../platform/transaction';
 import { lockRoster, recordRosterChanges } from './changes';
+import { readLeads } from './history/assignments';
 import { placeStudents } from './history/placement';
 import { renameGroup } from './history/rename';
 import { listGroups, selectMembers } from './members';
-
-const readLeads = ({ db, today }: RequestContext) =>
-  db
-    .selectFrom('assignments')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['groupId', 'users.name'])
-    .where('role', '=', 'lead')
-    .where(overlaps('assignments', onDay(today)))
-    .orderBy('users.name')
-    .execute();
 
 async function moveStudents(tx: Transaction, { studentIds, kind, name, from }: InputOf<'moveStudents'>) {
   await lockRoster(tx);

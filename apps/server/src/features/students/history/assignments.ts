@@ -7,9 +7,11 @@ import {
   groupKinds,
   groupNameKey,
 } from '@pesantren/contract';
+import { onDay, overlaps } from '../../../access/teaching';
 import { insertMany } from '../../../platform/db/batches';
 import type { Db, Row } from '../../../platform/db/tables';
 import { invalidField } from '../../../platform/errors';
+import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
 import { lockRoster } from '../changes';
 import { GroupDirectory } from './groups';
@@ -46,6 +48,16 @@ export async function assignmentsOf(db: Db, userId: string): Promise<Assignment[
     }))
     .sort(byKindAndName);
 }
+
+export const readLeads = ({ db, today }: RequestContext) =>
+  db
+    .selectFrom('assignments')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['groupId', 'users.name'])
+    .where('role', '=', 'lead')
+    .where(overlaps('assignments', onDay(today)))
+    .orderBy('users.name')
+    .execute();
 
 /** Leaves the user no assignment to the group on that day or after it. */
 async function endAssignments(
