@@ -2,6 +2,7 @@ import {
   type AttendanceStatus,
   attendanceStatuses,
   attendanceTotals,
+  type Group,
   isCalendarDate,
   rollMoment,
   sessionsOn,
@@ -60,13 +61,14 @@ function dateFaultOf(date: string): string | undefined {
   return date > schoolToday() ? t('fault.in_future') : undefined;
 }
 
-export function RollScreen() {
+/** `asked` opens one of today's rolls. */
+export function RollScreen({ asked }: { asked?: Group & { session: string } }) {
   const { school, kindsInUse } = useMe();
   const noGroups = useNoGroups();
   const now = useNow();
   const mayCorrect = useMayCorrect();
   // The roll follows the clock until the teacher chooses or marks something.
-  const { pinned, pin, draft, isTouched, isLeftOver, edit, clear } = useRollDraft();
+  const { pinned, pin, draft, isTouched, isLeftOver, edit, clear } = useRollDraft(asked?.session);
   const date = pinned?.date ?? schoolToday();
   const dateFault = dateFaultOf(date);
   const groups = useOwnGroups(date);
@@ -83,7 +85,7 @@ export function RollScreen() {
     group,
     groupName = '',
     picker,
-  } = useGroupChoice(groups.data ?? [], `roll ${sessionKey} ${session?.kind}`, session?.kind);
+  } = useGroupChoice(groups.data ?? [], `roll ${sessionKey} ${session?.kind}`, session?.kind, asked);
   const sheet = useRollSheet(group, dateFault ? undefined : date);
   const queued = useEntriesAfter(sheet.updatedAt).flatMap((entry) =>
     entry.kind === 'roll' ? entry.marks : [],

@@ -21,8 +21,12 @@ const isFromEarlierDay = ({ pinned }: State) => Boolean(pinned && pinned.on !== 
  * Which roll is open, and its unsaved taps. A choice of roll ends at midnight. Taps that are unsaved then are
  * `isLeftOver`: they stay with their roll and take no more, until they are saved or discarded.
  */
-export function useRollDraft() {
-  const [state, setState] = useState<State>({});
+export function useRollDraft(askedSessionKey?: string) {
+  const [state, setState] = useState<State>(() => ({
+    pinned: askedSessionKey
+      ? { date: schoolToday(), on: schoolToday(), sessionKey: askedSessionKey }
+      : undefined,
+  }));
   const isOld = isFromEarlierDay(state);
   return {
     pinned: isOld && !state.draft ? undefined : state.pinned,
