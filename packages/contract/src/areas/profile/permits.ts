@@ -1,7 +1,19 @@
 import { endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
 import { created, done, freeText, id, instant, label, page, paging, remark } from '../../core/fields';
-import { Fault, type Infer, nullable, object, oneOf, optional, orBlank, refine } from '../../core/schema';
+import {
+  boolean,
+  Fault,
+  type Infer,
+  list,
+  nullable,
+  object,
+  type ObjectOf,
+  oneOf,
+  optional,
+  orBlank,
+  refine,
+} from '../../core/schema';
 import { aboutStudent, searchable } from '../students/directory';
 
 const permitStatuses = ['requested', 'approved', 'rejected', 'cancelled', 'out', 'returned', 'late'] as const;
@@ -20,7 +32,7 @@ export const canMovePermit = (status: PermitStatus, move: PermitMove): boolean =
 
 const requestFields = { reason: freeText, from: instant, to: instant, collectedBy: label };
 
-function endsAfterStart<T extends { from: string; to: string }>(period: T): T {
+export function endsAfterStart<T extends { from: string; to: string }>(period: T): T {
   if (period.to <= period.from) throw new Fault('before_start', { field: 'to' });
   return period;
 }
@@ -40,11 +52,67 @@ export const permitFields = {
   leftAt: nullable(instant),
   returnedAt: nullable(instant),
 };
-export const permit = object({ ...permitFields, requestedByName: orBlank(label) });
+export type PermitFields = ObjectOf<typeof permitFields>;
+
+const permitChangeKinds = [
+  'rejected',
+  'cancelled',
+  /** Cancelled for a group leave, whose reason is the note. */
+  'replaced',
+  'shortened',
+  'extended',
+  /** The departure was moved. */
+  'rescheduled',
+  'collector',
+  'reason',
+  /** Under release 0.1.0, which did not keep what was changed. */
+  'corrected',
+] as const;
+export type PermitChangeKind = (typeof permitChangeKinds)[number];
+
+const permitChange = object({
+  kind: oneOf(permitChangeKinds),
+  at: instant,
+  byName: orBlank(label),
+  note: remark,
+  /** The deadline, departure, collector or reason. */
+  before: nullable(freeText),
+  after: nullable(freeText),
+});
+export type PermitChange = Infer<typeof permitChange>;
+
+const historyFields = {
+  /** The group leave that gave it. */
+  leaveId: nullable(id),
+  /** Its period passed unused. `status` stays `requested` or `approved`, since older apps know no other. */
+  isLapsed: boolean,
+  /** Oldest first. */
+  changes: list(permitChange),
+};
+
+export const permit = object({
+  ...permitFields,
+  ...historyFields,
+  requestedByName: orBlank(label),
+  approvedByName: nullable(orBlank(label)),
+  checkedOutByName: nullable(orBlank(label)),
+  checkedInByName: nullable(orBlank(label)),
+});
 export type Permit = Infer<typeof permit>;
 
 export const isOverdue = ({ status, to }: Pick<Permit, 'status' | 'to'>, now: string): boolean =>
   status === 'out' && now > to;
+
+export const isUnused = ({ status }: Pick<Permit, 'status'>): boolean =>
+  status === 'requested' || status === 'approved';
+
+/** It takes the time as an argument, so that a cached permit lapses without the network. */
+export const isLapsed = (permit: Pick<Permit, 'status' | 'to'>, now: string): boolean =>
+  isUnused(permit) && now > permit.to;
+
+/** It was approved in the same step, so it never was a request. */
+export const isFiledByDesk = ({ requestedBy, requestedAt, approvedBy, decidedAt }: PermitFields): boolean =>
+  approvedBy === requestedBy && decidedAt === requestedAt;
 
 export const permitErrors = {
   permit_overlaps: [409, 'The student already has a permit in that period.'],
@@ -61,11 +129,19 @@ const moved = object({ status: oneOf(permitStatuses) });
 /** The lists that the gate may read too. */
 export const gateStages = ['approved', 'out', 'overdue'] as const;
 
+export const openPermitStages = ['waiting', ...gateStages] as const;
+
 /** Each permit is in exactly one. `closed` also holds those whose period passed unused, and a leaver's. */
-export const permitStages = ['waiting', ...gateStages, 'closed'] as const;
+export const permitStages = [...openPermitStages, 'closed'] as const;
 export type PermitStage = (typeof permitStages)[number];
 
-const deskPermit = object({ ...permitFields, ...aboutStudent, studentNo: label, reason: optional(freeText) });
+const deskPermit = object({
+  ...permitFields,
+  ...historyFields,
+  ...aboutStudent,
+  studentNo: label,
+  reason: optional(freeText),
+});
 export type DeskPermit = Infer<typeof deskPermit>;
 
 export const permitEndpoints = {
@@ -79,7 +155,7 @@ export const permitEndpoints = {
     output: page(permit),
   }),
   requestPermit: endpoint({
-    summary: 'Request a permit, naming who collects the student',
+    summary: 'Request a permit, naming who collects the student; one that the desk files is approved at once',
     method: 'POST',
     path: '/students/:studentId/permits',
     idempotent: true,
@@ -94,7 +170,7 @@ export const permitEndpoints = {
     path: '/students/:studentId/permits/:id',
     access: { student: 'decidePermit' },
     changes: ['permits', 'attendance'],
-    input: refine(object({ ...onePermit, ...requestFields }), endsAfterStart),
+    input: refine(object({ ...onePermit, ...requestFields, note: optional(freeText) }), endsAfterStart),
     output: done,
   }),
   cancelPermit: endpoint({
@@ -104,7 +180,7 @@ export const permitEndpoints = {
     idempotent: true,
     access: { student: 'requestPermit' },
     changes: ['permits', 'attendance'],
-    input: object(onePermit),
+    input: object({ ...onePermit, note: optional(freeText) }),
     output: moved,
   }),
   approvePermit: endpoint({
@@ -155,7 +231,13 @@ export const permitEndpoints = {
     access: { roles: ['permits', 'security'] },
     feature: 'permits',
     reads: ['permits', 'roster'],
-    input: object({ stage: oneOf(permitStages), ...searchable }),
+    input: object({
+      stage: oneOf(permitStages),
+      /** Only the permits of this group leave, or only those of none. */
+      leaveId: optional(id),
+      withoutLeaves: optional(boolean),
+      ...searchable,
+    }),
     output: page(deskPermit),
   }),
 };

@@ -10,13 +10,14 @@ const request = (user, week) => {
   return user.requestPermit({ studentId: at.studentId, ...permit });
 };
 
-test('a loop of requests and cancellations ends at ten a day, and leaves no notices', async () => {
+test('a loop of requests and cancellations ends at ten a day, and leaves one notice', async () => {
   const { studentId, guardian, school } = at;
   const father = await school.addUser({ children: [at.student] });
   for (let round = 0; round < 10; round++)
     await guardian.cancelPermit({ studentId, id: (await request(guardian, 0)).id });
   expect(await refusal(request(guardian, 0))).toMatchObject({ code: 'too_many_permit_requests', limit: 10 });
-  for (const user of [father, at.permits]) expect((await user.listNotices()).items).toEqual([]);
+  expect((await at.permits.listNotices()).items).toEqual([]);
+  expect((await father.listNotices()).items).toMatchObject([{ kind: 'permit_cancelled' }]);
 
   await request(father, 1);
   school.clock.advance(DAY_MS);

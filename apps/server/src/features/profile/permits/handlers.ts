@@ -1,11 +1,11 @@
-import { permitEndpoints, type PermitMove } from '@pesantren/contract';
+import { isPermitted, permitEndpoints, type PermitMove } from '@pesantren/contract';
 import type { Call, HandlersFor } from '../../../access/handlers';
 import { checkPermitAllowance } from './allowance';
 import { listDeskPermits } from './desk';
 import { passNow } from './gate/passings';
 import { movePermit } from './moves';
 import { permitsOf } from './queries';
-import { correctPermit, requestPermit } from './requests';
+import { correctPermit, filePermit, requestPermit } from './requests';
 
 const moving =
   (move: PermitMove) =>
@@ -13,13 +13,14 @@ const moving =
     write((tx) => movePermit(tx, student, input.id, move, input.note));
 
 export const permitHandlers: HandlersFor<typeof permitEndpoints> = {
-  listPermits: ({ db, input }) => permitsOf(db, input.studentId, input),
+  listPermits: (call) => permitsOf(call, call.input.studentId, call.input),
   requestPermit: ({ student, input, write }) =>
     write(async (tx) => {
       await checkPermitAllowance(tx, student);
-      return requestPermit(tx, student, input);
+      const isDesk = isPermitted('decidePermit', student.roles, tx.flags);
+      return (isDesk ? filePermit : requestPermit)(tx, student, input);
     }),
-  correctPermit: ({ input, write }) => write((tx) => correctPermit(tx, input)),
+  correctPermit: ({ student, input, write }) => write((tx) => correctPermit(tx, student, input)),
   cancelPermit: moving('cancel'),
   approvePermit: moving('approve'),
   rejectPermit: moving('reject'),

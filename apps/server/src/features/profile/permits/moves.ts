@@ -1,9 +1,11 @@
-import { canMovePermit, type PermitMove, type Student } from '@pesantren/contract';
+import { canMovePermit, isFiledByDesk, isLapsed, type PermitMove, type Student } from '@pesantren/contract';
 import type { Row } from '../../../platform/db/tables';
 import { Refusal } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
-import { noticeAbout, removeNotices } from '../../notices/send';
+import { noticeAbout } from '../../notices/send';
 import { requireEnrolled } from '../../students/records/guards';
+import { logChanges } from './changes';
+import { announceCancellation } from './notices';
 import { lockPermit, recordPermit } from './requests';
 
 type PermitRow = Row<'permits'>;
@@ -32,6 +34,10 @@ export async function movePermit(
   note = '',
 ): Promise<PermitRow> {
   const before = await lockPermit(tx, { studentId: student.id, id });
+  // Older apps and programs go on to approve what the desk has filed.
+  if (move === 'approve' && before.status === 'approved' && isFiledByDesk(before)) return before;
+  if (isLapsed(before, tx.now) && (move === 'reject' || move === 'cancel'))
+    throw new Refusal('permit_not_current');
   if (!canMovePermit(before.status, move)) throw new Refusal('wrong_status', { status: before.status });
   if (move === 'approve') requireEnrolled(student);
   const { apply } = moveRules[move];
@@ -40,8 +46,9 @@ export async function movePermit(
   await tx.db.updateTable('permits').set(changes).where('id', '=', id).execute();
   await recordPermit(tx, permit.status, permit);
 
-  // A request that was taken back leaves nobody anything to do.
-  if (move === 'cancel' && before.status === 'requested') await removeNotices(tx, [id]);
+  if (permit.status === 'rejected' || permit.status === 'cancelled')
+    await logChanges(tx, [{ permit, changes: [{ kind: permit.status }] }], note);
+  if (move === 'cancel') await announceCancellation(tx, student, before);
   if (permit.status === 'approved' || permit.status === 'rejected')
     await noticeAbout(tx, student, 'permits', `permit_${permit.status}`);
   return permit;

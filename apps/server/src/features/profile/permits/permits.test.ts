@@ -109,6 +109,7 @@ test('an extended permit is no longer overdue, and can become so again', async (
     'permit_approved',
     'permit_left',
     'permit_overdue',
+    'permit_extended',
     'permit_overdue',
   ]);
 });
