@@ -1,5 +1,6 @@
 import {
   type AttendanceStatus,
+  isLapsed,
   isOverdue,
   type PermitStatus,
   type RecitationGrade,
@@ -19,6 +20,12 @@ export function RecitationPill({ grade }: { grade: RecitationGrade }) {
 
 export function PermitPill({ permit: { status, to } }: { permit: { status: PermitStatus; to?: string } }) {
   const now = useNow();
-  const standing = to && isOverdue({ status, to }, now) ? 'overdue' : status;
+  const standing = !to
+    ? status
+    : isOverdue({ status, to }, now)
+      ? 'overdue'
+      : isLapsed({ status, to }, now)
+        ? 'lapsed'
+        : status;
   return <Pill label={t(`records.permit.${standing}`)} tone={permitTones[standing]} />;
 }

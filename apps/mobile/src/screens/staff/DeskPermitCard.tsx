@@ -1,4 +1,4 @@
-import { canMovePermit } from '@pesantren/contract';
+import { isUnused } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import type { ComponentProps } from 'react';
@@ -13,6 +13,7 @@ import { Fact } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../locales/translate';
+import { changeText } from '../../utils/permitText';
 import { joinWithDots } from '../../utils/recordText';
 import { durationText, momentText } from '../../utils/timeText';
 import { PermitSteps } from './PermitSteps';
@@ -33,7 +34,9 @@ function Lateness({ deadline }: { deadline: string }) {
 
 export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof PermitSteps>) {
   const navigation = useNavigation();
-  const { studentName, leftAt, returnedAt } = permit;
+  // A list cached under release 0.1.0 has no `changes`.
+  const { studentName, leftAt, returnedAt, changes = [] } = permit;
+  const lastChange = changes.at(-1);
 
   return (
     <View role="group" aria-label={studentName}>
@@ -55,8 +58,8 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
               label={t('staff.permit.correct')}
               onPress={() => navigation.navigate('DeskPermitForm', permit)}
             />
-          ) : stage === 'closed' && canMovePermit(permit.status, 'cancel') ? (
-            <Pill tone="neutral" label={t('staff.permit.lapsed')} />
+          ) : stage === 'closed' && isUnused(permit) ? (
+            <Pill tone="neutral" label={t('records.permit.lapsed')} />
           ) : (
             <PermitPill permit={permit} />
           )}
@@ -71,9 +74,7 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
           {returnedAt && <Moment label={t('staff.permit.returnedAt')} at={returnedAt} />}
         </Stack>
         {stage === 'overdue' && <Lateness deadline={permit.to} />}
-        {permit.decisionNote ? (
-          <Fact label={t('staff.permit.rejection')} value={permit.decisionNote} />
-        ) : null}
+        {lastChange && <Fact label={t(`permits.change.${lastChange.kind}`)} value={changeText(lastChange)} />}
         <PermitSteps key={permit.status} permit={permit} stage={stage} decides={decides} />
       </Card>
     </View>

@@ -13,6 +13,7 @@ import { useMe } from '../../hooks/useMe';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { DeskPermitCard } from './DeskPermitCard';
+import { FoldedLeaves } from './leaves/FoldedLeaves';
 
 const NAMES_SHOWN = 3;
 
@@ -47,21 +48,30 @@ export function PermitDeskScreen({ stage: asked }: { stage?: PermitStage }) {
     icon: DoorOpenIcon,
     title: t(`staff.permit.none.${stage}`),
   });
+  // A search finds everyone, in a group leave or not; and so does the list, if the leaves can't be read.
+  const mayFold = decides && !search;
+  const { data: leaves, error } = usePages(
+    'listLeaves',
+    mayFold ? { stage: stage === 'closed' ? undefined : stage } : null,
+  );
+  const withoutLeaves = mayFold && (leaves !== undefined || !error);
+  const hasLeaves = mayFold && leaves !== undefined && leaves.length > 0;
   const isAnyOverdue = useOverduePermits().length > 0;
   const show = (wanted: PermitStage) => navigation.navigate('PermitDesk', { stage: wanted });
 
   function fileNew() {
-    show('waiting');
+    show('approved');
     navigation.navigate('DeskPermitForm');
   }
 
   return (
     <ListScreen
-      empty={empty}
+      empty={hasLeaves ? { icon: DoorOpenIcon, title: t('permits.leave.noOthers') } : empty}
       header={
         <>
           {stage !== 'overdue' && <OverduePrompt />}
           {header}
+          {hasLeaves && <FoldedLeaves leaves={leaves} stage={stage} />}
         </>
       }
       title={t('staff.permit.title')}
@@ -76,7 +86,7 @@ export function PermitDeskScreen({ stage: asked }: { stage?: PermitStage }) {
           onChange={show}
         />
       }
-      pages={usePages('listDeskPermits', { stage, search })}
+      pages={usePages('listDeskPermits', { stage, search, withoutLeaves })}
       hasCards
       renderItem={(permit) => (
         <DeskPermitCard key={permit.id} permit={permit} stage={stage} decides={decides} />

@@ -1,4 +1,4 @@
-import { type DeskPermit, endpoints, instantAt, shiftDate } from '@pesantren/contract';
+import { type DeskPermit, endpoints, type InputOf, instantAt, shiftDate } from '@pesantren/contract';
 import { StudentField } from '../../components/form/ChoiceFields';
 import { InstantField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -19,9 +19,9 @@ export function DeskPermitFormScreen({
   from = serverNow(),
   to = usualReturn(),
 }: Partial<DeskPermit>) {
-  const form = useEntryForm({
-    schema: endpoints.requestPermit.input,
-    initial: { studentId, reason, collectedBy, from, to },
+  const form = useEntryForm<InputOf<'requestPermit'> & { note?: string }>({
+    schema: id ? endpoints.correctPermit.input : endpoints.requestPermit.input,
+    initial: { studentId, reason, collectedBy, from, to, ...(id && { id, note: '' }) },
     send: (values) => (id ? api.correctPermit({ ...values, id }) : api.requestPermit(values)),
     fieldOfError: { student_not_enrolled: 'studentId' },
   });
@@ -30,6 +30,7 @@ export function DeskPermitFormScreen({
       form={form}
       title={t(id ? 'staff.permit.correct' : 'staff.permit.add')}
       subtitle={studentName}
+      doneText={id ? undefined : t('permits.filed')}
     >
       {!id && <StudentField form={form} name="studentId" label={t('common.student')} />}
       <TextField form={form} name="reason" label={t('profile.permits.reason')} />
@@ -41,6 +42,9 @@ export function DeskPermitFormScreen({
       />
       <InstantField form={form} name="from" label={t('profile.permits.from')} />
       <InstantField form={form} name="to" label={t('profile.permits.to')} />
+      {id ? (
+        <TextField form={form} name="note" label={t('permits.note')} hint={t('staff.shownToFamily')} />
+      ) : null}
     </FormScreen>
   );
 }

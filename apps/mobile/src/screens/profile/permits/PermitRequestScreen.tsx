@@ -1,4 +1,4 @@
-import { endpoints, instantAt, shiftDate, type Student } from '@pesantren/contract';
+import { endpoints, instantAt, isPermitted, shiftDate, type Student } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { Button } from '../../../components/Button';
@@ -24,6 +24,7 @@ export function PermitRequestButton({ student }: { student: Student }) {
 
 export function PermitRequestScreen({ student }: { student: Student }) {
   const tomorrowAt = (time: string) => instantAt(shiftDate(schoolToday(), 1), time, schoolZone());
+  const { name, roles, flags } = useMe();
   const form = useEntryForm({
     schema: endpoints.requestPermit.input,
     initial: {
@@ -31,7 +32,7 @@ export function PermitRequestScreen({ student }: { student: Student }) {
       reason: '',
       from: tomorrowAt('08:00'),
       to: tomorrowAt('17:00'),
-      collectedBy: useMe().name,
+      collectedBy: name,
     },
     send: api.requestPermit,
   });
@@ -41,7 +42,7 @@ export function PermitRequestScreen({ student }: { student: Student }) {
       title={t('profile.permits.request')}
       subtitle={student.name}
       submitLabel={t('profile.permits.submit')}
-      doneText={t('profile.permits.sent')}
+      doneText={t(isPermitted('decidePermit', roles, flags) ? 'permits.filed' : 'profile.permits.sent')}
     >
       <TextField form={form} name="reason" label={t('profile.permits.reason')} multiline />
       <InstantField form={form} name="from" label={t('profile.permits.from')} />

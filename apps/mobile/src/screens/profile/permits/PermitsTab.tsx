@@ -1,4 +1,4 @@
-import { canMovePermit, type Permit } from '@pesantren/contract';
+import { isLapsed, isUnused, type Permit } from '@pesantren/contract';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
 import { useFirstScreenful } from '../../../components/BelowTheFold';
@@ -7,6 +7,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { PermitPill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
+import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../locales/translate';
 import { joinWithDots } from '../../../utils/recordText';
 import { dayOfText } from '../../../utils/timeText';
@@ -15,11 +16,11 @@ import { emptyTab, type TabProps } from '../tabs';
 import { PermitCard } from './PermitCard';
 import { latenessText } from './steps';
 
-const isOpen = ({ status }: Permit) => canMovePermit(status, 'cancel') || status === 'out';
-
 export function PermitsTab({ profile, resource }: TabProps) {
   const history = useHistory('listPermits', profile.student.id, profile.permits);
   const [detailId, setDetailId] = useState<string>();
+  const now = useNow();
+  const isOpen = (permit: Permit) => permit.status === 'out' || (isUnused(permit) && !isLapsed(permit, now));
   const { outOn } = profile;
   const open = [
     ...(outOn ? [outOn] : []),
