@@ -17,6 +17,7 @@ export * from './areas/profile/health';
 export * from './areas/profile/healthNotes';
 export * from './areas/profile/illness';
 export * from './areas/profile/ownEntries';
+export * from './areas/profile/leaves';
 export * from './areas/profile/permits';
 export * from './areas/profile/recitation';
 export * from './areas/profile/reportCards';

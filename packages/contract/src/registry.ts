@@ -17,6 +17,7 @@ import { healthEndpoints, illnessErrors } from './areas/profile/health';
 import { healthNoteEndpoints } from './areas/profile/healthNotes';
 import { illnessEndpoints } from './areas/profile/illness';
 import { ownEntryEndpoints } from './areas/profile/ownEntries';
+import { leaveEndpoints, leaveErrors } from './areas/profile/leaves';
 import { permitEndpoints, permitErrors } from './areas/profile/permits';
 import { recitationEndpoints } from './areas/profile/recitation';
 import { reportCardEndpoints, reportCardErrors } from './areas/profile/reportCards';
@@ -57,6 +58,7 @@ export const endpoints = {
   ...attendanceEndpoints,
   ...recitationEndpoints,
   ...permitEndpoints,
+  ...leaveEndpoints,
   ...healthEndpoints,
   ...illnessEndpoints,
   ...healthNoteEndpoints,
@@ -98,6 +100,7 @@ export const errors = {
   ...linkErrors,
   ...gradeErrors,
   ...permitErrors,
+  ...leaveErrors,
   ...importErrors,
   ...illnessErrors,
   ...linkDeskErrors,

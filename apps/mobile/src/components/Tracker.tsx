@@ -26,7 +26,7 @@ export function Tracker({ steps }: { steps: TrackerStep[] }) {
         const { Icon, color } = marks[state];
         const isLast = index === steps.length - 1;
         return (
-          <View key={title} style={styles.step}>
+          <View key={index} style={styles.step}>
             <View style={styles.rail}>
               <Icon size={20} color={color} />
               {!isLast && <View style={styles.line} />}

@@ -39,6 +39,7 @@ export const audit = {
     homeroom_note: ['Catatan wali kelas', 'Homeroom note'],
     identity: ['Identitas', 'Identity'],
     journal: ['Jurnal mengajar', 'Teaching journal'],
+    leave: ['Izin bersama', 'Group leave'],
     ledger: ['Saldo', 'Balance'],
     link: ['Wali', 'Guardian link'],
     loan: ['Peminjaman buku', 'Library loan'],

@@ -16,6 +16,7 @@ import { islamic, islamicErrorTexts } from './islamic';
 import { linkErrorTexts, linking } from './linking';
 import { money, moneyErrorTexts } from './money';
 import { news } from './news';
+import { leaveErrorTexts, permits } from './permits';
 import { photoErrorTexts, photoUpload } from './photoUpload';
 import { profile } from './profile';
 import { records } from './records';
@@ -35,6 +36,7 @@ const error = {
   ...linkErrorTexts,
   ...importErrorTexts,
   ...illnessErrorTexts,
+  ...leaveErrorTexts,
   ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
@@ -58,6 +60,7 @@ export const wording = {
   linking,
   profile,
   illness,
+  permits,
   imports,
   reports,
   staff,

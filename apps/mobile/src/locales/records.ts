@@ -24,6 +24,7 @@ export const records = {
     approved: ['Disetujui', 'Approved'],
     rejected: ['Ditolak', 'Rejected'],
     cancelled: ['Dibatalkan', 'Cancelled'],
+    lapsed: ['Kedaluwarsa', 'Lapsed'],
     out: ['Di luar', 'Out'],
     overdue: ['Lewat batas', 'Overdue'],
     returned: ['Sudah kembali', 'Returned'],

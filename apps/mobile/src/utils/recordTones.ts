@@ -15,11 +15,12 @@ export const recitationTones: Record<RecitationGrade, Tone> = {
   repeat: 'waiting',
 };
 
-export const permitTones: Record<PermitStatus | 'overdue', Tone> = {
+export const permitTones: Record<PermitStatus | 'overdue' | 'lapsed', Tone> = {
   requested: 'waiting',
   approved: 'good',
   rejected: 'bad',
   cancelled: 'neutral',
+  lapsed: 'neutral',
   out: 'info',
   overdue: 'bad',
   returned: 'good',

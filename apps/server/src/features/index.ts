@@ -34,6 +34,8 @@ import { askAboutDueCases } from './profile/health/openCases';
 import { ownEntryHandlers } from './profile/ownEntries';
 import { gateHandlers } from './profile/permits/gate/handlers';
 import { permitHandlers } from './profile/permits/handlers';
+import { noteLapsedPermits } from './profile/permits/lapse';
+import { leaveHandlers } from './profile/permits/leaves/handlers';
 import { announceOverduePermits } from './profile/permits/overdue';
 import { recitationHandlers } from './profile/recitation/handlers';
 import { reportHandlers } from './profile/reports/handlers';
@@ -72,6 +74,7 @@ export const handlers: Handlers = {
   ...attendanceHandlers,
   ...recitationHandlers,
   ...permitHandlers,
+  ...leaveHandlers,
   ...healthHandlers,
   ...illnessHandlers,
   ...healthNoteHandlers,
@@ -106,6 +109,7 @@ export const jobs: Job[] = [
   turnDay,
   announceOverduePermits,
   askAboutDueCases,
+  noteLapsedPermits,
   dropExpiredSignIns,
   dropEndedCodeBlocks,
   dropExpiredCounters,

@@ -27,4 +27,5 @@ export const timedColumns: TimedColumn[] = [
   { table: 'removedMarks', column: 'markedAt', kind: 'lasting', aheadMs: 0 },
   { table: 'securityLogs', column: 'revisedAt', kind: 'lasting', aheadMs: 0 },
   { table: 'permits', column: 'overdueNotifiedAt', kind: 'done', aheadMs: 0 },
+  { table: 'permits', column: 'lapseNotedAt', kind: 'done', aheadMs: 0 },
 ];

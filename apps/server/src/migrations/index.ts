@@ -20,6 +20,7 @@ import { addCardTemplates } from './018-card-templates';
 import { createStudentPhotos } from './019-student-photos';
 import { addSpells } from './020-spells';
 import { addIllness } from './021-illness';
+import { addPermitChanges } from './022-permit-changes';
 import { addPassings } from './023-gate';
 
 /** Applied in the order of their names. A released migration never changes. */
@@ -45,5 +46,6 @@ export const migrations: Migrations = {
   '019-student-photos': createStudentPhotos,
   '020-spells': addSpells,
   '021-illness': addIllness,
+  '022-permit-changes': addPermitChanges,
   '023-gate': addPassings,
 };

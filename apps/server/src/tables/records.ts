@@ -3,7 +3,7 @@ import type {
   Grade,
   HealthVisit,
   Mark,
-  Permit,
+  PermitFields,
   ProfileSection,
   Recitation,
   Report,
@@ -32,7 +32,11 @@ declare module '../platform/db/tables' {
     recitations: Omit<Recitation, 'studentId' | 'teacherId'> & { studentKey: number; teacherKey: number };
     /** Derived from a student's recitations on every write, so that reading it takes the same time at any history. */
     memorisation: { studentId: string; knownJuz: string; spans: string; versesByWeek: string };
-    permits: Omit<Permit, 'requestedByName'> & { overdueNotifiedAt: string | null };
+    permits: PermitFields & {
+      overdueNotifiedAt: string | null;
+      lapseNotedAt: string | null;
+      leaveId: string | null;
+    };
     /** Derived from a student's permits, clinic visits and gate entries on every write. An open one lasts to `OPEN_END`. */
     spells: Omit<Spell, 'to' | 'isEnded'> & {
       studentId: string;

@@ -9,6 +9,7 @@ import { islamicRoutes } from './islamic';
 import { linkRoutes } from './links';
 import { moneyRoutes } from './money';
 import { newsRoutes } from './news';
+import { permitRoutes } from './permits';
 import { photoRoutes } from './photos';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
@@ -22,6 +23,7 @@ const table = {
   ...illnessRoutes,
   ...gateRoutes,
   ...linkRoutes,
+  ...permitRoutes,
   ...photoRoutes,
   ...reportRoutes,
   ...newsRoutes,

@@ -4,7 +4,6 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { DestructiveButton } from '../../components/DestructiveButton';
 import { Grid } from '../../components/Layout';
 import { StepButton } from '../../components/StepButton';
 import { t } from '../../locales/translate';
@@ -62,12 +61,11 @@ export function PermitSteps({ permit, stage, decides }: Props) {
     stage === 'approved' && (
       <Grid>
         {decides && (
-          <DestructiveButton
+          <Button
+            kind="danger"
+            isSmall
             label={t('staff.permit.cancel')}
-            question={t('staff.permit.cancelQuestion', { name: studentName })}
-            confirmLabel={t('staff.permit.confirmCancel')}
-            act={moving(api.cancelPermit)}
-            doneText={joinWithDots(studentName, t('records.permit.cancelled'))}
+            onPress={() => navigation.navigate('PermitCancellation', permit)}
           />
         )}
         {lists?.out.some(isThis) && <StepButton label={t('staff.permit.checkOut')} take={passing('out')} />}

@@ -19,6 +19,14 @@ const featureOfKind: Partial<Record<NoticeKind, FeatureKey>> = {
   application_decided: 'admission',
   application_removed: 'admission',
   question_answered: 'islamic',
+  // A group leave's notice can be about several students.
+  permit_approved: 'permits',
+  permit_cancelled: 'permits',
+  permit_replaced: 'permits',
+  permit_shortened: 'permits',
+  permit_extended: 'permits',
+  permit_changed: 'permits',
+  permit_overdue: 'permits',
 };
 
 async function stillVisible(viewer: Viewer, stored: Row<'notices'>[]): Promise<Notice[]> {

@@ -14,21 +14,22 @@ export interface NoticeDraft {
   recordId?: string;
 }
 
-/** Stores a notice in each user's inbox, and shows it at once to those who are connected. */
-export async function sendNotice(
+/** Stores each notice in its users' inboxes, and shows it at once to those who are connected. */
+export async function sendNotices(
   tx: Transaction,
-  userIds: readonly string[],
-  { kind, path, subject = '', about, recordId }: NoticeDraft,
+  drafts: readonly (NoticeDraft & { userIds: readonly string[] })[],
 ): Promise<void> {
-  const notice = { id: newId(), kind, path, subject, createdAt: tx.now, readAt: null };
-  const access = { studentId: about?.student.id ?? null, permission: about?.permission ?? null };
-  await insertMany(
-    tx.db,
-    'notices',
-    userIds.map((userId) => ({ ...notice, ...access, userId, recordId: recordId ?? null })),
-  );
-  tx.emit(userIds, 'notice:new', { ...notice, studentName: about?.student.name ?? null });
+  const rows = drafts.flatMap(({ userIds, kind, path, subject = '', about, recordId }) => {
+    const notice = { id: newId(), kind, path, subject, createdAt: tx.now, readAt: null };
+    const access = { studentId: about?.student.id ?? null, permission: about?.permission ?? null };
+    tx.emit(userIds, 'notice:new', { ...notice, studentName: about?.student.name ?? null });
+    return userIds.map((userId) => ({ ...notice, ...access, userId, recordId: recordId ?? null }));
+  });
+  await insertMany(tx.db, 'notices', rows);
 }
+
+export const sendNotice = (tx: Transaction, userIds: readonly string[], draft: NoticeDraft): Promise<void> =>
+  sendNotices(tx, [{ ...draft, userIds }]);
 
 /** Tells those of `roles` who may read the section, except whoever acted. Returns who was told. */
 export async function noticeAbout(

@@ -20,7 +20,7 @@ import { currentSpells } from './attendance/spells/read';
 import { healthNotesOf } from './health/notes';
 import { healthVisitsOf } from './health/queries';
 import { milestonesOf } from './milestones';
-import { permitOutOn, permitsOf } from './permits/queries';
+import { describedPermitOutOn, permitsOf } from './permits/queries';
 import { memorisationOf } from './recitation/memorisation';
 import { recitationsOf } from './recitation/queries';
 import { reportsOf } from './reports/queries';
@@ -49,9 +49,9 @@ const sectionReaders: Record<
     recitations: await recitationsOf(context.db, id, LONGER_FIRST_PAGE),
     memorisation: await memorisationOf(context, id),
   }),
-  permits: async ({ db }, { id }) => ({
-    permits: await permitsOf(db, id, FIRST_PAGE),
-    outOn: await permitOutOn(db, id),
+  permits: async (context, { id }) => ({
+    permits: await permitsOf(context, id, FIRST_PAGE),
+    outOn: await describedPermitOutOn(context, id),
   }),
   async health({ db, today, school }, { id }) {
     const [count] = await countVisitsSince(db, {

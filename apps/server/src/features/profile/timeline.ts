@@ -38,7 +38,7 @@ const timelinePages = new LRUCache<string, ReturnType<typeof pagesOfSections>>({
 });
 
 export async function timelineOf(
-  { db, school }: RequestContext,
+  { db, school, now }: RequestContext,
   studentId: string,
   sections: readonly ProfileSection[],
   request: PageRequest,
@@ -48,6 +48,7 @@ export async function timelineOf(
     await timelinePages.memo(sections.join())(db, studentId, request),
     ({ section, id, at, facts }) => {
       const entry = { section, id, at, ...unpackFacts(facts) };
+      if (entry.lapsesAt) return { ...entry, isLapsed: now > entry.lapsesAt };
       return entry.subjectId ? { ...entry, title: subjectName(school, entry.subjectId) } : entry;
     },
   );

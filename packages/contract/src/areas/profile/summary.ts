@@ -31,6 +31,9 @@ const timelineFacts = partial({
   title: freeText,
   /** An attendance or permit status, a recitation's grade, or an illness's `followUp` or `recovery`. */
   status: label,
+  /** An unused permit's deadline, and whether that has passed. */
+  lapsesAt: instant,
+  isLapsed: boolean,
   date,
   /** When the clinic saw the student, which can be long before it was entered. */
   happenedAt: instant,

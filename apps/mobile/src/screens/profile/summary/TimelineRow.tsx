@@ -45,7 +45,7 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
       return {
         title: t('profile.timeline.permit', { reason: title }),
         caption: recordedAt,
-        trailing: <PermitPill permit={{ status: entry.status as PermitStatus }} />,
+        trailing: <PermitPill permit={{ status: entry.status as PermitStatus, to: entry.lapsesAt }} />,
       };
     case 'health': {
       const kind = entry.status === 'followUp' || entry.status === 'recovery' ? entry.status : 'visit';

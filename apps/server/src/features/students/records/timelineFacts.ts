@@ -2,6 +2,7 @@ import {
   type Activity,
   type Illness,
   latestEntryOf,
+  isUnused,
   type Mark,
   type ProfileSection,
   type Recitation,
@@ -27,12 +28,16 @@ export const factsOf = {
     date,
     status: grade,
   }),
-  permits: ({ reason, status }: Row<'permits'>) => ({ title: reason, status }),
   // An illness has one line, which tells of its newest entry.
   health({ followUps = [], ...visit }: Row<'healthVisits'> & Partial<Pick<Illness, 'followUps'>>) {
     const { kind, at } = latestEntryOf({ ...visit, followUps });
     return { title: visit.complaint, happenedAt: at, status: kind === 'visit' ? undefined : kind };
   },
+  permits: ({ reason, status, to, overdueNotifiedAt }: Row<'permits'>) => ({
+    title: reason,
+    status: status === 'out' && overdueNotifiedAt ? 'overdue' : status,
+    lapsesAt: isUnused({ status }) ? to : undefined,
+  }),
   activities: ({ title, date }: Activity) => ({ title, date }),
   reports: ({ term, revision }: Row<'reports'>) => ({ term, revision }),
 } satisfies Record<ProfileSection, (record: never) => TimelineFacts | undefined>;

@@ -11,6 +11,7 @@ import { blankGateLog } from './gateLog';
 /** Typed text in a student's records, where a guardian may be named: "collected by Siti Rahmah, 0812…". */
 const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   permits: ['reason', 'collectedBy', 'decisionNote'],
+  permitChanges: ['note', 'before', 'after'],
   securityLogs: ['visitorName', 'note'],
   healthVisits: ['complaint', 'action'],
   healthFollowUps: ['note'],
@@ -24,7 +25,7 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   withdrawRequests: ['decisionNote'],
 };
 const tablesByAccount = ['transactions', 'withdrawRequests'];
-const nameColumns = ['collectedBy', 'visitorName'];
+const nameColumns = ['collectedBy', 'visitorName', 'before', 'after'];
 
 async function blankColumn(
   db: Db,
