@@ -36,7 +36,7 @@ test('the desk grants a holiday in five taps, changes one permit, and corrects a
   await desk.screenshot('leave');
   await desk.page.getByRole('group', { name: 'Ahmad Fauzan' }).getByLabel('Ubah atau perpanjang').click();
   await desk.fill({ 'Dijemput oleh': 'Paman Umar', 'Alasan perubahan': 'Ibu sedang dinas' });
-  await desk.tap('Simpan', 'Ubah izin bersama');
+  await desk.tap('Simpan', 'Ubah semua');
   await desk.fill({ 'Batas kembali: jam': '12:00', 'Alasan perubahan': 'Ada apel sore' });
   await desk.tap('Tinjau');
   await desk.see('3 izin ikut berubah');
@@ -45,7 +45,7 @@ test('the desk grants a holiday in five taps, changes one permit, and corrects a
   const phone = await openProfile('permits');
   await phone.see('Dipersingkat', /oleh Pengguna.*Ada apel sore/s, /Orang tua\/wali → Paman Umar/);
   await phone.screenshot('leave-permit');
-  await desk.tap('Batalkan izin bersama');
+  await desk.tap('Batalkan semua');
   await desk.fill({ 'Alasan pembatalan': 'Banjir' });
   await desk.tap('Ya, batalkan');
   await phone.see('Ahmad Fauzan · Izin dibatalkan · Libur Isra Mikraj');

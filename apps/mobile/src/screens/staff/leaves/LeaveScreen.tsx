@@ -42,13 +42,13 @@ function LeaveCard({ leave }: { leave: Leave }) {
               <Button
                 kind="danger"
                 isSmall
-                label={t('permits.leave.cancel')}
+                label={t('permits.leave.cancelAll')}
                 onPress={() => navigation.navigate('LeaveCancellation', { id, reason })}
               />
             )}
             <Button
               isSmall
-              label={t('permits.leave.correct')}
+              label={t('permits.leave.correctAll')}
               onPress={() => navigation.navigate('LeaveCorrection', terms)}
             />
           </Grid>
