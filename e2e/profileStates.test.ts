@@ -53,7 +53,7 @@ const wording = {
       ['Academic', 'No grades yet', '−0.67', '74.99', 'Not passed'],
       ['Attendance', 'No roll was recorded in this month', 'Present 2', 'Sick 1', 'Recorded 04:35 WIB'],
       ['Recitation', 'No recitations yet', '1.5 of 30 juz', 'Yesterday · Memorisation'],
-      ['Permits', 'No permits yet', 'Periksa gigi', 'Waiting for the permit desk'],
+      ['Permits', 'No permits yet', 'Periksa gigi', 'Filed and approved'],
       ['Health', 'No clinic visit is on record', 'Bu Dewi', 'Monday, 18 January, 07:10 WIB'],
       ['Activities', 'No activities yet', 'December 2026', 'Lomba kaligrafi'],
       ['Reports', 'No report cards yet', 'Report card 2026/2027 Term 1'],

@@ -1,7 +1,8 @@
 import { instantAt, schoolDate } from '@pesantren/contract';
+import type { ExpressionBuilder } from 'kysely';
 import { inBatches, insertMany } from '../../../../platform/db/batches';
 import { dateOfEpochDay, epochDay } from '../../../../platform/db/epoch';
-import type { Db, Row } from '../../../../platform/db/tables';
+import type { Db, Row, Tables } from '../../../../platform/db/tables';
 import type { Transaction } from '../../../../platform/transaction';
 import { recordChanges, touchStudents } from '../../../students/records/changes';
 import { idOf, ofStudent } from '../../../students/records/keys';
@@ -109,6 +110,19 @@ async function followSpells(tx: Transaction, changed: readonly Row<'spells'>[]):
   await recordChanges(tx, 'attendance', changes);
 }
 
+const ofRecords =
+  (keys: readonly Pick<Row<'spells'>, 'studentId' | 'recordId'>[]) =>
+  (eb: ExpressionBuilder<Tables, 'spells'>) =>
+    eb.and(
+      (['studentId', 'recordId'] as const).map((column) =>
+        eb(
+          column,
+          'in',
+          keys.map((key) => key[column]),
+        ),
+      ),
+    );
+
 /** Every write to a permit, a clinic visit or a student's gate entry ends here. The students must be locked. */
 export async function refreshSpells(tx: Transaction, studentIds: readonly string[]): Promise<void> {
   const { db } = tx;
@@ -122,6 +136,32 @@ export async function refreshSpells(tx: Transaction, studentIds: readonly string
   const stored = await inBatches(ids, (batch) =>
     db.selectFrom('spells').selectAll().where('studentId', 'in', batch).execute(),
   );
+  await replaceSpells(tx, stored, derived);
+}
+
+/** `refreshSpells` for a write to thousands of permits alone. A permit's spell depends on nothing else, so no history is read. */
+export async function refreshPermitSpells(
+  tx: Transaction,
+  permits: readonly Row<'permits'>[],
+): Promise<void> {
+  const derived: Row<'spells'>[] = [];
+  for (const permit of permits) {
+    const sources = { permits: [permit], visits: [], entries: [], nextSeenAfter: async () => undefined };
+    derived.push(...(await deriveSpells(permit.studentId, sources, tx.school.timeZone)));
+  }
+  const keys = permits.map(({ studentId, id }) => ({ studentId, recordId: id }));
+  const stored = await inBatches(keys, (batch) =>
+    tx.db.selectFrom('spells').selectAll().where(ofRecords(batch)).execute(),
+  );
+  await replaceSpells(tx, stored, derived);
+}
+
+async function replaceSpells(
+  tx: Transaction,
+  stored: Row<'spells'>[],
+  derived: Row<'spells'>[],
+): Promise<void> {
+  const { db } = tx;
   const [derivedTexts, storedTexts] = [new Set(derived.map(textOf)), new Set(stored.map(textOf))];
   const gone = stored.filter((spell) => !derivedTexts.has(textOf(spell)));
   // A record's spells are deleted together, and an illness has one for each stage.
@@ -129,21 +169,7 @@ export async function refreshSpells(tx: Transaction, studentIds: readonly string
   const added = derived.filter((spell) => cleared.has(spell.recordId) || !storedTexts.has(textOf(spell)));
   if (!gone.length && !added.length) return;
 
-  await inBatches(gone, (batch) =>
-    db
-      .deleteFrom('spells')
-      .where(
-        'studentId',
-        'in',
-        batch.map(({ studentId }) => studentId),
-      )
-      .where(
-        'recordId',
-        'in',
-        batch.map(({ recordId }) => recordId),
-      )
-      .execute(),
-  );
+  await inBatches(gone, (batch) => db.deleteFrom('spells').where(ofRecords(batch)).execute());
   await insertMany(db, 'spells', added);
   const changed = [...gone, ...added];
   await touchStudents(
