@@ -8,6 +8,7 @@ import {
   list,
   nullable,
   object,
+  type ObjectOf,
   oneOf,
   optional,
   orBlank,
@@ -29,8 +30,7 @@ const leaveFields = {
   grantedByName: orBlank(label),
   cancelledAt: nullable(instant),
 };
-const leave = object(leaveFields);
-export type Leave = Infer<typeof leave>;
+export type Leave = ObjectOf<typeof leaveFields>;
 
 const overlap = object({
   ...aboutStudent,

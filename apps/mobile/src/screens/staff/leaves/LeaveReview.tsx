@@ -75,8 +75,8 @@ export function LeaveReview({ terms, preview, label, apply, onClose, onDone }: P
         <Overlaps preview={preview} outcome="kept" />
         <Overlaps preview={preview} outcome="replaced" />
         {effect ? <Button label={label} isBusy={isBusy} onPress={run} /> : null}
-{/* Last, where a second tap on the form's button lands. */}
-<Button kind="plain" label={t('permits.leave.notYet')} onPress={onClose} />
+        {/* Last, where a second tap on the form's button lands. */}
+        <Button kind="plain" label={t('permits.leave.notYet')} onPress={onClose} />
       </Stack>
     </Sheet>
   );

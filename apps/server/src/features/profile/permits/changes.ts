@@ -7,7 +7,7 @@ import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { recordChanges } from '../../students/records/changes';
 import { factsOf } from '../../students/records/timelineFacts';
-import { refreshSpells } from '../attendance/spells/refresh';
+import { refreshPermitSpells } from '../attendance/spells/refresh';
 
 type PermitRow = Row<'permits'>;
 export type PermitTerms = Pick<PermitRow, 'reason' | 'collectedBy' | 'from' | 'to'>;
@@ -116,8 +116,5 @@ export async function recordInBulk(
     })),
   );
   await recordChanges(tx, 'permits', changes);
-  await refreshSpells(
-    tx,
-    changes.map(({ studentId }) => studentId),
-  );
+  await refreshPermitSpells(tx, Object.values(permitsByVerb).flat());
 }

@@ -1,6 +1,7 @@
 import { HOUR_MS, later } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { refusal, TEST_NOW, testSchool } from '../../../../../test';
+import { refreshSpells } from '../../attendance/spells/refresh';
 
 const inHours = (hours) => later(TEST_NOW, hours * HOUR_MS);
 const period = (from, to) => ({ from: inHours(from), to: inHours(to) });
@@ -129,6 +130,15 @@ test('a correction spares what was changed for one student, and a cancellation t
     { kind: 'permit_changed' },
     { kind: 'permit_cancelled', studentName: usual.name },
   ]);
+  const spells = () => school.db.selectFrom('spells').selectAll().orderBy('recordId').execute();
+  const kept = await spells();
+  await school.write((tx) =>
+    refreshSpells(
+      tx,
+      students.map((student) => student.id),
+    ),
+  );
+  expect([kept.length, kept]).toEqual([2, await spells()]);
   expect((await refusal(desk.correctLeave(terms))).code).toBe('wrong_status');
   expect(await desk.grantLeave(holiday)).toMatchObject({ granted: 4, kept: 1 });
 });
