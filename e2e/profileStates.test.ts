@@ -22,7 +22,7 @@ const wording = {
       ['Akademik', 'Belum ada nilai', '−0,67', '+8', '74,99', 'Belum tuntas'],
       ['Kehadiran', 'Belum ada absensi pada bulan ini', 'Hadir 2', 'Sakit 1', 'Dicatat 04.35 WIB'],
       ['Hafalan', 'Belum ada setoran', '1,5 dari 30 juz', 'Al-Baqarah 1–74'],
-      ['Perizinan', 'Belum ada izin', 'Periksa gigi', 'Menunggu bagian perizinan'],
+      ['Perizinan', 'Belum ada izin', 'Periksa gigi', 'Dibuat dan disetujui'],
       [
         'Kesehatan',
         'Belum ada kunjungan klinik yang tercatat',
