@@ -168,3 +168,14 @@ test('the desk gets one row and one overdue notice for a leave, and a family one
   const alarms = (await inbox(mother)).filter(({ kind }) => kind === 'permit_overdue');
   expect(alarms.map(({ studentName }) => studentName).sort()).toEqual(['Santri 0', 'Santri 1']);
 });
+
+test('a student whom the gate let out before the leave was entered is out on it', async () => {
+  const { school, students, desk, permitsOf } = await schoolOf('A', 'A');
+  const guard = await school.addUser({ roles: ['security'] });
+  await guard.addGateEntry({ studentId: students[0].id, direction: 'out', at: inHours(-1) });
+  await desk.grantLeave({ ...holiday, from: inHours(-2) });
+  expect(await Promise.all(students.map(permitsOf))).toMatchObject([
+    [{ status: 'out', leftAt: inHours(-1) }],
+    [{ status: 'approved' }],
+  ]);
+});

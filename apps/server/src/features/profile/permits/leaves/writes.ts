@@ -1,4 +1,4 @@
-import { type InputOf, isLapsed } from '@pesantren/contract';
+import { type InputOf, instantAt, isLapsed, schoolDate } from '@pesantren/contract';
 import { audit } from '../../../../platform/audit';
 import { insertMany } from '../../../../platform/db/batches';
 import { lock } from '../../../../platform/db/lock';
@@ -10,6 +10,7 @@ import { removeNotices } from '../../../notices/send';
 import { lockStudents } from '../../../students/records/changes';
 import { amendPermits, cancellation, noticeOfCorrection, recordInBulk } from '../changes';
 import { selectWithStudents } from '../desk';
+import { settlePassings } from '../gate/settle';
 import { approvedAtOnce } from '../requests';
 import { tellFamilies } from './notices';
 import { type LeaveTerms, peopleOf, planLeave, previewOf } from './plan';
@@ -44,6 +45,25 @@ export async function correctedTerms(db: Db, { id, reason, from, to }: InputOf<'
   const stored = await requireLeave(db, id);
   if (stored.cancelledAt) throw new Refusal('wrong_status', { status: 'cancelled' });
   return { stored, terms: { reason, from, to, groups: groupsOf(stored) } };
+}
+
+/** The gate may have let students out before their leave was entered. */
+async function settleEarlierExits(
+  tx: Transaction,
+  permits: readonly Row<'permits'>[],
+  from: string,
+): Promise<void> {
+  const { timeZone } = tx.school;
+  const exits = await tx.db
+    .selectFrom('securityLogs')
+    .select('studentId')
+    .where('at', '>=', instantAt(schoolDate(from, timeZone), '00:00', timeZone))
+    .where('direction', '=', 'out')
+    .where('permitId', 'is', null)
+    .execute();
+  const gone = new Set(exits.map(({ studentId }) => studentId));
+  const studentIds = permits.map(({ studentId }) => studentId).filter((id) => gone.has(id));
+  if (studentIds.length) await settlePassings(tx, studentIds);
 }
 
 async function applyTerms(tx: Transaction, terms: LeaveTerms, stored?: Row<'leaves'>, note = '') {
@@ -98,6 +118,7 @@ async function applyTerms(tx: Transaction, terms: LeaveTerms, stored?: Row<'leav
     })),
     ...plan.changed.map((amendment) => ({ student: amendment.student, kind: noticeOfCorrection(amendment) })),
   ]);
+  await settleEarlierExits(tx, [...added, ...corrected], from);
   const count = added.length + corrected.length;
   const isAsBefore = stored?.reason === reason && stored.from === from && stored.to === to;
   if (count || !isAsBefore)
