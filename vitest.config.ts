@@ -19,8 +19,8 @@ export default defineConfig(({ mode }) => {
   const isLong = mode === 'long';
   const project = (name: string, folder: string, env = {}) => ({
     name,
-    // The long mode tries more bad input, and repeats linking on the minified web build.
-    include: (isLong ? ['*.long', 'badInput', 'linking'] : ['*']).map(
+    // The long mode tries more bad input and more seeds, and repeats linking on the minified web build.
+    include: (isLong ? ['*.long', 'badInput', 'agreement', 'linking'] : ['*']).map(
       (stem) => `${folder}/**/${stem}.test.ts`,
     ),
     exclude: [

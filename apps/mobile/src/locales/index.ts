@@ -16,6 +16,7 @@ import { islamic, islamicErrorTexts } from './islamic';
 import { linkErrorTexts, linking } from './linking';
 import { money, moneyErrorTexts } from './money';
 import { news } from './news';
+import { leaveErrorTexts, permits } from './permits';
 import { photoErrorTexts, photoUpload } from './photoUpload';
 import { profile } from './profile';
 import { records } from './records';
@@ -36,6 +37,7 @@ const error = {
   ...linkErrorTexts,
   ...importErrorTexts,
   ...illnessErrorTexts,
+  ...leaveErrorTexts,
   ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
@@ -59,6 +61,7 @@ export const wording = {
   linking,
   profile,
   illness,
+  permits,
   imports,
   reports,
   staff,

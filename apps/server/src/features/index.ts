@@ -37,6 +37,8 @@ import { askAboutDueCases } from './profile/health/openCases';
 import { ownEntryHandlers } from './profile/ownEntries';
 import { gateHandlers } from './profile/permits/gate/handlers';
 import { permitHandlers } from './profile/permits/handlers';
+import { noteLapsedPermits } from './profile/permits/lapse';
+import { leaveHandlers } from './profile/permits/leaves/handlers';
 import { announceOverduePermits } from './profile/permits/overdue';
 import { recitationHandlers } from './profile/recitation/handlers';
 import { reportHandlers } from './profile/reports/handlers';
@@ -76,6 +78,7 @@ export const handlers: Handlers = {
   ...attendanceHandlers,
   ...recitationHandlers,
   ...permitHandlers,
+  ...leaveHandlers,
   ...healthHandlers,
   ...illnessHandlers,
   ...healthNoteHandlers,
@@ -114,6 +117,7 @@ export const jobs: Job[] = [
   askAboutDueCases,
   announceAbsences,
   dropOldTakenRolls,
+  noteLapsedPermits,
   dropExpiredSignIns,
   dropEndedCodeBlocks,
   dropExpiredCounters,
