@@ -22,6 +22,7 @@ import { addSpells } from './020-spells';
 import { addIllness } from './021-illness';
 import { addPassings } from './023-gate';
 import { createTodayTables } from './024-today';
+import { createAssessmentTables } from './025-assessments';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -48,4 +49,5 @@ export const migrations: Migrations = {
   '021-illness': addIllness,
   '023-gate': addPassings,
   '024-today': createTodayTables,
+  '025-assessments': createAssessmentTables,
 };
