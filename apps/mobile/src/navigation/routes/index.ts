@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AppRoute } from '../route';
 import { admissionRoutes } from './admission';
+import { assessmentRoutes } from './assessments';
 import { coreRoutes } from './core';
 import { gateRoutes } from './gate';
 import { groupRoutes } from './groups';
@@ -23,6 +24,7 @@ const table = {
   ...illnessRoutes,
   ...gateRoutes,
   ...todayRoutes,
+  ...assessmentRoutes,
   ...linkRoutes,
   ...photoRoutes,
   ...reportRoutes,
