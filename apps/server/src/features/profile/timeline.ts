@@ -49,7 +49,12 @@ export async function timelineOf(
     ({ section, id, at, facts }) => {
       const entry = { section, id, at, ...unpackFacts(facts) };
       if (entry.lapsesAt) return { ...entry, isLapsed: now > entry.lapsesAt };
-      return entry.subjectId ? { ...entry, title: subjectName(school, entry.subjectId) } : entry;
+      if (!entry.subjectId) return entry;
+      // An assessment's line has a title of its own, by which every release tells it from a grade.
+      return {
+        ...entry,
+        title: [subjectName(school, entry.subjectId), entry.title].filter(Boolean).join(' · '),
+      };
     },
   );
 }

@@ -18,6 +18,7 @@ import { relations } from '../links/linking';
 import { groupKinds, student } from '../students/directory';
 import { score, termResult } from './academic';
 import { activity } from './activities';
+import { commentedScore } from './assessments';
 import { attendanceMonth, spell } from './attendance';
 import { healthVisit } from './health';
 import { healthNotes } from './healthNotes';
@@ -96,7 +97,11 @@ const profile = object({
   latest: dictionary(instant),
   /** Those that last into today or later. With today's marks, they say where the student is. */
   spells: list(spell),
+  /** Finished grades only. */
   academic: optional(list(termResult)),
+  academicSoFar: optional(list(termResult)),
+  /** The newest assessment with a teacher's comment. */
+  latestComment: optional(commentedScore),
   attendance: optional(attendanceMonth),
   recitations: optional(page(recitation)),
   memorisation: optional(memorisation),
