@@ -24,6 +24,9 @@ export const score = refine(decimal(0, 100), (value) => {
   return value;
 });
 
+const percentage = integer(0, 100);
+export const weightFields = { daily: percentage, midterm: percentage, final: percentage };
+
 const grade = object({
   id,
   studentId: id,
@@ -45,7 +48,16 @@ export const termResult = object({
   class: orBlank(label),
   passMark: score,
   /** In the school's order. */
-  scores: list(object({ subjectId: id, subject: label, score, passMark: score })),
+  scores: list(
+    object({
+      subjectId: id,
+      subject: label,
+      score,
+      passMark: score,
+      /** The weighted mean of assessments that lack the final. */
+      isSoFar: optional(boolean),
+    }),
+  ),
 });
 export type TermResult = Infer<typeof termResult>;
 

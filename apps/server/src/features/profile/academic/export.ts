@@ -5,7 +5,7 @@ import type { FileReply } from '../../../platform/files';
 import { fileName, writeSpreadsheet } from '../../../tools/spreadsheets/write';
 import { studentColumnsThen } from '../../students/members';
 import { byClass, termStudents } from '../../students/selection';
-import { gradeKey } from './save';
+import { gradeKey } from './grades';
 
 export async function ledgerSpreadsheet(
   viewer: Viewer,

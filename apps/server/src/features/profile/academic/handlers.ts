@@ -45,8 +45,8 @@ export const gradeHandlers: HandlersFor<typeof gradeEndpoints> = {
       'writeAcademic',
       ids.length > 1,
     );
-    const entries = scores.map((entry) => ({ ...entry, subject }));
-    const changes = await call.write((tx) => saveGrades(tx, term, entries, call.caller));
+    const entries = scores.map((entry) => ({ ...entry, subject, isTyped: true }));
+    const { changes } = await call.write((tx) => saveGrades(tx, term, entries, call.caller));
     return { term, changed: changes.length };
   },
 

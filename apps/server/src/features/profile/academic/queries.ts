@@ -2,14 +2,7 @@ import { BEGINNING, passMarkOf, type TermResult } from '@pesantren/contract';
 import { inTerm } from '../../../access/teaching';
 import { prepared } from '../../../platform/db/prepared';
 import type { RequestContext } from '../../../platform/services';
-
-const selectScores = prepared(['studentId'], (db, { studentId }) =>
-  db
-    .selectFrom('grades')
-    .select(['term', 'subjectId', 'scoreHundredths'])
-    .where('studentId', '=', studentId)
-    .orderBy('term'),
-);
+import { type HeldGrade, studentGrades } from './grades';
 
 const selectClasses = prepared(['studentId'], (db, { studentId }) =>
   db
@@ -41,20 +34,45 @@ export async function termClasses(
 
 /** Every term that has grades, latest first. */
 export async function termResults(context: RequestContext, studentId: string): Promise<TermResult[]> {
-  const { db, school } = context;
-  const byTerm = new Map<string, Map<string, number>>();
-  for (const { term, subjectId, scoreHundredths } of await selectScores(db, { studentId }))
-    byTerm.set(term, (byTerm.get(term) ?? new Map<string, number>()).set(subjectId, scoreHundredths / 100));
+  const { school } = context;
+  const byTerm = new Map<string, Map<string, HeldGrade>>();
+  for (const grade of await studentGrades(context, studentId))
+    byTerm.set(
+      grade.term,
+      (byTerm.get(grade.term) ?? new Map<string, HeldGrade>()).set(grade.subjectId, grade),
+    );
   const classIn = await termClasses(context, studentId);
-  return [...byTerm].reverse().map(([term, scores]) => ({
-    term,
-    class: classIn(term),
-    passMark: passMarkOf(school, term),
-    scores: school.curriculum.flatMap(({ id, name }) => {
-      const score = scores.get(id);
-      return score === undefined
-        ? []
-        : { subjectId: id, subject: name, score, passMark: passMarkOf(school, term, id) };
-    }),
-  }));
+  return [...byTerm.keys()]
+    .sort()
+    .reverse()
+    .map((term) => ({
+      term,
+      class: classIn(term),
+      passMark: passMarkOf(school, term),
+      scores: school.curriculum.flatMap(({ id, name }) => {
+        const grade = byTerm.get(term)?.get(id);
+        if (!grade) return [];
+        const { score, isSoFar } = grade;
+        return {
+          subjectId: id,
+          subject: name,
+          score,
+          passMark: passMarkOf(school, term, id),
+          ...(isSoFar && { isSoFar }),
+        };
+      }),
+    }));
+}
+
+/** Release 0.1.0 shows whatever is in `academic` as finished, so the grades so far travel apart. */
+export async function academicSection(context: RequestContext, studentId: string) {
+  const results = await termResults(context, studentId);
+  const only = (wanted: boolean) =>
+    results
+      .map((result) => ({
+        ...result,
+        scores: result.scores.filter(({ isSoFar = false }) => isSoFar === wanted),
+      }))
+      .filter(({ scores }) => scores.length);
+  return { academic: only(false), academicSoFar: only(true) };
 }

@@ -1,7 +1,7 @@
 import { findSubject, type Subject, toHundredths } from '@pesantren/contract';
 import { type Caller, isAdmin } from '../../../access/caller';
 import { type Viewer } from '../../../access/students';
-import { inBatches, insertMany } from '../../../platform/db/batches';
+import { insertMany } from '../../../platform/db/batches';
 import type { Row } from '../../../platform/db/tables';
 import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
@@ -9,15 +9,36 @@ import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { factsOf } from '../../students/records/timelineFacts';
+import { computedGrades, enteredGrades, gradeKey } from './grades';
 import { curriculumWith, ensureSubjects, teachingTest } from './subjects';
 
-export interface GradeEntry {
+export interface ScoreEntry {
   studentId: string;
+  /** Null removes the score. */
+  score: number | null;
+  /** The score that the sender's sheet showed. */
+  was?: number | null;
+}
+
+export interface GradeEntry extends ScoreEntry {
   /** Any of the subject's spellings. */
   subject: string;
-  /** Null removes the grade. */
-  score: number | null;
+  /** Entered even where the assessments give the same. A file's is not, so a ledger comes back changing nothing. */
+  isTyped?: boolean;
 }
+
+type StoredScore = Pick<Row<'grades'>, 'scoreHundredths' | 'teacherId'>;
+
+/** A change to a grade or to an assessment's score. */
+export interface Change {
+  entry: ScoreEntry;
+  subject: Subject;
+  before?: StoredScore;
+}
+
+/** Someone else has saved this score since the sender read it. */
+export const isOvertaken = ({ entry: { was }, before }: Change): boolean =>
+  was !== undefined && was !== (before ? before.scoreHundredths / 100 : null);
 
 export interface GradeChange<Entry = GradeEntry> {
   entry: Entry;
@@ -26,18 +47,21 @@ export interface GradeChange<Entry = GradeEntry> {
   after?: Row<'grades'>;
 }
 
-export const gradeKey = (studentId: string, subjectId: string) => `${studentId} ${subjectId}`;
-
 /** What saving these entries would change. */
 export async function planGrades<Entry extends GradeEntry>(
-  { db, school }: RequestContext,
+  context: RequestContext,
   term: string,
   entries: readonly Entry[],
   teacherId: string | null,
 ): Promise<GradeChange<Entry>[]> {
+  const { db, school } = context;
   const studentIds = [...new Set(entries.map(({ studentId }) => studentId))];
-  const stored = await inBatches(studentIds, (ids) =>
-    db.selectFrom('grades').selectAll().where('studentId', 'in', ids).where('term', '=', term).execute(),
+  const stored = await enteredGrades(db, term, studentIds);
+  const computed = new Map(
+    (await computedGrades(context, term, studentIds)).map((one) => [
+      gradeKey(one.studentId, one.subjectId),
+      one.score,
+    ]),
   );
   const storedByKey = new Map(stored.map((grade) => [gradeKey(grade.studentId, grade.subjectId), grade]));
   const names = new Set(entries.map(({ subject }) => subject));
@@ -55,6 +79,7 @@ export async function planGrades<Entry extends GradeEntry>(
     if (entry.score === null) return before ? [{ entry, subject, before }] : [];
     const scoreHundredths = toHundredths(entry.score);
     if (before?.scoreHundredths === scoreHundredths) return [];
+    if (!before && !entry.isTyped && computed.get(key) === entry.score) return [];
     const after = {
       id: before?.id ?? newId(),
       studentId: entry.studentId,
@@ -71,14 +96,14 @@ export async function planGrades<Entry extends GradeEntry>(
  * Why the caller may not make a change, if she may not. An author can always correct her own grade. One that was
  * imported on the command line has none, so any teacher of the subject can.
  */
-export async function gradeGuard(viewer: Viewer, term: string, changes: readonly GradeChange[]) {
+export async function gradeGuard(viewer: Viewer, term: string, changes: readonly Change[]) {
   const { caller } = viewer;
   const teaches = await teachingTest(
     viewer,
     term,
     changes.map(({ entry }) => entry.studentId),
   );
-  return ({ entry, subject, before }: GradeChange): 'not_author' | 'not_your_subject' | undefined => {
+  return ({ entry, subject, before }: Change): 'not_author' | 'not_your_subject' | undefined => {
     if (isAdmin(caller) || before?.teacherId === caller.id) return undefined;
     if (!teaches(entry.studentId, subject)) return 'not_your_subject';
     return before?.teacherId ? 'not_author' : undefined;
@@ -90,7 +115,7 @@ export async function saveGrades(
   term: string,
   entries: readonly GradeEntry[],
   caller?: Caller,
-): Promise<GradeChange[]> {
+) {
   const school = await ensureSubjects(
     tx,
     new Set(entries.flatMap(({ subject, score }) => (score === null ? [] : subject))),
@@ -99,7 +124,8 @@ export async function saveGrades(
     tx,
     entries.map(({ studentId }) => studentId),
   );
-  const changes = await planGrades({ ...tx, school }, term, entries, tx.actorId);
+  const planned = await planGrades({ ...tx, school }, term, entries, tx.actorId);
+  const changes = planned.filter((change) => !isOvertaken(change));
   const refused = caller && changes.map(await gradeGuard({ ...tx, caller }, term, changes)).find(Boolean);
   if (refused) throw new Refusal(refused);
   for (const { before } of changes) {
@@ -131,5 +157,5 @@ export async function saveGrades(
       };
     }),
   );
-  return changes;
+  return { changes, overtaken: planned.filter(isOvertaken) };
 }
