@@ -53,6 +53,7 @@ export * from './core/validate';
 export * from './core/version';
 export * from './events';
 export * from './registry';
+export * from './rules/assessments';
 export * from './rules/attendance';
 export * from './rules/features';
 export * from './rules/groupLabels';

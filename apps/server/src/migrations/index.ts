@@ -20,6 +20,7 @@ import { addCardTemplates } from './018-card-templates';
 import { createStudentPhotos } from './019-student-photos';
 import { addSpells } from './020-spells';
 import { addIllness } from './021-illness';
+import { createAssessmentTables } from './025-assessments';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -44,4 +45,5 @@ export const migrations: Migrations = {
   '019-student-photos': createStudentPhotos,
   '020-spells': addSpells,
   '021-illness': addIllness,
+  '025-assessments': createAssessmentTables,
 };

@@ -13,7 +13,7 @@ import { hashToken } from '../../platform/ids';
 import type { RequestContext } from '../../platform/services';
 import { guardiansOf } from '../links/guardians';
 import { photoIdOf } from '../students/photos/photos';
-import { termResults } from './academic/queries';
+import { academicSection } from './academic/queries';
 import { activitiesOf } from './activities/queries';
 import { attendanceMonthOf } from './attendance/queries';
 import { currentSpells } from './attendance/spells/read';
@@ -41,7 +41,7 @@ const sectionReaders: Record<
   ProfileSection,
   (context: RequestContext, student: StudentView) => Promise<Partial<Profile>>
 > = {
-  academic: async (context, { id }) => ({ academic: await termResults(context, id) }),
+  academic: (context, { id }) => academicSection(context, id),
   attendance: async (context, student) => ({
     attendance: await attendanceMonthOf(context, student, monthOf(context.today)),
   }),

@@ -48,7 +48,12 @@ export async function timelineOf(
     await timelinePages.memo(sections.join())(db, studentId, request),
     ({ section, id, at, facts }) => {
       const entry = { section, id, at, ...unpackFacts(facts) };
-      return entry.subjectId ? { ...entry, title: subjectName(school, entry.subjectId) } : entry;
+      if (!entry.subjectId) return entry;
+      // An assessment's line has a title of its own, by which every release tells it from a grade.
+      return {
+        ...entry,
+        title: [subjectName(school, entry.subjectId), entry.title].filter(Boolean).join(' · '),
+      };
     },
   );
 }

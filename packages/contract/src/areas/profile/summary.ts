@@ -93,7 +93,9 @@ const profile = object({
   latest: dictionary(instant),
   /** Those that last into today or later. With today's marks, they say where the student is. */
   spells: list(spell),
+  /** Finished grades only. */
   academic: optional(list(termResult)),
+  academicSoFar: optional(list(termResult)),
   attendance: optional(attendanceMonth),
   recitations: optional(page(recitation)),
   memorisation: optional(memorisation),

@@ -21,7 +21,7 @@ import {
 import { featureKeys, type Flags } from '../../rules/features';
 import { roles } from '../../rules/roles';
 import { schoolZones } from '../../rules/schoolTime';
-import { score } from '../profile/academic';
+import { score, weightFields } from '../profile/academic';
 import { groupKinds } from '../students/directory';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
@@ -87,6 +87,8 @@ export const schoolSettings = object({
   curriculum: list(subject),
   /** Each holds from its term until the next one's. The first has no term. */
   passMarks: list(object({ from: orBlank(term), passMark: score, bySubject: dictionary(score) })),
+  /** What each kind of assessment weighs, for the terms that differ from the usual. */
+  weights: optional(dictionary(object(weightFields))),
   termStarts: dictionary(date),
   holidays: list(holiday),
 });
