@@ -1,7 +1,7 @@
 export const assessmentKinds = ['daily', 'midterm', 'final'] as const;
 export type AssessmentKind = (typeof assessmentKinds)[number];
 
-/** Percentages. */
+/** Only their proportions matter. */
 export type Weights = Record<AssessmentKind, number>;
 export const USUAL_WEIGHTS: Weights = { daily: 50, midterm: 25, final: 25 };
 

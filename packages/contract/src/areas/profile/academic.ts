@@ -1,6 +1,6 @@
 import { endpoint } from '../../core/endpoint';
 import { type ErrorTable } from '../../core/errors';
-import { id, label, page, paging, term } from '../../core/fields';
+import { date, id, label, page, paging, term } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
   boolean,
@@ -11,10 +11,13 @@ import {
   list,
   nullable,
   object,
+  oneOf,
   optional,
   orBlank,
   refine,
+  text,
 } from '../../core/schema';
+import { assessmentKinds } from '../../rules/assessments';
 import { roundScore } from '../../rules/scores';
 import { groupFields, student, studentNo } from '../students/directory';
 import { importSummaryFields } from '../students/imports';
@@ -24,8 +27,23 @@ export const score = refine(decimal(0, 100), (value) => {
   return value;
 });
 
-const percentage = integer(0, 100);
-export const weightFields = { daily: percentage, midterm: percentage, final: percentage };
+const weight = integer(0, 100);
+export const weightFields = { daily: weight, midterm: weight, final: weight };
+
+export const assessmentFields = { kind: oneOf(assessmentKinds), title: label, date };
+
+export const COMMENT_LENGTH = 500;
+export const comment = orBlank(text(COMMENT_LENGTH));
+
+export const scoreEntryFields = {
+  studentId: id,
+  score: nullable(score),
+  /** The score that the sender's sheet showed. If another is stored by now, this student alone is skipped. */
+  was: optional(nullable(score)),
+};
+
+/** The students whose `was` no longer held, if any. */
+export const skipped = optional(list(id));
 
 const grade = object({
   id,
@@ -36,6 +54,8 @@ const grade = object({
   score,
   class: orBlank(label),
   teacherId: nullable(id),
+  /** The weighted mean of assessments that lack the final. */
+  isSoFar: optional(boolean),
 });
 export type Grade = Infer<typeof grade>;
 
@@ -54,14 +74,24 @@ export const termResult = object({
       subject: label,
       score,
       passMark: score,
-      /** The weighted mean of assessments that lack the final. */
       isSoFar: optional(boolean),
     }),
   ),
 });
 export type TermResult = Infer<typeof termResult>;
 
-const scoreLine = object({ student, score: nullable(score), teacherId: nullable(id) });
+const scoreLine = object({
+  student,
+  /** The entered grade. */
+  score: nullable(score),
+  teacherId: nullable(id),
+  /** What the assessments give. */
+  computed: optional(object({ score, isSoFar: boolean })),
+  /** Oldest first. */
+  assessments: list(object({ ...assessmentFields, score, comment, teacherId: nullable(id) })),
+  /** On the sheet only for the caller's own scores. */
+  hasMovedOn: boolean,
+});
 export type ScoreLine = Infer<typeof scoreLine>;
 
 const gradeRows = list(object({ studentNo, name: label, subject: label, from: nullable(score), to: score }));
@@ -76,7 +106,7 @@ export type GradeImport = Infer<typeof gradeImport>;
 
 export const gradeEndpoints = {
   listGrades: endpoint({
-    summary: "A student's grades, latest term first",
+    summary: "A student's grades, entered or worked out from assessments, latest term first",
     method: 'GET',
     path: '/students/:studentId/grades',
     access: { student: 'academic' },
@@ -95,9 +125,9 @@ export const gradeEndpoints = {
     input: object({
       subject: label,
       term: optional(term),
-      scores: list(object({ studentId: id, score: nullable(score) }), { min: 1, max: limits.batchRows }),
+      scores: list(object(scoreEntryFields), { min: 1, max: limits.batchRows }),
     }),
-    output: object({ term, changed: integer() }),
+    output: object({ term, changed: integer(), skipped }),
   }),
   listScoreSheets: endpoint({
     summary: 'The groups that the caller teaches in a term, each with her subjects',
@@ -132,7 +162,7 @@ export const gradeEndpoints = {
     output: gradeImport,
   }),
   exportGrades: endpoint({
-    summary: "A ledger of the caller's students with a term's grades so far, to fill in and import",
+    summary: "A ledger of the caller's students with a term's grades, to fill in and import",
     method: 'GET',
     path: '/exports/grades',
     access: { roles: ['teacher'] },

@@ -5,7 +5,8 @@ import type { FileReply } from '../../../platform/files';
 import { fileName, writeSpreadsheet } from '../../../tools/spreadsheets/write';
 import { studentColumnsThen } from '../../students/members';
 import { byClass, termStudents } from '../../students/selection';
-import { gradeKey } from './grades';
+import { gradeKey, termGrades } from './grades';
+import { soFarCell } from './soFarCell';
 
 export async function ledgerSpreadsheet(
   viewer: Viewer,
@@ -16,14 +17,16 @@ export async function ledgerSpreadsheet(
     permittedStudents({ ...viewer, when }, 'writeAcademic'),
   );
   const students = (await selected.select(studentColumnsThen(when)).orderBy('name').execute()).sort(byClass);
-  const grades = await viewer.db
-    .selectFrom('grades')
-    .select(['studentId', 'subjectId', 'scoreHundredths'])
-    .where('studentId', 'in', selected.select('id'))
-    .where('term', '=', term)
-    .execute();
+  const grades = await termGrades(
+    viewer,
+    term,
+    students.map(({ id }) => id),
+  );
   const scores = new Map(
-    grades.map((grade) => [gradeKey(grade.studentId, grade.subjectId), grade.scoreHundredths / 100]),
+    grades.map(({ studentId, subjectId, score, isSoFar }) => [
+      gradeKey(studentId, subjectId),
+      isSoFar ? soFarCell(score) : score,
+    ]),
   );
   const graded = new Set(grades.map(({ subjectId }) => subjectId));
   const subjects = viewer.school.curriculum.filter(({ id, isRetired }) => !isRetired || graded.has(id));

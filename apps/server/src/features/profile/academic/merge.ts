@@ -17,7 +17,9 @@ import { subjectById, withCurriculum, withSpellings } from '../../school/curricu
 import { passMarksAfter, passMarksWith } from '../../school/passMarks';
 import { lockSettings, storeSettings } from '../../school/settings';
 import { lockRoster } from '../../students/changes';
+import { assessedScores } from '../../students/records/assessed';
 import { recordChanges, touchStudents } from '../../students/records/changes';
+import { moveAssessments } from './mergeAssessments';
 import { lockSubjects } from './subjects';
 
 const NAMED_IN_REFUSAL = 5;
@@ -33,6 +35,15 @@ function pairOf(school: SchoolSettings, { id, intoId }: InputOf<'previewSubjectM
 }
 
 const gradesIn = (db: Db, { id }: Subject) => db.selectFrom('grades').where('grades.subjectId', '=', id);
+
+/** The students and terms with a grade in the subject, entered or worked out. */
+const gradedIn = (db: Db, subject: Subject) =>
+  db.selectFrom(
+    gradesIn(db, subject)
+      .select(['studentId', 'term'])
+      .union(assessedScores(db).select(['k.id as studentId', 'term']).where('subjectId', '=', subject.id))
+      .as('graded'),
+  );
 
 async function findClashes(db: Db, { merged, into }: Pair) {
   const rows = await gradesIn(db, merged)
@@ -130,7 +141,7 @@ async function moveAssignments({ db }: Transaction, { merged, into }: Pair): Pro
 /** A term keeps the pass mark that its grades were held to. Where both subjects have grades, `into`'s holds. */
 async function mergedPassMarks({ db, today }: Transaction, school: SchoolSettings, { merged, into }: Pair) {
   const termsOf = async (subject: Subject) =>
-    (await gradesIn(db, subject).select('term').distinct().execute()).map(({ term }) => term);
+    (await gradedIn(db, subject).select('term').distinct().execute()).map(({ term }) => term);
   const [mergedTerms, intoTerms] = [await termsOf(merged), await termsOf(into)];
   const current = activeTerm(school, today);
   const terms = new Set(mergedTerms);
@@ -155,6 +166,7 @@ async function mergeSubject(tx: Transaction, input: InputOf<'mergeSubject'>): Pr
   await settleClashes(tx, pair, input);
   const passMarks = await mergedPassMarks(tx, school, pair);
   const count = await moveGrades(tx, pair);
+  await moveAssessments(tx, merged, into);
   await moveAssignments(tx, pair);
 
   const joined = withSpellings({ ...into, isRetired: into.isRetired && merged.isRetired }, [
@@ -176,7 +188,7 @@ async function mergeSubject(tx: Transaction, input: InputOf<'mergeSubject'>): Pr
 export const subjectMergeHandlers: HandlersFor<typeof subjectMergeEndpoints> = {
   async previewSubjectMerge({ db, school, input }) {
     const pair = pairOf(school, input);
-    const { grades } = await gradesIn(db, pair.merged)
+    const { grades } = await gradedIn(db, pair.merged)
       .select((eb) => eb.fn.countAll<number>().as('grades'))
       .executeTakeFirstOrThrow();
     return { grades, ...(await findClashes(db, pair)) };

@@ -3,6 +3,7 @@ import { inTerm } from '../../../access/teaching';
 import { prepared } from '../../../platform/db/prepared';
 import type { RequestContext } from '../../../platform/services';
 import { type HeldGrade, studentGrades } from './grades';
+import { latestComment } from './subjectRecord';
 
 const selectClasses = prepared(['studentId'], (db, { studentId }) =>
   db
@@ -74,5 +75,9 @@ export async function academicSection(context: RequestContext, studentId: string
         scores: result.scores.filter(({ isSoFar = false }) => isSoFar === wanted),
       }))
       .filter(({ scores }) => scores.length);
-  return { academic: only(false), academicSoFar: only(true) };
+  return {
+    academic: only(false),
+    academicSoFar: only(true),
+    latestComment: await latestComment(context.db, studentId),
+  };
 }

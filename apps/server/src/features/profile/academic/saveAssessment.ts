@@ -33,7 +33,7 @@ export interface AssessmentInput<Entry extends AssessmentEntry = AssessmentEntry
 
 const headingColumns = ['subjectId', 'term', 'kind', 'title', 'date', 'teacherId'] as const;
 
-const selectScores = (db: Db) =>
+export const selectScores = (db: Db) =>
   assessedScores(db).select([
     'k.id as studentId',
     'studentKey',
