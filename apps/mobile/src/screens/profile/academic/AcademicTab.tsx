@@ -1,62 +1,33 @@
-import { hasPassed, previousTerm, subjectSections } from '@pesantren/contract';
+import { previousTerm, subjectSections } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Pill } from '../../../components/Badges';
 import { useFirstScreenful } from '../../../components/BelowTheFold';
 import { Card, Rows, Section } from '../../../components/Card';
 import { Chips } from '../../../components/inputs/Chips';
-import { Inline, Stack } from '../../../components/Layout';
-import { Meter } from '../../../components/Meter';
+import { Stack } from '../../../components/Layout';
 import { Placeholder } from '../../../components/Placeholder';
 import { ScrollBody } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
-import { space } from '../../../theme';
-import { scoreText, termText } from '../../../utils/recordText';
+import { joinWithDots, scoreText, termText } from '../../../utils/recordText';
+import { dayText } from '../../../utils/timeText';
 import { emptyTab, type TabProps } from '../tabs';
-import { changeText, signedText, type TermStanding, termStandings } from './standings';
-import { TrendChart } from './TrendChart';
-
-const TERMS_IN_CHART = 4;
-
-type SubjectRowProps = TermStanding['subjects'][number] & { usualPassMark: number };
-
-function SubjectRow({ subject, score, change, passMark, usualPassMark }: SubjectRowProps) {
-  const isPassed = hasPassed(score, passMark);
-  return (
-    <Stack gap="s" style={styles.subject}>
-      <Inline gap="s">
-        <Inline fills wraps gap="s">
-          <Text variant="strong" style={styles.name}>
-            {subject}
-          </Text>
-          {!isPassed && <Pill tone="waiting" label={t('profile.academic.notPassed')} />}
-        </Inline>
-        {change !== undefined && (
-          <Text variant="caption" role="img" aria-label={changeText(change)}>
-            {signedText(change)}
-          </Text>
-        )}
-        <Text variant="subtitle">{scoreText(score)}</Text>
-      </Inline>
-      <Meter share={score / 100} mark={passMark / 100} color={isPassed ? 'accent' : 'gold'} />
-      {passMark !== usualPassMark && (
-        <Text variant="caption">{t('profile.academic.ownPassMark', { passMark: scoreText(passMark) })}</Text>
-      )}
-    </Stack>
-  );
-}
+import { AverageCard } from './AverageCard';
+import { GradeRow } from './GradeRow';
+import { termStandings } from './standings';
+import { TeacherComment } from './TeacherComment';
 
 export function AcademicTab({ profile, resource }: TabProps) {
+  const navigation = useNavigation();
   const { curriculum } = useMe().school;
-  const standings = termStandings(profile.academic ?? []);
+  const standings = termStandings(profile);
   const [chosenTerm, setChosenTerm] = useState<string>();
   const shown = standings.find(({ term }) => term === chosenTerm) ?? standings[0];
   const sectionOf = ({ subjectId }: { subjectId: string }) =>
     curriculum.find(({ id }) => id === subjectId)?.section ?? 'formal';
   const inOrder = subjectSections.flatMap(
-    (section) => shown?.subjects.filter((one) => sectionOf(one) === section) ?? [],
+    (section) => shown?.scores.filter((one) => sectionOf(one) === section) ?? [],
   );
   const subjects = useFirstScreenful(inOrder, 5);
   if (!shown)
@@ -66,10 +37,9 @@ export function AcademicTab({ profile, resource }: TabProps) {
       </ScrollBody>
     );
 
-  const charted = standings
-    .slice(Math.max(0, Math.min(standings.indexOf(shown), standings.length - TERMS_IN_CHART)))
-    .slice(0, TERMS_IN_CHART)
-    .reverse();
+  const open = ({ subjectId }: { subjectId: string }) =>
+    navigation.navigate('SubjectRecord', { studentId: profile.student.id, subjectId, term: shown.term });
+  const commented = profile.latestComment?.term === shown.term ? profile.latestComment : undefined;
   return (
     <ScrollBody resource={resource}>
       <Chips
@@ -79,23 +49,20 @@ export function AcademicTab({ profile, resource }: TabProps) {
         onPress={setChosenTerm}
         choices={standings.map(({ term }) => ({ value: term, label: termText(term) }))}
       />
-      <Card>
-        <Inline>
-          <Stack fills gap="none">
-            <Text variant="caption">{t('profile.academic.average')}</Text>
-            <Text variant="display" color="accentInk">
-              {scoreText(shown.average)}
-            </Text>
-            {shown.class ? (
-              <Text variant="caption">{t('profile.academic.inClass', { name: shown.class })}</Text>
-            ) : null}
-          </Stack>
-          {shown.change !== undefined && (
-            <Pill tone={shown.change < 0 ? 'waiting' : 'good'} label={signedText(shown.change)} />
-          )}
-        </Inline>
-        {charted.length > 1 && <TrendChart standings={charted} chosenTerm={shown.term} />}
-      </Card>
+      <AverageCard standings={standings} shown={shown} />
+      {commented && (
+        <Section title={t('assessments.family.teachersWord')}>
+          <Card onPress={() => open(commented)}>
+            <Stack gap="none">
+              <Text variant="strong">{curriculum.find(({ id }) => id === commented.subjectId)?.name}</Text>
+              <Text variant="caption">
+                {joinWithDots(`${commented.title}: ${scoreText(commented.score)}`, dayText(commented.date))}
+              </Text>
+            </Stack>
+            <TeacherComment {...commented} />
+          </Card>
+        </Section>
+      )}
       {[...new Set(subjects.map(sectionOf))].map((section) => (
         <Section
           key={section}
@@ -105,7 +72,17 @@ export function AcademicTab({ profile, resource }: TabProps) {
             {subjects
               .filter((subject) => sectionOf(subject) === section)
               .map((subject) => (
-                <SubjectRow key={subject.subjectId} {...subject} usualPassMark={shown.passMark} />
+                <GradeRow
+                  key={subject.subjectId}
+                  title={subject.subject}
+                  grade={subject}
+                  caption={
+                    subject.passMark === shown.passMark
+                      ? undefined
+                      : t('profile.academic.ownPassMark', { passMark: scoreText(subject.passMark) })
+                  }
+                  onPress={() => open(subject)}
+                />
               ))}
           </Rows>
         </Section>
@@ -118,8 +95,3 @@ export function AcademicTab({ profile, resource }: TabProps) {
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({
-  subject: { paddingTop: space.m, paddingBottom: space.l },
-  name: { flexShrink: 1 },
-});

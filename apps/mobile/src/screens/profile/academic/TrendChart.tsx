@@ -13,7 +13,12 @@ const MARGIN = 8;
 // Without a least range, half a point would look like a cliff.
 const LEAST_RANGE = 6;
 
-export function TrendChart({ standings, chosenTerm }: { standings: TermStanding[]; chosenTerm: string }) {
+interface Props {
+  standings: Pick<TermStanding, 'term' | 'average'>[];
+  chosenTerm: string;
+}
+
+export function TrendChart({ standings, chosenTerm }: Props) {
   const averages = standings.map(({ average }) => average);
   const [lowest, highest] = [Math.min(...averages), Math.max(...averages)];
   const scale = (HEIGHT - 2 * MARGIN) / Math.max(LEAST_RANGE, highest - lowest);
