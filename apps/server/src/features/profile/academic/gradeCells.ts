@@ -6,6 +6,7 @@ import { Remarks } from '../../students/import/remarks';
 import { RowReader } from '../../students/import/rowReader';
 import type { StoredStudent, StudentIndex } from '../../students/import/studentIndex';
 import { ambiguousColumns, type Column, missingColumn, type Table } from '../../students/import/table';
+import { isSoFarCell } from './soFarCell';
 
 export interface GradeCell {
   row: RowReader;
@@ -107,7 +108,7 @@ export function readGradeCells(
     const columns = scoreColumns(table, subjects);
     for (const source of table.rows) {
       const row = new RowReader(table, source, remarks);
-      const filled = columns.filter((column) => row.raw(column));
+      const filled = columns.filter((column) => row.raw(column) && !isSoFarCell(row.raw(column)));
       if (!filled.length) continue;
       if ((count += filled.length) > limits.importGrades)
         throw new Refusal('too_many_grades', { limit: limits.importGrades });
