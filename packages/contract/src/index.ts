@@ -11,6 +11,7 @@ export * from './areas/news';
 export * from './areas/notices';
 export * from './areas/profile/academic';
 export * from './areas/profile/activities';
+export * from './areas/profile/assessments';
 export * from './areas/profile/attendance';
 export * from './areas/profile/gate';
 export * from './areas/profile/health';

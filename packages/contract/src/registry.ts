@@ -11,6 +11,7 @@ import { newsEndpoints } from './areas/news';
 import { noticeEndpoints } from './areas/notices';
 import { gradeEndpoints, gradeErrors } from './areas/profile/academic';
 import { activityEndpoints } from './areas/profile/activities';
+import { assessmentEndpoints } from './areas/profile/assessments';
 import { attendanceEndpoints } from './areas/profile/attendance';
 import { gateEndpoints, gateErrors } from './areas/profile/gate';
 import { healthEndpoints, illnessErrors } from './areas/profile/health';
@@ -54,6 +55,7 @@ export const endpoints = {
   ...studentPhotoEndpoints,
   ...linkEndpoints,
   ...gradeEndpoints,
+  ...assessmentEndpoints,
   ...attendanceEndpoints,
   ...recitationEndpoints,
   ...permitEndpoints,

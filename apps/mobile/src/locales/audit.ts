@@ -1,3 +1,4 @@
+import { assessments } from './assessments';
 import { records } from './records';
 import { school } from './school';
 import { students } from './students';
@@ -24,6 +25,7 @@ export const audit = {
     account: ['Rekening santri', 'Student’s account'],
     admission_period: ['Periode pendaftaran', 'Admission period'],
     application: ['Pendaftaran', 'Application'],
+    assessment: assessments.name,
     bill: ['Tagihan', 'Bill'],
     code_limit: ['Batas kode masuk', 'Limit on sign-in codes'],
     deletion: ['Penghapusan data', 'Data deletion'],
@@ -55,6 +57,7 @@ export const audit = {
     town: ['Kota pesantren', 'The school’s town'],
     tuition: ['SPP khusus', 'Special tuition rate'],
     user: ['Pengguna', 'User'],
+    weights: assessments.weights.title,
     withdrawal: ['Penarikan', 'Withdrawal'],
     writing: ['Khotbah atau pustaka', 'Sermon or book'],
     year_end: yearEnd.title,
@@ -133,6 +136,7 @@ export const audit = {
   },
   /** The names in an entry's detail. */
   word: {
+    ...assessments.kind,
     from: ['dari', 'from'],
     to: ['menjadi', 'to'],
     fields: ['kolom', 'fields'],

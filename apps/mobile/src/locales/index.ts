@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@pesantren/contract';
 import { admission, admissionErrorTexts } from './admission';
+import { assessments } from './assessments';
 import { audit } from './audit';
 import { auth, authErrorTexts } from './auth';
 import { common } from './common';
@@ -56,6 +57,7 @@ export const wording = {
   linking,
   profile,
   illness,
+  assessments,
   imports,
   reports,
   staff,

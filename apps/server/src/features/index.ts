@@ -22,6 +22,7 @@ import { topupPurpose } from './money/wallet/topupPurpose';
 import { newsHandlers } from './news/handlers';
 import { dropOldNotices } from './notices/expiry';
 import { noticeHandlers } from './notices/handlers';
+import { assessmentHandlers } from './profile/academic/assessmentHandlers';
 import { gradeHandlers } from './profile/academic/handlers';
 import { subjectMergeHandlers } from './profile/academic/merge';
 import { activityHandlers } from './profile/activities/handlers';
@@ -69,6 +70,7 @@ export const handlers: Handlers = {
   ...studentPhotoHandlers,
   ...linkHandlers,
   ...gradeHandlers,
+  ...assessmentHandlers,
   ...attendanceHandlers,
   ...recitationHandlers,
   ...permitHandlers,

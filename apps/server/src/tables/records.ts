@@ -13,7 +13,7 @@ import type { Generated } from 'kysely';
 
 declare module '../platform/db/tables' {
   interface Tables {
-    grades: Omit<Grade, 'score' | 'subject' | 'class'> & { scoreHundredths: number };
+    grades: Omit<Grade, 'score' | 'subject' | 'class' | 'isSoFar'> & { scoreHundredths: number };
     studentKeys: { key: Generated<number>; id: string };
     userKeys: { key: Generated<number>; id: string };
     attendance: Pick<Mark, 'session' | 'status'> & {

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AppRoute } from '../route';
 import { admissionRoutes } from './admission';
+import { assessmentRoutes } from './assessments';
 import { coreRoutes } from './core';
 import { groupRoutes } from './groups';
 import { illnessRoutes } from './illness';
@@ -19,6 +20,7 @@ const table = {
   ...coreRoutes,
   ...staffRoutes,
   ...illnessRoutes,
+  ...assessmentRoutes,
   ...linkRoutes,
   ...photoRoutes,
   ...reportRoutes,

@@ -6,6 +6,7 @@ import CalendarRangeIcon from 'lucide-react-native/icons/calendar-range';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import SchoolIcon from 'lucide-react-native/icons/school';
+import ScaleIcon from 'lucide-react-native/icons/scale';
 import TargetIcon from 'lucide-react-native/icons/target';
 import { Rows } from '../../components/Card';
 import { Row } from '../../components/Row';
@@ -57,6 +58,12 @@ export function SchoolSettingsScreen() {
           title={t('school.passMarks.title')}
           caption={t('school.passMarks.aim')}
           onPress={() => navigation.navigate('PassMarks')}
+        />
+        <Row
+          icon={ScaleIcon}
+          title={t('assessments.weights.title')}
+          caption={t('assessments.weights.aim')}
+          onPress={() => navigation.navigate('Weights')}
         />
         <Row
           icon={ClockIcon}

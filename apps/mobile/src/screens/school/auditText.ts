@@ -41,7 +41,7 @@ const readers: Record<string, (value: string) => string> = {
   from: changedValue,
   to: changedValue,
   status: codeIn('records.recitationGrade', 'audit.accountStatus'),
-  kind: codeIn('records.recitationKind'),
+  kind: codeIn('records.recitationKind', 'assessments.kind'),
   outcome: codeIn('yearEnd.outcome'),
   roles: codeIn('records.role'),
   relation: codeIn('records.relation'),

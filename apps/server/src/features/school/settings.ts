@@ -57,7 +57,7 @@ function withSessions(school: SchoolSettings, typed: NonNullable<Changes['sessio
   };
 }
 
-const holdsAny = async ({ db }: Transaction, table: 'grades' | 'attendance' | 'reports') =>
+const holdsAny = async ({ db }: Transaction, table: 'grades' | 'assessments' | 'attendance' | 'reports') =>
   Boolean(
     await db
       .selectFrom(table)
@@ -77,6 +77,7 @@ async function changedPassMarks(
     term === activeTerm(school, tx.today) &&
     school.passMarks.length === 1 &&
     !(await holdsAny(tx, 'grades')) &&
+    !(await holdsAny(tx, 'assessments')) &&
     !(await holdsAny(tx, 'reports'));
   return isSettingUp
     ? passMarksWith(school.passMarks, change, '')

@@ -5,6 +5,7 @@ import type { Db } from '../../platform/db/tables';
 import { type RequestContext } from '../../platform/services';
 import { isInGroup } from './members';
 import { matchesStudent } from './queries';
+import { scoresGiven } from './records/assessed';
 
 export interface StudentSelection {
   studentId?: string;
@@ -45,7 +46,7 @@ export function termStudents(
   // Next year's intake may have arrived early. Grades count, since they can be brought from another school.
   const isOfLaterYear = sql<SqlBool>`${lastGroup('name', 'class', when)} = '' and ${lastGroup('name', 'class', { ...when, year: undefined })} <> ''`;
   return query.where(sql<SqlBool>`((${wasEnrolled(when)} and not (${isOfLaterYear}))
-    or exists (select 1 from grades g where g."studentId" = students.id and g.term = ${term}))`);
+    or ${scoresGiven({ term })})`);
 }
 
 export const byClass = (a: { class: string }, b: { class: string }): number =>

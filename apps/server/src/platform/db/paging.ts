@@ -62,6 +62,22 @@ export async function readPage<Schema, From extends keyof Schema, Item>(
   return pageOf((await withOneSpare(query, order, limit, direction).execute()) as Item[], order, limit);
 }
 
+/** `readPage`, latest first, for a short list that is worked out rather than stored. */
+export function pageOfList<Item>(
+  items: readonly Item[],
+  order: readonly (keyof Item & string)[],
+  { cursor, limit = DEFAULT_PAGE_ROWS }: PageRequest,
+): Page<Item> {
+  const positionOf = (item: Item) => order.map((name) => item[name]).join('\0');
+  const after = cursor && readCursor(cursor, order.length).join('\0');
+  const rest = items.filter((item) => !after || positionOf(item) < after);
+  return pageOf(
+    rest.sort((a, b) => (positionOf(a) < positionOf(b) ? 1 : -1)),
+    order,
+    limit,
+  );
+}
+
 /** `readPage`, latest first, for a student's list. Its first page, which every profile reads, is compiled once. */
 export function studentPages<Schema, From extends keyof Schema, Item>(
   build: (db: Db, studentId: string) => SelectQueryBuilder<Schema, From, Item>,

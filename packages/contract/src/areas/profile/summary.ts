@@ -18,6 +18,7 @@ import { relations } from '../links/linking';
 import { groupKinds, student } from '../students/directory';
 import { score, termResult } from './academic';
 import { activity } from './activities';
+import { commentedScore } from './assessments';
 import { attendanceMonth, spell } from './attendance';
 import { healthVisit } from './health';
 import { healthNotes } from './healthNotes';
@@ -96,6 +97,8 @@ const profile = object({
   /** Finished grades only. */
   academic: optional(list(termResult)),
   academicSoFar: optional(list(termResult)),
+  /** The newest assessment with a teacher's comment. */
+  latestComment: optional(commentedScore),
   attendance: optional(attendanceMonth),
   recitations: optional(page(recitation)),
   memorisation: optional(memorisation),

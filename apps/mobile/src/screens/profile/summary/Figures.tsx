@@ -3,8 +3,8 @@ import {
   attendanceRate,
   attendanceTotals,
   type Memorisation,
+  type Profile,
   type ProfileSection,
-  type TermResult,
 } from '@pesantren/contract';
 import { roundJuz } from '@pesantren/islamic';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,7 @@ import { t } from '../../../locales/translate';
 import { describeHealth } from '../../../utils/illnessText';
 import { numberText, scoreText, termText } from '../../../utils/recordText';
 import { monthName } from '../../../utils/timeText';
-import { changeText, termStandings } from '../academic/standings';
+import { termChangeText, termStandings } from '../academic/standings';
 import type { TabProps } from '../tabs';
 
 interface Figure {
@@ -38,13 +38,13 @@ function attendanceFigure({ month, items }: AttendanceMonth): Figure {
   };
 }
 
-function academicFigure(results: TermResult[]): Figure {
-  const standing = termStandings(results)[0];
+function academicFigure(profile: Profile): Figure {
+  const standing = termStandings(profile)[0];
   return {
     section: 'academic',
-    label: t('profile.figures.average'),
+    label: t(standing?.isSoFar ? 'assessments.family.averageSoFar' : 'profile.figures.average'),
     value: standing && scoreText(standing.average),
-    note: standing && (standing.change === undefined ? termText(standing.term) : changeText(standing.change)),
+    note: standing && ((!standing.isSoFar && termChangeText(standing)) || termText(standing.term)),
   };
 }
 
@@ -72,7 +72,7 @@ export function Figures({ profile, openTab }: Pick<TabProps, 'profile' | 'openTa
   // One who has yet to arrive may bring grades or memorisation along, and lacks nothing.
   const figures = [
     attendance && attendanceFigure(attendance),
-    academic && academicFigure(academic),
+    academic && academicFigure(profile),
     memorisation && recitationFigure(memorisation),
     health && healthFigure(visitsInLast30Days, badge),
   ].filter(

@@ -27,7 +27,7 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
     case 'academic':
       return {
         title: t('profile.timeline.grade', { subject: title, score: scoreText(score) }),
-        caption: joinWithDots(termText(term), recordedAt),
+        caption: joinWithDots(termText(term), heldOn),
       };
     case 'attendance':
       return {

@@ -19,7 +19,7 @@ import { place } from './placement';
 export type NewStudent = Omit<Row<'students'>, 'status'> & { status: EnrolmentStatus; firstDay?: string };
 
 async function hasRecords(db: Db): Promise<boolean> {
-  for (const table of ['attendance', 'grades', 'recitations', 'activities', 'bills'] as const)
+  for (const table of ['attendance', 'grades', 'assessments', 'recitations', 'activities', 'bills'] as const)
     if (
       await db
         .selectFrom(table)

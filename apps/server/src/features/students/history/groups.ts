@@ -18,6 +18,7 @@ import type { Row } from '../../../platform/db/tables';
 import { newId } from '../../../platform/ids';
 import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
+import { isTermGraded } from '../records/assessed';
 
 export type GroupRow = Row<'groups'>;
 
@@ -43,7 +44,7 @@ export class GroupDirectory {
     private readonly lastDays: ReadonlyMap<string, string>,
     /** The school years that today's classes belong to. */
     private readonly yearsInUse: ReadonlySet<number>,
-    /** Today's term, if it has grades. */
+    /** Today's term, if it has finished grades. */
     private readonly gradedTerm?: string,
   ) {
     for (const group of groups) this.named(group.kind, group.name).push(group);
@@ -70,19 +71,13 @@ export class GroupDirectory {
       .where('kind', '=', 'class')
       .where(overlaps('memberships', onDay(context.today)))
       .execute();
-    const graded = await context.db
-      .selectFrom('students')
-      .innerJoin('grades', 'grades.studentId', 'students.id')
-      .select('term')
-      .where('term', '=', termOf(context.today, context.school))
-      .limit(1)
-      .executeTakeFirst();
+    const term = termOf(context.today, context.school);
     return new GroupDirectory(
       context,
       groups.map(({ lastDay, ...group }) => group),
       new Map(groups.flatMap(({ id, lastDay }) => (lastDay ? [[id, lastDay] as const] : []))),
       new Set(years.map(({ year }) => year)),
-      graded?.term,
+      (await isTermGraded(context.db, term, { isFinished: true })) ? term : undefined,
     );
   }
 

@@ -11,6 +11,7 @@ import type { HandlersFor } from '../../../access/handlers';
 import { audit } from '../../../platform/audit';
 import { Refusal } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
+import { isTermGraded } from '../records/assessed';
 import { recordedDay } from '../records/recordedDays';
 import { lockSettings, storeSettings } from '../../school/settings';
 import { lockRoster } from '../changes';
@@ -46,8 +47,7 @@ async function refuseRecordedDays(
 
 /** Grades can't be corrected in a term that has not begun. */
 async function refuseGradedTerm({ db }: Transaction, term: string): Promise<void> {
-  const graded = await db.selectFrom('grades').select('term').where('term', '=', term).limit(1).execute();
-  if (graded.length) throw new Refusal('term_has_grades', { term });
+  if (await isTermGraded(db, term)) throw new Refusal('term_has_grades', { term });
 }
 
 async function moveTerm(tx: Transaction, { term, first }: InputOf<'moveTerm'>): Promise<void> {

@@ -29,8 +29,10 @@ export async function hasRecordsAfter(
     (table) =>
       sql`(select max(term) from ${sql.table(table)} where "studentId" = students.id) >= ${termIn(year + 1, 1)}`,
   );
-  const { rows } = await sql`select 1 from students where ${sql.join(byTerm, sql` or `)} limit 1`.execute(
-    context.db,
-  );
+  const isAssessed = sql`(select max(term) from assessments) >= ${termIn(year + 1, 1)}`;
+  const { rows } =
+    await sql`select 1 from students where ${sql.join([isAssessed, ...byTerm], sql` or `)} limit 1`.execute(
+      context.db,
+    );
   return rows.length > 0 || Boolean(await lastRecordDay(context, firstDay));
 }

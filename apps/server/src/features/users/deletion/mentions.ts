@@ -58,6 +58,7 @@ async function blankRecords(
     for (const column of columns)
       await blankColumn(db, table, column, rows, nameColumns.includes(column) ? inName : inProse);
   }
+  await blankColumn(db, 'assessmentScores', 'comment', ofStudent(studentId), inProse);
   const lines = await db.selectFrom('timeline').select(['id', 'facts']).where(ofStudent(studentId)).execute();
   for (const { id, facts } of lines) {
     const blanked = JSON.stringify(JSON.parse(facts), (key, value: unknown) =>
