@@ -4,11 +4,15 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { Refusal } from '../../platform/errors';
 import { runInWorker } from '../../platform/threads';
+import type { PageRequest } from './htmlWorker';
+import type { OldWorkbookRequest } from './oldWorkbookWorker';
 import { filledRow, LAST_ROW, type Sheet, type SheetRow } from './sheet';
 import type { WorkbookRequest } from './workbookWorker';
 
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+const EXCEL_XML = /^\s*<[^]*<(\w+:)?Workbook\b/;
+const PAGE = /^\s*<[^]*<(html|body|table|style)\b|^\s*<(html|table)\b/i;
 const SAMPLE_LENGTH = 32 * 1024;
 /** Titles, headings and totals come on top of the rows of data, which the caller counts exactly. */
 const MAX_ROWS = limits.importRows + 1_000;
@@ -21,21 +25,20 @@ function decode(bytes: Buffer): string {
   return iconv.decode(bytes, chardet.detect(bytes.subarray(offset, offset + SAMPLE_LENGTH)) ?? 'utf8');
 }
 
-/** Title rows and decimal commas mislead a count of separators. The right one uncovers the column names. */
+/**
+ * Title rows and decimal commas mislead a count of separators. The right one uncovers the column names or, where
+ * none is known, divides the most rows.
+ */
 function delimiterOf(text: string, isHeading: IsHeading): string {
-  const headingsWith = (delimiter: string) =>
-    Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter, preview: 30 })
-      .data.flat()
-      .filter(isHeading).length;
-  return [',', ';', '\t', '|'].reduce((best, next) =>
-    headingsWith(next) > headingsWith(best) ? next : best,
-  );
+  const trials = ['\t', ';', '|', ','].map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter, preview: 30 });
+    const dividedRows = data.filter((cells) => cells.length > 1).length;
+    return { delimiter, headings: data.flat().filter(isHeading).length, dividedRows };
+  });
+  return trials.sort((a, b) => b.headings - a.headings || b.dividedRows - a.dividedRows)[0]?.delimiter ?? ',';
 }
 
-function readText(bytes: Buffer, isHeading: IsHeading): Sheet {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) throw new Refusal('unreadable_file');
-
+function readText(text: string, isHeading: IsHeading): Sheet {
   const rows: SheetRow[] = [];
   let number = 0;
   Papa.parse<string[]>(text, {
@@ -56,14 +59,22 @@ function readText(bytes: Buffer, isHeading: IsHeading): Sheet {
   return { name: '', rows };
 }
 
-function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  const request: WorkbookRequest = { bytes, maxRows: MAX_ROWS, maxUnpackedBytes: limits.importUnpackedBytes };
-  return runInWorker(import.meta.url, 'workbookWorker', request, 'sheet_too_heavy');
-}
+const readOnThread = (name: `${string}Worker`, request: WorkbookRequest | OldWorkbookRequest | PageRequest) =>
+  runInWorker<Sheet[]>(import.meta.url, name, request, 'sheet_too_heavy');
 
-/** Reads .xlsx, .csv or .txt by what the file holds, whatever its name says. */
+/** Goes by what the file holds, whatever its name says: many programs save a web page or XML as .xls. */
 export async function readSheets(bytes: Buffer, isHeading: IsHeading): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === OLD_OFFICE_SIGNATURE) throw new Refusal('old_spreadsheet');
-  return signature === ZIP_SIGNATURE ? readWorkbook(bytes) : [readText(bytes, isHeading)];
+  const maxRows = MAX_ROWS;
+  if (signature === OLD_OFFICE_SIGNATURE)
+    return readOnThread('oldWorkbookWorker', { content: bytes, maxRows });
+  if (signature === ZIP_SIGNATURE)
+    return readOnThread('workbookWorker', { bytes, maxRows, maxUnpackedBytes: limits.importUnpackedBytes });
+
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) throw new Refusal('unreadable_file');
+  const start = text.slice(0, SAMPLE_LENGTH);
+  if (EXCEL_XML.test(start)) return readOnThread('oldWorkbookWorker', { content: text.trim(), maxRows });
+  if (PAGE.test(start)) return readOnThread('htmlWorker', { html: text, maxRows });
+  return [readText(text, isHeading)];
 }

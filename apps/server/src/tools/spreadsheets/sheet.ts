@@ -1,3 +1,5 @@
+import type { ErrorCode } from '@pesantren/contract';
+
 export interface SheetRow {
   /** As the spreadsheet numbers it, from 1. */
   number: number;
@@ -10,10 +12,15 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+/** What a reader on its own thread posts. */
+export type SheetsAnswer = Sheet[] | ErrorCode;
+
 /** Excel's own last row. */
 export const LAST_ROW = 1_048_576;
 /** Far past any roster or ledger, and it keeps a stray cell at the sheet's edge from costing memory. */
-const LAST_COLUMN = 500;
+export const LAST_COLUMN = 500;
+/** Readers make an object of every cell that a merge covers. */
+export const MAX_MERGED_CELLS = 500_000;
 
 /** Drops what can't be seen, and the two marks that make Excel keep a number as text: `'007` and `="007"`. */
 const tidy = (cell = '') =>

@@ -5,15 +5,14 @@ import JSZip from 'jszip';
 import { Readable } from 'node:stream';
 import { StringDecoder } from 'node:string_decoder';
 import { parentPort, workerData } from 'node:worker_threads';
-import { format } from 'numfmt';
-import { filledRow, type Sheet } from './sheet';
+import { filledRow, MAX_MERGED_CELLS, type Sheet, type SheetsAnswer } from './sheet';
+import { shownNumber } from './shownNumber';
 
 export interface WorkbookRequest {
   bytes: Uint8Array;
   maxUnpackedBytes: number;
   maxRows: number;
 }
-type WorkbookAnswer = Sheet[] | ErrorCode;
 
 const PARTS_WITH_CELLS = /^\/?xl\/(workbook|styles|sharedStrings|worksheets\/\w+|_rels\/workbook)\.xml/;
 
@@ -28,9 +27,6 @@ const ignoreNodes = [
   'picture',
   'tableParts',
 ];
-
-/** exceljs makes an object of every cell that a merge covers. */
-const MAX_MERGED_CELLS = 500_000;
 
 const columnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
@@ -72,13 +68,6 @@ async function slimmed({
   return copy.generateAsync({ type: 'arraybuffer' });
 }
 
-function shownNumber(value: number, pattern: string | undefined): string {
-  // Excel keeps 15 digits, so a longer number has lost some, however it is shown.
-  if (Math.abs(value) >= 1e15) return value.toExponential(5).toUpperCase();
-  if (!pattern || /^(general|@)$/i.test(pattern)) return String(Number(value.toPrecision(15)));
-  return format(pattern.replace('#,##', ''), value, { throws: false });
-}
-
 function shownText(cell: Excel.Cell): string {
   const value: unknown = cell.type === Excel.ValueType.Formula ? (cell.result ?? '') : cell.value;
   if (typeof value === 'number') return shownNumber(value, cell.numFmt);
@@ -100,7 +89,7 @@ function readSheet(worksheet: Excel.Worksheet): Sheet {
   return sheet;
 }
 
-async function answer(request: WorkbookRequest): Promise<WorkbookAnswer> {
+async function answer(request: WorkbookRequest): Promise<SheetsAnswer> {
   const copy = await slimmed(request);
   if (typeof copy === 'string') return copy;
   const { worksheets } = await new Excel.Workbook().xlsx.load(copy, { ignoreNodes });
@@ -109,5 +98,5 @@ async function answer(request: WorkbookRequest): Promise<WorkbookAnswer> {
 }
 
 void answer(workerData as WorkbookRequest)
-  .catch((): WorkbookAnswer => 'unreadable_file')
+  .catch((): SheetsAnswer => 'unreadable_file')
   .then((result) => parentPort?.postMessage(result));
