@@ -100,6 +100,11 @@ export function SubjectScreen({ subject }: { subject: Subject }) {
           onPress={() => navigation.navigate('MergeSubject', { subject })}
         />
       )}
+      <Button
+        kind="plain"
+        label={t('subjectRemoval.open')}
+        onPress={() => navigation.navigate('RemoveSubject', { subject })}
+      />
     </FormScreen>
   );
 }
