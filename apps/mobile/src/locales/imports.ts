@@ -5,6 +5,15 @@ const remark = {
   no_student_no: ['Nomor induk kosong.', 'There is no student number.'],
   no_name: ['Nama kosong.', 'There is no name.'],
   no_subject: ['Nilai {{value}} tidak punya mata pelajaran.', 'The score {{value}} has no subject.'],
+  unmatched_subject: [
+    '“{{value}}” bukan salah satu mata pelajaran pesantren.',
+    '“{{value}}” is none of the school’s subjects.',
+  ],
+  unnamed_subject: ['Ada nilai yang tidak punya mata pelajaran.', 'Some scores have no subject.'],
+  unclear_numbers: [
+    '{{column}} “{{value}}” bukan nomor induk dan NISN sepuluh angka.',
+    '{{column}} “{{value}}” is not a student number and a NISN of ten digits.',
+  ],
   repeated: [
     '{{column}} {{value}} sudah ada di baris {{other}}.',
     '{{column}} {{value}} repeats row {{other}}.',
@@ -133,13 +142,25 @@ const remark = {
     'Di berkas tertulis “{{value}}”, tetapi nomor itu milik {{other}}.',
     'The file says “{{value}}”, but that number belongs to {{other}}.',
   ],
+  numbered_by_nisn: [
+    'Nomor induk kosong, jadi NISN {{value}} dipakai sebagai nomor induk.',
+    'There is no student number, so the NISN {{value}} is used.',
+  ],
+  separator_dropped: [
+    '{{value}} dibaca sebagai {{other}}. Jika pemisahnya bagian dari nomor, koreksi di halaman santri itu.',
+    '{{value}} was read as {{other}}. If the separator is part of the number, correct it on the student’s page.',
+  ],
+  example_skipped: [
+    'Dilewati karena berisi contoh atau petunjuk pengisian: {{value}}',
+    'Skipped as the template’s example or hint: {{value}}',
+  ],
   row_skipped: [
     'Dilewati karena berisi jumlah, catatan atau tanda tangan: {{value}}',
     'Skipped as a total, note or signature: {{value}}',
   ],
   sheet_skipped: [
-    'Lembar ini dilewati karena tidak punya judul kolom.',
-    'This sheet was skipped, since it has no column names.',
+    'Lembar ini dilewati karena hanya contoh, atau tidak punya kolom yang diperlukan.',
+    'This sheet was skipped, since it is an example or lacks the columns that are needed.',
   ],
 } satisfies Record<RowRemarkCode, Phrase>;
 
@@ -171,6 +192,45 @@ export const imports = {
   ignoredColumns: ['Kolom yang tidak dipakai: {{columns}}', 'Columns not used: {{columns}}'],
   firstRowsOnly: ['Hanya {{rows}} pertama yang ditampilkan.', 'Only the first {{rows}} are shown.'],
   stored: ['Impor selesai', 'Import finished'],
+  sheet: ['Lembar “{{sheet}}”:', 'Sheet “{{sheet}}”:'],
+  check: ['Lihat hasilnya', 'See the result'],
+  columns: {
+    open: ['Atur kolom', 'Set the columns'],
+    hint: [
+      'Pilih isi tiap kolom yang diperlukan. Berkasnya tidak perlu diubah.',
+      'Choose what each needed column holds. The file can stay as it is.',
+    ],
+    sheets: ['Lembar yang dibaca', 'Sheets to read'],
+    numbered: ['Kolom {{number}}', 'Column {{number}}'],
+  },
+  meaning: {
+    studentNo: ['Nomor induk', 'Student number'],
+    nisn: ['NISN', 'NISN'],
+    bothNumbers: ['Nomor induk dan NISN', 'Student number and NISN'],
+    name: ['Nama', 'Name'],
+    subject: ['Nama pelajaran', 'The subject’s name'],
+    score: ['Nilai akhir', 'The term’s grade'],
+    daily: ['Penilaian harian', 'A daily assessment'],
+    midterm: ['Ujian tengah semester', 'The midterm'],
+    final: ['Ujian akhir semester', 'The final exam'],
+    ignore: ['Tidak dipakai', 'Not used'],
+  },
+  subjects: {
+    open: ['Atur pelajaran', 'Set the subjects'],
+    question: ['Ini pelajaran apa?', 'Which subjects are these?'],
+    hint: [
+      'Cocokkan dengan pelajaran di pesantren. Belum ada yang disimpan.',
+      'Match them to the school’s subjects. Nothing has been stored.',
+    ],
+    unnamed: ['Nilai di berkas ini', 'The scores in this file'],
+    unnamedHint: [
+      'Jika pelajarannya tidak ada di daftar, tulis di atas tabel, seperti “Mapel: Fikih”.',
+      'If the subject is not in the list, name it above the table, like “Subject: Fikih”.',
+    ],
+    maybe: ['Mungkin {{subject}}', 'Perhaps {{subject}}'],
+    new: ['Pelajaran baru', 'A new subject'],
+    remember: ['Ingat ejaan ini untuk impor berikutnya', 'Remember these spellings for later imports'],
+  },
   missing: {
     phone: [
       'Kolom nomor HP tidak ditemukan. Beri judul No HP.',
@@ -222,6 +282,26 @@ export const imports = {
       'The file needs a NIS column and one column for each subject. Blank cells are passed over, and you check the result before it is saved.',
     ],
     subjects: ['Mata pelajaran: {{subjects}}', 'Subjects: {{subjects}}'],
+    newSubjects: [
+      'Pelajaran baru, diambil dari berkas ini: {{subjects}}',
+      'New subjects, taken from this file: {{subjects}}',
+    ],
+    readAs: ['“{{text}}” dibaca sebagai {{subject}}.', '“{{text}}” is read as {{subject}}.'],
+    eachSubject: ['Tiap pelajaran', 'Each subject'],
+    rule: {
+      column: [
+        '{{subject}}: nilai akhirnya dari kolom {{columns}}. Penilaian: {{parts}}.',
+        '{{subject}}: the grade is the column {{columns}}. Assessments: {{parts}}.',
+      ],
+      mean: [
+        '{{subject}}: nilai akhirnya rata-rata {{columns}}. Penilaian: {{parts}}.',
+        '{{subject}}: the grade is the mean of {{columns}}. Assessments: {{parts}}.',
+      ],
+      weights: [
+        '{{subject}}: nilai akhirnya dihitung menurut bobot semester. Penilaian: {{parts}}.',
+        '{{subject}}: the grade is worked out by the term’s weights. Assessments: {{parts}}.',
+      ],
+    },
     exportTitle: ['Leger siap isi', 'A ledger to fill in'],
     exportText: [
       'Berisi santri Anda dan nilai yang sudah masuk.',
@@ -248,12 +328,12 @@ export const importErrorTexts = {
     'This file is too heavy to read. Save it as CSV.',
   ],
   unreadable_file: [
-    'Berkas ini rusak, atau bukan .xlsx, .csv atau .txt.',
-    'This file is damaged, or is not a .xlsx, .csv or .txt file.',
+    'Berkas ini rusak, atau bukan .xlsx, .xls, .csv atau .txt.',
+    'This file is damaged, or is not a .xlsx, .xls, .csv or .txt file.',
   ],
   old_spreadsheet: [
-    'Berkas ini .xls lama atau bersandi. Simpan sebagai .xlsx tanpa sandi.',
-    'This file is an old .xls, or has a password. Save it as .xlsx without one.',
+    'Berkas ini bersandi, atau .xls yang rusak. Simpan sebagai .xlsx tanpa sandi.',
+    'This file has a password, or is a damaged .xls. Save it as .xlsx without one.',
   ],
   unclosed_quote: [
     'Baris {{row}}: ada tanda kutip yang tidak ditutup.',

@@ -1,4 +1,12 @@
-import { describeRemark, endpoints, type ImportSummary, limits } from '@pesantren/contract';
+import {
+  describeRemark,
+  endpoints,
+  type GradeImport,
+  gradeMeanings,
+  type ImportSummary,
+  limits,
+  rosterMeanings,
+} from '@pesantren/contract';
 import type { Command } from 'commander';
 import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
@@ -35,6 +43,7 @@ function reportImport(
   result: ImportSummary & { usedRoomAsDorm?: boolean },
   what: string,
   rows: Record<string, string>[],
+  notes: readonly string[] = [],
 ): void {
   refuseBadRows(result);
   const { dryRun = false } = command.opts<{ dryRun?: boolean }>();
@@ -45,6 +54,7 @@ function reportImport(
     usedNisn && 'The file has no student numbers, so the NISN was used.',
     result.usedRoomAsDorm &&
       'Kamar holds the names of dorms, so it was read as the dorm. For rooms, add a column Asrama.',
+    ...notes,
     ignoredColumns.length && `Columns not used: ${ignoredColumns.join(', ')}.`,
     `${what}: ${added} new, ${changed} changed, ${unchanged} unchanged.`,
     dryRun && 'This was a dry run. Nothing was stored.',
@@ -52,8 +62,44 @@ function reportImport(
   report(command, { dryRun, ...result }, lines.filter(Boolean).join('\n'));
 }
 
-async function importStudentsCommand(path: string, options: unknown, command: Command) {
-  const input = validated(endpoints.importStudents.input, options);
+interface ImportOptions {
+  column?: string[];
+  subject?: string[];
+  skipSheet?: string[];
+}
+
+/** An option that is given several times becomes the lines of the API's field. */
+const inputOf = ({ column, subject, skipSheet, ...options }: ImportOptions) => ({
+  ...options,
+  columns: column?.join('\n'),
+  skip: skipSheet?.join('\n'),
+  ...(subject && { subjects: subject.join('\n') }),
+});
+
+const repeatable = (value: string, earlier: string[] = []) => [...earlier, value];
+
+function gradeNotes({ matches, rules, assessments: { added, changed, unchanged } }: GradeImport): string[] {
+  return [
+    ...matches.map(({ text, outcome, subject }) => {
+      if (outcome === 'new') return `${subject} is a new subject, taken from the file.`;
+      return outcome === 'ignored'
+        ? `"${text}" was left out.`
+        : `"${text || 'The file'}" was read as ${subject}.`;
+    }),
+    ...rules.map(({ subject, rule, columns, parts }) => {
+      const source = {
+        column: `the column ${columns.join()}`,
+        mean: `the mean of ${columns.join(' and ')}`,
+        weights: "worked out by the term's weights",
+      }[rule];
+      return `${subject || 'Each subject'}: the grade is ${source}. Assessments: ${parts.join(', ')}.`;
+    }),
+    ...(rules.length ? [`Assessment scores: ${added} new, ${changed} changed, ${unchanged} unchanged.`] : []),
+  ];
+}
+
+async function importStudentsCommand(path: string, options: ImportOptions, command: Command) {
+  const input = validated(endpoints.importStudents.input, inputOf(options));
   const bytes = await readLimited(path);
   const result = await withSchool((services) => importRoster(services, bytes, input));
   reportImport(command, result, 'Students', [
@@ -69,15 +115,20 @@ async function importStudentsCommand(path: string, options: unknown, command: Co
   ]);
 }
 
-async function importGradesCommand(path: string, options: unknown, command: Command) {
-  const input = validated(endpoints.importGrades.input, options);
+async function importGradesCommand(path: string, options: ImportOptions, command: Command) {
+  const input = validated(endpoints.importGrades.input, inputOf(options));
   const bytes = await readLimited(path);
   const result = await withSchool((services) => importGrades(services, bytes, input));
-  const rows = [...result.newRows, ...result.changedRows].map(({ from, to, ...grade }) => ({
-    ...grade,
-    score: from === null ? String(to) : `${from} to ${to}`,
-  }));
-  reportImport(command, result, `Grades for ${result.term} (${result.subjects.join(', ')})`, rows);
+  const rows = [result, result.assessments]
+    .flatMap(({ newRows, changedRows }) => [...newRows, ...changedRows])
+    .map(({ studentNo, name, subject, title, from, to }) => ({
+      studentNo,
+      name,
+      subject: title ? `${subject}, ${title}` : subject,
+      score: from === null ? String(to) : `${from} to ${to}`,
+    }));
+  const what = `Grades for ${result.term} (${result.subjects.join(', ')})`;
+  reportImport(command, result, what, rows, gradeNotes(result));
 }
 
 async function importStaffCommand(path: string, options: { dryRun?: boolean }, command: Command) {
@@ -118,18 +169,36 @@ async function linkCodesCommand(options: { class?: string; pdf?: string }, comma
 export function addImportCommands(program: Command): void {
   const importing = program
     .command('import')
-    .description('read students, grades or staff from a .xlsx, .csv or .txt file');
+    .description('read students, grades or staff from a .xlsx, .xls, .csv or .txt file');
   const dryRun = program.createOption('--dry-run', 'show what would change, and store nothing');
+  const column = (meanings: readonly string[]) =>
+    program
+      .createOption(
+        '--column <heading=meaning>',
+        `say what a column holds, by its heading or a number like #3: ${meanings.join(', ')}`,
+      )
+      .argParser(repeatable);
+  const skipSheet = program.createOption('--skip-sheet <name>', 'leave a sheet out').argParser(repeatable);
   importing
     .command('students <file>')
     .description('add and update students, all or nothing')
     .option('--from <date>', 'the day on which arrivals and moves take effect, such as 2027-07-12')
+    .addOption(column(rosterMeanings))
+    .addOption(skipSheet)
     .addOption(dryRun)
     .action(importStudentsCommand);
   importing
     .command('grades <file>')
     .description("enter a term's grades, all or nothing")
     .requiredOption('--term <term>', 'such as 2026/2027-1')
+    .option(
+      '--subject <name=subject>',
+      'match a name in the file to a subject, "new" or "ignore"; a subject alone is for a file that names none',
+      repeatable,
+    )
+    .option('--remember', 'keep the matched names as spellings of their subjects')
+    .addOption(column(gradeMeanings))
+    .addOption(skipSheet)
     .addOption(dryRun)
     .action(importGradesCommand);
   importing

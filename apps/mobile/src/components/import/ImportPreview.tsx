@@ -1,4 +1,10 @@
-import { IMPORT_PREVIEW_ROWS, type ImportSummary, type RowRemark } from '@pesantren/contract';
+import {
+  type FileColumns,
+  IMPORT_PREVIEW_ROWS,
+  type ImportSummary,
+  type RowRemark,
+  type SubjectMatch,
+} from '@pesantren/contract';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import PlusIcon from 'lucide-react-native/icons/plus';
@@ -14,11 +20,14 @@ import { TabStrip } from '../TabStrip';
 import { Text } from '../Text';
 import type { TopBarProps } from '../TopBar';
 
-export interface PreviewedImport extends ImportSummary {
+export interface PreviewedImport extends ImportSummary, Partial<FileColumns> {
   newRows: RowProps[];
   changedRows: RowProps[];
   /** Anything else that was read from the file. */
   remark?: string;
+  /** What the user should not overlook. */
+  notice?: string;
+  matches?: SubjectMatch[];
 }
 
 const remarkRow = ({ sheet, row, code, ...details }: RowRemark): RowProps => ({
@@ -45,11 +54,13 @@ function listsOf({ wrong, faults, warnings, added, newRows, changed, changedRows
 interface Props extends TopBarProps {
   preview: PreviewedImport;
   footer: ReactNode;
+  /** Ways to have the file read otherwise. */
+  children?: ReactNode;
 }
 
 /** What a file would do. The list that most needs a look comes first. */
-export function ImportPreview({ preview, ...screen }: Props) {
-  const { wrong, added, changed, unchanged, usedNisn, ignoredColumns, remark } = preview;
+export function ImportPreview({ preview, children, ...screen }: Props) {
+  const { wrong, added, changed, unchanged, usedNisn, ignoredColumns, remark, notice } = preview;
   const lists = listsOf(preview);
   const [chosen, choose] = useState<string>();
   const shown = lists.find(({ kind }) => kind === chosen) ?? lists[0];
@@ -74,6 +85,7 @@ export function ImportPreview({ preview, ...screen }: Props) {
         />
       )}
       {usedNisn && <Callout tone="waiting" text={t('imports.usedNisn')} />}
+      {notice ? <Callout tone="waiting" text={notice} /> : null}
       {remark ? <Text variant="caption">{remark}</Text> : null}
       {ignoredColumns.length > 0 && (
         <Text variant="caption">
@@ -82,6 +94,7 @@ export function ImportPreview({ preview, ...screen }: Props) {
           })}
         </Text>
       )}
+      {children}
       {shown && (
         <Rows>
           {shown.rows.map((row, index) => (
@@ -89,9 +102,9 @@ export function ImportPreview({ preview, ...screen }: Props) {
           ))}
         </Rows>
       )}
-      {shown?.rows.length === IMPORT_PREVIEW_ROWS && (
+      {shown && shown.rows.length >= IMPORT_PREVIEW_ROWS && (
         <Text variant="caption" isCentred>
-          {t('imports.firstRowsOnly', { rows: IMPORT_PREVIEW_ROWS })}
+          {t('imports.firstRowsOnly', { rows: shown.rows.length })}
         </Text>
       )}
     </Screen>

@@ -1,7 +1,8 @@
-import type { InputOf } from '@pesantren/contract';
+import { type InputOf, rosterMeanings } from '@pesantren/contract';
 import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { Labelled } from '../../components/form/Labelled';
+import { columnAnswers } from '../../components/import/answers';
 import { ImportFlow } from '../../components/import/ImportFlow';
 import type { PreviewedImport } from '../../components/import/ImportPreview';
 import { SampleSheet } from '../../components/import/SampleSheet';
@@ -56,11 +57,20 @@ async function sendRoster(file: Uint8Array, input: InputOf<'importStudents'>): P
 export function RosterImportScreen() {
   const openLinkDesk = useOpener('LinkDesk');
   const [from, setFrom] = useState('');
+  const meanings = rosterMeanings.map((value) => ({
+    value,
+    label: t(
+      value === 'bothNumbers' || value === 'ignore' ? `imports.meaning.${value}` : `students.roster.${value}`,
+    ),
+  }));
   return (
     <ImportFlow
       title={t('imports.roster.title')}
       target={from && t('students.roster.since', { day: dateText(from) })}
-      send={(file, dryRun) => sendRoster(file, { dryRun, from: from || undefined })}
+      send={(file, dryRun, answers) =>
+        sendRoster(file, { dryRun, from: from || undefined, ...columnAnswers(answers) })
+      }
+      meanings={meanings}
       nextStep={openLinkDesk && { label: t('linking.desk.printSlips'), onPress: openLinkDesk }}
     >
       <SampleSheet title={t('imports.roster.fileTitle')} text={t('imports.roster.fileText')} rows={SAMPLE} />

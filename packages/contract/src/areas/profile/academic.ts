@@ -19,8 +19,7 @@ import {
 } from '../../core/schema';
 import { assessmentKinds } from '../../rules/assessments';
 import { roundScore } from '../../rules/scores';
-import { groupFields, student, studentNo } from '../students/directory';
-import { importSummaryFields } from '../students/imports';
+import { groupFields, student } from '../students/directory';
 
 export const score = refine(decimal(0, 100), (value) => {
   if (roundScore(value) !== value) throw new Fault('too_precise', { limit: 2 });
@@ -94,16 +93,6 @@ const scoreLine = object({
 });
 export type ScoreLine = Infer<typeof scoreLine>;
 
-const gradeRows = list(object({ studentNo, name: label, subject: label, from: nullable(score), to: score }));
-const gradeImport = object({
-  ...importSummaryFields,
-  term,
-  subjects: list(label),
-  newRows: gradeRows,
-  changedRows: gradeRows,
-});
-export type GradeImport = Infer<typeof gradeImport>;
-
 export const gradeEndpoints = {
   listGrades: endpoint({
     summary: "A student's grades, entered or worked out from assessments, latest term first",
@@ -148,18 +137,6 @@ export const gradeEndpoints = {
     reads: ['academic', 'roster'],
     input: object({ ...groupFields, subject: label, term }),
     output: page(scoreLine),
-  }),
-  importGrades: endpoint({
-    summary:
-      "Enter a term's grades for the caller's students from a file, all or nothing; `dryRun` only previews",
-    method: 'POST',
-    path: '/imports/grades',
-    access: { roles: ['teacher'] },
-    feature: 'academic',
-    upload: { maxBytes: limits.importBytes },
-    changes: ['academic'],
-    input: object({ term, dryRun: optional(boolean) }),
-    output: gradeImport,
   }),
   exportGrades: endpoint({
     summary: "A ledger of the caller's students with a term's grades, to fill in and import",

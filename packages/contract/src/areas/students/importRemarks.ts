@@ -6,6 +6,11 @@ const remarkTexts = {
   no_student_no: 'there is no student number',
   no_name: 'there is no name',
   no_subject: 'the score {value} has no subject',
+  unmatched_subject:
+    '"{value}" is none of the school\'s subjects; answer with "{value}=SUBJECT", "{value}=new" or "{value}=ignore" (--subject on the command line, subjects in the API)',
+  unnamed_subject:
+    'some scores have no subject; answer with "{value}=SUBJECT" or "{value}=ignore" (--subject on the command line, subjects in the API)',
+  unclear_numbers: '{column} "{value}" is not a student number and a NISN of ten digits',
   repeated: '{column} {value} repeats row {other}',
   scientific_notation:
     'the spreadsheet turned {column} into scientific notation ({value}); format the column as text and type the number again',
@@ -53,8 +58,12 @@ const remarkTexts = {
     'the first day of students who are already here was not changed (rows: {other}); correct it in the app',
   room_in_two_dorms:
     'the room {value} is in more than one dorm ({other}) and would be one group; give each room a name of its own',
+  numbered_by_nisn: 'there is no student number, so the student is numbered by the NISN {value}',
+  separator_dropped:
+    "{value} was read as {other}; if the separator is part of the number, correct it on the student's page",
+  example_skipped: "skipped as the template's example or hint ({value})",
   row_skipped: 'skipped as a total, note or signature ({value})',
-  sheet_skipped: 'the sheet was skipped, since it has no row of column names',
+  sheet_skipped: 'the sheet was skipped, since it is an example or lacks the columns that the import needs',
 } as const;
 
 export type RowRemarkCode = keyof typeof remarkTexts;

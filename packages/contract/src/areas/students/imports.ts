@@ -1,6 +1,6 @@
 import { adminsOnly, endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
-import { date, label } from '../../core/fields';
+import { date, label, remark } from '../../core/fields';
 import { limits } from '../../core/limits';
 import {
   boolean,
@@ -25,8 +25,8 @@ export const importErrors = {
     `The spreadsheet unpacks to more than ${limits.importUnpackedBytes / 2 ** 20} MB.`,
   ],
   sheet_too_heavy: [413, 'The spreadsheet takes too much time or memory to read. Save the sheet as CSV.'],
-  unreadable_file: [422, 'The file is damaged, or is not a .xlsx, .csv or .txt file.'],
-  old_spreadsheet: [422, 'The file is an old .xls, or has a password. Save it as .xlsx without one.'],
+  unreadable_file: [422, 'The file is damaged, or is not a .xlsx, .xls, .csv or .txt file.'],
+  old_spreadsheet: [422, 'The file has a password, or is a damaged .xls. Save it as .xlsx without one.'],
   unclosed_quote: [422, 'A quotation mark is not closed.'],
   missing_column: [422, 'A required column is missing.'],
   ambiguous_column: [422, 'Two columns mean the same thing.'],
@@ -64,6 +64,9 @@ export const rosterFields = [
 ] as const;
 export type RosterField = (typeof rosterFields)[number];
 
+/** What a user can say that a roster's column holds. `bothNumbers` is NIS and NISN in one cell. */
+export const rosterMeanings = [...rosterFields, 'bothNumbers', 'ignore'] as const;
+
 /** Each list in an import's answer is cut to this length. The counts are whole. */
 export const IMPORT_PREVIEW_ROWS = 200;
 
@@ -81,6 +84,30 @@ export const importSummaryFields = {
 };
 export type ImportSummary = ObjectOf<typeof importSummaryFields>;
 
+const fileColumn = object({
+  /** What an answer calls it. */
+  key: remark,
+  sheet: optional(label),
+  number: integer(1),
+  heading: remark,
+  samples: list(remark),
+  /** What it was read as. A refusal has it only where a heading says so. */
+  meaning: optional(label),
+});
+export type FileColumn = Infer<typeof fileColumn>;
+
+/** In a preview, and in the refusals `missing_column` and `ambiguous_column`. */
+export const fileColumnFields = { columns: list(fileColumn), sheets: list(label) };
+export type FileColumns = ObjectOf<typeof fileColumnFields>;
+
+export const importAnswerFields = {
+  /** A line for each column: its heading or `#` and its number, then `=` and its meaning. */
+  columns: optional(remark),
+  /** A line for each sheet to leave out. */
+  skip: optional(remark),
+};
+export type ImportAnswers = ObjectOf<typeof importAnswerFields>;
+
 const rosterCells = Object.fromEntries(rosterFields.map((field) => [field, orBlank(label)])) as Record<
   RosterField,
   typeof label
@@ -88,6 +115,7 @@ const rosterCells = Object.fromEntries(rosterFields.map((field) => [field, orBla
 
 const rosterImport = object({
   ...importSummaryFields,
+  ...fileColumnFields,
   /** The file has no Asrama, and its Kamar holds the names of the school's dorms. */
   usedRoomAsDorm: boolean,
   newRows: list(
@@ -106,13 +134,13 @@ export type RosterImport = Infer<typeof rosterImport>;
 export const importEndpoints = {
   importStudents: endpoint({
     summary:
-      'Add and update students from a .xlsx, .csv or .txt file, all or nothing; arrivals and moves take effect on `from`, by default today; `dryRun` only previews',
+      'Add and update students from a .xlsx, .xls, .csv or .txt file, all or nothing; arrivals and moves take effect on `from`, by default today; `dryRun` only previews',
     method: 'POST',
     path: '/imports/students',
     access: adminsOnly,
     upload: { maxBytes: limits.importBytes },
     changes: ['roster', 'groups'],
-    input: object({ dryRun: optional(boolean), from: optional(date) }),
+    input: object({ dryRun: optional(boolean), from: optional(date), ...importAnswerFields }),
     output: rosterImport,
   }),
   exportStudents: endpoint({

@@ -1,78 +1,36 @@
-import type { GradeImport } from '@pesantren/contract';
-import { type Caller } from '../../../access/caller';
-import { permittedStudents } from '../../../access/students';
-import { inTerm } from '../../../access/teaching';
-import { readContext, type RequestContext, type Services } from '../../../platform/services';
-import { transact } from '../../../platform/transaction';
-import { Remarks } from '../../students/import/remarks';
-import { indexStudents, selectStoredStudents } from '../../students/import/studentIndex';
-import { type ImportFile, readImportFile } from '../../students/import/table';
+import { findSubject, type GradeImport, gradeMeanings, MAX_SPELLINGS } from '@pesantren/contract';
+import { isAdmin } from '../../../access/caller';
+import { readContext, type Services } from '../../../platform/services';
+import { transact, type Transaction } from '../../../platform/transaction';
+import { addSubjects, updateSubject } from '../../school/subjects';
+import { readImportFile, studentLayout } from '../../students/import/table';
+import { lockStudents } from '../../students/records/changes';
 import { refuseFutureTerm } from '../../students/records/guards';
-import { readGradeCells, scoreColumns } from './gradeCells';
-import { gradeGuard, planGrades, saveGrades } from './save';
+import { type GradeImportOptions, planGradeImport } from './importPlan';
+import { saveGrades } from './save';
+import { saveAssessment } from './saveAssessment';
+import { ensureSubjects, lockSubjects } from './subjects';
 
-interface GradeImportOptions {
-  term: string;
-  dryRun?: boolean;
-  /** None on the command line, which may grade every student. */
-  caller?: Caller;
-}
-
-async function planGradeImport(
-  context: RequestContext,
-  { tables, warnings }: ImportFile,
-  { term, caller }: GradeImportOptions,
+/** Only an admin decides what the school offers, so a teacher's new subject stays unlisted, as one that she types. */
+async function storeSubjects(
+  tx: Transaction,
+  preview: GradeImport,
+  { caller, remember }: GradeImportOptions,
 ) {
-  let students = selectStoredStudents(context.db);
-  if (caller)
-    students = students.where(
-      permittedStudents({ ...context, caller, when: inTerm(context, term) }, 'writeAcademic'),
-    );
-  const subjects = context.school.curriculum;
-  const remarks = new Remarks(warnings);
-  const cells = readGradeCells(tables, {
-    term,
-    subjects,
-    remarks,
-    index: indexStudents(await students.execute()),
-  });
+  const used = preview.matches.flatMap(({ subject, ...match }) =>
+    subject && preview.subjects.includes(subject) ? { ...match, subject } : [],
+  );
+  const names = used.filter(({ outcome }) => outcome === 'new').map(({ subject }) => subject);
+  if (names.length && (!caller || isAdmin(caller))) await addSubjects(tx, { names });
+  await ensureSubjects(tx, new Set(names));
 
-  const changes = await planGrades(context, term, cells, null);
-  const guard = caller && (await gradeGuard({ ...context, caller }, term, changes));
-  const rows = changes.map((change) => {
-    const {
-      before,
-      entry: { row, student, subject, score },
-    } = change;
-    const refusal = guard?.(change);
-    if (refusal) row.fault(refusal, { column: subject });
-    return {
-      studentNo: student.studentNo,
-      name: student.name,
-      subject,
-      from: before ? before.scoreHundredths / 100 : null,
-      to: score,
-    };
-  });
-  const newRows = rows.filter(({ from }) => from === null);
-  const changedRows = rows.filter(({ from }) => from !== null);
-
-  const preview: GradeImport = {
-    term,
-    subjects: [...new Set(cells.map(({ subject }) => subject))],
-    added: newRows.length,
-    changed: changedRows.length,
-    unchanged: cells.length - rows.length,
-    ...remarks.summarise(tables, (table) => [
-      table.key,
-      table.byKind.name,
-      table.byKind.subject,
-      ...scoreColumns(table, subjects),
-    ]),
-    newRows,
-    changedRows,
-  };
-  return { cells, preview };
+  for (const { text, subject: name, outcome, isName } of remember ? used : []) {
+    if (outcome !== 'answered' || !isName) continue;
+    const school = await lockSubjects(tx);
+    const subject = findSubject(school, name);
+    if (subject && subject.spellings.length < MAX_SPELLINGS && !findSubject(school, text))
+      await updateSubject(tx, { id: subject.id, addSpellings: [text] });
+  }
 }
 
 /** Stores the whole file or, on a dry run or if any row is wrong, nothing. */
@@ -81,14 +39,24 @@ export async function importGrades(
   bytes: Buffer,
   options: GradeImportOptions,
 ): Promise<GradeImport> {
+  const { term, caller } = options;
   const context = await readContext(services);
-  refuseFutureTerm(context, options.term);
-  const file = await readImportFile(bytes);
+  refuseFutureTerm(context, term);
+  const file = await readImportFile(bytes, studentLayout(gradeMeanings), options);
   if (options.dryRun) return (await planGradeImport(context, file, options)).preview;
 
-  return transact(services, options.caller?.id ?? null, async (tx) => {
-    const { cells, preview } = await planGradeImport(tx, file, options);
-    if (!preview.wrong) await saveGrades(tx, options.term, cells, options.caller);
+  return transact(services, caller?.id ?? null, async (tx) => {
+    // A subject that was removed meanwhile must be asked about, not added again.
+    const school = await lockSubjects(tx);
+    const { grades, assessments, preview } = await planGradeImport({ ...tx, school }, file, options);
+    if (preview.wrong) return preview;
+    await storeSubjects(tx, preview, options);
+    await lockStudents(
+      tx,
+      [...grades, ...assessments.flatMap(({ scores }) => scores)].map(({ studentId }) => studentId),
+    );
+    await saveGrades(tx, term, grades, caller);
+    for (const assessment of assessments) await saveAssessment(tx, assessment, caller);
     return preview;
   });
 }

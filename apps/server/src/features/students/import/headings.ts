@@ -5,13 +5,26 @@ export const plainWords = (text: string): string =>
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 
+export const withPlainDashes = (text: string): string => text.replace(/[\p{Pd}\u2212\u2043\u2500]/gu, '-');
+
+/** A dash is how offices write "none". */
+export function valueIn(cells: readonly string[], index: number): string {
+  const cell = cells[index] ?? '';
+  return /^(-+|n\/a|nan|null)$/i.test(withPlainDashes(cell)) ? '' : cell;
+}
+
 const PUPIL = '(santri|santriwati|siswa|murid|pesertadidik)';
 
+const NIS = `(nis(lokal|m|madrasah|sekolah|pondok|${PUPIL})?|nipd|(no|nomor|nomer)(nis|induk${PUPIL}?(lokal|madrasah|sekolah|pondok)?|santri)|induk|(no|nomor)?stambuk|student(no|number|id)|admission(no|number))`;
+const NISN = '((no|nomor)?nisn|((no|nomor)induk(siswa)?|nis)nasional)';
+
 const headings = {
-  studentNo: `nis(lokal|m|${PUPIL})?|nipd|(no|nomor|nomer)(nis|induk${PUPIL}?|santri)|(no|nomor)?stambuk|student(no|number|id)|admission(no|number)`,
-  nisn: '(no|nomor)?nisn|(no|nomor)induksiswanasional',
+  studentNo: NIS,
+  nisn: NISN,
+  bothNumbers: `${NIS}(dan|atau)?${NISN}|${NISN}(dan|atau)?${NIS}`,
   name: `nama(lengkap)?${PUPIL}?|(students?)?(full)?name`,
-  class: '(nama)?(kelas|rombel)(saatini)?|kls|rombonganbelajar|(tingkat|kelas)rombel|class(name|room)?',
+  class:
+    '(nama)?(kelas|rombel)(saatini|formal)?|kls|rombonganbelajar|(tingkat|kelas)rombel|class(name|room)?',
   dorm: '(nama)?asrama|dorm(itory)?|hostel|boardinghouse',
   room: 'kamar|room',
   halaqah: '(nama|kelompok)?halaq[ao]h?(group)?|kelompoktahfid?z',
@@ -20,6 +33,8 @@ const headings = {
   score: 'nilai(akhir|rapor|raport)?|angka|skor|(final)?(score|mark)',
   term: 'semester|term',
 };
+
+export const isColumnKind = (word: string): word is keyof typeof headings => Object.hasOwn(headings, word);
 
 type StaffColumnKind = 'phone' | 'roles' | 'led' | 'taught';
 export type ColumnKind = keyof typeof headings | StaffColumnKind;
@@ -32,23 +47,22 @@ export function columnFinder(sources: Partial<Record<ColumnKind, string>>) {
     ([kind, pattern]) => [kind as ColumnKind, new RegExp(`^(${pattern})$`)] as const,
   );
   return (heading: string): ColumnKind | undefined => {
-    const key = headingKey(heading);
-    return patterns.find(([, pattern]) => pattern.test(key))?.[0];
+    // `NIS (NISN)` is more than a hint.
+    const keys = [plainWords(heading.slice(0, 200)), headingKey(heading)];
+    return keys.flatMap((key) => patterns.find(([, pattern]) => pattern.test(key))?.[0] ?? [])[0];
   };
 }
 
 export const columnKindOf = columnFinder(headings);
 
-const BESIDE_THE_SUBJECTS = new RegExp(
-  `^(${[
-    '(no|nomor|nomer)(urut|absen|presensi|hp|peserta|ujian)?|number|id|index|nik|hp|wa|telp|telepon|phone|alamat|tingkat|umur|usia|age',
-    '(kelas|kls)(diniyah|madin)|jk|lp|jeniskelamin|gender|sex|(tanggal|tgl|tempat|tahun).*|date|year',
-    '(nilai)?(jumlah|jml|total|ratarata|rata2|rerata|average|avg|mean|sum)(nilai|score)?',
-    'rank|rang?king|peringkat.*|predikat|kkm|ket|keterangan|catatan|deskripsi|notes?|remarks?|comments?',
-    '[hsia]|hadir|sakit|i[zj]in|alp?[pfh]a|absen|absensi|(ketidak|ke)hadiran|tanpaketerangan',
-  ].join('|')})$`,
-);
+const MERE_GROUP = new RegExp(`^(no|nomor|nomer|(data|biodata|identitas)(diri|pribadi)?${PUPIL}?|${PUPIL})$`);
 
-/** A ledger's columns that hold numbers, but no subject's grades. */
-export const isBesideTheSubjects = (heading: string): boolean =>
-  BESIDE_THE_SUBJECTS.test(headingKey(heading));
+/** A heading over several columns that adds nothing to theirs. */
+export const isMereGroup = (heading: string): boolean =>
+  MERE_GROUP.test(headingKey(heading)) || /^(no|nomor|nomer)induk/.test(headingKey(heading));
+
+/** What stands under such a heading is not the student's own. */
+export const isAboutOthers = (heading: string): boolean =>
+  /(^|[^a-z])(ayah|bapak|ibu|wali|orang ?tua|ortu|saudara|guru|asal|father|mother|guardian|parent)s?([^a-z]|$)/i.test(
+    heading.slice(0, 200).replace(/\(.*\)/, ''),
+  );

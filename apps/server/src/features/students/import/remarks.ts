@@ -27,7 +27,7 @@ export class Remarks {
     this.faults.push(quoting(remark));
   }
 
-  warn(remark: RowRemark): void {
+  warn(remark: RowRemark): undefined {
     this.warnings.push(quoting(remark));
   }
 
@@ -35,7 +35,7 @@ export class Remarks {
   summarise(tables: readonly Table[], usedIn: (table: Table) => (Column | undefined)[]) {
     const ignored = tables.flatMap((table) => {
       const used = new Set(usedIn(table));
-      return table.columns.filter((column) => column.heading && !used.has(column));
+      return table.columns.filter((column) => column.heading && !column.isShared && !used.has(column));
     });
     return {
       wrong: new Set(this.faults.map(({ sheet, row }) => `${row} ${sheet}`)).size,
@@ -58,12 +58,16 @@ export function refuseBadRows({ wrong, faults }: ImportSummary, most = Infinity)
   throw new Refusal('bad_rows', { wrong, faults: named, message: lines.join('\n') });
 }
 
+function shortened<T extends object>(result: T): T {
+  const entries = Object.entries(result).map(([key, value]: [string, unknown]) => {
+    if (Array.isArray(value)) return [key, value.slice(0, IMPORT_PREVIEW_ROWS)];
+    return [key, value && typeof value === 'object' ? shortened(value) : value];
+  });
+  return Object.fromEntries(entries) as T;
+}
+
 /** A preview shows its faults, and a real import is refused for them. */
 export function importReply<T extends ImportSummary>(result: T, dryRun = false): T {
   if (!dryRun) refuseBadRows(result, IMPORT_PREVIEW_ROWS);
-  const shortened = Object.entries(result).map(([key, value]) => [
-    key,
-    Array.isArray(value) ? value.slice(0, IMPORT_PREVIEW_ROWS) : value,
-  ]);
-  return Object.fromEntries(shortened) as T;
+  return shortened(result);
 }

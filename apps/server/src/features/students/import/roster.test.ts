@@ -134,7 +134,7 @@ test('each kind of bad cell is named', async () => {
     csvUpload(
       'NIS,NISN,Nama,Status',
       '101,0101234501,Dobel,',
-      ',0999999999,Tanpa Nomor,',
+      ',,Tanpa Nomor,',
       '103,,#REF!,',
       `104,,${'x'.repeat(121)},`,
       '105,,Umar,Entah',

@@ -1,4 +1,10 @@
-import { contactFields, groupKinds, type InputOf, type RosterImport } from '@pesantren/contract';
+import {
+  contactFields,
+  groupKinds,
+  type InputOf,
+  type RosterImport,
+  rosterMeanings,
+} from '@pesantren/contract';
 import type { Caller } from '../../../access/caller';
 import { audit } from '../../../platform/audit';
 import type { Services } from '../../../platform/services';
@@ -12,7 +18,7 @@ import { placeStudents } from '../history/placement';
 import { planRoster, type RosterPlan } from './rosterPlan';
 import { contactsIn } from './rosterValues';
 import { readRoster } from './storedRoster';
-import { readImportFile } from './table';
+import { readImportFile, studentLayout } from './table';
 
 const ownColumns = ['studentNo', 'nisn', 'name', 'gender', 'birthDate'] as const;
 
@@ -67,9 +73,9 @@ async function storeRoster(tx: Transaction, { additions, updates }: RosterPlan):
 export async function importRoster(
   services: Services,
   bytes: Buffer,
-  { dryRun, from, caller }: InputOf<'importStudents'> & { caller?: Caller },
+  { dryRun, from, caller, ...answers }: InputOf<'importStudents'> & { caller?: Caller },
 ): Promise<RosterImport> {
-  const file = await readImportFile(bytes);
+  const file = await readImportFile(bytes, studentLayout(rosterMeanings), answers);
   const planOn = async (context: RequestContext) =>
     planRoster(file, await readRoster(context.db), await GroupDirectory.read(context), {
       today: context.today,

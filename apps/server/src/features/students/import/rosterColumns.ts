@@ -1,7 +1,7 @@
-import { contactFields, type Relation, relations, type RosterField } from '@pesantren/contract';
+import { contactFields, type Relation, relations, type RosterField, rosterFields } from '@pesantren/contract';
 import type { GroupDirectory } from '../history/groups';
-import { headingKey, plainWords } from './headings';
-import { type Column, type Table, valueIn } from './table';
+import { headingKey, isAboutOthers, plainWords, valueIn } from './headings';
+import type { Column, Table } from './table';
 
 export type RosterColumns = Partial<Record<RosterField, Column>>;
 
@@ -37,21 +37,27 @@ const patterns = Object.entries({
 /** Dapodik and EMIS give the family one number, and don't say whose. */
 const familyPhones = [MOBILE, PHONE].map((pattern) => new RegExp(`^${pattern}$`));
 
-const wholeHeading = ({ above = '', heading }: Column) => `${above} ${heading}`.slice(0, 200);
+/** The column's headings, with and without the upper ones, as long as they still say whose it is. */
+const headingsOf = ({ path }: Column): string[] =>
+  path
+    .map((_, level) => path.slice(level))
+    .filter((lower) => lower.some(isAboutOthers) || !path.some(isAboutOthers))
+    .map((lower) => lower.join(' ').slice(0, 200));
 
 export function rosterColumnsOf({ columns, byKind }: Table): RosterColumns {
   const { studentNo, nisn, name, dorm, room, halaqah, status } = byKind;
   const found: RosterColumns = { studentNo, nisn, name, class: byKind.class, dorm, room, halaqah, status };
-  const others = columns.filter(({ kind }) => !kind);
+  for (const field of rosterFields) found[field] ??= columns.find(({ told }) => told === field);
+  const others = columns.filter(({ kind, told }) => !kind && !told);
   for (const column of others) {
     // Brackets may say whose it is, as in `No HP (Ayah)`.
-    const keys = [plainWords(wholeHeading(column)), headingKey(wholeHeading(column))];
-    const field = patterns.find(([, pattern]) => keys.some((key) => pattern.test(key)))?.[0];
+    const keys = headingsOf(column).flatMap((heading) => [plainWords(heading), headingKey(heading)]);
+    const [field] = keys.flatMap((key) => patterns.find(([, pattern]) => pattern.test(key))?.[0] ?? []);
     if (field) found[field] ??= column;
   }
   if (!relations.some((relation) => found[contactFields[relation].phone]))
     [found.guardianPhone] = familyPhones.flatMap((pattern) =>
-      others.filter((column) => pattern.test(plainWords(wholeHeading(column)))),
+      others.filter((column) => headingsOf(column).some((heading) => pattern.test(plainWords(heading)))),
     );
   return found;
 }

@@ -10,7 +10,14 @@ import { type ImportDays, type Move, planMove, standingIn } from './rowPlacement
 import { RowReader } from './rowReader';
 import type { RosterStudent } from './storedRoster';
 import { indexStudents, type StudentIndex } from './studentIndex';
-import { type ImportFile, missingColumn, type Table } from './table';
+import {
+  askingForColumns,
+  type Column,
+  describeFile,
+  type ImportFile,
+  type Table,
+  usableSheets,
+} from './table';
 
 interface Update {
   student: RosterStudent;
@@ -51,6 +58,14 @@ function roomWatcher() {
   };
 }
 
+/** A new student's number, where it is not the one that the row's own column shows. */
+function remarkOnNumber(row: RowReader, studentNo: string): void {
+  const typed = row.raw(row.key);
+  if (row.key !== row.table.key) row.warn('numbered_by_nisn', { value: studentNo });
+  else if (row.key.kind === 'studentNo' && typed !== studentNo && typed.replace(/\D/g, '') === studentNo)
+    row.warn('separator_dropped', { value: typed, other: studentNo });
+}
+
 function planAddition(values: RosterValues & { studentNo: string; name: string }) {
   const { studentNo, name, nisn = null, gender = '', birthDate = '', firstDay } = values;
   return {
@@ -76,12 +91,16 @@ function planUpdate(row: RowReader, student: RosterStudent, values: RosterValues
 
 /** What importing the file would do to these students. */
 export function planRoster(
-  { tables, warnings }: ImportFile,
+  file: ImportFile,
   stored: readonly RosterStudent[],
   directory: GroupDirectory,
   days: ImportDays,
 ): RosterPlan {
-  const remarks = new Remarks(warnings);
+  const remarks = new Remarks(file.warnings);
+  const tables = askingForColumns(file, () =>
+    usableSheets(file.tables, ({ byKind }) => (byKind.name ? undefined : 'name'), remarks),
+  );
+  const meanings = new Map<Column | undefined, string>();
   const index = indexStudents(stored);
   const claims = new Map<string, RowReader>();
   const watchRooms = roomWatcher();
@@ -94,8 +113,9 @@ export function planRoster(
   });
 
   for (const table of tables) {
-    if (!table.byKind.name) throw missingColumn('name', table.sheet);
     const columns = columnsOf(table);
+    for (const [field, column] of Object.entries({ ...columns, bothNumbers: table.byKind.bothNumbers }))
+      meanings.set(column, field);
     const readValues = valueReader(table, columns, days.today);
     // A row that only continues the details of the one above is no student.
     const studentColumns = Object.values(columns).filter((column) => column?.kind);
@@ -120,6 +140,7 @@ export function planRoster(
       if (!student && values.status === 'incoming' && !firstDay) row.fault('no_first_day');
       if (row.isWrong) continue;
       watchRooms(row, values);
+      if (!student) remarkOnNumber(row, studentNo);
       if (!student) additions.push(planAddition({ ...values, studentNo, name: values.name, firstDay }));
       else if (student.studentNo === values.nisn && !student.studentNo.endsWith(studentNo))
         matches.push(planUpdate(row, student, values, days));
@@ -137,7 +158,8 @@ export function planRoster(
       added: additions.length,
       changed: updates.length,
       unchanged: matches.length - updates.length,
-      ...remarks.summarise(tables, (table) => Object.values(columnsOf(table))),
+      ...remarks.summarise(tables, ({ columns }) => columns.filter((column) => meanings.has(column))),
+      ...describeFile(file, (column) => meanings.get(column) ?? 'ignore'),
       usedRoomAsDorm,
       newRows: additions.map(({ shown }) => shown),
       changedRows: updates.map(({ student: { studentNo, name }, changes }) => ({ studentNo, name, changes })),

@@ -10,7 +10,7 @@ import {
   type StudentStatus,
 } from '@pesantren/contract';
 import { dateReader } from './dates';
-import { plainWords } from './headings';
+import { plainWords, withPlainDashes } from './headings';
 import { cellsOf, type RosterColumns } from './rosterColumns';
 import type { RowReader } from './rowReader';
 import type { Column, Table } from './table';
@@ -118,7 +118,10 @@ export function valueReader(table: Table, columns: RosterColumns, today: string)
       nisn: row.identifier(columns.nisn),
       name: row.text(columns.name),
       // EMIS writes the level before the class: `Kelas 8 - VIII-A`.
-      class: row.text(columns.class).replace(/^kelas \d+ - (?=([IVX]+|\d+)\W*\p{L}|[IVX]+\W*\d)/iu, ''),
+      class: withPlainDashes(row.text(columns.class)).replace(
+        /^kelas \d+ - (?=([IVX]+|\d+)\W*\p{L}|[IVX]+\W*\d)/iu,
+        '',
+      ),
       diniyah: row.text(columns.diniyah),
       halaqah: row.text(columns.halaqah),
       dorm: row.text(columns.dorm),
@@ -135,7 +138,7 @@ export function valueReader(table: Table, columns: RosterColumns, today: string)
         })),
       ),
     };
-    if (!(table.key.kind === 'nisn' ? values.nisn : values.studentNo)) row.fault('no_student_no');
+    if (!values.studentNo && !values.nisn) row.fault('no_student_no');
     if (!values.name) row.fault('no_name');
     return Object.fromEntries(Object.entries(values).filter(([, value]) => value));
   };

@@ -1,7 +1,9 @@
 import { limits, type RowRemark, type RowRemarkCode } from '@pesantren/contract';
 import type { SheetRow } from '../../../tools/spreadsheets/sheet';
+import { valueIn, withPlainDashes } from './headings';
+import { withoutDecimals, withoutThousands } from './numbers';
 import { Remarks } from './remarks';
-import { type Column, type Table, valueIn } from './table';
+import type { Column, Table } from './table';
 
 const NUMBER_LENGTH = 40;
 const NISN_DIGITS = 10;
@@ -33,6 +35,12 @@ export class RowReader {
     return column ? valueIn(this.row.cells, column.index) : '';
   }
 
+  /** The table's key or, in a row that leaves it blank, the NISN. */
+  get key(): Column {
+    const { key, byKind } = this.table;
+    return !this.raw(key) && byKind.nisn ? byKind.nisn : key;
+  }
+
   text(column: Column | undefined, maxLength: number = limits.nameLength): string {
     const value = this.raw(column);
     if (value.length > maxLength)
@@ -43,11 +51,11 @@ export class RowReader {
 
   /** A student number or NISN. Every NISN has ten digits, so zeros that a spreadsheet dropped can be put back. */
   identifier(column: Column | undefined): string {
-    const value = this.text(column, NUMBER_LENGTH)
-      .normalize('NFKC')
-      .replace(/^(\d+)[.,]0$/, '$1');
-    if (SCIENTIFIC.test(value)) this.fault('scientific_notation', { column: column?.heading, value });
+    const typed = withoutDecimals(withPlainDashes(this.text(column, NUMBER_LENGTH).normalize('NFKC')));
+    if (SCIENTIFIC.test(typed)) this.fault('scientific_notation', { column: column?.heading, value: typed });
+    const value = column?.hasOwnSeparators ? typed : withoutThousands(typed);
     if (column?.kind !== 'nisn') return value;
+    if (column.isShared && /\D/.test(value)) this.fault('unclear_numbers', { column: column.heading, value });
     return /^0+$/.test(value)
       ? ''
       : value.replace(/^\d{7,9}$/, (digits) => digits.padStart(NISN_DIGITS, '0'));

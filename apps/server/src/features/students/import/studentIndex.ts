@@ -31,6 +31,7 @@ export function indexStudents<S extends StoredStudent>(students: readonly S[]) {
     const alike = withDigits(bareDigits(value));
     const name = row.raw(row.table.byKind.name);
     const match =
+      alike.find(({ studentNo }) => studentNo === row.raw(row.key)) ??
       alike.find(({ studentNo }) => studentNo === value) ??
       alike.find((student) => namesAgree(name, student.name));
     const longer = alike.find(({ studentNo }) => studentNo.endsWith(value));
@@ -38,7 +39,7 @@ export function indexStudents<S extends StoredStudent>(students: readonly S[]) {
   }
 
   function find(row: RowReader, value: string): S | undefined {
-    const [holder, rival] = row.table.key.kind === 'nisn' ? withNisn(value) : [];
+    const [holder, rival] = row.key.kind === 'nisn' ? withNisn(value) : [];
     if (holder && rival)
       return row.fault('nisn_taken', { value, other: `${holder.studentNo}, ${rival.studentNo}` });
     return holder ?? byNumber(row, value);

@@ -1,48 +1,37 @@
-import { limits, parseScore, type RowRemark } from '@pesantren/contract';
+import { type ImportAnswers, limits, type RowRemark } from '@pesantren/contract';
 import { Refusal } from '../../../platform/errors';
 import { readSheets } from '../../../tools/spreadsheets/read';
 import type { Sheet, SheetRow } from '../../../tools/spreadsheets/sheet';
-import { type ColumnKind, columnKindOf, headingKey, plainWords } from './headings';
+import { badAnswer, linesOf } from './answers';
+import { applyAnswers, describeColumns, type SheetColumns } from './columnAnswers';
+import { dataRows } from './dataRows';
+import { type Column, type Layout, readHeader } from './header';
+import { type ColumnKind, columnKindOf, valueIn } from './headings';
+import { hasOwnSeparators, splitShared } from './numbers';
 import { clipped, Remarks } from './remarks';
 
-const HEADER_SEARCH_ROWS = 30;
+export type { Column, Layout };
 
-/** How the totals, notes and signatures under a table begin. */
-const CLOSING_LINE =
-  /^(#\s|\*|((sub|grand )?total|jumlah|jml|rata[- ]?rata|rerata|average|nilai ter\w+|mengetahui|catatan|keterangan|notes?|sumber|source|dicetak|generated|wali kelas|kepala|nip|kkm)\b|[\p{L} ]+, \d\d? \p{L}+ \d{4}$)/iu;
-const TOTAL = /^((sub|grand )?total|jumlah)\b/i;
-
-/** What a kind of file calls its columns, and which of them say whose a row is. */
-export interface Layout {
-  kindOf: (heading: string) => ColumnKind | undefined;
-  /** The best first. */
-  keys: readonly ['studentNo' | 'phone', ...ColumnKind[]];
-  keyPattern: RegExp;
-}
-
-const studentLayout: Layout = {
+export const studentLayout = (meanings: readonly string[]): Layout => ({
   kindOf: columnKindOf,
   keys: ['studentNo', 'nisn'],
   keyPattern: /^\S*\d\d\d\S*$/,
-};
-
-export interface Column {
-  index: number;
-  heading: string;
-  /** In a header of two rows, what stands over the heading, such as `Data Ayah` over `Nama`. */
-  above?: string;
-  kind?: ColumnKind;
-}
+  meanings,
+});
 
 /** One sheet's rows of data under their column names. */
-export interface Table {
-  /** Only in a workbook with several sheets. */
-  sheet?: string;
-  columns: Column[];
+export interface Table extends Omit<SheetColumns, 'body'> {
   byKind: Partial<Record<ColumnKind, Column>>;
   /** The column that identifies a student: the school's own number or, without one, the NISN. */
   key: Column;
   rows: SheetRow[];
+}
+
+export interface ImportFile {
+  tables: Table[];
+  /** Also those that gave no table, since the user may say what their columns are. */
+  sheets: SheetColumns[];
+  warnings: readonly RowRemark[];
 }
 
 const usualHeadings = {
@@ -52,132 +41,144 @@ const usualHeadings = {
   subject: 'subject (Mapel, or one column named after each subject)',
   score: 'score (Nilai)',
 };
+export type NeededColumn = keyof typeof usualHeadings;
 
-export const missingColumn = (column: keyof typeof usualHeadings, sheet?: string) =>
+const TEMPLATE_SHEET = /^(contoh|example|sample|petunjuk|panduan|instructions?)\b/i;
+
+const placeOf = (sheet?: string) => (sheet ? `The sheet "${sheet}"` : 'The file');
+
+export const missingColumn = (column: NeededColumn, sheet?: string) =>
   new Refusal('missing_column', {
     column,
-    sheet,
-    message: `${sheet ? `The sheet "${sheet}"` : 'The file'} has no column for the ${usualHeadings[column]}.`,
+    sheet: sheet || undefined,
+    message: `${placeOf(sheet)} has no column for the ${usualHeadings[column]}.`,
   });
 
-export function ambiguousColumns(...columns: Column[]): Refusal {
+export function ambiguousColumns(sheet: string, ...columns: Column[]): Refusal {
   const headings = columns.map(({ heading, index }) => `"${clipped(heading)}" (${index + 1})`).join(', ');
   return new Refusal('ambiguous_column', {
     headings,
-    message: `The columns ${headings} mean the same thing. Rename or remove one.`,
+    sheet: sheet || undefined,
+    message: `${sheet ? `In the sheet "${sheet}", the` : 'The'} columns ${headings} mean the same thing. Rename or remove one.`,
   });
 }
 
-/** The first of the top rows that names the most kinds of column. */
-function findHeader(rows: readonly SheetRow[], { kindOf, keys }: Layout): number {
-  const counts = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => {
-    const kinds = new Set(cells.flatMap((cell) => kindOf(cell) ?? []));
-    return keys.some((key) => kinds.has(key)) || kinds.has('name') ? kinds.size : 0;
-  });
-  return counts.indexOf(Math.max(1, ...counts));
+/** What a preview or a refusal offers the user to answer for. */
+export const describeFile = (
+  { sheets }: Pick<ImportFile, 'sheets'>,
+  meaningOf?: Parameters<typeof describeColumns>[1],
+) => ({ columns: describeColumns(sheets, meaningOf), sheets: sheets.flatMap(({ sheet }) => sheet ?? []) });
+
+/** Adds the file's columns to a refusal that the user could settle by saying what they are. */
+export function askingForColumns<T>(file: Pick<ImportFile, 'sheets'>, read: () => T): T {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof Refusal) || !['missing_column', 'ambiguous_column'].includes(error.code))
+      throw error;
+    throw new Refusal(error.code, {
+      ...error.details,
+      ...describeFile(file),
+      message: `${error.message} To say what a column holds, answer like "#2=studentNo" (--column on the command line, columns in the API).`,
+    });
+  }
 }
 
-/**
- * In a header of two rows, the upper one says what kind a column is, so that `Nama` under `Data Ayah`
- * is not the student's. The lower one names the subjects under `Mata Pelajaran`.
- */
-function readHeader(
-  { kindOf, keys }: Layout,
-  upper: readonly string[],
-  next: readonly string[] = [],
-): { columns: Column[]; height: number } {
-  const columns: Column[] = Array.from({ length: Math.max(upper.length, next.length) }, (_, index) => {
-    const heading = upper[index] ?? '';
-    return { index, heading, kind: kindOf(heading) };
+/** The sheets that lack nothing. The others are skipped with a remark or, if none is left, refused. */
+export function usableSheets<S extends Pick<SheetColumns, 'name' | 'sheet' | 'columns'>>(
+  sheets: readonly S[],
+  lackOf: (sheet: S) => NeededColumn | undefined,
+  remarks: Remarks,
+): S[] {
+  const lacking = sheets.flatMap((sheet) => {
+    const lack = lackOf(sheet);
+    return lack ? { sheet, lack, known: sheet.columns.filter(({ kind }) => kind).length } : [];
   });
-  const lower = next.map((cell, index) => (cell === upper[index] ? '' : cell));
-  const identifying = columns.filter(
-    ({ kind }) => keys.some((key) => key === kind) || kind === 'name' || kind === 'class',
-  );
-  if (identifying.some(({ index }) => lower[index]) || lower.some((cell) => parseScore(cell) !== undefined))
-    return { columns, height: 1 };
-
-  let above = '';
-  lower.forEach((heading, index) => {
-    // A cell that is merged sideways stands only over its first column.
-    above = heading && (upper[index] || above);
-    const isOverSubjects = [undefined, 'subject', 'score'].includes(columns[index]?.kind);
-    if (isOverSubjects && headingKey(heading) && kindOf(heading) !== 'score')
-      columns[index] = { index, heading, above };
-  });
-  return { columns, height: 2 };
+  const [likeliest] = lacking.toSorted((a, b) => b.known - a.known);
+  if (likeliest && lacking.length === sheets.length)
+    throw missingColumn(likeliest.lack, likeliest.sheet.name);
+  for (const { sheet } of lacking) remarks.warn({ sheet: sheet.sheet, row: 1, code: 'sheet_skipped' });
+  return sheets.filter((sheet) => !lacking.some((one) => one.sheet === sheet));
 }
 
-function columnsByKind(columns: readonly Column[]): Table['byKind'] {
+/** Several columns of scores are usual, so the grades' import sorts those out. */
+function columnsByKind(sheet: string, columns: readonly Column[]): Table['byKind'] {
   const byKind: Table['byKind'] = {};
   for (const column of columns) {
-    if (!column.kind) continue;
+    if (!column.kind || column.kind === 'score') continue;
     const rival = byKind[column.kind];
-    if (rival) throw ambiguousColumns(rival, column);
+    if (rival) throw ambiguousColumns(sheet, rival, column);
     byKind[column.kind] = column;
   }
   return byKind;
 }
 
-/** Printed tables repeat their header on each page, and often number their columns in a row under it. */
-const isHeaderAgain = ({ cells }: SheetRow, key: Column, { kindOf }: Layout) =>
-  kindOf(cells[key.index] ?? '') === key.kind ||
-  (cells.length > 2 && cells.every((cell, index) => plainWords(cell) === String(index + 1)));
+const keysIn = (columns: readonly Column[], { keys }: Layout) =>
+  [...keys, 'bothNumbers'].flatMap((key) => columns.filter(({ kind }) => kind === key));
 
-function dataRows({ sheet, key, rows }: Table, layout: Layout, remarks: Remarks): SheetRow[] {
-  let isBelowTable = false;
-  return rows.filter((row) => {
-    if (isHeaderAgain(row, key, layout)) return false;
-    const value = row.cells.find(Boolean) ?? '';
-    const isStudent = layout.keyPattern.test(clipped(row.cells[key.index] ?? '')) && !TOTAL.test(value);
-    isBelowTable = !isStudent && (isBelowTable || CLOSING_LINE.test(value));
-    if (isBelowTable) remarks.warn({ sheet, row: row.number, code: 'row_skipped', value });
-    return !isBelowTable;
-  });
+function tableOf({ body, ...sheet }: SheetColumns, layout: Layout, remarks: Remarks): Table {
+  const name = sheet.columns.find(({ kind }) => kind === 'name');
+  const kept = dataRows({ ...sheet, body, name, keys: keysIn(sheet.columns, layout) }, layout, remarks);
+  const { columns, rows } = splitShared(sheet.columns, kept);
+  const byKind = columnsByKind(sheet.name, columns);
+  if (byKind.studentNo) byKind.studentNo.hasOwnSeparators = hasOwnSeparators(byKind.studentNo, rows);
+  const keys = keysIn(columns, layout);
+  const key = keys.find(({ index }) => rows.some(({ cells }) => valueIn(cells, index))) ?? keys[0];
+  if (!key) throw missingColumn(layout.keys[0], sheet.name);
+  return { ...sheet, columns, byKind, key, rows };
 }
 
-function tableOf(
-  { rows }: Sheet,
-  sheet: string | undefined,
+function tablesOf(sheets: readonly SheetColumns[], layout: Layout, remarks: Remarks): Table[] {
+  const keyCells = ({ columns, body }: SheetColumns) =>
+    keysIn(columns, layout).flatMap(({ index }) => body.flatMap(({ cells }) => valueIn(cells, index) || []));
+  const lists = sheets.filter(
+    (sheet) => !TEMPLATE_SHEET.test(sheet.name) && keyCells(sheet).some((cell) => /\d/.test(cell)),
+  );
+  // Beside a real list, a sheet that explains the columns or shows an example is none.
+  const isAside = (sheet: SheetColumns) =>
+    lists.length > 0 && !lists.includes(sheet) && keyCells(sheet).length > 0;
+  return usableSheets(
+    sheets,
+    (sheet) => (!keysIn(sheet.columns, layout).length || isAside(sheet) ? layout.keys[0] : undefined),
+    remarks,
+  ).map((sheet) => tableOf(sheet, layout, remarks));
+}
+
+function columnsOf({ name, rows }: Sheet, hasOthers: boolean, layout: Layout): SheetColumns {
+  const header = readHeader(rows, layout);
+  const width = header.body.reduce(
+    (widest, { cells }) => Math.max(widest, cells.length),
+    header.columns.length,
+  );
+  const columns = Array.from(
+    { length: width },
+    (_, index) => header.columns[index] ?? { index, heading: '', path: [] },
+  );
+  return { ...header, columns, name, sheet: hasOthers ? name : undefined };
+}
+
+export async function readImportFile(
+  bytes: Buffer,
   layout: Layout,
-  remarks: Remarks,
-): Table | undefined {
-  const start = findHeader(rows, layout);
-  const header = rows[start];
-  if (!header) return void remarks.warn({ sheet, row: 1, code: 'sheet_skipped' });
-
-  const { columns, height } = readHeader(layout, header.cells, rows[start + 1]?.cells);
-  const byKind = columnsByKind(columns);
-  const body = rows.slice(start + height);
-  const keys = layout.keys.flatMap((kind) => byKind[kind] ?? []);
-  const key = keys.find(({ index }) => body.some(({ cells }) => valueIn(cells, index))) ?? keys[0];
-  if (!key) throw missingColumn(layout.keys[0], sheet);
-
-  const table = { sheet, columns, byKind, key, rows: body };
-  return { ...table, rows: dataRows(table, layout, remarks) };
-}
-
-/** A dash is how offices write "none". */
-export const valueIn = (cells: readonly string[], index: number): string =>
-  (cells[index] ?? '').replace(/^([-–—]+|n\/a|nan|null)$/i, '');
-
-export interface ImportFile {
-  tables: Table[];
-  warnings: readonly RowRemark[];
-}
-
-export async function readImportFile(bytes: Buffer, layout = studentLayout): Promise<ImportFile> {
-  const sheets = (await readSheets(bytes, (cell) => layout.kindOf(cell) !== undefined)).filter(
+  answers: ImportAnswers = {},
+): Promise<ImportFile> {
+  const filled = (await readSheets(bytes, (cell) => layout.kindOf(cell) !== undefined)).filter(
     ({ rows }) => rows.length,
   );
+  const sheets = filled.map((sheet) => columnsOf(sheet, filled.length > 1, layout));
+  applyAnswers(sheets, layout, answers.columns);
+  const skipped = linesOf(answers.skip);
+  const stranger = skipped.find((name) => !sheets.some((sheet) => sheet.name.trim() === name));
+  if (stranger) throw badAnswer('skip', `The file has no sheet "${clipped(stranger)}".`);
+
   const remarks = new Remarks();
-  const tables = sheets.flatMap(
-    (sheet) => tableOf(sheet, sheets.length > 1 ? sheet.name : undefined, layout, remarks) ?? [],
-  );
-  if (sheets.length && !tables.length) throw missingColumn(layout.keys[0]);
+  const wanted = sheets.filter(({ name }) => !skipped.includes(name.trim()));
+  const read = () => tablesOf(wanted, layout, remarks);
+  const tables = layout.meanings ? askingForColumns({ sheets }, read) : read();
 
   const rowCount = tables.reduce((total, { rows }) => total + rows.length, 0);
-  if (!rowCount) throw new Refusal('no_rows');
+  const sheet = tables[0]?.name || undefined;
+  if (!rowCount) throw new Refusal('no_rows', { sheet, message: `${placeOf(sheet)} has no rows of data.` });
   if (rowCount > limits.importRows) throw new Refusal('too_many_rows');
-  return { tables, warnings: remarks.warnings };
+  return { tables, sheets, warnings: remarks.warnings };
 }
