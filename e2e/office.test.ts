@@ -36,6 +36,7 @@ test('an admin previews a roster, is told what is wrong, stores it and exports i
   await phone.tap('Impor santri');
   await pickFile(phone, 'Pilih berkas', typedFile('kelas.csv', 'Nama,Kelas\nUmar,VII'));
   await phone.see(/Kolom nomor induk tidak ditemukan/);
+  await phone.tap('Batal');
   await review(phone, 'roster');
 
   await pickFile(phone, 'Pilih berkas', samplePath('roster-faults.csv'));

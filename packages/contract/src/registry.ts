@@ -26,6 +26,8 @@ import { profileEndpoints } from './areas/profile/summary';
 import { calendarErrors, holidayEndpoints, termEndpoints } from './areas/school/calendar';
 import { oversightEndpoints } from './areas/school/oversight';
 import { schoolEndpoints, schoolErrors } from './areas/school/settings';
+import { gradeImportEndpoints } from './areas/profile/gradeImport';
+import { subjectRemovalEndpoints, subjectRemovalErrors } from './areas/school/subjectRemoval';
 import { subjectEndpoints, subjectErrors, subjectMergeEndpoints } from './areas/school/subjects';
 import { studentEndpoints, studentErrors } from './areas/students/directory';
 import { groupEndpoints } from './areas/students/groups';
@@ -50,6 +52,8 @@ export const endpoints = {
   ...holidayEndpoints,
   ...subjectEndpoints,
   ...subjectMergeEndpoints,
+  ...subjectRemovalEndpoints,
+  ...gradeImportEndpoints,
   ...meEndpoints,
   ...studentEndpoints,
   ...studentPhotoEndpoints,
@@ -95,6 +99,7 @@ export const errors = {
   ...schoolErrors,
   ...calendarErrors,
   ...subjectErrors,
+  ...subjectRemovalErrors,
   ...studentErrors,
   ...studentPhotoErrors,
   ...linkErrors,

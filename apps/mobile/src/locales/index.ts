@@ -25,6 +25,7 @@ import { selection } from './selection';
 import { settings } from './settings';
 import { staff, staffErrorTexts } from './staff';
 import { studentErrorTexts, students } from './students';
+import { subjectRemoval, subjectRemovalErrorTexts } from './subjectRemoval';
 import { userErrorTexts, users } from './users';
 import type { Phrase } from './wording';
 import { yearEnd, yearEndErrorTexts } from './yearEnd';
@@ -38,6 +39,7 @@ const error = {
   ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
+  ...subjectRemovalErrorTexts,
   ...staffErrorTexts,
   ...studentErrorTexts,
   ...yearEndErrorTexts,
@@ -66,6 +68,7 @@ export const wording = {
   yearEnd,
   users,
   school,
+  subjectRemoval,
   audit,
   news,
   settings,

@@ -24,7 +24,9 @@ import { dropOldNotices } from './notices/expiry';
 import { noticeHandlers } from './notices/handlers';
 import { assessmentHandlers } from './profile/academic/assessmentHandlers';
 import { gradeHandlers } from './profile/academic/handlers';
+import { gradeImportHandlers } from './profile/academic/importHandlers';
 import { subjectMergeHandlers } from './profile/academic/merge';
+import { subjectRemovalHandlers } from './profile/academic/removeSubject';
 import { activityHandlers } from './profile/activities/handlers';
 import { attendanceHandlers } from './profile/attendance/handlers';
 import { profileHandlers } from './profile/handlers';
@@ -65,6 +67,8 @@ export const handlers: Handlers = {
   ...schoolHandlers,
   ...termHandlers,
   ...subjectMergeHandlers,
+  ...subjectRemovalHandlers,
+  ...gradeImportHandlers,
   ...meHandlers,
   ...studentHandlers,
   ...studentPhotoHandlers,

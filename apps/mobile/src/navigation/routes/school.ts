@@ -9,6 +9,7 @@ import { FirstStepsCard, FirstStepsScreen } from '../../screens/school/FirstStep
 import { HolidayScreen, HolidaysScreen } from '../../screens/school/HolidayScreens';
 import { MergeSubjectScreen } from '../../screens/school/MergeSubjectScreen';
 import { PassMarksScreen, TermPassMarksScreen } from '../../screens/school/PassMarkScreens';
+import { RemoveSubjectScreen } from '../../screens/school/RemoveSubjectScreen';
 import { SchoolDetailsScreen } from '../../screens/school/SchoolDetailsScreen';
 import { SchoolSessionsScreen } from '../../screens/school/SchoolSessionsScreen';
 import { SchoolSettingsScreen } from '../../screens/school/SchoolSettingsScreen';
@@ -35,6 +36,7 @@ export const schoolRoutes = {
   AddSubjects: { screen: AddSubjectsScreen, roles: ['admin'] },
   SchoolSubject: { screen: SubjectScreen, roles: ['admin'] },
   MergeSubject: { screen: MergeSubjectScreen, roles: ['admin'] },
+  RemoveSubject: { screen: RemoveSubjectScreen, roles: ['admin'] },
   PassMarks: { screen: PassMarksScreen, path: 'admin/school/pass-marks', roles: ['admin'] },
   TermPassMarks: { screen: TermPassMarksScreen, roles: ['admin'] },
   SchoolTerms: { screen: TermsScreen, path: 'admin/school/terms', roles: ['admin'] },

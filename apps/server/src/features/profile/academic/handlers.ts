@@ -1,11 +1,9 @@
 import { activeTerm, gradeEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../../access/handlers';
 import { mapPage, pageOfList } from '../../../platform/db/paging';
-import { importReply } from '../../students/import/remarks';
 import { refuseFutureTerm } from '../../students/records/guards';
 import { ledgerSpreadsheet } from './export';
 import { studentGrades } from './grades';
-import { importGrades } from './import';
 import { termClasses } from './queries';
 import { saveGrades } from './save';
 import { getScoreSheet, listScoreSheets } from './scoreSheet';
@@ -39,7 +37,5 @@ export const gradeHandlers: HandlersFor<typeof gradeEndpoints> = {
 
   listScoreSheets,
   getScoreSheet,
-  importGrades: async ({ services, file, input, caller }) =>
-    importReply(await importGrades(services, file, { ...input, caller }), input.dryRun),
   exportGrades: (call) => ledgerSpreadsheet(call, call.input),
 };
