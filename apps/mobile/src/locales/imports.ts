@@ -237,20 +237,20 @@ export const imports = {
       'There is no column of phone numbers. Name it No HP or Phone.',
     ],
     studentNo: [
-      'Kolom nomor induk tidak ditemukan. Beri judul NIS, NIPD atau NISN.',
-      'There is no column of student numbers. Name it NIS, NISN or Student No.',
+      'Kolom nomor induk tidak ditemukan. Pilih kolomnya di atas.',
+      'There is no column of student numbers. Choose it above.',
     ],
     name: [
       'Kolom nama tidak ditemukan. Beri judul Nama.',
       'There is no column of names. Name it Nama or Name.',
     ],
     subject: [
-      'Tidak ada kolom mata pelajaran yang berisi nilai. Beri tiap kolom nilai judul nama pelajarannya.',
-      'No subject column holds scores. Name each column of scores after its subject.',
+      'Tidak ada kolom mata pelajaran yang berisi nilai. Pilih kolom nilainya di atas.',
+      'No subject column holds scores. Choose the columns of scores above.',
     ],
     score: [
-      'Kolom nilai tidak ditemukan. Beri judul Nilai.',
-      'There is no column of scores. Name it Nilai or Score.',
+      'Kolom nilai tidak ditemukan. Pilih kolomnya di atas.',
+      'There is no column of scores. Choose it above.',
     ],
   },
   roster: {

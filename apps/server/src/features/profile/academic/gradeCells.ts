@@ -36,7 +36,8 @@ function readScores(row: RowReader, { grade, isRounded, parts, averaged }: Subje
     return score === undefined ? [] : { part, score };
   });
   const aspects = scored.filter(({ part }) => averaged.includes(part)).map(({ score }) => score);
-  const score = grade ? readScore(row, grade, isRounded) : aspects.length ? averageScore(aspects) : undefined;
+  const isWhole = aspects.length > 0 && aspects.length === averaged.length;
+  const score = grade ? readScore(row, grade, isRounded) : isWhole ? averageScore(aspects) : undefined;
   return [
     ...(score === undefined ? [] : [{ score, isTyped: scored.length > 0, part: undefined }]),
     ...scored,

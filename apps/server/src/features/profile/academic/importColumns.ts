@@ -50,6 +50,7 @@ interface Reading {
 
 const holds = ({ rows }: Table, { index }: Column, test: (cell: string) => boolean) =>
   rows.some(({ cells }) => test(cells[index] ?? ''));
+const LETTER_GRADE = /^([A-E][+-]?|SB)$/i;
 const startsAsNumber = (cell: string) => /^\p{Nd}/u.test(cell);
 const mayBeScore = (cell: string) => startsAsNumber(cell) && (parseScore(cell) ?? 0) <= 100;
 
@@ -132,8 +133,11 @@ function holdsScores(table: Table, reading: Reading): boolean {
   const { column, labels, isKnown } = reading;
   if (column.told || (isKnown && !labels.length)) return true;
   if (labels.some(isBesideTheSubjects) && !rankAsGrade(reading)) return false;
-  const isGrade = labels.length > 0 && rankAsGrade(reading) > 1;
-  return holds(table, column, isGrade ? Boolean : roleOf(labels.at(-1) ?? '') ? startsAsNumber : mayBeScore);
+  const role = roleOf(labels.at(-1) ?? '');
+  if (!role) return holds(table, column, mayBeScore);
+  // Letters under P are predicates. A blank P still belongs to the mean, which then can't be made.
+  if (holds(table, column, (cell) => LETTER_GRADE.test(cell))) return holds(table, column, startsAsNumber);
+  return rolesOf(reading).includes('aspect') || holds(table, column, Boolean);
 }
 
 /** In a file with one row for each grade, other columns count only where there is no column of grades. */

@@ -75,6 +75,8 @@ test.each([
     'Fikih 80, unmatched_subject Matematika (Peminatan), unnamed_subject UAS',
   ],
   ['Nama,: Ust. Ali,Kelas,: VIII-A,Mapel,: Fikih\nNIS,Nilai\n0024017,80', 'Fikih 80'],
+  ['NIS,Fikih,,Matematika,\n,P,K,N,P\n0024017,,90,70,B', 'Matematika 70, K 90'],
+  ['NIS,Fikih,\n,P,K\n0024017,#REF!,90', 'bad_score #REF!'],
   ['Mapel: Nahwu\nNIS,TP 1,Nilai\n0024017,70,80', 'unmatched_subject Nahwu'],
 ])('%j gives %s', async (text, expected) => {
   expect(await read(csvUpload(text))).toBe(expected);

@@ -1,4 +1,5 @@
 import { limits, type RowRemark, type Subject, type SubjectMatch } from '@pesantren/contract';
+import { Refusal } from '../../../platform/errors';
 import { isRespelling } from '../../school/respelling';
 import { answersIn, badAnswer } from '../../students/import/answers';
 import { plainWords } from '../../students/import/headings';
@@ -82,6 +83,7 @@ export class SubjectMatcher {
   resolve(text: string, place: Place, isName = true): string | undefined {
     const key = plainWords(text);
     if (!this.resolved.has(key)) this.resolved.set(key, this.match(text, place, isName));
+    if (this.resolved.size > limits.subjects) throw new Refusal('too_many_subjects', { limit: limits.subjects });
     return this.resolved.get(key);
   }
 
