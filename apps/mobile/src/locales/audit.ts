@@ -136,6 +136,8 @@ export const audit = {
   },
   /** The names in an entry's detail. */
   word: {
+    at: ['waktu', 'time'],
+    direction: ['arah', 'direction'],
     ...assessments.kind,
     from: ['dari', 'from'],
     to: ['menjadi', 'to'],

@@ -7,6 +7,7 @@ import { common } from './common';
 import { donations } from './donations';
 import { coreErrorTexts, fault } from './errors';
 import { finance } from './finance';
+import { gate, gateErrorTexts } from './gate';
 import { groups } from './groups';
 import { home } from './home';
 import { identity, photo } from './identity';
@@ -41,6 +42,7 @@ const error = {
   ...schoolErrorTexts,
   ...subjectRemovalErrorTexts,
   ...staffErrorTexts,
+  ...gateErrorTexts,
   ...studentErrorTexts,
   ...yearEndErrorTexts,
   ...userErrorTexts,
@@ -63,6 +65,7 @@ export const wording = {
   imports,
   reports,
   staff,
+  gate,
   students,
   groups,
   yearEnd,

@@ -41,10 +41,16 @@ export const staff = {
       '{{count}} students have no mark',
     ],
     onPermit: ['Saran: sedang izin', 'Suggested: on leave'],
-    seenAtClinic: ['Saran: dari klinik', 'Suggested: clinic visit'],
+    sick: ['Saran: sakit', 'Suggested: sick'],
+    outOfGate: ['Di luar gerbang', 'Out of the gate'],
+    leftOver: ['Absensi ini belum disimpan', 'This roll was never saved'],
+    leftOverText: [
+      'Hari sudah berganti. Simpan tandanya untuk {{day}}, atau buang, lalu absensi hari ini terbuka.',
+      'The day has changed. Save its marks for {{day}}, or discard them, and today’s roll opens.',
+    ],
     lacksMarks: [
-      'Absensi yang sudah ada di server untuk tanggal ini belum termuat. Tanda yang Anda simpan akan menggantikannya.',
-      'Any marks that the server has for this date could not be loaded. Those you save will replace them.',
+      'Absensi yang sudah ada di server untuk tanggal ini belum termuat. Tanda yang Anda ketuk satu per satu akan menggantikannya.',
+      'Any marks that the server has for this date could not be loaded. Those you tap one by one will replace them.',
     ],
     remove: [
       'Hapus {{count}} tanda dari sesi ini',
@@ -168,8 +174,8 @@ export const staff = {
     visitor: ['Tamu', 'Visitor'],
     visitorName: ['Nama tamu', 'Visitor’s name'],
     studentHint: [
-      'Santri yang membawa izin dicatat di Meja perizinan.',
-      'For a student with a permit, use the permit desk.',
+      'Jika santri punya izin untuk waktu ini, izinnya ikut tercatat.',
+      'If the student has a permit for this time, it follows.',
     ],
     onPermit: ['Santri berizin', 'Student on a permit'],
     direction: ['Arah', 'Direction'],
@@ -242,14 +248,6 @@ export const staff = {
 } satisfies Wording;
 
 export const staffErrorTexts = {
-  out_on_permit: [
-    'Santri ini keluar dengan izin. Catat kembalinya di Meja perizinan.',
-    'This student is out on a permit. Check them in at the permit desk.',
-  ],
-  written_by_permit: [
-    'Catatan ini berasal dari izin, jadi tidak dapat diubah.',
-    'A permit wrote this entry, so it cannot be changed.',
-  ],
   not_your_subject: [
     'Anda tidak mengajar mata pelajaran ini untuk santri ini.',
     'You do not teach this subject to this student.',

@@ -3,6 +3,7 @@ import type { AppRoute } from '../route';
 import { admissionRoutes } from './admission';
 import { assessmentRoutes } from './assessments';
 import { coreRoutes } from './core';
+import { gateRoutes } from './gate';
 import { groupRoutes } from './groups';
 import { illnessRoutes } from './illness';
 import { islamicRoutes } from './islamic';
@@ -20,6 +21,7 @@ const table = {
   ...coreRoutes,
   ...staffRoutes,
   ...illnessRoutes,
+  ...gateRoutes,
   ...assessmentRoutes,
   ...linkRoutes,
   ...photoRoutes,
