@@ -83,7 +83,8 @@ export class SubjectMatcher {
   resolve(text: string, place: Place, isName = true): string | undefined {
     const key = plainWords(text);
     if (!this.resolved.has(key)) this.resolved.set(key, this.match(text, place, isName));
-    if (this.resolved.size > limits.subjects) throw new Refusal('too_many_subjects', { limit: limits.subjects });
+    if (this.resolved.size > limits.subjects)
+      throw new Refusal('too_many_subjects', { limit: limits.subjects });
     return this.resolved.get(key);
   }
 
