@@ -72,7 +72,7 @@ test("a term's first grade is compared with the same subject alone", async () =>
   await grade('2026/2027-1', 'Nahwu', 98);
   await grade(term, 'Fikih', 76);
   const home = await openProfile('summary');
-  await home.tap('naik 6 dari semester lalu');
+  await home.tap('naik 6 dari semester lalu, pada 1 pelajaran yang sama');
   await home.see('+6', /Grafik memakai 1 pelajaran/);
   await inspect(home, 'compared');
 });

@@ -18,8 +18,8 @@ export const assessments = {
     belowPassMark: ['Di bawah batas', 'Below the pass mark'],
     onShared: [
       'pada {{count}} pelajaran yang sama',
-      'in the {{count}} subject of both',
-      'in the {{count}} subjects of both',
+      'in {{count}} shared subject',
+      'in {{count}} shared subjects',
     ],
     chartOnShared: [
       'Grafik memakai {{count}} pelajaran yang sudah selesai di semua semester ini.',

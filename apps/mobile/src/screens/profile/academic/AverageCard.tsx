@@ -31,8 +31,7 @@ function Trend({ standings, shown }: { standings: TermStanding[]; shown: TermSta
 }
 
 export function AverageCard({ standings, shown }: { standings: TermStanding[]; shown: TermStanding }) {
-  const { average, change, compared, scores, isSoFar } = shown;
-  const isWhollyCompared = change !== undefined && compared === scores.length;
+  const { average, change, isWhollyCompared, scores, isSoFar } = shown;
   return (
     <Card>
       <Inline>
@@ -50,7 +49,9 @@ export function AverageCard({ standings, shown }: { standings: TermStanding[]; s
             )}
           </Text>
         </Stack>
-        {isWhollyCompared && <Pill tone={change < 0 ? 'waiting' : 'good'} label={signedText(change)} />}
+        {change !== undefined && isWhollyCompared && (
+          <Pill tone={change < 0 ? 'waiting' : 'good'} label={signedText(change)} />
+        )}
       </Inline>
       {isSoFar ? (
         <Text variant="caption">{t('assessments.family.soFarHint')}</Text>

@@ -42,11 +42,14 @@ export function termStandings({
     .sort((a, b) => b.term.localeCompare(a.term))
     .map((result) => {
       const before = results.get(previousTerm(result.term))?.scores ?? [];
+      const { change, compared } = changeOver(before, result.scores);
       return {
         ...result,
         average: averageOf(result.scores),
         isSoFar: result.scores.some(({ isSoFar }) => isSoFar),
-        ...changeOver(before, result.scores),
+        change,
+        compared,
+        isWhollyCompared: compared === Math.max(before.length, result.scores.length),
         scores: [...result.scores]
           .sort((a, b) => b.score - a.score)
           .map((grade) => ({ ...grade, change: changeOver(before, [grade]).change })),
@@ -62,11 +65,11 @@ export const changeText = (change: number): string =>
     ? t(change > 0 ? 'profile.figures.up' : 'profile.figures.down', { change: scoreText(Math.abs(change)) })
     : t('profile.figures.same');
 
-/** Says what was compared, unless that is all of the term's subjects. */
-export const termChangeText = ({ change, compared, scores }: TermStanding): string | undefined =>
+/** Says what was compared, unless that is all of both terms' subjects. */
+export const termChangeText = ({ change, compared, isWhollyCompared }: TermStanding): string | undefined =>
   change === undefined
     ? undefined
-    : [changeText(change), compared < scores.length && t('assessments.family.onShared', { count: compared })]
+    : [changeText(change), !isWhollyCompared && t('assessments.family.onShared', { count: compared })]
         .filter(Boolean)
         .join(', ');
 

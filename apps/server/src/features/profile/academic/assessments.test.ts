@@ -112,7 +112,7 @@ test('only a teacher of the student and subject enters a score, and only its aut
 test('an author corrects her score after the student has moved on, and sees nothing newer', async () => {
   await assess(80);
   at.school.clock.set('2027-01-22T03:00:00Z');
-  await at.admin.updateStudent({ studentId: at.studentId, class: 'IX-Z' });
+  await at.admin.updateStudent({ studentId: at.studentId, class: 'Pindahan' });
   await assess(40, { title: 'UH 2' }, at.admin);
   await assess(85);
   const [line] = await sheet();
