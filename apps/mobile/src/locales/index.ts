@@ -27,6 +27,7 @@ import { settings } from './settings';
 import { staff, staffErrorTexts } from './staff';
 import { studentErrorTexts, students } from './students';
 import { subjectRemoval, subjectRemovalErrorTexts } from './subjectRemoval';
+import { today } from './today';
 import { userErrorTexts, users } from './users';
 import type { Phrase } from './wording';
 import { yearEnd, yearEndErrorTexts } from './yearEnd';
@@ -66,6 +67,7 @@ export const wording = {
   reports,
   staff,
   gate,
+  today,
   students,
   groups,
   yearEnd,

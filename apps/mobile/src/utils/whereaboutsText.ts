@@ -102,9 +102,9 @@ export function describeToday(profile: Profile, now: string, school: SchoolSetti
   return other ? [current, other] : [current];
 }
 
-function wordsFor(
+export function wordsFor(
   where: Whereabouts,
-  { arrivesOn }: Profile,
+  { arrivesOn }: Partial<Pick<Profile, 'arrivesOn'>>,
   now: string,
   school: SchoolSettings,
 ): Pick<Description, 'title' | 'text' | 'tone'> {

@@ -15,6 +15,7 @@ import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
 import { studentRoutes } from './students';
+import { todayRoutes } from './today';
 import { userRoutes } from './users';
 
 const table = {
@@ -22,6 +23,7 @@ const table = {
   ...staffRoutes,
   ...illnessRoutes,
   ...gateRoutes,
+  ...todayRoutes,
   ...assessmentRoutes,
   ...linkRoutes,
   ...photoRoutes,
