@@ -27,6 +27,7 @@ import { selection } from './selection';
 import { settings } from './settings';
 import { staff, staffErrorTexts } from './staff';
 import { studentErrorTexts, students } from './students';
+import { subjectRemoval, subjectRemovalErrorTexts } from './subjectRemoval';
 import { today } from './today';
 import { userErrorTexts, users } from './users';
 import type { Phrase } from './wording';
@@ -42,6 +43,7 @@ const error = {
   ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
+  ...subjectRemovalErrorTexts,
   ...staffErrorTexts,
   ...gateErrorTexts,
   ...studentErrorTexts,
@@ -74,6 +76,7 @@ export const wording = {
   yearEnd,
   users,
   school,
+  subjectRemoval,
   audit,
   news,
   settings,
