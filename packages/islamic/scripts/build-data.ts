@@ -2,7 +2,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildProvinces } from './cities';
 import { buildHijriTable } from './hijri';
-import { buildSurahs } from './quran';
+import { buildPageOpenings, buildSurahs } from './quran';
 
 function save(name: string, value: unknown): void {
   const file = new URL(`../data/${name}.json`, import.meta.url);
@@ -16,5 +16,6 @@ save(
   'surah-headings',
   surahs.map(({ heading }) => heading),
 );
+save('page-openings', buildPageOpenings());
 save('provinces', buildProvinces());
 save('hijri', buildHijriTable());

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { createHafs, type Page } from 'quran-meta';
 
 interface SourceSurah {
   name: string;
@@ -20,4 +21,13 @@ export function buildSurahs() {
       en: english[index]?.verses.map(({ translation }) => translation),
     },
   }));
+}
+
+/** The verse that opens each page of the 604-page mushaf, counted from 1 through the whole Quran. */
+export function buildPageOpenings(): number[] {
+  const hafs = createHafs();
+  return Array.from(
+    { length: hafs.meta.numPages },
+    (_, index) => hafs.getPageMeta((index + 1) as Page).firstAyahId,
+  );
 }

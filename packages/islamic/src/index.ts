@@ -7,5 +7,6 @@ export * from './places/position';
 export * from './places/search';
 export * from './prayer/schedule';
 export * from './prayer/wallClock';
+export * from './quran/divisions';
 export * from './quran/passages';
 export * from './quran/surahs';

@@ -1,8 +1,18 @@
 import fc from 'fast-check';
 import { createHafs } from 'quran-meta';
 import { describe, expect, test } from 'vitest';
-import { countVerses, juzCoverage, juzMemorised, juzShares, mergeSpans, roundJuz } from './memorisation';
-import { juzSpan, passagesOf, spanOf } from './quran/passages';
+import {
+  amountOf,
+  countVerses,
+  extentOf,
+  juzCoverage,
+  juzMemorised,
+  juzShares,
+  mergeSpans,
+  roundJuz,
+} from './memorisation';
+import { divisionRange, divisionSpan, PAGE_COUNT } from './quran/divisions';
+import { juzSpan, passageOf, passagesOf, spanOf } from './quran/passages';
 import { SURAH_COUNT, verseCount } from './quran/surahs';
 
 // The model: a plain set of "surah:verse", with lengths and juz boundaries from an independent package.
@@ -104,4 +114,49 @@ test('all of Juz 30 is one juz, although it holds 564 verses', () => {
     range(78, 114).map((surah) => ({ surah, fromVerse: 1, toVerse: verseCount(surah) })),
   );
   expect([countVerses(known), juzMemorised(known)]).toEqual([564, 1]);
+});
+
+test('pages are those of the 604-page mushaf', () => {
+  expect(range(1, PAGE_COUNT).map((page) => passageOf(divisionSpan('page', page)))).toEqual(
+    range(1, 604).map((page) => {
+      const { first, last } = hafs.getPageMeta(page);
+      return {
+        surah: first[0],
+        fromVerse: first[1],
+        toSurah: last[0] > first[0] ? last[0] : undefined,
+        toVerse: last[1],
+      };
+    }),
+  );
+});
+
+test('any span is one passage, and lies on the pages of its first and last verse', () => {
+  const verse = fc.integer({ min: 1, max: 6236 });
+  always(verse, verse, (a, b) => {
+    const span = [Math.min(a, b), Math.max(a, b)];
+    expect(spanOf(passageOf(span))).toEqual(span);
+    const [first, last] = span.map((id) => hafs.findPagebyAyahId(id));
+    expect(divisionRange('page', span)).toEqual({ first, last });
+  });
+});
+
+test.each([
+  [
+    { surah: 78, fromVerse: 1, toVerse: 12 },
+    { unit: 'verses', count: 12 },
+  ],
+  [
+    { surah: 78, fromVerse: 1, toVerse: 40 },
+    { unit: 'pages', count: 1.4 },
+  ],
+  [
+    { surah: 78, fromVerse: 1, toSurah: 114, toVerse: 5 },
+    { unit: 'pages', count: 22.9 },
+  ],
+  [
+    { surah: 78, fromVerse: 1, toSurah: 114, toVerse: 6 },
+    { unit: 'juz', count: 1 },
+  ],
+])('%j is told as %j', (known, amount) => {
+  expect(amountOf(extentOf([spanOf(known)]))).toEqual(amount);
 });

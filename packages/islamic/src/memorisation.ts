@@ -1,3 +1,4 @@
+import { divisionsIn, divisionSpan } from './quran/divisions';
 import { JUZ_COUNT, juzSpan, passagesOf, spanOf, type Passage, type Span } from './quran/passages';
 
 const lengthOf = ([first, last]: Span) => last - first + 1;
@@ -16,7 +17,8 @@ export function mergeSpans(spans: readonly Span[]): Span[] {
   return merged;
 }
 
-function gapsWithin(known: readonly Span[], [first, last]: Span): Span[] {
+/** The parts of a span that are not known. */
+export function gapsWithin(known: readonly Span[], [first, last]: Span): Span[] {
   const gaps: Span[] = [];
   let next = first;
   for (const span of known) {
@@ -38,8 +40,49 @@ export const juzShares = (known: readonly Span[]): number[] =>
 export const juzMemorised = (known: readonly Span[]): number =>
   juzShares(known).reduce((total, share) => total + share, 0);
 
+export const finishedJuz = (known: readonly Span[]): number[] =>
+  juzShares(known).flatMap((share, index) => (share === 1 ? index + 1 : []));
+
+/** A page that is partly known counts by its share of verses. */
+function pagesMemorised(known: readonly Span[]): number {
+  let pages = 0;
+  for (const span of known)
+    for (const number of divisionsIn('page', span)) {
+      const page = divisionSpan('page', number);
+      pages += lengthOf([Math.max(span[0], page[0]), Math.min(span[1], page[1])]) / lengthOf(page);
+    }
+  return pages;
+}
+
+/** The same verses, measured in three ways. */
+export interface Extent {
+  juz: number;
+  pages: number;
+  verses: number;
+}
+
+export const extentOf = (known: readonly Span[]): Extent => ({
+  juz: juzMemorised(known),
+  pages: pagesMemorised(known),
+  verses: countVerses(known),
+});
+
 /** Rounds down to a tenth, so that an unfinished juz never shows as whole. */
 export const roundJuz = (juz: number): number => Math.floor(juz * 10 + 1e-9) / 10;
+
+export interface Amount {
+  unit: keyof Extent;
+  count: number;
+}
+
+/** How an extent is told: in the largest unit of which it holds a whole one, so never as "0 juz". */
+export function amountOf({ juz = 0, pages = 0, verses = 0 }: Partial<Extent>): Amount {
+  const larger: Amount[] = [
+    { unit: 'juz', count: roundJuz(juz) },
+    { unit: 'pages', count: roundJuz(pages) },
+  ];
+  return larger.find(({ count }) => count >= 1) ?? { unit: 'verses', count: verses };
+}
 
 export interface SurahCoverage extends Passage {
   knownVerses: number;

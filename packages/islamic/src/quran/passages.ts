@@ -3,6 +3,8 @@ import { SURAH_COUNT, verseCount } from './surahs';
 export interface Passage {
   surah: number;
   fromVerse: number;
+  /** The surah that `toVerse` is in, if it is a later one. */
+  toSurah?: number;
   toVerse: number;
 }
 
@@ -25,10 +27,24 @@ for (let surah = 1, total = 0; surah <= SURAH_COUNT; surah++) {
 
 const position = (surah: number, verse: number) => (versesBeforeSurah[surah - 1] ?? 0) + verse;
 
-export const spanOf = ({ surah, fromVerse, toVerse }: Passage): Span => [
+export const spanOf = ({ surah, fromVerse, toSurah = surah, toVerse }: Passage): Span => [
   position(surah, fromVerse),
-  position(surah, toVerse),
+  position(toSurah, toVerse),
 ];
+
+export const VERSE_COUNT = position(SURAH_COUNT + 1, 0);
+
+/** The span as one passage, however many surahs it runs through. */
+export function passageOf([first, last]: Span): Passage {
+  const surahAt = (verse: number) => versesBeforeSurah.findIndex((before) => before >= verse);
+  const [surah, toSurah] = [surahAt(first), surahAt(last)];
+  return {
+    surah,
+    fromVerse: first - position(surah, 0),
+    ...(toSurah > surah && { toSurah }),
+    toVerse: last - position(toSurah, 0),
+  };
+}
 
 export function juzSpan(juz: number): Span {
   const opening = (index: number) => {
