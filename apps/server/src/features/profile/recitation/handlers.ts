@@ -11,12 +11,13 @@ import { refuseFutureDate } from '../../students/records/guards';
 import { ofStudent } from '../../students/records/keys';
 import { factsOf } from '../../students/records/timelineFacts';
 import { memorisationOf, recountMemorisation } from './memorisation';
-import { recitationRows, recitationsOf, selectRecitations } from './queries';
+import { recitationOf, recitationRows, recitationsOf, selectRecitations, storedDetails } from './queries';
 import { listReciters } from './reciters';
+import { setGroupTarget, setStudentTarget } from './setTargets';
 
 async function afterChange(tx: Transaction, verb: string, recitation: Recitation): Promise<void> {
   const { studentId, id } = recitation;
-  const facts = factsOf.recitation(recitation);
+  const facts = factsOf.recitation(recitationOf({ ...recitation, ...storedDetails(recitation) }));
   await recountMemorisation(tx, studentId);
   await recordChanges(tx, 'recitation', {
     studentId,
@@ -38,7 +39,7 @@ async function lockOwnRecitation(
     await selectRecitations(tx.db).where(ofStudent(studentId)).where('id', '=', id).executeTakeFirst(),
   );
   await requireAuthorOf({ ...tx, caller }, studentId, recitation.teacherId);
-  return recitation;
+  return recitationOf(recitation);
 }
 
 export const recitationHandlers: HandlersFor<typeof recitationEndpoints> = {
@@ -72,8 +73,17 @@ export const recitationHandlers: HandlersFor<typeof recitationEndpoints> = {
     write(async (tx) => {
       refuseFutureDate(tx, 'date', fields.date);
       const stored = await lockOwnRecitation(tx, caller, studentId, id);
-      await tx.db.updateTable('recitations').set(fields).where('id', '=', id).execute();
-      await afterChange(tx, 'corrected', { ...stored, ...fields, kind: fields.kind ?? stored.kind });
+      const corrected = {
+        ...fields,
+        kind: fields.kind ?? stored.kind,
+        comment: fields.comment ?? stored.comment,
+      };
+      await tx.db
+        .updateTable('recitations')
+        .set({ ...corrected, ...storedDetails(corrected) })
+        .where('id', '=', id)
+        .execute();
+      await afterChange(tx, 'corrected', { id, studentId, teacherId: stored.teacherId, ...corrected });
     }),
 
   removeRecitation: ({ caller, input: { studentId, id }, write }) =>
@@ -94,5 +104,7 @@ export const recitationHandlers: HandlersFor<typeof recitationEndpoints> = {
       await audit(tx, { action: 'recitation.known_juz_set', studentId, detail: { juz } });
     }),
 
+  setStudentTarget,
+  setGroupTarget,
   listReciters,
 };

@@ -1,7 +1,30 @@
-import type { Recitation } from '@pesantren/contract';
-import { studentPages } from '../../../platform/db/paging';
+import type { Page, Recitation } from '@pesantren/contract';
+import { mapPage, type PageRequest, studentPages } from '../../../platform/db/paging';
 import type { Db, Row } from '../../../platform/db/tables';
 import { idOf, keysOf, ofStudent } from '../../students/records/keys';
+
+type Details = Pick<Recitation, 'surah' | 'toSurah' | 'isExam' | 'comment'>;
+type StoredDetails = Pick<Row<'recitations'>, keyof Details>;
+
+/** What an ordinary recitation lacks is null, which takes a byte. */
+export const storedDetails = ({ surah, toSurah = surah, isExam, comment }: Details): StoredDetails => ({
+  surah,
+  toSurah: toSurah === surah ? null : toSurah,
+  isExam: isExam ? 1 : null,
+  comment: comment || null,
+});
+
+export const recitationOf = <Stored extends StoredDetails>({
+  toSurah,
+  isExam,
+  comment,
+  ...fields
+}: Stored) => ({
+  ...fields,
+  toSurah: toSurah ?? undefined,
+  isExam: isExam ? true : undefined,
+  comment: comment ?? undefined,
+});
 
 export async function recitationRows(
   db: Db,
@@ -21,19 +44,38 @@ export async function recitationRows(
     studentKey: studentKey(studentId),
     teacherKey: userKey(teacherId),
     ...fields,
+    ...storedDetails(fields),
   }));
 }
 
 export const selectRecitations = (db: Db) =>
   db
     .selectFrom('recitations')
-    .select(['id', 'date', 'surah', 'fromVerse', 'toVerse', 'grade', 'kind'])
+    .select(['id', 'date', 'surah', 'fromVerse', 'toSurah', 'toVerse', 'grade', 'kind', 'isExam', 'comment'])
     .select([
       idOf('studentKeys', 'studentKey').as('studentId'),
       idOf('userKeys', 'teacherKey').as('teacherId'),
     ]);
 
-export const recitationsOf = studentPages(
+const rowsOf = studentPages(
   (db, studentId) => selectRecitations(db).where(ofStudent(studentId)),
   ['date', 'id'],
 );
+
+export const recitationsOf = async (
+  db: Db,
+  studentId: string,
+  request: PageRequest,
+): Promise<Page<Recitation>> => mapPage(await rowsOf(db, studentId, request), recitationOf);
+
+/** Oldest first. */
+export async function wholeHistory(db: Db, studentId: string) {
+  const rows = await db
+    .selectFrom('recitations')
+    .select(['date', 'kind', 'grade', 'surah', 'fromVerse', 'toSurah', 'toVerse', 'isExam'])
+    .where(ofStudent(studentId))
+    .orderBy('date')
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => recitationOf({ ...row, comment: null }));
+}

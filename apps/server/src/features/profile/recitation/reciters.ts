@@ -7,12 +7,14 @@ import { inBatches } from '../../../platform/db/batches';
 import { wholeList } from '../../../platform/db/paging';
 import { selectMembers } from '../../students/members';
 import { ofStudent } from '../../students/records/keys';
-import { selectRecitations } from './queries';
+import type { Digest } from './memorisation';
+import { recitationOf, selectRecitations } from './queries';
+import { groupTargetOf } from './targets';
 
 export const listReciters: Handlers['listReciters'] = async (call) => {
   const members = await selectMembers(call, call.input, 'writeRecitation')
     .leftJoin('memorisation as known', 'known.studentId', 'students.id')
-    .select([...studentColumns, 'knownJuz', 'spans'])
+    .select([...studentColumns, 'knownJuz', 'spans', 'digest'])
     .select((eb) =>
       recitationKinds.map((kind) =>
         eb
@@ -20,6 +22,7 @@ export const listReciters: Handlers['listReciters'] = async (call) => {
           .select('recitations.id')
           .where(ofStudent(sql.ref('students.id')))
           .where('kind', '=', kind)
+          .where('isExam', 'is', null)
           .orderBy('date', 'desc')
           .orderBy('recitations.id', 'desc')
           .limit(1)
@@ -33,12 +36,14 @@ export const listReciters: Handlers['listReciters'] = async (call) => {
     members.flatMap((member) => recitationKinds.flatMap((kind) => member[kind] ?? [])),
     (ids) => selectRecitations(call.db).where('id', 'in', ids).execute(),
   );
-  return wholeList(
-    members.map(({ knownJuz, spans, ...student }) => ({
+  const reciters = wholeList(
+    members.map(({ knownJuz, spans, digest, ...student }) => ({
       student,
       knownJuz: JSON.parse(knownJuz ?? '[]') as number[],
       spans: JSON.parse(spans ?? '[]') as Span[],
-      latest: latest.filter(({ studentId }) => studentId === student.id),
+      exams: digest ? (JSON.parse(digest) as Digest).exams : [],
+      latest: latest.filter(({ studentId }) => studentId === student.id).map(recitationOf),
     })),
   );
+  return { ...reciters, target: await groupTargetOf(call, call.input) };
 };

@@ -1,0 +1,110 @@
+import {
+  type Group,
+  holidayOn,
+  type Period,
+  standingOf,
+  type Target,
+  targetKinds,
+  type TargetProgress,
+  termDates,
+  termOf,
+} from '@pesantren/contract';
+import { VERSE_COUNT } from '@pesantren/islamic';
+import { sql } from 'kysely';
+import { holds, inTerm, lastGroup } from '../../../access/teaching';
+import { dateOfEpochDay, epochDay } from '../../../platform/db/epoch';
+import { prepared } from '../../../platform/db/prepared';
+import type { Db, Row } from '../../../platform/db/tables';
+import type { RequestContext } from '../../../platform/services';
+import { spanOn } from '../../students/history/spans';
+import type { TermWork } from './replay';
+
+type StoredTarget = Pick<Row<'groupTargets'>, 'unit' | 'tenths'>;
+
+export const storedTarget = ({ unit, count }: Target): StoredTarget => ({
+  unit,
+  tenths: Math.round(count * 10),
+});
+
+const targetOf = ({ unit, tenths }: StoredTarget): Target => ({ unit, count: tenths / 10 });
+
+/** Today's members of the group that goes by this name. */
+export const selectMemberships = (db: Db, { kind, name }: Group) =>
+  db.selectFrom('memberships as m').where('m.kind', '=', kind).where('m.name', '=', name).where(holds('m'));
+
+export async function groupTargetOf(
+  { db, today, school }: RequestContext,
+  group: Group,
+): Promise<Target | undefined> {
+  const row = await db
+    .selectFrom('groupTargets')
+    .select(['unit', 'tenths'])
+    .where('term', '=', termOf(today, school))
+    .where('groupId', 'in', selectMemberships(db, group).select('m.groupId'))
+    .executeTakeFirst();
+  return row && targetOf(row);
+}
+
+const selectTargets = prepared(['studentId', 'term', 'first', 'last', 'year'], (db, slots) => {
+  const { studentId, term, first, last } = slots;
+  const when = { first, last, year: sql<number>`${slots.year}` };
+  const ofGroups = targetKinds.map(
+    (kind) => sql`select ${sql.lit(kind)}, t.unit, t.tenths from students, "groupTargets" t
+      where students.id = ${studentId} and t.term = ${term} and t."groupId" = ${lastGroup('groupId', kind, when)}`,
+  );
+  const own = sql`select 'student' as source, unit, tenths from "studentTargets"
+    where "studentId" = ${studentId} and term = ${term}`;
+  const all = sql<
+    StoredTarget & Pick<TargetProgress, 'source'>
+  >`(${sql.join([own, ...ofGroups], sql` union all `)})`;
+  return db.selectFrom(all.as('targets')).selectAll();
+});
+
+/** The student's own target, or else that of their last halaqah or class in the term. */
+async function studentTarget(context: RequestContext, studentId: string, term: string) {
+  const rows = await selectTargets(context.db, { studentId, term, ...inTerm(context, term) });
+  const [row] = ['student', ...targetKinds].flatMap((wanted) =>
+    rows.filter(({ source }) => source === wanted),
+  );
+  return row && { source: row.source, target: targetOf(row) };
+}
+
+const selectActiveDays = prepared(['studentId'], (db, { studentId }) =>
+  db
+    .selectFrom('enrolments')
+    .select(['firstDay', 'lastDay'])
+    .where('studentId', '=', studentId)
+    .where('status', '=', 'active'),
+);
+
+function daysOf({ first, last }: Period): string[] {
+  const start = epochDay(first);
+  return Array.from({ length: epochDay(last) - start + 1 }, (_, index) => dateOfEpochDay(start + index));
+}
+
+/** Nothing if the student has no target for the term, or knew the whole Quran before it could be met. */
+export async function targetProgress(
+  context: RequestContext,
+  studentId: string,
+  term: string,
+  work: Partial<TermWork> & { firstRecorded?: string; knownVerses: number },
+): Promise<TargetProgress | undefined> {
+  const { db, today, school } = context;
+  const set = await studentTarget(context, studentId, term);
+  if (!set) return undefined;
+  const { learnt = { juz: 0, pages: 0, verses: 0 } } = work;
+  const active = await selectActiveDays(db, { studentId });
+  const period = termDates(term, school);
+  const schoolDays = daysOf(period).filter((day) => !holidayOn(school, day));
+  const verdict = standingOf({
+    ...work,
+    target: set.target,
+    learnt,
+    daysPast: schoolDays.filter((day) => day < today && spanOn(active, day)),
+    daysLeft: schoolDays.filter((day) => day >= today).length,
+    isOver: today > period.last,
+    isAway: !spanOn(active, today),
+  });
+  if (work.knownVerses === VERSE_COUNT && verdict.standing !== 'reached') return undefined;
+  return { term, ...set, learnt, ...verdict, elapsed: Number(verdict.elapsed.toFixed(3)) };
+}
