@@ -1,12 +1,13 @@
 import {
   type AttendanceStatus,
   formatScore,
+  type RecitationKind,
   type Role,
   staffRoles,
   type Student,
   termParts,
 } from '@pesantren/contract';
-import { type Passage, surahName } from '@pesantren/islamic';
+import { type Amount, type Passage, spanOf, surahName, wholeDivisions } from '@pesantren/islamic';
 import { currentLanguage, t } from '../locales/translate';
 
 /** `1.250` and `3,4` in Indonesian. */
@@ -33,11 +34,36 @@ export const semesterText = (term: string): string =>
 /** `2026/2027 Ganjil` */
 export const termText = (term: string): string => `${termParts(term).year} ${semesterText(term)}`;
 
-export const versesText = ({ fromVerse, toVerse }: Passage): string =>
-  fromVerse === toVerse ? `${fromVerse}` : `${fromVerse}–${toVerse}`;
+export const rangeText = (first: number, last: number): string =>
+  first === last ? `${first}` : `${first}–${last}`;
 
-/** `Al-Baqarah 60–64` */
-export const passageText = (passage: Passage): string => `${surahName(passage.surah)} ${versesText(passage)}`;
+export const versesText = ({ fromVerse, toVerse }: Passage): string => rangeText(fromVerse, toVerse);
+
+/** `Al-Baqarah 60–64` or `An-Naba' 31 – An-Nazi'at 15` */
+export function surahsText(passage: Passage): string {
+  const { surah, fromVerse, toSurah = surah, toVerse } = passage;
+  return toSurah === surah
+    ? `${surahName(surah)} ${versesText(passage)}`
+    : `${surahName(surah)} ${fromVerse} – ${surahName(toSurah)} ${toVerse}`;
+}
+
+/** Like `surahsText`, but whole juz are `Juz 29–30`. */
+export function passageText(passage: Passage): string {
+  const juz = wholeDivisions('juz', spanOf(passage));
+  return juz ? t('profile.recitation.juz', { number: rangeText(juz.first, juz.last) }) : surahsText(passage);
+}
+
+/** `1,5 juz`, `3 halaman` or `12 ayat` */
+export const amountText = ({ unit, count }: Amount): string =>
+  t(`recitation.amount.${unit}`, { count, number: numberText(count) });
+
+export const recitationKindText = ({
+  kind,
+  isExam,
+}: {
+  kind?: RecitationKind;
+  isExam?: boolean;
+}): string | undefined => (isExam ? t('recitation.exam') : kind && t(`records.recitationKind.${kind}`));
 
 export const attendanceLetter = (status: AttendanceStatus): string =>
   t(`records.attendance.${status}`).charAt(0);

@@ -1,10 +1,5 @@
-import { type Recitation, recitationGrades, type RecitationKind } from '@pesantren/contract';
-import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import BookOpenIcon from 'lucide-react-native/icons/book-open';
-import BookOpenTextIcon from 'lucide-react-native/icons/book-open-text';
+import { recitationGrades } from '@pesantren/contract';
 import InfoIcon from 'lucide-react-native/icons/info';
-import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { BelowTheFold } from '../../../components/BelowTheFold';
 import { Button } from '../../../components/Button';
@@ -14,21 +9,14 @@ import { RecitationPill } from '../../../components/RecordPills';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { useIsFeatureOn } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
-import { joinWithDots, passageText } from '../../../utils/recordText';
-import { dayText } from '../../../utils/timeText';
 import { HistoryBody, useHistory } from '../History';
 import { emptyTab, type TabProps } from '../tabs';
 import { JuzMap } from './JuzMap';
 import { MemorisedCard } from './MemorisedCard';
+import { LatestComment, RecitationRow } from './RecitationRow';
+import { TargetCard } from './TargetCard';
 import { WeeklyPace } from './WeeklyPace';
-
-const kindIcons: Record<RecitationKind, LucideIcon> = {
-  memorisation: BookOpenIcon,
-  review: RepeatIcon,
-  reading: BookOpenTextIcon,
-};
 
 function GradeMeanings() {
   const [isOpen, setOpen] = useState(false);
@@ -59,34 +47,22 @@ function GradeMeanings() {
   );
 }
 
-function RecitationRow({ recitation }: { recitation: Recitation }) {
-  const { navigate } = useNavigation();
-  const hasReader = useIsFeatureOn('islamic');
-  const { kind, date, grade, surah, fromVerse, toVerse } = recitation;
-  return (
-    <Row
-      icon={kindIcons[kind]}
-      title={passageText(recitation)}
-      caption={joinWithDots(dayText(date), t(`records.recitationKind.${kind}`))}
-      trailing={<RecitationPill grade={grade} />}
-      onPress={hasReader ? () => navigate('QuranReader', { surah, verse: fromVerse, toVerse }) : undefined}
-    />
-  );
-}
-
 export function RecitationTab({ profile, resource }: TabProps) {
   const { memorisation } = profile;
   const history = useHistory('listRecitations', profile.student.id, profile.recitations);
+  const hasLearnt = memorisation !== undefined && memorisation.verses > 0;
   return (
     <HistoryBody resource={resource} history={history}>
-      {memorisation && memorisation.verses > 0 && (
-        <>
-          <MemorisedCard memorisation={memorisation} />
-          <JuzMap spans={memorisation.spans} />
-          <BelowTheFold>
-            <WeeklyPace weeks={memorisation.weeks} />
-          </BelowTheFold>
-        </>
+      {hasLearnt && <MemorisedCard memorisation={memorisation} />}
+      {memorisation && <TargetCard memorisation={memorisation} />}
+      <LatestComment recitations={history.data} />
+      {memorisation && (hasLearnt || Boolean(memorisation.reviews?.length)) && (
+        <JuzMap memorisation={memorisation} />
+      )}
+      {hasLearnt && (
+        <BelowTheFold>
+          <WeeklyPace weeks={memorisation.weeks} />
+        </BelowTheFold>
       )}
       {history.data.length ? (
         <BelowTheFold>
