@@ -69,5 +69,6 @@ export * from './rules/schoolTime';
 export * from './rules/scores';
 export * from './rules/subjects';
 export * from './rules/successors';
+export * from './rules/targets';
 export * from './rules/terms';
 export * from './rules/whereabouts';

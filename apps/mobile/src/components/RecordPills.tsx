@@ -14,8 +14,13 @@ export function AttendancePill({ status }: { status: AttendanceStatus }) {
   return <Pill label={t(`records.attendance.${status}`)} tone={attendanceTones[status]} />;
 }
 
-export function RecitationPill({ grade }: { grade: RecitationGrade }) {
-  return <Pill label={t(`records.recitationGrade.${grade}`)} tone={recitationTones[grade]} />;
+export function RecitationPill({ grade, isExam }: { grade: RecitationGrade; isExam?: boolean }) {
+  return (
+    <Pill
+      label={t(isExam ? `recitation.result.${grade}` : `records.recitationGrade.${grade}`)}
+      tone={recitationTones[grade]}
+    />
+  );
 }
 
 export function PermitPill({ permit: { status, to } }: { permit: { status: PermitStatus; to?: string } }) {

@@ -1,6 +1,6 @@
 import XIcon from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useContext, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { WindowInsetsContext } from '../hooks/windowInsets';
 import { t } from '../locales/translate';
 import { noteTap, shieldLastTap } from '../stores/lastTap';
@@ -52,7 +52,7 @@ export function SheetSurface({
             </Stack>
             <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
           </Inline>
-          <Scroller>
+          <Scroller tabIndex={Platform.OS === 'web' ? 0 : undefined}>
             <Stack
               style={{
                 paddingHorizontal: space.gutter,

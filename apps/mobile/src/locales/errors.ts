@@ -120,6 +120,7 @@ export const fault = {
   too_many_days: ['Paling jauh {{limit}} hari ke depan.', 'At most {{limit}} days ahead.'],
   period_too_long: ['Paling lama {{limit}} hari.', 'The period can be {{limit}} days at most.'],
   past_surah_end: ['Surah ini hanya {{limit}} ayat.', 'This surah has only {{limit}} verses.'],
+  not_whole_juz: ['Ujian tasmi’ mencakup juz yang utuh.', 'A tasmi’ exam covers whole juz.'],
   consent_needed: ['Persetujuan Anda diperlukan.', 'Your consent is needed.'],
   mismatch: ['Isian tidak sama.', 'The entries do not match.'],
 } satisfies Record<FaultCode, Phrase>;

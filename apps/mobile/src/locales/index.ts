@@ -19,6 +19,7 @@ import { news } from './news';
 import { leaveErrorTexts, permits } from './permits';
 import { photoErrorTexts, photoUpload } from './photoUpload';
 import { profile } from './profile';
+import { recitation } from './recitation';
 import { records } from './records';
 import { reportErrorTexts, reports } from './reports';
 import { school, schoolErrorTexts } from './school';
@@ -62,6 +63,7 @@ export const wording = {
   profile,
   illness,
   permits,
+  recitation,
   imports,
   reports,
   staff,

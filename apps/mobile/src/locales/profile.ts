@@ -58,7 +58,6 @@ export const profile = {
     down: ['turun {{change}} dari semester lalu', 'down {{change}} on the term before'],
     same: ['sama dengan semester lalu', 'the same as the term before'],
     memorised: ['Hafalan', 'Memorised'],
-    juz: ['{{juz}} juz', '{{juz}} juz'],
     versesThisWeek: [
       '+{{count}} ayat pekan ini',
       '+{{count}} verse this week',
@@ -199,8 +198,8 @@ export const profile = {
       repeat: ['Belum lancar, disetor lagi', 'Not yet fluent, to be recited again'],
     },
     counting: [
-      'Yang dihitung sebagai hafalan hanya hafalan baru bernilai A, B atau C, dan juz yang sudah dihafal sebelumnya.',
-      'Only new memorisation graded A, B or C counts toward progress, along with any juz known before.',
+      'Yang dihitung sebagai hafalan hanya hafalan baru bernilai A, B atau C, juz yang lulus tasmi’, dan juz yang sudah dihafal sebelumnya.',
+      'Only new memorisation graded A, B or C counts toward progress, along with any juz passed in a tasmi’ or known before.',
     ],
     empty: ['Belum ada setoran', 'No recitations yet'],
     emptyText: [

@@ -8,6 +8,7 @@ import { showToast } from '../stores/overlays';
 import { backgroundApi } from './api';
 import { CallError } from './callError';
 import { serverNow } from './clock';
+import { postRecitation } from './queuedRecitations';
 
 const RETRY_MS = 30_000;
 const KEEP_SENT_MS = 2 * DAY_MS;
@@ -56,7 +57,7 @@ function post(entry: OutboxEntry): Promise<unknown> {
     case 'roll':
       return backgroundApi.markAttendance({ marks: entry.marks.map(({ studentName, ...mark }) => mark) });
     case 'recitation':
-      return backgroundApi.addRecitation({ ...entry.recitation, id: entry.id });
+      return postRecitation(entry);
     case 'gate':
       return postPassings(entry);
     case 'gateEntry':

@@ -4,7 +4,13 @@ import { personalStore } from './personal';
 
 export type Submission =
   | { kind: 'roll'; groupName: string; marks: (Mark & { studentName: string })[] }
-  | { kind: 'recitation'; studentName: string; recitation: Omit<Recitation, 'id' | 'teacherId'> }
+  | {
+      kind: 'recitation';
+      studentName: string;
+      recitation: Omit<Recitation, 'id' | 'teacherId'>;
+      /** The id of a waiting recitation that this one takes the place of. */
+      corrects?: string;
+    }
   | { kind: 'gate'; passings: (Passing & { studentName: string })[] }
   | { kind: 'gateEntry'; entry: InputOf<'addGateEntry'> };
 

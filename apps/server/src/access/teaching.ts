@@ -15,7 +15,7 @@ type Day = string | RawBuilder<string>;
 export interface When {
   first: Day;
   last: Day;
-  year?: number;
+  year?: number | RawBuilder<number>;
 }
 
 export const onDay = (date: Day): When => ({ first: date, last: date });

@@ -23,6 +23,7 @@ import { addIllness } from './021-illness';
 import { addPermitChanges } from './022-permit-changes';
 import { addPassings } from './023-gate';
 import { createTodayTables } from './024-today';
+import { deepenRecitation } from './026-recitation';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -50,4 +51,5 @@ export const migrations: Migrations = {
   '022-permit-changes': addPermitChanges,
   '023-gate': addPassings,
   '024-today': createTodayTables,
+  '026-recitation': deepenRecitation,
 };

@@ -5,7 +5,6 @@ import type {
   Mark,
   PermitFields,
   ProfileSection,
-  Recitation,
   Report,
 } from '@pesantren/contract';
 import { type Spell } from '@pesantren/contract';
@@ -29,9 +28,6 @@ declare module '../platform/db/tables' {
     };
     /** A removal counts as a tap, so that an earlier one which is uploaded later can't undo it. */
     removedMarks: Omit<Mark, 'status' | 'isBulk'>;
-    recitations: Omit<Recitation, 'studentId' | 'teacherId'> & { studentKey: number; teacherKey: number };
-    /** Derived from a student's recitations on every write, so that reading it takes the same time at any history. */
-    memorisation: { studentId: string; knownJuz: string; spans: string; versesByWeek: string };
     permits: PermitFields & {
       overdueNotifiedAt: string | null;
       lapseNotedAt: string | null;

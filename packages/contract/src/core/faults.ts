@@ -29,6 +29,7 @@ const faultTexts = {
   too_many_days: 'is more than {limit} days ahead',
   period_too_long: 'makes the period longer than {limit} days',
   past_surah_end: 'is past the end of the surah, which has {limit} verses',
+  not_whole_juz: 'must be where a juz starts or ends, since an exam covers whole juz',
   consent_needed: 'must be given',
   mismatch: 'does not match',
 } as const;

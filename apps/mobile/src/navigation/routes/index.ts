@@ -11,6 +11,7 @@ import { moneyRoutes } from './money';
 import { newsRoutes } from './news';
 import { permitRoutes } from './permits';
 import { photoRoutes } from './photos';
+import { recitationRoutes } from './recitation';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
@@ -24,6 +25,7 @@ const table = {
   ...illnessRoutes,
   ...gateRoutes,
   ...todayRoutes,
+  ...recitationRoutes,
   ...linkRoutes,
   ...permitRoutes,
   ...photoRoutes,

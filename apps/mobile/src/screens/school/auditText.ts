@@ -44,6 +44,7 @@ const readers: Record<string, (value: string) => string> = {
   term: termText,
   year: String,
   surah: (number) => surahName(Number(number)),
+  toSurah: (number) => surahName(Number(number)),
   from: changedValue,
   to: changedValue,
   status: codeIn('records.recitationGrade', 'audit.accountStatus'),

@@ -19,6 +19,7 @@ import { joinWithDots, passageText } from '../../utils/recordText';
 import { dayText, momentText } from '../../utils/timeText';
 import { sessionName } from '../../utils/whereaboutsText';
 import type { NamedPassing } from './gate/useGate';
+import { CorrectWaitingButton } from './RecitationsWaiting';
 
 const NAMED_MARKS = 3;
 
@@ -106,6 +107,7 @@ export function OutboxScreen() {
         <Card key={entry.id}>
           <Row icon={CloudUploadIcon} tone={entry.refusal ? 'bad' : 'waiting'} {...wordsFor(entry, school)} />
           {entry.refusal && <Callout tone="bad" text={reasonText(entry.kind, entry.refusal)} />}
+          {entry.kind === 'recitation' && <CorrectWaitingButton entry={entry} />}
           <DestructiveButton
             label={t('common.discard')}
             question={t('staff.outbox.discardQuestion')}

@@ -3,7 +3,7 @@ import type { NavigationProp } from '@react-navigation/native';
 import { RecitationPill } from '../../components/RecordPills';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { joinWithDots, passageText } from '../../utils/recordText';
+import { joinWithDots, passageText, recitationKindText } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
 import type { LogLine } from './Logbook';
 
@@ -11,15 +11,16 @@ export type Navigator = Pick<NavigationProp<ReactNavigation.RootParamList>, 'nav
 
 export function recitationLine(recitation: Recitation, studentName: string, navigation: Navigator): LogLine {
   const { id, studentId, date, grade } = recitation;
-  const kind = t(`records.recitationKind.${recitation.kind}`);
+  const kind = recitationKindText(recitation) ?? '';
   return {
     title: passageText(recitation),
     caption: joinWithDots(dayText(date), kind),
-    trailing: <RecitationPill grade={grade} />,
+    trailing: <RecitationPill grade={grade} isExam={recitation.isExam} />,
     facts: [
       [t('staff.date'), dateText(date)],
       [t('staff.recitation.kind'), kind],
       [t('staff.recitation.grade'), t(`records.recitationGrade.${grade}`)],
+      [t('recitation.comment'), recitation.comment ?? null],
     ],
     changes: {
       authorId: recitation.teacherId,

@@ -19,7 +19,7 @@ import { matchesStudent } from '../students/queries';
 import { idOf, ofStudent } from '../students/records/keys';
 import { subjectName } from './academic/subjects';
 import { markId, selectMarks } from './attendance/rows';
-import { selectRecitations } from './recitation/queries';
+import { recitationOf, selectRecitations } from './recitation/queries';
 
 /** No index finds records by their author, so a search looks through those of this many strangers at most. */
 const STRANGERS_SEARCHED = 50;
@@ -45,9 +45,9 @@ function ownEntryReaders({ db, school, caller, input }: Call<'listOwnEntries'>) 
   const own = recordsBy(db, caller.id, input.studentId);
   return {
     recitation: async () =>
-      mapPage(await readPage(own.recitation, ['date', 'id'], input), (recitation) => ({
-        id: recitation.id,
-        recitation,
+      mapPage(await readPage(own.recitation, ['date', 'id'], input), (row) => ({
+        id: row.id,
+        recitation: recitationOf(row),
       })),
     async attendance() {
       // A cursor holds text.

@@ -44,7 +44,9 @@ const timelineFacts = partial({
   kind: oneOf(recitationKinds),
   surah: integer(),
   fromVerse: integer(),
+  toSurah: integer(),
   toVerse: integer(),
+  isExam: boolean,
   revision: integer(),
 });
 export type TimelineFacts = ObjectOf<typeof timelineFacts>;

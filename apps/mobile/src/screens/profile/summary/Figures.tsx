@@ -6,7 +6,7 @@ import {
   type ProfileSection,
   type TermResult,
 } from '@pesantren/contract';
-import { roundJuz } from '@pesantren/islamic';
+import { amountOf, extentOf } from '@pesantren/islamic';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Grid } from '../../../components/Layout';
@@ -15,7 +15,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../locales/translate';
 import { describeHealth } from '../../../utils/illnessText';
-import { numberText, scoreText, termText } from '../../../utils/recordText';
+import { amountText, scoreText, termText } from '../../../utils/recordText';
 import { monthName } from '../../../utils/timeText';
 import { changeText, termStandings } from '../academic/standings';
 import type { TabProps } from '../tabs';
@@ -48,12 +48,12 @@ function academicFigure(results: TermResult[]): Figure {
   };
 }
 
-function recitationFigure({ juz, verses, weeks }: Memorisation): Figure {
+function recitationFigure({ spans, verses, weeks }: Memorisation): Figure {
   const figure = { section: 'recitation', label: t('profile.figures.memorised') } as const;
   if (!verses) return figure;
   return {
     ...figure,
-    value: t('profile.figures.juz', { juz: numberText(roundJuz(juz)) }),
+    value: amountText(amountOf(extentOf(spans))),
     note: t('profile.figures.versesThisWeek', { count: weeks[weeks.length - 1]?.verses ?? 0 }),
   };
 }

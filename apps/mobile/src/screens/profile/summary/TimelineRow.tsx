@@ -11,7 +11,13 @@ import { AttendancePill, PermitPill, RecitationPill } from '../../../components/
 import { Row, type RowProps } from '../../../components/Row';
 import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
-import { joinWithDots, passageText, scoreText, termText } from '../../../utils/recordText';
+import {
+  joinWithDots,
+  passageText,
+  recitationKindText,
+  scoreText,
+  termText,
+} from '../../../utils/recordText';
 import { dayText, momentText } from '../../../utils/timeText';
 import { sessionName } from '../../../utils/whereaboutsText';
 import { CorrectionPill } from '../reports/ReportsTab';
@@ -37,9 +43,9 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
       };
     case 'recitation':
       return {
-        title: passageText({ surah, fromVerse, toVerse }),
-        caption: joinWithDots(entry.kind && t(`records.recitationKind.${entry.kind}`), heldOn),
-        trailing: <RecitationPill grade={entry.status as RecitationGrade} />,
+        title: passageText({ surah, fromVerse, toSurah: entry.toSurah, toVerse }),
+        caption: joinWithDots(recitationKindText(entry), heldOn),
+        trailing: <RecitationPill grade={entry.status as RecitationGrade} isExam={entry.isExam} />,
       };
     case 'permits':
       return {

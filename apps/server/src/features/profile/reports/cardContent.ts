@@ -1,5 +1,4 @@
 import {
-  addsToMemorisation,
   attendanceRate,
   attendanceTotals,
   type AttendanceTotals,
@@ -9,22 +8,14 @@ import {
   type Student,
   termDates,
 } from '@pesantren/contract';
-import {
-  countVerses,
-  juzMemorised,
-  juzShares,
-  juzSpan,
-  mergeSpans,
-  roundJuz,
-  spanOf,
-} from '@pesantren/islamic';
+import { roundJuz } from '@pesantren/islamic';
 import { hash } from 'node:crypto';
 import { epochDay } from '../../../platform/db/epoch';
 import type { Db } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
 import { ofStudent } from '../../students/records/keys';
 import { termClasses, termResults } from '../academic/queries';
-import { memorisationOf } from '../recitation/memorisation';
+import { termMemorisation } from '../recitation/termMemorisation';
 import { findHomeroomNote } from './homeroomNotes';
 import type { CardTemplate } from './template';
 
@@ -54,26 +45,9 @@ async function attendanceIn(db: Db, studentId: string, { first, last }: Period) 
   return totals;
 }
 
-/** As it stood at the term's end, so that an old card does not grow with later progress. */
-async function memorisationIn(context: RequestContext, studentId: string, { first, last }: Period) {
-  const { knownJuz } = await memorisationOf(context, studentId);
-  const recitations = await context.db
-    .selectFrom('recitations')
-    .select(['date', 'kind', 'grade', 'surah', 'fromVerse', 'toVerse'])
-    .where(ofStudent(studentId))
-    .where('date', '<=', last)
-    .execute();
-  const earlier = recitations.filter(({ date }) => date < first);
-  const spansOf = (counted: typeof recitations) =>
-    mergeSpans([...knownJuz.map(juzSpan), ...counted.filter(addsToMemorisation).map(spanOf)]);
-  const spans = spansOf(recitations);
-  return {
-    juz: roundJuz(juzMemorised(spans)),
-    verses: countVerses(spans),
-    wholeJuz: juzShares(spans).flatMap((share, index) => (share === 1 ? index + 1 : [])),
-    newVerses: countVerses(spans) - countVerses(spansOf(earlier)),
-    sittings: recitations.length - earlier.length,
-  };
+async function memorisationIn(context: RequestContext, studentId: string, term: string) {
+  const { total, wholeJuz, learnt, sittings } = await termMemorisation(context, studentId, term);
+  return { juz: roundJuz(total.juz), verses: total.verses, wholeJuz, newVerses: learnt.verses, sittings };
 }
 
 function activitiesIn(db: Db, studentId: string, { first, last }: Period) {
@@ -115,7 +89,7 @@ export async function readCardContent(
       };
     }),
     attendance: await attendanceIn(db, student.id, days),
-    memorisation: await memorisationIn(context, student.id, days),
+    memorisation: await memorisationIn(context, student.id, term),
     activities: await activitiesIn(db, student.id, days),
     note: (await findHomeroomNote(db, student.id, term))?.note ?? '',
   };

@@ -1,4 +1,5 @@
 import { attendanceRate, averageScore, formatScore, hasPassed } from '@pesantren/contract';
+import { amountOf } from '@pesantren/islamic';
 import { Flow, type FlowCell } from '../../../tools/printing/flow';
 import { Paper } from '../../../tools/printing/paper';
 import { ink } from '../../../tools/printing/theme';
@@ -105,7 +106,10 @@ function drawMemorisation(flow: Flow, { memorisation }: CardContent): void {
   const { juz, verses, wholeJuz, newVerses, sittings } = memorisation;
   if (!verses && !sittings) return drawNothing(flow);
   drawFigures(flow, {
-    'Jumlah hafalan': `${printedNumber(juz)} juz (${printedNumber(verses)} ayat)`,
+    'Jumlah hafalan':
+      amountOf(memorisation).unit === 'juz'
+        ? `${printedNumber(juz)} juz (${printedNumber(verses)} ayat)`
+        : `${printedNumber(verses)} ayat`,
     'Juz yang selesai': wholeJuz.length ? `Juz ${wholeJuz.join(', ')}` : '–',
     'Hafalan baru': `${printedNumber(newVerses)} ayat`,
     'Setoran semester ini': `${printedNumber(sittings)} kali`,

@@ -46,7 +46,7 @@ test("a card holds that term's records, in the class of that term; 74.99 is not 
     'Nama Ahmad Fauzan Kelas VIII-A NIS 0024017 Semester Ganjil 2026/2027',
     '(KKM 75) 1 Nahwu 75 Tuntas 2 Fikih 74,99 Belum tuntas Rata-rata',
     '2 sesi 1 sesi 0 sesi 0 sesi 66%',
-    '(40 ayat) – 30 ayat 1 kali',
+    '40 ayat – 30 ayat 1 kali',
     'Pramuka 2 kali',
     'Rajin <b>sekali</b> 20 Januari 2027 Orang tua / wali Wali kelas Pimpinan pesantren',
   ])

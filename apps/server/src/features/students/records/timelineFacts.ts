@@ -20,10 +20,12 @@ export const factsOf = {
   // Three lines of "present" a day would bury everything else.
   attendance: ({ status, date, session }: Mark) =>
     status === 'present' ? undefined : { status, date, session },
-  recitation: ({ surah, fromVerse, toVerse, grade, kind, date }: Recitation) => ({
+  recitation: ({ surah, fromVerse, toSurah, toVerse, grade, kind, isExam, date }: Recitation) => ({
     surah,
     fromVerse,
+    toSurah,
     toVerse,
+    isExam,
     kind,
     date,
     status: grade,
@@ -44,15 +46,18 @@ export const factsOf = {
 
 // Three lines in four are recitations, so theirs are stored as a list, without the names.
 export function packFacts(section: ProfileSection, facts: TimelineFacts): string {
-  const { surah, fromVerse, toVerse, kind, date, status } = facts;
-  return JSON.stringify(section === 'recitation' ? [surah, fromVerse, toVerse, kind, date, status] : facts);
+  const { surah, fromVerse, toVerse, kind, date, status, toSurah, isExam } = facts;
+  const rare = isExam ? [toSurah ?? null, true] : toSurah ? [toSurah] : [];
+  return JSON.stringify(
+    section === 'recitation' ? [surah, fromVerse, toVerse, kind, date, status, ...rare] : facts,
+  );
 }
 
-type PackedRecitation = [number, number, number, Recitation['kind'], string, string];
+type PackedRecitation = [number, number, number, Recitation['kind'], string, string, (number | null)?, true?];
 
 export function unpackFacts(packed: string): TimelineFacts {
   const facts = JSON.parse(packed) as TimelineFacts | PackedRecitation;
   if (!Array.isArray(facts)) return facts;
-  const [surah, fromVerse, toVerse, kind, date, status] = facts;
-  return { surah, fromVerse, toVerse, kind, date, status };
+  const [surah, fromVerse, toVerse, kind, date, status, toSurah, isExam] = facts;
+  return { surah, fromVerse, toVerse, kind, date, status, toSurah: toSurah ?? undefined, isExam };
 }

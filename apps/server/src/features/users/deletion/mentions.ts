@@ -16,6 +16,7 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   healthVisits: ['complaint', 'action'],
   healthFollowUps: ['note'],
   healthNotes: ['text'],
+  recitations: ['comment'],
   activities: ['title', 'note'],
   mentoringNotes: ['note'],
   homeroomNotes: ['note'],
@@ -55,7 +56,9 @@ async function blankRecords(
   for (const [table, columns] of Object.entries(typedColumns)) {
     const rows = tablesByAccount.includes(table)
       ? sql`"accountId" in (select id from accounts where "studentId" = ${studentId})`
-      : sql`"studentId" = ${studentId}`;
+      : table === 'recitations'
+        ? ofStudent(studentId)
+        : sql`"studentId" = ${studentId}`;
     for (const column of columns)
       await blankColumn(db, table, column, rows, nameColumns.includes(column) ? inName : inProse);
   }
