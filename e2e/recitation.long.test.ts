@@ -66,13 +66,17 @@ test('a waiting entry is corrected without signal, also after its first version 
   const recited = async () => (await guardian.listRecitations({ studentId })).items;
   const phone = await openStaffTab(teacher);
   await phone.tap('Setoran hafalan', 'Ahmad Fauzan', 'A');
-  await phone.page.route('**/students/*/recitations', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await phone.page.route(
+    '**/students/*/recitations',
+    async (route) => {
+      await route.fetch();
+      await phone.setNetwork('offline');
+      await route.abort();
+    },
+    { times: 1 },
+  );
   await phone.tap('Simpan');
   await expect.poll(recited).toMatchObject([{ toVerse: 5, grade: 'A' }]);
-  await phone.setNetwork('offline');
 
   await phone.tap('Ahmad Fauzan', 'Belum terkirim · ketuk untuk mengubah');
   await phone.fill({ 'Sampai ayat': '8' });
@@ -82,7 +86,6 @@ test('a waiting entry is corrected without signal, also after its first version 
   await inspect(phone, 'outbox');
   await phone.tap('Ubah', 'C', 'Simpan');
 
-  await phone.page.unroute('**/students/*/recitations');
   await phone.setNetwork('online');
   await expect.poll(recited).toMatchObject([{ toVerse: 8, grade: 'C' }]);
 });
