@@ -20,6 +20,7 @@ import { news } from './news';
 import { leaveErrorTexts, permits } from './permits';
 import { photoErrorTexts, photoUpload } from './photoUpload';
 import { profile } from './profile';
+import { recitation } from './recitation';
 import { records } from './records';
 import { reportErrorTexts, reports } from './reports';
 import { school, schoolErrorTexts } from './school';
@@ -66,6 +67,7 @@ export const wording = {
   illness,
   permits,
   assessments,
+  recitation,
   imports,
   reports,
   staff,

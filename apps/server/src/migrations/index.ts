@@ -24,6 +24,7 @@ import { addPermitChanges } from './022-permit-changes';
 import { addPassings } from './023-gate';
 import { createTodayTables } from './024-today';
 import { createAssessmentTables } from './025-assessments';
+import { deepenRecitation } from './026-recitation';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -52,4 +53,5 @@ export const migrations: Migrations = {
   '023-gate': addPassings,
   '024-today': createTodayTables,
   '025-assessments': createAssessmentTables,
+  '026-recitation': deepenRecitation,
 };

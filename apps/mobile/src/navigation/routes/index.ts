@@ -12,6 +12,7 @@ import { moneyRoutes } from './money';
 import { newsRoutes } from './news';
 import { permitRoutes } from './permits';
 import { photoRoutes } from './photos';
+import { recitationRoutes } from './recitation';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
@@ -26,6 +27,7 @@ const table = {
   ...gateRoutes,
   ...todayRoutes,
   ...assessmentRoutes,
+  ...recitationRoutes,
   ...linkRoutes,
   ...permitRoutes,
   ...photoRoutes,
