@@ -15,6 +15,8 @@ export const limits = {
   importGrades: 100_000,
   nameLength: 120,
   textLength: 5_000,
+  /** A teacher’s word on a score or a recitation. Fifteen come with every profile. */
+  commentLength: 500,
   articleLength: 50_000,
   amountRupiah: 1_000_000_000,
   pageRows: 100,

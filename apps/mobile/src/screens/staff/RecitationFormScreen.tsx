@@ -1,4 +1,4 @@
-import { COMMENT_LENGTH, type Recitation, recitationGrades } from '@pesantren/contract';
+import { limits, type Recitation, recitationGrades } from '@pesantren/contract';
 import type { Passage } from '@pesantren/islamic';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import BookCheckIcon from 'lucide-react-native/icons/book-check';
@@ -43,7 +43,7 @@ function GradeFields({ form }: { form: EntryForm<RecitationEntry> }) {
         name="comment"
         label={t(isRepeat ? 'recitation.form.whyRepeat' : 'recitation.comment')}
         hint={t('recitation.form.commentHint')}
-        maxLength={COMMENT_LENGTH}
+        maxLength={limits.commentLength}
         multiline
       />
       {isRepeat && (!comment || reasons.includes(comment)) && (

@@ -31,8 +31,7 @@ export const weightFields = { daily: weight, midterm: weight, final: weight };
 
 export const assessmentFields = { kind: oneOf(assessmentKinds), title: label, date };
 
-export const COMMENT_LENGTH = 500;
-export const comment = orBlank(text(COMMENT_LENGTH));
+export const comment = orBlank(text(limits.commentLength));
 
 export const scoreEntryFields = {
   studentId: id,

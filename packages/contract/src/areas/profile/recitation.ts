@@ -9,6 +9,7 @@ import {
   verseCount,
   wholeDivisions,
 } from '@pesantren/islamic';
+import { limits } from '../../core/limits';
 import { endpoint } from '../../core/endpoint';
 import { created, date, done, id, page, paging, term } from '../../core/fields';
 import {
@@ -35,8 +36,6 @@ export type RecitationKind = (typeof recitationKinds)[number];
 export const recitationGrades = ['A', 'B', 'C', 'repeat'] as const;
 export type RecitationGrade = (typeof recitationGrades)[number];
 
-/** Fifteen of them come with every profile. */
-export const COMMENT_LENGTH = 500;
 
 export const recitationFields = {
   surah: integer(1, SURAH_COUNT),
@@ -49,7 +48,7 @@ export const recitationFields = {
   kind: optional(oneOf(recitationKinds)),
   /** A tasmi': a review of whole juz, passed with any grade but `repeat`. */
   isExam: optional(boolean),
-  comment: optional(orBlank(text(COMMENT_LENGTH))),
+  comment: optional(orBlank(text(limits.commentLength))),
 };
 
 export function checkPassage<T extends Passage>(passage: T): T {

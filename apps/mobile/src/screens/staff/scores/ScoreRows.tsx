@@ -1,4 +1,4 @@
-import { COMMENT_LENGTH } from '@pesantren/contract';
+import { limits } from '@pesantren/contract';
 import MessageSquarePlusIcon from 'lucide-react-native/icons/message-square-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -58,7 +58,7 @@ function ScoreRow({ draft, line, index }: { draft: ScoreDraft; line: DraftLine; 
             autoFocus={isOpened}
             label={commentLabel}
             placeholder={t('assessments.sheet.commentHint')}
-            maxLength={COMMENT_LENGTH}
+            maxLength={limits.commentLength}
             value={line.comment}
             onChangeText={(comment) => draft.type(line, { comment })}
             style={styles.comment}
