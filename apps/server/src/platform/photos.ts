@@ -31,3 +31,17 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
     .toBuffer()
     .catch(refuseAsDamaged);
 }
+
+const QUALITIES = [80, 65, 50, 35];
+const SHRINK_STEP = 0.75;
+
+/** A JPEG of a clean photo within both bounds. It gives up quality first, and then pixels. */
+export async function photoWithin(photo: Buffer, edgePixels: number, maxBytes: number): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  const resized = sharp(photo).resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
+  for (const quality of QUALITIES) {
+    const jpeg = await resized.jpeg({ quality }).toBuffer();
+    if (jpeg.length <= maxBytes) return jpeg;
+  }
+  return photoWithin(photo, Math.floor(edgePixels * SHRINK_STEP), maxBytes);
+}
