@@ -1,19 +1,19 @@
-import { fromByteArray } from 'base64-js';
 import { Image } from 'expo-image';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDownload } from '../../hooks/useDownload';
 import { t } from '../../locales/translate';
 import { colors, radii } from '../../theme';
 import { Loaded } from '../Loaded';
 import { Tappable } from '../Tappable';
+import { useJpegSource } from './useJpegSource';
 
 const ZOOM = 3;
 const ID_CARD_RATIO = 1.6;
 
 /** A JPEG that a tap enlarges, for its small print. */
 export function PhotoView({ bytes, label }: { bytes: Uint8Array; label: string }) {
-  const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${fromByteArray(bytes)}` }), [bytes]);
+  const source = useJpegSource(bytes);
   const [aspectRatio, setAspectRatio] = useState(ID_CARD_RATIO);
   const [width, setWidth] = useState(0);
   const [isZoomed, setZoomed] = useState(false);

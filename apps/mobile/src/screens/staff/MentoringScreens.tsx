@@ -1,12 +1,15 @@
-import { endpoints, type MentoringNote } from '@pesantren/contract';
+import { endpoints, isFeatureOn, type MentoringNote, noteAudiences } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import HeartHandshakeIcon from 'lucide-react-native/icons/heart-handshake';
-import { StudentField } from '../../components/form/ChoiceFields';
+import { useWatch } from 'react-hook-form';
+import { Pill } from '../../components/Badges';
+import { ChoiceField, StudentField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useListSearch } from '../../hooks/useListSearch';
+import { useMe } from '../../hooks/useMe';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
@@ -20,7 +23,7 @@ export function MentoringScreen() {
   const { search, ...searching } = useListSearch({
     icon: HeartHandshakeIcon,
     title: t('staff.mentoring.none'),
-    text: t('staff.privateToAuthor'),
+    text: t('activities.notes.privateUnlessShared'),
   });
   return (
     <Logbook
@@ -32,10 +35,15 @@ export function MentoringScreen() {
       lineOf={(entry) => ({
         title: entry.studentName,
         caption: joinWithDots(entry.studentClass, dayText(entry.date)),
+        trailing:
+          entry.sharedWith === 'nobody' ? undefined : (
+            <Pill tone="info" label={t(`activities.notes.audience.${entry.sharedWith}`)} />
+          ),
         facts: [
           [t('staff.note'), entry.note],
           [t('staff.date'), dateText(entry.date)],
           [t('staff.author'), entry.mentorName],
+          [t('activities.notes.readers'), t(`activities.notes.effect.${entry.sharedWith}`)],
         ],
         changes: {
           authorId: entry.mentorId,
@@ -53,22 +61,35 @@ export function MentoringFormScreen({
   studentName,
   date = schoolToday(),
   note = '',
+  sharedWith = 'nobody',
+  mentorId,
 }: Partial<MentoringNote>) {
   const form = useEntryForm({
     schema: endpoints.addMentoringNote.input,
-    initial: { studentId, date, note },
+    initial: { studentId, date, note, sharedWith },
     send: (values) => (id ? api.correctMentoringNote({ ...values, id }) : api.addMentoringNote(values)),
   });
+  const chosen = useWatch({ control: form.control, name: 'sharedWith' }) ?? sharedWith;
+  const me = useMe();
+  const isAuthor = !id || mentorId === me.id;
+  const reachesFamily =
+    isFeatureOn(me.flags, 'activities', ['guardian']) && isFeatureOn(me.flags, 'mentoring', ['guardian']);
+  // An admin can only take another's sharing back.
+  const offered = noteAudiences.filter(
+    (audience, rank) =>
+      rank <= noteAudiences.indexOf(sharedWith) || (isAuthor && (audience !== 'family' || reachesFamily)),
+  );
   return (
     <FormScreen form={form} title={t(id ? 'staff.correction' : 'staff.mentoring.add')} subtitle={studentName}>
       {!id && <StudentField form={form} name="studentId" label={t('common.student')} />}
       <DateField form={form} name="date" label={t('staff.date')} />
-      <TextField
+      <TextField form={form} name="note" label={t('staff.note')} multiline />
+      <ChoiceField
         form={form}
-        name="note"
-        label={t('staff.note')}
-        hint={t('staff.privateToAuthor')}
-        multiline
+        name="sharedWith"
+        label={t('activities.notes.readers')}
+        hint={t(`activities.notes.effect.${chosen}`)}
+        choices={offered.map((value) => ({ value, label: t(`activities.notes.audience.${value}`) }))}
       />
     </FormScreen>
   );
