@@ -5,12 +5,12 @@ import { linkDeskEndpoints, linkDeskErrors } from './areas/links/desk';
 import { linkEndpoints, linkErrors } from './areas/links/linking';
 import { journalEndpoints } from './areas/logbooks/journals';
 import { loanEndpoints } from './areas/logbooks/loans';
-import { mentoringEndpoints } from './areas/logbooks/mentoring';
+import { mentoringEndpoints, mentoringErrors } from './areas/logbooks/mentoring';
 import { moneyEndpoints, moneyErrors } from './areas/money';
 import { newsEndpoints } from './areas/news';
 import { noticeEndpoints } from './areas/notices';
 import { gradeEndpoints, gradeErrors } from './areas/profile/academic';
-import { activityEndpoints } from './areas/profile/activities';
+import { activityEndpoints, activityErrors } from './areas/profile/activities';
 import { assessmentEndpoints } from './areas/profile/assessments';
 import { attendanceEndpoints } from './areas/profile/attendance';
 import { gateEndpoints, gateErrors } from './areas/profile/gate';
@@ -107,6 +107,8 @@ export const errors = {
   ...subjectRemovalErrors,
   ...studentErrors,
   ...studentPhotoErrors,
+  ...activityErrors,
+  ...mentoringErrors,
   ...linkErrors,
   ...gradeErrors,
   ...permitErrors,

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { space } from '../theme';
 import { MovingCards } from './MovingCards';
@@ -8,6 +8,8 @@ interface Viewport {
   reveal: (view: View | null) => void;
   /** Reveals the view again whenever the room changes, as when the keyboard opens. */
   keep: (view: View | null) => void;
+  /** Calls back once, when the view comes into sight. Returns the function that stops waiting. */
+  whenSeen: (view: View | null, onSeen: () => void) => () => void;
 }
 
 export const ViewportContext = createContext<Viewport | undefined>(undefined);
@@ -22,12 +24,31 @@ export function useScrollIntoView(occasion: unknown) {
   return view;
 }
 
+/** Whether the view that takes this ref has been in sight yet. */
+export function useHasBeenSeen() {
+  const viewport = useContext(ViewportContext);
+  const view = useRef<View>(null);
+  const [isSeen, setSeen] = useState(!viewport);
+  useEffect(() => viewport?.whenSeen(view.current, () => setSeen(true)), [viewport]);
+  return [view, isSeen] as const;
+}
+
 /** A ScrollView whose content can ask to be in sight. */
 export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const shown = useRef({ top: 0, height: 0 });
   const kept = useRef<View>(null);
+  const unseen = useRef(new Map<() => void, View | null>());
+
+  const lookAt = useCallback((view: View | null, onSeen: () => void) => {
+    if (!content.current) return;
+    view?.measureLayout(content.current, (_x, y, _width, height) => {
+      const { top, height: room } = shown.current;
+      if (height && y < top + room && y + height > top && unseen.current.delete(onSeen)) onSeen();
+    });
+  }, []);
+  const lookAround = () => unseen.current.forEach(lookAt);
 
   const viewport = useMemo<Viewport>(
     () => ({
@@ -40,8 +61,13 @@ export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {
         });
       },
       keep: (view) => void (kept.current = view),
+      whenSeen(view, onSeen) {
+        unseen.current.set(onSeen, view);
+        lookAt(view, onSeen);
+        return () => void unseen.current.delete(onSeen);
+      },
     }),
-    [],
+    [lookAt],
   );
 
   return (
@@ -51,12 +77,15 @@ export function Scroller({ onScroll, children, ...rest }: ScrollViewProps) {
       scrollEventThrottle={16}
       onScroll={(event) => {
         shown.current.top = event.nativeEvent.contentOffset.y;
+        lookAround();
         onScroll?.(event);
       }}
       onLayout={({ nativeEvent }) => {
         shown.current.height = nativeEvent.layout.height;
         viewport.reveal(kept.current);
+        lookAround();
       }}
+      onContentSizeChange={lookAround}
       {...rest}
     >
       <MovingCards content={content}>

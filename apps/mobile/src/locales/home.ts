@@ -64,6 +64,7 @@ export const home = {
       'Hari terakhir sakit tiba. Sudah sembuh?',
       'An illness’s last day has come. Recovered?',
     ],
+    note_shared: ['Ada catatan dari pembina', 'A mentor has shared a note'],
     report_published: ['Rapor sudah terbit', 'A report card was published'],
     announcement: ['Pengumuman baru', 'New announcement'],
     bills_issued: ['Ada tagihan baru', 'There is a new bill'],

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@pesantren/contract';
+import { activities, activityErrorTexts } from './activities';
 import { admission, admissionErrorTexts } from './admission';
 import { assessments } from './assessments';
 import { audit } from './audit';
@@ -40,6 +41,7 @@ const error = {
   ...importErrorTexts,
   ...illnessErrorTexts,
   ...leaveErrorTexts,
+  ...activityErrorTexts,
   ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
@@ -66,6 +68,7 @@ export const wording = {
   illness,
   permits,
   assessments,
+  activities,
   imports,
   reports,
   staff,

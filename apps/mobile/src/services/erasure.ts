@@ -1,12 +1,15 @@
 import {
+  type Activity,
   type Endpoint,
   isPermitted,
   type Me,
+  type Page,
   type Profile,
   refusalOf,
   type Role,
   studentTopics,
 } from '@pesantren/contract';
+import type { InfiniteData } from '@tanstack/react-query';
 import { personalStore } from '../stores/personal';
 import { fileStore } from './fileStore';
 import { queryClient } from './queryCache';
@@ -46,20 +49,18 @@ function grantingRoles(
 
 const hasLost = <T>(before: readonly T[], now: readonly T[]) => before.some((one) => !now.includes(one));
 
-/** The lead of a room or dorm gets standing health notes with a profile. */
-const lodgingsLed = ({ groups }: Reach) =>
-  groups.flatMap(({ kind, name, role }) =>
-    role === 'lead' && (kind === 'room' || kind === 'dorm') ? `${kind} ${name}` : [],
-  );
+/** A lead gets shared mentoring notes with a profile, and the lead of a room or dorm its standing health notes. */
+const groupsLed = ({ groups }: Reach) =>
+  groups.flatMap(({ kind, name, role }) => (role === 'lead' ? `${kind} ${name}` : []));
 
 function outOfReach(now: Reach, before: Reach): QueryFilter {
   const hasLostStudent = hasLost(before.taughtStudentIds, now.taughtStudentIds);
-  const hasLostLodging = hasLost(lodgingsLed(before), lodgingsLed(now));
+  const hasLostLead = hasLost(groupsLed(before), groupsLed(now));
   return (endpoint, input) => {
     const roles = grantingRoles(now, endpoint, input);
     if (typeof endpoint.access === 'string' || !roles.length) return !roles.length;
-    if (hasLostLodging && endpoint.reads?.includes('health') && roles.every((role) => role === 'teacher'))
-      return true;
+    const isForLeads = endpoint.reads?.some((topic) => topic === 'health' || topic === 'mentoring');
+    if (hasLostLead && isForLeads && roles.every((role) => role === 'teacher')) return true;
     const spansStudents =
       !input.studentId && !input.name && endpoint.reads?.some((topic) => topic in studentTopics);
     return (
@@ -92,10 +93,13 @@ export async function eraseOutOfReach({
   const filter = outOfReach(now, before);
   await removeStoredQueries(filter);
   if (before.roles.includes('admin') && !roles.includes('admin')) await fileStore.removeAll();
-  for (const id of [...before.ownStudentIds, ...before.taughtStudentIds])
+  for (const id of [...before.ownStudentIds, ...before.taughtStudentIds]) {
+    if (!isPermitted('activities', rolesOver(now, id), flags))
+      await fileStore.removeAll(activityPhotoPrefix(id));
     if (!isPermitted('profile', rolesOver(now, id), flags)) await fileStore.removeAll(id);
     // A report's name starts with the student's id, and a photo's ends with it.
     else if (!isPermitted('reports', rolesOver(now, id), flags)) await fileStore.removeAll(`${id}-`);
+  }
   await useReach.setState({ reach: now });
   if (!stored) return;
   // What the user has gained shows in answers that are on screen already.
@@ -107,6 +111,8 @@ export async function eraseOutOfReach({
     ),
   ]);
 }
+
+export const activityPhotoPrefix = (studentId: string): string => `${studentId}.activity`;
 
 export const photoFileName = (studentId: string, photoId: string): string => `photo-${photoId}-${studentId}`;
 
@@ -125,4 +131,22 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (before?.photoId && before.photoId !== photoId)
     fileStore.remove(photoFileName(student.id, before.photoId)).catch(() => {});
   listedFiles.set(query, { reportIds, photoId });
+});
+
+const listedPhotos = new WeakMap<object, string[]>();
+
+function activitiesIn(name: unknown, answer: unknown): Activity[] | undefined {
+  if (name === 'getProfile') return (answer as Profile | undefined)?.activities?.items;
+  if (name !== 'listActivities') return undefined;
+  return (answer as InfiniteData<Page<Activity>> | undefined)?.pages.flatMap(({ items }) => items);
+}
+
+// So may an activity's photo. One that has only moved to a later page is downloaded again when it is next seen.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const activities = type === 'updated' && activitiesIn(query.queryKey[0], query.state.data);
+  if (!activities) return;
+  const photoIds = activities.flatMap((activity) => activity.photoIds);
+  for (const id of listedPhotos.get(query) ?? [])
+    if (!photoIds.includes(id)) fileStore.removeAll(id).catch(() => {});
+  listedPhotos.set(query, photoIds);
 });

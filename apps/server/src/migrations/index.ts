@@ -24,6 +24,7 @@ import { addPermitChanges } from './022-permit-changes';
 import { addPassings } from './023-gate';
 import { createTodayTables } from './024-today';
 import { createAssessmentTables } from './025-assessments';
+import { upgradeActivities } from './027-activities';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -52,4 +53,5 @@ export const migrations: Migrations = {
   '023-gate': addPassings,
   '024-today': createTodayTables,
   '025-assessments': createAssessmentTables,
+  '027-activities': upgradeActivities,
 };

@@ -1,5 +1,4 @@
 import type {
-  Activity,
   Grade,
   HealthVisit,
   Mark,
@@ -10,6 +9,9 @@ import type {
 } from '@pesantren/contract';
 import { type Spell } from '@pesantren/contract';
 import type { Generated } from 'kysely';
+
+/** A shared mentoring note's line is filed under its audience, so that only they read it. */
+export type NoteSection = 'notes:leads' | 'notes:family';
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -64,8 +66,13 @@ declare module '../platform/db/tables' {
     };
     healthVisits: Omit<HealthVisit, 'staffName' | 'followUps'>;
     undonePassings: { id: string };
-    activities: Activity;
     reports: Omit<Report, 'fileUrl'> & { fileId: string; replacedAt: string | null };
-    timeline: { studentKey: number; section: ProfileSection; id: string; at: string; facts: string };
+    timeline: {
+      studentKey: number;
+      section: ProfileSection | NoteSection;
+      id: string;
+      at: string;
+      facts: string;
+    };
   }
 }

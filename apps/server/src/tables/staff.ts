@@ -5,7 +5,7 @@ type Joined = 'studentName' | 'studentClass';
 declare module '../platform/db/tables' {
   interface Tables {
     journals: Omit<Journal, 'teacherName'>;
-    mentoringNotes: Omit<MentoringNote, Joined | 'mentorName'>;
+    mentoringNotes: Omit<MentoringNote, Joined | 'mentorName'> & { sharedAt: string | null };
     libraryLoans: Omit<LibraryLoan, Joined>;
   }
 }

@@ -27,6 +27,7 @@ const noticeKinds = [
   'clinic_recovered',
   'clinic_recovery_undone',
   'clinic_case_due',
+  'note_shared',
   'report_published',
   'absence_marked',
   'absence_standing',

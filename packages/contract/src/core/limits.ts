@@ -6,6 +6,9 @@ export const limits = {
   imagePixels: 50_000_000,
   /** A photo is shrunk to this on its longer side, which keeps the small print of a family card readable. */
   photoEdgePixels: 2_000,
+  photosPerActivity: 3,
+  activityPhotoBytes: 250_000,
+  thumbnailBytes: 20_000,
   pdfBytes: 20 * MEGABYTE,
   /** The packed lists of a PDF's objects, which cleaning unpacks. Pages and pictures stay packed. */
   pdfUnpackedBytes: 100 * MEGABYTE,

@@ -31,6 +31,8 @@ interface Props<Values extends FieldValues> extends ScreenProps {
   form: EntryForm<Values>;
   submitLabel?: string;
   doneText?: string;
+  /** Something beside the fields would be lost by leaving, such as a photo. */
+  hasOtherChanges?: boolean;
   /** What follows a successful send. By default a toast of `doneText`, and going back. */
   onDone?: () => void;
 }
@@ -40,13 +42,14 @@ export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
   doneText = t('common.saved'),
+  hasOtherChanges = false,
   onDone,
   footer,
   children,
   ...screen
 }: Props<Values>) {
   const navigation = useNavigation();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty && !form.isBusy);
+  const allowLeaving = useLeaveGuard((form.formState.isDirty || hasOtherChanges) && !form.isBusy);
 
   async function submit() {
     if (!(await form.submit())) return;

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AppRoute } from '../route';
+import { activityRoutes } from './activities';
 import { admissionRoutes } from './admission';
 import { assessmentRoutes } from './assessments';
 import { coreRoutes } from './core';
@@ -26,6 +27,7 @@ const table = {
   ...gateRoutes,
   ...todayRoutes,
   ...assessmentRoutes,
+  ...activityRoutes,
   ...linkRoutes,
   ...permitRoutes,
   ...photoRoutes,

@@ -14,7 +14,7 @@ import { t } from '../../locales/translate';
 import { selectStudent, unseenSections, useSwitcher } from '../../stores/switcher';
 import { joinWithDots } from '../../utils/recordText';
 import { AcademicTab } from './academic/AcademicTab';
-import { ActivitiesTab } from './ActivitiesTab';
+import { ActivitiesTab } from './activities/ActivitiesTab';
 import { AttendanceTab } from './attendance/AttendanceTab';
 import { HealthTab } from './health/HealthTab';
 import { PermitRequestButton } from './permits/PermitRequestScreen';

@@ -89,7 +89,11 @@ export function OwnEntriesScreen({ studentId, studentName }: { studentId: string
 
   function lineOf({ id, recitation, mark, grade, activity }: OwnEntry): LogLine {
     if (recitation) return recitationLine(recitation, studentName, navigation);
-    if (activity) return activityLine({ ...activity, records: [{ id, studentName }] }, navigation);
+    if (activity)
+      return activityLine(
+        { ...activity, id: activity.activityId, records: [{ id, studentId, studentName }] },
+        navigation,
+      );
     return mark ? markLine(mark) : grade ? gradeLine(grade) : { title: '', facts: [] };
   }
 

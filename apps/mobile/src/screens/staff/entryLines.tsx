@@ -1,10 +1,12 @@
-import type { GroupActivity, Recitation } from '@pesantren/contract';
+import type { Group, GroupActivity, Recitation } from '@pesantren/contract';
 import type { NavigationProp } from '@react-navigation/native';
+import { AchievementPill } from '../../components/AchievementPill';
 import { RecitationPill } from '../../components/RecordPills';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { joinWithDots, passageText } from '../../utils/recordText';
 import { dateText, dayText } from '../../utils/timeText';
+import { PhotoStrip } from './ActivityPhotos';
 import type { LogLine } from './Logbook';
 
 export type Navigator = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
@@ -29,7 +31,7 @@ export function recitationLine(recitation: Recitation, studentName: string, navi
   };
 }
 
-export function activityLine(activity: GroupActivity, navigation: Navigator): LogLine {
+export function activityLine(activity: GroupActivity, navigation: Navigator, group?: Group): LogLine {
   const names = activity.records.map(({ studentName }) => studentName);
   return {
     title: activity.title,
@@ -37,14 +39,16 @@ export function activityLine(activity: GroupActivity, navigation: Navigator): Lo
       dayText(activity.date),
       names.length > 1 ? t('staff.studentCount', { count: names.length }) : names[0],
     ),
+    trailing: activity.isAchievement ? <AchievementPill /> : undefined,
     facts: [
       [t('staff.date'), dateText(activity.date)],
       [t('staff.note'), activity.note],
       [t('staff.activity.participants'), names.join(', ')],
     ],
+    step: activity.photoIds.length > 0 && <PhotoStrip photos={activity.photoIds} />,
     changes: {
       authorId: activity.recordedBy,
-      correct: () => navigation.navigate('ActivityCorrection', { activity }),
+      correct: () => navigation.navigate('ActivityCorrection', { id: activity.id, group }),
       remove: () => api.removeActivity({ ids: activity.records.map(({ id }) => id) }),
     },
   };

@@ -15,6 +15,7 @@ import type { Row } from '../../platform/db/tables';
 /** For notices that are about no student. The others follow their permission's feature. */
 const featureOfKind: Partial<Record<NoticeKind, FeatureKey>> = {
   announcement: 'news',
+  note_shared: 'mentoring',
   bills_issued: 'bills',
   application_decided: 'admission',
   application_removed: 'admission',

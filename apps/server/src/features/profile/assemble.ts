@@ -12,9 +12,10 @@ import { prepared } from '../../platform/db/prepared';
 import { hashToken } from '../../platform/ids';
 import type { RequestContext } from '../../platform/services';
 import { guardiansOf } from '../links/guardians';
+import { type Audience, noteSectionsFor, sharedNotesOf } from '../logbooks/sharedNotes';
 import { photoIdOf } from '../students/photos/photos';
 import { academicSection } from './academic/queries';
-import { activitiesOf } from './activities/queries';
+import { achievementCountOf, activitiesOf } from './activities/queries';
 import { attendanceMonthOf } from './attendance/queries';
 import { currentSpells } from './attendance/spells/read';
 import { healthNotesOf } from './health/notes';
@@ -27,6 +28,7 @@ import { reportsOf } from './reports/queries';
 import { latestBySection, sectionsFor, timelineOf } from './timeline';
 
 const FIRST_PAGE = { limit: 10 };
+const LATEST_NOTES = { limit: 2 };
 const LONGER_FIRST_PAGE = { limit: 15 };
 
 const countVisitsSince = prepared(['studentId', 'since'], (db, { studentId, since }) =>
@@ -60,7 +62,10 @@ const sectionReaders: Record<
     });
     return { health: await healthVisitsOf(db, id, FIRST_PAGE), visitsInLast30Days: count?.visits };
   },
-  activities: async ({ db }, { id }) => ({ activities: await activitiesOf(db, id, FIRST_PAGE) }),
+  activities: async ({ db }, { id }) => ({
+    activities: await activitiesOf(db, id, FIRST_PAGE),
+    achievementCount: await achievementCountOf(db, id),
+  }),
   reports: async ({ db }, { id }) => ({ reports: await reportsOf(db, id, LONGER_FIRST_PAGE) }),
 };
 
@@ -68,20 +73,21 @@ const sectionReaders: Record<
 interface LeadRights {
   canChangePhoto: boolean;
   readsHealthNotes: boolean;
+  noteAudience: Audience | undefined;
 }
 
 /** Names everything that a profile depends on: the records, the school, the date and what the reader may see and do. */
 export const profileTag = (
   { schoolVersion, today }: RequestContext,
   student: StudentView,
-  rights: LeadRights,
+  rights: LeadRights & { leadNotes: string },
 ): string =>
   `W/"${hashToken([student.id, student.version, schoolVersion, today, student.roles, Object.values(rights)].join()).slice(0, 22)}"`;
 
 export async function assembleProfile(
   context: RequestContext,
   student: StudentView,
-  { canChangePhoto, readsHealthNotes }: LeadRights,
+  { canChangePhoto, readsHealthNotes, noteAudience }: LeadRights,
 ): Promise<Profile> {
   const { db, today, flags } = context;
   const sections = sectionsFor(context, student);
@@ -96,9 +102,17 @@ export async function assembleProfile(
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
     healthNotes: readsHealthNotes ? await healthNotesOf(context, student) : undefined,
     spells: await currentSpells(context, student),
-    timeline: await timelineOf(context, student.id, sections, LONGER_FIRST_PAGE),
+    sharedNotes: noteAudience && (await sharedNotesOf(db, student.id, noteAudience, LATEST_NOTES)),
+    timeline: await timelineOf(
+      context,
+      student.id,
+      [...sections, ...noteSectionsFor(noteAudience)],
+      LONGER_FIRST_PAGE,
+    ),
     latest: await latestBySection(db, student.id, sections),
   };
   for (const section of sections) Object.assign(profile, await sectionReaders[section](context, student));
+  const sharedAt = profile.sharedNotes?.items[0]?.sharedAt;
+  if (sharedAt && sharedAt > (profile.latest.activities ?? '')) profile.latest.activities = sharedAt;
   return profile;
 }

@@ -1,5 +1,6 @@
 import { profileEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
+import { audienceOf, leadNotesState, noteSectionsFor } from '../logbooks/sharedNotes';
 import { mayChangePhoto } from '../students/photos/photos';
 import { assembleProfile, profileTag } from './assemble';
 import { mayReadHealthNotes } from './health/notes';
@@ -7,7 +8,10 @@ import { sectionsFor, timelineOf } from './timeline';
 
 export const profileHandlers: HandlersFor<typeof profileEndpoints> = {
   async getProfile(call) {
+    const noteAudience = await audienceOf(call, call.student);
     const rights = {
+      noteAudience,
+      leadNotes: noteAudience === 'leads' ? await leadNotesState(call.db, call.student.id) : '',
       canChangePhoto: await mayChangePhoto(call, call.student),
       readsHealthNotes: await mayReadHealthNotes(call, call.student),
     };
@@ -18,5 +22,8 @@ export const profileHandlers: HandlersFor<typeof profileEndpoints> = {
     return assembleProfile(call, call.student, rights);
   },
 
-  listTimeline: (call) => timelineOf(call, call.student.id, sectionsFor(call, call.student), call.input),
+  async listTimeline(call) {
+    const notes = noteSectionsFor(await audienceOf(call, call.student));
+    return timelineOf(call, call.student.id, [...sectionsFor(call, call.student), ...notes], call.input);
+  },
 };

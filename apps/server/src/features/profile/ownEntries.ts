@@ -18,6 +18,7 @@ import type { Db } from '../../platform/db/tables';
 import { matchesStudent } from '../students/queries';
 import { idOf, ofStudent } from '../students/records/keys';
 import { subjectName } from './academic/subjects';
+import { activityOf, activityOrder, selectActivities } from './activities/queries';
 import { markId, selectMarks } from './attendance/rows';
 import { selectRecitations } from './recitation/queries';
 
@@ -34,11 +35,7 @@ const recordsBy = (db: Db, authorId: string, studentId: string | RawBuilder<stri
     .selectAll()
     .where('studentId', '=', studentId)
     .where('teacherId', '=', authorId),
-  activities: db
-    .selectFrom('activities')
-    .selectAll()
-    .where('studentId', '=', studentId)
-    .where('recordedBy', '=', authorId),
+  activities: selectActivities(db, studentId).where('recordedBy', '=', authorId),
 });
 
 function ownEntryReaders({ db, school, caller, input }: Call<'listOwnEntries'>) {
@@ -70,9 +67,9 @@ function ownEntryReaders({ db, school, caller, input }: Call<'listOwnEntries'>) 
         },
       })),
     activities: async () =>
-      mapPage(await readPage(own.activities, ['date', 'id'], input), (activity) => ({
+      mapPage(await readPage(own.activities, activityOrder, input), (activity) => ({
         id: activity.id,
-        activity,
+        activity: activityOf(activity),
       })),
   } satisfies Record<AuthoredSection, () => Promise<Page<OwnEntry>>>;
 }

@@ -47,7 +47,11 @@ test('six years of history come in one answer of at most 12 kB, and then as 304'
     entries.push(...page.items);
     cursor = page.nextCursor;
   }
-  const stored = school.db.selectFrom('timeline').select('id').where(ofStudent(studentId));
+  const stored = school.db
+    .selectFrom('timeline')
+    .select('id')
+    .where(ofStudent(studentId))
+    .where('section', '<>', 'notes:leads');
   expect(entries.map(({ id }) => ({ id }))).toEqual(
     await stored.orderBy('at', 'desc').orderBy('id', 'desc').execute(),
   );

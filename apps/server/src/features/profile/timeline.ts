@@ -12,6 +12,7 @@ import { mapPage, type PageRequest, studentPages, wholeList } from '../../platfo
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 import type { RequestContext } from '../../platform/services';
+import type { NoteSection } from '../../tables/records';
 import { ofStudent } from '../students/records/keys';
 import { unpackFacts } from '../students/records/timelineFacts';
 import { subjectName } from './academic/subjects';
@@ -40,13 +41,15 @@ const timelinePages = new LRUCache<string, ReturnType<typeof pagesOfSections>>({
 export async function timelineOf(
   { db, school, now }: RequestContext,
   studentId: string,
-  sections: readonly ProfileSection[],
+  sections: readonly (ProfileSection | NoteSection)[],
   request: PageRequest,
 ): Promise<Page<TimelineEntry>> {
   if (!sections.length) return wholeList([]);
   return mapPage(
     await timelinePages.memo(sections.join())(db, studentId, request),
-    ({ section, id, at, facts }) => {
+    ({ section: filedUnder, id, at, facts }) => {
+      const section =
+        filedUnder === 'notes:leads' || filedUnder === 'notes:family' ? 'activities' : filedUnder;
       const entry = { section, id, at, ...unpackFacts(facts) };
       if (entry.lapsesAt) return { ...entry, isLapsed: now > entry.lapsesAt };
       if (!entry.subjectId) return entry;

@@ -4,7 +4,7 @@ import { type Infer, object, oneOf, optional, text } from '../../core/schema';
 import type { StudentPermission } from '../../rules/roles';
 import { searchable, studentNo } from '../students/directory';
 import { score } from './academic';
-import { activity } from './activities';
+import { ownActivity } from './activities';
 import { attendanceStatuses } from './attendance';
 import { recitation } from './recitation';
 
@@ -24,7 +24,7 @@ const ownEntry = object({
   recitation: optional(recitation),
   mark: optional(object({ date, session: text(40), status: oneOf(attendanceStatuses) })),
   grade: optional(object({ term, subject: label, score })),
-  activity: optional(activity),
+  activity: optional(ownActivity),
 });
 export type OwnEntry = Infer<typeof ownEntry>;
 

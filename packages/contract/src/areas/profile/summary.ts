@@ -15,6 +15,7 @@ import {
 } from '../../core/schema';
 import { profileSections } from '../../rules/features';
 import { relations } from '../links/linking';
+import { sharedNote } from '../logbooks/mentoring';
 import { groupKinds, student } from '../students/directory';
 import { score, termResult } from './academic';
 import { activity } from './activities';
@@ -30,7 +31,7 @@ import { report } from './reports';
 const timelineFacts = partial({
   /** The subject, the activity, the complaint or the permit's reason. */
   title: freeText,
-  /** An attendance or permit status, a recitation's grade, or an illness's `followUp` or `recovery`. */
+  /** An attendance or permit status, a recitation's grade, an illness's `followUp` or `recovery`, or among activities `achievement` or a mentor's `note`. */
   status: label,
   /** An unused permit's deadline, and whether that has passed. */
   lapsesAt: instant,
@@ -113,6 +114,9 @@ const profile = object({
   healthNotes: optional(healthNotes),
   visitsInLast30Days: optional(integer()),
   activities: optional(page(activity)),
+  achievementCount: optional(integer()),
+  /** The mentoring notes that are shared with this reader. */
+  sharedNotes: optional(page(sharedNote)),
   reports: optional(page(report)),
 });
 export type Profile = Infer<typeof profile>;

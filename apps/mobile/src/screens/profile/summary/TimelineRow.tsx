@@ -7,6 +7,7 @@ import {
   type SchoolSettings,
   type TimelineEntry,
 } from '@pesantren/contract';
+import { AchievementPill } from '../../../components/AchievementPill';
 import { AttendancePill, PermitPill, RecitationPill } from '../../../components/RecordPills';
 import { Row, type RowProps } from '../../../components/Row';
 import { useMe } from '../../../hooks/useMe';
@@ -55,7 +56,11 @@ function describe(entry: TimelineEntry, school: SchoolSettings): RowProps {
       };
     }
     case 'activities':
-      return { title, caption: heldOn };
+      return {
+        title: entry.status === 'note' ? t('activities.notes.one') : title,
+        caption: heldOn,
+        trailing: entry.status === 'achievement' ? <AchievementPill /> : undefined,
+      };
     case 'reports':
       return {
         title: t('profile.reports.title', { term: termText(term) }),

@@ -76,16 +76,11 @@ async function memorisationIn(context: RequestContext, studentId: string, { firs
   };
 }
 
-function activitiesIn(db: Db, studentId: string, { first, last }: Period) {
-  return db
-    .selectFrom('activities')
-    .select((eb) => ['title', eb.fn.countAll<number>().as('times')])
-    .where('studentId', '=', studentId)
-    .where((eb) => eb.between('date', first, last))
-    .groupBy('title')
-    .orderBy('title')
-    .execute();
+async function activitiesIn(db: Db, studentId: string, days: Period) {
+  const { activities, achievements } = await activitySummaryOf(db, studentId, days);
+  return [...achievements.map(({ title }) => ({ title, times: 1 })), ...activities];
 }
+import { activitySummaryOf } from '../activities/queries';
 
 export async function readCardContent(
   context: RequestContext,

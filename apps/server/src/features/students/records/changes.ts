@@ -43,7 +43,7 @@ export interface RecordChange {
 }
 
 export type TimelineLine = Pick<RecordChange, 'studentId' | 'id' | 'facts'> & {
-  section: ProfileSection;
+  section: Row<'timeline'>['section'];
   at: string;
 };
 

@@ -27,7 +27,6 @@ export async function recordedDay(
       db
         .selectFrom('activities')
         .select((eb) => eb.fn[end]<string | null>('date').as('date'))
-        .where('studentId', 'in', db.selectFrom('students').select('id'))
         .where((eb) => eb.between('date', first, last))
         .as('active'),
     ])

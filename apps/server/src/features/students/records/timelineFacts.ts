@@ -1,5 +1,4 @@
 import {
-  type Activity,
   type Illness,
   latestEntryOf,
   isUnused,
@@ -38,12 +37,16 @@ export const factsOf = {
     status: status === 'out' && overdueNotifiedAt ? 'overdue' : status,
     lapsesAt: isUnused({ status }) ? to : undefined,
   }),
-  activities: ({ title, date }: Activity) => ({ title, date }),
+  activities: ({ title, date, isAchievement }: Row<'activities'>) => ({
+    title,
+    date,
+    status: isAchievement ? 'achievement' : undefined,
+  }),
   reports: ({ term, revision }: Row<'reports'>) => ({ term, revision }),
 } satisfies Record<ProfileSection, (record: never) => TimelineFacts | undefined>;
 
 // Three lines in four are recitations, so theirs are stored as a list, without the names.
-export function packFacts(section: ProfileSection, facts: TimelineFacts): string {
+export function packFacts(section: Row<'timeline'>['section'], facts: TimelineFacts): string {
   const { surah, fromVerse, toVerse, kind, date, status } = facts;
   return JSON.stringify(section === 'recitation' ? [surah, fromVerse, toVerse, kind, date, status] : facts);
 }

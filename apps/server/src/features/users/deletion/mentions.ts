@@ -4,6 +4,7 @@ import { found } from '../../../platform/errors';
 import { editStoredResults } from '../../../platform/idempotency';
 import type { Transaction } from '../../../platform/transaction';
 import { ofStudent } from '../../students/records/keys';
+import { blankActivities } from './activities';
 import { type Blanker, blankersFor } from './blanking';
 import { eraseContacts } from './contacts';
 import { blankGateLog } from './gateLog';
@@ -16,7 +17,6 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   healthVisits: ['complaint', 'action'],
   healthFollowUps: ['note'],
   healthNotes: ['text'],
-  activities: ['title', 'note'],
   mentoringNotes: ['note'],
   homeroomNotes: ['note'],
   accounts: ['frozenReason'],
@@ -45,10 +45,11 @@ async function blankColumn(
 }
 
 async function blankRecords(
-  { db }: Transaction,
+  tx: Transaction,
   user: Row<'users'>,
   student: { id: string; name: string },
 ): Promise<void> {
+  const { db } = tx;
   const studentId = student.id;
   const { inName, inProse } = blankersFor(found(user.phone), user.name, [student.name]);
 
@@ -60,6 +61,7 @@ async function blankRecords(
       await blankColumn(db, table, column, rows, nameColumns.includes(column) ? inName : inProse);
   }
   await blankColumn(db, 'assessmentScores', 'comment', ofStudent(studentId), inProse);
+  await blankActivities(tx, studentId, inProse);
   const lines = await db.selectFrom('timeline').select(['id', 'facts']).where(ofStudent(studentId)).execute();
   for (const { id, facts } of lines) {
     const blanked = JSON.stringify(JSON.parse(facts), (key, value: unknown) =>
