@@ -23,8 +23,9 @@ export function useActivityDraft(stored: GroupActivity | undefined) {
 
   async function savePhotos({ id, photoIds }: Pick<GroupActivity, 'id' | 'photoIds'>) {
     const kept = photos.map((photo) => sentAs.current.get(photo) ?? photo);
-    for (const photoId of photoIds)
-      if (!kept.includes(photoId)) await api.removeActivityPhoto({ id: photoId });
+    // One that this form never showed is someone else's, unless an upload's reply was lost.
+    const known = photoIds.filter((photoId) => hasUnsentPhotos || stored?.photoIds.includes(photoId));
+    for (const photoId of known) if (!kept.includes(photoId)) await api.removeActivityPhoto({ id: photoId });
     for (const file of kept)
       if (typeof file !== 'string')
         sentAs.current.set(file, (await api.addActivityPhoto({ id }, { file })).id);
