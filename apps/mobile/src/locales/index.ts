@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@pesantren/contract';
+import { activities, activityErrorTexts } from './activities';
 import { admission, admissionErrorTexts } from './admission';
 import { assessments } from './assessments';
 import { audit } from './audit';
@@ -41,6 +42,7 @@ const error = {
   ...importErrorTexts,
   ...illnessErrorTexts,
   ...leaveErrorTexts,
+  ...activityErrorTexts,
   ...photoErrorTexts,
   ...reportErrorTexts,
   ...schoolErrorTexts,
@@ -68,6 +70,7 @@ export const wording = {
   permits,
   assessments,
   recitation,
+  activities,
   imports,
   reports,
   staff,

@@ -25,6 +25,7 @@ import { addPassings } from './023-gate';
 import { createTodayTables } from './024-today';
 import { createAssessmentTables } from './025-assessments';
 import { deepenRecitation } from './026-recitation';
+import { upgradeActivities } from './027-activities';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -54,4 +55,5 @@ export const migrations: Migrations = {
   '024-today': createTodayTables,
   '025-assessments': createAssessmentTables,
   '026-recitation': deepenRecitation,
+  '027-activities': upgradeActivities,
 };
