@@ -1,11 +1,4 @@
-import type {
-  Grade,
-  HealthVisit,
-  Mark,
-  PermitFields,
-  ProfileSection,
-  Report,
-} from '@pesantren/contract';
+import type { Grade, HealthVisit, Mark, PermitFields, ProfileSection, Report } from '@pesantren/contract';
 import { type Spell } from '@pesantren/contract';
 import type { Generated } from 'kysely';
 

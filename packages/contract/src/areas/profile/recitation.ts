@@ -36,7 +36,6 @@ export type RecitationKind = (typeof recitationKinds)[number];
 export const recitationGrades = ['A', 'B', 'C', 'repeat'] as const;
 export type RecitationGrade = (typeof recitationGrades)[number];
 
-
 export const recitationFields = {
   surah: integer(1, SURAH_COUNT),
   fromVerse: integer(1),
