@@ -25,8 +25,11 @@ function withSharedShaping(font: Font): Font {
     // Left to guess the direction, fontkit would reverse Arabic digits.
     memoMethod: (word) => shape(word, [], null, null, 'ltr'),
   });
-  font.layout = (text: string, features?: unknown) =>
-    features ? shape(text, [...RIGHT_TO_LEFT], 'arab', null, 'rtl') : words.memo(text);
+  const phrases = new LRUCache<string, GlyphRun>({
+    max: 1_000,
+    memoMethod: (phrase) => shape(phrase, [...RIGHT_TO_LEFT], 'arab', null, 'rtl'),
+  });
+  font.layout = (text: string, features?: unknown) => (features ? phrases : words).memo(text);
   return font;
 }
 

@@ -93,7 +93,7 @@ export class Paper {
     const share = { left: 0, center: 0.5, right: 1 }[
       style.align ?? (line.direction === 'rtl' ? 'right' : 'left')
     ];
-    let left = x + share * (width - this.widthOf(line, style));
+    let left = x + (share && share * (width - this.widthOf(line, style)));
     this.pdf.fillColor(style.color ?? ink.text);
     for (const run of visualRuns(line.text, line.direction)) {
       const options = { ...this.select(run, style), lineBreak: false, baseline: 'alphabetic' } as const;

@@ -5,6 +5,7 @@ export const ink = {
   accent: '#0F7A3D',
   tint: '#E4F5EC',
   rule: '#C9CED6',
+  grid: '#8A929E',
   alert: '#B3261E',
   barcode: '#000000',
 };

@@ -43,12 +43,12 @@ test("a card holds that term's records, in the class of that term; 74.99 is not 
   expect(more).toEqual([]);
   for (const part of [
     'Pesantren Uji Jl. Pondok 1',
-    'Nama Ahmad Fauzan Kelas VIII-A NIS 0024017 Semester Ganjil 2026/2027',
-    '(KKM 75) 1 Nahwu 75 Tuntas 2 Fikih 74,99 Belum tuntas Rata-rata',
-    '2 sesi 1 sesi 0 sesi 0 sesi 66%',
-    '40 ayat – 30 ayat 1 kali',
+    'Nama Ahmad Fauzan Kelas VIII-A NIS 0024017 Semester Ganjil NISN – Tahun pelajaran 2026/2027',
+    '1 Nahwu 75 75 C Tuntas 2 Fikih 75 74,99 D Belum tuntas Rata-rata',
+    '2 hari 1 hari 0 hari 0 hari',
+    '1 halaman 1 kali 1,4 halaman –',
     'Pramuka 2 kali',
-    'Rajin <b>sekali</b> 20 Januari 2027 Orang tua / wali Wali kelas Pimpinan pesantren',
+    'Rajin <b>sekali</b> Mengetahui, 20 Januari 2027 Orang tua / wali Pimpinan pesantren Wali kelas',
   ])
     expect(page).toContain(part);
 });
@@ -63,7 +63,7 @@ test('عبد الله 85 keeps its order on a card, and a long name and note run
   const pages = await pdfPages(await teacher.previewReportCard({ studentId, term }));
   expect(pages[0]).toContain(`(DRAF) Nama Muḥammad ʿAbdullāh`);
   expect(pages[0]).toMatch(/85 ?عبد الله/);
-  expect(pages[0]).toContain('B. Kehadiran Belum ada catatan');
+  expect(pages[0]).toContain('Belum dinilai Belum tercatat');
   expect(pages.join(' ').match(/tekun/g)).toHaveLength(800);
   expect(pages[1]).toContain('Notonegoro Halaman 2 dari 2');
 });
@@ -82,7 +82,7 @@ test('a correction replaces the card visibly, and leaves the earlier file as it 
   await grade(80);
   const { id } = await publish();
   expect((await guardian.listReports({ studentId })).items).toMatchObject([{ id, revision: 2 }]);
-  expect(await pdfText(await guardian.getReportFile({ id }))).toMatch(/REVISI 2.*Fikih 80/);
+  expect(await pdfText(await guardian.getReportFile({ id }))).toMatch(/REVISI 2.*Fikih 75 80/);
   expect(await admin.getReportFile({ id: attempts[0].id })).toEqual(firstFile);
 });
 

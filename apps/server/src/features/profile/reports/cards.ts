@@ -4,7 +4,9 @@ import { readStoredFile } from '../../../platform/files';
 import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents } from '../../students/records/changes';
-import { cardFingerprint, readCardContent } from './cardContent';
+import { readCardContent } from './cardContent';
+import { cardFingerprint, firstReleaseFingerprint } from './cardFingerprint';
+import { readLogo } from './cardSettings';
 import { publishReport } from './publish';
 import { nextRevision } from './queries';
 import { storeTemplate, templateFor } from './template';
@@ -28,14 +30,20 @@ export async function reviewCard(context: RequestContext, student: Student, term
   const template = await templateFor(context, term, current?.templateId);
   const content = await readCardContent(context, student, term, template);
   const fingerprint = cardFingerprint(content);
+  const published = current?.fingerprint;
+  const isUnchanged =
+    Boolean(published) &&
+    (published === fingerprint ||
+      published === (await firstReleaseFingerprint(context, student.id, content, template)));
+  const logo = await readLogo(context.db, template.style.logoId);
   return {
     student,
     content,
     template,
     fingerprint,
     current,
-    isUnchanged: current?.fingerprint === fingerprint,
-    order: { content, revision, now: context.now, today: context.today },
+    isUnchanged,
+    order: { content, logo, revision, now: context.now, today: context.today },
   };
 }
 
@@ -50,7 +58,7 @@ export async function publishCard(
   await lockStudents(tx, [student.id]);
   if ((await nextRevision(tx.db, student.id, content.term)) !== order.revision) return undefined;
   const report = await publishReport(tx, student, content.term, pdf);
-  const templateId = await storeTemplate(tx, template);
+  const templateId = await storeTemplate(tx, { ...template, lead: content.lead || undefined });
   await tx.db
     .insertInto('generatedReports')
     .values({ reportId: report.id, fingerprint, templateId })

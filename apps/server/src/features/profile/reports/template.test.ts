@@ -5,6 +5,7 @@ import { pdfText } from '../../../../test/documents';
 import { emptyStorage } from '../../../../test/storage';
 import { restoreBackup } from '../../../platform/backup/archive';
 import { loadSecrets } from '../../../platform/secrets';
+import { findHomeroomNote } from './homeroomNotes';
 
 const NEXT_YEAR = '2027-08-01T03:00:00Z';
 
@@ -57,5 +58,10 @@ test('the cards that release 0.1.0 published count as unchanged, also after the 
   school.clock.set(NEXT_YEAR);
   await changeTemplate(admin);
   await admin.updateSchool({ passMark: 80 });
+  await admin.updateCardSettings({ headName: 'Gus Ali', leftOut: ['activities'] });
   await expectUnchanged();
+
+  const { note = '' } = (await findHomeroomNote(school.db, cards[0].studentId, cards[0].term)) ?? {};
+  await admin.saveHomeroomNote({ ...cards[0], note, conduct: 'A' });
+  expect(await admin.publishReportCard(cards[0])).toMatchObject({ isNew: true });
 });

@@ -1,11 +1,15 @@
-import { activeTerm, type SchoolSettings, yearOfTerm } from '@pesantren/contract';
+import { activeTerm, type SchoolSettings, type Subject, yearOfTerm } from '@pesantren/contract';
 import { hash } from 'node:crypto';
 import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
+import { type CardStyle, defaultStyle, readCardStyle } from './cardSettings';
 
-/** What a card takes from settings that have no dates: the school's heading, and the subjects' names and order. */
+/** What a card takes from settings that have no dates: the school's heading, the card's own, and the subjects. */
 export interface CardTemplate extends Pick<SchoolSettings, 'name' | 'address'> {
-  subjects: { id: string; name: string }[];
+  subjects: (Pick<Subject, 'id' | 'name'> & Partial<Pick<Subject, 'section'>>)[];
+  style: CardStyle;
+  /** The lead's name as it was published, if there was one. */
+  lead?: string;
 }
 
 /** A card of an earlier school year keeps the template that it was published with. Subjects that it lacks come last. */
@@ -14,9 +18,9 @@ export async function templateFor(
   term: string,
   publishedId?: string | null,
 ): Promise<CardTemplate> {
-  const subjects = school.curriculum.map(({ id, name }) => ({ id, name }));
+  const subjects = school.curriculum.map(({ id, name, section }) => ({ id, name, section }));
   if (!publishedId || yearOfTerm(term) >= yearOfTerm(activeTerm(school, today)))
-    return { name: school.name, address: school.address, subjects };
+    return { name: school.name, address: school.address, subjects, style: await readCardStyle(db) };
   const { template } = await db
     .selectFrom('cardTemplates')
     .select('template')
@@ -24,7 +28,11 @@ export async function templateFor(
     .executeTakeFirstOrThrow();
   const published = JSON.parse(template) as CardTemplate;
   const ids = new Set(published.subjects.map(({ id }) => id));
-  return { ...published, subjects: [...published.subjects, ...subjects.filter(({ id }) => !ids.has(id))] };
+  return {
+    ...published,
+    style: { ...defaultStyle, ...published.style },
+    subjects: [...published.subjects, ...subjects.filter(({ id }) => !ids.has(id))],
+  };
 }
 
 /** Stored once, however many cards share it. Returns its id. */
