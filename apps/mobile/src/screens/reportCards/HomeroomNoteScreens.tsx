@@ -16,9 +16,11 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
 import { useClassPicker, useTermPicker } from '../../hooks/usePickers';
+import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { joinWithDots, termText } from '../../utils/recordText';
+import { ConductField, DescriptionFields } from './RemarkFields';
 
 const EXCERPT_LENGTH = 90;
 
@@ -48,6 +50,7 @@ export function HomeroomNotesScreen({ term: asked }: { term?: string }) {
           caption={joinWithDots(
             student.studentNo,
             student.class,
+            student.conduct && t('cards.conductIs', { grade: student.conduct }),
             excerptOf(student.note) || t('reports.notes.none'),
           )}
           onPress={() => navigation.navigate('HomeroomNoteForm', { student, term })}
@@ -59,9 +62,11 @@ export function HomeroomNotesScreen({ term: asked }: { term?: string }) {
 
 export function HomeroomNoteFormScreen({ student, term }: { student: HomeroomNote; term: string }) {
   const navigation = useNavigation();
+  const leftOut = useResource('getCardSettings', {}).data?.settings.leftOut ?? [];
+  const { note, conduct, descriptions } = student;
   const form = useEntryForm({
     schema: endpoints.saveHomeroomNote.input,
-    initial: { studentId: student.id, term, note: student.note },
+    initial: { studentId: student.id, term, note, conduct, descriptions },
     send: (values) => api.saveHomeroomNote(values),
   });
   const { isDirty } = form.formState;
@@ -84,19 +89,27 @@ export function HomeroomNoteFormScreen({ student, term }: { student: HomeroomNot
 
   return student.mayEdit ? (
     <FormScreen form={form} {...topBar}>
-      <TextField
-        form={form}
-        name="note"
-        label={t('reports.notes.label')}
-        hint={t('reports.notes.hint')}
-        multiline
-      />
+      {!leftOut.includes('conduct') && <ConductField form={form} />}
+      {!leftOut.includes('note') && (
+        <TextField
+          form={form}
+          name="note"
+          label={t('reports.notes.label')}
+          hint={t('reports.notes.hint')}
+          multiline
+        />
+      )}
+      {!leftOut.includes('descriptions') && <DescriptionFields form={form} />}
       {draftButton}
     </FormScreen>
   ) : (
     <Screen {...topBar}>
       <Card>
-        <Fact label={t('reports.notes.label')} value={student.note} />
+        <Fact
+          label={t('cards.part.conduct')}
+          value={t(conduct ? `cards.conduct.${conduct}` : 'cards.noConduct')}
+        />
+        <Fact label={t('reports.notes.label')} value={note || t('reports.notes.none')} />
       </Card>
       <Callout tone="neutral" text={t('error.not_author')} />
       {draftButton}

@@ -11,9 +11,7 @@ import { HistoryBody, useHistory } from '../History';
 import { emptyTab, sectionIcons, type TabProps } from '../tabs';
 
 export function CorrectionPill({ revision = 1 }: { revision?: number }) {
-  return (
-    revision > 1 && <Pill tone="info" label={t('profile.reports.corrected', { number: revision - 1 })} />
-  );
+  return revision > 1 && <Pill tone="info" label={t('reports.cards.revision', { number: revision })} />;
 }
 
 export function ReportsTab({ profile, resource }: TabProps) {
