@@ -20,6 +20,8 @@ const usualByField = {
   amount: 10_000,
   birthDate: '2014-05-01',
   endsAt: '2027-06-01',
+  A: 93,
+  B: 84,
 };
 
 const accepts = (schema, value) => !schema.validate(value).error;

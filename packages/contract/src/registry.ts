@@ -13,6 +13,7 @@ import { gradeEndpoints, gradeErrors } from './areas/profile/academic';
 import { activityEndpoints, activityErrors } from './areas/profile/activities';
 import { assessmentEndpoints } from './areas/profile/assessments';
 import { attendanceEndpoints } from './areas/profile/attendance';
+import { cardSettingEndpoints } from './areas/profile/cardSettings';
 import { gateEndpoints, gateErrors } from './areas/profile/gate';
 import { healthEndpoints, illnessErrors } from './areas/profile/health';
 import { healthNoteEndpoints } from './areas/profile/healthNotes';
@@ -71,6 +72,7 @@ export const endpoints = {
   ...healthNoteEndpoints,
   ...activityEndpoints,
   ...reportEndpoints,
+  ...cardSettingEndpoints,
   ...profileEndpoints,
   ...todayEndpoints,
   ...recapEndpoints,

@@ -1,5 +1,6 @@
 import { assessments } from './assessments';
 import { records } from './records';
+import { cards } from './cards';
 import { school } from './school';
 import { students } from './students';
 import type { Wording } from './wording';
@@ -38,6 +39,7 @@ export const audit = {
     health_note: ['Alergi, kondisi atau obat', 'Allergy, condition or medicine'],
     hijri: ['Awal bulan Hijriah', 'Start of a Hijri month'],
     holiday: ['Hari libur', 'Holiday'],
+    card_settings: cards.settings.title,
     homeroom_note: ['Catatan wali kelas', 'Homeroom note'],
     identity: ['Identitas', 'Identity'],
     journal: ['Jurnal mengajar', 'Teaching journal'],

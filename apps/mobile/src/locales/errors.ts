@@ -91,6 +91,7 @@ export const fault = {
   too_long: ['Paling banyak {{limit}} karakter.', 'At most {{limit}} characters.'],
   too_small: ['Paling sedikit {{limit}}.', 'At least {{limit}}.'],
   too_large: ['Paling banyak {{limit}}.', 'At most {{limit}}.'],
+  not_above: ['Harus lebih dari {{limit}}.', 'Must be more than {{limit}}.'],
   too_few: ['Isi paling sedikit {{limit}}.', 'Enter at least {{limit}}.'],
   too_many: ['Paling banyak {{limit}} entri.', 'At most {{limit}} entries.'],
   too_precise: ['Paling banyak {{limit}} angka di belakang koma.', 'At most {{limit}} decimals.'],

@@ -4,6 +4,7 @@ import { admission, admissionErrorTexts } from './admission';
 import { assessments } from './assessments';
 import { audit } from './audit';
 import { auth, authErrorTexts } from './auth';
+import { cards } from './cards';
 import { common } from './common';
 import { donations } from './donations';
 import { coreErrorTexts, fault } from './errors';
@@ -73,6 +74,7 @@ export const wording = {
   activities,
   imports,
   reports,
+  cards,
   staff,
   gate,
   today,

@@ -257,7 +257,6 @@ export const profile = {
     withdrawn: ['Rapor ini sudah ditarik atau diganti', 'This report card was withdrawn or replaced'],
     title: ['Rapor {{term}}', 'Report card {{term}}'],
     published: ['Terbit {{date}}', 'Published {{date}}'],
-    corrected: ['Perbaikan ke-{{number}}', 'Correction {{number}}'],
     keptHint: [
       'Rapor yang pernah dibuka tetap dapat dibaca tanpa sinyal.',
       'A report that you have opened stays readable without signal.',

@@ -44,6 +44,7 @@ import { noteLapsedPermits } from './profile/permits/lapse';
 import { leaveHandlers } from './profile/permits/leaves/handlers';
 import { announceOverduePermits } from './profile/permits/overdue';
 import { recitationHandlers } from './profile/recitation/handlers';
+import { cardSettingHandlers } from './profile/reports/cardSettings';
 import { reportHandlers } from './profile/reports/handlers';
 import { resumePublishing } from './profile/reports/publisher';
 import { reportCardHandlers } from './profile/reports/publishingHandlers';
@@ -90,6 +91,7 @@ export const handlers: Handlers = {
   ...healthNoteHandlers,
   ...activityHandlers,
   ...reportHandlers,
+  ...cardSettingHandlers,
   ...profileHandlers,
   ...todayHandlers,
   ...recapHandlers,

@@ -1,8 +1,14 @@
-import type { CardOutcome } from '@pesantren/contract';
+import type { CardOutcome, ConductGrade } from '@pesantren/contract';
 
 declare module '../platform/db/tables' {
   interface Tables {
-    homeroomNotes: { studentId: string; term: string; note: string; authorId: string };
+    homeroomNotes: {
+      studentId: string;
+      term: string;
+      note: string;
+      conduct: ConductGrade | '';
+      authorId: string;
+    };
     /** A hash of what a generated card says. A report without a row here was uploaded. */
     generatedReports: { reportId: string; fingerprint: string; templateId: string };
     /** Each `CardTemplate` that a card was drawn with, as JSON. */

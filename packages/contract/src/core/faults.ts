@@ -9,6 +9,7 @@ const faultTexts = {
   too_long: 'is longer than {limit} characters',
   too_small: 'must be at least {limit}',
   too_large: 'must be at most {limit}',
+  not_above: 'must be more than {limit}',
   too_few: 'needs at least {limit} entries',
   too_many: 'takes at most {limit} entries',
   too_precise: 'takes at most {limit} decimals',

@@ -14,6 +14,7 @@ import { newsRoutes } from './news';
 import { permitRoutes } from './permits';
 import { photoRoutes } from './photos';
 import { recitationRoutes } from './recitation';
+import { cardRoutes } from './cards';
 import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
@@ -34,6 +35,7 @@ const table = {
   ...permitRoutes,
   ...photoRoutes,
   ...reportRoutes,
+  ...cardRoutes,
   ...newsRoutes,
   ...studentRoutes,
   ...groupRoutes,

@@ -4,6 +4,7 @@ import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import CalendarRangeIcon from 'lucide-react-native/icons/calendar-range';
 import ClockIcon from 'lucide-react-native/icons/clock';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import SchoolIcon from 'lucide-react-native/icons/school';
 import ScaleIcon from 'lucide-react-native/icons/scale';
@@ -12,6 +13,7 @@ import { Rows } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../hooks/useMe';
+import { useOpener } from '../../hooks/useMenu';
 import { t } from '../../locales/translate';
 import { schoolToday } from '../../services/clock';
 import { joinWithDots, scoreText, termText } from '../../utils/recordText';
@@ -20,6 +22,7 @@ import { periodText } from './periodText';
 export function SchoolSettingsScreen() {
   const navigation = useNavigation();
   const { school } = useMe();
+  const hasCards = Boolean(useOpener('CardSettings'));
   const term = activeTerm(school, schoolToday());
   const holiday = school.holidays.find(({ last }) => last >= schoolToday());
   return (
@@ -65,6 +68,14 @@ export function SchoolSettingsScreen() {
           caption={t('assessments.weights.aim')}
           onPress={() => navigation.navigate('Weights')}
         />
+        {hasCards && (
+          <Row
+            icon={FileTextIcon}
+            title={t('cards.settings.title')}
+            caption={t('cards.settings.aim')}
+            onPress={() => navigation.navigate('CardSettings')}
+          />
+        )}
         <Row
           icon={ClockIcon}
           title={t('school.settings.sessions')}

@@ -2,8 +2,18 @@ import { adminsOnly, endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
 import { done, id, instant, label, page, paging, remark, term } from '../../core/fields';
 import { limits } from '../../core/limits';
-import { boolean, type Infer, integer, nullable, object, optional, orBlank } from '../../core/schema';
+import {
+  boolean,
+  type Infer,
+  integer,
+  nullable,
+  object,
+  optional,
+  orBlank,
+  partial,
+} from '../../core/schema';
 import { studentFields } from '../students/directory';
+import { remarkFields } from './cardSettings';
 
 /** How many of a run's students have ended each way. */
 const runOutcomes = object({
@@ -40,7 +50,7 @@ const cardStatus = object({
 });
 export type CardStatus = Infer<typeof cardStatus>;
 
-const homeroomNote = object({ id, ...studentFields, note: remark, mayEdit: boolean });
+const homeroomNote = object({ id, ...studentFields, note: remark, ...remarkFields, mayEdit: boolean });
 export type HomeroomNote = Infer<typeof homeroomNote>;
 
 const studentsInTerm = object({ term, class: optional(label), search: optional(orBlank(label)), ...paging });
@@ -67,12 +77,13 @@ export const reportCardEndpoints = {
     output: page(homeroomNote),
   }),
   saveHomeroomNote: endpoint({
-    summary: "Write the note for a student's report card; a blank one removes it",
+    summary:
+      "Write the note, conduct grade and subject descriptions for a student's card; a blank one removes it",
     method: 'PUT',
     path: '/students/:studentId/homeroom-note',
     access: { student: 'writeHomeroomNote', formerTeachers: true },
     changes: ['homeroomNotes'],
-    input: object({ studentId: id, term, note: remark }),
+    input: object({ studentId: id, term, note: remark, ...partial(remarkFields) }),
     output: done,
   }),
   previewReportCard: endpoint({

@@ -126,6 +126,21 @@ async function moveGrades(tx: Transaction, { merged, into }: Pair): Promise<numb
   return moved.length;
 }
 
+/** Where both subjects have one, `into`'s holds. */
+async function moveDescriptions({ db }: Transaction, { merged, into }: Pair): Promise<void> {
+  const taken = db
+    .selectFrom('subjectDescriptions')
+    .select(['studentId', 'term'])
+    .where('subjectId', '=', into.id);
+  await db
+    .updateTable('subjectDescriptions')
+    .set({ subjectId: into.id })
+    .where('subjectId', '=', merged.id)
+    .where((eb) => eb(eb.refTuple('studentId', 'term'), 'not in', taken.$asTuple('studentId', 'term')))
+    .execute();
+  await db.deleteFrom('subjectDescriptions').where('subjectId', '=', merged.id).execute();
+}
+
 async function moveAssignments({ db }: Transaction, { merged, into }: Pair): Promise<void> {
   for (const { subjectIds } of await db.selectFrom('assignments').select('subjectIds').distinct().execute()) {
     const taught = new Set(JSON.parse(subjectIds) as string[]);
@@ -167,6 +182,7 @@ async function mergeSubject(tx: Transaction, input: InputOf<'mergeSubject'>): Pr
   const passMarks = await mergedPassMarks(tx, school, pair);
   const count = await moveGrades(tx, pair);
   await moveAssessments(tx, merged, into);
+  await moveDescriptions(tx, pair);
   await moveAssignments(tx, pair);
 
   const joined = withSpellings({ ...into, isRetired: into.isRetired && merged.isRetired }, [

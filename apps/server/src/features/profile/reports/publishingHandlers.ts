@@ -10,7 +10,13 @@ import { cleanPdf } from '../../../platform/pdfs';
 import { isEmptyCard } from './cardContent';
 import { currentReports, publishCard, publishUpload, reviewCard } from './cards';
 import { cardThread } from './cardThread';
-import { mayWriteNote, saveHomeroomNote, studentsWithNotes } from './homeroomNotes';
+import {
+  descriptionsBySubject,
+  descriptionsOf,
+  mayWriteNote,
+  saveHomeroomNote,
+  studentsWithNotes,
+} from './homeroomNotes';
 import { publishWaitingCards } from './publisher';
 import { queueRun, withProgress } from './runs';
 import { withdrawReports } from './withdraw';
@@ -26,9 +32,17 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
           eb('authorId', '=', caller.id),
         ]),
       );
-    return mapPage(await readPage(query, ['name', 'id'], input, 'asc'), (row) => ({
+    const notes = await readPage(query, ['name', 'id'], input, 'asc');
+    const descriptions = await descriptionsOf(
+      call.db,
+      notes.items.map(({ id }) => id),
+      input.term,
+    );
+    return mapPage(notes, (row) => ({
       ...row,
       note: row.note ?? '',
+      conduct: row.conduct ?? '',
+      descriptions: descriptionsBySubject(descriptions, row.id),
       mayEdit: Boolean(row.mayEdit),
     }));
   },
@@ -66,7 +80,7 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
       const report = reports.find(({ studentId }) => studentId === student.id);
       return {
         ...student,
-        hasNote: student.note !== null,
+        hasNote: Boolean(student.note),
         report: report ? { ...report, isUploaded: !report.fingerprint } : null,
       };
     });

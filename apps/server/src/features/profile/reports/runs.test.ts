@@ -85,7 +85,7 @@ test("the demo's named students have published cards", async () => {
   for (const { id, studentNo } of [demo.firstChild, demo.secondChild, demo.unlinkedChild]) {
     const [latest] = (await admin.listReports({ studentId: id })).items;
     expect(await pdfText(await admin.getReportFile({ id: latest.id }))).toContain(
-      `NIS ${studentNo} Semester Ganjil 2026/2027`,
+      `NIS ${studentNo} Semester Ganjil NISN 013${studentNo} Tahun pelajaran 2026/2027`,
     );
   }
 });

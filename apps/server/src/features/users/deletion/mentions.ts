@@ -20,6 +20,7 @@ const typedColumns: { [T in keyof Tables]?: (keyof Tables[T] & string)[] } = {
   recitations: ['comment'],
   mentoringNotes: ['note'],
   homeroomNotes: ['note'],
+  subjectDescriptions: ['description'],
   accounts: ['frozenReason'],
   payments: ['note'],
   transactions: ['note'],
