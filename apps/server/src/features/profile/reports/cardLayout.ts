@@ -59,7 +59,7 @@ function identity(flow: Flow, { student, term }: CardContent): Strip[] {
   ].flatMap((cells) => flow.row(cells, { padding: 0.5 }));
 }
 
-function lettered(flow: Flow, { title, head = [], body }: Section, index: number): Strip[] {
+function lettered(flow: Flow, { title, head = [], body, follows }: Section, index: number): Strip[] {
   const opening = (suffix: string) => [
     gap(5),
     ...flow.row([{ text: `${String.fromCharCode(65 + index)}. ${title}${suffix}` }], {
@@ -69,7 +69,8 @@ function lettered(flow: Flow, { title, head = [], body }: Section, index: number
     }),
     ...head,
   ];
-  return headed(opening(''), body, opening(' (lanjutan)'));
+  const strips = headed(opening(''), body, opening(' (lanjutan)'));
+  return follows ? following(strips) : strips;
 }
 
 /** They follow the last section's end on to a new page, so that no signed sheet is otherwise blank. */

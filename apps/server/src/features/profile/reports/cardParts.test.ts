@@ -188,11 +188,11 @@ test('wherever a page ends, a table repeats its headings and the signatures have
   for (let count = 10; count <= 46; count += 3) {
     const scores = Array.from({ length: count }, (_, index) => ({ subject: `Mapel${index}`, score: 80 }));
     const pages = await pdfPages(
-      await drawCard({ ...order, content: { ...order.content, scores, note: 'Rajin' } }),
+      await drawCard({ ...order, content: { ...order.content, term: even, scores, note: 'Rajin' } }),
     );
     for (const page of pages.filter((text) => /Mapel\d|Rata-rata/.test(text)))
       expect(page).toMatch(/No Mata pelajaran KKM Nilai Predikat Keterangan \d+ Mapel/);
     expect(pages.join(' ').match(/Mapel\d/g)).toHaveLength(count);
-    expect(pages.at(-1)).toMatch(/Catatan wali kelas Rajin Mengetahui.*Wali kelas/);
+    expect(pages.at(-1)).toMatch(/Catatan wali kelas Rajin F. Keputusan.*Mengetahui/);
   }
 });

@@ -10,6 +10,8 @@ export interface Section {
   /** The column headings, which every page of the section repeats. */
   head?: Strip[];
   body: Strip[];
+  /** Too short to open a page, where it would be the signatures' only company. */
+  follows?: boolean;
 }
 
 export const BOXED = { boxed: true };
@@ -119,14 +121,15 @@ function noteSection(flow: Flow, { note }: CardContent): Section {
 }
 
 function decisionSection(flow: Flow, { decision, student }: CardContent): Section {
-  if (!decision) return prose(flow, 'Keputusan', { text: 'Belum ditetapkan.', color: ink.muted });
+  const section = (cell: FlowCell) => ({ ...prose(flow, 'Keputusan', cell), follows: true });
+  if (!decision) return section({ text: 'Belum ditetapkan.', color: ink.muted });
   const text = {
     promoted: `Naik ke kelas ${decision.to}`,
     retained: `Tinggal di kelas ${decision.to || student.class || student.diniyah}`,
     graduated: 'Lulus',
     withdrawn: 'Tidak melanjutkan di pesantren ini',
   }[decision.outcome];
-  return prose(flow, 'Keputusan', { text, bold: true, size: 10 });
+  return section({ text, bold: true, size: 10 });
 }
 
 /** What follows the grades. */
