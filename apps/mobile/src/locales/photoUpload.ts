@@ -1,3 +1,4 @@
+import { batchOutcomes } from './fileBatch';
 import type { Wording } from './wording';
 
 export const photoUpload = {
@@ -13,23 +14,11 @@ export const photoUpload = {
   ],
   choose: ['Pilih foto', 'Choose photos'],
   startOver: ['Pilih foto lain', 'Choose other photos'],
-  pile: {
-    matched: ['Cocok', 'Matched'],
-    ambiguous: ['Meragukan', 'Ambiguous'],
-    unmatched: ['Tidak cocok', 'Unmatched'],
-  },
-  emptyPile: ['Tidak ada berkas di sini', 'No files here'],
   outcome: {
-    new: ['Baru', 'New'],
-    replaces: ['Mengganti', 'Replaces'],
+    ...batchOutcomes,
     unchanged: ['Tersimpan', 'Stored'],
-    ambiguous: [
-      'Namai dengan nomor induk lengkapnya saja. Mungkin maksudnya:',
-      'Name it with just the whole student number. It may mean:',
-    ],
-    repeated: ['Ada lebih dari satu berkas untuk:', 'There is more than one file for:'],
     unmatched: ['Tidak ada santri dengan nomor ini.', 'No student has this number.'],
-    not_a_photo: ['Bukan foto JPEG, PNG atau WebP.', 'Not a JPEG, PNG or WebP photo.'],
+    wrong_type: ['Bukan foto JPEG, PNG atau WebP.', 'Not a JPEG, PNG or WebP photo.'],
     too_large: ['Lebih besar dari 10 MB.', 'Larger than 10 MB.'],
   },
   progress: [
@@ -38,15 +27,8 @@ export const photoUpload = {
     '{{stored}} of {{count}} photos stored',
   ],
   noneMatched: ['Tidak ada foto yang cocok', 'No photo matches a student'],
-  leftOut: [
-    '{{count}} berkas dilewati. Perbaiki, lalu pilih lagi.',
-    '{{count}} file is left out. Fix it, then choose it again.',
-    '{{count}} files are left out. Fix them, then choose them again.',
-  ],
   send: ['Unggah {{count}} foto', 'Upload {{count}} photo', 'Upload {{count}} photos'],
   resume: ['Lanjutkan, {{count}} foto lagi', 'Continue with {{count}} more', 'Continue with {{count}} more'],
-  pause: ['Jeda', 'Pause'],
-  interrupted: ['Unggahan terhenti', 'The upload stopped'],
 } satisfies Wording;
 
 export const photoErrorTexts = {

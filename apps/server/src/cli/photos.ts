@@ -1,4 +1,4 @@
-import { type PhotoFile, type PhotoMatch, type PhotoOutcome, photoRecipient } from '@pesantren/contract';
+import { type NamedFile, type FileMatch, type FileOutcome, recipientOf } from '@pesantren/contract';
 import type { Command } from 'commander';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -12,21 +12,21 @@ import { userPath } from './environment';
 import { asTable, report } from './output';
 import { commandError, withSchool } from './school';
 
-const explanations: Record<PhotoOutcome, string> = {
+const explanations: Record<FileOutcome, string> = {
   new: 'new',
   replaces: 'replaces the photo',
   unchanged: 'stored already',
   ambiguous: 'left out: name it with the whole student number',
   repeated: 'left out: another file is for the same student',
   unmatched: 'left out: no student has this number',
-  not_a_photo: 'ignored: not a JPEG, PNG or WebP file',
+  wrong_type: 'ignored: not a JPEG, PNG or WebP file',
   too_large: 'left out: larger than 10 MB',
 };
 
-const faults: readonly PhotoOutcome[] = ['ambiguous', 'repeated', 'unmatched', 'too_large'];
+const faults: readonly FileOutcome[] = ['ambiguous', 'repeated', 'unmatched', 'too_large'];
 
-async function filesIn(folder: string): Promise<PhotoFile[]> {
-  const files: PhotoFile[] = [];
+async function filesIn(folder: string): Promise<NamedFile[]> {
+  const files: NamedFile[] = [];
   for (const name of (await readdir(folder)).sort()) {
     // A Mac leaves a hidden `._` twin beside each file on a memory card.
     if (name.startsWith('.')) continue;
@@ -37,8 +37,8 @@ async function filesIn(folder: string): Promise<PhotoFile[]> {
 }
 
 /** Each photo is stored by itself, so that a run which was cut short goes on where it stopped. */
-async function importPhoto(services: Services, folder: string, match: PhotoMatch, dryRun: boolean) {
-  const student = photoRecipient(match);
+async function importPhoto(services: Services, folder: string, match: FileMatch, dryRun: boolean) {
+  const student = recipientOf(match);
   if (!student) return undefined;
   const portrait = await readFile(join(folder, match.name))
     .then(portraitFrom)
@@ -67,7 +67,7 @@ async function importPhotosCommand(path: string, { dryRun }: { dryRun: boolean }
     return results;
   });
 
-  const count = (wanted: PhotoOutcome) =>
+  const count = (wanted: FileOutcome) =>
     files.filter(({ outcome, error }) => outcome === wanted && !error).length;
   const [added, replaced, unchanged] = [count('new'), count('replaces'), count('unchanged')];
   const leftOut = files.filter(({ outcome, error }) => error ?? faults.includes(outcome)).length;

@@ -1,42 +1,9 @@
 import { adminsOnly, endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
-import { done, id, label, token } from '../../core/fields';
+import { done, id, token } from '../../core/fields';
 import { limits } from '../../core/limits';
-import { type Infer, integer, list, object, oneOf, optional, orBlank, text } from '../../core/schema';
-import { studentNo } from './directory';
-
-const photoOutcomes = [
-  'new',
-  'replaces',
-  /** This very file is the student's photo already. */
-  'unchanged',
-  /** The name comes near a student's number, or fits several. */
-  'ambiguous',
-  /** Another file is for the same student. */
-  'repeated',
-  'unmatched',
-  'not_a_photo',
-  'too_large',
-] as const;
-export type PhotoOutcome = (typeof photoOutcomes)[number];
-
-const fileName = text(255);
-const photoFile = object({ name: fileName, sizeBytes: integer() });
-export type PhotoFile = Infer<typeof photoFile>;
-
-const photoMatch = object({
-  name: fileName,
-  outcome: oneOf(photoOutcomes),
-  /** Whom the file is for, or may be for. */
-  students: list(object({ id, studentNo, name: label, class: orBlank(label) })),
-  /** Sent with the upload, it lets a later preview see that this file is done. */
-  source: token,
-});
-export type PhotoMatch = Infer<typeof photoMatch>;
-
-/** The student whose photo the file is to become, if any. */
-export const photoRecipient = ({ outcome, students }: PhotoMatch) =>
-  outcome === 'new' || outcome === 'replaces' ? students[0] : undefined;
+import { object, optional } from '../../core/schema';
+import { fileMatches, namedFiles } from './namedFiles';
 
 export const studentPhotoErrors = {
   not_photographer: [403, "Only an admin or one of the student's leads can change the photo."],
@@ -77,7 +44,7 @@ export const studentPhotoEndpoints = {
     path: '/student-photos/matches',
     access: adminsOnly,
     changes: [],
-    input: object({ files: list(photoFile, { min: 1, max: limits.batchRows }) }),
-    output: object({ matches: list(photoMatch) }),
+    input: object({ files: namedFiles }),
+    output: fileMatches,
   }),
 };

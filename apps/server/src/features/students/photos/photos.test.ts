@@ -99,7 +99,7 @@ test('files are matched only when their names leave no doubt', async () => {
     '0024021 (1).jpg': 'repeated 0024021',
     '0024022.webp': 'too_large 0024022',
     'IMG_0024017.jpg': 'unmatched',
-    '0024017.heic': 'not_a_photo',
+    '0024017.heic': 'wrong_type',
   };
   const match = async (files) => (await admin.matchStudentPhotos({ files })).matches;
   const matches = await match(
