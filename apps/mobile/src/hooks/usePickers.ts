@@ -1,4 +1,4 @@
-import { activeTerm, previousTerm } from '@pesantren/contract';
+import { activeTerm, previousTerm, reportingTerm } from '@pesantren/contract';
 import { useState } from 'react';
 import { t } from '../locales/translate';
 import { schoolToday } from '../services/clock';
@@ -18,6 +18,12 @@ export function useTermPicker(initial?: string) {
     choices.push({ value, label: termText(value) });
   const term = choices.some(({ value }) => value === chosen) ? chosen : current;
   return { term, termPicker: { label: t('common.term'), choices, value: term, onChange } };
+}
+
+/** For report cards, which are often finished in the next term's first weeks. */
+export function useReportingTermPicker(initial?: string) {
+  const { school } = useMe();
+  return useTermPicker(initial ?? reportingTerm(school, schoolToday()));
 }
 
 /** The chosen class, or none for all of the user's classes, and the props for the `Select` that changes it. */

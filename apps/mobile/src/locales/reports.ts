@@ -1,3 +1,4 @@
+import { batchOutcomes } from './fileBatch';
 import type { Wording } from './wording';
 
 export const reports = {
@@ -16,10 +17,6 @@ export const reports = {
     replaceEffect: [
       'Rapor {{term}} yang sudah terbit diganti, dan wali melihatnya sebagai revisi.',
       'The published report for {{term}} is replaced, and guardians see it as a revision.',
-    ],
-    gradesMissing: [
-      'Ada santri yang belum punya nilai pada semester ini.',
-      'Some students have no grades for this term.',
     ],
     runEffect: [
       'Rapor yang isinya berubah terbit sebagai revisi. PDF unggahan tidak diganti.',
@@ -67,6 +64,76 @@ export const reports = {
     publishedOne: ['Rapor sudah terbit', 'The report is published'],
     sameAsBefore: ['Rapor yang sama sudah terbit', 'The same report is published already'],
   },
+  gaps: {
+    title: ['Yang belum lengkap', 'What is missing'],
+    none: ['Catatan dan nilai sudah lengkap', 'No note or grade is missing'],
+    note: ['Catatan wali kelas', 'Homeroom note'],
+    grades: ['Semua nilai', 'All grades'],
+    noClass: ['Tanpa kelas', 'No class'],
+    noTeacher: ['Belum ada guru yang ditugaskan', 'No teacher is assigned'],
+    teacher: ['Guru: {{names}}', 'Teacher: {{names}}'],
+    count: ['{{count}} santri', '{{count}} student', '{{count}} students'],
+    others: ['dan {{count}} lainnya', 'and {{count}} other', 'and {{count}} others'],
+    soFar: [
+      '{{count}} nilai masih sementara',
+      '{{count}} grade is only so far',
+      '{{count}} grades are only so far',
+    ],
+    warning: ['Rapor belum lengkap:', 'The cards are not complete:'],
+    publishAnyway: ['Tetap terbitkan', 'Publish anyway'],
+  },
+  outdated: {
+    title: ['Rapor yang perlu direvisi', 'Cards that are out of date'],
+    pill: ['Perlu revisi', 'Out of date'],
+    hint: [
+      'Datanya berubah setelah rapor terbit. PDF unggahan tidak diperiksa.',
+      'Their records changed after they were published. Uploaded PDFs are not checked.',
+    ],
+    none: ['Tidak ada rapor yang perlu direvisi', 'No card is out of date'],
+    publish: ['Terbitkan {{count}} revisi', 'Publish {{count}} revision', 'Publish {{count}} revisions'],
+  },
+  print: {
+    title: ['Cetak rapor sekelas', 'Print a class’s cards'],
+    chooseClass: ['Pilih satu kelas dahulu', 'Choose one class first'],
+    oneSided: ['Satu sisi', 'One-sided'],
+    twoSided: ['Bolak-balik', 'Two-sided'],
+    twoSidedHint: [
+      'Diberi halaman kosong agar tiap rapor mulai di lembar baru',
+      'With blank pages, so that each card starts on a new sheet',
+    ],
+  },
+  upload: {
+    title: ['Unggah banyak PDF', 'Upload many PDFs'],
+    naming: ['Namai tiap PDF dengan NIS atau NISN', 'Name each PDF by NIS or NISN'],
+    namingText: [
+      'Misalnya 0024017.pdf atau Rapor 0024017 Ahmad Fauzan.pdf. Satu santri per berkas, paling besar 20 MB. Anda memeriksa hasilnya sebelum wali dapat membacanya.',
+      'For example 0024017.pdf or Rapor 0024017 Ahmad Fauzan.pdf. One student per file, up to 20 MB. You check the matches before guardians can read them.',
+    ],
+    resumeHint: [
+      'Jika unggahan terputus, pilih lagi PDF yang sama. Yang sudah terbit tidak dikirim ulang.',
+      'If an upload is cut short, choose the same PDFs again. Those already published are not sent twice.',
+    ],
+    choose: ['Pilih PDF', 'Choose PDFs'],
+    startOver: ['Pilih PDF lain', 'Choose other PDFs'],
+    outcome: {
+      ...batchOutcomes,
+      unchanged: ['Terbit', 'Published'],
+      unmatched: [
+        'Tidak ada santri dengan nomor ini pada semester ini.',
+        'No student of this term has this number.',
+      ],
+      wrong_type: ['Bukan PDF.', 'Not a PDF.'],
+      too_large: ['Lebih besar dari 20 MB.', 'Larger than 20 MB.'],
+    },
+    progress: [
+      '{{stored}} dari {{count}} rapor terbit',
+      '{{stored}} of {{count}} report published',
+      '{{stored}} of {{count}} reports published',
+    ],
+    noneMatched: ['Tidak ada PDF yang cocok', 'No PDF matches a student'],
+    send: ['Terbitkan {{count}} rapor', 'Publish {{count}} report', 'Publish {{count}} reports'],
+    resume: ['Terbitkan {{count}} rapor lagi', 'Publish {{count}} more', 'Publish {{count}} more'],
+  },
   notes: {
     title: ['Catatan wali kelas', 'Homeroom notes'],
     saveAndView: ['Simpan dan lihat draf', 'Save and view the draft'],
@@ -83,6 +150,14 @@ export const reportErrorTexts = {
   not_the_lead: [
     'Catatan ini hanya ditulis oleh wali kelas atau admin.',
     'Only the class’s lead or an admin writes this note.',
+  ],
+  none_published: [
+    'Belum ada rapor kelas ini yang terbit pada semester itu.',
+    'This class has no published report for that term.',
+  ],
+  class_pdf_too_large: [
+    'Rapor kelas ini terlalu besar untuk satu PDF (60 MB). Cetak satu per satu.',
+    'This class’s reports are too large for one PDF (60 MB). Print them one by one.',
   ],
   nothing_to_report: [
     'Belum ada catatan santri ini pada semester itu.',

@@ -1,9 +1,13 @@
 import { studentGrants } from '@pesantren/contract';
 import FileCheckIcon from 'lucide-react-native/icons/file-check';
 import MessageSquareTextIcon from 'lucide-react-native/icons/message-square-text';
+import { CardGapsScreen } from '../../screens/reportCards/CardGapsScreen';
+import { ClassPrintScreen } from '../../screens/reportCards/ClassPrintScreen';
 import { HomeroomNoteFormScreen, HomeroomNotesScreen } from '../../screens/reportCards/HomeroomNoteScreens';
+import { OutdatedCardsScreen } from '../../screens/reportCards/OutdatedCardsScreen';
 import { ReportCardProofScreen } from '../../screens/reportCards/ReportCardProofScreen';
 import { ReportPublishingScreen } from '../../screens/reportCards/ReportPublishingScreen';
+import { ReportUploadScreen } from '../../screens/reportCards/ReportUploadScreen';
 import type { RouteTable } from '../route';
 
 export const reportRoutes = {
@@ -13,6 +17,10 @@ export const reportRoutes = {
     ...studentGrants.publishReports,
     tool: { group: 'students', label: 'reports.cards.title', icon: FileCheckIcon, order: 130 },
   },
+  CardGaps: { screen: CardGapsScreen, ...studentGrants.publishReports },
+  OutdatedCards: { screen: OutdatedCardsScreen, ...studentGrants.publishReports },
+  ClassPrint: { screen: ClassPrintScreen, ...studentGrants.publishReports },
+  ReportUpload: { screen: ReportUploadScreen, ...studentGrants.publishReports },
   ReportCardProof: { screen: ReportCardProofScreen, ...studentGrants.writeHomeroomNote },
   HomeroomNotes: {
     screen: HomeroomNotesScreen,

@@ -8,17 +8,19 @@ import { StepButton } from '../../components/StepButton';
 import { useListSearch } from '../../hooks/useListSearch';
 import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
-import { useClassPicker, useTermPicker } from '../../hooks/usePickers';
+import { useClassPicker, useReportingTermPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
-import { askToConfirm } from '../../stores/overlays';
-import { joinWithDots, termText } from '../../utils/recordText';
+import { joinWithDots } from '../../utils/recordText';
+import { askToPublish } from './askToPublish';
 import { askToWithdraw } from './askToWithdraw';
 import { CardActions } from './CardActions';
+import { PublishingTools } from './PublishingTools';
 import { RunProgress } from './RunProgress';
 
 function CardPill({ report }: Pick<CardStatus, 'report'>) {
   if (!report) return <Pill tone="neutral" label={t('reports.cards.notPublished')} />;
+  if (report.isOutdated) return <Pill tone="waiting" label={t('reports.outdated.pill')} />;
   if (report.isUploaded) return <Pill tone="info" label={t('reports.cards.uploaded')} />;
   return (
     <Pill
@@ -45,7 +47,7 @@ function WithdrawButton({ term, inClass }: { term: string; inClass?: string }) {
 }
 
 export function ReportPublishingScreen() {
-  const { term, termPicker } = useTermPicker();
+  const { term, termPicker } = useReportingTermPicker();
   const { inClass, classPicker } = useClassPicker(term);
   const { search, header, empty } = useListSearch(useNoStudents());
   const cards = usePages('listCardStatuses', { term, class: inClass, search });
@@ -54,10 +56,7 @@ export function ReportPublishingScreen() {
   const label = inClass ? t('reports.cards.publishClass', { name: inClass }) : t('reports.cards.publishAll');
 
   async function publishAll() {
-    const lacksGrades = cards.data?.some(({ grades }) => !grades);
-    const effect = `${t('reports.cards.publishEffect', { term: termText(term) })} ${t('reports.cards.runEffect')}`;
-    const text = lacksGrades ? `${t('reports.cards.gradesMissing')}\n\n${effect}` : effect;
-    if (await askToConfirm({ title: `${label}?`, text, confirmLabel: t('reports.cards.publish') }))
+    if (await askToPublish(`${label}?`, { term, inClass }))
       await api.startReportRun({ term, class: inClass });
     return undefined;
   }
@@ -73,6 +72,9 @@ export function ReportPublishingScreen() {
             <Select {...termPicker} />
             <Select {...classPicker} />
             <RunProgress term={term} onFinished={cards.reload} />
+            {!search && (
+              <PublishingTools term={term} inClass={inClass} mayHavePublished={Boolean(mayHavePublished)} />
+            )}
             {!search && mayHavePublished && <WithdrawButton term={term} inClass={inClass} />}
             {header}
           </>

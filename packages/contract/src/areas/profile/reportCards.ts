@@ -2,8 +2,19 @@ import { adminsOnly, endpoint } from '../../core/endpoint';
 import type { ErrorTable } from '../../core/errors';
 import { done, id, instant, label, page, paging, remark, term } from '../../core/fields';
 import { limits } from '../../core/limits';
-import { boolean, type Infer, integer, nullable, object, optional, orBlank } from '../../core/schema';
+import {
+  boolean,
+  type Infer,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  orBlank,
+} from '../../core/schema';
 import { studentFields } from '../students/directory';
+import { fileMatches, namedFiles } from '../students/namedFiles';
 
 /** How many of a run's students have ended each way. */
 const runOutcomes = object({
@@ -36,12 +47,29 @@ const cardStatus = object({
   ...studentFields,
   grades: integer(),
   hasNote: boolean,
-  report: nullable(object({ id, revision: integer(1), publishedAt: instant, isUploaded: boolean })),
+  report: nullable(
+    object({ id, revision: integer(1), publishedAt: instant, isUploaded: boolean, isOutdated: boolean }),
+  ),
 });
 export type CardStatus = Infer<typeof cardStatus>;
 
 const homeroomNote = object({ id, ...studentFields, note: remark, mayEdit: boolean });
 export type HomeroomNote = Infer<typeof homeroomNote>;
+
+const cardGap = object({
+  /** The class or diniyah class. */
+  group: orBlank(label),
+  /** `grades` is a class that has none in any subject. */
+  kind: oneOf(['note', 'subject', 'grades']),
+  subject: nullable(label),
+  /** How many students lack it, and how many of those have a grade that is only so far. */
+  count: integer(1),
+  soFar: integer(),
+  /** The names of the first few. */
+  students: list(label),
+  teachers: list(orBlank(label)),
+});
+export type CardGap = Infer<typeof cardGap>;
 
 const studentsInTerm = object({ term, class: optional(label), search: optional(orBlank(label)), ...paging });
 const oneCard = object({ studentId: id, term });
@@ -53,6 +81,8 @@ const withdrawal = object({ withdrawn: integer() });
 export const reportCardErrors = {
   not_the_lead: [403, "Only the class's lead or an admin writes the homeroom note."],
   nothing_to_report: [422, 'Nothing is recorded for this student in this term.'],
+  none_published: [422, 'This class has no published report for this term.'],
+  class_pdf_too_large: [413, "The class's reports are too large for one PDF (60 MB). Print them one by one."],
 } as const satisfies ErrorTable;
 
 export const reportCardEndpoints = {
@@ -96,6 +126,48 @@ export const reportCardEndpoints = {
     input: studentsInTerm,
     output: page(cardStatus),
   }),
+  listCardGaps: endpoint({
+    summary: "The notes and grades that a term's cards lack, by class, with the teachers who owe them",
+    method: 'GET',
+    path: '/report-cards/gaps',
+    access: adminsOnly,
+    feature: 'reports',
+    reads: ['reports', 'homeroomNotes', 'academic', 'roster', 'groups'],
+    input: object({ term, class: optional(label) }),
+    output: object({ gaps: list(cardGap) }),
+  }),
+  listOutdatedCards: endpoint({
+    summary:
+      'Students whose generated card no longer says what the records do; a page checks `limit` cards, and so can be empty before the last',
+    method: 'GET',
+    path: '/report-cards/outdated',
+    access: adminsOnly,
+    feature: 'reports',
+    reads: ['reports', 'homeroomNotes', 'academic'],
+    input: object({ term, class: optional(label), ...paging }),
+    output: page(object({ id, ...studentFields })),
+  }),
+  printClassCards: endpoint({
+    summary: "A class's published reports as one PDF, by name; `twoSided` fills each card's last sheet",
+    method: 'GET',
+    path: '/report-cards/print',
+    access: adminsOnly,
+    feature: 'reports',
+    reads: [],
+    input: object({ term, class: label, twoSided: optional(boolean) }),
+    output: 'file',
+    heavy: true,
+  }),
+  matchReportFiles: endpoint({
+    summary: 'Whose report each PDF would become, by the NIS or NISN in its name; stores nothing',
+    method: 'POST',
+    path: '/report-cards/matches',
+    access: adminsOnly,
+    feature: 'reports',
+    changes: [],
+    input: object({ term, files: namedFiles }),
+    output: fileMatches,
+  }),
   publishReportCard: endpoint({
     summary: "Generate and publish one student's card, also in place of an uploaded one",
     method: 'POST',
@@ -123,7 +195,12 @@ export const reportCardEndpoints = {
     access: adminsOnly,
     feature: 'reports',
     changes: ['reports'],
-    input: object({ term, class: optional(label) }),
+    input: object({
+      term,
+      class: optional(label),
+      /** Only these students, and only while they have a generated card. */
+      revise: optional(list(id, { min: 1 })),
+    }),
     output: reportRun,
   }),
   listReportRuns: endpoint({

@@ -1,5 +1,4 @@
 import { reportCardEndpoints } from '@pesantren/contract';
-import { sql } from 'kysely';
 import type { HandlersFor } from '../../../access/handlers';
 import { permittedStudents, requireStudent } from '../../../access/students';
 import { inTerm } from '../../../access/teaching';
@@ -7,12 +6,17 @@ import { inBatches } from '../../../platform/db/batches';
 import { mapPage, readPage } from '../../../platform/db/paging';
 import { Refusal } from '../../../platform/errors';
 import { cleanPdf } from '../../../platform/pdfs';
+import { termGrades } from '../academic/grades';
 import { isEmptyCard } from './cardContent';
 import { currentReports, publishCard, publishUpload, reviewCard } from './cards';
 import { cardThread } from './cardThread';
+import { classPdf } from './classPdf';
+import { cardGaps } from './gaps';
 import { mayWriteNote, saveHomeroomNote, studentsWithNotes } from './homeroomNotes';
+import { outdatedAmong, outdatedCards } from './outdated';
 import { publishWaitingCards } from './publisher';
 import { queueRun, withProgress } from './runs';
+import { digestOf, matchReportFiles, rememberUpload } from './uploads';
 import { withdrawReports } from './withdraw';
 
 export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
@@ -52,25 +56,35 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
 
   async listCardStatuses(call) {
     const { db, input } = call;
-    const query = studentsWithNotes(call, input).select(
-      sql<number>`(select count(*) from grades g where g."studentId" = students.id and g.term = ${input.term})`.as(
-        'grades',
-      ),
+    const students = await readPage(studentsWithNotes(call, input), ['name', 'id'], input, 'asc');
+    const ids = students.items.map(({ id }) => id);
+    const grades = await termGrades(call, input.term, ids);
+    const reports = await inBatches(ids, (batch) =>
+      currentReports(db, input.term).where('studentId', 'in', batch).execute(),
     );
-    const students = await readPage(query, ['name', 'id'], input, 'asc');
-    const reports = await inBatches(
-      students.items.map(({ id }) => id),
-      (ids) => currentReports(db, input.term).where('studentId', 'in', ids).execute(),
-    );
+    const reportOf = ({ id }: { id: string }) => reports.find(({ studentId }) => studentId === id);
+    const generated = students.items.filter((student) => reportOf(student)?.fingerprint);
+    const outdated = await outdatedAmong(call, generated, input.term);
     return mapPage(students, (student) => {
-      const report = reports.find(({ studentId }) => studentId === student.id);
+      const report = reportOf(student);
       return {
         ...student,
+        grades: grades.filter(({ studentId, isSoFar }) => studentId === student.id && !isSoFar).length,
         hasNote: student.note !== null,
-        report: report ? { ...report, isUploaded: !report.fingerprint } : null,
+        report: report
+          ? { ...report, isUploaded: !report.fingerprint, isOutdated: outdated.includes(student) }
+          : null,
       };
     });
   },
+
+  listCardGaps: async (call) => ({ gaps: await cardGaps(call, call.input) }),
+
+  listOutdatedCards: (call) => outdatedCards(call, call.input),
+
+  printClassCards: (call) => classPdf(call, call.input),
+
+  matchReportFiles: async (call) => ({ matches: await matchReportFiles(call, call.input) }),
 
   async publishReportCard(call) {
     for (;;) {
@@ -85,7 +99,12 @@ export const reportCardHandlers: HandlersFor<typeof reportCardEndpoints> = {
 
   async uploadReport({ student, input, file, write }) {
     const pdf = await cleanPdf(file);
-    return write((tx) => publishUpload(tx, student, input.term, pdf));
+    const digest = digestOf(file);
+    return write(async (tx) => {
+      const report = await publishUpload(tx, student, input.term, pdf);
+      await rememberUpload(tx, report.id, digest);
+      return report;
+    });
   },
 
   withdrawReport: ({ student, input, write }) =>

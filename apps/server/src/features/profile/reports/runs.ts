@@ -5,13 +5,20 @@ import { Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { termStudents } from '../../students/selection';
+import { withGeneratedCards } from './outdated';
+
+async function studentsOfRun(tx: Transaction, { revise, ...only }: InputOf<'startReportRun'>) {
+  if (!revise) return termStudents(tx, only).select('id').execute();
+  const wanted = new Set(revise);
+  return (await withGeneratedCards(tx, only).select('id').execute()).filter(({ id }) => wanted.has(id));
+}
 
 export async function queueRun(
   tx: Transaction,
   startedBy: string,
   input: InputOf<'startReportRun'>,
 ): Promise<Row<'reportRuns'>> {
-  const students = await termStudents(tx, input).select('id').execute();
+  const students = await studentsOfRun(tx, input);
   if (!students.length) throw new Refusal('no_students');
   const run = { id: newId(), term: input.term, class: input.class ?? null, startedBy, startedAt: tx.now };
   await tx.db.insertInto('reportRuns').values(run).execute();

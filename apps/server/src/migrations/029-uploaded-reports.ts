@@ -1,0 +1,5 @@
+import type { Ddl } from '../platform/db/ddl';
+
+export async function createUploadedReports({ table }: Ddl): Promise<void> {
+  await table('uploadedReports', { reportId: 'text primary key references reports', digest: 'text' });
+}
