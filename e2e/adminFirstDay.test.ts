@@ -45,8 +45,9 @@ test('an empty school gets, by tapping alone, to a guardian who sees a roll, a r
   await office.tap('Kembali', 'Kembali', /^Diperbarui/);
   await office.see('Pesantren Anda siap');
   await office.tap('Kembali', 'Petugas', 'Terbitkan rapor');
+  await office.select('Semester', '2026/2027 Genap');
   await office.select('Kelas', 'VIII-A');
-  await office.tap('Terbitkan kelas VIII-A', 'Terbitkan');
+  await office.tap('Terbitkan kelas VIII-A', 'Tetap terbitkan');
   await office.see('3 terbit');
   await office.tap('Kembali', 'Tulis pengumuman');
   await office.fill({ Judul: 'Selamat bergabung', Isi: 'Rapor dapat dibaca di aplikasi.' });

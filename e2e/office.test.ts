@@ -159,8 +159,8 @@ test("an admin publishes a class's cards, sees the run finish, and uploads a PDF
   await phone.select('Kelas', 'VIII-A');
   await phone.see('0024017 · VIII-A · 3 nilai · tanpa catatan');
   await phone.tap('Terbitkan kelas VIII-A');
-  await phone.see(/^Ada santri yang belum punya nilai/);
-  await phone.tap('Terbitkan');
+  await phone.see(/^Rapor belum lengkap/);
+  await phone.tap('Tetap terbitkan');
   await phone.see('Selesai: 4 dari 4', '3 terbit', '1 tanpa data');
   await expect.poll(() => phone.text('Terbit').count()).toBe(3);
   await review(phone, 'publishing');

@@ -35,6 +35,7 @@ export * from './areas/students/directory';
 export * from './areas/students/groups';
 export * from './areas/students/importRemarks';
 export * from './areas/students/imports';
+export * from './areas/students/namedFiles';
 export * from './areas/students/photos';
 export * from './areas/students/roster';
 export * from './areas/students/yearEnd';

@@ -7,6 +7,7 @@ import { auth, authErrorTexts } from './auth';
 import { common } from './common';
 import { donations } from './donations';
 import { coreErrorTexts, fault } from './errors';
+import { fileBatch } from './fileBatch';
 import { finance } from './finance';
 import { gate, gateErrorTexts } from './gate';
 import { groups } from './groups';
@@ -89,6 +90,7 @@ export const wording = {
   finance,
   photo,
   photoUpload,
+  fileBatch,
   identity,
   admission,
   selection,

@@ -26,6 +26,7 @@ import { createTodayTables } from './024-today';
 import { createAssessmentTables } from './025-assessments';
 import { deepenRecitation } from './026-recitation';
 import { upgradeActivities } from './027-activities';
+import { createUploadedReports } from './029-uploaded-reports';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -56,4 +57,5 @@ export const migrations: Migrations = {
   '025-assessments': createAssessmentTables,
   '026-recitation': deepenRecitation,
   '027-activities': upgradeActivities,
+  '029-uploaded-reports': createUploadedReports,
 };

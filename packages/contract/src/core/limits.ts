@@ -12,6 +12,8 @@ export const limits = {
   pdfBytes: 20 * MEGABYTE,
   /** The packed lists of a PDF's objects, which cleaning unpacks. Pages and pictures stay packed. */
   pdfUnpackedBytes: 100 * MEGABYTE,
+  /** A class's report cards together, as one PDF for printing. */
+  classPdfBytes: 60 * MEGABYTE,
   importBytes: 10 * MEGABYTE,
   importUnpackedBytes: 100 * MEGABYTE,
   importRows: 50_000,
@@ -24,6 +26,8 @@ export const limits = {
   amountRupiah: 1_000_000_000,
   pageRows: 100,
   batchRows: 1_000,
+  /** Photos or report cards that are matched to students at once. */
+  batchFiles: 5_000,
   /** Retired ones included. */
   subjects: 300,
   healthNoteLength: 300,

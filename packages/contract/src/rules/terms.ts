@@ -51,3 +51,11 @@ export function termOf(date: string, calendar: TermCalendar): string {
 /** The term that the school has pinned, or else the calendar's. */
 export const activeTerm = (school: TermCalendar & { currentTerm: string | null }, today: string): string =>
   school.currentTerm ?? termOf(today, school);
+
+const REPORTING_DAYS = 42;
+
+/** The term whose report cards are being made: in a term's first six weeks, the one that has just ended. */
+export function reportingTerm(school: Parameters<typeof activeTerm>[0], today: string): string {
+  const term = activeTerm(school, today);
+  return today < shiftDate(firstDayOf(term, school), REPORTING_DAYS) ? previousTerm(term) : term;
+}

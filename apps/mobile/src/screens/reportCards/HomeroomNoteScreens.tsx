@@ -15,7 +15,7 @@ import { Screen } from '../../components/Screen';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useNoStudents } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
-import { useClassPicker, useTermPicker } from '../../hooks/usePickers';
+import { useClassPicker, useReportingTermPicker } from '../../hooks/usePickers';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { joinWithDots, termText } from '../../utils/recordText';
@@ -27,7 +27,7 @@ const excerptOf = (note: string) =>
 
 export function HomeroomNotesScreen({ term: asked }: { term?: string }) {
   const navigation = useNavigation();
-  const { term, termPicker } = useTermPicker(asked);
+  const { term, termPicker } = useReportingTermPicker(asked);
   const { inClass, classPicker } = useClassPicker(term);
   return (
     <ListScreen
