@@ -80,8 +80,10 @@ function outOfBounds({ schema, value, name }, isInUrl) {
         limitOf(schema, 'max') + 1,
         ...(/amount$/i.test(name) ? [-1, 10_000.5] : []),
       ];
-    case 'array':
-      return [Array(limits.batchRows + 1).fill(value[0])];
+    case 'array': {
+      const isWholeSchool = limitOf(schema, 'max') === limits.wholeSchoolRows;
+      return [Array((isWholeSchool ? limits.wholeSchoolRows : limits.batchRows) + 1).fill(value[0])];
+    }
     case 'object':
       return fieldsOf(schema).length || !name ? [{ ...value, surprise: 1 }] : [];
     default:

@@ -26,8 +26,8 @@ export const limits = {
   amountRupiah: 1_000_000_000,
   pageRows: 100,
   batchRows: 1_000,
-  /** Photos or report cards that are matched to students at once. */
-  batchFiles: 5_000,
+  /** A list that has an entry for each student and cannot be split, such as files to match. */
+  wholeSchoolRows: 5_000,
   /** Retired ones included. */
   subjects: 300,
   healthNoteLength: 300,

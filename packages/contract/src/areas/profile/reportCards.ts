@@ -199,7 +199,7 @@ export const reportCardEndpoints = {
       term,
       class: optional(label),
       /** Only these students, and only while they have a generated card. */
-      revise: optional(list(id, { min: 1 })),
+      revise: optional(list(id, { min: 1, max: limits.wholeSchoolRows })),
     }),
     output: reportRun,
   }),

@@ -22,7 +22,7 @@ const fileName = text(255);
 /** `digest` is the SHA-256 of the file's bytes, in lower-case hex. */
 const namedFile = object({ name: fileName, sizeBytes: integer(), digest: optional(text(64)) });
 export type NamedFile = Infer<typeof namedFile>;
-export const namedFiles = list(namedFile, { min: 1, max: limits.batchFiles });
+export const namedFiles = list(namedFile, { min: 1, max: limits.wholeSchoolRows });
 
 const fileMatch = object({
   name: fileName,
