@@ -8,6 +8,7 @@ import { cards } from './cards';
 import { common } from './common';
 import { donations } from './donations';
 import { coreErrorTexts, fault } from './errors';
+import { fileBatch } from './fileBatch';
 import { finance } from './finance';
 import { gate, gateErrorTexts } from './gate';
 import { groups } from './groups';
@@ -91,6 +92,7 @@ export const wording = {
   finance,
   photo,
   photoUpload,
+  fileBatch,
   identity,
   admission,
   selection,

@@ -5,15 +5,16 @@ import { startSchool } from '../../test';
 import { tablesOf } from '../../test/dump';
 import { faultyInputs, hopelessInputs, oddInputs, usualInput } from '../../test/inputs';
 import { seededRandom } from '../demo/random';
+import { publishWaitingCards } from '../features/profile/reports/publisher';
+import { ofStudent } from '../features/students/records/keys';
 import { issuePinToken } from '../features/users/auth/pins';
 import { hashToken, newId } from '../platform/ids';
-import { ofStudent } from '../features/students/records/keys';
 
 // `npm run test:long` tries every odd value and senseless body; the default run a seeded share of them.
 const triesEverything = process.env.TEST_LONG === 'true';
 
 /** What these remove leaves no trace, so a repeat can't be told from an unknown id, and both succeed. */
-const takeUnknownIds = ['endOtherSignIns', 'liftCodeBlock'];
+const takeUnknownIds = ['endOtherSignIns', 'liftCodeBlock', 'removeHoliday'];
 const idsChosenByPhone = ['passings.0.id'];
 
 let school, tables, recordIds;
@@ -112,8 +113,11 @@ function senderFor(name) {
     if (reply.httpStatus >= 500 || (reply.httpStatus !== 200 && !(reply.code in errors)))
       expect.fail(`${call}, and got ${inWords(reply)}`);
     if (isRead) return reply;
-    if (reply.httpStatus === 200) credentials = {};
-    else if (checksRows) expect(await footprint(), call).toEqual(before);
+    if (reply.httpStatus === 200) {
+      credentials = {};
+      // A run goes on writing after its answer, which would count against the next refusal.
+      if (reply.outcomes?.waiting) await publishWaitingCards(school.services);
+    } else if (checksRows) expect(await footprint(), call).toEqual(before);
     return reply;
   };
 }

@@ -27,6 +27,7 @@ import { createAssessmentTables } from './025-assessments';
 import { deepenRecitation } from './026-recitation';
 import { upgradeActivities } from './027-activities';
 import { addCardParts } from './028-report-cards';
+import { createUploadedReports } from './029-uploaded-reports';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -58,4 +59,5 @@ export const migrations: Migrations = {
   '026-recitation': deepenRecitation,
   '027-activities': upgradeActivities,
   '028-report-cards': addCardParts,
+  '029-uploaded-reports': createUploadedReports,
 };

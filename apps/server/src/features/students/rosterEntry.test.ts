@@ -87,6 +87,7 @@ test('only the tables that mean to let a student be removed lack the foreign key
     'audit',
     'promotions',
     'studentPhotos',
+    'studentTargets',
     'yearEndExceptions',
   ]);
 });
