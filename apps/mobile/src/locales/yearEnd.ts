@@ -27,9 +27,9 @@ export const yearEnd = {
     '{{count}} students who came at the year’s very end stay in their classes.',
   ],
   leaversBills: [
-    'Ada {{count}} tagihan untuk bulan setelah santrinya lulus atau keluar. Batalkan di Tagihan.',
-    '{{count}} bill is for a month after its student leaves. Void it under Bills.',
-    '{{count}} bills are for months after their students leave. Void them under Bills.',
+    'Ada {{count}} tagihan untuk bulan setelah santrinya lulus atau keluar. Batalkan di Tagihan dan saldo santri.',
+    '{{count}} bill is for a month after its student leaves. Void it under Bills and balances.',
+    '{{count}} bills are for months after their students leave. Void them under Bills and balances.',
   ],
   toDecide: ['Perlu diputuskan', 'To be decided'],
   exceptions: ['Pengecualian', 'Exceptions'],
