@@ -34,7 +34,7 @@ test('acceptance check 2: a valid number and code add the student, whose tabs lo
     Kehadiran: /sesi yang tercatat/,
     Hafalan: 'Peta 30 juz',
     Perizinan: 'Riwayat',
-    Kesehatan: 'Penanganan',
+    Kesehatan: 'Riwayat sakit',
     Kegiatan: /^\w+ 202\d$/,
     Rapor: /^Rapor 20/,
   };

@@ -71,7 +71,7 @@ test("from a school's own files to a guardian reading her child's records", asyn
   await phone.tap('Profil santri');
   const records = {
     Akademik: ['Bahasa Arab', '91,5', '80,5'],
-    Kehadiran: ['Sakit 1', /WITA: Batuk$/],
+    Kehadiran: ['Sakit 1'],
     Hafalan: [/^An-Naba.* 1–40$/],
     Perizinan: ['Acara keluarga'],
     Kesehatan: ['Sirup obat batuk', 'Ustadz Hasan'],

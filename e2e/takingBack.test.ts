@@ -5,7 +5,7 @@ import { openPhone, servedSchool } from './harness';
 test('the office withdraws report cards, and removes an account’s drafts', async () => {
   const school = await servedSchool();
   const admin = await school.addUser({ roles: ['admin'] });
-  const term = '2026/2027-2';
+  const term = '2026/2027-1';
   const students = [await school.addStudent({ name: 'Ahmad Fauzan' }), await school.addStudent()];
   const mother = await school.addUser({ children: students });
   for (const { id } of students)
