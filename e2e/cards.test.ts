@@ -4,7 +4,7 @@ import { pdfText } from '../apps/server/test/documents';
 import { openPhone, pickFile } from './harness';
 import { servedClassroom } from './harness/classroom';
 
-const term = '2026/2027-2';
+const term = '2026/2027-1';
 
 async function inspect(phone, name) {
   await phone.screenshot(`cards-${name}`);
