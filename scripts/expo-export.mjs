@@ -14,7 +14,7 @@ const options = [
   `--output-dir ${isWeb ? 'dist' : '.expo/phones'}`,
   ...(quick ? ['--no-minify'] : []),
   // Hermes ships no compiler for Linux on Arm.
-  ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+  ...(quick || (process.platform === 'linux' && process.arch === 'arm64') ? ['--no-bytecode'] : []),
 ];
 
 execSync(`npx expo export ${options.join(' ')}`, {
