@@ -80,14 +80,14 @@ test('without signal and across restarts, the gate moves several, corrects a tim
 });
 
 test(
-  'a holiday of 900 is on the phone without signal, and leaves in one step',
+  'a holiday of 3,000 is on the phone without signal, and leaves in one step',
   { timeout: 120_000 },
   async () => {
-    const { guard, statuses, openStaffTab } = await holiday(900);
+    const { guard, statuses, openStaffTab } = await holiday(3000);
     const phone = await openStaffTab(guard);
     await restartOffline(phone);
-    await phone.tap(/^Seluruh /, 'Catat keluar · 900 santri');
-    await phone.see('Keluar 0', 'Kembali 900');
+    await phone.tap(/^Seluruh /, /^Catat keluar · 3\.?000 santri/);
+    await phone.see('Keluar 0', /^Kembali 3\.?000$/);
     await phone.setNetwork('online');
     await expect.poll(async () => new Set(await statuses()), { timeout: 30_000 }).toEqual(new Set(['out']));
   },

@@ -4,6 +4,8 @@ import { vault } from './vault';
 export const QUERY_PREFIX = 'answer';
 // Android caps AsyncStorage at 2 MB a value and 6 MB in all, and encoding adds a third.
 const MAX_VALUE_LENGTH = 500_000;
+/** Holds the gate's list when 3,000 students leave at once. */
+const MAX_NEEDED_VALUE_LENGTH = 1_300_000;
 const MAX_TOTAL_LENGTH = 2_500_000;
 
 export interface QueryInput {
@@ -36,16 +38,18 @@ async function removeItem(name: string): Promise<void> {
   (await storedLengths()).delete(name);
 }
 
+const isNeededOffline = (name: string) => storedMatches(({ neededOffline }) => Boolean(neededOffline), name);
+
 async function setItem(name: string, value: string): Promise<void> {
-  if (value.length > MAX_VALUE_LENGTH) return removeItem(name);
+  if (value.length > (isNeededOffline(name) ? MAX_NEEDED_VALUE_LENGTH : MAX_VALUE_LENGTH))
+    return removeItem(name);
   await vault.setItem(name, value);
   const lengths = await storedLengths();
   lengths.delete(name);
   lengths.set(name, value.length);
   let total = [...lengths.values()].reduce((sum, length) => sum + length, 0);
   if (total <= MAX_TOTAL_LENGTH) return;
-  const rank = (stored: string) =>
-    Number(storedMatches(({ neededOffline }) => Boolean(neededOffline), stored));
+  const rank = (stored: string) => Number(isNeededOffline(stored));
   for (const [oldest, length] of [...lengths].sort(([a], [b]) => rank(a) - rank(b))) {
     if (total <= MAX_TOTAL_LENGTH) break;
     total -= length;
