@@ -13,13 +13,15 @@ async function gradedSchool() {
 
 test('a subject goes with its grades, assessments and timeline lines, on PostgreSQL too', async () => {
   const { school, admin, guardian, studentId, id } = await gradedSchool();
+  await admin.saveHomeroomNote({ studentId, term, note: 'Rajin', descriptions: { [id]: 'Paham' } });
   const { terms, tag } = await admin.previewSubjectRemoval({ id });
   expect(terms).toEqual([{ term, students: 1, grades: 1, assessmentScores: 1 }]);
   await admin.removeSubject({ id, tag });
 
   expect((await admin.getMe()).school.curriculum).toMatchObject([{ name: 'Fikih' }]);
   expect((await guardian.listGrades({ studentId })).items).toMatchObject([{ subject: 'Fikih' }]);
-  expect(await school.db.selectFrom('assessmentScores').selectAll().execute()).toEqual([]);
+  for (const table of ['assessmentScores', 'subjectDescriptions'])
+    expect(await school.db.selectFrom(table).selectAll().execute()).toEqual([]);
   expect(
     await school.db.selectFrom('timeline').select('id').where('section', '=', 'academic').execute(),
   ).toHaveLength(1);

@@ -66,7 +66,7 @@ async function removeSubject(tx: Transaction, input: InputOf<'removeSubject'>): 
 
   const assessments = tx.db.selectFrom('assessments').select('key').where('subjectId', '=', subject.id);
   await tx.db.deleteFrom('assessmentScores').where('assessmentKey', 'in', assessments).execute();
-  for (const table of ['assessments', 'grades'] as const)
+  for (const table of ['assessments', 'grades', 'subjectDescriptions'] as const)
     await tx.db.deleteFrom(table).where('subjectId', '=', subject.id).execute();
   await leaveAssignments(tx.db, subject);
   await storeSettings(tx, {

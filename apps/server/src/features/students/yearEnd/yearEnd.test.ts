@@ -235,11 +235,15 @@ test('days that have records keep their classes, and new records make the plan f
   });
 });
 
-test('a grade in the new year makes the plan final', async () => {
+test.each([
+  ['saveGrades', {}],
+  ['saveAssessment', { kind: 'daily', title: 'UH 1', date: '2027-07-20' }],
+])('%s in the new year makes the plan final', async (save, fields) => {
   const { admin, ids, goTo, apply } = await schoolOf();
   await apply();
   goTo('2027-07-20');
-  await admin.saveGrades({
+  await admin[save]({
+    ...fields,
     subject: 'Fikih',
     term: '2027/2028-1',
     scores: [{ studentId: ids.ahmad, score: 80 }],

@@ -168,6 +168,29 @@ async function gateLogAfterErasing(admin, user, entries) {
     .map(({ visitorName, note }) => `${visitorName ?? ''}|${note}`);
 }
 
+test("a deletion reaches a teacher's comments on scores and recitations", async () => {
+  const { school, admin, student, studentId } = await familySchool();
+  const user = await school.addUser({ name: 'Lilis Suryani', children: [student] });
+  const [date, comment] = ['2027-01-11', 'Mohon dibantu Lilis Suryani di rumah'];
+  const scores = [{ studentId, score: 70, comment }];
+  await admin.saveAssessment({
+    term: '2026/2027-2',
+    subject: 'Fikih',
+    kind: 'daily',
+    title: 'UH',
+    date,
+    scores,
+  });
+  await admin.addRecitation({ studentId, date, surah: 78, fromVerse: 1, toVerse: 5, grade: 'B', comment });
+
+  await user.requestDeletion();
+  await admin.completeDeletion({ id: user.id });
+  for (const table of ['assessmentScores', 'recitations'])
+    expect(await school.db.selectFrom(table).select('comment').execute()).toEqual([
+      { comment: expect.stringMatching(/^Mohon dibantu (?!.*Lilis).* di rumah$/) },
+    ]);
+});
+
 test("a guardian's name leaves the whole gate log, with any title, and her namesakes' stay", async () => {
   const { school, admin, guardian } = await familySchool();
   const [neighbour, zaid] = [await school.addStudent(), await school.addStudent({ name: 'Zaid Hakim' })];
