@@ -107,6 +107,8 @@ function senderFor(name) {
   let before;
   return async (account, input) => {
     credentials[account] ??= await credentialsOf(account).finally(() => (before = undefined));
+    // The fifth wrong code is refused too, but rightly stores its block.
+    if (name === 'linkStudent') await school.db.deleteFrom('counters').execute();
     if (checksRows) before ??= await footprint();
     const reply = await inject(name, credentials[account], input);
     const call = `${account} sent ${inWords(input)}`;
