@@ -1,4 +1,4 @@
-import { previousTerm, schoolDate, termOf } from '@pesantren/contract';
+import { activeTerm, previousTerm, schoolDate } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { testCli } from '../../../../test/cli';
 import { httpClient } from '../../../../test/clients';
@@ -17,7 +17,8 @@ test(
     const adminOn = ({ address }) => httpClient(address, accessToken);
     await adminOn(first).checkPin({ pin: '123456' });
 
-    const term = previousTerm(termOf(schoolDate(Date.now(), 'Asia/Jakarta')));
+    const { school } = await adminOn(first).getMe();
+    const term = previousTerm(activeTerm(school, schoolDate(Date.now(), 'Asia/Jakarta')));
     const outcomesOn = async (server) => (await adminOn(server).listReportRuns({ term })).items[0].outcomes;
     async function revisionsOn(server, cursor) {
       const { items, nextCursor } = await adminOn(server).listCardStatuses({ term, cursor, limit: 100 });
