@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
 import type { Db } from './db/tables';
 import { found } from './errors';
 import { newId } from './ids';
@@ -28,13 +29,25 @@ export async function storeFile(
 /** A file never changes, so all who are downloading it share one copy, which goes with the last of them. */
 const inMemory = new LRUCache<string, WeakRef<Buffer>>({ max: 1_000 });
 
+/** PostgreSQL sends a file as text, which takes five times its size while it is read. */
+const largeReads = new PQueue({ concurrency: 1 });
+const LARGE_BYTES = 2 ** 21;
+
 export async function readStoredFile(db: Db, id: string, fileName: string): Promise<FileReply> {
   const file = db.selectFrom('files').where('id', '=', id);
-  const { contentType } = found(await file.select('contentType').executeTakeFirst());
-  const shared = () => inMemory.get(id)?.deref();
-  const read = shared() ?? found(await file.select('bytes').executeTakeFirst()).bytes;
-  // Another request may have read it meanwhile.
-  const bytes = shared() ?? read;
-  inMemory.set(id, new WeakRef(bytes));
-  return { bytes, contentType, fileName };
+  const { contentType, sizeBytes } = found(
+    await file.select(['contentType', 'sizeBytes']).executeTakeFirst(),
+  );
+  async function read(): Promise<Buffer> {
+    const bytes = inMemory.get(id)?.deref() ?? found(await file.select('bytes').executeTakeFirst()).bytes;
+    inMemory.set(id, new WeakRef(bytes));
+    return bytes;
+  }
+  // A transaction must not wait behind a reader who waits for its connection.
+  const waitsItsTurn = sizeBytes > LARGE_BYTES && !db.isTransaction;
+  return {
+    bytes: await (waitsItsTurn ? largeReads.add(read, { throwOnTimeout: true }) : read()),
+    contentType,
+    fileName,
+  };
 }

@@ -16,12 +16,22 @@ export function startWorker(moduleUrl: string, name: `${string}Worker`, options?
 }
 
 const HEAP_MB = 640;
-/** Buffers lie outside the heap, so the whole process is watched too. */
-const PROCESS_BYTES = 800 * 2 ** 20;
-/** However large the process already is, an ordinary file must still be read. */
-const LEAST_ROOM_BYTES = 350 * 2 ** 20;
+const PROCESS_MB = { usual: 800, most: 870 };
+/** What the longest allowed roster needs, and what an ordinary file does. */
+const ROOM_MB = { longest: 350, ordinary: 100 };
 const WATCH_MS = 20;
 const TIME_LIMIT_MS = 60_000;
+
+const processMb = () => process.memoryUsage.rss() / 2 ** 20;
+
+/**
+ * Buffers lie outside the heap, so the whole process is watched too. One that has grown gets more,
+ * short of 1 GB, and however large it is, an ordinary file must still be read.
+ */
+function ceilingMb(): number {
+  const now = processMb();
+  return Math.max(PROCESS_MB.usual, Math.min(now + ROOM_MB.longest, PROCESS_MB.most), now + ROOM_MB.ordinary);
+}
 
 /**
  * Reads an upload on a thread with its own limits, so that no file can stall the readers. The worker
@@ -38,10 +48,10 @@ export async function runInWorker<Answer extends object>(
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
   });
   const overLimit = new AbortController();
-  const ceiling = Math.max(PROCESS_BYTES, process.memoryUsage.rss() + LEAST_ROOM_BYTES);
+  const ceiling = ceilingMb();
   const deadline = performance.now() + TIME_LIMIT_MS;
   const watch = setInterval(() => {
-    if (process.memoryUsage.rss() > ceiling || performance.now() > deadline) overLimit.abort();
+    if (processMb() > ceiling || performance.now() > deadline) overLimit.abort();
   }, WATCH_MS);
   try {
     const [answer] = (await once(worker, 'message', { signal: overLimit.signal })) as [Answer | ErrorCode];
