@@ -165,7 +165,7 @@ async function expectBodiesRefused(name, credentials, input, some) {
 }
 
 test.each(Object.keys(endpoints))('%s refuses bad input, and stores nothing', async (name) => {
-  // It also runs every handler's queries on PostgreSQL.
+  // In the long tests, this runs every handler's queries on PostgreSQL too.
   const endpoint = endpoints[name];
   const send = senderFor(name);
   const { account, input } = await usualCall(endpoint, send);
