@@ -1,3 +1,4 @@
+import './ownMemory';
 import { onTestFinished } from 'vitest';
 import { startSchool } from './school';
 
