@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlays } from './src/components/Overlays';
+import { Question } from './src/components/Question';
 import { WindowInsetsContext } from './src/hooks/windowInsets';
 import { SignedIn } from './src/navigation/SignedIn';
 import { SignInNavigator } from './src/navigation/SignInNavigator';
@@ -17,11 +17,12 @@ function Stages() {
   useEffect(() => void resumeSignIn(), []);
   return (
     <WindowInsetsContext value={useSafeAreaInsets()}>
-      <GestureHandlerRootView style={styles.page}>
+      <View style={styles.page}>
         {stage === 'signedOut' && <SignInNavigator />}
         {stage === 'signedIn' && <SignedIn />}
+        <Question />
         <Overlays />
-      </GestureHandlerRootView>
+      </View>
     </WindowInsetsContext>
   );
 }

@@ -1,20 +1,22 @@
 import { slipLink } from '@pesantren/contract';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import QrCode from 'qrcode';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 import sharp from 'sharp';
 import { DateInput } from '../src/components/inputs/DateInput';
 import { Select } from '../src/components/inputs/Select';
 import { PdfPages } from '../src/components/pdf/PdfPages';
 import { PhotoButtons } from '../src/components/photo/PhotoButtons';
+import { Question } from '../src/components/Question';
 import { Sheet } from '../src/components/Sheet';
 import { QrCamera } from '../src/screens/linking/QrCamera';
+import { askToConfirm } from '../src/stores/overlays';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
@@ -161,9 +163,39 @@ test('a refused camera is not launched, and the user is pointed to the gallery',
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
-test('a sheet closes when the system asks, as Android’s back button does', () => {
-  const onClose = jest.fn();
-  render(<Sheet title="Pilih" onClose={onClose} />);
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-  expect(onClose).toHaveBeenCalled();
+test('sheets and questions share one Modal, and the back button closes the topmost', async () => {
+  const [closeOuter, closeInner] = [jest.fn(), jest.fn()];
+  const app = (sheet) => (
+    <View>
+      {sheet}
+      <Question />
+    </View>
+  );
+  const modals = () => screen.UNSAFE_queryAllByType(Modal);
+  const goBack = () => fireEvent(modals()[0], 'requestClose');
+  render(
+    app(
+      <Sheet title="Setor" onClose={closeOuter}>
+        <Sheet title="Pilih" onClose={closeInner} />
+      </Sheet>,
+    ),
+  );
+  await screen.findByText('Pilih');
+  const answer = jest.fn();
+  const ask = () => act(() => void askToConfirm({ title: 'Buang?', confirmLabel: 'Buang' }).then(answer));
+  ask();
+  expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Buang?')]);
+  expect(modals()).toHaveLength(1);
+  goBack();
+  await waitFor(() => expect(answer).toHaveBeenCalledWith(false));
+  goBack();
+  expect([closeInner.mock.calls.length, closeOuter.mock.calls.length]).toEqual([1, 0]);
+
+  // A question that outlasts the sheet under it waits until that Modal has gone.
+  ask();
+  screen.rerender(app(null));
+  expect(modals()).toHaveLength(0);
+  fireEvent.press(await screen.findByText('Buang'));
+  await waitFor(() => expect(modals()).toHaveLength(0));
+  await waitFor(() => expect(answer).toHaveBeenCalledWith(true));
 });

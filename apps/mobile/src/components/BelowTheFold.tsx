@@ -1,14 +1,15 @@
 import { type PropsWithChildren, startTransition, useEffect, useState } from 'react';
 
+/** Returns the function that calls it off. */
+export function afterPaint(work: () => void): () => void {
+  let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(work)));
+  return () => cancelAnimationFrame(frame);
+}
+
 /** A screen shows at once on a slow phone, because what is out of sight waits for the first frame. */
 function useHasPainted(): boolean {
   const [hasPainted, setPainted] = useState(false);
-  useEffect(() => {
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
-    });
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
   return hasPainted;
 }
 

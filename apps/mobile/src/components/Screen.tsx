@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Resource } from '../hooks/useResource';
 import { space } from '../theme';
@@ -31,6 +31,7 @@ export function ScrollBody({ resource, top, onEndReached, children }: BodyProps)
       }}
       // Lets a keyboard scroll a page that holds no control.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      style={styles.body}
     >
       {top}
       <Stack style={{ padding: space.gutter, paddingTop: space.l, paddingBottom: bottom + space.l }}>
@@ -70,3 +71,8 @@ export function LoadedScreen<T>({ children, ...screen }: LoadedScreenProps<T>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A browser would take a sideways swipe for a scroll, and end it.
+  body: Platform.select({ web: { touchAction: 'pan-y pinch-zoom' } as ViewStyle, default: {} }),
+});

@@ -1,24 +1,47 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useId } from 'react';
-import { useOverlays } from '../stores/overlays';
-import { Overlays } from './Overlays';
-import { type SheetProps, SheetSurface } from './SheetSurface';
+import { useContext, useEffect, useId, useLayoutEffect } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { removeSheet, type SheetProps, showSheet, useHasModal, useSheets } from '../stores/sheets';
+import { OverlayLayers } from './Overlays';
+import { SheetSurface } from './SheetSurface';
 
-/** A bottom sheet, open for as long as it is rendered. */
-export function Sheet(props: SheetProps) {
+/** The lowest sheet is drawn from its own props, so that a field never waits for the store to get its text. */
+function SheetModal(lowest: SheetProps) {
+  const [, ...upper] = useSheets(({ open }) => open);
+  const topmost = upper.at(-1) ?? lowest;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={topmost.onClose}
+      aria-label={topmost.title}
+    >
+      {/* On Android a Modal is a window of its own, which needs its own root for gestures. */}
+      <GestureHandlerRootView>
+        <SheetSurface {...lowest} isCovered={upper.length > 0} />
+        {upper.map((sheet) => (
+          <SheetSurface key={sheet.id} {...sheet} isCovered={sheet !== topmost} takesFocus />
+        ))}
+        <OverlayLayers />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/**
+ * A bottom sheet, open for as long as it is rendered. Sheets share one Modal: when two stacked ones go at once,
+ * iOS dismisses only the upper, and the lower stays unseen and takes every touch.
+ */
+export function Sheet({ title, onClose, children }: SheetProps) {
   const id = useId();
-  // iOS shows nothing above a modal but its own children, so an open sheet hosts the toasts and questions.
-  useEffect(() => {
-    useOverlays.setState(({ openSheets }) => ({ openSheets: [...openSheets, id] }));
-    return () =>
-      useOverlays.setState(({ openSheets }) => ({ openSheets: openSheets.filter((other) => other !== id) }));
-  }, [id]);
+  useLayoutEffect(() => showSheet(id, { title, onClose, children }), [id, title, onClose, children]);
+  useLayoutEffect(() => () => removeSheet(id), [id]);
   // A tapped notice opens another screen, which the sheet would go on covering.
   const navigation = useContext(NavigationContext);
-  useEffect(() => navigation?.addListener('blur', props.onClose), [navigation, props.onClose]);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
-  const isCovered = useOverlays(
-    ({ confirmation, openSheets }) => Boolean(confirmation) || openSheets.slice(0, -1).includes(id),
-  );
-  return <SheetSurface {...props} isCovered={isCovered} above={<Overlays host={id} />} />;
+  const isLowest = useSheets(({ open }) => open[0]?.id === id);
+  return useHasModal() && isLowest && <SheetModal {...{ title, onClose, children }} />;
 }

@@ -18,8 +18,7 @@ export interface ToastMessage {
 export const useOverlays = create<{
   confirmation?: Confirmation & { answer: (isConfirmed: boolean) => void };
   toast?: ToastMessage;
-  openSheets: string[];
-}>(() => ({ openSheets: [] }));
+}>(() => ({}));
 
 export function showToast(text: string, options?: Omit<ToastMessage, 'text'>): void {
   if (options?.isFailure || options?.isSticky || !useOverlays.getState().toast?.isSticky)

@@ -1,10 +1,11 @@
-import { type NavigationProp, type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
-import { type ComponentType, useEffect, useState } from 'react';
+import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { Frame } from '../../components/Frame';
 import { LoadFailure, Skeleton } from '../../components/Loaded';
 import { Portrait } from '../../components/Portrait';
 import { ScrollBody } from '../../components/Screen';
 import { SiblingSwitch } from '../../components/SiblingSwitch';
+import { SwipedPages } from '../../components/SwipedPages';
 import { TabStrip } from '../../components/TabStrip';
 import { Tappable } from '../../components/Tappable';
 import { TopBar } from '../../components/TopBar';
@@ -23,6 +24,7 @@ import { RecitationTab } from './recitation/RecitationTab';
 import { ReportsTab } from './reports/ReportsTab';
 import { SummaryTab } from './summary/SummaryTab';
 import type { ProfileTab, TabProps } from './tabs';
+import { useChosenTab } from './useChosenTab';
 import { useSeenMarks } from './useSeenMarks';
 
 const tabViews: Record<ProfileTab, ComponentType<TabProps>> = {
@@ -45,12 +47,7 @@ export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string;
   const switcher = useSwitcher();
   const unseen: ProfileTab[] = profile ? unseenSections(profile, switcher) : [];
 
-  // The tab is state, not a param: a change of params would render the whole navigator again.
-  const [chosenTab, openTab] = useState(askedTab);
-  const { params } = useRoute();
-  useEffect(() => {
-    if (askedTab) openTab(askedTab);
-  }, [askedTab, params]);
+  const [chosenTab, openTab] = useChosenTab(askedTab);
   const tabs: ProfileTab[] = ['summary', ...(profile?.sections ?? [])];
   const tab = tabs.find((candidate) => candidate === chosenTab) ?? 'summary';
   const TabView = tabViews[tab];
@@ -101,7 +98,9 @@ export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string;
         }
       />
       {profile ? (
-        <TabView key={studentId} profile={profile} resource={resource} openTab={openTab} />
+        <SwipedPages pages={tabs} value={tab} onChange={openTab}>
+          <TabView key={studentId} profile={profile} resource={resource} openTab={openTab} />
+        </SwipedPages>
       ) : (
         <ScrollBody>{resource.error ? <LoadFailure {...resource} /> : <Skeleton />}</ScrollBody>
       )}

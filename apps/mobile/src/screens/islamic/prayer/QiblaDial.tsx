@@ -1,8 +1,9 @@
 import { turnBetween } from '@pesantren/islamic';
 import { memo, useEffect, useRef, useState } from 'react';
-import { Animated, Platform } from 'react-native';
+import { Animated } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { t } from '../../../locales/translate';
+import { moveTo } from '../../../stores/motion';
 import { colors } from '../../../theme';
 
 const SIZE = 240;
@@ -55,11 +56,7 @@ export function QiblaDial({ bearing, heading }: { bearing: number; heading: numb
   const turned = useRef(0);
   useEffect(() => {
     turned.current += turnBetween(turned.current, heading);
-    Animated.timing(rotation, {
-      toValue: turned.current,
-      duration: 150,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
+    moveTo(rotation, turned.current);
   }, [rotation, heading]);
   const rotate = rotation.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '-360deg'] });
   return (
