@@ -10,7 +10,7 @@ const bundled = [fileURLToPath(new URL('../dist/cli/main.js', import.meta.url))]
 export const smallDemo = ['demo', '--students', '4', '--years', '1'];
 
 /** The real command line, in processes of its own, on a data folder and database that last for the current test. */
-export async function testCli(extraEnv, { entry = bundled, cwd } = {}) {
+export async function testCli(extraEnv, { node = process.execPath, entry = bundled, cwd } = {}) {
   const dataDir = testFolder();
   const { postgresUrl = '' } = await emptyDatabase();
   const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: postgresUrl, PORT: '0', ...extraEnv };
@@ -21,18 +21,14 @@ export async function testCli(extraEnv, { entry = bundled, cwd } = {}) {
     /** Runs a command with --json, to its end. */
     run: (...args) =>
       new Promise((resolve) =>
-        execFile(
-          process.execPath,
-          [...entry, ...args, '--json'],
-          { env, cwd, maxBuffer: 1e8 },
-          (error, stdout, stderr) =>
-            resolve({ exitCode: error?.code ?? 0, json: stdout ? JSON.parse(stdout) : undefined, stderr }),
+        execFile(node, [...entry, ...args, '--json'], { env, cwd, maxBuffer: 1e8 }, (error, stdout, stderr) =>
+          resolve({ exitCode: error?.code ?? 0, json: stdout ? JSON.parse(stdout) : undefined, stderr }),
         ),
       ),
 
     /** Starts `serve` or `demo`, and waits for its address. */
     async start(...args) {
-      const child = spawn(process.execPath, [...entry, ...args, '--json'], { env, cwd });
+      const child = spawn(node, [...entry, ...args, '--json'], { env, cwd });
       const exited = once(child, 'exit');
       let log = '';
       child.stderr.on('data', (chunk) => (log += chunk));

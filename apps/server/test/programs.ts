@@ -14,6 +14,7 @@ function postgresFolder() {
 
 export const programs = {
   postgres: postgresFolder(),
+  micromamba: which.sync('micromamba', { nothrow: true }),
   chromium:
     process.env.CHROMIUM ??
     ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
