@@ -10,6 +10,10 @@ function originOf(address: string): string {
   throw new Error(`SERVER_URL must look like https://portal.example.sch.id, but is "${address}".`);
 }
 
+const serverUrl = SERVER_URL ? originOf(SERVER_URL) : undefined;
+// Both systems verify a link only over HTTPS on its usual port.
+const linkHost = serverUrl?.match(/^https:\/\/([^:]+)$/)?.[1];
+
 /** What iOS shows when it asks. Android words its own questions. */
 const permissionTexts = {
   id: {
@@ -55,7 +59,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { id: { ios: permissionTexts.id }, en: { ios: permissionTexts.en } },
-  ios: { bundleIdentifier: APP_ID, buildNumber: APP_BUILD, infoPlist: { ...permissionTexts.en } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: APP_BUILD,
+    infoPlist: { ...permissionTexts.en },
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+  },
   android: {
     package: APP_ID,
     versionCode: Number(APP_BUILD),
@@ -65,6 +74,16 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark-monochrome.png',
       backgroundColor: '#0F7A3D',
     },
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/app/' }],
+          },
+        ]
+      : undefined,
     blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', lang: 'id', favicon: './assets/favicon.png' },
@@ -80,9 +99,13 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    // Without it, an app that is built with Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withReleaseSigning.ts',
+    './plugins/withLetsEncryptRoot.ts',
   ],
   experiments: { baseUrl: '/app' },
-  extra: { serverUrl: SERVER_URL ? originOf(SERVER_URL) : undefined },
+  extra: { serverUrl },
 };
 
 /** expo-image-picker opens the camera on Android 9 and older only with this permission. */

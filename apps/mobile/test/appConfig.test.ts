@@ -16,6 +16,10 @@ test('the app calls the server that its build was given, and opens the links tha
   jest.doMock('expo-constants', () => ({ expoConfig }));
   expect(jest.requireActual('../src/config/server').serverUrl).toBe('https://portal.example.sch.id');
   expect(expoConfig.scheme).toBe(APP_SCHEME);
+  expect(expoConfig.ios.associatedDomains).toEqual(['applinks:portal.example.sch.id']);
+  expect(expoConfig.android.intentFilters).toMatchObject([
+    { autoVerify: true, data: [{ scheme: 'https', host: 'portal.example.sch.id', pathPrefix: '/app/' }] },
+  ]);
   expect(expoConfig.version).toBe(VERSION);
 });
 
@@ -29,9 +33,10 @@ if (process.env.EXPO_OS === 'android')
     const ask = (command) =>
       JSON.parse(execFileSync('npx', [...command.split(' '), '--json'], { cwd: join(__dirname, '..'), env }));
 
-    test('turns the scanner off, and keeps Google Play from downloading it', () => {
-      const { gradleProperties, manifest } = ask('expo config --type introspect')._internal.modResults
-        .android;
+    test('turns the scanner off and keeps Google Play from downloading it; iOS gets its scenes', () => {
+      const { android, ios } = ask('expo config --type introspect')._internal.modResults;
+      expect(ios.infoPlist.UIApplicationSceneManifest).toBeDefined();
+      const { gradleProperties, manifest } = android;
       expect(gradleProperties).toContainEqual({
         type: 'property',
         key: 'expo.camera.barcode-scanner-enabled',
