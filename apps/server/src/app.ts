@@ -6,6 +6,7 @@ import { mountEndpoints } from './access/mount';
 import { socketAccess } from './access/sockets';
 import { handlers } from './features';
 import { stopPublishing } from './features/profile/reports/publisher';
+import { type PhoneApp, serveAppLinks } from './platform/http/appLinks';
 import { refuseOutdatedApps } from './platform/http/appVersion';
 import { drainOnClose } from './platform/http/drain';
 import { replyToErrors, replyWithRefusal } from './platform/http/errorReplies';
@@ -18,12 +19,13 @@ export interface AppOptions {
   webRoot?: string;
   /** The proxies whose X-Forwarded-For is believed, in Fastify's `trustProxy` form. */
   trustProxy?: string;
+  phoneApp?: PhoneApp;
 }
 
 /** Builds the server without listening or starting jobs. */
 export async function buildApp(
   services: Services,
-  { webRoot, trustProxy = 'loopback' }: AppOptions = {},
+  { webRoot, phoneApp, trustProxy = 'loopback' }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({
     trustProxy,
@@ -49,6 +51,7 @@ export async function buildApp(
 
   let openApi: object | undefined;
   app.get('/openapi.json', async () => (openApi ??= openApiDocument()));
+  if (phoneApp) serveAppLinks(app, phoneApp);
   if (webRoot) serveWebApp(app, webRoot);
 
   services.realtime.attach(app.server, socketAccess(services), services.location);

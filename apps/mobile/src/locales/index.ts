@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@pesantren/contract';
 import { activities, activityErrorTexts } from './activities';
 import { admission, admissionErrorTexts } from './admission';
+import { appLink } from './appLink';
 import { assessments } from './assessments';
 import { audit } from './audit';
 import { auth, authErrorTexts } from './auth';
@@ -65,6 +66,7 @@ export const wording = {
   fault,
   records,
   auth,
+  appLink,
   home,
   linking,
   profile,

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import type { DatabaseLocation } from '../platform/db/open';
 import type { Row } from '../platform/db/tables';
 import { validated } from '../platform/errors';
+import { phoneAppSettings } from './phoneApp';
 
 const { env } = process;
 
@@ -29,6 +30,7 @@ export function listeningSettings() {
   return {
     host: env.HOST ?? '127.0.0.1',
     port: validated(shape.object({ PORT: shape.integer(0, 65_535) }), { PORT: env.PORT ?? 3000 }).PORT,
+    phoneApp: phoneAppSettings(),
     trustProxy: env.TRUST_PROXY,
     webRoot: existsSync(join(webRoot, 'index.html')) ? webRoot : undefined,
   };

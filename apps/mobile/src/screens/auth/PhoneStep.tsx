@@ -11,6 +11,7 @@ import { TextField } from '../../components/form/TextFields';
 import { LanguageChips } from '../../components/inputs/LanguageChips';
 import { Inline, Stack } from '../../components/Layout';
 import { NightScreen } from '../../components/NightHeader';
+import { OpenInApp } from '../../components/OpenInApp';
 import { Text } from '../../components/Text';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
@@ -81,6 +82,7 @@ export function PhoneStep({ navigation }: StepProps<'Phone'>) {
         <Labelled label={t('auth.language')}>
           <LanguageChips />
         </Labelled>
+        <OpenInApp />
         {school?.isDemo && <Callout tone="waiting" title={t('auth.demoTitle')} text={t('auth.demoText')} />}
       </Stack>
     </NightScreen>

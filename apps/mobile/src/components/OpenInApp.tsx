@@ -1,0 +1,2 @@
+/** Only the web version offers it. */
+export const OpenInApp = () => null;
