@@ -5,6 +5,7 @@ const root = resolve(import.meta.dirname, '../apps/server/src/features');
 /** The server's features, lowest first. Each imports only from those before it, so none can form a circle. */
 const layers = [
   'school',
+  'messages',
   'notices',
   'students',
   'links',

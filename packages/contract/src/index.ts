@@ -78,4 +78,5 @@ export * from './rules/subjects';
 export * from './rules/successors';
 export * from './rules/targets';
 export * from './rules/terms';
+export * from './rules/textMessages';
 export * from './rules/whereabouts';

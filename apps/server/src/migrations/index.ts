@@ -28,6 +28,7 @@ import { deepenRecitation } from './026-recitation';
 import { upgradeActivities } from './027-activities';
 import { addCardParts } from './028-report-cards';
 import { createUploadedReports } from './029-uploaded-reports';
+import { createTextMessages } from './030-text-messages';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -60,4 +61,5 @@ export const migrations: Migrations = {
   '027-activities': upgradeActivities,
   '028-report-cards': addCardParts,
   '029-uploaded-reports': createUploadedReports,
+  '030-text-messages': createTextMessages,
 };

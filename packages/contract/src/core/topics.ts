@@ -43,6 +43,7 @@ export const privateTopics = [
   'payments',
   'admission',
   'questions',
+  'texts',
 ] as const;
 export type SchoolTopic = (typeof publicTopics | typeof privateTopics)[number];
 
