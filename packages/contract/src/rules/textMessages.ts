@@ -19,5 +19,11 @@ export const textCauses = [
   'daily_cap',
   /** It waited too long, as when the server was down. */
   'too_late',
+  /** The server runs with `--log-codes`. */
+  'no_gateway',
 ] as const;
 export type TextCause = (typeof textCauses)[number];
+
+/** What an urgent text is about. */
+export const urgentTopics = ['overdue', 'referred', 'home', 'absence'] as const;
+export type UrgentTopic = (typeof urgentTopics)[number];
