@@ -1,9 +1,10 @@
 import type { Ddl } from '../platform/db/ddl';
 
-export async function createTextMessages({ table, index }: Ddl): Promise<void> {
+export async function createTextMessages({ table, addColumn, index }: Ddl): Promise<void> {
   await table('textMessages', {
     id: 'text primary key',
     kind: 'text',
+    topic: 'text?',
     key: 'text',
     phone: 'text',
     userId: 'text? references users',
@@ -29,4 +30,9 @@ export async function createTextMessages({ table, index }: Ddl): Promise<void> {
     { key: ['messageId', 'studentId'] },
   );
   await index('textMessageStudents', ['studentId']);
+
+  await addColumn('users', 'urgentTexts', 'integer default 1');
+  await index('notices', ['createdAt'], {
+    where: `"readAt" is null and kind in ('permit_overdue', 'clinic_referred', 'clinic_sent_home', 'absence_standing')`,
+  });
 }

@@ -1,10 +1,11 @@
-import type { TextCause, TextKind, TextStatus } from '@pesantren/contract';
+import type { TextCause, TextKind, TextStatus, UrgentTopic } from '@pesantren/contract';
 
 declare module '../platform/db/tables' {
   interface Tables {
     textMessages: {
       id: string;
       kind: TextKind;
+      topic: UrgentTopic | null;
       /** Unique among the messages that are waiting or sent. */
       key: string;
       phone: string;

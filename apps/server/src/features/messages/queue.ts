@@ -1,4 +1,4 @@
-import type { TextKind } from '@pesantren/contract';
+import type { TextKind, UrgentTopic } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { announce } from '../../access/announce';
 import { inBatches, insertMany } from '../../platform/db/batches';
@@ -20,6 +20,7 @@ export interface TextDraft {
   text: string;
   studentIds: readonly string[];
   userId?: string;
+  topic?: UrgentTopic;
 }
 
 /** Asked just before each try. A message that is no longer true or wanted is cancelled. */
@@ -50,7 +51,7 @@ export async function queueTexts(
       .selectFrom('textMessages')
       .select('key')
       .where('key', 'in', keys)
-      // Literals, or SQLite would not use the partial index.
+      // Literals, or the partial index would not be used.
       .where(sql<boolean>`status in ('waiting', 'sent')`)
       .execute(),
   );
@@ -62,9 +63,10 @@ export async function queueTexts(
   await insertMany(
     tx.db,
     'textMessages',
-    fresh.map(({ id, kind, key, phone, text, userId = null }) => ({
+    fresh.map(({ id, kind, key, phone, text, userId = null, topic = null }) => ({
       id,
       kind,
+      topic,
       key,
       phone,
       userId,
