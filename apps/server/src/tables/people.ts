@@ -21,6 +21,7 @@ declare module '../platform/db/tables' {
       studentId: string | null;
       identityStatus: IdentityStatus;
       language: Language;
+      urgentTexts: 0 | 1;
       pinHash: string | null;
       /** From a reset until the next PIN is set, which then takes the reset code. */
       pinResetAt: string | null;

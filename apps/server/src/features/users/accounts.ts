@@ -25,6 +25,7 @@ export const newUser = (phone: string, now: string): Row<'users'> => ({
   studentId: null,
   identityStatus: 'none',
   language: 'id',
+  urgentTexts: 1,
   ...withoutPin,
   deletionRequestedAt: null,
   createdAt: now,

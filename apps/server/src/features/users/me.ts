@@ -15,6 +15,7 @@ export const meHandlers: HandlersFor<typeof meEndpoints> = {
       ...user,
       phone: user.phone ?? '',
       roles: caller.roles,
+      urgentTexts: user.urgentTexts === 1,
       students: await ownStudents(db, caller),
       ...(await teachingOf(call)),
       school,
@@ -23,7 +24,7 @@ export const meHandlers: HandlersFor<typeof meEndpoints> = {
     };
   },
 
-  updateMe: ({ caller, input: { name, language }, write }) =>
+  updateMe: ({ caller, input: { name, language, urgentTexts }, write }) =>
     write(async (tx) => {
       if (name) {
         // Not the caller's status, which an approval may have overtaken.
@@ -31,5 +32,11 @@ export const meHandlers: HandlersFor<typeof meEndpoints> = {
         await renameUser(tx, caller.id, name);
       }
       if (language) await tx.db.updateTable('users').set({ language }).where('id', '=', caller.id).execute();
+      if (urgentTexts !== undefined)
+        await tx.db
+          .updateTable('users')
+          .set({ urgentTexts: urgentTexts ? 1 : 0 })
+          .where('id', '=', caller.id)
+          .execute();
     }),
 };

@@ -23,6 +23,7 @@ import { roles } from '../../rules/roles';
 import { schoolZones } from '../../rules/schoolTime';
 import { score, weightFields } from '../profile/academic';
 import { groupKinds } from '../students/directory';
+import { textSettingFields } from '../texts';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -93,6 +94,8 @@ export const schoolSettings = object({
   weights: optional(dictionary(object(weightFields))),
   termStarts: dictionary(date),
   holidays: list(holiday),
+  /** Read them through `textSettingsOf`, which has the defaults. */
+  ...partial(textSettingFields),
 });
 export type SchoolSettings = Infer<typeof schoolSettings>;
 
@@ -121,6 +124,7 @@ export const schoolEndpoints = {
     changes: ['school'],
     input: object({
       ...partial(schoolFields),
+      ...partial(textSettingFields),
       /** The sessions that the caller edited. With it, `sessions` can't undo another admin's change. */
       sessionsBefore: optional(list(session, { max: 20 })),
     }),

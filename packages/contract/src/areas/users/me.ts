@@ -17,6 +17,8 @@ const me = object({
   identityStatus: oneOf(identityStatuses),
   language: oneOf(languages),
   deletionRequestedAt: nullable(instant),
+  /** Whether the caller wants unread urgent notices by text message. */
+  urgentTexts: boolean,
   /** The student that this account belongs to. */
   studentId: nullable(id),
   students: list(student),
@@ -43,12 +45,12 @@ export const meEndpoints = {
     output: me,
   }),
   updateMe: endpoint({
-    summary: "Change the caller's name or language",
+    summary: "Change the caller's name or language, or turn their urgent texts on or off",
     method: 'PATCH',
     path: '/me',
     access: 'signedIn',
     changes: ['me', 'users'],
-    input: object(partial({ name: label, language: oneOf(languages) })),
+    input: object(partial({ name: label, language: oneOf(languages), urgentTexts: boolean })),
     output: done,
   }),
 };
