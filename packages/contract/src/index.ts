@@ -40,6 +40,7 @@ export * from './areas/students/namedFiles';
 export * from './areas/students/photos';
 export * from './areas/students/roster';
 export * from './areas/students/yearEnd';
+export * from './areas/texts';
 export * from './areas/users/deletion';
 export * from './areas/users/identity';
 export * from './areas/users/manage';

@@ -38,6 +38,7 @@ import { importEndpoints, importErrors } from './areas/students/imports';
 import { studentPhotoEndpoints, studentPhotoErrors } from './areas/students/photos';
 import { rosterEditingEndpoints, rosterErrors } from './areas/students/roster';
 import { yearEndEndpoints, yearEndErrors } from './areas/students/yearEnd';
+import { textEndpoints } from './areas/texts';
 import { deletionEndpoints, deletionErrors } from './areas/users/deletion';
 import { identityEndpoints, identityErrors } from './areas/users/identity';
 import { userEndpoints, userErrors } from './areas/users/manage';
@@ -77,6 +78,7 @@ export const endpoints = {
   ...todayEndpoints,
   ...recapEndpoints,
   ...noticeEndpoints,
+  ...textEndpoints,
   ...importEndpoints,
   ...linkDeskEndpoints,
   ...reportCardEndpoints,

@@ -2,6 +2,7 @@
 import { VERSION } from '@pesantren/contract';
 import { Command } from 'commander';
 import { Refusal } from '../platform/errors';
+import { addGatewayCommand } from './gateway';
 import { addImportCommands } from './imports';
 import { addOfficeCommands } from './office';
 import { wantsJson } from './output';
@@ -16,6 +17,7 @@ const program = new Command('pesantren')
   .option('--json', 'print only JSON on standard output');
 
 addServingCommands(program);
+addGatewayCommand(program);
 addOfficeCommands(program);
 addImportCommands(program);
 addPhotoCommand(program);

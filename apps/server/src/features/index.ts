@@ -14,6 +14,8 @@ import { linkHandlers } from './links/handlers';
 import { journalHandlers } from './logbooks/journals';
 import { loanHandlers } from './logbooks/loans';
 import { mentoringHandlers } from './logbooks/mentoring';
+import { textHandlers } from './messages/handlers';
+import { dropOldTexts } from './messages/retention';
 import { moneyHandlers } from './money';
 import { billPurpose } from './money/bills/billPurpose';
 import { expirePayments } from './money/payments/status';
@@ -96,6 +98,7 @@ export const handlers: Handlers = {
   ...todayHandlers,
   ...recapHandlers,
   ...noticeHandlers,
+  ...textHandlers,
   ...importHandlers,
   ...linkDeskHandlers,
   ...reportCardHandlers,
@@ -135,6 +138,7 @@ export const jobs: Job[] = [
   dropOldIdempotencyKeys,
   dropUnsubmittedPhotos,
   dropOldNotices,
+  dropOldTexts,
 ];
 
 export const paymentPurposes: PaymentPurposes = {

@@ -1,5 +1,6 @@
 import { DAY_MS, LINK_CODE_VALID_DAYS } from '@pesantren/contract';
 import type { TimedColumn } from '../platform/clockWatch';
+import { LONGEST_PAUSE_MS } from './messages/delivery';
 import { CHECKOUT_LIFETIME_MS } from './money/payments/create';
 import { ABSENCE_GRACE_MS } from './profile/attendance/absences';
 import { CODE_LIFETIME_MS } from './users/auth/codeLimits';
@@ -22,6 +23,9 @@ export const timedColumns: TimedColumn[] = [
   { table: 'students', column: 'linkCodeExpiresAt', kind: 'lasting', aheadMs: LINK_CODE_VALID_DAYS * DAY_MS },
   { table: 'payments', column: 'expiresAt', kind: 'lasting', aheadMs: CHECKOUT_LIFETIME_MS },
   { table: 'pendingAbsences', column: 'dueAt', kind: 'lasting', aheadMs: ABSENCE_GRACE_MS },
+  { table: 'textMessages', column: 'dueAt', kind: 'lasting', aheadMs: LONGEST_PAUSE_MS },
+  { table: 'textMessages', column: 'createdAt', kind: 'lasting', aheadMs: 0 },
+  { table: 'textMessages', column: 'settledAt', kind: 'lasting', aheadMs: 0 },
   { table: 'users', column: 'pinResetAt', kind: 'lasting', aheadMs: 0 },
   { table: 'users', column: 'deletionRequestedAt', kind: 'lasting', aheadMs: 0 },
   // The last tap wins, so one from the future could never be corrected.

@@ -6,11 +6,12 @@ import type { Services } from './services';
 /** Must be safe to run twice, and in two processes at once. A long one gives up when `stopping` aborts. */
 export type Job = (services: Services, stopping?: AbortSignal) => Promise<void>;
 
-/** Runs every job now, to catch up after downtime, and then each minute that `mayRun` allows. Returns how to stop. */
+/** Runs every job now, to catch up after downtime, and then each period that `mayRun` allows. Returns how to stop. */
 export function scheduleJobs(
   services: Services,
   jobs: readonly Job[],
   mayRun = async () => true,
+  periodMs = MINUTE_MS,
 ): () => Promise<void> {
   const stopping = new AbortController();
   const { signal } = stopping;
@@ -20,10 +21,10 @@ export function scheduleJobs(
   async function repeat() {
     while (!signal.aborted) {
       // A timer, since a schedule by the calendar would wait a year for a clock that was set back by one.
-      const minute = sleep(MINUTE_MS, undefined, { signal, ref: false }).catch(() => {});
+      const period = sleep(periodMs, undefined, { signal, ref: false }).catch(() => {});
       if (await mayRun().catch(failureOf('schedule')))
         for (const job of jobs) await job(services, signal).catch(failureOf(job.name));
-      await minute;
+      await period;
     }
   }
   const running = repeat();

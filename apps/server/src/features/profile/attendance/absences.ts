@@ -21,10 +21,10 @@ type Absence = Pick<Mark, 'studentId' | 'date' | 'session'>;
 export const ABSENCE_GRACE_MS = 30 * MINUTE_MS;
 
 /** The guardians' notice is about a day, and the leads' about each session. */
-const dayRecordId = ({ studentId, date }: Absence) => `absence ${studentId} ${date}`;
+export const dayRecordId = ({ studentId, date }: Absence) => `absence ${studentId} ${date}`;
 const sessionRecordId = (absence: Absence) => `${dayRecordId(absence)} ${absence.session}`;
 
-const tellsGuardians = (school: SchoolSettings, { date, session }: Absence) =>
+export const tellsGuardians = (school: SchoolSettings, { date, session }: Absence) =>
   findSession(school, session, date)?.tellsGuardians !== false;
 
 async function tellLeads(tx: Transaction, absences: readonly Absence[]): Promise<void> {

@@ -5,7 +5,9 @@ import { json } from 'node:stream/consumers';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { outcomesOf, refusal, testSchool } from '../../../../test';
-import { gatewaySender } from './otpSender';
+import { sendThrough } from '../../messages/gateway';
+import { gatewayFrom } from '../../messages/gatewaySettings';
+import { textingSender } from './otpSender';
 
 const phone = '0812-3456-7890';
 
@@ -98,7 +100,14 @@ describe('one-time codes', () => {
     onTestFinished(() => void gateway.close());
     let logged = '';
     const { anonymous: api } = await testSchool({
-      otpSender: gatewaySender(`http://127.0.0.1:${gateway.address().port}/sms`, 'gateway-token'),
+      otpSender: textingSender(
+        sendThrough(
+          gatewayFrom({
+            SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}/sms`,
+            SMS_GATEWAY_TOKEN: 'gateway-token',
+          }),
+        ),
+      ),
       log: pino({}, { write: (line) => (logged += line) }),
     });
 

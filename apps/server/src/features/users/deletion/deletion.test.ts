@@ -50,7 +50,7 @@ test("after a deletion the name and phone are nowhere in the database or its fil
     readdirSync(dataDir).filter((name) => trace.test(readFileSync(join(dataDir, name), 'latin1')));
   const { guardians: _both, ...before } = await father.getProfile({ studentId });
   expect(await tablesHolding(school.db, trace)).toEqual(
-    expect.arrayContaining(['users', 'oneTimeCodes', 'permits', 'timeline']),
+    expect.arrayContaining(['users', 'oneTimeCodes', 'permits', 'textMessages', 'timeline']),
   );
 
   await erase(admin, mother);
