@@ -3,6 +3,7 @@ import { records } from './records';
 import { cards } from './cards';
 import { school } from './school';
 import { students } from './students';
+import { texts } from './texts';
 import type { Wording } from './wording';
 import { yearEnd } from './yearEnd';
 
@@ -208,6 +209,7 @@ export const audit = {
     ...records.groupKind,
     ...school.settings,
     ...students.roster,
+    ...texts.settings,
     timeZone: school.settings.zone,
     currentTerm: school.settings.term,
     section: school.subjects.section,

@@ -33,6 +33,7 @@ import { settings } from './settings';
 import { staff, staffErrorTexts } from './staff';
 import { studentErrorTexts, students } from './students';
 import { subjectRemoval, subjectRemovalErrorTexts } from './subjectRemoval';
+import { texts } from './texts';
 import { today } from './today';
 import { userErrorTexts, users } from './users';
 import type { Phrase } from './wording';
@@ -90,6 +91,7 @@ export const wording = {
   audit,
   news,
   settings,
+  texts,
   money,
   finance,
   photo,

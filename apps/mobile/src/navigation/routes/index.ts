@@ -19,6 +19,7 @@ import { reportRoutes } from './reports';
 import { schoolRoutes } from './school';
 import { staffRoutes } from './staff';
 import { studentRoutes } from './students';
+import { textRoutes } from './texts';
 import { todayRoutes } from './today';
 import { userRoutes } from './users';
 
@@ -41,6 +42,7 @@ const table = {
   ...groupRoutes,
   ...userRoutes,
   ...schoolRoutes,
+  ...textRoutes,
   ...moneyRoutes,
   ...admissionRoutes,
   ...islamicRoutes,

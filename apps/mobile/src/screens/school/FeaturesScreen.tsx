@@ -10,9 +10,9 @@ import { Inline, Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useAction } from '../../hooks/useAction';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMe } from '../../hooks/useMe';
+import { useSavedSwitch } from '../../hooks/useSavedSwitch';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { roleChoices, rolesText } from '../../utils/peopleText';
@@ -43,17 +43,8 @@ function RolesSheet({ featureKey, onClose }: { featureKey: FeatureKey; onClose: 
 
 function FeatureSwitch({ featureKey, onRoles }: { featureKey: FeatureKey; onRoles: () => void }) {
   const flag = useMe().flags[featureKey] ?? openToAll;
-  // Shown until the server's flags agree, or on a slow connection the switch stands still for two round trips.
-  const [wanted, setWanted] = useState<boolean>();
-  if (wanted === flag.enabled) setWanted(undefined);
-  const isOn = wanted ?? flag.enabled;
-  const saving = useAction((enabled: boolean) => api.setFlag({ key: featureKey, enabled }));
-
-  async function toggle(enabled: boolean) {
-    setWanted(enabled);
-    if (!(await saving.run(enabled))) setWanted(undefined);
-  }
-
+  const toggle = useSavedSwitch(flag.enabled, (enabled) => api.setFlag({ key: featureKey, enabled }));
+  const isOn = toggle.value;
   const name = featureName(featureKey);
   return (
     <Inline gap="xs">
@@ -61,9 +52,7 @@ function FeatureSwitch({ featureKey, onRoles }: { featureKey: FeatureKey; onRole
         <SwitchRow
           label={name}
           caption={isOn ? rolesText(flag.roles) || t('school.features.everyone') : t('school.features.off')}
-          value={isOn}
-          disabled={saving.isBusy}
-          onChange={toggle}
+          {...toggle}
         />
       </Stack>
       <IconButton

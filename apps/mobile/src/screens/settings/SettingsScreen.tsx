@@ -19,6 +19,7 @@ import { t } from '../../locales/translate';
 import { signOut } from '../../services/account';
 import { usePreferences } from '../../stores/preferences';
 import { joinWithDots, phoneText } from '../../utils/recordText';
+import { UrgentTextsSwitch } from './UrgentTextsSwitch';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
@@ -76,6 +77,7 @@ export function SettingsScreen() {
           />
         </Rows>
         <Text variant="caption">{t('settings.bannersHint')}</Text>
+        <UrgentTextsSwitch />
       </Section>
 
       <Section title={t('settings.privacy')}>
