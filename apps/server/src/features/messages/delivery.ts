@@ -60,6 +60,7 @@ function nextDue({ db, now, school }: RequestContext, kind: TextKind): Promise<M
     .where('dueAt', '<=', now)
     .$if(schoolTime(now, school.timeZone) < RESUME_AT, (query) => query.where(isNotHeld))
     .orderBy('dueAt')
+    .orderBy('id')
     .limit(1)
     .executeTakeFirst();
 }
