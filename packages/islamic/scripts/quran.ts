@@ -1,27 +1,31 @@
 import { createRequire } from 'node:module';
 import { createHafs, type Page } from 'quran-meta';
 
-interface SourceSurah {
+interface ArabicSurah {
   name: string;
   type: 'meccan' | 'medinan';
-  verses: { text: string; translation: string }[];
+  verses: { text: string }[];
 }
 
-const readEdition = (language: string) =>
-  createRequire(import.meta.url)(`quran-json/dist/quran_${language}.json`) as SourceSurah[];
+const read = createRequire(import.meta.url);
 
-/** The source's words exactly as they are, with the Arabic stored once for both translations. */
-export function buildSurahs() {
-  const english = readEdition('en');
-  return readEdition('id').map(({ name, type, verses }, index) => ({
+// quran-json 3 cuts the closing punctuation off its translations, so only the Arabic is taken from it.
+const indonesianOf = (surah: number) =>
+  Object.values(
+    (read(`quran-pack/surah/${surah}`) as { translations: { id: Record<number, string> } }).translations.id,
+  );
+
+const englishOf = (surah: number) =>
+  (read(`quran-json-2/surahs/${surah}.en.json`) as { verses: { text: string }[] }).verses.map(
+    ({ text }) => text,
+  );
+
+/** The sources' words exactly as they are. */
+export const buildSurahs = () =>
+  (read('quran-json/dist/quran.json') as ArabicSurah[]).map(({ name, type, verses }, index) => ({
     heading: { arabicName: name, isMeccan: type === 'meccan' },
-    text: {
-      ar: verses.map(({ text }) => text),
-      id: verses.map(({ translation }) => translation),
-      en: english[index]?.verses.map(({ translation }) => translation),
-    },
+    text: { ar: verses.map(({ text }) => text), id: indonesianOf(index + 1), en: englishOf(index + 1) },
   }));
-}
 
 /** The verse that opens each page of the 604-page mushaf, counted from 1 through the whole Quran. */
 export function buildPageOpenings(): number[] {

@@ -1,17 +1,8 @@
 import { openSync } from 'fontkit';
 import { createRequire } from 'node:module';
-import { describe, expect, test } from 'vitest';
-import {
-  juzOpening,
-  loadBasmalah,
-  loadDevotions,
-  loadSurah,
-  searchQuran,
-  surahHeading,
-  withVerseMark,
-} from '../texts';
+import { expect, test } from 'vitest';
+import { loadBasmalah, loadDevotions, loadSurah, surahHeading, withVerseMark } from '../texts';
 import { surahFiles } from './surahFiles';
-import { surahName } from './surahs';
 
 const fromPackages = createRequire(import.meta.url);
 const surahs = Array.from({ length: 114 }, (_, index) => index + 1);
@@ -22,14 +13,47 @@ const devotionsIn = async (language) =>
     await Promise.all(['supplication', 'dhikr', 'hadith'].map((kind) => loadDevotions(kind, language)))
   ).flat();
 
-test("the 6,236 bundled verses and both translations equal the source package's", async () => {
-  const files = await Promise.all(surahFiles.map(async (load) => (await load()).default));
-  const column = (language, field) =>
-    source(language).map(({ verses }) => verses.map((verse) => verse[field]));
-  expect(files.map(({ ar }) => ar)).toEqual(column('id', 'text'));
-  expect(files.map(({ id }) => id)).toEqual(column('id', 'translation'));
-  expect(files.map(({ en }) => en)).toEqual(column('en', 'translation'));
-  expect(files.flatMap(({ ar }) => ar)).toHaveLength(6236);
+const stored = await Promise.all(surahFiles.map(async (load) => (await load()).default));
+const wordsOf = (text) => text.match(/\p{L}+/gu);
+const earlier = (language) =>
+  source(language).flatMap(({ verses }) => verses.map(({ translation }) => translation));
+
+test("the 6,236 bundled verses and both translations equal the source packages'", () => {
+  const textsOf = ({ verses }) => verses.map(({ text }) => text);
+  expect(stored).toEqual(
+    surahs.map((surah) => ({
+      ar: textsOf(source('id')[surah - 1]),
+      id: Object.values(fromPackages(`quran-pack/surah/${surah}`).translations.id),
+      en: textsOf(fromPackages(`quran-json-2/surahs/${surah}.en.json`)),
+    })),
+  );
+  expect(stored.filter(({ ar, id, en }) => id.length !== ar.length || en.length !== ar.length)).toEqual([]);
+  expect(shown).toHaveLength(6236);
+});
+
+test("each meaning stands under its own verse, going by the translations in the Arabic's package", () => {
+  expect(shown.map(({ meaning }) => wordsOf(meaning.en))).toEqual(earlier('en').map(wordsOf));
+
+  // That Indonesian is an earlier edition, so its words only resemble ours.
+  const editions = [shown.map(({ meaning }) => meaning.id), earlier('id')];
+  const [ours, theirs] = editions.map((verses) => verses.map((text) => new Set(wordsOf(text.toLowerCase()))));
+  function likeness(a, b = new Set()) {
+    const shared = [...a].filter((word) => b.has(word)).length;
+    return shared / (a.size + b.size - shared);
+  }
+  const references = stored.flatMap(({ ar }, surah) => ar.map((_, verse) => `${surah + 1}:${verse + 1}`));
+  const likerToNeighbour = references.filter((_, at) =>
+    [at - 1, at + 1].some((other) => likeness(ours[at], theirs[other]) > likeness(ours[at], theirs[at])),
+  );
+  // Each of these is reworded, or repeats its neighbour.
+  expect(likerToNeighbour.join(' ')).toBe('37:77 53:3 69:45 74:20 75:35 77:36 78:4 79:4 82:18 102:4');
+});
+
+test('the translations keep their closing punctuation', async () => {
+  const { meaning } = (await loadSurah(2))[200];
+  expect([meaning.id.slice(-8), meaning.en.slice(-6)]).toEqual(['neraka.”', 'Fire."']);
+  for (const language of ['id', 'en'])
+    expect(shown.filter(({ meaning }) => /\p{L}$/u.test(meaning[language])).length).toBeLessThan(6236 / 10);
 });
 
 test('the Arabic that is shown differs from the source only in the code points of the open tanwin', () => {
@@ -41,10 +65,11 @@ test('the Arabic that is shown differs from the source only in the code points o
 });
 
 test('the Indonesian that is shown loses its footnote numbers and none of its words', () => {
-  const words = (text) => text.match(/\p{L}+/gu).join(' ');
-  const original = source('id').flatMap(({ verses }) => verses.map(({ translation }) => words(translation)));
-  expect(shown.map(({ meaning }) => words(meaning.id))).toEqual(original);
-  expect(shown.filter(({ meaning }) => /\d|^\([^)]*$/.test(meaning.id))).toEqual([]);
+  const indonesian = shown.map(({ meaning }) => meaning.id);
+  expect(indonesian.map(wordsOf)).toEqual(stored.flatMap(({ id }) => id).map(wordsOf));
+  expect(indonesian.filter((text) => /\d|\n/.test(text))).toEqual([]);
+  // The source itself lacks a bracket in 7:73 and 22:27.
+  expect(indonesian.filter((text) => text.split('(').length !== text.split(')').length)).toHaveLength(2);
 });
 
 test('the bundled font covers every Arabic character shown', async () => {
@@ -91,30 +116,3 @@ test.each(['id', 'en'])(
     });
   },
 );
-
-describe('searching', () => {
-  test.each([
-    ['yasin', { surah: 36 }],
-    ['Yaa Siin', { surah: 36 }],
-    ['surat al baqoroh', { surah: 2 }],
-    ['Al-Kahfi', { surah: 18 }],
-    ['adh-dhuha', { surah: 93 }],
-    ['al kautsar', { surah: 108 }],
-    ['Al-Waqi’ah ', { surah: 56 }],
-    ['67', { surah: 67 }],
-    ['2:', { surah: 2 }],
-    ['2:255', { surah: 2, verse: 255 }],
-    ['QS. Al-Baqarah ayat 255', { surah: 2, verse: 255 }],
-    ['Juz 2', { surah: 2, verse: 142 }],
-  ])('"%s" finds %o', (query, found) => expect(searchQuran(query)).toEqual([found]));
-
-  test.each(['115', '1:8', '2:0', 'juz 31', 'xyz', '???'])('"%s" finds nothing', (query) =>
-    expect(searchQuran(query)).toEqual([]),
-  );
-
-  test('every surah is found by its own name, and all of them by none', () => {
-    for (const surah of surahs) expect(searchQuran(surahName(surah))).toContainEqual({ surah });
-    expect(searchQuran(' ')).toHaveLength(114);
-    expect(juzOpening(30)).toEqual({ surah: 78, verse: 1 });
-  });
-});

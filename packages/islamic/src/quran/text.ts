@@ -15,13 +15,19 @@ const openTanwin: Record<string, string> = { '\u0657': '\u08F0', '\u065E': '\u08
 const withUnicodeTanwin = (arabic: string) =>
   arabic.replace(/\u0657|\u065E|\u0656/g, (mark) => openTanwin[mark] ?? mark);
 
+const FOOTNOTE_MARK = / ?\[?\d+\)/g;
+
 /**
- * The source keeps the numbers of Kemenag's footnotes, as `525)`, without the notes, and often opens such a
- * verse with a bracket to match.
+ * The source keeps the numbers of Kemenag's footnotes, as `525)`, without the notes. A mark's bracket stays
+ * where it also closes an aside.
  */
-function withoutFootnoteMarks(translation: string): string {
-  const text = translation.replace(/ ?\d+\)(?=\w)/g, ' ').replace(/ ?\d+\)/g, '');
-  return text.split('(').length > text.split(')').length ? text.replace(/^\(/, '') : text;
+function withoutNumbers(translation: string): string {
+  const text = translation
+    .replace(/^\d+\. /, '')
+    .replace(/\s+/g, ' ')
+    .replace(/(\d\))(?=\w)/g, '$1 ');
+  const bare = text.replace(FOOTNOTE_MARK, '');
+  return bare.split('(').length > bare.split(')').length ? text.replace(FOOTNOTE_MARK, ')') : bare;
 }
 
 export async function loadSurah(surah: number): Promise<Verse[]> {
@@ -31,7 +37,7 @@ export async function loadSurah(surah: number): Promise<Verse[]> {
   return ar.map((arabic, index) => ({
     number: index + 1,
     arabic: withUnicodeTanwin(arabic),
-    meaning: { id: withoutFootnoteMarks(id[index] ?? ''), en: en[index] ?? '' },
+    meaning: { id: withoutNumbers(id[index] ?? ''), en: en[index] ?? '' },
   }));
 }
 
