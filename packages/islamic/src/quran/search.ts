@@ -1,5 +1,9 @@
+import { distance } from 'fastest-levenshtein';
+import { namedPlaces, otherSurahNames } from './otherNames';
 import { JUZ_COUNT, juzSpan, passagesOf } from './passages';
+import { readingsOf, soundsOf } from './spelling';
 import { SURAH_COUNT, surahName, verseCount } from './surahs';
+import { surahHeading } from './text';
 
 export interface VersePointer {
   surah: number;
@@ -12,52 +16,61 @@ export function juzOpening(juz: number): Required<VersePointer> {
   return { surah: first.surah, verse: first.fromVerse };
 }
 
-/** Folds the many ways to spell a name in Latin letters: Al-Baqoroh, Yaa Siin, Adh-Dhuha, Al-Kautsar. */
-const soundOf = (spelling: string) =>
-  spelling
-    .toLowerCase()
-    .replace(/[^a-z]/g, '')
-    .replace(/ts|sy|sh/g, 's')
-    .replace(/dz|zh/g, 'z')
-    .replace(/([dtg])h/g, '$1')
-    .replace(/ee/g, 'i')
-    .replace(/oo/g, 'u')
-    .replace(/o/g, 'a')
-    .replace(/q/g, 'k')
-    .replace(/(.)\1+/g, '$1');
+const everySurah: VersePointer[] = Array.from({ length: SURAH_COUNT }, (_, index) => ({ surah: index + 1 }));
 
-/** Names that are in common use beside the listed one. */
-const otherNames: Record<number, string> = {
-  3: 'Al Imran',
-  9: 'At-Tawbah',
-  18: 'Al-Kahfi',
-  58: 'Al-Mujadilah',
-  94: 'Al-Insyirah',
-  111: 'Al-Masad',
-};
+const known = [
+  ...everySurah.map(({ surah }) => ({
+    surah,
+    names: [surahName(surah), surahHeading(surah)?.arabicName ?? [], otherSurahNames[surah] ?? []].flat(),
+  })),
+  ...namedPlaces,
+].map(({ names, ...pointer }) => ({ pointer, sounds: names.flatMap(soundsOf) }));
 
-const everySurah = Array.from({ length: SURAH_COUNT }, (_, index) => index + 1);
+const LETTERS_PER_SLIP = 3;
 
-function surahsCalled(typed: string): number[] {
-  if (!typed) return everySurah;
-  if (/^\d+$/.test(typed)) return everySurah.filter((surah) => surah === Number(typed));
-  const sound = soundOf(typed);
-  if (!sound) return [];
-  return everySurah.filter((surah) =>
-    [surahName(surah), otherNames[surah] ?? ''].some((name) => soundOf(name).includes(sound)),
-  );
+/** The very name first, then those that begin with it or hold it. If there is none, the nearest spellings. */
+function pointersCalled(readings: string[]): VersePointer[] {
+  const where = (fits: (sound: string, typed: string) => boolean) =>
+    known
+      .filter(({ sounds }) => sounds.some((sound) => readings.some((typed) => fits(sound, typed))))
+      .map(({ pointer }) => pointer);
+  let found = [
+    ...where((sound, typed) => sound === typed),
+    ...where((sound, typed) => sound.startsWith(typed)),
+    ...where((sound, typed) => sound.includes(typed)),
+  ];
+  const length = Math.min(...readings.map((typed) => typed.length));
+  for (let slips = 1; !found.length && slips * LETTERS_PER_SLIP < length; slips++)
+    found = where((sound, typed) => distance(sound, typed) <= slips);
+  return [...new Set(found)];
 }
+
+/** Words around a name, as in `Q.S. Yasin ayat 9` or `surat ke-36`. */
+const FILLERS =
+  /\b(q\.? ?s|(al\W?)?qur'?an(?= +s)|s(u|oo)r[ao][ht]?(ul)?|aya[ht]?|verse|ke|no)(?![a-z])|سور[ةه]|[آا]ي[ةه](?=\s*\d)/gi;
+/** Beside a name: the surah's own number, in front or in brackets, and the end of a range. */
+const NO_VERSE = /^[\s.:]*\d+|[([]\d+[)\]]|(\d)\s*[-–]\s*\d+/g;
+const JUZ = /^\s*(juz|jus|juzu|(ال)?جزء)\W*\d/i;
+
+// The Arabic and the Persian digits each start at a multiple of sixteen.
+const withLatinDigits = (text: string) =>
+  text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
+const numbersIn = (text: string) => (text.match(/\d+/g) ?? []).map(Number);
 
 /** Takes a surah's name or number with an optional verse (`yasin`, `2:255`, `baqarah 255`), or `juz 30`. */
 export function searchQuran(query: string): VersePointer[] {
-  const typed = query.replace(/\b(qs\b\.?|sura[ht]\b|ayat\b|verse\b)/gi, '').trim();
-  const juz = /^juz\s*(\d+)$/i.exec(typed)?.[1];
-  if (juz) return Number(juz) >= 1 && Number(juz) <= JUZ_COUNT ? [juzOpening(Number(juz))] : [];
+  const typed = withLatinDigits(query).replace(FILLERS, '');
+  const [first, second] = numbersIn(typed);
+  if (JUZ.test(typed)) return first && first <= JUZ_COUNT ? [juzOpening(first)] : [];
 
-  const [, name = typed, digits] = /^(.+?)[\s:.]+(\d*)$/.exec(typed) ?? [];
-  if (!digits) return surahsCalled(name).map((surah) => ({ surah }));
-  const verse = Number(digits);
-  return surahsCalled(name)
-    .filter((surah) => verse >= 1 && verse <= verseCount(surah))
-    .map((surah) => ({ surah, verse }));
+  const readings = readingsOf(typed);
+  const isNamed = readings.every(Boolean);
+  if (!isNamed && first === undefined) return /[^\s.]/.test(typed) ? [] : everySurah;
+  const found = isNamed ? pointersCalled(readings) : everySurah.filter(({ surah }) => surah === first);
+  const verse = isNamed ? numbersIn(typed.replace(NO_VERSE, '$1')).pop() : second;
+  if (verse === undefined) return found;
+  return found
+    .filter((pointer) => !pointer.verse && verse >= 1 && verse <= verseCount(pointer.surah))
+    .map(({ surah }) => ({ surah, verse }));
 }
