@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dateInMonth, hijriDateOf, hijriMonths, possibleStarts } from './calendar';
+import { comingObservances } from './observances';
 
 const computed = hijriMonths();
 
@@ -53,4 +54,15 @@ test('after any run of announcements each is kept, and months of 29 or 30 days f
     );
   });
   fc.assert(property, { seed: 1448, numRuns: 20 });
+});
+
+test("a feast is listed until its day is over, and then next year's", () => {
+  const from = (date) => comingObservances(computed, date).map(({ key, date }) => `${key} ${date}`);
+  expect(from('2026-02-19')[0]).toBe('ramadan 2026-02-19');
+  const inRamadan = from('2026-02-20');
+  expect([inRamadan[0], inRamadan.at(-1), inRamadan.length]).toEqual([
+    'nuzulQuran 2026-03-07',
+    'ramadan 2027-02-08',
+    10,
+  ]);
 });

@@ -1,3 +1,5 @@
+import { dateInMonth, type HijriMonth, monthIndexOf } from './calendar';
+
 const observances = [
   { key: 'newYear', month: 1, day: 1 },
   { key: 'ashura', month: 1, day: 10 },
@@ -15,3 +17,13 @@ export type Observance = (typeof observances)[number];
 
 export const observancesIn = (month: number): Observance[] =>
   observances.filter((day) => day.month === month);
+
+/** The next time that each one falls, on `from` or later. */
+export const comingObservances = (months: readonly HijriMonth[], from: string) =>
+  months
+    .slice(monthIndexOf(months, from))
+    .flatMap((month) =>
+      observancesIn(month.month).map(({ key, day }) => ({ key, month, day, date: dateInMonth(month, day) })),
+    )
+    .filter(({ date }) => date >= from)
+    .slice(0, observances.length);

@@ -1,4 +1,5 @@
 import {
+  comingObservances,
   dateInMonth,
   type HijriMonth,
   monthIndexOf,
@@ -28,8 +29,6 @@ import { useLocalToday } from '../prayer/usePrayerClock';
 import { MonthStartSheet } from './MonthStartSheet';
 import { hijriDateText, hijriMonthText, useHijriMonths } from './useHijriMonths';
 
-const MONTHS_LISTED = 12;
-
 function HijriDay({ month, day, today }: { month: HijriMonth; day: number; today: string }) {
   const date = dateInMonth(month, day);
   const observance = observancesIn(month.month).find((each) => each.day === day);
@@ -57,20 +56,18 @@ function HijriDay({ month, day, today }: { month: HijriMonth; day: number; today
   );
 }
 
-function MainDays({ months, today }: { months: HijriMonth[]; today: string }) {
+function MainDays({ months, from, today }: { months: HijriMonth[]; from: string; today: string }) {
   return (
     <Section title={t('islamic.hijri.mainDays')}>
       <Rows>
-        {months.flatMap((month) =>
-          observancesIn(month.month).map(({ key, day }) => (
-            <Row
-              key={key}
-              title={t(`islamic.hijri.days.${key}`)}
-              caption={`${dateText(dateInMonth(month, day))}\n${hijriDateText({ ...month, day })}`}
-              trailing={<Certainty month={month} today={today} />}
-            />
-          )),
-        )}
+        {comingObservances(months, from).map(({ key, month, day, date }) => (
+          <Row
+            key={key}
+            title={t(`islamic.hijri.days.${key}`)}
+            caption={`${dateText(date)}\n${hijriDateText({ ...month, day })}`}
+            trailing={<Certainty month={month} today={today} />}
+          />
+        ))}
       </Rows>
     </Section>
   );
@@ -137,7 +134,11 @@ export function HijriCalendarScreen() {
         </Inline>
       </Card>
       <Text variant="caption">{t('islamic.hijri.method')}</Text>
-      <MainDays months={months.slice(index, index + MONTHS_LISTED)} today={today} />
+      <MainDays
+        months={months}
+        from={index === monthIndexOf(months, today) ? today : month.startsOn}
+        today={today}
+      />
       {isSetting && (
         <MonthStartSheet
           month={month}
