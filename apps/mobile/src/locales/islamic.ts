@@ -32,8 +32,8 @@ export const islamic = {
     recited: ['Disetorkan', 'Recited'],
     noSuchVerse: ["Tautan ini tidak menunjuk ke ayat Al-Qur'an", 'This link names no verse of the Quran'],
     credit: [
-      'Teks dan terjemahan Kementerian Agama RI dari QuranEnc.com.',
-      'Text from QuranEnc.com. Translation by Saheeh International, from Tanzil.net.',
+      'Teks dari QuranEnc.com. Terjemahan Kementerian Agama RI.',
+      'Text from QuranEnc.com. Translation by Saheeh International.',
     ],
   },
   devotions: {
@@ -90,6 +90,11 @@ export const islamic = {
     pickInstead: ['Pilih kota yang terdekat dengan Anda.', 'Pick the city nearest to you.'],
     province: ['Provinsi', 'Province'],
     city: ['Kota', 'City'],
+    noMatch: [
+      'Kota ini tidak ada di daftar. Hapus pencarian, lalu pilih kota terdekat menurut provinsi.',
+      'This town is not listed. Clear the search, and pick the nearest one by province.',
+    ],
+    moreMatches: ['Ketik lebih lengkap untuk melihat kota lainnya.', 'Type more to see the other towns.'],
     useMine: ['Gunakan lokasi saya', 'Use my location'],
   },
   town: {
@@ -182,6 +187,7 @@ export const islamic = {
     source: ['Penulis', 'Author'],
   },
   writings: {
+    removed: ['Tulisan ini sudah dihapus pesantren', 'The school has removed this'],
     noneHint: [
       'Yang diterbitkan pesantren akan tampil di sini.',
       'What the school publishes will appear here.',
@@ -244,15 +250,15 @@ export const islamic = {
     indonesian: {
       of: ['Terjemahan Indonesia', 'Indonesian translation'],
       credit: [
-        'Kementerian Agama RI, dari QuranEnc.com melalui quran-json (CC BY-SA 4.0). Catatan kaki tidak disertakan.',
-        "Indonesia's Ministry of Religious Affairs, from QuranEnc.com through quran-json (CC BY-SA 4.0). Footnotes are left out.",
+        'Kementerian Agama RI, dari situsnya melalui quran-pack 1.0.0 oleh Sekhudin (lisensi ISC). Catatan kaki tidak disertakan.',
+        "Indonesia's Ministry of Religious Affairs, from its website through quran-pack 1.0.0 by Sekhudin (ISC licence). Footnotes are left out.",
       ],
     },
     english: {
       of: ['Terjemahan Inggris', 'English translation'],
       credit: [
-        'Saheeh International, dari Tanzil.net. Hanya untuk penggunaan nonkomersial.',
-        'Saheeh International, from Tanzil.net. For non-commercial use only.',
+        'Saheeh International, dari AlQuran.cloud melalui quran-json 2.0.0. Hanya untuk penggunaan nonkomersial.',
+        'Saheeh International, from AlQuran.cloud through quran-json 2.0.0. For non-commercial use only.',
       ],
     },
     font: {

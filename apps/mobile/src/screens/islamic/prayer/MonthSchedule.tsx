@@ -1,9 +1,10 @@
 import { monthOf, shiftDate, shiftMonth } from '@pesantren/contract';
 import { dailyPrayers, type Place, prayerSchedule } from '@pesantren/islamic';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useMemo, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../../components/Card';
-import { Inline } from '../../../components/Layout';
+import { Inline, Stack } from '../../../components/Layout';
 import { MonthStepper } from '../../../components/MonthGrid';
 import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
@@ -32,7 +33,13 @@ function Line({ cells, look }: { cells: string[]; look?: 'header' | 'today' }) {
   );
 }
 
-export function MonthSchedule({ place, today }: { place: Place; today: string }) {
+/** Fills the screen under `children`. Only the days scroll, so their headings stay. */
+export function MonthSchedule({
+  place,
+  today,
+  children,
+}: PropsWithChildren<{ place: Place; today: string }>) {
+  const { bottom } = useSafeAreaInsets();
   const [month, setMonth] = useState(monthOf(today));
   const days = useMemo(
     () =>
@@ -42,31 +49,38 @@ export function MonthSchedule({ place, today }: { place: Place; today: string })
     [place, month],
   );
   return (
-    <Card style={styles.card}>
-      <MonthStepper
-        title={monthText(month)}
-        onPrevious={() => setMonth(shiftMonth(month, -1))}
-        onNext={() => setMonth(shiftMonth(month, 1))}
-      />
-      <View role="table" aria-label={monthText(month)}>
-        <Line
-          look="header"
-          cells={(['date', ...columns] as const).map((column) => t(`islamic.prayer.${column}`))}
+    <Stack fills style={[styles.page, { paddingBottom: bottom + space.l }]}>
+      {children}
+      <Card style={styles.card}>
+        <MonthStepper
+          title={monthText(month)}
+          onPrevious={() => setMonth(shiftMonth(month, -1))}
+          onNext={() => setMonth(shiftMonth(month, 1))}
         />
-        {days.map(({ date, times }, index) => (
+        <View role="table" aria-label={monthText(month)} style={styles.table}>
           <Line
-            key={date}
-            look={date === today ? 'today' : undefined}
-            cells={[String(index + 1), ...columns.map((column) => clockText(times[column]))]}
+            look="header"
+            cells={(['date', ...columns] as const).map((column) => t(`islamic.prayer.${column}`))}
           />
-        ))}
-      </View>
-    </Card>
+          <ScrollView role="rowgroup" tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+            {days.map(({ date, times }, index) => (
+              <Line
+                key={date}
+                look={date === today ? 'today' : undefined}
+                cells={[String(index + 1), ...columns.map((column) => clockText(times[column]))]}
+              />
+            ))}
+          </ScrollView>{' '}
+        </View>
+      </Card>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.xs, gap: 0 },
+  page: { padding: space.gutter, paddingTop: space.l },
+  table: { flex: 1 },
+  card: { flex: 1, padding: space.xs, gap: 0 },
   line: { paddingVertical: space.s, borderRadius: radii.tile },
   today: { backgroundColor: colors.accentTint },
   day: { width: 26 },

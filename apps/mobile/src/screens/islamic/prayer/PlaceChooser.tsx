@@ -1,4 +1,4 @@
-import { citiesIn, provinces } from '@pesantren/islamic';
+import { citiesIn, type City, provinces, searchCities } from '@pesantren/islamic';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useCallback, useEffect, useState } from 'react';
@@ -7,18 +7,25 @@ import { Callout } from '../../../components/Callout';
 import { Card, Rows } from '../../../components/Card';
 import { Labelled } from '../../../components/form/Labelled';
 import { Select } from '../../../components/inputs/Select';
+import { SearchBox } from '../../../components/inputs/TextBox';
+import { Stack } from '../../../components/Layout';
 import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
 import { t } from '../../../locales/translate';
 import type { NoPosition } from '../../../services/location';
 import { usePrayerPlace } from '../../../stores/worship';
+import { CityRow } from './CityRow';
 import { followDevice } from './followDevice';
 import { placeText, usePlace } from './usePrayerClock';
 
 const SLOW_FIX_MS = 4_000;
+const MATCHES_SHOWN = 6;
 
 const asChoice = (name: string) => ({ value: name, label: name });
 
-function CityPicker() {
+const pick = (place?: City) => void usePrayerPlace.setState({ place, isPicked: true });
+
+function CitySelects() {
   const { place } = usePrayerPlace();
   const [province, setProvince] = useState(place?.province);
   const inProvince = citiesIn(province ?? '');
@@ -37,14 +44,36 @@ function CityPicker() {
           label={t('islamic.place.city')}
           choices={inProvince.map(({ name }) => asChoice(name))}
           value={place?.province === province ? place?.name : undefined}
-          onChange={(name) =>
-            void usePrayerPlace.setState({
-              place: inProvince.find((city) => city.name === name),
-              isPicked: true,
-            })
-          }
+          onChange={(name) => pick(inProvince.find((city) => city.name === name))}
         />
       </Labelled>
+    </>
+  );
+}
+
+function CityMatches({ typed, onPick }: { typed: string; onPick: (city: City) => void }) {
+  const found = searchCities(typed);
+  return (
+    <Stack gap="none">
+      {found.slice(0, MATCHES_SHOWN).map((city) => (
+        <CityRow key={`${city.province} ${city.name}`} city={city} onPress={() => onPick(city)} />
+      ))}
+      {!found.length && <Text variant="caption">{t('islamic.place.noMatch')}</Text>}
+      {found.length > MATCHES_SHOWN && <Text variant="caption">{t('islamic.place.moreMatches')}</Text>}
+    </Stack>
+  );
+}
+
+function CityPicker({ onFound }: { onFound: () => void }) {
+  const [typed, setTyped] = useState('');
+  function pickMatch(city: City) {
+    pick(city);
+    onFound();
+  }
+  return (
+    <>
+      <SearchBox label={t('islamic.town.search')} value={typed} onChangeText={setTyped} />
+      {typed.trim() ? <CityMatches typed={typed} onPick={pickMatch} /> : <CitySelects />}
     </>
   );
 }
@@ -86,7 +115,7 @@ export function PlaceChooser() {
       {status && (
         <Callout tone="waiting" title={t(`islamic.place.${status}`)} text={t('islamic.place.pickInstead')} />
       )}
-      <CityPicker />
+      <CityPicker onFound={() => setOpen(false)} />
       {status !== 'locating' && (
         <Button
           kind="outline"

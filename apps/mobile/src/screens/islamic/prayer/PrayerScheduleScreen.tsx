@@ -10,13 +10,14 @@ import { NightHeader } from '../../../components/NightHeader';
 import { Row } from '../../../components/Row';
 import { ScrollBody } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { BackButton } from '../../../components/TopBar';
+import { BackButton, TopBar } from '../../../components/TopBar';
 import { t } from '../../../locales/translate';
 import { skiesBefore } from '../../../theme';
+import { joinWithDots } from '../../../utils/recordText';
 import { clockText, weekdayDateText } from '../../../utils/timeText';
 import { MonthSchedule } from './MonthSchedule';
 import { PlaceChooser } from './PlaceChooser';
-import { scheduleIcons, useLocalToday, usePrayerClock, zoneText } from './usePrayerClock';
+import { placeText, scheduleIcons, useLocalToday, usePrayerClock, zoneText } from './usePrayerClock';
 
 const spans = ['day', 'month'] as const;
 
@@ -53,29 +54,31 @@ function DaySchedule({ place, today, next }: { place: Place; today: string; next
   );
 }
 
-function Schedule({ place, next }: { place: Place; next: UpcomingPrayer }) {
-  const today = useLocalToday();
-  const [span, setSpan] = useState<(typeof spans)[number]>('day');
-  return (
-    <>
-      <Chips
-        label={t('islamic.prayer.title')}
-        choices={spans.map((value) => ({ value, label: t(`islamic.prayer.${value}`) }))}
-        value={span}
-        onPress={setSpan}
-      />
-      {span === 'day' ? (
-        <DaySchedule place={place} today={today} next={next} />
-      ) : (
-        <MonthSchedule place={place} today={today} />
-      )}
-      <Text variant="caption">{t('islamic.prayer.method', { zone: zoneText(place) })}</Text>
-    </>
-  );
-}
-
 export function PrayerScheduleScreen() {
   const clock = usePrayerClock();
+  const today = useLocalToday();
+  const [span, setSpan] = useState<(typeof spans)[number]>('day');
+  const spanChips = (
+    <Chips
+      label={t('islamic.prayer.title')}
+      choices={spans.map((value) => ({ value, label: t(`islamic.prayer.${value}`) }))}
+      value={span}
+      onPress={setSpan}
+    />
+  );
+  if (clock && span === 'month')
+    return (
+      <Frame>
+        <TopBar
+          title={t('islamic.prayer.title')}
+          subtitle={joinWithDots(placeText(clock.place), zoneText(clock.place))}
+        />
+        <MonthSchedule place={clock.place} today={today}>
+          {spanChips}
+        </MonthSchedule>
+      </Frame>
+    );
+
   const top = (
     <NightHeader sky={clock && skiesBefore[clock.next.prayer]}>
       <Inline>
@@ -98,7 +101,13 @@ export function PrayerScheduleScreen() {
     <Frame hasDarkTop>
       <ScrollBody top={top}>
         <PlaceChooser />
-        {clock && <Schedule place={clock.place} next={clock.next} />}
+        {clock && (
+          <>
+            {spanChips}
+            <DaySchedule place={clock.place} today={today} next={clock.next} />
+            <Text variant="caption">{t('islamic.prayer.method', { zone: zoneText(clock.place) })}</Text>
+          </>
+        )}
       </ScrollBody>
     </Frame>
   );

@@ -1,4 +1,4 @@
-import { type City, findCity, otherNamesOf, searchCities } from '@pesantren/islamic';
+import { type City, findCity, searchCities } from '@pesantren/islamic';
 import { useNavigation } from '@react-navigation/native';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import SearchIcon from 'lucide-react-native/icons/search';
@@ -14,7 +14,7 @@ import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { showToast } from '../../../stores/overlays';
 import { joinWithDots } from '../../../utils/recordText';
-import { zoneText } from './usePrayerClock';
+import { CityRow } from './CityRow';
 
 export function SchoolTownRow() {
   const { navigate } = useNavigation();
@@ -55,9 +55,8 @@ export function SchoolTownScreen() {
       }
       pages={{ ...stored, data: stored.data && found }}
       renderItem={(city) => (
-        <Row
-          title={city.name}
-          caption={joinWithDots(otherNamesOf(city).join(', '), city.province, zoneText(city))}
+        <CityRow
+          city={city}
           trailing={city === picked ? <Pill label={t('islamic.town.picked')} /> : undefined}
           onPress={() => pick(city)}
         />
