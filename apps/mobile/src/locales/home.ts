@@ -74,6 +74,7 @@ export const home = {
     identity_decided: ['Ada hasil verifikasi identitas', 'Your identity check was decided'],
     application_removed: ['Pesantren menghapus pendaftaran Anda', 'The school removed your application'],
     application_decided: ['Ada kabar pendaftaran', 'There is word on your application'],
+    question_asked: ['Ada pertanyaan baru yang menunggu jawaban', 'A new question is waiting for an answer'],
     question_answered: ['Pertanyaan Anda sudah dijawab', 'Your question was answered'],
     answer_changed: ['Jawaban atas pertanyaan Anda diubah', 'The answer to your question was changed'],
     question_published: [

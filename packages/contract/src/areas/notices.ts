@@ -39,6 +39,7 @@ const noticeKinds = [
   'identity_decided',
   'application_decided',
   'application_removed',
+  'question_asked',
   'question_answered',
   'answer_changed',
   'question_published',

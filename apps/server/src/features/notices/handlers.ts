@@ -19,7 +19,11 @@ const featureOfKind: Partial<Record<NoticeKind, FeatureKey>> = {
   bills_issued: 'bills',
   application_decided: 'admission',
   application_removed: 'admission',
+  question_asked: 'islamic',
   question_answered: 'islamic',
+  answer_changed: 'islamic',
+  question_published: 'islamic',
+  question_withdrawn: 'islamic',
   // A group leave's notice can be about several students.
   permit_approved: 'permits',
   permit_cancelled: 'permits',
