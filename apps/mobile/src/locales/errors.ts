@@ -8,6 +8,11 @@ export const coreErrorTexts = {
     'The server cannot be reached. Check your signal and try again.',
   ],
   not_a_pdf: ['Berkas ini bukan PDF, atau tidak utuh.', 'This file is not a PDF, or it is damaged.'],
+  empty_file: ['Berkas ini kosong. Pilih berkas lain.', 'This file is empty. Choose another.'],
+  pdf_needs_password: [
+    'PDF ini dikunci dengan kata sandi, jadi pembaca tidak dapat membukanya. Simpan salinan tanpa kata sandi.',
+    'This PDF needs a password, so readers could not open it. Save a copy without one.',
+  ],
   pdf_too_heavy: [
     'PDF ini terlalu berat untuk dibaca. Pecah, atau cetak ulang menjadi PDF baru.',
     'This PDF is too heavy to read. Split it, or print it to a new PDF.',

@@ -84,10 +84,12 @@ function inputOf(endpoint: Endpoint, request: FastifyRequest): object {
 }
 
 function uploadOf({ body }: FastifyRequest): Buffer {
-  if (Buffer.isBuffer(body) && body.length) return body;
-  throw new Refusal('bad_request', {
-    message: "The body must be the file's bytes, sent as application/octet-stream.",
-  });
+  if (!Buffer.isBuffer(body))
+    throw new Refusal('bad_request', {
+      message: "The body must be the file's bytes, sent as application/octet-stream.",
+    });
+  if (!body.length) throw new Refusal('empty_file');
+  return body;
 }
 
 const serializers = new Map<Schema<unknown>, (result: unknown) => string>();

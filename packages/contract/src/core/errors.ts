@@ -3,6 +3,7 @@ export type ErrorTable = Record<string, readonly [status: number, message: strin
 
 export const coreErrors = {
   bad_request: [400, 'The request could not be read.'],
+  empty_file: [400, 'The file is empty.'],
   idempotency_key_needed: [400, 'This call needs an Idempotency-Key header of at most 200 characters.'],
   unauthenticated: [401, 'Sign in again.'],
   forbidden: [403, 'Your role does not allow this.'],
@@ -19,6 +20,7 @@ export const coreErrors = {
   not_an_image: [422, 'The file is not a JPEG, PNG or WebP image.'],
   damaged_image: [422, 'The image is damaged or incomplete.'],
   not_a_pdf: [422, 'The file is not a PDF, or it is damaged.'],
+  pdf_needs_password: [422, 'The PDF opens only with a password. Save a copy without one.'],
   app_outdated: [426, 'This version of the app is no longer served. Update the app.'],
   too_many_changes: [429, 'One account can do this 100 times a day. Try again tomorrow.'],
   too_many_files: [429, 'Too many of your files are under way. Try again once they are done.'],

@@ -34,7 +34,8 @@ async function send(
     await kind.send(studentId, bytes, source);
     return { isSent: true };
   } catch (error) {
-    if ([...kind.faults, 'too_large', 'not_found'].includes(codeOf(error) ?? '')) return { refusal: error };
+    if ([...kind.faults, 'empty_file', 'too_large', 'not_found'].includes(codeOf(error) ?? ''))
+      return { refusal: error };
     throw error;
   }
 }

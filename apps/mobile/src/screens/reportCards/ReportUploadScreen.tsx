@@ -29,7 +29,7 @@ export function ReportUploadScreen({ term }: { term: string }) {
       subtitle={termText(term)}
       icon={FileUpIcon}
       mimeTypes={['application/pdf']}
-      faults={['not_a_pdf', 'pdf_too_heavy', 'pdf_unpacks_too_large']}
+      faults={['not_a_pdf', 'pdf_needs_password', 'pdf_too_heavy', 'pdf_unpacks_too_large']}
       match={async (files) => api.matchReportFiles({ term, files: await withDigests(files) })}
       send={(studentId, file) => backgroundApi.uploadReport({ studentId, term }, { file })}
     />

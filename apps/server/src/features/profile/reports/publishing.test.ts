@@ -113,7 +113,7 @@ test("a class's PDF has the published cards by name, uploads too, each on a new 
   expect((await refusal(print())).code).toBe('none_published');
   await grade('Fikih', [ahmad, await school.addStudent({ class: 'IX-A' })]);
   await publish();
-  await upload(citra, await authoredPdf({ userPassword: 'rahasia' }));
+  await upload(citra, Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\n%%EOF\n'));
   await upload(bilal, await authoredPdf({ ownerPassword: 'rahasia' }, (pdf) => pdf.text('Sampul').addPage()));
 
   const [first, last] = [/Ahmad Fauzan/, /^Rapor Citra Dewi \(0024019\) terkunci/].map((text) =>
