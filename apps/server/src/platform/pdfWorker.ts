@@ -8,6 +8,7 @@ import {
   PDFInvalidObject,
   PDFName,
   type PDFObject,
+  PDFObjectCopier,
   PDFRef,
   PDFStream,
 } from '@cantoo/pdf-lib';
@@ -37,6 +38,23 @@ function objectsInUse(context: PDFContext): Set<PDFObject | undefined> {
   return used;
 }
 
+/**
+ * A file that is locked only against changes opens with an empty password. That is tried on an empty document
+ * with the same lock, since decrypting the upload would unpack streams that were never measured.
+ */
+async function needsPassword(context: PDFContext): Promise<boolean> {
+  const probe = await PDFDocument.create({ updateMetadata: false });
+  const { copy } = PDFObjectCopier.for(context, probe.context);
+  for (const key of ['Encrypt', 'ID'] as const) {
+    const entry = context.trailerInfo[key];
+    probe.context.trailerInfo[key] = entry && copy(entry);
+  }
+  return PDFDocument.load(await probe.save({ useObjectStreams: false }), { password: '' }).then(
+    () => false,
+    () => true,
+  );
+}
+
 async function withoutMetadata({ upload, maxUnpackedBytes }: PdfRequest): Promise<Uint8Array | ErrorCode> {
   if (await unpacksPast(upload, maxUnpackedBytes)) return 'pdf_unpacks_too_large';
   const pdf = await PDFDocument.load(upload, {
@@ -45,6 +63,7 @@ async function withoutMetadata({ upload, maxUnpackedBytes }: PdfRequest): Promis
     parseSpeed: ParseSpeeds.Fastest,
   });
   const { context } = pdf;
+  if (pdf.isEncrypted && (await needsPassword(context))) return 'pdf_needs_password';
   const dictionaries = [...objectsInUse(context)].filter((object) => object instanceof PDFDict);
   // Saving would break a signature or the encryption.
   if (pdf.isEncrypted || dictionaries.some((dictionary) => dictionary.has(SIGNED_BYTES))) return upload;

@@ -38,7 +38,7 @@ export function WritingFormScreen({ kind, writing }: { kind: WritingKind; writin
       body: writing?.body ?? '',
       fileName: '',
     },
-    fieldOfError: { not_a_pdf: 'fileName' },
+    fieldOfError: { empty_file: 'fileName', not_a_pdf: 'fileName', pdf_needs_password: 'fileName' },
     async send({ title, source, format, body }) {
       if (format === 'text' && !body) throw missing('body');
       if (writing) return api.correctWriting({ id: writing.id, title, source, body });
