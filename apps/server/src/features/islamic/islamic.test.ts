@@ -1,6 +1,7 @@
 import { limits } from '@pesantren/contract';
 import { describe, expect, test } from 'vitest';
 import { familySchool, refusal } from '../../../test';
+import { authoredPdf } from '../../../test/documents';
 import { erasers } from '../erasers';
 
 const pdf = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\n%%EOF\n');
@@ -39,7 +40,9 @@ describe('sermons, the library and additions', () => {
   test('a PDF is checked, served byte for byte while the feature is on, and removed with its file', async () => {
     const { school, admin, guardian } = await familySchool();
     for (const [file, code] of [
+      [Buffer.alloc(0), 'empty_file'],
       [Buffer.from('<html>'), 'not_a_pdf'],
+      [await authoredPdf({ userPassword: 'rahasia' }), 'pdf_needs_password'],
       [pdf.subarray(0, 20), 'not_a_pdf'],
       [Buffer.alloc(limits.pdfBytes + 1), 'too_large'],
     ])
@@ -139,6 +142,21 @@ describe('questions', () => {
     expect((await stored()).answeredBy).toBe(admin.id);
   });
 
+  test('teachers are told of a question while it waits, and admins where no teacher would be', async () => {
+    const { admin, guardian, teacher } = await familySchool();
+    const inboxes = () => Promise.all([teacher, admin].map(async (user) => (await user.listNotices()).items));
+    const asked = { kind: 'question_asked', path: 'islamic/inbox', subject: '' };
+    const first = await guardian.askQuestion({ text });
+    await guardian.askQuestion({ text });
+    const second = await guardian.askQuestion({ text: 'Soal kedua' });
+    expect(await inboxes()).toMatchObject([[asked, asked], []]);
+
+    await admin.answerQuestion({ id: first.id, answer: 'Baik.' });
+    await guardian.removeQuestion(second);
+    await teacher.askQuestion({ text });
+    expect(await inboxes()).toMatchObject([[], [asked]]);
+  });
+
   test('a question sent twice is stored once, and five may wait at a time', async () => {
     const { guardian, teacher } = await familySchool();
     const [first, again] = await Promise.all([
@@ -172,6 +190,7 @@ describe('questions', () => {
       for (const erase of erasers) await erase(tx, user);
     });
     expect(await school.db.selectFrom('questions').select('id').execute()).toEqual([kept]);
+    expect((await teacher.listNotices()).items).toEqual([]);
   });
 });
 

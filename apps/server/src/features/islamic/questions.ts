@@ -1,4 +1,5 @@
 import {
+  isFeatureOn,
   type NoticeKind,
   OPEN_QUESTIONS_PER_USER,
   type PublicAnswer,
@@ -7,6 +8,7 @@ import {
 } from '@pesantren/contract';
 import { isAdmin } from '../../access/caller';
 import type { HandlersFor } from '../../access/handlers';
+import { staffWithRoles } from '../../access/readers';
 import { audit } from '../../platform/audit';
 import { lock } from '../../platform/db/lock';
 import { readPage } from '../../platform/db/paging';
@@ -15,7 +17,7 @@ import type { Db } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
-import { sendNotice } from '../notices/send';
+import { removeNotices, sendNotice } from '../notices/send';
 import { giveawayFinder } from './anonymity';
 
 const questionsWithNames = (db: Db) =>
@@ -27,8 +29,26 @@ const questionsWithNames = (db: Db) =>
     .select(['asker.name as askerName', 'teacher.name as teacherName']);
 
 /** Published questions go too: they were the user's to take back. */
-export async function eraseQuestions({ db }: Transaction, user: { id: string }): Promise<void> {
-  await db.deleteFrom('questions').where('userId', '=', user.id).execute();
+export async function eraseQuestions(tx: Transaction, user: { id: string }): Promise<void> {
+  const erased = await tx.db.deleteFrom('questions').where('userId', '=', user.id).returning('id').execute();
+  await removeNotices(
+    tx,
+    erased.map(({ id }) => id),
+  );
+}
+
+/** Admins can answer too, and are told where no teacher would be. */
+async function tellTeachers(tx: Transaction, questionId: string): Promise<void> {
+  const staff = (await staffWithRoles(tx.db)).filter(
+    ({ id, roles }) => id !== tx.actorId && isFeatureOn(tx.flags, 'islamic', roles),
+  );
+  const teachers = staff.filter(({ roles }) => roles.includes('teacher'));
+  const told = teachers.length ? teachers : staff.filter(({ roles }) => roles.includes('admin'));
+  await sendNotice(
+    tx,
+    told.map(({ id }) => id),
+    { kind: 'question_asked', path: 'islamic/inbox', recordId: questionId },
+  );
 }
 
 type Reply = Pick<Question, 'answer' | 'publicText'>;
@@ -59,6 +79,7 @@ export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
 
       const question = { id: newId(), userId: caller.id, text, askedAt: tx.now };
       await tx.db.insertInto('questions').values(question).execute();
+      await tellTeachers(tx, question.id);
       return question;
     }),
 
@@ -119,6 +140,7 @@ export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
         recordId: id,
         detail: { isPublic: publicText !== null },
       });
+      await removeNotices(tx, [id]);
       for (const kind of noticesFor(stored, { answer, publicText }))
         await sendNotice(tx, [stored.userId], { kind, path: 'islamic/questions/mine' });
     }),
@@ -128,6 +150,7 @@ export const questionHandlers: HandlersFor<typeof questionEndpoints> = {
       let removal = tx.db.deleteFrom('questions').where('id', '=', id);
       if (!isAdmin(caller)) removal = removal.where('userId', '=', caller.id);
       found(await removal.returning('id').executeTakeFirst());
+      await removeNotices(tx, [id]);
       await audit(tx, { action: 'question.removed', recordId: id });
     }),
 };
