@@ -77,6 +77,10 @@ export const students = {
 
 export const studentErrorTexts = {
   student_no_taken: ['Nomor induk ini sudah dipakai santri lain.', 'Another student has this number.'],
+  student_no_alike: [
+    'Santri lain bernomor {{other}}, yang hanya berbeda angka nol di depannya.',
+    'Another student has the number {{other}}, which differs only in leading zeros.',
+  ],
   nisn_taken: ['NISN ini sudah dipakai santri lain.', 'Another student has this NISN.'],
   not_enrolled_then: [
     'Pada hari itu santri ini belum atau tidak lagi terdaftar.',
@@ -87,6 +91,10 @@ export const studentErrorTexts = {
     'This student has records, bills, money or an account. Set the status to Withdrawn instead.',
   ],
   group_name_taken: ['Nama ini sudah dipakai kelompok lain.', 'Another group has this name.'],
+  same_class: [
+    'Santri sudah berada di kelas itu. Pilih kelas lain.',
+    'The students are in that class already. Choose another.',
+  ],
   class_not_empty: ['Kelas tujuan masih berisi santri.', 'That class still has students.'],
   student_not_enrolled: ['Santri ini sudah tidak belajar di pesantren.', 'This student has left the school.'],
   no_students: ['Tidak ada santri aktif pada pilihan ini.', 'No enrolled student matches this choice.'],

@@ -116,10 +116,7 @@ export const rosterEditingEndpoints = {
     idempotent: true,
     access: adminsOnly,
     changes: ['roster', 'groups'],
-    input: refine(object({ from: label, to: label, merge: optional(boolean) }), (move) => {
-      if (move.to === move.from) throw new Fault('repeated', { field: 'to' });
-      return move;
-    }),
+    input: object({ from: label, to: label, merge: optional(boolean) }),
     output: affected,
   }),
   graduateClass: endpoint({
@@ -142,5 +139,6 @@ export const rosterErrors = {
     'The student has records, bills, money or an account. Set the status to withdrawn instead.',
   ],
   group_name_taken: [409, 'Another group has this name.'],
+  same_class: [422, 'The students are in that class already. Name another class.'],
   class_not_empty: [409, 'That class still has students. Move it first, or merge the two.'],
 } as const satisfies ErrorTable;
