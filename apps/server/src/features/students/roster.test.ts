@@ -63,6 +63,7 @@ test("at year's end the top class graduates and the next moves up, and records k
   await teacher.saveGrades({ subject: 'Fikih', scores: [{ studentId, score: 88 }] });
   const up = { from: 'VIII-A', to: 'IX-A' };
 
+  expect((await refusal(admin.moveClass({ ...up, to: up.from }))).code).toBe('same_class');
   expect((await refusal(admin.moveClass(up))).code).toBe('class_not_empty');
   expect(await admin.graduateClass({ class: 'IX-A' })).toEqual({ students: 1 });
   expect(await admin.moveClass(up)).toEqual({ students: 2 });

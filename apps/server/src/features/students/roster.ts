@@ -18,13 +18,8 @@ import { enrolStudents } from './history/arrivals';
 import { GroupDirectory } from './history/groups';
 import { type Placement, placeStudents } from './history/placement';
 import { renameGroup } from './history/rename';
+import { refuseAlikeNumber, requireFreeNisn } from './numbers';
 import { newStudent } from './queries';
-
-/** An import may match students by NISN alone. */
-async function refuseTakenNisn({ db }: Transaction, nisn?: string | null): Promise<void> {
-  if (nisn && (await db.selectFrom('students').select('id').where('nisn', '=', nisn).executeTakeFirst()))
-    throw new Refusal('nisn_taken');
-}
 
 function refuseUnborn({ today }: Transaction, birthDate = ''): void {
   if (birthDate > today) throw invalidField('birthDate', 'in_future');
@@ -62,7 +57,8 @@ export async function updateStudent(
     ),
   );
   const { studentNo, name, nisn, gender, birthDate, ...placement } = changes;
-  await refuseTakenNisn(tx, nisn);
+  await requireFreeNisn(tx.db, nisn);
+  await refuseAlikeNumber(tx.db, studentNo, studentId);
   const details = { studentNo, name, nisn, gender, birthDate };
   const filledKeys = (values: object) =>
     Object.entries(values).flatMap(([key, value]) => (value === undefined ? [] : key));
@@ -113,6 +109,7 @@ async function placeClass(
 }
 
 export async function moveClass(tx: Transaction, { from, to: typed, merge }: InputOf<'moveClass'>) {
+  if (from === typed) throw new Refusal('same_class');
   if (groupNameKey(from) === groupNameKey(typed))
     return { students: await renameGroup(tx, { kind: 'class', name: from }, typed) };
   await lockRoster(tx);
@@ -133,7 +130,8 @@ export async function addStudent(
 ): Promise<Student> {
   refuseUnborn(tx, input.birthDate);
   await lockRoster(tx);
-  await refuseTakenNisn(tx, input.nisn);
+  await requireFreeNisn(tx.db, input.nisn);
+  await refuseAlikeNumber(tx.db, input.studentNo);
   const [student] = await enrolStudents(tx, [newStudent({ ...input, nisn: input.nisn || null })]).catch(
     onDuplicate('student_no_taken'),
   );
