@@ -24,6 +24,7 @@ export const common = {
   loadMore: ['Muat lebih banyak', 'Load more'],
   loadFailed: ['Gagal memuat', 'Could not load this'],
   noConnection: ['Tidak ada sambungan', 'No connection'],
+  unknownLink: ['Tautan ini tidak menunjuk ke halaman mana pun', 'This link leads to no page'],
   notAvailable: ['Tidak tersedia untuk akun Anda', 'Not available for your account'],
   notAvailableHint: [
     'Hubungi kantor pesantren jika Anda memerlukannya.',

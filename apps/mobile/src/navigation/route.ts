@@ -9,6 +9,8 @@ export interface AppRoute extends Placement {
   path?: string;
   /** The params that a deep link gives as numbers. */
   numbers?: readonly string[];
+  /** The values that a deep link may give these params. */
+  choices?: Record<string, readonly string[]>;
   feature?: FeatureKey;
   /** Any of these roles; admins always pass. Left out, everyone may open it. */
   roles?: readonly Role[];
@@ -21,3 +23,8 @@ export type RouteTable = Record<string, AppRoute>;
 export const mayOpen = (route: AppRoute, me: Me): boolean =>
   (!route.needsStudent || me.students.length > 0) &&
   !refusalOf({ roles: route.roles ?? roles, feature: route.feature }, me.roles, me.flags);
+
+export const hasKnownChoices = ({ choices = {} }: AppRoute, params: object = {}): boolean =>
+  Object.entries(params).every(
+    ([name, value]) => value === undefined || (choices[name]?.includes(value) ?? true),
+  );

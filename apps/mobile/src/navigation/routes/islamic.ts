@@ -1,3 +1,4 @@
+import { devotionKinds, questionLists, writingKinds } from '@pesantren/contract';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import MoonStarIcon from 'lucide-react-native/icons/moon-star';
 import { HijriCalendarScreen } from '../../screens/islamic/calendar/HijriCalendarScreen';
@@ -39,7 +40,12 @@ export const islamicRoutes = {
     numbers: ['surah', 'verse', 'toVerse'],
     feature,
   },
-  Devotions: { screen: DevotionsScreen, path: 'islamic/devotions/:kind', feature },
+  Devotions: {
+    screen: DevotionsScreen,
+    path: 'islamic/devotions/:kind',
+    choices: { kind: devotionKinds },
+    feature,
+  },
   DevotionForm: { screen: DevotionFormScreen, ...forAdmins },
   PrayerSchedule: {
     screen: PrayerScheduleScreen,
@@ -50,10 +56,25 @@ export const islamicRoutes = {
   SchoolTown: { screen: SchoolTownScreen, path: 'islamic/town', ...forAdmins },
   Qibla: { screen: QiblaScreen, path: 'islamic/qibla', feature },
   HijriCalendar: { screen: HijriCalendarScreen, path: 'islamic/calendar', feature },
-  Writings: { screen: WritingsScreen, path: 'islamic/writings/:kind', feature },
-  Writing: { screen: WritingScreen, path: 'islamic/writings/:kind/:id', feature },
+  Writings: {
+    screen: WritingsScreen,
+    path: 'islamic/writings/:kind',
+    choices: { kind: writingKinds },
+    feature,
+  },
+  Writing: {
+    screen: WritingScreen,
+    path: 'islamic/writings/:kind/:id',
+    choices: { kind: writingKinds },
+    feature,
+  },
   WritingForm: { screen: WritingFormScreen, ...forAdmins },
-  Questions: { screen: QuestionsScreen, path: 'islamic/questions/:list?', feature },
+  Questions: {
+    screen: QuestionsScreen,
+    path: 'islamic/questions/:list?',
+    choices: { list: questionLists },
+    feature,
+  },
   AskQuestion: { screen: AskQuestionScreen, feature },
   QuestionInbox: {
     screen: QuestionInboxScreen,

@@ -4,6 +4,9 @@ import { type Infer, nullable, object, oneOf, optional } from '../../core/schema
 
 export const OPEN_QUESTIONS_PER_USER = 5;
 
+/** The lists that a link to the questions can name. */
+export const questionLists = ['public', 'mine'] as const;
+
 const question = object({
   id,
   userId: id,

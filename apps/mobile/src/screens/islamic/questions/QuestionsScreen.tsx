@@ -1,4 +1,4 @@
-import { endpoints, type PublicAnswer, type Question } from '@pesantren/contract';
+import { endpoints, type PublicAnswer, type Question, questionLists } from '@pesantren/contract';
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import LockIcon from 'lucide-react-native/icons/lock';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
@@ -19,8 +19,6 @@ import { usePages } from '../../../hooks/usePages';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { AnswerCard, QuestionPill } from './AnswerCard';
-
-const lists = ['public', 'mine'] as const;
 
 function MyQuestion({ question }: { question: Question }) {
   const { id, text, publicText } = question;
@@ -43,7 +41,7 @@ function MyQuestion({ question }: { question: Question }) {
   );
 }
 
-export function QuestionsScreen({ list = 'public' }: { list?: (typeof lists)[number] }) {
+export function QuestionsScreen({ list = 'public' }: { list?: (typeof questionLists)[number] }) {
   const { navigate, dispatch } = useNavigation();
   const isMine = list === 'mine';
   const none = {
@@ -59,7 +57,7 @@ export function QuestionsScreen({ list = 'public' }: { list?: (typeof lists)[num
       title={t('islamic.questions.title')}
       below={
         <TabStrip
-          tabs={lists.map((value) => ({ value, label: t(`islamic.questions.${value}`) }))}
+          tabs={questionLists.map((value) => ({ value, label: t(`islamic.questions.${value}`) }))}
           value={list}
           onChange={(chosen) => dispatch(CommonActions.setParams({ list: chosen }))}
         />
