@@ -9,7 +9,9 @@ const MAX_NEEDED_VALUE_LENGTH = 1_300_000;
 const MAX_TOTAL_LENGTH = 2_500_000;
 
 export interface QueryInput {
+  id?: string;
   studentId?: string;
+  type?: string;
   kind?: string;
   name?: string;
   search?: string;
