@@ -14,12 +14,14 @@ import { PdfPages } from './PdfPages';
 
 interface Props extends TopBarProps {
   fileName: string;
+  /** When the server last confirmed that this is the current file. */
+  updatedAt?: number;
   /** Called when the screen opens. Wrap it in `cachedFile` for a PDF that should open offline. */
   load: () => Promise<Uint8Array>;
 }
 
 /** Shows a PDF, with a button that saves, prints or shares it. */
-export function PdfScreen({ fileName, load, ...topBar }: Props) {
+export function PdfScreen({ fileName, updatedAt, load, ...topBar }: Props) {
   const download = useDownload(load);
   const bytes = download.data;
   const [isUnreadable, setUnreadable] = useState(false);
@@ -28,6 +30,7 @@ export function PdfScreen({ fileName, load, ...topBar }: Props) {
 
   return (
     <Frame
+      updatedAt={updatedAt}
       footer={
         bytes && (
           <Button

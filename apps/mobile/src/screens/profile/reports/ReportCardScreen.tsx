@@ -12,7 +12,7 @@ import { termText } from '../../../utils/recordText';
 
 export function ReportCardScreen({ report, student }: { report: Report; student: Student }) {
   const title = t('profile.reports.title', { term: termText(report.term) });
-  const { data: profile, error } = useResource('getProfile', { studentId: student.id });
+  const { data: profile, error, updatedAt } = useResource('getProfile', { studentId: student.id });
   const listed = profile?.reports;
   const isBeyondPage = listed?.nextCursor && listed.items.every(({ term }) => term > report.term);
   const isGone = profile && !isBeyondPage && !listed?.items.some(({ id }) => id === report.id);
@@ -30,6 +30,7 @@ export function ReportCardScreen({ report, student }: { report: Report; student:
     <PdfScreen
       title={title}
       subtitle={student.name}
+      updatedAt={updatedAt}
       fileName={`rapor-${student.studentNo}-${report.term.replace('/', '-')}.pdf`}
       load={() => cachedFile(`${student.id}-${report.id}`, () => api.getReportFile({ id: report.id }))}
     />
