@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { refusal } from '../apps/server/test';
-import { openPhone, servedFamily } from './harness';
+import { keptOnPhone, openPhone, servedFamily } from './harness';
 
 test('an admin publishes, edits and withdraws a schedule while a guardian watches', async () => {
   const { school, admin, mother } = await servedFamily();
@@ -26,7 +26,31 @@ test('an admin publishes, edits and withdraws a schedule while a guardian watche
 
   await office.tap('Tarik tulisan', 'Tarik tulisan');
   await office.see('Belum ada kabar');
-  await home.seeNo('Kunjungan diundur');
+  await home.see('Tulisan ini sudah ditarik pesantren');
+  await home.screenshot('news-withdrawn');
+});
+
+test('an item that was read and then withdrawn leaves the phone', async () => {
+  const { school, admin, mother } = await servedFamily();
+  const { id } = await admin.publishAnnouncement({
+    type: 'announcement',
+    title: 'Libur',
+    body: 'Salah tanggal.',
+  });
+  const phone = await openPhone(school, { user: mother, path: 'news' });
+  await phone.tap('Pengumuman', 'Libur');
+  await phone.see(/^Hari ini/);
+  await phone.tap('Kembali', 'Semua');
+  const copies = async () => (await keptOnPhone(phone)).match(/getAnnouncement|announcement\\"/g) ?? [];
+  await expect.poll(copies).toHaveLength(2);
+
+  await admin.withdrawAnnouncement({ id });
+  await phone.see('Belum ada kabar');
+  await expect.poll(copies).toEqual([]);
+  await phone.setNetwork('offline');
+  await phone.open(`news/${id}`);
+  await phone.see('Coba lagi');
+  expect(await phone.text('Salah tanggal.').count()).toBe(0);
 });
 
 test('Home shows the latest three, and News filters and opens them without signal', async () => {

@@ -34,5 +34,6 @@ export const news = {
     'Tulisan dihapus dari Berita dan dari semua kotak pemberitahuan.',
     'It is removed from News and from every inbox.',
   ],
+  gone: ['Tulisan ini sudah ditarik pesantren', 'The school has withdrawn this item'],
   withdrawn: ['Tulisan sudah ditarik', 'Withdrawn'],
 } satisfies Wording;

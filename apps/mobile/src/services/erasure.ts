@@ -1,6 +1,8 @@
 import {
   type Activity,
+  type Announcement,
   type Endpoint,
+  endpoints,
   isPermitted,
   type Me,
   type Page,
@@ -149,4 +151,23 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
   for (const id of listedPhotos.get(query) ?? [])
     if (!photoIds.includes(id)) fileStore.removeAll(id).catch(() => {});
   listedPhotos.set(query, photoIds);
+});
+
+// An item that the feed no longer lists may have been withdrawn, so no other copy of it stays. Offline, a
+// filtered feed is read from the whole one.
+queryClient.getQueryCache().subscribe((event) => {
+  const [name, feedInput] = event.query.queryKey as [string, QueryInput];
+  if (name !== 'listNews' || feedInput.type || event.type !== 'updated' || event.action.type !== 'success')
+    return;
+  const { pages } = event.query.state.data as InfiniteData<Page<Announcement>>;
+  const listed = pages.flatMap(({ items }) => items.map(({ id }) => id));
+  const isUnlisted: QueryFilter = (endpoint, { id = '', type }) =>
+    endpoint === endpoints.getAnnouncement
+      ? !listed.includes(id)
+      : endpoint === endpoints.listNews && Boolean(type);
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate: ({ queryKey }) => keyMatches(isUnlisted, queryKey),
+  });
+  removeStoredQueries(isUnlisted).catch(() => {});
 });

@@ -7,11 +7,13 @@ import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { DestructiveButton } from '../../components/DestructiveButton';
 import { Grid, Stack } from '../../components/Layout';
+import { RemovedScreen } from '../../components/RemovedScreen';
 import { LoadedScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsAdmin } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
+import { codeOf } from '../../services/callError';
 import { joinWithDots } from '../../utils/recordText';
 import { inlineMomentText, momentText, weekdayDateText } from '../../utils/timeText';
 import { useAnnouncement } from './feed';
@@ -41,6 +43,8 @@ function EditorsButtons({ item }: { item: Announcement }) {
 export function AnnouncementScreen({ id }: { id: string }) {
   const announcement = useAnnouncement(id);
   const mayEdit = useIsAdmin();
+  if (codeOf(announcement.error) === 'not_found')
+    return <RemovedScreen title={t('news.tab')} text={t('news.gone')} />;
   return (
     <LoadedScreen title={t(`news.type.${announcement.data?.type ?? 'news'}`)} resource={announcement}>
       {(item) => (

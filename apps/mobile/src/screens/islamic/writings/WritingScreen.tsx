@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { DestructiveButton } from '../../../components/DestructiveButton';
 import { IconButton } from '../../../components/IconButton';
 import { PdfScreen } from '../../../components/pdf/PdfScreen';
+import { RemovedScreen } from '../../../components/RemovedScreen';
 import { LoadedScreen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useIsAdmin } from '../../../hooks/useMe';
@@ -12,6 +13,7 @@ import { useResource } from '../../../hooks/useResource';
 import { t } from '../../../locales/translate';
 import { api } from '../../../services/api';
 import { cachedFile } from '../../../services/cachedFiles';
+import { codeOf } from '../../../services/callError';
 import { joinWithDots } from '../../../utils/recordText';
 import { dateOfText } from '../../../utils/timeText';
 
@@ -37,12 +39,15 @@ export function WritingScreen({ kind, id }: { kind: WritingKind; id: string }) {
     </>
   );
 
+  if (codeOf(resource.error) === 'not_found')
+    return <RemovedScreen title={t(`islamic.${kind}.title`)} text={t('islamic.writings.removed')} />;
   if (writing?.pdfBytes) {
     return (
       <PdfScreen
         title={writing.title}
         subtitle={writing.source}
         action={action}
+        updatedAt={resource.updatedAt}
         fileName={`${writing.title}.pdf`}
         load={() => cachedFile(`writing-${id}`, () => api.getWritingFile({ id }))}
       />
