@@ -20,6 +20,7 @@ import { Logbook } from './Logbook';
 
 export function MentoringScreen() {
   const navigation = useNavigation();
+  const me = useMe();
   const { search, ...searching } = useListSearch({
     icon: HeartHandshakeIcon,
     title: t('staff.mentoring.none'),
@@ -34,7 +35,11 @@ export function MentoringScreen() {
       // The note itself stays off the list, where a student beside the teacher could read it.
       lineOf={(entry) => ({
         title: entry.studentName,
-        caption: joinWithDots(entry.studentClass, dayText(entry.date)),
+        caption: joinWithDots(
+          entry.mentorId !== me.id && entry.mentorName,
+          entry.studentClass,
+          dayText(entry.date),
+        ),
         trailing:
           entry.sharedWith === 'nobody' ? undefined : (
             <Pill tone="info" label={t(`activities.notes.audience.${entry.sharedWith}`)} />
