@@ -6,6 +6,7 @@ import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useMe } from '../../hooks/useMe';
 import { useNoGroups } from '../../hooks/useNoStudents';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
@@ -21,6 +22,7 @@ const namesOf = (groups: readonly Group[] = []) => groups.map((group) => distinc
 
 export function JournalScreen() {
   const navigation = useNavigation();
+  const me = useMe();
   const pages = usePages('listJournals', {});
   const groupNames = namesOf(useOwnGroups().data);
   const usualClass = groupNames.find((name) => name === pages.data?.[0]?.class) ?? groupNames[0];
@@ -35,7 +37,11 @@ export function JournalScreen() {
       }}
       lineOf={(journal) => ({
         title: journal.topic,
-        caption: joinWithDots(journal.class, dayText(journal.date)),
+        caption: joinWithDots(
+          journal.teacherId !== me.id && journal.teacherName,
+          journal.class,
+          dayText(journal.date),
+        ),
         facts: [
           [t('staff.group'), journal.class],
           [t('staff.date'), dateText(journal.date)],

@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   endpoints,
+  isCalendarDate,
   type LibraryLoan,
   type LoanStage,
   loanStages,
@@ -8,7 +9,8 @@ import {
 } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import LibraryIcon from 'lucide-react-native/icons/library';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StudentField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -26,6 +28,8 @@ import { dateText, dayText } from '../../utils/timeText';
 import { Logbook } from './Logbook';
 
 const USUAL_LOAN_DAYS = 14;
+
+const daysFrom = (date: string, laterDate: string) => (Date.parse(laterDate) - Date.parse(date)) / DAY_MS;
 
 function ReturnButton({ loan: { studentId, id, returnedAt } }: { loan: LibraryLoan }) {
   return returnedAt ? (
@@ -63,7 +67,7 @@ export function LoansScreen() {
       pages={usePages('listLoans', { stage, search })}
       add={{ label: t('staff.loan.add'), onPress: () => navigation.navigate('LoanForm') }}
       lineOf={(loan) => {
-        const daysLate = (Date.parse(schoolToday()) - Date.parse(loan.dueAt)) / DAY_MS;
+        const daysLate = daysFrom(loan.dueAt, schoolToday());
         const isLate = !loan.returnedAt && daysLate > 0;
         const standing = `${t(loan.returnedAt ? 'staff.loan.stage.returned' : 'staff.loan.dueAt')}: ${dayText(loan.returnedAt ?? loan.dueAt)}`;
         return {
@@ -102,6 +106,15 @@ export function LoanFormScreen({
     send: (values) => (id ? api.correctLoan({ ...values, id }) : api.addLoan(values)),
     fieldOfError: { student_not_enrolled: 'studentId' },
   });
+  // The loan keeps its length when its date changes, until a due date is chosen here.
+  const { control, getValues, setValue } = form;
+  const lentOn = useWatch({ control, name: 'loanedAt' });
+  const suggested = useRef(dueAt);
+  useEffect(() => {
+    if (!isCalendarDate(lentOn) || getValues('dueAt') !== suggested.current) return;
+    suggested.current = shiftDate(lentOn, daysFrom(loanedAt, dueAt));
+    setValue('dueAt', suggested.current);
+  }, [lentOn, loanedAt, dueAt, getValues, setValue]);
   return (
     <FormScreen form={form} title={t(id ? 'staff.correction' : 'staff.loan.add')} subtitle={studentName}>
       {!id && <StudentField form={form} name="studentId" label={t('common.student')} />}
