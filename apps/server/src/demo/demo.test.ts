@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { testSchool } from '../../test';
+import { pdfText } from '../../test/documents';
 
 test('the demo has rooms with a musyrif, diniyah classes, a past year’s end, newcomers and a holiday', async () => {
   const { demo, signIn } = await testSchool({ demo: { students: 75, years: 0.65 } });
@@ -20,6 +21,9 @@ test('the demo has rooms with a musyrif, diniyah classes, a past year’s end, n
     { date: '2026-07-01', event: 'promoted', from: 'VII-A', to: 'VIII-A' },
     { date: '2026-07-01', event: 'promoted', from: 'Ula 1 Putra', to: 'Ula 2 Putra' },
   ]);
+  const { reports } = await mother.getProfile({ studentId });
+  const { id } = reports.items.find(({ term }) => term === '2025/2026-2');
+  expect(await pdfText(await mother.getReportFile({ id }))).toContain('Keputusan Naik ke kelas VIII-A');
   expect((await mother.getStudentPhoto({ studentId })).length).toBeLessThanOrEqual(16_000);
   expect((await mother.getAttendance({ studentId, month: '2026-12' })).items.at(-1).date).toBe('2026-12-23');
 
