@@ -1,5 +1,7 @@
+import { DAY_MS } from '@pesantren/contract';
 import { cities, prayerSchedule } from '@pesantren/islamic';
 import { expect, test } from 'vitest';
+import { authoredPdf } from '../apps/server/test/documents';
 import { openPhone, servedDemo, servedSchool } from './harness';
 
 /** Maghrib on the test clock's day, as the app writes it. */
@@ -37,7 +39,12 @@ test('acceptance check 11: with location denied, the city picker appears and the
 
   await phone.tap('Selesai', 'Bulanan');
   expect(await phone.page.getByRole('row').count()).toBe(32);
+  await phone.page.getByRole('row').last().scrollIntoViewIfNeeded();
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  for (const kept of [phone.control('Kembali'), phone.text('Magrib')])
+    expect((await kept.boundingBox()).y).toBeGreaterThanOrEqual(0);
   await inspect(phone, 'prayer-month');
+  await phone.page.setViewportSize({ width: 320, height: 844 });
 
   await phone.setNetwork('offline');
   await phone.open('');
@@ -64,6 +71,50 @@ test("no town is guessed from the school's address, and the one that the admin p
 
   await parent.tap(/lagi · Surakarta$/);
   await parent.see(maghribIn('Surakarta'));
+});
+
+test('a city and a surah are found by their everyday names, and a link to an unknown list says so', async () => {
+  const school = await servedSchool();
+  const user = await school.addUser();
+  const phone = await openPhone(school, {
+    user,
+    permissions: [],
+    path: 'islamic/prayer-times',
+    language: 'en',
+    width: 320,
+  });
+  await phone.fill({ 'Find a town or regency': 'Gotham' });
+  await phone.see(/^This town is not listed/);
+  await phone.fill({ 'Find a town or regency': 'solo' });
+  await phone.see('Solo · Jawa Tengah · WIB');
+  await inspect(phone, 'city-search');
+  await phone.tap('Surakarta');
+  await phone.see('The city you picked', maghribIn('Surakarta').replace('.', ':'));
+  await phone.tap('Month');
+  await inspect(phone, 'prayer-month-en');
+
+  await phone.open('quran');
+  await phone.page.getByRole('textbox').fill('ayat kursi');
+  await phone.see('Al-Baqarah, verse 255');
+  await phone.screenshot('islamic-quran-search');
+  await phone.open('quran/2/201');
+  await phone.see(/punishment of the Fire\."$/);
+  await phone.screenshot('islamic-quran-201');
+
+  for (const link of ['devotions/poems', 'writings/poems', 'questions/theirs']) {
+    await phone.open(`islamic/${link}`);
+    await phone.see('This link leads to no page');
+  }
+  await inspect(phone, 'unknown-link');
+});
+
+test('during Ramadan the feasts begin with the next one', async () => {
+  const school = await servedSchool();
+  school.clock.advance(25 * DAY_MS);
+  const phone = await openPhone(school, { user: await school.addUser(), path: 'islamic/calendar' });
+  await phone.see('Ramadan 1448 H', /^24 Februari 2027\s17 Ramadan/, /2028\s1 Ramadan 1449/);
+  expect(await phone.text(/^8 Februari 2027\s1 Ramadan/).count()).toBe(0);
+  await phone.screenshot('islamic-feasts');
 });
 
 test("prayer times follow the phone's location, and a slow fix gives way to the picker", async () => {
@@ -102,7 +153,7 @@ test('the Quran loads a surah at a time, goes to a verse and resumes there', asy
 
   await phone.fill({ 'Cari surah, atau 2:255': 'baqoroh' });
   await phone.tap('Al-Baqarah');
-  await phone.see('2:2', /^Kitab \(Al.*ini tidak ada keraguan/);
+  await phone.see('2:2', /^Kitab \(Al.*ini tidak ada keraguan.*bertakwa,$/);
   expect((await surahsFetched()).sort()).toEqual(['1', '2']);
   await inspect(phone, 'quran-reader');
 
@@ -159,7 +210,7 @@ test("a parent opens a child's recitation in English, and reads the bundled hadi
   await phone.see('Sahih Bukhari 1', /not been reviewed by a scholar/);
   await inspect(phone, 'hadith');
   await phone.tap('Back', 'Sources and licences');
-  await phone.see(/CC BY-SA 4\.0/, /non-commercial/, /GeoNames/);
+  await phone.see(/CC BY-SA 4\.0/, /quran-pack/, /non-commercial/, /GeoNames/);
   await phone.screenshot('islamic-sources');
 
   await admin.setFlag({ key: 'islamic', enabled: false });
@@ -175,16 +226,23 @@ test('a question is answered in private, and published in the words of the teach
     user: await school.addUser({ name: 'Siti Rahmah' }),
     path: 'islamic',
   });
+  const ustadz = await school.addUser({ roles: ['teacher'] });
   await asker.tap('Tanya jawab', 'Ajukan pertanyaan');
   await asker.fill({ 'Pertanyaan Anda': 'Ahmad lupa rakaat, bagaimana?' });
   await asker.tap('Kirim');
   await asker.see('Ahmad lupa rakaat, bagaimana?', 'Menunggu');
 
   const teacher = await openPhone(school, {
-    user: await school.addUser({ roles: ['teacher'] }),
-    path: 'work',
+    user: ustadz,
+    path: 'notices',
   });
-  await teacher.tap('Jawab pertanyaan', 'Ahmad lupa rakaat, bagaimana?', 'Terbitkan untuk semua pengguna');
+  await teacher.see(/^Ada pertanyaan baru/);
+  await teacher.screenshot('islamic-question-notice');
+  await teacher.tap(
+    /^Ada pertanyaan baru/,
+    'Ahmad lupa rakaat, bagaimana?',
+    'Terbitkan untuk semua pengguna',
+  );
   expect(await teacher.input('Pertanyaan yang ditampilkan').inputValue()).toBe('');
   await teacher.fill({
     Jawaban: 'Lakukan sujud sahwi, Bu Siti.',
@@ -225,6 +283,8 @@ test("an admin publishes a sermon, a PDF and a prayer, and sets a month's start"
   await phone.tap('Kembali', 'Pustaka digital', 'Tambah buku', 'PDF');
   await phone.fill({ Judul: 'Tata tertib', Penulis: 'Pengasuhan' });
   for (const [name, buffer, outcome] of [
+    ['kosong.pdf', Buffer.alloc(0), /^Berkas ini kosong/],
+    ['terkunci.pdf', await authoredPdf({ userPassword: 'rahasia' }), /dikunci dengan kata sandi/],
     ['salah.pdf', Buffer.from('<html>'), /bukan PDF/],
     ['benar.pdf', await admin.getWritingFile({ id: booklet.id }), /^Pengasuhan · Hari ini · PDF/],
   ]) {

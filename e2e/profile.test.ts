@@ -183,6 +183,8 @@ test('a report card opens in the app, can be saved, and opens again without sign
   await phone.open('profile/reports');
   await phone.tap('Rapor 2026/2027 Ganjil');
   await phone.page.getByAltText('Halaman 1').waitFor();
+  await phone.see(/^Luring · .*\d\d\.\d\d/);
+  await phone.screenshot('report-offline');
 });
 
 test('a long history pages as it scrolls', async () => {
