@@ -1,5 +1,5 @@
 import { type NavigationProp, type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { afterPaint } from '../../components/BelowTheFold';
 import type { ProfileTab } from './tabs';
 
@@ -8,11 +8,18 @@ export function useChosenTab(askedTab: ProfileTab | undefined) {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const [tab, openTab] = useState(askedTab);
   const { params } = useRoute();
+  // It may come back as a param after the reader has tapped on.
+  const sent = useRef<ProfileTab>(undefined);
   useEffect(() => {
-    if (askedTab) openTab(askedTab);
+    if (askedTab && askedTab !== sent.current) openTab(askedTab);
+    sent.current = undefined;
   }, [askedTab, params]);
   useEffect(() => {
-    if (tab !== askedTab) return afterPaint(() => navigation.setParams({ tab }));
+    if (tab === askedTab) return;
+    return afterPaint(() => {
+      sent.current = tab;
+      navigation.setParams({ tab });
+    });
   }, [tab, askedTab, navigation]);
   return [tab, openTab] as const;
 }
