@@ -62,17 +62,19 @@ export async function readPage<Schema, From extends keyof Schema, Item>(
   return pageOf((await withOneSpare(query, order, limit, direction).execute()) as Item[], order, limit);
 }
 
-/** `readPage`, latest first, for a short list that is worked out rather than stored. */
+/** `readPage` for a short list that is worked out rather than stored. */
 export function pageOfList<Item>(
   items: readonly Item[],
   order: readonly (keyof Item & string)[],
   { cursor, limit = DEFAULT_PAGE_ROWS }: PageRequest,
+  direction: Direction = 'desc',
 ): Page<Item> {
+  const follows = (a: string, b: string) => (direction === 'desc' ? a < b : a > b);
   const positionOf = (item: Item) => order.map((name) => item[name]).join('\0');
   const after = cursor && readCursor(cursor, order.length).join('\0');
-  const rest = items.filter((item) => !after || positionOf(item) < after);
+  const rest = items.filter((item) => !after || follows(positionOf(item), after));
   return pageOf(
-    rest.sort((a, b) => (positionOf(a) < positionOf(b) ? 1 : -1)),
+    rest.sort((a, b) => (follows(positionOf(a), positionOf(b)) ? 1 : -1)),
     order,
     limit,
   );
