@@ -68,9 +68,17 @@ export function NewPinStep({ route: { params } }: StepProps<'NewPin'>) {
           label={t('auth.name')}
           autoComplete="name"
           autoCapitalize="words"
+          autoFocus={!needsResetCode}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('pin')}
         />
       )}
-      <PinField form={form} name="pin" label={t('auth.newPin')} />
+      <PinField
+        form={form}
+        name="pin"
+        label={t('auth.newPin')}
+        onChange={({ nativeEvent }) => nativeEvent.text.length === 6 && form.setFocus('repeated')}
+      />
       <PinField form={form} name="repeated" label={t('auth.repeatPin')} onSubmitEditing={form.submit} />
     </NightScreen>
   );
