@@ -1,3 +1,4 @@
+import { initialsOf } from '@pesantren/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, type Tone, tones } from '../theme';
@@ -22,10 +23,6 @@ export function IconTile({ icon: Icon, tone = 'good' }: { icon: LucideIcon; tone
 }
 
 export function Monogram({ name, size = sizes.target }: { name: string; size?: number }) {
-  const letters = name
-    .trim()
-    .split(/\s+/, 2)
-    .map((word) => [...word][0]);
   return (
     <View style={[styles.monogram, { width: size, height: size }]} aria-hidden>
       <Text
@@ -34,7 +31,7 @@ export function Monogram({ name, size = sizes.target }: { name: string; size?: n
         maxFontSizeMultiplier={1.2}
         style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
       >
-        {letters.join('').toUpperCase()}
+        {initialsOf(name)}
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import { type Student } from '@pesantren/contract';
+import { shortName, type Student } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import PlusIcon from 'lucide-react-native/icons/plus';
@@ -22,18 +22,15 @@ import { SiblingAlert } from './SiblingAlert';
 
 const CHIP_PHOTO = 32;
 
-/** The first word of a name that no sibling shares, since brothers are often all Muhammad. */
-function shortName({ id, name }: Student, family: readonly Student[]): string {
-  const taken = family.filter((other) => other.id !== id).flatMap((other) => other.name.split(' '));
-  return name.split(' ').find((word) => !taken.includes(word)) ?? name;
-}
-
 /** Reading each child's profile here also keeps it on the phone for when there is no signal. */
 function StudentChip({ student, isChosen }: { student: Student; isChosen: boolean }) {
   const { students } = useMe();
   const profile = useResource('getProfile', { studentId: student.id }).data;
   const hasNews = useSwitcher((switcher) => Boolean(profile && unseenSections(profile, switcher).length));
-  const name = shortName(student, students);
+  const name = shortName(
+    student.name,
+    students.flatMap((other) => (other.id === student.id ? [] : other.name)),
+  );
   return (
     <Tappable
       role="radio"
