@@ -2,6 +2,7 @@ import { admissionEndpoints, admissionErrors } from './areas/admission';
 import { donationEndpoints, donationErrors } from './areas/donations';
 import { islamicEndpoints, islamicErrors } from './areas/islamic';
 import { linkDeskEndpoints, linkDeskErrors } from './areas/links/desk';
+import { invitationEndpoints } from './areas/links/invitations';
 import { linkEndpoints, linkErrors } from './areas/links/linking';
 import { journalEndpoints } from './areas/logbooks/journals';
 import { loanEndpoints } from './areas/logbooks/loans';
@@ -81,6 +82,7 @@ export const endpoints = {
   ...textEndpoints,
   ...importEndpoints,
   ...linkDeskEndpoints,
+  ...invitationEndpoints,
   ...reportCardEndpoints,
   ...gateEndpoints,
   ...journalEndpoints,

@@ -17,6 +17,7 @@ import { home } from './home';
 import { identity, photo } from './identity';
 import { illness, illnessErrorTexts } from './illness';
 import { importErrorTexts, imports } from './imports';
+import { invitations } from './invitations';
 import { islamic, islamicErrorTexts } from './islamic';
 import { linkErrorTexts, linking } from './linking';
 import { money, moneyErrorTexts } from './money';
@@ -70,6 +71,7 @@ export const wording = {
   appLink,
   home,
   linking,
+  invitations,
   profile,
   illness,
   permits,

@@ -11,6 +11,7 @@ import { islamicHandlers } from './islamic';
 import { dropOldLinkFailures } from './links/blocks';
 import { linkDeskHandlers } from './links/deskHandlers';
 import { linkHandlers } from './links/handlers';
+import { invitationHandlers } from './links/invitations/handlers';
 import { journalHandlers } from './logbooks/journals';
 import { loanHandlers } from './logbooks/loans';
 import { mentoringHandlers } from './logbooks/mentoring';
@@ -101,6 +102,7 @@ export const handlers: Handlers = {
   ...textHandlers,
   ...importHandlers,
   ...linkDeskHandlers,
+  ...invitationHandlers,
   ...reportCardHandlers,
   ...gateHandlers,
   ...journalHandlers,

@@ -29,6 +29,7 @@ import { upgradeActivities } from './027-activities';
 import { addCardParts } from './028-report-cards';
 import { createUploadedReports } from './029-uploaded-reports';
 import { createTextMessages } from './030-text-messages';
+import { countLinkFailuresWithoutZeros } from './031-link-counters';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -62,4 +63,5 @@ export const migrations: Migrations = {
   '028-report-cards': addCardParts,
   '029-uploaded-reports': createUploadedReports,
   '030-text-messages': createTextMessages,
+  '031-link-counters': countLinkFailuresWithoutZeros,
 };

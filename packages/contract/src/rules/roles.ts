@@ -29,6 +29,7 @@ export const studentGrants = {
   profile: { roles: [...family, 'teacher'] },
   guardians: { roles: family },
   manage: { roles: [] },
+  shareLink: { roles: ['guardian'] },
   writePhoto: { roles: ['teacher'] },
   academic: { roles: [...family, 'teacher'], feature: 'academic' },
   attendance: { roles: [...family, 'teacher'], feature: 'attendance' },

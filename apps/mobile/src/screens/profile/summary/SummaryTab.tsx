@@ -97,7 +97,7 @@ export function SummaryTab({ profile, resource, openTab }: TabProps) {
       <BelowTheFold>
         {renderEntries(t('profile.timeline.fresh'), fresh)}
         <Groups student={profile.student} />
-        <Guardians guardians={profile.guardians} />
+        <Guardians student={profile.student} guardians={profile.guardians} />
         {profile.canChangePhoto && (
           <Rows>
             <Row
