@@ -10,7 +10,7 @@ test('the fifth wrong code announces the block, and the office finds it on Home 
     for (let count = 0; count < times; count++)
       await expect(link(user, studentNo, 'WRONG')).rejects.toThrow();
   }
-  await guess(father, '24017', 5);
+  await guess(father, '24071', 5);
   await guess(father, '0024017', 4);
   for (let count = 0; count < 2; count++) await guess(stranger, (await school.addStudent()).studentNo, 5);
 

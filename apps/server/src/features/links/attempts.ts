@@ -4,10 +4,10 @@ import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
 import { reportAccountBlock, reportNumberBlock } from './blockReports';
-import { accountLimit, type Limit, numberLimit } from './blocks';
+import { accountLimit, counterKey, type Limit, numberLimit } from './blocks';
 
 async function lockCount(tx: Transaction, limit: Limit, subject: string) {
-  const counter = await lockCounter(tx, limit.prefix + subject, DAY_MS);
+  const counter = await lockCounter(tx, counterKey(limit, subject), DAY_MS);
   return { ...counter, left: limit.failures - counter.count };
 }
 

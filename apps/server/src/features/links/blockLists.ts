@@ -3,11 +3,11 @@ import { studentColumns } from '../../access/students';
 import { inBatches } from '../../platform/db/batches';
 import { mapPage, type PageRequest, readPage } from '../../platform/db/paging';
 import type { RequestContext } from '../../platform/services';
-import { accountLimit, blockedAccounts, blockedStudents, blockEnd, numberLimit } from './blocks';
+import { accountLimit, blockedAccounts, blockedStudents, blockEnd, type Limit, numberLimit } from './blocks';
 
 /** Each account's wrong codes for each number, for these numbers or these accounts. */
-const failuresBy = (context: RequestContext, column: 'studentNo' | 'userId', values: readonly string[]) =>
-  inBatches(values, (batch) =>
+const failuresBy = (context: RequestContext, limit: Limit, values: readonly string[]) =>
+  inBatches(values.map(limit.subjectOf), (batch) =>
     context.db
       .selectFrom('linkFailures')
       .innerJoin('users', 'users.id', 'linkFailures.userId')
@@ -15,12 +15,12 @@ const failuresBy = (context: RequestContext, column: 'studentNo' | 'userId', val
         'users.id as userId',
         'name',
         'phone',
-        'studentNo',
+        eb.fn.min('studentNo').as('studentNo'),
         eb.fn.countAll<number>().as('failures'),
         blockEnd(context, accountLimit, 'users.id').as('blockedUntil'),
       ])
-      .where(column, 'in', batch)
-      .groupBy(['users.id', 'studentNo'])
+      .where(limit.subjectIn(limit.column), 'in', batch)
+      .groupBy(['users.id', numberLimit.subjectIn('studentNo')])
       .orderBy('name')
       .orderBy('studentNo')
       .execute(),
@@ -35,7 +35,7 @@ export async function blockOf(context: RequestContext, { id, studentNo }: Pick<S
     .select(numberBlockEnd(context))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  return { blockedUntil, triedBy: await failuresBy(context, 'studentNo', [studentNo]) };
+  return { blockedUntil, triedBy: await failuresBy(context, numberLimit, [studentNo]) };
 }
 
 export async function readBlockedStudents(context: RequestContext, paging: PageRequest) {
@@ -45,12 +45,14 @@ export async function readBlockedStudents(context: RequestContext, paging: PageR
   const page = await readPage(query, ['name', 'id'], paging, 'asc');
   const failures = await failuresBy(
     context,
-    'studentNo',
+    numberLimit,
     page.items.map(({ studentNo }) => studentNo),
   );
   return mapPage(page, (student) => ({
     ...student,
-    triedBy: failures.filter(({ studentNo }) => studentNo === student.studentNo),
+    triedBy: failures.filter(
+      ({ studentNo }) => numberLimit.subjectOf(studentNo) === numberLimit.subjectOf(student.studentNo),
+    ),
   }));
 }
 
@@ -61,7 +63,7 @@ export async function readBlockedAccounts(context: RequestContext, paging: PageR
   const page = await readPage(query, ['name', 'id'], paging, 'asc');
   const failures = await failuresBy(
     context,
-    'userId',
+    accountLimit,
     page.items.map(({ id }) => id),
   );
   return mapPage(page, (account) => ({

@@ -5,7 +5,7 @@ import { audit } from '../../platform/audit';
 import { lockCounter, saveCounter } from '../../platform/counters';
 import type { Transaction } from '../../platform/transaction';
 import { sendNotice } from '../notices/send';
-import { numberLimit, studentNumbered } from './blocks';
+import { countsAs, numberLimit, studentsNumbered } from './blocks';
 
 /** Home's count follows each block. The notice comes once a day, so that a run of blocks can't bury the others. */
 async function tellAdmins(tx: Transaction): Promise<void> {
@@ -28,24 +28,26 @@ export async function reportAccountBlock(tx: Transaction, userId: string): Promi
 
 /** Logs each account that had a part in the block. A number that is nobody's shuts no family out. */
 export async function reportNumberBlock(tx: Transaction, studentNo: string): Promise<void> {
-  const student = await studentNumbered(tx, studentNo);
-  if (!student) return;
+  const students = await studentsNumbered(tx, studentNo);
+  if (!students.length) return;
   const failures = await tx.db
     .selectFrom('linkFailures')
     .select('userId')
-    .where('studentNo', '=', studentNo)
+    .where(countsAs(numberLimit, studentNo))
     .orderBy('id', 'desc')
     .limit(numberLimit.failures)
     .execute();
   const userIds = failures.map(({ userId }) => userId);
   await audit(
     tx,
-    [...new Set(userIds)].map((userId) => ({
-      action: 'link.blocked',
-      studentId: student.id,
-      userId,
-      detail: { count: userIds.filter((id) => id === userId).length },
-    })),
+    students.flatMap((student) =>
+      [...new Set(userIds)].map((userId) => ({
+        action: 'link.blocked',
+        studentId: student.id,
+        userId,
+        detail: { count: userIds.filter((id) => id === userId).length },
+      })),
+    ),
   );
   await tellAdmins(tx);
 }

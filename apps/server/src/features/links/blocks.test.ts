@@ -16,7 +16,7 @@ async function blockedFather() {
   const { school, admin, studentId } = family;
   await admin.reissueLinkCode({ studentId });
   const father = await school.addUser({ name: 'Budi Santoso' });
-  await guess(father, '24017');
+  await guess(father, '24071');
   await guess(father, '0024017');
   return { ...family, father };
 }

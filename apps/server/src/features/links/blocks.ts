@@ -1,5 +1,5 @@
 import { DAY_MS, later, type Student } from '@pesantren/contract';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { audit } from '../../platform/audit';
 import { lockCounter, saveCounter } from '../../platform/counters';
 import type { RequestContext, Services } from '../../platform/services';
@@ -13,19 +13,43 @@ export interface Limit {
   failures: number;
   /** The column of `linkFailures` that it counts by. */
   column: 'studentNo' | 'userId';
+  /** What a value of that column is counted under, here and in SQL. */
+  subjectOf: (value: string) => string;
+  subjectIn: (column: string) => RawBuilder<string>;
 }
 
-/** Keyed by the typed number, so that an unknown number counts like a known one. */
-export const numberLimit: Limit = { prefix: 'link:student:', failures: 5, column: 'studentNo' };
-export const accountLimit: Limit = { prefix: 'link:account:', failures: 10, column: 'userId' };
+/**
+ * Keyed by the typed number, so that an unknown number counts like a known one. `24017` finds `0024017`, so
+ * leading zeros are dropped, or each spelling would give a guesser five more tries.
+ */
+export const numberLimit: Limit = {
+  prefix: 'link:student:',
+  failures: 5,
+  column: 'studentNo',
+  subjectOf: (studentNo) => studentNo.replace(/^0+/, ''),
+  subjectIn: (column) => sql`ltrim(${sql.ref(column)}, '0')`,
+};
+export const accountLimit: Limit = {
+  prefix: 'link:account:',
+  failures: 10,
+  column: 'userId',
+  subjectOf: (userId) => userId,
+  subjectIn: (column) => sql.ref(column),
+};
+
+export const counterKey = (limit: Limit, value: string): string => limit.prefix + limit.subjectOf(value);
+
+/** A condition on a table with the limit's column: the rows that count as one with this value. */
+export const countsAs = ({ column, subjectOf, subjectIn }: Limit, value: string) =>
+  sql<boolean>`${subjectIn(column)} = ${subjectOf(value)}`;
 
 /** A day in which failures add up, and the day of the block. */
 const FAILURES_KEPT_MS = 2 * DAY_MS;
 
 /** When the block on the number or account in that column ends, or null. */
-export const blockEnd = ({ now }: RequestContext, { prefix, failures }: Limit, column: string) =>
+export const blockEnd = ({ now }: RequestContext, { prefix, failures, subjectIn }: Limit, column: string) =>
   sql<string | null>`(select "expiresAt" from counters
-    where key = ${sql.lit(prefix)} || ${sql.ref(column)} and count >= ${failures} and "expiresAt" > ${now})`;
+    where key = ${sql.lit(prefix)} || ${subjectIn(column)} and count >= ${failures} and "expiresAt" > ${now})`;
 
 export const blockedStudents = (context: RequestContext) =>
   context.db
@@ -37,7 +61,7 @@ export const blockedAccounts = (context: RequestContext) =>
 
 /** Takes failures off a count, and tells whether that ended a block. */
 async function lowerCount(tx: Transaction, limit: Limit, subject: string, by: number): Promise<boolean> {
-  const counter = await lockCounter(tx, limit.prefix + subject, DAY_MS);
+  const counter = await lockCounter(tx, counterKey(limit, subject), DAY_MS);
   if (counter.count) await saveCounter(tx, { ...counter, count: Math.max(counter.count - by, 0) });
   return counter.count >= limit.failures;
 }
@@ -49,16 +73,20 @@ async function lowerCount(tx: Transaction, limit: Limit, subject: string, by: nu
 async function clearNumber({ db, now }: Transaction, studentNo: string): Promise<boolean> {
   const counter = await db
     .deleteFrom('counters')
-    .where('key', '=', numberLimit.prefix + studentNo)
+    .where('key', '=', counterKey(numberLimit, studentNo))
     .returningAll()
     .executeTakeFirst();
   return counter !== undefined && counter.count >= numberLimit.failures && counter.expiresAt > now;
 }
 
-async function takeFailures({ db }: Transaction, { column }: Limit, subject: string, other: Limit) {
-  const failures = await db.deleteFrom('linkFailures').where(column, '=', subject).returningAll().execute();
+async function takeFailures({ db }: Transaction, limit: Limit, subject: string, other: Limit) {
+  const failures = await db
+    .deleteFrom('linkFailures')
+    .where(countsAs(limit, subject))
+    .returningAll()
+    .execute();
   const counts = new Map<string, number>();
-  for (const key of failures.map((failure) => failure[other.column]).sort())
+  for (const key of failures.map((failure) => other.subjectOf(failure[other.column])).sort())
     counts.set(key, (counts.get(key) ?? 0) + 1);
   return counts;
 }
@@ -82,8 +110,8 @@ export async function forgiveAccount(tx: Transaction, userId: string): Promise<v
   if (await lowerCount(tx, accountLimit, userId, Infinity)) await audit(tx, { action: lifted, userId });
   for (const [studentNo, count] of await takeFailures(tx, accountLimit, userId, numberLimit)) {
     if (!(await lowerCount(tx, numberLimit, studentNo, count))) continue;
-    const student = await studentNumbered(tx, studentNo);
-    if (student) await audit(tx, { action: lifted, studentId: student.id });
+    for (const { id } of await studentsNumbered(tx, studentNo))
+      await audit(tx, { action: lifted, studentId: id });
   }
 }
 
@@ -101,8 +129,9 @@ export async function freeBlockedStudents(tx: Transaction): Promise<void> {
   );
 }
 
-export const studentNumbered = ({ db }: RequestContext, studentNo: string) =>
-  db.selectFrom('students').select('id').where('studentNo', '=', studentNo).executeTakeFirst();
+/** More than one only where two students' numbers differ in nothing but leading zeros. */
+export const studentsNumbered = ({ db }: RequestContext, studentNo: string) =>
+  db.selectFrom('students').selectAll().where(countsAs(numberLimit, studentNo)).execute();
 
 export async function eraseLinkFailures(tx: Transaction, user: { id: string }): Promise<void> {
   await lowerCount(tx, accountLimit, user.id, Infinity);

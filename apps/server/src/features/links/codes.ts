@@ -4,10 +4,14 @@ import {
   later,
   LINK_CODE_LENGTH,
   LINK_CODE_VALID_DAYS,
+  SENT_LINK_VALID_DAYS,
   type Student,
 } from '@pesantren/contract';
 import { audit } from '../../platform/audit';
+import { inBatches } from '../../platform/db/batches';
+import type { Row } from '../../platform/db/tables';
 import { readableCode } from '../../platform/ids';
+import type { RequestContext } from '../../platform/services';
 import type { Transaction } from '../../platform/transaction';
 import { lockStudents } from '../students/records/changes';
 import { forgiveStudent } from './blocks';
@@ -18,6 +22,11 @@ export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 
   code: string;
   expiresAt: string;
 }
+
+export const validCode = (
+  { now }: RequestContext,
+  { linkCode, linkCodeExpiresAt }: Pick<Row<'students'>, 'linkCode' | 'linkCodeExpiresAt'>,
+) => (linkCode && linkCodeExpiresAt && linkCodeExpiresAt > now ? { linkCode, linkCodeExpiresAt } : undefined);
 
 /** Gives the student a new code, which kills the old one, and with it the guesses at it. */
 export async function reissueCode(tx: Transaction, studentId: string) {
@@ -36,23 +45,45 @@ export async function reissueCode(tx: Transaction, studentId: string) {
   return issued;
 }
 
-/** The codes of one student, one class or the school. A valid code stays as it is; a missing or expired one is issued. */
-export async function ensureCodes(tx: Transaction, only: StudentSelection): Promise<IssuedCode[]> {
-  const query = selectedStudents(tx.db, only)
-    .select(['id', 'studentNo', 'name', 'class', 'linkCode', 'linkCodeExpiresAt'])
-    .orderBy('studentNo');
-  await lockStudents(
-    tx,
-    (await query.execute()).map(({ id }) => id),
+/** A valid code stays as it is; a missing or expired one is issued. */
+async function codesOf(tx: Transaction, studentIds: readonly string[]): Promise<IssuedCode[]> {
+  await lockStudents(tx, studentIds);
+  const students = await inBatches(studentIds, (ids) =>
+    tx.db
+      .selectFrom('students')
+      .select(['id', 'studentNo', 'name', 'class', 'linkCode', 'linkCodeExpiresAt'])
+      .where('id', 'in', ids)
+      .orderBy('studentNo')
+      .execute(),
   );
-
   const codes: IssuedCode[] = [];
-  for (const { linkCode, linkCodeExpiresAt, ...student } of await query.execute()) {
-    const valid =
-      linkCode && linkCodeExpiresAt && linkCodeExpiresAt > tx.now
-        ? { linkCode, linkCodeExpiresAt }
-        : await reissueCode(tx, student.id);
+  for (const { linkCode, linkCodeExpiresAt, ...student } of students) {
+    const valid = validCode(tx, { linkCode, linkCodeExpiresAt }) ?? (await reissueCode(tx, student.id));
     codes.push({ ...student, code: formatLinkCode(valid.linkCode), expiresAt: valid.linkCodeExpiresAt });
   }
-  return codes.sort(byClass);
+  return codes;
+}
+
+/** The codes of one student, one class or the school. */
+export async function ensureCodes(tx: Transaction, only: StudentSelection): Promise<IssuedCode[]> {
+  const students = await selectedStudents(tx.db, only).select('id').orderBy('studentNo').execute();
+  return (
+    await codesOf(
+      tx,
+      students.map(({ id }) => id),
+    )
+  ).sort(byClass);
+}
+
+/** For a link that is about to be sent. A code near its end is prolonged, since a new one would kill the slips. */
+export async function codesToSend(tx: Transaction, studentIds: readonly string[]): Promise<IssuedCode[]> {
+  const codes = await codesOf(tx, studentIds);
+  const linkCodeExpiresAt = later(tx.now, SENT_LINK_VALID_DAYS * DAY_MS);
+  const ending = codes.filter(({ expiresAt }) => expiresAt < linkCodeExpiresAt);
+  await inBatches(
+    ending.map(({ id }) => id),
+    (ids) => tx.db.updateTable('students').set({ linkCodeExpiresAt }).where('id', 'in', ids).execute(),
+  );
+  for (const code of ending) code.expiresAt = linkCodeExpiresAt;
+  return codes;
 }

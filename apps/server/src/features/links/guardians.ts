@@ -20,7 +20,17 @@ const selectGuardians = prepared(['studentId'], (db, { studentId }) =>
 
 export const guardiansOf = (db: Db, studentId: string) => selectGuardians(db, { studentId });
 
-/** Returns false, and changes nothing, if the user is linked already. */
+async function correctRelation(tx: Transaction, studentId: string, userId: string, relation: Relation) {
+  await tx.db
+    .updateTable('guardianLinks')
+    .set({ relation })
+    .where((eb) => eb.and({ studentId, userId }))
+    .execute();
+  await audit(tx, { action: 'link.corrected', studentId, userId, detail: { relation } });
+  await touchStudents(tx, [studentId], 'guardians');
+}
+
+/** Returns false if the user is linked already, and then changes only the relation. */
 export async function addGuardian(
   tx: Transaction,
   student: Pick<Student, 'id' | 'name'>,
@@ -29,8 +39,11 @@ export async function addGuardian(
 ): Promise<boolean> {
   const studentId = student.id;
   await lockStudents(tx, [studentId]);
-  const others = (await guardiansOf(tx.db, studentId)).map((guardian) => guardian.userId);
-  if (others.includes(userId)) return false;
+  const guardians = await guardiansOf(tx.db, studentId);
+  const linked = guardians.find((guardian) => guardian.userId === userId);
+  if (linked && linked.relation !== relation) await correctRelation(tx, studentId, userId, relation);
+  if (linked) return false;
+  const others = guardians.map((guardian) => guardian.userId);
   if (others.length >= limits.guardiansPerStudent) throw new Refusal('too_many_guardians');
 
   await tx.db

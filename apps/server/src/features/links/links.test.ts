@@ -57,15 +57,31 @@ test('linking needs consent, and a student cannot be their own guardian', async 
   expect((await refusal(link(await school.addUser({ studentId })))).code).toBe('own_student_account');
 });
 
-test('linking twice, even at once, changes nothing', async () => {
+test('linking twice, even at once, changes nothing but the relation', async () => {
   const { guardian, father, studentId, link } = await schoolWithSlip();
   expect(await outcomesOf(3, () => link(father))).toEqual({ ok: 3 });
   await link(father, { relation: 'guardian' });
   expect((await father.getProfile({ studentId })).guardians.map(({ relation }) => relation)).toEqual([
     'mother',
-    'father',
+    'guardian',
   ]);
   expect((await guardian.listNotices()).items).toHaveLength(1);
+});
+
+test('a number links without its leading zeros, and its spellings share five attempts', async () => {
+  const { school, admin, father, studentId, link } = await schoolWithSlip();
+  const namesake = await school.addStudent({ studentNo: '24017' });
+  const { code } = await admin.reissueLinkCode({ studentId: namesake.id });
+  expect((await link(father, { studentNo: '24017' })).studentId).toBe(studentId);
+  expect((await link(father, { studentNo: '024017', code })).studentId).toBe(namesake.id);
+
+  const guesser = await school.addUser();
+  expect(
+    await outcomesOf(6, (zeros) => link(guesser, { studentNo: `${'0'.repeat(zeros)}24017`, ...wrong })),
+  ).toEqual({ wrong_link_code: 5, link_blocked: 1 });
+  expect((await admin.getStudentLinks({ studentId })).triedBy).toMatchObject([{ failures: 5 }]);
+  await admin.liftStudentBlock({ studentId });
+  expect((await refusal(link(guesser, wrong))).attemptsLeft).toBe(4);
 });
 
 test('a fifth guardian is refused, however many link at once', async () => {

@@ -31,7 +31,7 @@ export const linkErrors = {
 
 export const linkEndpoints = {
   linkStudent: endpoint({
-    summary: 'Link the caller to a student with the code that the school issued',
+    summary: 'Link the caller to a student with the code that the school issued, or correct the relation',
     method: 'POST',
     path: '/links',
     access: 'signedIn',
