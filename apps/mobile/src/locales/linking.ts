@@ -26,6 +26,34 @@ export const linking = {
   ],
   submit: ['Hubungkan', 'Link'],
   linked: ['{{name}} sudah terhubung', '{{name}} is now linked'],
+  opened: {
+    text: ['Satu langkah lagi: siapa Anda bagi santri?', 'One more step: who are you to the student?'],
+    linkedText: ['Tautan ini sudah Anda pakai.', 'You have already used this link.'],
+    refusedText: ['Ada yang belum bisa dihubungkan.', 'Not everyone could be linked.'],
+    number: ['Nomor induk {{studentNo}}', 'Student number {{studentNo}}'],
+    isLinked: ['Terhubung', 'Linked'],
+    consent: [
+      'Dengan memilih, saya menyatakan sebagai wali santri di atas dan menyetujui pengolahan datanya oleh pesantren.',
+      'By choosing, I declare that I am a guardian of each student above, and agree to the school processing their data.',
+    ],
+    iAm: {
+      mother: ['Saya ibunya', 'I am the mother'],
+      father: ['Saya ayahnya', 'I am the father'],
+      guardian: ['Saya walinya', 'I am a guardian'],
+    },
+    outdated: [
+      'Kodenya sudah diganti atau kedaluwarsa. Minta tautan baru kepada pengirimnya.',
+      'Its code was replaced or has expired. Ask the sender for a new link.',
+    ],
+    linkedAll: [
+      '{{count}} santri sudah terhubung',
+      '{{count}} student is now linked',
+      '{{count}} students are now linked',
+    ],
+    openProfile: ['Buka profil', 'Open the profile'],
+    correct: ['Perbaiki hubungan', 'Correct the relation'],
+    typeCode: ['Ketik kode lain', 'Type another code'],
+  },
   blocks: {
     title: ['Blokir penghubungan', 'Linking blocks'],
     view: { students: ['Santri', 'Students'], accounts: ['Akun', 'Accounts'] },
@@ -92,14 +120,14 @@ export const linking = {
     reissue: ['Ganti kode', 'Replace the code'],
     reissueQuestion: ['Ganti kode ini?', 'Replace this code?'],
     reissueEffect: [
-      'Lembar yang sudah dicetak tidak berlaku lagi. Wali yang sudah terhubung tetap terhubung.',
-      'Slips that were printed stop working. Guardians who are linked stay linked.',
+      'Lembar yang sudah dicetak dan tautan yang sudah dikirim tidak berlaku lagi. Wali yang sudah terhubung tetap terhubung.',
+      'Slips that were printed and links that were sent stop working. Guardians who are linked stay linked.',
     ],
     issued: ['Kode baru sudah dibuat', 'A new code was issued'],
     guardians: ['Wali yang terhubung', 'Linked guardians'],
     noGuardian: [
-      'Belum ada wali. Berikan lembar kode kepada keluarganya.',
-      'No guardian yet. Give the family the code slip.',
+      'Belum ada wali. Bagikan tautannya, atau berikan lembar kode kepada keluarganya.',
+      'No guardian yet. Share the link, or give the family the code slip.',
     ],
     linkedAt: ['Terhubung {{when}}', 'Linked {{when}}'],
     unlink: ['Putuskan', 'Unlink'],

@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import LockOpenIcon from 'lucide-react-native/icons/lock-open';
 import PrinterIcon from 'lucide-react-native/icons/printer';
+import SendIcon from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { Pill } from '../../components/Badges';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Card } from '../../components/Card';
+import { Card, Rows } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Select } from '../../components/inputs/Select';
 import { Checkbox } from '../../components/inputs/Toggles';
@@ -69,6 +70,14 @@ function ClassSlips(topBar: TopBarProps) {
         Boolean(classes.data?.length) && (
           <>
             <LinkBlocksCard />
+            <Rows>
+              <Row
+                icon={SendIcon}
+                title={t('invitations.title')}
+                caption={t('invitations.entryHint')}
+                onPress={() => navigation.navigate('Invitations')}
+              />
+            </Rows>
             <Callout text={t('linking.desk.slipsHint', { days: LINK_CODE_VALID_DAYS })} />
             <Checkbox
               label={t('linking.desk.onlyUnlinked')}

@@ -1,4 +1,4 @@
-import { linkForm, relations } from '@pesantren/contract';
+import { linkForm, readFamilyLink, relations, type Slip } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import ScanLineIcon from 'lucide-react-native/icons/scan-line';
 import { useCallback, useEffect, useState } from 'react';
@@ -20,6 +20,7 @@ import { CallError } from '../../services/callError';
 import { showToast } from '../../stores/overlays';
 import { selectStudent } from '../../stores/switcher';
 import { errorText } from '../../utils/errorText';
+import { OpenedLink } from './OpenedLink';
 import { SlipScanSheet } from './SlipScanSheet';
 
 /** The last wrong code starts a block, which its refusal announces. */
@@ -28,8 +29,7 @@ const startedBlockText = (error: unknown) =>
     ? errorText(new CallError('link_blocked', error.status, error.details))
     : undefined;
 
-/** A slip's deep link fills the number and the code. */
-export function LinkStudentScreen({ studentNo = '', code = '' }: { studentNo?: string; code?: string }) {
+function TypedLink({ studentNo = '', code = '' }: Partial<Slip>) {
   const navigation = useNavigation();
   const { isDemo } = useMe();
   const [isScanning, setScanning] = useState(false);
@@ -54,7 +54,7 @@ export function LinkStudentScreen({ studentNo = '', code = '' }: { studentNo?: s
 
   const { setValue } = form;
   const fill = useCallback(
-    (slip: { studentNo: string; code: string }) => {
+    (slip: Slip) => {
       setValue('studentNo', slip.studentNo);
       setValue('code', slip.code);
       setScanning(false);
@@ -110,4 +110,10 @@ export function LinkStudentScreen({ studentNo = '', code = '' }: { studentNo?: s
       {isScanning && <SlipScanSheet onScanned={fill} onClose={() => setScanning(false)} />}
     </NightScreen>
   );
+}
+
+/** A slip's or a message's link brings the numbers and codes, and leaves nothing to type. */
+export function LinkStudentScreen(params: Parameters<typeof readFamilyLink>[0]) {
+  const slips = readFamilyLink(params);
+  return slips.length ? <OpenedLink key={JSON.stringify(slips)} slips={slips} /> : <TypedLink {...params} />;
 }

@@ -1,4 +1,4 @@
-import { readSlipLink } from '@pesantren/contract';
+import { readSlipLink, type Slip } from '@pesantren/contract';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
@@ -8,7 +8,7 @@ import { colors, radii } from '../../theme';
 import { QrCamera } from './QrCamera';
 
 interface Props {
-  onScanned: (slip: { studentNo: string; code: string }) => void;
+  onScanned: (slip: Slip) => void;
   onClose: () => void;
 }
 

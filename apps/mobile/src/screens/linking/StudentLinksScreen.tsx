@@ -17,6 +17,7 @@ import { api } from '../../services/api';
 import { askToConfirm } from '../../stores/overlays';
 import { joinWithDots, phoneText } from '../../utils/recordText';
 import { inlineMomentText } from '../../utils/timeText';
+import { ShareLinkButton } from './ShareLinkButton';
 import { TriedByRow } from './TriedByRow';
 
 function CodeCard({ student, code }: StudentLinks) {
@@ -56,6 +57,7 @@ function CodeCard({ student, code }: StudentLinks) {
         label={t('linking.desk.printSlip')}
         onPress={() => navigation.navigate('LinkSlips', { studentId, studentName: student.name })}
       />
+      <ShareLinkButton kind="outline" studentIds={[studentId]} />
       <StepButton
         kind="outline"
         label={t(code ? 'linking.desk.reissue' : 'linking.desk.issue')}

@@ -1,7 +1,10 @@
-import type { Profile } from '@pesantren/contract';
+import { limits, type Profile } from '@pesantren/contract';
+import { useNavigation } from '@react-navigation/native';
+import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Monogram } from '../../../components/Badges';
+import { Button } from '../../../components/Button';
 import { Rows } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
@@ -10,10 +13,13 @@ import { useMe } from '../../../hooks/useMe';
 import { t } from '../../../locales/translate';
 import { joinWithDots } from '../../../utils/recordText';
 
-export function Guardians({ guardians = [] }: Pick<Profile, 'guardians'>) {
+export function Guardians({ student, guardians = [] }: Pick<Profile, 'student' | 'guardians'>) {
+  const navigation = useNavigation();
   const { id } = useMe();
   const [isOpen, setOpen] = useState(false);
   if (!guardians.length) return null;
+  const mayInvite =
+    guardians.length < limits.guardiansPerStudent && guardians.some(({ userId }) => userId === id);
   return (
     <>
       <Rows>
@@ -37,6 +43,14 @@ export function Guardians({ guardians = [] }: Pick<Profile, 'guardians'>) {
             ))}
           </Rows>
           <Text variant="caption">{t('profile.guardiansHint')}</Text>
+          {mayInvite && (
+            <Button
+              kind="outline"
+              icon={UserPlusIcon}
+              label={t('invitations.share.title')}
+              onPress={() => navigation.navigate('PassOnLink', { studentId: student.id })}
+            />
+          )}
         </Sheet>
       )}
     </>
