@@ -2,6 +2,7 @@ import { DAY_MS, later, type Student } from '@pesantren/contract';
 import { type RawBuilder, sql } from 'kysely';
 import { audit } from '../../platform/audit';
 import { lockCounter, saveCounter } from '../../platform/counters';
+import { inBatches } from '../../platform/db/batches';
 import type { RequestContext, Services } from '../../platform/services';
 import type { Transaction } from '../../platform/transaction';
 import { lockStudents } from '../students/records/changes';
@@ -103,6 +104,30 @@ export async function forgiveStudent(
   for (const [userId, count] of await takeFailures(tx, numberLimit, student.studentNo, accountLimit))
     if (await lowerCount(tx, accountLimit, userId, count)) await audit(tx, { action: lifted, userId });
   if (await clearNumber(tx, student.studentNo)) await audit(tx, { action: lifted, studentId });
+}
+
+/** For a whole school's students, of whom few have had a wrong code. They must be locked. */
+export async function forgiveStudents(
+  tx: Transaction,
+  students: readonly Pick<Student, 'id' | 'studentNo'>[],
+): Promise<void> {
+  const bareNumber = numberLimit.subjectIn('students.studentNo');
+  const tried = await inBatches(students, (some) =>
+    tx.db
+      .selectFrom('students')
+      .select(['id', 'studentNo'])
+      .where(
+        'id',
+        'in',
+        some.map(({ id }) => id),
+      )
+      .where(
+        sql<boolean>`(exists (select 1 from counters where key = ${sql.lit(numberLimit.prefix)} || ${bareNumber})
+        or ${bareNumber} in (select ${numberLimit.subjectIn('f.studentNo')} from "linkFailures" f))`,
+      )
+      .execute(),
+  );
+  for (const student of tried) await forgiveStudent(tx, student);
 }
 
 /** Forgets an account's wrong codes, on the numbers that they were entered for too. */

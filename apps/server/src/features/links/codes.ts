@@ -7,14 +7,16 @@ import {
   SENT_LINK_VALID_DAYS,
   type Student,
 } from '@pesantren/contract';
+import { sql } from 'kysely';
 import { audit } from '../../platform/audit';
 import { inBatches } from '../../platform/db/batches';
 import type { Row } from '../../platform/db/tables';
+import { found } from '../../platform/errors';
 import { readableCode } from '../../platform/ids';
 import type { RequestContext } from '../../platform/services';
 import type { Transaction } from '../../platform/transaction';
 import { lockStudents } from '../students/records/changes';
-import { forgiveStudent } from './blocks';
+import { forgiveStudents } from './blocks';
 import { byClass, selectedStudents, type StudentSelection } from '../students/selection';
 
 export interface IssuedCode extends Pick<Student, 'id' | 'studentNo' | 'name' | 'class'> {
@@ -28,22 +30,29 @@ export const validCode = (
   { linkCode, linkCodeExpiresAt }: Pick<Row<'students'>, 'linkCode' | 'linkCodeExpiresAt'>,
 ) => (linkCode && linkCodeExpiresAt && linkCodeExpiresAt > now ? { linkCode, linkCodeExpiresAt } : undefined);
 
-/** Gives the student a new code, which kills the old one, and with it the guesses at it. */
-export async function reissueCode(tx: Transaction, studentId: string) {
-  const issued = {
-    linkCode: readableCode(LINK_CODE_LENGTH),
-    linkCodeExpiresAt: later(tx.now, LINK_CODE_VALID_DAYS * DAY_MS),
-  };
-  const student = await tx.db
-    .updateTable('students')
-    .set(issued)
-    .where('id', '=', studentId)
-    .returning(['id', 'studentNo'])
-    .executeTakeFirstOrThrow();
-  await forgiveStudent(tx, student);
-  await audit(tx, { action: 'link.code_issued', studentId });
-  return issued;
+/** Gives each student a new code, which kills the old one, and with it the guesses at it. */
+async function reissueCodes(tx: Transaction, studentIds: readonly string[]) {
+  const linkCodeExpiresAt = later(tx.now, LINK_CODE_VALID_DAYS * DAY_MS);
+  const students = await inBatches(studentIds, (ids) => {
+    const cases = ids.map((id) => sql`when ${id} then ${readableCode(LINK_CODE_LENGTH)}`);
+    return tx.db
+      .updateTable('students')
+      .set({ linkCode: sql`case id ${sql.join(cases, sql` `)} end`, linkCodeExpiresAt })
+      .where('id', 'in', ids)
+      .returning(['id', 'studentNo', 'linkCode', 'linkCodeExpiresAt'])
+      .$narrowType<{ linkCode: string; linkCodeExpiresAt: string }>()
+      .execute();
+  });
+  await forgiveStudents(tx, students);
+  await audit(
+    tx,
+    studentIds.map((studentId) => ({ action: 'link.code_issued', studentId })),
+  );
+  return new Map(students.map((student) => [student.id, student]));
 }
+
+export const reissueCode = async (tx: Transaction, studentId: string) =>
+  found((await reissueCodes(tx, [studentId])).get(studentId));
 
 /** A valid code stays as it is; a missing or expired one is issued. */
 async function codesOf(tx: Transaction, studentIds: readonly string[]): Promise<IssuedCode[]> {
@@ -56,12 +65,14 @@ async function codesOf(tx: Transaction, studentIds: readonly string[]): Promise<
       .orderBy('studentNo')
       .execute(),
   );
-  const codes: IssuedCode[] = [];
-  for (const { linkCode, linkCodeExpiresAt, ...student } of students) {
-    const valid = validCode(tx, { linkCode, linkCodeExpiresAt }) ?? (await reissueCode(tx, student.id));
-    codes.push({ ...student, code: formatLinkCode(valid.linkCode), expiresAt: valid.linkCodeExpiresAt });
-  }
-  return codes;
+  const issued = await reissueCodes(
+    tx,
+    students.flatMap((student) => (validCode(tx, student) ? [] : student.id)),
+  );
+  return students.map(({ linkCode, linkCodeExpiresAt, ...student }) => {
+    const valid = found(issued.get(student.id) ?? validCode(tx, { linkCode, linkCodeExpiresAt }));
+    return { ...student, code: formatLinkCode(valid.linkCode), expiresAt: valid.linkCodeExpiresAt };
+  });
 }
 
 /** The codes of one student, one class or the school. */

@@ -19,15 +19,14 @@ export const invitationHandlers: HandlersFor<typeof invitationEndpoints> = {
     const families = await readFamilies(call);
     const students = { linked: 0, sent: 0, waiting: 0, failed: 0, unsent: 0, noNumber: 0 };
     for (const { stage } of inClass(families, input.class)) students[stage]++;
-    const textsFor = (remind: boolean) =>
-      dueInvitations(call, families, { ...input, remind }).map(({ children }) =>
-        invitationText(
-          school.name,
-          children.map((child) => ({ ...child, code: BLANK_CODE })),
-          services.webAddress,
-        ),
-      );
-    const [due, withReminders] = [textsFor(false), textsFor(true)];
+    const texts = new Map(
+      dueInvitations(call, families, { ...input, remind: true }).map(({ phone, children }) => {
+        const blanked = children.map(({ name, studentNo }) => ({ name, studentNo, code: BLANK_CODE }));
+        return [phone, invitationText(school.name, blanked, services.webAddress)];
+      }),
+    );
+    const withReminders = [...texts.values()];
+    const due = dueInvitations(call, families, input).flatMap(({ phone }) => texts.get(phone) ?? []);
     return {
       students,
       due: costOf(due),
