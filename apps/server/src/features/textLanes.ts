@@ -1,5 +1,6 @@
 import type { TextKind } from '@pesantren/contract';
 import type { Job } from '../platform/jobs';
+import { checkInvitation } from './links/invitations/sending';
 import { deliverTexts } from './messages/delivery';
 import type { SendText } from './messages/gateway';
 import type { TextCheck } from './messages/queue';
@@ -7,7 +8,7 @@ import { isUrgentTextDue, queueUrgentTexts } from './profile/urgent/texts';
 
 const textChecks: Record<TextKind, TextCheck> = {
   urgent: isUrgentTextDue,
-  invitation: async () => true,
+  invitation: checkInvitation,
 };
 
 /** Each kind has a schedule of its own, so that neither waits for the other, nor any other job for a gateway. */

@@ -85,7 +85,7 @@ interface Claim {
 /** Takes the next message for this process. `changed` means that there was nothing to send, but may be next time. */
 async function claimNext(
   tx: Transaction,
-  { secrets }: Services,
+  services: Services,
   kind: TextKind,
   isStillDue: TextCheck,
 ): Promise<Claim | 'changed' | undefined> {
@@ -99,14 +99,14 @@ async function claimNext(
   // The process that last tried it was killed.
   if (message.unanswered >= unansweredTries) return giveUp('failed', 'no_answer');
   if (later(message.createdAt, lifetimeMs) < tx.now) return giveUp('failed', message.cause ?? 'too_late');
-  const text = openText(secrets, found(message.sealedText));
+  const text = openText(services.secrets, found(message.sealedText));
   const students = await tx.db
     .selectFrom('textMessageStudents')
     .select('studentId')
     .where('messageId', '=', message.id)
     .execute();
   const studentIds = students.map(({ studentId }) => studentId);
-  if (!studentIds.length || !(await isStillDue(tx, { ...message, text, studentIds })))
+  if (!studentIds.length || !(await isStillDue(tx, { ...message, text, studentIds }, services)))
     return giveUp('cancelled');
 
   const limit = await chargeText(tx, message);

@@ -7,6 +7,7 @@ import type { Db, Row } from '../../platform/db/tables';
 import { newId } from '../../platform/ids';
 import { seal, unseal } from '../../platform/sealing';
 import type { Secrets } from '../../platform/secrets';
+import type { Services } from '../../platform/services';
 import type { Transaction } from '../../platform/transaction';
 
 const KEY_PURPOSE = 'text messages';
@@ -30,6 +31,7 @@ export type TextCheck = (
     text: string;
     studentIds: string[];
   },
+  services: Services,
 ) => Promise<boolean>;
 
 /** Holds off every other change to the queue until the commit. */
