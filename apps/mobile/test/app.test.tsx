@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
 import { App } from '../App';
 import { tap, type } from './gestures';
 
@@ -37,6 +38,14 @@ test('a new guardian signs in, links a student and reads the seven tabs', async 
     await tap(tab);
     expect(await screen.findAllByText(landmark)).not.toHaveLength(0);
   }
+
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  for (const text of ['Ringkasan', 'Wali yang terhubung', 'Undang wali lain', 'Bagikan tautan'])
+    await tap(text);
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  const [url] = share.mock.calls[0][0].message.match(/http\S+/);
+  for (const [, listener] of Linking.addEventListener.mock.calls) listener({ url });
+  await screen.findByText('Tautan ini sudah Anda pakai.');
 
   const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).toContain('getProfile');
