@@ -9,9 +9,13 @@ import { joinWithDots, phoneText } from '../../utils/recordText';
 import { inlineMomentText } from '../../utils/timeText';
 import { stageLooks } from './stageLooks';
 
-function contactText({ relation, phone, state, at }: InvitedStudent['contacts'][number]) {
+function contactText({ relation, phone, state, cause, httpStatus, at }: InvitedStudent['contacts'][number]) {
   const outcome = t(`invitations.state.${state}`, { when: at ? inlineMomentText(at) : '' });
-  return joinWithDots(`${t(`records.relation.${relation}`)} ${phoneText(phone)}`, outcome);
+  return joinWithDots(
+    `${t(`records.relation.${relation}`)} ${phoneText(phone)}`,
+    outcome,
+    cause && t(`texts.cause.${cause}`, { httpStatus: httpStatus ?? undefined }),
+  );
 }
 
 function captionOf({ studentNo, class: inClass, guardians, contacts }: InvitedStudent) {

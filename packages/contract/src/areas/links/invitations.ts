@@ -46,6 +46,7 @@ const invitedStudent = object({
       phone: token,
       state: oneOf(contactStates),
       cause: nullable(oneOf(textCauses)),
+      httpStatus: nullable(integer()),
       at: nullable(instant),
     }),
   ),

@@ -58,7 +58,7 @@ const readTexts = (db: Db, ids: string[]) =>
   db
     .selectFrom('textMessageStudents')
     .innerJoin('textMessages', 'id', 'messageId')
-    .select(['studentId', 'phone', 'key', 'status', 'cause', 'createdAt', 'settledAt'])
+    .select(['studentId', 'phone', 'key', 'status', 'cause', 'httpStatus', 'createdAt', 'settledAt'])
     .where('studentId', 'in', ids)
     .where('kind', '=', 'invitation')
     .where('status', '<>', 'cancelled')
@@ -121,6 +121,7 @@ export async function readFamilies(
         state,
         key: shown?.key,
         cause: shown?.cause ?? null,
+        httpStatus: shown?.httpStatus ?? null,
         at: shown?.settledAt ?? shown?.createdAt ?? null,
       };
     });

@@ -1,7 +1,9 @@
 import { DAY_MS, familyLink, later } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { familySchool, refusal } from '../../../../test';
+import { sendDueTexts } from '../../../../test/gateway';
 import { deliverInvitations, slipsIn } from '../../../../test/invitations';
+import { withoutGateway } from '../../messages/gateway';
 import { invitationText } from './wording';
 
 const webAddress = 'https://portal.example.sch.id/app/';
@@ -107,12 +109,10 @@ test('an old slip and the first text outlast a reminder, which is sent only on r
     { contacts: [{ state: 'outdated' }] },
   ]);
   expect(await send()).toBe(1);
-  await school.db
-    .updateTable('textMessages')
-    .set({ status: 'failed' })
-    .where('status', '=', 'waiting')
-    .execute();
-  expect((await admin.getInvitations()).students.failed).toBe(1);
+  await sendDueTexts(school, withoutGateway);
+  expect((await admin.listInvitedStudents({ stage: 'failed' })).items).toMatchObject([
+    { contacts: [{ state: 'failed', cause: 'no_gateway' }] },
+  ]);
   expect(await send()).toBe(1);
 });
 

@@ -12,7 +12,7 @@ import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { RequestContext, Services } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
-import { queueTexts } from '../../messages/queue';
+import { queueTexts, type TextCheck } from '../../messages/queue';
 import { codesToSend } from '../codes';
 import { type Family, markOf, mayBeTexted, readFamilies } from './families';
 import { invitationText, partsOf } from './wording';
@@ -86,17 +86,13 @@ export async function sendInvitations(
  * Whether a text whose turn has come is still right, and the latest, for each of its students. If only for some, they
  * get a new one. A code or number that has changed is for the office to send.
  */
-export async function checkInvitation(
-  tx: Transaction,
-  { key, phone, studentIds }: { key: string; phone: string; studentIds: readonly string[] },
-  sender: Sender,
-): Promise<boolean> {
+export const checkInvitation: TextCheck = async (tx, { key, phone, studentIds }, sender) => {
   // A student who was removed is gone from `studentIds`, but still in the text.
   const [, ...marks] = key.split(' ');
-  const children = (studentIds.length ? await readFamilies(tx, studentIds) : []).filter((family) =>
+  const children = (await readFamilies(tx, studentIds)).filter((family) =>
     invitable(family).some((contact) => contact.key === key),
   );
   if (children.length === marks.length) return true;
   if (children.length) await queueTexts(tx, sender.secrets, [draftOf(tx, sender, { phone, children })]);
   return false;
-}
+};
