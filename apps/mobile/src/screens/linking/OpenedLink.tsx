@@ -8,6 +8,7 @@ import { Callout } from '../../components/Callout';
 import { Rows } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { NightScreen } from '../../components/NightHeader';
+import { OpenInApp } from '../../components/OpenInApp';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
@@ -148,6 +149,7 @@ export function OpenedLink({ slips }: { slips: Slip[] }) {
               onPress={() => linking.run(relation)}
             />
           ))}
+          <OpenInApp />
         </Stack>
       )}
     </NightScreen>
