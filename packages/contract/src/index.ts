@@ -64,6 +64,7 @@ export * from './events';
 export * from './registry';
 export * from './rules/assessments';
 export * from './rules/attendance';
+export * from './rules/birthDates';
 export * from './rules/features';
 export * from './rules/groupLabels';
 export * from './rules/groupNames';

@@ -113,6 +113,10 @@ export const fault = {
   bad_term: ['Pilih semester yang sah.', 'Choose a valid term.'],
   bad_link_code: ['Kode terdiri atas 8 huruf dan angka.', 'The code has 8 letters and digits.'],
   in_future: ['Tidak boleh di masa depan.', 'This cannot be in the future.'],
+  unlikely_age: [
+    'Periksa tahunnya: usia harus 2 sampai 70 tahun.',
+    'Check the year: the age must be 2 to 70.',
+  ],
   in_past: ['Waktu ini sudah lewat.', 'This time has passed.'],
   before_start: ['Harus sesudah awalnya.', 'This must come after the start.'],
   before_last_entry: [

@@ -23,6 +23,7 @@ const faultTexts = {
   bad_term: 'must be a term such as 2026/2027-1',
   bad_link_code: 'must be the eight characters on the slip',
   in_future: 'lies in the future',
+  unlikely_age: 'must give an age of 2 to 70 years',
   in_past: 'lies in the past',
   before_start: 'comes before the start',
   before_last_entry: 'comes before the last visit or follow-up',

@@ -10,7 +10,7 @@ import type { Row } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { Transaction } from '../../platform/transaction';
-import { refuseFutureDate } from '../students/records/guards';
+import { checkBirthDate } from '../students/records/guards';
 import { lockUser } from '../users/accounts';
 import { deleteDocuments } from './documents';
 import { currentPeriod } from './periods';
@@ -29,7 +29,6 @@ export async function lockOpenForm(tx: Transaction, id: string): Promise<Applica
 /** Checks a form against the same user's other ones in the period. */
 async function checkForm(tx: Transaction, form: Applicant & Pick<Application, 'id' | 'userId' | 'periodId'>) {
   const { id, userId, periodId, applicantName, birthDate } = form;
-  refuseFutureDate(tx, 'birthDate', birthDate);
   await lockUser(tx, userId);
   const others = await tx.db
     .selectFrom('applications')
@@ -51,6 +50,7 @@ export async function startApplication(
   const period = await currentPeriod(tx);
   if (!period || admissionPhase(period, tx.today) !== 'open')
     throw new Refusal('admission_closed', datesOf(period));
+  checkBirthDate(tx, child.birthDate);
   const form = { id: newId(), userId, periodId: period.id, ...child };
   await checkForm(tx, form);
   await tx.db
@@ -61,7 +61,9 @@ export async function startApplication(
 }
 
 export async function changeApplication(tx: Transaction, id: string, child: Applicant): Promise<void> {
-  await checkForm(tx, { ...(await lockOpenForm(tx, id)), ...child });
+  const stored = await lockOpenForm(tx, id);
+  if (child.birthDate !== stored.birthDate) checkBirthDate(tx, child.birthDate);
+  await checkForm(tx, { ...stored, ...child });
   await updateApplication(tx, id, child);
 }
 

@@ -10,7 +10,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { type AuditEntry } from '../../platform/audit';
 import { onDuplicate } from '../../platform/db/duplicates';
 import { type Db } from '../../platform/db/tables';
-import { found, invalidField, Refusal } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
 import { lockRoster, recordRosterChanges } from './changes';
 import { readContacts, storeContacts, tidyContacts } from './contacts';
@@ -20,10 +20,7 @@ import { type Placement, placeStudents } from './history/placement';
 import { renameGroup } from './history/rename';
 import { refuseAlikeNumber, requireFreeNisn } from './numbers';
 import { newStudent } from './queries';
-
-function refuseUnborn({ today }: Transaction, birthDate = ''): void {
-  if (birthDate > today) throw invalidField('birthDate', 'in_future');
-}
+import { checkBirthDate } from './records/guards';
 
 /** Returns whether they differ from the stored ones. */
 async function replaceContacts(
@@ -40,7 +37,6 @@ export async function updateStudent(
   tx: Transaction,
   { studentId, from, firstDay, contacts, ...input }: InputOf<'updateStudent'>,
 ) {
-  refuseUnborn(tx, input.birthDate);
   await lockRoster(tx);
   const stored = found(
     await tx.db.selectFrom('students').selectAll().where('id', '=', studentId).executeTakeFirst(),
@@ -57,6 +53,7 @@ export async function updateStudent(
     ),
   );
   const { studentNo, name, nisn, gender, birthDate, ...placement } = changes;
+  checkBirthDate(tx, birthDate);
   await requireFreeNisn(tx.db, nisn);
   await refuseAlikeNumber(tx.db, studentNo, studentId);
   const details = { studentNo, name, nisn, gender, birthDate };
@@ -128,7 +125,6 @@ export async function addStudent(
   tx: Transaction,
   { contacts = [], ...input }: InputOf<'addStudent'>,
 ): Promise<Student> {
-  refuseUnborn(tx, input.birthDate);
   await lockRoster(tx);
   await requireFreeNisn(tx.db, input.nisn);
   await refuseAlikeNumber(tx.db, input.studentNo);

@@ -1,11 +1,16 @@
 import { rosterEditingEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { removeStudent } from './removal';
+import { checkBirthDate } from './records/guards';
 import { addStudent, graduateClass, moveClass, updateStudent } from './roster';
 import { readRosterEntry } from './rosterEntry';
 
 export const rosterEditingHandlers: HandlersFor<typeof rosterEditingEndpoints> = {
-  addStudent: ({ input, write }) => write((tx) => addStudent(tx, input)),
+  addStudent: ({ input, write }) =>
+    write((tx) => {
+      checkBirthDate(tx, input.birthDate);
+      return addStudent(tx, input);
+    }),
 
   getStudent: (call) => readRosterEntry(call, call.student),
 

@@ -1,4 +1,5 @@
 import {
+  birthDateFault,
   type Contact,
   contactFields,
   genders,
@@ -97,14 +98,15 @@ function readDetail<Value>(
 
 export function valueReader(table: Table, columns: RosterColumns, today: string) {
   const datesIn = (column: Column | undefined, latest: string, severity: 'warn' | 'fault') => {
-    const other = column === columns.birthDate ? columns.firstDay : columns.birthDate;
+    const isBirth = column === columns.birthDate;
+    const other = isBirth ? columns.firstDay : columns.birthDate;
     const read = dateReader(cellsOf(table, column), latest, cellsOf(table, other));
     return (row: RowReader) => {
       const value = row.raw(column);
       if (!value) return undefined;
       const reading = read(value);
-      if (!reading.problem) return reading.date;
-      return void row[severity](reading.problem, { column: column?.heading, value });
+      if (!reading.problem && !(isBirth && birthDateFault(reading.date, today))) return reading.date;
+      return void row[severity](reading.problem ?? 'bad_date', { column: column?.heading, value });
     };
   };
   const readBirthDate = datesIn(columns.birthDate, today, 'warn');

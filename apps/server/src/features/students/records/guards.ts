@@ -1,4 +1,4 @@
-import { isEnrolled, later, MINUTE_MS, type Student, termOf } from '@pesantren/contract';
+import { birthDateFault, isEnrolled, later, MINUTE_MS, type Student, termOf } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { type Caller, requireAuthor } from '../../../access/caller';
 import { requireAuthorOf } from '../../../access/students';
@@ -13,6 +13,12 @@ const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 export function refuseFutureDate({ today }: RequestContext, field: string, date: string): void {
   if (date > today) throw invalidField(field, 'in_future');
+}
+
+/** Only for one that was just typed: a stored one must not stand in the way of other changes. */
+export function checkBirthDate({ today }: RequestContext, birthDate?: string): void {
+  const fault = birthDate && birthDateFault(birthDate, today);
+  if (fault) throw invalidField('birthDate', fault);
 }
 
 export function refuseFutureInstant({ now }: RequestContext, field: string, instant: string): void {
