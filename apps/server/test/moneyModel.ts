@@ -95,6 +95,12 @@ export const rules = {
     state.bills[id].status = 'void';
   },
 
+  voidMonth(state, { id }) {
+    const bill = state.bills[id];
+    if (isOpen(bill)) end(state, bill.paymentId, 'cancelled');
+    if (bill.status === 'unpaid') bill.status = 'void';
+  },
+
   spend({ accounts }, { amount, type = 'pocket' }) {
     const refusal = debitRefusal(accounts[type], amount);
     if (!refusal) accounts[type].balance -= amount;
@@ -108,9 +114,11 @@ export const rules = {
     pocket.balance += amount;
   },
 
-  freeze({ accounts }, { type }) {
-    if (accounts[type].isFrozen) return 'account_frozen';
-    accounts[type].isFrozen = true;
+  freeze(state, { type }) {
+    if (state.accounts[type].isFrozen) return 'account_frozen';
+    state.accounts[type].isFrozen = true;
+    for (const [id, payment] of Object.entries(state.payments))
+      if (isOpen(payment) && payment.type === type) end(state, id, 'cancelled');
   },
 
   activate({ accounts }, { type }) {

@@ -33,7 +33,7 @@ async function observe(db, studentId) {
       ({ id, balance, status }) => ({ id, balance, isFrozen: status === 'frozen' }),
       'type',
     ),
-    bills: keyed(bills, ({ status, amount, paymentId }) => ({ status, amount, paymentId })),
+    bills: keyed(bills, ({ status, period, amount, paymentId }) => ({ status, period, amount, paymentId })),
     requests: keyed(
       await having('withdrawRequests', 'accountId', accounts),
       ({ status, amount, paidAt }) => ({ status, amount, paidOn: dayOf(paidAt) }),
@@ -55,7 +55,7 @@ async function observe(db, studentId) {
 /** A random operation as [the model's rule, its arguments, the real call]. It favours recent rows, so that operations collide. */
 function drawOperation(
   { finance, admin, pay, gatewaySays },
-  { studentId, guardians, state, checkouts },
+  { studentId, className, guardians, state, checkouts },
   random,
 ) {
   const recent = (rows) => random.pick([...Object.keys(rows).slice(-4), undefined]);
@@ -84,7 +84,7 @@ function drawOperation(
     );
     const made = replies.find(({ value }) => value)?.value;
     if (!made) throw replies[0].reason;
-    return (checkouts[made.id] = { ...made, guardian });
+    return (checkouts[made.id] = made);
   }
 
   const taps = random.between(1, 2);
@@ -92,11 +92,17 @@ function drawOperation(
     [6, 'pay', modelOrder, () => tapPay(taps)],
     [2, 'cash', modelOrder, () => finance.recordCash(order)],
     [checkout && 7, 'event', { id: checkout?.id, outcome }, () => gatewaySays(outcome, checkout)],
-    [checkout && 1, 'cancel', checkout, () => checkout.guardian.cancelPayment({ id: checkout.id })],
+    [checkout && 1, 'cancel', checkout, () => guardian.cancelPayment({ id: checkout.id })],
     [payment.id && 1, 'confirm', payment, () => finance.confirmPayment(payment)],
     [payment.id && 2, 'reverse', payment, () => finance.reversePayment({ ...payment, reason })],
     [refund.id && 2, 'refund', refund, () => finance.markRefunded(refund)],
     [billIds[0] && 1, 'voidBill', { id: billIds[0] }, () => admin.voidBill({ studentId, id: billIds[0] })],
+    [
+      billIds[0] && 1,
+      'voidMonth',
+      { id: billIds[0] },
+      () => admin.voidMonthBills({ period: state.bills[billIds[0]].period, class: className }),
+    ],
     [2, 'spend', { amount }, () => finance.recordSpend({ id: pocketId, amount, note: reason })],
     [2, 'transfer', { amount }, () => guardian.transferToPocket({ studentId, amount })],
     [1, 'freeze', { type }, () => finance.freezeAccount({ id: accountId, reason })],
@@ -139,11 +145,12 @@ export async function simulateMoney({ seed, operations }) {
   const random = seededRandom(seed);
   const families = [];
   while (families.length < STUDENTS) {
-    const student = await school.addStudent();
+    const student = await school.addStudent({ class: `IX-${families.length + 1}` });
     const guardians = [await addPayer({ children: [student] }), await addPayer({ children: [student] })];
     await admin.listAccounts({ studentId: student.id });
     families.push({
       studentId: student.id,
+      className: student.class,
       guardians,
       checkouts: {},
       state: { hour: 0, today: dayOf(school.clock.now()), deadlines: {} },

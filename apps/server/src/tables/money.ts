@@ -25,6 +25,6 @@ declare module '../platform/db/tables' {
       /** Shared by both halves of a transfer and by reversals. A payment's or a withdrawal request's own id. */
       moveId: string;
     };
-    withdrawRequests: Withdrawal & { requestedBy: string };
+    withdrawRequests: Omit<Withdrawal, 'isReversed'> & { requestedBy: string };
   }
 }

@@ -4,6 +4,7 @@ import {
   Fault,
   type Infer,
   integer,
+  list,
   nullable,
   object,
   oneOf,
@@ -83,13 +84,17 @@ export const billEndpoints = {
     output: billingOutcome,
   }),
   voidMonthBills: endpoint({
-    summary: "Void a month's unpaid bills",
+    summary: "Void a month's bills that are not paid; a checkout that holds one is cancelled",
     method: 'POST',
     path: '/bills/void',
     ...billingOffice,
-    changes: ['bills'],
+    changes: ['bills', 'payments'],
     input: object(billingScope),
-    output: object({ count: integer() }),
+    output: object({
+      count: integer(),
+      /** The names of the students whose checkout was cancelled. */
+      cancelledFor: list(label),
+    }),
   }),
   voidBill: endpoint({
     summary: 'Void one unpaid bill',

@@ -31,6 +31,7 @@ const deskAction =
 
 const paymentAction = deskAction('payments', 'bills', 'accounts');
 const accountAction = deskAction('accounts');
+const accountStop = deskAction('accounts', 'payments');
 
 export const financeDeskEndpoints = {
   getFinanceSummary: endpoint({
@@ -47,6 +48,15 @@ export const financeDeskEndpoints = {
       arrearsTotal: integer(),
       balancesTotal: integer(),
     }),
+  }),
+  getPaymentsReceived: endpoint({
+    summary: 'The number and the sum of the payments confirmed in a month, less those reversed',
+    method: 'GET',
+    path: '/finance/payments/received',
+    access,
+    reads: ['payments'],
+    input: object({ month }),
+    output: object({ count: integer(), total: integer() }),
   }),
   listDeskPayments: endpoint({
     summary:
@@ -130,9 +140,13 @@ export const financeDeskEndpoints = {
     amount: rupiah,
     note: freeText,
   }),
-  freezeAccount: accountAction('/accounts/:id/freeze', 'Stop every transaction on an account', withReason),
+  freezeAccount: accountStop(
+    '/accounts/:id/freeze',
+    'Stop every transaction on an account, and cancel its checkouts',
+    withReason,
+  ),
   activateAccount: accountAction('/accounts/:id/activate', 'Unfreeze or reopen an account', {}),
-  closeAccount: accountAction(
+  closeAccount: accountStop(
     '/accounts/:id/close',
     "Pay out a leaver's whole balance, which `amount` must equal, and close the account",
     { amount: integer() },

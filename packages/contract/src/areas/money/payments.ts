@@ -61,7 +61,7 @@ export const payment = object({
   /** What the payer writes on the transfer. */
   reference: label,
   providerRef: nullable(label),
-  /** Only for the payer, while the payment is open. */
+  /** Only for the payer and the student's guardians, while the payment is open. */
   checkoutUrl: nullable(text(2000)),
   billIds: list(id),
   bills: list(object({ id, period: month, amount: integer() })),
@@ -71,6 +71,7 @@ export const payment = object({
   /** Which of its target's charges this is: `pocket`, `savings`, or one of an application's fees. */
   variant: orBlank(label),
   studentId: nullable(id),
+  /** For an admission fee, the applicant's. */
   studentName: nullable(label),
   /** The part of a paid amount that could no longer do its job. */
   refundAmount: integer(),
@@ -123,7 +124,7 @@ export const paymentEndpoints = {
     output: payment,
   }),
   cancelPayment: endpoint({
-    summary: "Give up the caller's own checkout, which frees its bills",
+    summary: "Give up the caller's checkout, or one for the caller's child, which frees its bills",
     method: 'POST',
     path: '/payments/:id/cancel',
     access: 'signedIn',

@@ -64,7 +64,11 @@ export const withdrawalFields = {
   createdAt: instant,
   paidAt: nullable(instant),
 };
-const withdrawal = object(withdrawalFields);
+const withdrawal = object({
+  ...withdrawalFields,
+  /** It was paid out by mistake, which the desk undid. Its status is then `rejected`. */
+  isReversed: boolean,
+});
 export type Withdrawal = Infer<typeof withdrawal>;
 
 /** The handler checks the caller's permission over the account's student. */

@@ -2,6 +2,8 @@ import {
   type Bill,
   type BillingOutcome,
   type BillingRun,
+  type InputOf,
+  type OutputOf,
   type Period,
   shiftDate,
   shiftMonth,
@@ -20,12 +22,14 @@ import { sendNotice } from '../../notices/send';
 import { isInGroup } from '../../students/members';
 import { lockStudents } from '../../students/records/changes';
 import { wasEnrolled } from '../../students/selection';
+import { cancelCheckouts } from '../payments/status';
+
 const monthDays = (month: string): Period => ({
   first: `${month}-01`,
   last: shiftDate(`${shiftMonth(month, 1)}-01`, -1),
 });
 
-export const isInClassThatMonth = (name: string, month: string) =>
+const isInClassThatMonth = (name: string, month: string) =>
   isInGroup({ kind: 'class', name }, monthDays(month));
 
 /** The bills that a run would add, and what it would skip. */
@@ -90,16 +94,11 @@ export async function generateBills(tx: Transaction, run: BillingRun): Promise<B
   return outcome;
 }
 
-/** Voids those of the matching bills that are unpaid, and counts them. */
+/** Voids those of the matching bills that are unpaid, and counts them. Their students must be locked already. */
 export async function voidBills(
   tx: Transaction,
   matches: (eb: ExpressionBuilder<Tables, 'bills'>) => Expression<SqlBool>,
 ): Promise<number> {
-  const owners = await tx.db.selectFrom('bills').select('studentId').where(matches).execute();
-  await lockStudents(
-    tx,
-    owners.map(({ studentId }) => studentId),
-  );
   const voided = await tx.db
     .updateTable('bills')
     .set({ status: 'void' })
@@ -122,4 +121,30 @@ export async function voidBills(
     voided.map(({ studentId }) => studentId),
   );
   return voided.length;
+}
+
+/** A pending bill goes too: if its checkout lapsed, it would be owed again and keep the right bill out. */
+export async function voidMonth(
+  tx: Transaction,
+  { period, class: className }: InputOf<'voidMonthBills'>,
+): Promise<OutputOf<'voidMonthBills'>> {
+  await lock(tx, `billing:${period}`);
+  let bills = tx.db
+    .selectFrom('bills')
+    .innerJoin('students', 'students.id', 'studentId')
+    .where('period', '=', period);
+  if (className) bills = bills.where(isInClassThatMonth(className, period));
+  const owners = await bills.select('studentId').execute();
+  await lockStudents(
+    tx,
+    owners.map(({ studentId }) => studentId),
+  );
+
+  const pending = bills.where('bills.status', '=', 'pending');
+  const held = await pending.select('name').orderBy('name').execute();
+  await cancelCheckouts(tx, (eb) => eb('id', 'in', pending.select('paymentId')));
+  return {
+    count: await voidBills(tx, (eb) => eb('id', 'in', bills.select('bills.id'))),
+    cancelledFor: held.map(({ name }) => name),
+  };
 }

@@ -4,7 +4,8 @@ import { studentColumns } from '../../../access/students';
 import { audit } from '../../../platform/audit';
 import { mapPage, readPage, wholeList } from '../../../platform/db/paging';
 import { found, Refusal } from '../../../platform/errors';
-import { generateBills, isInClassThatMonth, planBills, voidBills } from './billing';
+import { lockStudents } from '../../students/records/changes';
+import { generateBills, planBills, voidBills, voidMonth } from './billing';
 
 export const billHandlers: HandlersFor<typeof billEndpoints> = {
   listBills: ({ db, student }) =>
@@ -21,21 +22,11 @@ export const billHandlers: HandlersFor<typeof billEndpoints> = {
 
   generateBills: ({ input, write }) => write((tx) => generateBills(tx, input)),
 
-  voidMonthBills: ({ input, write }) =>
-    write(async (tx) => ({
-      count: await voidBills(tx, (eb) => {
-        const ofMonth = eb('period', '=', input.period);
-        if (!input.class) return ofMonth;
-        return ofMonth.and(
-          'studentId',
-          'in',
-          eb.selectFrom('students').select('id').where(isInClassThatMonth(input.class, input.period)),
-        );
-      }),
-    })),
+  voidMonthBills: ({ input, write }) => write((tx) => voidMonth(tx, input)),
 
   voidBill: ({ input, write }) =>
     write(async (tx) => {
+      await lockStudents(tx, [input.studentId]);
       if (await voidBills(tx, (eb) => eb.and(input))) return;
       const bill = await tx.db
         .selectFrom('bills')

@@ -1,10 +1,10 @@
-import { instantAt, schoolDate, schoolTime, shiftMonth, zoneLabel } from '@pesantren/contract';
+import { schoolDate, schoolTime, zoneLabel } from '@pesantren/contract';
 import { sql } from 'kysely';
 import type { Handlers } from '../../../access/handlers';
 import type { FileReply } from '../../../platform/files';
 import { type SheetCell, writeSpreadsheet } from '../../../tools/spreadsheets/write';
 import { selectPayments } from '../payments/queries';
-import { overdueBills } from './lists';
+import { confirmedIn, overdueBills } from './lists';
 
 // Sheets are in Indonesian, the language of the school's books.
 const words: Record<string, string> = {
@@ -17,6 +17,8 @@ const words: Record<string, string> = {
   cash: 'Tunai',
   pocket: 'Uang saku',
   savings: 'Tabungan',
+  registration: 'Biaya pendaftaran',
+  re_registration: 'Biaya daftar ulang',
   paid: 'Lunas',
   reversed: 'Dikoreksi',
   unpaid: 'Belum dibayar',
@@ -24,23 +26,31 @@ const words: Record<string, string> = {
 };
 const worded = (code: string) => words[code] ?? '';
 
+/** A column that holds rupiah, which the sheet's last row adds up. */
+interface AmountColumn<T> {
+  sums: (row: T) => number;
+}
+
 function sheetOf<T>(
   name: string,
   rows: T[],
-  columns: Record<string, (row: T) => SheetCell>,
+  columns: Record<string, ((row: T) => SheetCell) | AmountColumn<T>>,
 ): Promise<FileReply> {
   const cells = Object.values(columns);
-  return writeSpreadsheet(
-    name,
-    Object.keys(columns),
-    rows.map((row) => cells.map((cell) => cell(row))),
+  const [, ...totals] = cells.map((cell) =>
+    'sums' in cell ? rows.reduce((total, row) => total + cell.sums(row), 0) : null,
   );
+  return writeSpreadsheet(name, Object.keys(columns), [
+    ...rows.map((row) => cells.map((cell) => ('sums' in cell ? cell.sums(row) : cell(row)))),
+    ['Total', ...totals],
+  ]);
 }
 
 export const deskExportHandlers = {
-  async exportPayments({ db, school: { timeZone }, input: { month } }) {
-    const startOf = (period: string) => instantAt(`${period}-01`, '00:00', timeZone);
-    const payments = await selectPayments(db)
+  async exportPayments(call) {
+    const { timeZone } = call.school;
+    const { month } = call.input;
+    const payments = await selectPayments(call.db)
       .select(['studentNo', 'class'])
       .select(
         sql<
@@ -49,8 +59,7 @@ export const deskExportHandlers = {
           'periods',
         ),
       )
-      .where('paidAt', '>=', startOf(month))
-      .where('paidAt', '<', startOf(shiftMonth(month, 1)))
+      .where(confirmedIn(call, month))
       .orderBy('paidAt')
       .orderBy('payments.id')
       .$narrowType<{ paidAt: string }>()
@@ -68,10 +77,10 @@ export const deskExportHandlers = {
       Cara: (row) => worded(row.method),
       Status: (row) => worded(row.status),
       // A reversed payment's money never came, so it stays out of the column that the bank statement must match.
-      Diterima: (row) => row.appliedAmount + row.refundAmount,
-      'Belum dikembalikan': (row) => (row.refundedAt ? 0 : row.refundAmount),
-      'Sudah dikembalikan': (row) => (row.refundedAt ? row.refundAmount : 0),
-      Dikoreksi: (row) => (row.status === 'reversed' ? row.amount : 0),
+      Diterima: { sums: (row) => row.appliedAmount + row.refundAmount },
+      'Belum dikembalikan': { sums: (row) => (row.refundedAt ? 0 : row.refundAmount) },
+      'Sudah dikembalikan': { sums: (row) => (row.refundedAt ? row.refundAmount : 0) },
+      Dikoreksi: { sums: (row) => (row.status === 'reversed' ? row.amount : 0) },
       Catatan: (row) => row.note,
     });
   },
@@ -91,7 +100,7 @@ export const deskExportHandlers = {
       Bulan: (row) => row.period,
       'Jatuh tempo': (row) => row.dueDate,
       Status: (row) => worded(row.status),
-      Jumlah: (row) => row.amount,
+      Jumlah: { sums: (row) => row.amount },
     });
   },
 } satisfies Partial<Handlers>;

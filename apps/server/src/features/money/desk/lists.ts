@@ -1,9 +1,11 @@
 import {
   type DeskPaymentView,
+  instantAt,
   openPaymentStatuses,
   openWithdrawalStatuses,
   owedBillStatuses,
   type PaymentStatus,
+  shiftMonth,
 } from '@pesantren/contract';
 import { type RawBuilder, sql } from 'kysely';
 import type { Handlers } from '../../../access/handlers';
@@ -32,6 +34,11 @@ export const overdueBills = ({ db, today }: RequestContext) =>
     .where('bills.status', 'in', owedBillStatuses)
     .where('dueDate', '<', today);
 
+export function confirmedIn({ school }: RequestContext, month: string) {
+  const startOf = (period: string) => instantAt(`${period}-01`, '00:00', school.timeZone);
+  return sql<boolean>`"paidAt" >= ${startOf(month)} and "paidAt" < ${startOf(shiftMonth(month, 1))}`;
+}
+
 const openWithdrawals = (db: Db) =>
   db.selectFrom('withdrawRequests as request').where('request.status', 'in', openWithdrawalStatuses);
 
@@ -54,12 +61,26 @@ export const deskListHandlers = {
       .executeTakeFirstOrThrow();
   },
 
+  getPaymentsReceived: (call) =>
+    call.db
+      .selectFrom('payments')
+      .select([rowCount.as('count'), sumOf('amount').as('total')])
+      .where(confirmedIn(call, call.input.month))
+      // `status = 'paid'` would draw SQLite to the index of every paid payment.
+      .where('status', '<>', 'reversed')
+      .executeTakeFirstOrThrow(),
+
   listDeskPayments(call) {
     const { view, search } = call.input;
     let query = selectPayments(call.db).where(paymentViews[view]);
     if (search)
       query = query.where((eb) =>
-        eb.or([contains('reference', search), contains('users.name', search), matchesStudent(search)]),
+        eb.or([
+          contains('reference', search),
+          contains('users.name', search),
+          contains('applicantName', search),
+          matchesStudent(search),
+        ]),
       );
     return readPayments(call, query, call.input);
   },

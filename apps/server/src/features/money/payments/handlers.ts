@@ -2,10 +2,10 @@ import { paymentEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../../access/handlers';
 import { audit } from '../../../platform/audit';
 import { wholeList } from '../../../platform/db/paging';
-import { Refusal } from '../../../platform/errors';
+import { found } from '../../../platform/errors';
 import { writeIfVerified, writeWithPin } from '../guard';
 import { openCheckout, startPayment } from './create';
-import { paidByOrFor, readPayment, readPayments, selectPayments } from './queries';
+import { ownCheckouts, paidByOrFor, readPayment, readPayments, selectPayments } from './queries';
 import { endCheckout, lockPayment } from './status';
 
 export const paymentHandlers: HandlersFor<typeof paymentEndpoints> = {
@@ -30,7 +30,7 @@ export const paymentHandlers: HandlersFor<typeof paymentEndpoints> = {
   cancelPayment: ({ caller, input, write }) =>
     write(async (tx) => {
       const payment = await lockPayment(tx, input.id);
-      if (payment.userId !== caller.id) throw new Refusal('not_found');
+      found((await ownCheckouts({ ...tx, caller }, [payment.id]))[0]);
       if (payment.status !== 'cancelled') await endCheckout(tx, payment, 'cancelled');
     }),
 

@@ -69,22 +69,32 @@ test('of two guardians who pay one bill at once, one is refused', async () => {
   });
 });
 
-test('the family reads a payment, but only its payer resumes or cancels it', async () => {
+test('the family reads a payment, but only its guardians resume or cancel it', async () => {
   const { school, student, mother, bills, pay, addPayer, billStatuses } = await moneySchool();
   const { id, checkoutUrl } = await pay(billOrder(bills));
   const father = await addPayer({ children: [student] });
-  expect(await father.getPayment({ id })).toMatchObject({ payerName: 'Siti Rahmah', checkoutUrl: null });
-  expect((await refusal(father.cancelPayment({ id }))).httpStatus).toBe(404);
+  expect(await father.getPayment({ id })).toMatchObject({ payerName: 'Siti Rahmah', checkoutUrl });
+  for (const reader of [await addPayer({ studentId: student.id }), await addPayer({ roles: ['admin'] })]) {
+    expect((await reader.getPayment({ id })).checkoutUrl).toBeNull();
+    expect((await refusal(reader.cancelPayment({ id }))).httpStatus).toBe(404);
+  }
   for (const outsider of [
     { children: [await school.addStudent()] },
     { roles: ['teacher'], teaches: [student.class] },
   ]) {
     const user = await addPayer(outsider);
     expect((await refusal(user.getPayment({ id }))).httpStatus).toBe(404);
+    expect((await refusal(user.cancelPayment({ id }))).httpStatus).toBe(404);
     expect((await user.listPayments()).items).toEqual([]);
   }
   expect((await mother.getPayment({ id })).checkoutUrl).toBe(checkoutUrl);
-  await mother.cancelPayment({ id });
+  const emit = vi.spyOn(school.services.realtime, 'emit');
+  await father.cancelPayment({ id });
+  expect(emit).toHaveBeenCalledWith(expect.arrayContaining([mother.id, father.id]), 'payment:update', {
+    id,
+    status: 'cancelled',
+  });
+  expect((await mother.listNotices()).items[0].kind).toBe('payment_failed');
   await mother.cancelPayment({ id });
   expect(await billStatuses()).toEqual(['unpaid', 'unpaid']);
 });
@@ -130,10 +140,11 @@ test('money confirmed after expiry pays what is still owed, and the rest is list
   expect((await refusal(finance.reversePayment({ id, reason: 'Keliru' }))).code).toBe('already_refunded');
 });
 
-test('a deposit that arrives after its account was frozen is listed for refund', async () => {
+test('freezing an account cancels its checkout, and a deposit that still arrives is listed for refund', async () => {
   const { mother, finance, pocket, pay, gatewaySays, balances } = await moneySchool();
   const payment = await pay(topupOrder(pocket, 70_000));
   await finance.freezeAccount({ id: pocket.id, reason: 'Kartu hilang' });
+  expect((await mother.getPayment({ id: payment.id })).status).toBe('cancelled');
   await gatewaySays('paid', payment);
   expect(await balances()).toEqual([0, 0]);
   expect(await mother.getPayment({ id: payment.id })).toMatchObject({ status: 'paid', refundAmount: 70_000 });

@@ -1,4 +1,4 @@
-import { openPaymentStatuses, type Page, type Payment } from '@pesantren/contract';
+import { openPaymentStatuses, type Page, type Payment, type Role } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { isAdmin } from '../../../access/caller';
 import { permittedStudents, type Viewer } from '../../../access/students';
@@ -14,13 +14,30 @@ export const selectPayments = (db: Db) =>
     .selectFrom('payments')
     .leftJoin('users', 'users.id', 'payments.userId')
     .leftJoin('students', 'students.id', 'payments.studentId')
+    .leftJoin('applications', 'applications.id', 'payments.targetId')
     .selectAll('payments')
-    .select(['users.name as payerName', 'students.name as studentName']);
+    .select(({ fn }) => [
+      'users.name as payerName',
+      fn.coalesce('students.name', 'applicantName').as('studentName'),
+    ]);
 
 type PaymentQuery = ReturnType<typeof selectPayments>;
 
+/** Of these payments, those that the caller may resume or cancel: their own, and any for their child. */
+export async function ownCheckouts(viewer: Viewer, ids: readonly string[]): Promise<string[]> {
+  const own = await inBatches(ids, (batch) =>
+    viewer.db
+      .selectFrom('payments')
+      .select('id')
+      .where('id', 'in', batch)
+      .where(paidByOrFor(viewer, ['guardian']))
+      .execute(),
+  );
+  return own.map(({ id }) => id);
+}
+
 export async function readPayments(
-  { db, caller }: Viewer,
+  viewer: Viewer,
   query: PaymentQuery,
   request: PageRequest = {},
 ): Promise<Page<Payment>> {
@@ -28,7 +45,7 @@ export async function readPayments(
   const lines = await inBatches(
     page.items.map(({ id }) => id),
     (ids) =>
-      db
+      viewer.db
         .selectFrom('paymentBills')
         .innerJoin('bills', 'bills.id', 'billId')
         .select(['paymentBills.paymentId', 'id', 'period', 'amount'])
@@ -36,26 +53,30 @@ export async function readPayments(
         .orderBy('period')
         .execute(),
   );
+  const open = page.items.filter(({ status }) => openPaymentStatuses.includes(status));
+  const resumable = await ownCheckouts(
+    viewer,
+    open.map(({ id }) => id),
+  );
   return mapPage(page, (row) => {
     const bills = lines.filter(({ paymentId }) => paymentId === row.id);
-    const canResume = row.userId === caller.id && openPaymentStatuses.includes(row.status);
     return {
       ...row,
       bills,
       billIds: bills.map(({ id }) => id),
       payerName: row.payerName ?? '',
-      checkoutUrl: canResume ? row.checkoutUrl : null,
+      checkoutUrl: resumable.includes(row.id) ? row.checkoutUrl : null,
     };
   });
 }
 
 /** What the caller paid, and what anyone paid for the caller's own students. */
-export function paidByOrFor(viewer: Viewer) {
+export function paidByOrFor(viewer: Viewer, roles: readonly Role[] = ['guardian', 'student']) {
   const { id, studentId } = viewer.caller;
   // Spares testing the permission on every student of the school.
   const nearby = sql`select "studentId" from "guardianLinks" where "userId" = ${id} union all select ${studentId}`;
   const forOwnStudents = (['bill', 'topup'] as const).map((purpose) => {
-    const isOwn = permittedStudents(viewer, permissionOverPayment(purpose), ['guardian', 'student']);
+    const isOwn = permittedStudents(viewer, permissionOverPayment(purpose), roles);
     return sql`select p.id from payments p where p.purpose = ${purpose} and p."studentId" in (select id from students where id in (${nearby}) and ${isOwn})`;
   });
   const byCaller = sql`select p.id from payments p where p."userId" = ${id}`;

@@ -4,11 +4,14 @@ import {
   openPaymentStatuses,
   paymentMoves,
   type PaymentPurpose,
+  type Role,
 } from '@pesantren/contract';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { announceStudents } from '../../../access/announce';
 import { readersOf, staffWithRoles } from '../../../access/readers';
 import { audit } from '../../../platform/audit';
 import { lock } from '../../../platform/db/lock';
+import type { Tables } from '../../../platform/db/tables';
 import { found, Refusal } from '../../../platform/errors';
 import type { Services } from '../../../platform/services';
 import { transact, type Transaction } from '../../../platform/transaction';
@@ -33,6 +36,9 @@ export function requirePaymentMove({ status }: PaymentRow, to: keyof typeof paym
   if (!canMovePayment(status, to)) throw new Refusal('wrong_status', { status });
 }
 
+const familyOf = async (tx: Transaction, { studentId, purpose }: PaymentRow, roles: readonly Role[]) =>
+  studentId ? (await readersOf(tx, [studentId], permissionOverPayment(purpose), roles))(studentId) : [];
+
 /** Stores a step, logs it, and tells the payer, the desk and the student's family. */
 export async function changePayment(
   tx: Transaction,
@@ -53,22 +59,20 @@ export async function changePayment(
   const desk = (await staffWithRoles(tx.db)).filter(
     ({ roles }) => roles.includes('finance') || roles.includes('admin'),
   );
-  tx.emit([...desk.map((clerk) => clerk.id), ...(userId ? [userId] : [])], 'payment:update', {
-    id,
-    status,
-  });
+  const family = await familyOf(tx, payment, ['guardian', 'student']);
+  const told = new Set([...desk.map((clerk) => clerk.id), ...family, ...(userId ? [userId] : [])]);
+  tx.emit([...told], 'payment:update', { id, status });
   if (studentId) await announceStudents(tx, permissionOverPayment(purpose), [studentId]);
 }
 
 /** Cash has no payer on record, so its receipt goes to the student's guardians. */
 export async function tellPayer(
   tx: Transaction,
-  { id, userId, studentId, purpose, amount }: PaymentRow,
+  payment: PaymentRow,
   kind: 'payment_paid' | 'payment_failed',
 ): Promise<void> {
-  const guardiansOf = async (child: string) =>
-    (await readersOf(tx, [child], permissionOverPayment(purpose), ['guardian']))(child);
-  const userIds = userId ? [userId] : await guardiansOf(found(studentId));
+  const { id, userId, amount } = payment;
+  const userIds = userId ? [userId] : await familyOf(tx, payment, ['guardian']);
   await sendNotice(tx, userIds, { kind, path: `payments/${id}`, subject: formatRupiah(amount) });
 }
 
@@ -92,6 +96,23 @@ export async function endCheckout(
   await releaseBills(tx, payment);
   await changePayment(tx, payment, { status, note });
   if (payment.userId !== tx.actorId) await tellPayer(tx, payment, 'payment_failed');
+}
+
+/** For when what they ask money for is no longer due. Money that is already on its way can still be confirmed. */
+export async function cancelCheckouts(
+  tx: Transaction,
+  matches: (eb: ExpressionBuilder<Tables, 'payments'>) => Expression<SqlBool>,
+): Promise<void> {
+  const open = await tx.db
+    .selectFrom('payments')
+    .select('id')
+    .where('status', 'in', openPaymentStatuses)
+    .where(matches)
+    .execute();
+  for (const { id } of open) {
+    const payment = await lockPayment(tx, id);
+    if (canMovePayment(payment.status, 'cancelled')) await endCheckout(tx, payment, 'cancelled');
+  }
 }
 
 /** Goes by the stored deadline, so it needs no word from the gateway and catches up after downtime. */

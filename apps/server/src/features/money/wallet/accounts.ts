@@ -6,6 +6,7 @@ import { found, Refusal } from '../../../platform/errors';
 import { newId } from '../../../platform/ids';
 import type { Transaction } from '../../../platform/transaction';
 import { lockStudents } from '../../students/records/changes';
+import { cancelCheckouts } from '../payments/status';
 
 export type AccountRow = Row<'accounts'>;
 
@@ -60,6 +61,8 @@ export async function changeAccount(
   changes: AccountSettings,
 ): Promise<void> {
   await tx.db.updateTable('accounts').set(changes).where('id', '=', id).execute();
+  if (changes.status && changes.status !== 'active')
+    await cancelCheckouts(tx, (eb) => eb('targetId', '=', id));
   const { frozenReason, ...detail } = changes;
   await audit(tx, { action: 'account.changed', studentId, recordId: id, detail });
   await announceStudents(tx, 'accounts', [studentId]);

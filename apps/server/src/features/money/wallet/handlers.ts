@@ -7,6 +7,11 @@ import { accountsOf } from './accounts';
 import { moveSavingsToPocket } from './ledger';
 import { moveWithdrawal, requestWithdrawal } from './withdrawals';
 
+const withReversal = <T extends { reversalId: string | null }>(row: T) => ({
+  ...row,
+  isReversed: row.reversalId !== null,
+});
+
 export const walletHandlers: HandlersFor<typeof walletEndpoints> = {
   listAccounts: async ({ db, student }) => wholeList(Object.values(await accountsOf(db, student.id))),
 
@@ -20,10 +25,7 @@ export const walletHandlers: HandlersFor<typeof walletEndpoints> = {
       .selectAll('entry')
       .select('reversal.id as reversalId')
       .where('entry.accountId', '=', account.id);
-    return mapPage(await readPage(entries, ['entry.position'], input), (entry) => ({
-      ...entry,
-      isReversed: entry.reversalId !== null,
-    }));
+    return mapPage(await readPage(entries, ['entry.position'], input), withReversal);
   },
 
   transferToPocket: (call) =>
@@ -31,14 +33,21 @@ export const walletHandlers: HandlersFor<typeof walletEndpoints> = {
 
   async listWithdrawals({ db, student, input }) {
     const { pocket } = await accountsOf(db, student.id);
-    return readPage(
-      db.selectFrom('withdrawRequests').selectAll().where('accountId', '=', pocket.id),
-      ['id'],
-      input,
-    );
+    const requests = db
+      .selectFrom('withdrawRequests as request')
+      .leftJoin('transactions as reversal', (join) =>
+        join.onRef('reversal.moveId', '=', 'request.id').on('reversal.kind', '=', 'reversal_in'),
+      )
+      .selectAll('request')
+      .select('reversal.id as reversalId')
+      .where('request.accountId', '=', pocket.id);
+    return mapPage(await readPage(requests, ['request.id'], input), withReversal);
   },
 
-  requestWithdrawal: (call) => writeIfVerified(call, (tx) => requestWithdrawal(tx, call.caller, call.input)),
+  requestWithdrawal: async (call) => ({
+    ...(await writeIfVerified(call, (tx) => requestWithdrawal(tx, call.caller, call.input))),
+    isReversed: false,
+  }),
 
   cancelWithdrawal: ({ caller, input, write }) =>
     write((tx) => moveWithdrawal(tx, caller, input.id, 'cancelled')),

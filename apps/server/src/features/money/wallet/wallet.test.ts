@@ -137,7 +137,11 @@ test('a mistake is undone once, by entries that say why', async () => {
   await payOut(await ask(50_000));
   await reverseLatest();
   expect(await balances()).toEqual([60_000, 9_000]);
-  expect((await ask(50_000)).status).toBe('requested');
+  await finance.rejectWithdrawal({ id: (await ask(50_000)).id, reason: 'Terlalu sering' });
+  expect((await mother.listWithdrawals({ studentId })).items).toMatchObject([
+    { status: 'rejected', isReversed: false },
+    { status: 'rejected', isReversed: true },
+  ]);
 
   await finance.reverseTransaction({ id: firstDeposit.id, reason: 'Keliru' });
   expect((await mother.getPayment({ id: firstDeposit.paymentId })).status).toBe('reversed');
