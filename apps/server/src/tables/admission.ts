@@ -24,7 +24,7 @@ declare module '../platform/db/tables' {
       reason: string;
     };
     admissionPeriods: AdmissionPeriod;
-    applications: Omit<Application, 'period' | 'guardianName' | 'guardianPhone' | 'documents'>;
+    applications: Omit<Application, 'period' | 'guardianName' | 'guardianPhone' | 'documents' | 'paidFees'>;
     /** Deleting the file deletes this row. */
     applicationDocuments: { applicationId: string; kind: DocumentKind; fileId: string };
     donationPrograms: Omit<DonationProgram, 'active'> & { active: number };

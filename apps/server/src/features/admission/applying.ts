@@ -13,6 +13,7 @@ import { found, Refusal } from '../../platform/errors';
 import { readStoredFile } from '../../platform/files';
 import { cleanPhoto } from '../../platform/photos';
 import { checkDocumentRoom, deleteDocuments, replaceDocument } from './documents';
+import { cancelNeedlessCheckouts } from './fees';
 import { changeApplication, deleteApplication, lockOpenForm, startApplication } from './forms';
 import { moveApplication } from './moves';
 import { findApplication, lockOwnApplication, selectApplications, withDetails } from './queries';
@@ -70,9 +71,7 @@ export const applyingHandlers: HandlersFor<typeof applyingEndpoints> = {
       if (application.status === 'submitted') return;
       const missing = missingDocuments(application);
       if (missing.length) throw new Refusal('documents_missing', { missing });
-      await moveApplication(tx, application, 'submitted', {
-        feePaidAt: application.period.fee ? null : tx.now,
-      });
+      await moveApplication(tx, application, 'submitted');
     }),
 
   reRegisterForFree: ({ input, write }) =>
@@ -80,5 +79,6 @@ export const applyingHandlers: HandlersFor<typeof applyingEndpoints> = {
       const application = await lockOwnApplication(tx, input.id);
       if (feeDueOn(application)?.amount) throw new Refusal('fee_unpaid');
       await moveApplication(tx, application, 're_registered');
+      await cancelNeedlessCheckouts(tx, input.id);
     }),
 };

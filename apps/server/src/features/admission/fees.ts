@@ -1,8 +1,19 @@
 import { feeDueOn } from '@pesantren/contract';
 import { found, Refusal } from '../../platform/errors';
+import type { Transaction } from '../../platform/transaction';
+import { cancelCheckouts } from '../money/payments/status';
 import type { PurposeRules } from '../money/purpose';
 import { moveApplication } from './moves';
 import { lockApplication, lockOwnApplication, updateApplication } from './queries';
+
+/** After a change to an application, so that no checkout goes on asking for money that would be refunded. */
+export async function cancelNeedlessCheckouts(tx: Transaction, id: string, settlingId = ''): Promise<void> {
+  const application = await lockApplication(tx, id);
+  const due = application && feeDueOn(application);
+  await cancelCheckouts(tx, (eb) =>
+    eb.and([eb('targetId', '=', id), eb('variant', '<>', due?.kind ?? ''), eb('id', '<>', settlingId)]),
+  );
+}
 
 export const admissionPurpose: PurposeRules = {
   feature: 'admission',
@@ -19,14 +30,16 @@ export const admissionPurpose: PurposeRules = {
     if (payment.variant === 'registration')
       await updateApplication(tx, application.id, { feePaidAt: tx.now });
     else await moveApplication(tx, application, 're_registered');
+    await cancelNeedlessCheckouts(tx, application.id, payment.id);
     // The quoted price holds, even if the period's fee has changed since.
     return payment.amount;
   },
 
   async reverse(tx, payment) {
     const id = found(payment.targetId);
-    if (payment.variant === 'registration') return updateApplication(tx, id, { feePaidAt: null });
-    if ((await lockApplication(tx, id))?.studentId) throw new Refusal('already_enrolled');
-    await updateApplication(tx, id, { status: 'accepted', reRegisteredAt: null });
+    if (payment.variant === 'registration') await updateApplication(tx, id, { feePaidAt: null });
+    else if ((await lockApplication(tx, id))?.studentId) throw new Refusal('already_enrolled');
+    else await updateApplication(tx, id, { status: 'accepted', reRegisteredAt: null });
+    await cancelNeedlessCheckouts(tx, id);
   },
 };

@@ -16,11 +16,13 @@ const timeFields = {
 
 export async function moveApplication(
   tx: Transaction,
-  { id, userId, status }: Application,
+  { id, userId, status, feePaidAt, period }: Application,
   to: ApplicationMove,
   changes: Partial<Row<'applications'>> = {},
 ): Promise<void> {
   if (!canMoveApplication(status, to)) throw new Refusal('wrong_status', { status });
-  await updateApplication(tx, id, { note: '', ...changes, status: to, [timeFields[to]]: tx.now });
+  // Whoever moves on while the fee is 0 is done with it, also if it is raised later.
+  const waiver = !feePaidAt && !period.fee && to !== 'rejected' && { feePaidAt: tx.now };
+  await updateApplication(tx, id, { note: '', ...changes, ...waiver, status: to, [timeFields[to]]: tx.now });
   await audit(tx, { action: `application.${to}`, userId, recordId: id });
 }

@@ -1,4 +1,9 @@
-import { type AdmissionPeriod, type InputOf, periodEndpoints } from '@pesantren/contract';
+import {
+  type AdmissionPeriod,
+  type InputOf,
+  openPaymentStatuses,
+  periodEndpoints,
+} from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { audit } from '../../platform/audit';
 import { lock } from '../../platform/db/lock';
@@ -8,6 +13,7 @@ import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
 import type { RequestContext } from '../../platform/services';
 import type { Transaction } from '../../platform/transaction';
+import { cancelNeedlessCheckouts } from './fees';
 
 const selectPeriods = (db: Db) => db.selectFrom('admissionPeriods').selectAll();
 
@@ -37,6 +43,14 @@ async function savePeriod(
     .values({ id, ...terms, information })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ ...terms, information }))
     .execute();
+  const beingPaid = await db
+    .selectFrom('payments')
+    .innerJoin('applications', 'applications.id', 'targetId')
+    .select('applications.id')
+    .where('payments.status', 'in', openPaymentStatuses)
+    .where('periodId', '=', id)
+    .execute();
+  for (const application of beingPaid) await cancelNeedlessCheckouts(tx, application.id);
   await audit(tx, { action: 'admission_period.saved', recordId: id, detail: terms });
   return { id };
 }

@@ -1,4 +1,4 @@
-import type { Application, Page } from '@pesantren/contract';
+import type { AdmissionFee, Application, Page } from '@pesantren/contract';
 import { announce } from '../../access/announce';
 import { inBatches } from '../../platform/db/batches';
 import { lock } from '../../platform/db/lock';
@@ -14,25 +14,34 @@ export const selectApplications = (db: Db) =>
     .selectAll('applications')
     .select(['users.name as guardianName', 'users.phone as guardianPhone']);
 
-type ApplicationRow = Omit<Application, 'period' | 'documents'>;
+type ApplicationRow = Omit<Application, 'period' | 'documents' | 'paidFees'>;
 
-/** Adds each application's period and documents. */
+/** Adds each application's period, documents and paid fees. */
 export async function withDetails(db: Db, rows: Page<ApplicationRow>): Promise<Page<Application>> {
   const periods = await db.selectFrom('admissionPeriods').selectAll().execute();
-  const documents = await inBatches(
-    rows.items.map(({ id }) => id),
-    (ids) =>
-      db
-        .selectFrom('applicationDocuments')
-        .selectAll()
-        .where('applicationId', 'in', ids)
-        .orderBy('kind')
-        .execute(),
+  const applicationIds = rows.items.map(({ id }) => id);
+  const documents = await inBatches(applicationIds, (ids) =>
+    db
+      .selectFrom('applicationDocuments')
+      .selectAll()
+      .where('applicationId', 'in', ids)
+      .orderBy('kind')
+      .execute(),
+  );
+  const fees = await inBatches(applicationIds, (ids) =>
+    db
+      .selectFrom('payments')
+      .select(['targetId', 'variant'])
+      .where('targetId', 'in', ids)
+      .where('appliedAmount', '>', 0)
+      .$narrowType<{ variant: AdmissionFee['kind'] }>()
+      .execute(),
   );
   return mapPage(rows, (row) => ({
     ...row,
     period: found(periods.find(({ id }) => id === row.periodId)),
     documents: documents.filter(({ applicationId }) => applicationId === row.id),
+    paidFees: fees.filter(({ targetId }) => targetId === row.id).map(({ variant }) => variant),
   }));
 }
 

@@ -70,9 +70,9 @@ test('a paid application stays, even once the fee is 0; money for a removed one 
   const [paid, unpaid] = [await submitForm(parent), await submitForm(parent, { applicantName: 'Salma' })];
   await payFee(paid, january.fee);
   const checkout = await startFee(unpaid, january.fee);
-  await admin.changeAdmissionPeriod({ id: periodId, ...january, fee: 0 });
-
-  expect((await refusal(admin.removeApplication({ id: paid }))).code).toBe('not_removable');
   expect(await admin.removeApplication({ id: unpaid, wholeAccount: true })).toEqual({ removed: 1 });
+  expect((await parent.getPayment({ id: checkout.id })).status).toBe('cancelled');
+  await admin.changeAdmissionPeriod({ id: periodId, ...january, fee: 0 });
+  expect((await refusal(admin.removeApplication({ id: paid }))).code).toBe('not_removable');
   expect((await confirm(checkout)).refundAmount).toBe(january.fee);
 });

@@ -4,18 +4,9 @@ import { audit } from '../../platform/audit';
 import { found, Refusal } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
 import { removeNotices, sendNotice } from '../notices/send';
+import { cancelNeedlessCheckouts } from './fees';
 import { deleteApplication } from './forms';
 import { lockApplication } from './queries';
-
-/** The payments are asked too, since the period's fee may have been changed to 0 after one. */
-const mayRemove = async ({ db }: Transaction, application: Application) =>
-  isRemovable(application) &&
-  !(await db
-    .selectFrom('payments')
-    .select('id')
-    .where('targetId', '=', application.id)
-    .where('appliedAmount', '>', 0)
-    .executeTakeFirst());
 
 async function lockOthers(tx: Transaction, { id, userId }: Application): Promise<Application[]> {
   const others = await tx.db
@@ -27,7 +18,7 @@ async function lockOthers(tx: Transaction, { id, userId }: Application): Promise
   const removable: Application[] = [];
   for (const other of others) {
     const application = await lockApplication(tx, other.id);
-    if (application && (await mayRemove(tx, application))) removable.push(application);
+    if (application && isRemovable(application)) removable.push(application);
   }
   return removable;
 }
@@ -38,11 +29,12 @@ export async function removeApplications(
   { id, wholeAccount }: InputOf<'removeApplication'>,
 ): Promise<{ removed: number }> {
   const chosen = found(await lockApplication(tx, id));
-  if (!(await mayRemove(tx, chosen))) throw new Refusal('not_removable');
+  if (!isRemovable(chosen)) throw new Refusal('not_removable');
   const removed = [chosen, ...(wholeAccount ? await lockOthers(tx, chosen) : [])];
 
   for (const { id: recordId, userId } of removed) {
     await deleteApplication(tx, recordId);
+    await cancelNeedlessCheckouts(tx, recordId);
     await removeNotices(tx, [recordId]);
     await audit(tx, { action: 'application.removed', userId, recordId });
   }

@@ -71,6 +71,32 @@ test('a fee is taken once: a second checkout is refused, and late money for a pa
   });
 });
 
+test('late money for a fee cancels the checkout that followed it', async () => {
+  const { parent, startFee, confirm } = await admissionSchool();
+  const id = await submitForm(parent);
+  const first = await startFee(id, fee);
+  await parent.cancelPayment({ id: first.id });
+  await startFee(id, fee);
+  await confirm(first);
+  expect((await parent.listPayments()).items).toMatchObject([{ status: 'cancelled' }, { status: 'paid' }]);
+});
+
+test('a fee that was 0 at the selection is not due once it is raised, and one that was paid stays paid', async () => {
+  const { admin, parent, periodId, startFee, payFee } = await admissionSchool();
+  const charge = (fees) => admin.changeAdmissionPeriod({ id: periodId, ...january, ...fees });
+  const [id, waiting] = [await submitForm(parent), await submitForm(parent, { applicantName: 'Salma' })];
+  const checkout = await startFee(id, fee);
+  await charge({ fee: 0 });
+  expect((await parent.getPayment({ id: checkout.id })).status).toBe('cancelled');
+  for (const status of ['in_selection', 'accepted']) await admin.decideApplication({ id, status });
+  await payFee(id, reRegisterFee);
+
+  await charge({ reRegisterFee: 0 });
+  expect((await refusal(startFee(id, fee))).code).toBe('no_fee_due');
+  expect((await parent.getApplication({ id })).paidFees).toEqual(['re_registration']);
+  expect((await startFee(waiting, fee)).status).toBe('pending');
+});
+
 test('a checkout keeps its price when the fee changes', async () => {
   const { admin, parent, periodId, startFee, confirm } = await admissionSchool();
   const id = await submitForm(parent);
@@ -80,11 +106,12 @@ test('a checkout keeps its price when the fee changes', async () => {
   expect((await refusal(startFee(id, 400_000))).code).toBe('no_fee_due');
 });
 
-test('re-registration money that arrives after the acceptance was withdrawn is refunded', async () => {
-  const { admin, parent, startFee, confirm, acceptForm } = await admissionSchool();
+test('a rejection ends the checkout, and re-registration money that still arrives is refunded', async () => {
+  const { school, admin, parent, startFee, confirm, acceptForm } = await admissionSchool();
   const id = await acceptForm();
   const checkout = await startFee(id, reRegisterFee);
   await admin.decideApplication({ id, status: 'rejected' });
+  expect((await school.app.inject(checkout.checkoutUrl)).body).toContain('Pembayaran dibatalkan');
   expect((await confirm(checkout)).refundAmount).toBe(reRegisterFee);
   expect((await parent.getApplication({ id })).status).toBe('rejected');
 });

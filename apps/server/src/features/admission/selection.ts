@@ -8,6 +8,7 @@ import type { Transaction } from '../../platform/transaction';
 import { addGuardian } from '../links/guardians';
 import { sendNotice } from '../notices/send';
 import { addStudent } from '../students/roster';
+import { cancelNeedlessCheckouts } from './fees';
 import { moveApplication } from './moves';
 import { readPeriod } from './periods';
 import { lockApplication, selectApplications, updateApplication, withDetails } from './queries';
@@ -32,6 +33,7 @@ export const selectionHandlers: HandlersFor<typeof selectionEndpoints> = {
       if (status === 'in_selection' && feeDueOn(application)?.kind === 'registration')
         throw new Refusal('fee_unpaid');
       await moveApplication(tx, application, status, { note });
+      await cancelNeedlessCheckouts(tx, id);
       await tellFamily(tx, application);
     }),
 

@@ -50,6 +50,8 @@ export const applicantFields = {
 };
 export type Applicant = ObjectOf<typeof applicantFields>;
 
+const feeKinds = ['registration', 're_registration'] as const;
+
 export const application = object({
   id,
   periodId: id,
@@ -63,7 +65,10 @@ export const application = object({
   /** The school's message with its latest decision, such as the date of the test. */
   note: remark,
   submittedAt: nullable(instant),
+  /** Also set when the application moved on while the fee was 0. */
   feePaidAt: nullable(instant),
+  /** The fees that the school has taken money for, whatever its period charges today. */
+  paidFees: list(oneOf(feeKinds)),
   selectionAt: nullable(instant),
   decidedAt: nullable(instant),
   reRegisteredAt: nullable(instant),
@@ -85,7 +90,7 @@ export function formLockOf({ status, period }: Pick<Application, 'status' | 'per
 }
 
 export interface AdmissionFee {
-  kind: 'registration' | 're_registration';
+  kind: (typeof feeKinds)[number];
   amount: number;
 }
 
@@ -96,5 +101,5 @@ export function feeDueOn({ status, feePaidAt, period }: Application): AdmissionF
 }
 
 /** Whether the office may delete it: the school has taken no money for it, and is not selecting it. */
-export const isRemovable = ({ status, feePaidAt, period }: Application): boolean =>
-  (status === 'draft' || status === 'submitted' || status === 'rejected') && !(feePaidAt && period.fee);
+export const isRemovable = ({ status, paidFees }: Application): boolean =>
+  (status === 'draft' || status === 'submitted' || status === 'rejected') && !paidFees.length;
