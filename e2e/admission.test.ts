@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { child, january } from '../apps/server/test/admission';
+import { child, january, submitForm } from '../apps/server/test/admission';
 import { withPinEntered } from '../apps/server/test/money';
 import { openPhone, servedSchool } from './harness';
 import { choosePhoto } from './harness/photos';
@@ -47,11 +47,14 @@ test('the office opens a period, and a family goes from the form to an enrolled 
   await phone.tap('Pendaftaran', 'Daftarkan calon santri');
   await phone.fill({
     'Nama lengkap anak': 'Hafiz Ramadhan',
-    'Tanggal lahir': '2014-08-17',
+    'Tanggal lahir': '2027-01-20',
     'Sekolah asal': 'MI Miftahul Huda',
     'Alamat rumah': 'Jl. Melati 4, Kediri',
   });
-  await phone.tap('Laki-laki', 'Ibu');
+  await phone.tap('Laki-laki', 'Ibu', 'Simpan dan lanjut');
+  await phone.see('Periksa tahunnya: usia harus 2 sampai 70 tahun.');
+  await phone.screenshot('admission-birth-date');
+  await phone.fill({ 'Tanggal lahir': '2014-08-17' });
   await phone.screenshot('admission-child');
   await phone.tap('Simpan dan lanjut');
   await phone.see('Langkah 2 dari 3');
@@ -111,4 +114,34 @@ test('the office opens a period, and a family goes from the form to an enrolled 
   await phone.see('Menjadi santri');
   await phone.tap('Kembali', 'Kembali');
   await phone.see('Profil santri', 'Hafiz Ramadhan');
+});
+
+test('a child who is accepted before the fee is paid reads as accepted, and a new price changes no finished step', async () => {
+  const school = await servedSchool();
+  const admin = await withPinEntered(school, await school.addUser({ roles: ['admin'] }));
+  const period = { ...january, reRegisterFee: 0 };
+  const { id: periodId } = await admin.addAdmissionPeriod(period);
+  const parent = await school.addUser({ name: 'Lilis Suryani', identityStatus: 'verified' });
+  const id = await submitForm(parent);
+  for (const status of ['rejected', 'accepted']) await admin.decideApplication({ id, status });
+
+  const phone = await openPhone(school, { user: parent, language: 'en', path: `applications/${id}` });
+  await phone.see(/^Alhamdulillah/, 'The registration fee is still to be paid.');
+  expect(await phone.text(/Fee unpaid|In selection/).count()).toBe(0);
+  await phone.screenshot('admission-accepted-unpaid');
+  await phone.tap('Pay Rp250.000');
+  await phone.see('Registration fee · Hafiz Ramadhan');
+  await phone.tap('Pay Rp250.000');
+  await phone.enterPin();
+  await phone.see('Pending');
+  await admin.confirmPayment({ id: (await parent.listPayments()).items[0].id });
+  await phone.see('Paid', 'Applicant', 'Hafiz Ramadhan');
+  await phone.screenshot('admission-receipt');
+
+  await phone.tap('Back', 'Confirm re-registration');
+  await phone.see('Re-registered');
+  await admin.changeAdmissionPeriod({ id: periodId, ...january, fee: 0 });
+  const later = await openPhone(school, { user: parent, language: 'en', path: `applications/${id}` });
+  await later.see('Re-registered', 'Registration fee paid', 'Re-registration');
+  await later.screenshot('admission-repriced');
 });

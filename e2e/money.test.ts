@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@pesantren/contract';
 import { expect, test } from 'vitest';
+import { topupOrder } from '../apps/server/test/money';
 import { openPhone, servedDemo } from './harness';
 import { servedMoneySchool } from './harness/money';
 
@@ -171,4 +172,51 @@ test('an unverified guardian is told why paying is locked, and is led to verific
   await phone.see(/Verifikasi identitas Anda dahulu/);
   await phone.tap('Verifikasi identitas');
   await phone.page.waitForURL(/identity/);
+});
+
+test('a father finds the mother’s pending deposit in the wallet, sees where to send it, and cancels it', async () => {
+  const { school, student, mother, finance, admin, pocket, pay, deposit, addPayer, entriesOf } =
+    await servedMoneySchool();
+  await admin.setPaymentDestination({
+    method: 'bank_transfer',
+    provider: 'BSI',
+    accountNumber: '007 123',
+    accountName: 'Yayasan',
+  });
+  await deposit(pocket, 30_000);
+  const { id } = await mother.requestWithdrawal({ accountId: pocket.id, amount: 20_000 });
+  await finance.approveWithdrawal({ id });
+  await finance.payWithdrawal({ id });
+  await finance.reverseTransaction({ id: (await entriesOf(pocket))[0].id, reason: 'Salah santri' });
+
+  const phone = await openPhone(school, {
+    user: await addPayer({ children: [student] }),
+    path: 'wallet',
+    width: 320,
+  });
+  await phone.tap('Permintaan penarikan');
+  await phone.see('Dikoreksi');
+  await phone.screenshot('money-reversed-payout');
+  await phone.tap('Kembali');
+  // The checkout's address is the server as its payer reached it.
+  const { headers } = await mother.pinned();
+  await pay(topupOrder(pocket, 70_000), mother, {
+    headers: { ...headers, host: new URL(school.address).host },
+  });
+  await phone.see('Pembayaran yang belum selesai');
+  await phone.screenshot('money-pending-deposit');
+  await phone.tap(/Rp70\.000/);
+  const [checkout] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap('Buka halaman bayar')]);
+  await checkout.getByText('007 123').waitFor();
+  await checkout.close();
+  await phone.screenshot('money-spouse-payment');
+  await phone.tap('Batalkan pembayaran', 'Ya, batalkan');
+  await phone.see('Dibatalkan');
+
+  await phone.tap('Kembali', 'Setor');
+  await phone.fill({ Jumlah: '50000' });
+  await phone.tap('Lanjut');
+  await phone.see('Transfer bank');
+  expect(await phone.text('Dompet digital').count()).toBe(0);
+  await phone.screenshot('money-bank-only');
 });

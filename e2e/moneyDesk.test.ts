@@ -43,6 +43,7 @@ test('the desk takes cash for a pending bill, confirms the late transfer, refund
   await desk.tap('Back', 'Back', 'Totals and export');
   const [download] = await Promise.all([desk.page.waitForEvent('download'), desk.tap('Export to Excel')]);
   expect(download.suggestedFilename()).toBe('pembayaran-2027-01.xlsx');
+  await desk.see('Rp1.400.000', '2 payments');
   await desk.screenshot('desk-totals');
 });
 
@@ -120,11 +121,55 @@ test('the office winds up a leaver: it fails a payment, voids a bill and closes 
   await expect.poll(async () => (await billStatuses()).sort()).toEqual(['unpaid', 'void']);
 
   await office.tap('Pocket money');
-  await sign(office, 'Set limit', { 'Daily withdrawal limit': '25.000' });
+  await office.tap('Set limit');
+  await office.fill({ 'Daily withdrawal limit': '25.000' });
+  await office.tap('Continue');
+  await office.see('Enter your PIN', 'Rp25.000');
+  await office.screenshot('desk-limit');
+  await office.enterPin();
+  await office.seeNo('Enter your PIN');
   await sign(office, 'Cash deposit', { Amount: '5.000' });
   await office.see('Rp45.000', /limit Rp25\.000/);
   await sign(office, 'Close account');
   expect(await balances()).toEqual([0, 0]);
   await sign(office, 'Reactivate');
   await office.see('Freeze');
+});
+
+test('Take cash goes on showing the order that it sends, after a colleague’s payment and after a lost reply', async () => {
+  const { school, finance, admin, bills, billStatuses } = await servedMoneySchool();
+  const desk = await openPhone(school, { user: finance, language: 'en', path: 'finance/students' });
+  await desk.tap('Ahmad Fauzan', 'Select all', 'Take cash');
+  await admin.recordCash(billOrder([bills[0]]));
+  await desk.enterPin();
+  await desk.see(
+    /One of the bills is being paid, is paid/,
+    /^Rp950\.000 · Tuition for December 2026, January/,
+  );
+  await desk.screenshot('desk-cash-overtaken');
+
+  await desk.tap('Close', 'Take cash');
+  await desk.loseNextReply(/finance\/cash$/);
+  await desk.enterPin();
+  await desk.page.getByText('All bills settled').waitFor();
+  await desk.see(/will not be counted twice/, /^Rp450\.000 · Tuition for December 2026/);
+  await desk.screenshot('desk-cash-unanswered');
+  await desk.enterPin();
+  await desk.see('Payment reference', 'Rp450.000');
+  expect(await billStatuses()).toEqual(['paid', 'paid']);
+  expect((await finance.listDeskPayments({ view: 'all' })).items).toHaveLength(2);
+});
+
+test('a typed due date outlasts a change of month, and voiding a month names whose payment it cancelled', async () => {
+  const { school, admin, bills, pay } = await servedMoneySchool();
+  await pay(billOrder(bills));
+  const office = await openPhone(school, { user: admin, path: 'finance/billing', width: 320 });
+  await office.fill({ 'Jatuh tempo': '2027-02-15' });
+  await office.tap('Bulan berikutnya', 'Bulan sebelumnya');
+  await office.see('Januari 2027', '15 Februari 2027');
+  await office.tap('Batalkan tagihan Januari 2027');
+  await office.screenshot('desk-void-question');
+  await office.tap('Ya, batalkan');
+  await office.see(/pembayarnya diberi tahu: Ahmad Fauzan/);
+  await office.screenshot('desk-voided');
 });

@@ -109,6 +109,7 @@ export const admission = {
       'Your child’s profile can now be opened from Home.',
     ],
   },
+  feeStillDue: ['Biaya pendaftaran masih perlu dilunasi.', 'The registration fee is still to be paid.'],
   feePaid: ['Biaya pendaftaran lunas', 'Registration fee paid'],
   result: ['Hasil seleksi', 'Result'],
   reRegistration: ['Daftar ulang', 'Re-registration'],

@@ -89,6 +89,7 @@ export const finance = {
   totals: ['Rekap keuangan', 'Totals and export'],
   balancesHeld: ['Uang saku dan tabungan semua santri', 'All students’ pocket money and savings'],
   confirmedPayments: ['Pembayaran yang diterima', 'Payments received'],
+  paymentCount: ['{{count}} pembayaran', '{{count}} payment', '{{count}} payments'],
 
   billing: ['Tagihan bulanan', 'Monthly bills'],
   perStudent: ['SPP per santri', 'Tuition per student'],
@@ -115,10 +116,14 @@ export const finance = {
   voidMonth: ['Batalkan tagihan {{month}}', 'Void the bills for {{month}}'],
   voidMonthText: ['Jika jumlah atau tanggalnya keliru', 'If the amount or the date was wrong'],
   voidMonthEffect: [
-    '{{scope}}. Yang sudah lunas atau sedang dibayar tidak berubah.',
-    '{{scope}}. Bills that are paid or being paid stay as they are.',
+    '{{scope}}. Yang sudah lunas tidak berubah. Pembayaran yang masih menunggu ikut dibatalkan, jadi konfirmasikan dahulu yang uangnya sudah masuk.',
+    '{{scope}}. Paid bills stay as they are. Pending payments are cancelled too, so first confirm those whose money has arrived.',
   ],
   voided: ['{{count}} tagihan dibatalkan', '{{count}} bill voided', '{{count}} bills voided'],
+  checkoutsCancelled: [
+    'Pembayaran yang menunggu dibatalkan, dan pembayarnya diberi tahu: {{names}}.',
+    'Pending payments were cancelled, and their payers told: {{names}}.',
+  ],
   rates: ['SPP khusus', 'Special tuition rates'],
   ratesText: ['Untuk beasiswa, keringanan atau pembebasan', 'For scholarships, discounts and exemptions'],
   noRates: ['Semua santri ditagih sama', 'Every student is billed alike'],

@@ -1,4 +1,4 @@
-import { type AdmissionFee, feeDueOn, formatRupiah, formLockOf } from '@pesantren/contract';
+import { type AdmissionFee, type Application, feeDueOn, formatRupiah, formLockOf } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { Button } from '../../components/Button';
@@ -11,11 +11,13 @@ import { api } from '../../services/api';
 import { schoolToday } from '../../services/clock';
 import { useIsOnline } from '../../stores/connection';
 import { askToConfirm } from '../../stores/overlays';
+import { joinWithDots } from '../../utils/recordText';
 import { windowText, yearText } from './admissionText';
 import { ApplicationDetails, ApplicationProgress } from './ApplicationDetails';
-import { standingOf, standingTones } from './standing';
+import { owesRegistration, standingOf, standingTones } from './standing';
 
-function FeeButton({ id, fee: { kind, amount } }: { id: string; fee: AdmissionFee }) {
+function FeeButton({ application, fee: { kind, amount } }: { application: Application; fee: AdmissionFee }) {
+  const { id, applicantName } = application;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { run, isBusy } = useAction(() => api.reRegisterForFree({ id }));
@@ -39,7 +41,7 @@ function FeeButton({ id, fee: { kind, amount } }: { id: string; fee: AdmissionFe
       onPress={() =>
         navigation.navigate('Pay', {
           order: { purpose: 'admission', targetId: id, amount },
-          title: t(`admission.fees.${kind}`),
+          title: joinWithDots(t(`admission.fees.${kind}`), applicantName),
         })
       }
     />
@@ -85,7 +87,7 @@ export function ApplicationScreen({ id }: { id: string }) {
       title={application.applicantName}
       subtitle={yearText(application.period)}
       resource={resource}
-      footer={isDraft ? editButton : fee && <FeeButton id={id} fee={fee} />}
+      footer={isDraft ? editButton : fee && <FeeButton application={application} fee={fee} />}
     >
       <Callout
         tone={standingTones[standing]}
@@ -96,6 +98,9 @@ export function ApplicationScreen({ id }: { id: string }) {
             : t(`admission.next.${standing}`)
         }
       />
+      {standing !== 'fee_due' && owesRegistration(application) && (
+        <Callout tone="waiting" text={t('admission.feeStillDue')} />
+      )}
       {!isDraft && <ApplicationProgress application={application} />}
       <ApplicationDetails application={application} />
       {isDraft ? <DiscardButton id={id} /> : editButton}

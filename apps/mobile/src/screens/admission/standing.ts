@@ -4,10 +4,14 @@ import { t, type TextKey } from '../../locales/translate';
 import type { Tone } from '../../theme';
 import { momentText } from '../../utils/timeText';
 
+export const owesRegistration = (application: Application): boolean =>
+  feeDueOn(application)?.kind === 'registration';
+
 /** An application's status, told apart further by what the family has to do next. */
 export function standingOf(application: Application) {
   if (application.studentId) return 'enrolled';
-  return feeDueOn(application)?.kind === 'registration' ? 'fee_due' : application.status;
+  const { status } = application;
+  return status === 'submitted' && owesRegistration(application) ? 'fee_due' : status;
 }
 
 export const standingTones: Record<ReturnType<typeof standingOf>, Tone> = {
@@ -28,22 +32,20 @@ const step = (title: TextKey, at: string | null): TrackerStep => ({
 });
 
 export function applicationSteps(application: Application): TrackerStep[] {
-  const { status, period, submittedAt, feePaidAt, selectionAt, decidedAt, reRegisteredAt } = application;
+  const { status, paidFees, submittedAt, feePaidAt, selectionAt, decidedAt, reRegisteredAt } = application;
   const untilDecision = [
     step('admission.standing.submitted', submittedAt),
-    ...(period.fee ? [step('admission.feePaid', feePaidAt)] : []),
-    step('admission.standing.in_selection', selectionAt),
+    ...(paidFees.includes('registration') ? [step('admission.feePaid', feePaidAt)] : []),
+    ...(owesRegistration(application) ? [step('admission.fees.registration', null)] : []),
+    ...(selectionAt || !decidedAt ? [step('admission.standing.in_selection', selectionAt)] : []),
   ];
   if (status === 'rejected')
-    return [
-      ...untilDecision.filter(({ state }) => state === 'done'),
-      { ...step('admission.standing.rejected', decidedAt), state: 'failed' },
-    ];
+    return [...untilDecision, { ...step('admission.standing.rejected', decidedAt), state: 'failed' }];
   return [
     ...untilDecision,
     step(decidedAt ? 'admission.standing.accepted' : 'admission.result', decidedAt),
     step(
-      reRegisteredAt && period.reRegisterFee ? 'admission.reRegistrationPaid' : 'admission.reRegistration',
+      paidFees.includes('re_registration') ? 'admission.reRegistrationPaid' : 'admission.reRegistration',
       reRegisteredAt,
     ),
   ];

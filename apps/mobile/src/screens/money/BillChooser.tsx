@@ -28,7 +28,7 @@ export function useBillChoice(studentId: string) {
   const payable = bills.filter(({ status }) => status === 'unpaid' || (isDesk && status === 'pending'));
   const chosen = payable.filter(({ id }) => tickedIds.includes(id));
   const order = { purpose: 'bill' as const, amount: totalOf(chosen), billIds: chosen.map(({ id }) => id) };
-  return { resource, bills, payable, chosen, order, tick };
+  return { resource, bills, payable, chosen, order, tickedIds, tick };
 }
 
 function BillPill({ bill: { status, dueDate } }: { bill: Bill }) {

@@ -35,7 +35,7 @@ type Values<Name extends MoneyCallName> = InputOf<Name> & FieldValues;
 interface Props<Name extends MoneyCallName> extends Omit<ButtonProps, 'onPress'> {
   name: Name;
   initial: NoInfer<Partial<InputOf<Name>>>;
-  /** What is about to happen, shown at each step. */
+  /** What is about to happen, shown at each step. Like `initial`, it is read once, as the sheet opens. */
   summary: string;
   /** Asked for before the PIN. */
   fields?: (form: EntryForm<Values<Name>>) => ReactNode;
@@ -43,15 +43,38 @@ interface Props<Name extends MoneyCallName> extends Omit<ButtonProps, 'onPress'>
   onDone?: (result: OutputOf<Name>) => void;
 }
 
+/** What the fields hold, since they are out of sight while the PIN is entered. */
+function TypedValues({ names, values }: { names: string[]; values: Record<string, unknown> }) {
+  if (!names.length) return null;
+  return (
+    <Stack gap="none">
+      {names.map((name) => {
+        const value = values[name];
+        return typeof value === 'number' ? (
+          <Text key={name} variant="title" isCentred>
+            {formatRupiah(value)}
+          </Text>
+        ) : (
+          <Text key={name} isCentred numberOfLines={2}>
+            {String(value)}
+          </Text>
+        );
+      })}
+    </Stack>
+  );
+}
+
 function MoneySheet<Name extends MoneyCallName>({
   name,
   label,
   initial,
-  summary,
+  summary: liveSummary,
   fields,
   onClose,
   onDone = () => showToast(t('common.saved')),
 }: Props<Name> & { onClose: () => void }) {
+  // The screen behind may refresh, but the order that is shown must stay the one that is sent.
+  const [summary] = useState(liveSummary);
   const [isAtPin, setAtPin] = useState(!fields);
   const [isInDoubt, setInDoubt] = useState(false);
   const pinToken = useRef('');
@@ -77,7 +100,6 @@ function MoneySheet<Name extends MoneyCallName>({
     },
   });
   const { isDirty } = form.formState;
-  const typedAmount: unknown = fields && form.getValues().amount;
 
   async function sendWith(pin: string) {
     isWanted.current = true;
@@ -109,11 +131,7 @@ function MoneySheet<Name extends MoneyCallName>({
       </Stack>
       {isAtPin && (
         <>
-          {typeof typedAmount === 'number' && (
-            <Text variant="title" isCentred>
-              {formatRupiah(typedAmount)}
-            </Text>
-          )}
+          <TypedValues names={[...form.shownFields.keys()]} values={form.getValues()} />
           <Text variant="subtitle" isCentred>
             {t('auth.pinTitle')}
           </Text>

@@ -58,7 +58,7 @@ function PaymentFacts({ payment }: { payment: Payment }) {
     ['money.reference', payment.reference],
     ['money.payBefore', isOpen && momentText(payment.expiresAt)],
     ['money.reason', payment.note],
-    ['common.student', payment.studentName],
+    [payment.purpose === 'admission' ? 'money.applicant' : 'common.student', payment.studentName],
     ['money.payer', payment.payerName],
     ['money.method', t(`money.methods.${payment.method}`)],
     ['money.createdAt', momentText(payment.createdAt)],

@@ -35,7 +35,8 @@ export const withdrawalTones = {
   paid: 'good',
   rejected: 'bad',
   cancelled: 'neutral',
-} as const satisfies Record<WithdrawalStatus, Tone>;
+  reversed: 'neutral',
+} as const satisfies Record<WithdrawalStatus | 'reversed', Tone>;
 
 /** `SPP Desember 2026, Januari 2027` */
 export const billsText = (bills: readonly { period: string }[]): string =>

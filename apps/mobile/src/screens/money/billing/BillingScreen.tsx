@@ -11,6 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import BadgePercentIcon from 'lucide-react-native/icons/badge-percent';
 import BanIcon from 'lucide-react-native/icons/ban';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
 import { Callout } from '../../../components/Callout';
 import { Rows } from '../../../components/Card';
 import { SelectField } from '../../../components/form/ChoiceFields';
@@ -68,9 +69,11 @@ export function BillingScreen() {
   const classes = useGroupsOfKind('class');
   const thisMonth = monthOf(schoolToday());
   const schema = endpoints.generateBills.input;
+  const [suggestedDate, suggestDate] = useState(usualDueDate(thisMonth));
+  const [cancelledFor, setCancelledFor] = useState<string[]>([]);
   const form = useEntryForm({
     schema,
-    initial: { period: thisMonth, dueDate: usualDueDate(thisMonth), class: '' },
+    initial: { period: thisMonth, dueDate: suggestedDate, class: '' },
     async send(run) {
       const { count, total } = await api.previewBills(run);
       if (!count) return showToast(t('finance.nothingToBill'));
@@ -90,7 +93,10 @@ export function BillingScreen() {
   function stepMonth(by: number) {
     const next = shiftMonth(period, by);
     form.setValue('period', next);
+    setCancelledFor([]);
+    if (values.dueDate && values.dueDate !== suggestedDate) return;
     form.setValue('dueDate', usualDueDate(next));
+    suggestDate(usualDueDate(next));
   }
 
   const voidLabel = t('finance.voidMonth', { month: monthText(period) });
@@ -101,8 +107,10 @@ export function BillingScreen() {
       text: t('finance.voidMonthEffect', { scope }),
       confirmLabel: t('money.yesCancel'),
     };
-    if (await askToConfirm({ ...question, isDestructive: true }))
-      showToast(t('finance.voided', await api.voidMonthBills({ period, class: values.class })));
+    if (!(await askToConfirm({ ...question, isDestructive: true }))) return;
+    const outcome = await api.voidMonthBills({ period, class: values.class });
+    showToast(t('finance.voided', { count: outcome.count }));
+    setCancelledFor(outcome.cancelledFor);
   });
 
   return (
@@ -131,6 +139,9 @@ export function BillingScreen() {
         choices={[{ value: '', label: t('common.allClasses') }, ...classes.choices]}
       />
       {settledRun && <BillingPreview run={settledRun} />}
+      {cancelledFor.length > 0 && (
+        <Callout tone="waiting" text={t('finance.checkoutsCancelled', { names: cancelledFor.join(', ') })} />
+      )}
       <Rows>
         <Row
           icon={BadgePercentIcon}

@@ -9,6 +9,7 @@ import { joinWithDots } from '../../../utils/recordText';
 import { MoneyButton } from '../MoneyButton';
 import { signedRupiah } from '../words';
 import { reasonField } from './clerk';
+
 export function AccountDeskActions({ student, account }: { student: Student; account: Account }) {
   const { id, type, status, balance, dailyWithdrawLimit } = account;
   const look = {
@@ -74,8 +75,6 @@ export function AccountDeskActions({ student, account }: { student: Student; acc
       {hasLeft && (
         <MoneyButton
           {...look}
-          // The sheet must not stay open on a sum that has changed.
-          key={balance}
           name="closeAccount"
           kind="danger"
           label={t('finance.close')}

@@ -16,11 +16,12 @@ export function DeskBills({ student, ...topBar }: TopBarProps & { student: Stude
   const navigation = useNavigation();
   const studentId = student.id;
   const choice = useBillChoice(studentId);
-  const { chosen, order } = choice;
+  const { chosen, order, tickedIds, tick } = choice;
   const isAdmin = useIsAdmin();
   const isOnline = useIsOnline();
   async function voidChosen() {
     for (const { id } of chosen) await api.voidBill({ studentId, id });
+    tick([]);
   }
 
   return (
@@ -28,7 +29,8 @@ export function DeskBills({ student, ...topBar }: TopBarProps & { student: Stude
       {...topBar}
       resource={choice.resource}
       footer={
-        choice.payable.length > 0 && (
+        // The sheet lives here, and must outlast its bills' being paid, to say what became of the order.
+        (choice.payable.length > 0 || tickedIds.length > 0) && (
           <>
             <ChosenTotal chosen={chosen} />
             <MoneyButton
@@ -42,7 +44,10 @@ export function DeskBills({ student, ...topBar }: TopBarProps & { student: Stude
                 student.name,
                 chosen.some(({ status }) => status === 'pending') && t('finance.cancelsCheckout'),
               )}
-              onDone={({ id }) => navigation.navigate('Payment', { id })}
+              onDone={({ id }) => {
+                tick([]);
+                navigation.navigate('Payment', { id });
+              }}
             />
             {isAdmin && (
               <DestructiveButton

@@ -5,9 +5,12 @@ import WalletIcon from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card, Rows, Section } from '../../../components/Card';
+import { Stack } from '../../../components/Layout';
+import { Loaded } from '../../../components/Loaded';
 import { MonthStepper } from '../../../components/MonthGrid';
 import { Row } from '../../../components/Row';
 import { LoadedScreen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { useAction } from '../../../hooks/useAction';
 import { useOpener } from '../../../hooks/useMenu';
 import { useResource } from '../../../hooks/useResource';
@@ -16,6 +19,23 @@ import { api } from '../../../services/api';
 import { schoolToday } from '../../../services/clock';
 import { shareFile } from '../../../services/shareFile';
 import { monthText } from '../../../utils/timeText';
+
+function MonthTotal({ month }: { month: string }) {
+  return (
+    <Loaded resource={useResource('getPaymentsReceived', { month })}>
+      {({ count, total }) => (
+        <Stack gap="none">
+          <Text variant="title" isCentred>
+            {formatRupiah(total)}
+          </Text>
+          <Text variant="caption" isCentred>
+            {t('finance.paymentCount', { count })}
+          </Text>
+        </Stack>
+      )}
+    </Loaded>
+  );
+}
 
 export function FinanceTotalsScreen() {
   const thisMonth = monthOf(schoolToday());
@@ -44,6 +64,7 @@ export function FinanceTotalsScreen() {
                 onPrevious={() => setMonth(shiftMonth(month, -1))}
                 onNext={month < thisMonth ? () => setMonth(shiftMonth(month, 1)) : undefined}
               />
+              <MonthTotal month={month} />
               <Button
                 kind="outline"
                 icon={FileSpreadsheetIcon}

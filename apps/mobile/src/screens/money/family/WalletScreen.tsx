@@ -23,6 +23,7 @@ import { MoneyButton } from '../MoneyButton';
 import { AccountHold, accountTabs, Passbook } from '../Passbook';
 import { MoneyLock, useMayMoveMoney } from './MoneyLock';
 import { FamilyBarActions } from './PaymentHistoryScreen';
+import { UnfinishedPayments } from './UnfinishedPayments';
 
 function RequestsLink({ studentId }: { studentId: string }) {
   const navigation = useNavigation();
@@ -114,7 +115,12 @@ export function WalletScreen({ account: chosen }: { account?: AccountType }) {
       }
       studentId={student.id}
       type={type}
-      renderActions={(account, all) => <WalletActions student={student} account={account} all={all} />}
+      renderActions={(account, all) => (
+        <>
+          <WalletActions student={student} account={account} all={all} />
+          <UnfinishedPayments targetId={account.id} />
+        </>
+      )}
     />
   );
 }

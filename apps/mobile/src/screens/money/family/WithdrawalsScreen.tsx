@@ -14,11 +14,12 @@ import { momentText } from '../../../utils/timeText';
 import { withdrawalTones } from '../words';
 
 function WithdrawalRow({
-  request: { id, status, amount, createdAt, decisionNote },
+  request: { id, status, amount, createdAt, decisionNote, isReversed },
 }: {
   request: Withdrawal;
 }) {
   const isOnline = useIsOnline();
+  const outcome = isReversed ? 'reversed' : status;
   return (
     <>
       <Row
@@ -28,7 +29,7 @@ function WithdrawalRow({
           status === 'approved' && t('money.collectAtDesk'),
           decisionNote,
         )}
-        trailing={<Pill tone={withdrawalTones[status]} label={t(`money.requestStatus.${status}`)} />}
+        trailing={<Pill tone={withdrawalTones[outcome]} label={t(`money.requestStatus.${outcome}`)} />}
       />
       {withdrawalMoves.cancelled.includes(status) && (
         <DestructiveButton
