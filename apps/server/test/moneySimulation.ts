@@ -84,7 +84,9 @@ function drawOperation(
     );
     const made = replies.find(({ value }) => value)?.value;
     if (!made) throw replies[0].reason;
-    return (checkouts[made.id] = made);
+    // One that was cancelled before its checkout opened is unknown to the gateway.
+    if (made.providerRef) checkouts[made.id] = made;
+    return made;
   }
 
   const taps = random.between(1, 2);
