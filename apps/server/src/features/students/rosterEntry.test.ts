@@ -88,6 +88,7 @@ test('only the tables that mean to let a student be removed lack the foreign key
     'promotions',
     'studentPhotos',
     'studentTargets',
+    'textMessageStudents',
     'yearEndExceptions',
   ]);
 });
