@@ -11,6 +11,7 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { rowBuilder } from './rows';
 import type { Db } from './tables';
 
 const BUSY_TIMEOUT_MS = 30_000;
@@ -45,13 +46,12 @@ class TransactionalAdapter extends SqliteAdapter {
 function withQuickRows(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
   if (!statement.reader) return statement;
   statement.raw();
-  let names: string[] = [];
+  let built: { length: number; row: ReturnType<typeof rowBuilder> } | undefined;
   const toRow = (values: unknown[]) => {
     // A migration can add a column to `select *`.
-    if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
-    const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row;
+    if (built?.length !== values.length)
+      built = { length: values.length, row: rowBuilder(statement.columns().map(({ name }) => name)) };
+    return built.row(values);
   };
   return {
     reader: true,
