@@ -1,7 +1,7 @@
 import type { Page } from '@pesantren/contract';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { invalidField } from '../errors';
-import { prepared } from './prepared';
+import { preparedList } from './prepared';
 import type { Db } from './tables';
 
 const DEFAULT_PAGE_ROWS = 30;
@@ -85,7 +85,7 @@ export function studentPages<Schema, From extends keyof Schema, Item>(
   build: (db: Db, studentId: string) => SelectQueryBuilder<Schema, From, Item>,
   order: Order<Item>,
 ) {
-  const selectFirst = prepared(['studentId', 'limit'], (db, { studentId, limit }) =>
+  const selectFirst = preparedList(['studentId', 'limit'], (db, { studentId, limit }) =>
     withOneSpare(build(db, studentId), order, limit, 'desc'),
   );
   return async (db: Db, studentId: string, { cursor, limit = DEFAULT_PAGE_ROWS }: PageRequest) =>
