@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import { MINUTE_MS } from '@pesantren/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { maxHeaderSize } from 'node:http';
+import { constants } from 'node:zlib';
 import { mountEndpoints } from './access/mount';
 import { socketAccess } from './access/sockets';
 import { handlers } from './features';
@@ -40,7 +41,9 @@ export async function buildApp(
   await app.register(compress, {
     globalDecompression: false,
     encodings: ['br', 'gzip'],
-    zlibOptions: { level: 4 },
+    // Level 4 takes over twice as long, to save a twelfth of a profile's bytes.
+    zlibOptions: { level: 1 },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     // Setting up a stream costs several times as much as compressing a whole profile.
     syncThreshold: 64 * 1024,
   });
