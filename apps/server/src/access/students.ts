@@ -87,9 +87,9 @@ export async function viewStudents(
       : selectViews(db, caller.id, when).where('id', 'in', batch).execute(),
   );
   const views = new Map<string, StudentView>();
-  for (const { guardian, teacher, student, ...row } of rows) {
-    const roles = rolesOver(caller.roles, { guardian, teacher, student });
-    if (roles.length) views.set(row.id, { roles, ...row });
+  for (const row of rows) {
+    const roles = rolesOver(caller.roles, row);
+    if (roles.length) views.set(row.id, Object.assign(row, { roles }));
   }
   return views;
 }

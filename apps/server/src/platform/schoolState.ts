@@ -13,7 +13,7 @@ export interface SchoolState {
   rosterDay: string;
 }
 
-const selectSchool = prepared([], (db) => db.selectFrom('school').selectAll());
+const selectSchool = prepared([], (db) => db.selectFrom('school').select(['settings', 'flags', 'kind', 'version', 'rosterDay']));
 
 export async function findSchoolState(db: Db): Promise<SchoolState | undefined> {
   const [row] = await selectSchool(db, {});

@@ -9,20 +9,20 @@ import {
   type Period,
   type Profile,
 } from '@pesantren/contract';
-import { prepared } from '../../platform/db/prepared';
+import { prepared, preparedList } from '../../platform/db/prepared';
 import type { Row } from '../../platform/db/tables';
 import type { RequestContext } from '../../platform/services';
 import { dayAfter, spanOn } from '../students/history/spans';
 
-type Enrolment = Row<'enrolments'>;
-type Membership = Row<'memberships'>;
+type Enrolment = Pick<Row<'enrolments'>, 'firstDay' | 'lastDay' | 'status'>;
+type Membership = Omit<Row<'memberships'>, 'studentId'>;
 
 const selectEnrolments = prepared(['studentId'], (db, { studentId }) =>
-  db.selectFrom('enrolments').selectAll().where('studentId', '=', studentId).orderBy('firstDay'),
+  db.selectFrom('enrolments').select(['firstDay', 'lastDay', 'status']).where('studentId', '=', studentId).orderBy('firstDay'),
 );
 
-const selectMemberships = prepared(['studentId'], (db, { studentId }) =>
-  db.selectFrom('memberships').selectAll().where('studentId', '=', studentId).orderBy('firstDay'),
+const selectMemberships = preparedList(['studentId'], (db, { studentId }) =>
+  db.selectFrom('memberships').select(['kind', 'firstDay', 'lastDay', 'groupId', 'name', 'year']).where('studentId', '=', studentId).orderBy('firstDay'),
 );
 
 /** The stretches in which the student belongs to the school, on leave or not. */

@@ -50,14 +50,12 @@ export async function timelineOf(
     ({ section: filedUnder, id, at, facts }) => {
       const section =
         filedUnder === 'notes:leads' || filedUnder === 'notes:family' ? 'activities' : filedUnder;
-      const entry = { section, id, at, ...unpackFacts(facts) };
-      if (entry.lapsesAt) return { ...entry, isLapsed: now > entry.lapsesAt };
-      if (!entry.subjectId) return entry;
+      const entry: TimelineEntry = Object.assign(unpackFacts(facts), { section, id, at });
+      if (entry.lapsesAt) entry.isLapsed = now > entry.lapsesAt;
       // An assessment's line has a title of its own, by which every release tells it from a grade.
-      return {
-        ...entry,
-        title: [subjectName(school, entry.subjectId), entry.title].filter(Boolean).join(' · '),
-      };
+      if (entry.subjectId)
+        entry.title = [subjectName(school, entry.subjectId), entry.title].filter(Boolean).join(' · ');
+      return entry;
     },
   );
 }

@@ -1,15 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pesantren/contract';
-import { LRUCache } from 'lru-cache';
 
 /** A date as days since 1970. */
 export const epochDay = (date: string): number => Date.parse(date) / DAY_MS;
 
-const dates = new LRUCache<number, string>({
-  max: 4096,
-  memoMethod: (day) => new Date(day * DAY_MS).toISOString().slice(0, 10),
-});
+const KEPT_DATES = 4096;
+// Not an LRU cache, whose bookkeeping shows when a profile looks up hundreds of days.
+const dates = new Map<number, string>();
 
-export const dateOfEpochDay = (day: number): string => dates.get(day) ?? dates.memo(day);
+export function dateOfEpochDay(day: number): string {
+  let date = dates.get(day);
+  if (date) return date;
+  if (dates.size >= KEPT_DATES) dates.clear();
+  dates.set(day, (date = new Date(day * DAY_MS).toISOString().slice(0, 10)));
+  return date;
+}
 
 const digits = (count: number, length: number) =>
   Array.from({ length: count }, (_, value) => String(value).padStart(length, '0'));

@@ -1,8 +1,9 @@
 import { BEGINNING, passMarkOf, type TermResult } from '@pesantren/contract';
 import { inTerm } from '../../../access/teaching';
 import { prepared } from '../../../platform/db/prepared';
+import { groupBy } from '../../../platform/groupBy';
 import type { RequestContext } from '../../../platform/services';
-import { type HeldGrade, studentGrades } from './grades';
+import { studentGrades } from './grades';
 import { latestComment } from './subjectRecord';
 
 const selectClasses = prepared(['studentId'], (db, { studentId }) =>
@@ -36,33 +37,21 @@ export async function termClasses(
 /** Every term that has grades, latest first. */
 export async function termResults(context: RequestContext, studentId: string): Promise<TermResult[]> {
   const { school } = context;
-  const byTerm = new Map<string, Map<string, HeldGrade>>();
-  for (const grade of await studentGrades(context, studentId))
-    byTerm.set(
-      grade.term,
-      (byTerm.get(grade.term) ?? new Map<string, HeldGrade>()).set(grade.subjectId, grade),
-    );
+  const byTerm = groupBy(await studentGrades(context, studentId), ({ term }) => term);
   const classIn = await termClasses(context, studentId);
-  return [...byTerm.keys()]
-    .sort()
-    .reverse()
-    .map((term) => ({
-      term,
-      class: classIn(term),
-      passMark: passMarkOf(school, term),
-      scores: school.curriculum.flatMap(({ id, name }) => {
-        const grade = byTerm.get(term)?.get(id);
-        if (!grade) return [];
+  return [...byTerm]
+    .sort(([a], [b]) => (a < b ? 1 : -1))
+    .map(([term, grades]) => {
+      const scores: TermResult['scores'] = [];
+      for (const { id, name } of school.curriculum) {
+        const grade = grades.find(({ subjectId }) => subjectId === id);
+        if (!grade) continue;
         const { score, isSoFar } = grade;
-        return {
-          subjectId: id,
-          subject: name,
-          score,
-          passMark: passMarkOf(school, term, id),
-          ...(isSoFar && { isSoFar }),
-        };
-      }),
-    }));
+        const passMark = passMarkOf(school, term, id);
+        scores.push({ subjectId: id, subject: name, score, passMark, isSoFar: isSoFar || undefined });
+      }
+      return { term, class: classIn(term), passMark: passMarkOf(school, term), scores };
+    });
 }
 
 /** Release 0.1.0 shows whatever is in `academic` as finished, so the grades so far travel apart. */

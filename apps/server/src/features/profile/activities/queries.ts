@@ -17,11 +17,11 @@ export const activityColumns = [
   ),
 ] as const;
 
-export const activityOf = <Stored extends { isAchievement: 0 | 1; photoIds: string | null }>({
-  isAchievement,
-  photoIds,
-  ...rest
-}: Stored) => ({ ...rest, isAchievement: isAchievement === 1, photoIds: photoIds?.split(' ').sort() ?? [] });
+export const activityOf = <Stored extends { isAchievement: 0 | 1; photoIds: string | null }>(stored: Stored) => ({
+  ...(stored as Omit<Stored, 'isAchievement' | 'photoIds'>),
+  isAchievement: stored.isAchievement === 1,
+  photoIds: stored.photoIds?.split(' ').sort() ?? [],
+});
 
 const takenPartIn = (db: Db, studentId: string | RawBuilder<string>) =>
   db

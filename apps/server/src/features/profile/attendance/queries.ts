@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { StudentView } from '../../../access/students';
 import { inBatches } from '../../../platform/db/batches';
 import { epochDay } from '../../../platform/db/epoch';
-import { prepared } from '../../../platform/db/prepared';
+import { prepared, preparedList } from '../../../platform/db/prepared';
 import type { Db } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
 import { ofStudent } from '../../students/records/keys';
@@ -38,7 +38,7 @@ export async function marksOn(
   return rows.map((row) => markOf(row.id, row, () => classes.get(row.id) ?? ''));
 }
 
-const selectMonth = prepared(['studentId', 'first', 'next'], (db, { studentId, first, next }) =>
+const selectMonth = preparedList(['studentId', 'first', 'next'], (db, { studentId, first, next }) =>
   selectMarks(db)
     .where(ofStudent(studentId))
     .where(sql<boolean>`day >= ${first} and day < ${next}`)

@@ -1,8 +1,8 @@
-import { isLapsed, type Page, type Permit, type PermitChange } from '@pesantren/contract';
+import { isLapsed, type Page, type Permit, type PermitChange, type PermitFields } from '@pesantren/contract';
 import { sql } from 'kysely';
 import { type PageRequest, studentPages } from '../../../platform/db/paging';
 import { prepared } from '../../../platform/db/prepared';
-import type { Db, Row } from '../../../platform/db/tables';
+import type { Db } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
 
 const guardAt = (direction: 'in' | 'out', time: 'leftAt' | 'returnedAt') =>
@@ -15,8 +15,23 @@ const selectPermits = (db: Db, studentId: string) =>
     .selectFrom('permits')
     .innerJoin('users', 'users.id', 'permits.requestedBy')
     .leftJoin('users as approver', 'approver.id', 'permits.approvedBy')
-    .selectAll('permits')
     .select([
+      'permits.id',
+      'permits.studentId',
+      'reason',
+      'from',
+      'to',
+      'collectedBy',
+      'status',
+      'requestedBy',
+      'requestedAt',
+      'approvedBy',
+      'decidedAt',
+      'decisionNote',
+      'cancelledAt',
+      'leftAt',
+      'returnedAt',
+      'leaveId',
       'users.name as requestedByName',
       'approver.name as approvedByName',
       guardAt('out', 'leftAt').as('checkedOutByName'),
@@ -35,18 +50,19 @@ const selectChangesSince = prepared(['studentId', 'permitId'], (db, { studentId,
   selectChanges(db).where('permitChanges.studentId', '=', studentId).where('permitId', '>=', permitId),
 );
 
-export const withChanges = <P extends Row<'permits'>>(
+export const withChanges = <P extends PermitFields>(
   permits: readonly P[],
   changes: readonly (PermitChange & { permitId: string })[],
   now: string,
 ) =>
-  permits.map((permit) => ({
-    ...permit,
-    isLapsed: isLapsed(permit, now),
-    changes: changes.filter(({ permitId }) => permitId === permit.id),
-  }));
+  permits.map((permit) =>
+    Object.assign(permit, {
+      isLapsed: isLapsed(permit, now),
+      changes: changes.filter(({ permitId }) => permitId === permit.id),
+    }),
+  );
 
-async function describe<P extends Row<'permits'>>(
+async function describe<P extends PermitFields>(
   { db, now }: RequestContext,
   studentId: string,
   permits: P[],
@@ -70,7 +86,7 @@ const selectOutOn = prepared(['studentId'], (db, { studentId }) =>
   selectPermits(db, studentId).where('status', '=', sql.lit('out')),
 );
 
-export const permitOutOn = async (db: Db, studentId: string): Promise<Row<'permits'> | undefined> =>
+export const permitOutOn = async (db: Db, studentId: string): Promise<PermitFields | undefined> =>
   (await selectOutOn(db, { studentId }))[0];
 
 export const describedPermitOutOn = async (

@@ -14,16 +14,11 @@ export const storedDetails = ({ surah, toSurah = surah, isExam, comment }: Detai
   comment: comment || null,
 });
 
-export const recitationOf = <Stored extends StoredDetails>({
-  toSurah,
-  isExam,
-  comment,
-  ...fields
-}: Stored) => ({
-  ...fields,
-  toSurah: toSurah ?? undefined,
-  isExam: isExam ? true : undefined,
-  comment: comment ?? undefined,
+export const recitationOf = <Stored extends StoredDetails>(stored: Stored) => ({
+  ...(stored as Omit<Stored, 'toSurah' | 'isExam' | 'comment'>),
+  toSurah: stored.toSurah ?? undefined,
+  isExam: stored.isExam ? true : undefined,
+  comment: stored.comment ?? undefined,
 });
 
 export async function recitationRows(

@@ -57,7 +57,7 @@ const selectTargets = prepared(['studentId', 'term', 'first', 'last', 'year'], (
   const all = sql<
     StoredTarget & Pick<TargetProgress, 'source'>
   >`(${sql.join([own, ...ofGroups], sql` union all `)})`;
-  return db.selectFrom(all.as('targets')).selectAll();
+  return db.selectFrom(all.as('targets')).select(['source', 'unit', 'tenths']);
 });
 
 /** The student's own target, or else that of their last halaqah or class in the term. */
@@ -78,8 +78,9 @@ const selectActiveDays = prepared(['studentId'], (db, { studentId }) =>
 );
 
 function daysOf({ first, last }: Period): string[] {
-  const start = epochDay(first);
-  return Array.from({ length: epochDay(last) - start + 1 }, (_, index) => dateOfEpochDay(start + index));
+  const days: string[] = [];
+  for (let day = epochDay(first), end = epochDay(last); day <= end; day++) days.push(dateOfEpochDay(day));
+  return days;
 }
 
 /** Nothing if the student has no target for the term, or knew the whole Quran before it could be met. */
@@ -97,7 +98,8 @@ export async function targetProgress(
   const period = termDates(term, school);
   const schoolDays = daysOf(period).filter((day) => !holidayOn(school, day));
   const verdict = standingOf({
-    ...work,
+    firstRecorded: work.firstRecorded,
+    lastRecorded: work.lastRecorded,
     target: set.target,
     learnt,
     daysPast: schoolDays.filter((day) => day < today && spanOn(active, day)),
