@@ -7,13 +7,13 @@ export interface SchoolState {
   school: SchoolSettings;
   flags: Flags;
   isDemo: boolean;
-  /** Grows with every change that can alter any student's profile. */
+  /** Grows with every change to this state. */
   schoolVersion: number;
   /** The day whose groups and status the `students` table shows. */
   rosterDay: string;
 }
 
-const selectSchool = prepared([], (db) => db.selectFrom('school').select(['settings', 'flags', 'kind', 'version', 'rosterDay']));
+const selectSchool = prepared([], (db) => db.selectFrom('school').selectAll());
 
 export async function findSchoolState(db: Db): Promise<SchoolState | undefined> {
   const [row] = await selectSchool(db, {});
@@ -39,7 +39,7 @@ export async function schoolStateAt(db: Db, version: number): Promise<SchoolStat
   return state;
 }
 
-/** Outdates every cached profile, and holds off other changes to the school until the commit. */
+/** Has every process read the state again, and holds off other changes to it until the commit. */
 export async function touchSchool(db: Db): Promise<void> {
   await db
     .updateTable('school')

@@ -9,7 +9,6 @@ import {
 } from '@pesantren/contract';
 import type { StudentView } from '../../access/students';
 import { prepared } from '../../platform/db/prepared';
-import { hashToken } from '../../platform/ids';
 import type { RequestContext } from '../../platform/services';
 import { guardiansOf } from '../links/guardians';
 import { type Audience, noteSectionsFor, sharedNotesOf } from '../logbooks/sharedNotes';
@@ -75,14 +74,6 @@ interface LeadRights {
   readsHealthNotes: boolean;
   noteAudience: Audience | undefined;
 }
-
-/** Names everything that a profile depends on: the records, the school, the date and what the reader may see and do. */
-export const profileTag = (
-  { schoolVersion, today }: RequestContext,
-  student: StudentView,
-  rights: LeadRights & { leadNotes: string },
-): string =>
-  `W/"${hashToken([student.id, student.version, schoolVersion, today, student.roles, Object.values(rights)].join()).slice(0, 22)}"`;
 
 export async function assembleProfile(
   context: RequestContext,

@@ -2,8 +2,9 @@ import { profileEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
 import { audienceOf, leadNotesState, noteSectionsFor } from '../logbooks/sharedNotes';
 import { mayChangePhoto } from '../students/photos/photos';
-import { assembleProfile, profileTag } from './assemble';
+import { assembleProfile } from './assemble';
 import { mayReadHealthNotes } from './health/notes';
+import { profileTag } from './tag';
 import { sectionsFor, timelineOf } from './timeline';
 
 export const profileHandlers: HandlersFor<typeof profileEndpoints> = {

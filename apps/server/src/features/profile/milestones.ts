@@ -18,11 +18,19 @@ type Enrolment = Pick<Row<'enrolments'>, 'firstDay' | 'lastDay' | 'status'>;
 type Membership = Omit<Row<'memberships'>, 'studentId'>;
 
 const selectEnrolments = prepared(['studentId'], (db, { studentId }) =>
-  db.selectFrom('enrolments').select(['firstDay', 'lastDay', 'status']).where('studentId', '=', studentId).orderBy('firstDay'),
+  db
+    .selectFrom('enrolments')
+    .select(['firstDay', 'lastDay', 'status'])
+    .where('studentId', '=', studentId)
+    .orderBy('firstDay'),
 );
 
 const selectMemberships = preparedList(['studentId'], (db, { studentId }) =>
-  db.selectFrom('memberships').select(['kind', 'firstDay', 'lastDay', 'groupId', 'name', 'year']).where('studentId', '=', studentId).orderBy('firstDay'),
+  db
+    .selectFrom('memberships')
+    .select(['kind', 'firstDay', 'lastDay', 'groupId', 'name', 'year'])
+    .where('studentId', '=', studentId)
+    .orderBy('firstDay'),
 );
 
 /** The stretches in which the student belongs to the school, on leave or not. */

@@ -17,7 +17,9 @@ export const activityColumns = [
   ),
 ] as const;
 
-export const activityOf = <Stored extends { isAchievement: 0 | 1; photoIds: string | null }>(stored: Stored) => ({
+export const activityOf = <Stored extends { isAchievement: 0 | 1; photoIds: string | null }>(
+  stored: Stored,
+) => ({
   ...(stored as Omit<Stored, 'isAchievement' | 'photoIds'>),
   isAchievement: stored.isAchievement === 1,
   photoIds: stored.photoIds?.split(' ').sort() ?? [],

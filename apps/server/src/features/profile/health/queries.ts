@@ -31,7 +31,15 @@ const selectFollowUps = (db: Db) =>
   db
     .selectFrom('healthFollowUps')
     .innerJoin('users', 'users.id', 'staffId')
-    .select(['healthFollowUps.id', 'visitId', 'healthFollowUps.studentId', 'date', 'note', 'outcome', 'until'])
+    .select([
+      'healthFollowUps.id',
+      'visitId',
+      'healthFollowUps.studentId',
+      'date',
+      'note',
+      'outcome',
+      'until',
+    ])
     .select(['staffId', 'users.name as staffName'])
     .orderBy('date')
     .orderBy('healthFollowUps.id');

@@ -49,7 +49,10 @@ export function memorisationRow(
 }
 
 const selectMemorisation = prepared(['studentId'], (db, { studentId }) =>
-  db.selectFrom('memorisation').select(['studentId', 'knownJuz', 'spans', 'versesByWeek', 'digest']).where('studentId', '=', studentId),
+  db
+    .selectFrom('memorisation')
+    .select(['studentId', 'knownJuz', 'spans', 'versesByWeek', 'digest'])
+    .where('studentId', '=', studentId),
 );
 
 async function rowOf({ db, school }: RequestContext, studentId: string): Promise<Row<'memorisation'>> {
