@@ -56,10 +56,11 @@ export const sharedNotesOf = (
 export async function leadNotesState(db: Db, studentId: string): Promise<string> {
   const notes = await db
     .selectFrom('mentoringNotes')
-    .select(['id', 'date', 'note', 'sharedAt'])
-    .where('studentId', '=', studentId)
+    .innerJoin('users', 'users.id', 'mentorId')
+    .select(['mentoringNotes.id', 'date', 'note', 'sharedAt', 'users.name'])
+    .where('mentoringNotes.studentId', '=', studentId)
     .where('sharedWith', '=', 'leads')
-    .orderBy('id')
+    .orderBy('mentoringNotes.id')
     .execute();
   return JSON.stringify(notes);
 }

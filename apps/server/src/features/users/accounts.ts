@@ -4,8 +4,8 @@ import { lock } from '../../platform/db/lock';
 import type { Db, Row } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import { newId } from '../../platform/ids';
-import { touchSchool } from '../../platform/schoolState';
 import { throwIfRefusal, type Transaction } from '../../platform/transaction';
+import { touchProfilesNaming } from './namedOn';
 
 export const withoutPin = {
   pinHash: null,
@@ -62,8 +62,7 @@ export async function renameUser(tx: Transaction, id: string, name: string): Pro
   if (user.name === name) return;
   throwIfRefusal(renameRefusal(user));
   await tx.db.updateTable('users').set({ name }).where('id', '=', id).execute();
-  // Profiles name guardians and staff. Someone who has never set a PIN is on none of them yet.
-  if (user.pinHash || user.name) await touchSchool(tx.db);
+  await touchProfilesNaming(tx, user);
 }
 
 export async function setStaffRoles(

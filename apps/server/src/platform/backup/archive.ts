@@ -158,7 +158,7 @@ export async function restoreBackup({ dataDir, location, migrations }: Storage, 
     await withDatabase({ sqlitePath }, async (restored) => {
       await migrate(restored, migrations);
       // Phones hold ETags from after the backup. Counting on from here would reach them again with other records.
-      await restored.db.updateTable('school').set({ version: Date.now() }).execute();
+      await restored.db.updateTable('students').set({ version: Date.now() }).execute();
       await writeFile(`${sqlitePath}.key`, secret, { mode: 0o600, flush: true });
       await rename(`${sqlitePath}.key`, secretPath);
       if ('sqlitePath' in location) return;

@@ -4,7 +4,6 @@ import { audit } from '../../../platform/audit';
 import { mapPage, readPage } from '../../../platform/db/paging';
 import { emptyWriteAheadLog } from '../../../platform/db/sqlite';
 import { Refusal } from '../../../platform/errors';
-import { touchSchool } from '../../../platform/schoolState';
 import type { Transaction } from '../../../platform/transaction';
 import { newUser } from '../accounts';
 import { lockLivingUser, refuseLastAdmin } from '../changes';
@@ -35,8 +34,6 @@ async function eraseUser(tx: Transaction, userId: string, erasers: readonly Eras
     .set({ ...newUser('', user.createdAt), id: undefined, phone: null })
     .where('id', '=', userId)
     .execute();
-  // Cached profiles name guardians and staff.
-  await touchSchool(tx.db);
   await audit(tx, { action: 'deletion.completed', userId });
 }
 

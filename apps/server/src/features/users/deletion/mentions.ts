@@ -3,7 +3,9 @@ import type { Db, Row, Tables } from '../../../platform/db/tables';
 import { found } from '../../../platform/errors';
 import { editStoredResults } from '../../../platform/idempotency';
 import type { Transaction } from '../../../platform/transaction';
+import { touchStudents } from '../../students/records/changes';
 import { ofStudent } from '../../students/records/keys';
+import { touchProfilesNaming } from '../namedOn';
 import { blankActivities } from './activities';
 import { type Blanker, blankersFor } from './blanking';
 import { eraseContacts } from './contacts';
@@ -66,6 +68,7 @@ async function blankRecords(
   }
   await blankColumn(db, 'assessmentScores', 'comment', ofStudent(studentId), inProse);
   await blankActivities(tx, studentId, inProse);
+  await touchStudents(tx, [studentId], 'roster');
   const lines = await db.selectFrom('timeline').select(['id', 'facts']).where(ofStudent(studentId)).execute();
   for (const { id, facts } of lines) {
     const blanked = JSON.stringify(JSON.parse(facts), (key, value: unknown) =>
@@ -94,6 +97,7 @@ export async function eraseMentions(tx: Transaction, user: Row<'users'>): Promis
     .select(['id', 'name'])
     .where('id', 'in', everLinked)
     .execute();
+  await touchProfilesNaming(tx, user);
   for (const student of students) await blankRecords(tx, user, student);
   await eraseContacts(tx, user, students);
   await blankGateLog(tx.db, user, students);
