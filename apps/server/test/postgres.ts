@@ -15,8 +15,12 @@ export function startPostgres() {
   // PostgreSQL won't run as root.
   const asNobody = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;
   if (asNobody) chmodSync(folder, 0o777);
-  const run = (program, ...args) =>
-    execFileSync(join(programs.postgres, program), args, { ...asNobody, cwd: folder, stdio: 'ignore' });
+  const run = (program: string, ...args: string[]) =>
+    execFileSync(join(String(programs.postgres), program), args, {
+      ...asNobody,
+      cwd: folder,
+      stdio: 'ignore',
+    });
 
   run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   const start = () =>
@@ -43,7 +47,7 @@ export function startPostgres() {
   };
 }
 
-export default async function setup(project) {
+export default async function setup(project: { provide(key: 'postgresUrl', value: string): void }) {
   const cluster = startPostgres();
   project.provide('postgresUrl', cluster.url);
   const postgresUrl = cluster.url.replace('/postgres?', '/template1?');
