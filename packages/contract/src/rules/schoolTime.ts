@@ -20,13 +20,29 @@ export const toInstant = (moment: Moment): string => new Date(moment).toISOStrin
 
 export const later = (moment: Moment, byMs: number): string => toInstant(new Date(moment).getTime() + byMs);
 
-const wallClock = (moment: Moment, zone: SchoolZone) => later(moment, zones[zone].offsetHours * HOUR_MS);
+const KEPT_DATES = 4096;
+const dates = new Map<number, string>();
+
+/** The date so many days after 1970-01-01. Formatting is slow, and the same few hundred come up all the time. */
+export function dateOfEpochDay(day: number): string {
+  let date = dates.get(day);
+  if (date) return date;
+  if (dates.size >= KEPT_DATES) dates.clear();
+  dates.set(day, (date = toInstant(day * DAY_MS).slice(0, 10)));
+  return date;
+}
+
+const dateAfter = (moment: Moment, byMs: number) =>
+  dateOfEpochDay(Math.floor((new Date(moment).getTime() + byMs) / DAY_MS));
+
+const offsetMs = (zone: SchoolZone) => zones[zone].offsetHours * HOUR_MS;
 
 /** `YYYY-MM-DD` at the school. */
-export const schoolDate = (moment: Moment, zone: SchoolZone): string => wallClock(moment, zone).slice(0, 10);
+export const schoolDate = (moment: Moment, zone: SchoolZone): string => dateAfter(moment, offsetMs(zone));
 
 /** `HH:mm` at the school. */
-export const schoolTime = (moment: Moment, zone: SchoolZone): string => wallClock(moment, zone).slice(11, 16);
+export const schoolTime = (moment: Moment, zone: SchoolZone): string =>
+  later(moment, offsetMs(zone)).slice(11, 16);
 
 /** `HH:mm` as milliseconds since midnight. */
 export const msOfDay = (time: string): number =>
@@ -34,13 +50,13 @@ export const msOfDay = (time: string): number =>
 
 /** How far into that date at the school an instant is. */
 export const msIntoDay = (instant: string, date: string, zone: SchoolZone): number =>
-  Date.parse(instant) + zones[zone].offsetHours * HOUR_MS - Date.parse(date);
+  Date.parse(instant) + offsetMs(zone) - Date.parse(date);
 
 /** The instant at which the school's clock shows this date and time. */
 export const instantAt = (date: string, time: string, zone: SchoolZone): string =>
-  later(`${date}T${time}:00Z`, -zones[zone].offsetHours * HOUR_MS);
+  later(`${date}T${time}:00Z`, -offsetMs(zone));
 
-export const shiftDate = (date: string, days: number): string => later(date, days * DAY_MS).slice(0, 10);
+export const shiftDate = (date: string, days: number): string => dateAfter(date, days * DAY_MS);
 
 export function shiftMonth(month: string, months: number): string {
   const first = new Date(`${month}-01`);

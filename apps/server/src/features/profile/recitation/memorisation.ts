@@ -4,11 +4,11 @@ import {
   type Memorisation,
   mondayOf,
   previousTerm,
+  shiftDate,
   type TermCalendar,
   termOf,
 } from '@pesantren/contract';
 import { countVerses, juzMemorised, type Span } from '@pesantren/islamic';
-import { dateOfEpochDay, epochDay } from '../../../platform/db/epoch';
 import { prepared } from '../../../platform/db/prepared';
 import type { Row } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
@@ -68,7 +68,7 @@ export async function memorisationOf(context: RequestContext, studentId: string)
   const spans = JSON.parse(row.spans) as Span[];
   const versesByWeek = JSON.parse(row.versesByWeek) as Record<string, number>;
   const { reviews, exams, firstRecorded, terms } = JSON.parse(row.digest) as Digest;
-  const thisMonday = epochDay(mondayOf(context.today));
+  const thisMonday = mondayOf(context.today);
   const verses = countVerses(spans);
   const progressIn = (term: string) =>
     targetProgress(context, studentId, term, { firstRecorded, knownVerses: verses, ...terms[term] });
@@ -81,7 +81,7 @@ export async function memorisationOf(context: RequestContext, studentId: string)
     spans,
     knownJuz: JSON.parse(row.knownJuz) as number[],
     weeks: Array.from({ length: PACE_WEEKS }, (_, index) => {
-      const monday = dateOfEpochDay(thisMonday + 7 * (index + 1 - PACE_WEEKS));
+      const monday = shiftDate(thisMonday, 7 * (index + 1 - PACE_WEEKS));
       return { monday, verses: versesByWeek[monday] ?? 0 };
     }),
     reviews,

@@ -1,7 +1,7 @@
 import {
   type Group,
   holidayOn,
-  type Period,
+  type SchoolSettings,
   standingOf,
   type Target,
   targetKinds,
@@ -12,11 +12,10 @@ import {
 import { VERSE_COUNT } from '@pesantren/islamic';
 import { sql } from 'kysely';
 import { holds, inTerm, lastGroup } from '../../../access/teaching';
-import { dateOfEpochDay, epochDay } from '../../../platform/db/epoch';
 import { prepared } from '../../../platform/db/prepared';
 import type { Db, Row } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
-import { spanOn } from '../../students/history/spans';
+import { dayAfter, spanOn } from '../../students/history/spans';
 import type { TermWork } from './replay';
 
 type StoredTarget = Pick<Row<'groupTargets'>, 'unit' | 'tenths'>;
@@ -77,9 +76,17 @@ const selectActiveDays = prepared(['studentId'], (db, { studentId }) =>
     .where('status', '=', 'active'),
 );
 
-function daysOf({ first, last }: Period): string[] {
-  const days: string[] = [];
-  for (let day = epochDay(first), end = epochDay(last); day <= end; day++) days.push(dateOfEpochDay(day));
+const calendars = new WeakMap<SchoolSettings, Map<string, string[]>>();
+
+/** A term's days without its holidays. They are every student's, so they are listed once for these settings. */
+function schoolDaysIn(school: SchoolSettings, term: string): readonly string[] {
+  const terms = calendars.get(school) ?? new Map<string, string[]>();
+  let days = terms.get(term);
+  if (days) return days;
+  const { first, last } = termDates(term, school);
+  days = [];
+  for (let day = first; day <= last; day = dayAfter(day)) if (!holidayOn(school, day)) days.push(day);
+  calendars.set(school, terms.set(term, days));
   return days;
 }
 
@@ -95,8 +102,7 @@ export async function targetProgress(
   if (!set) return undefined;
   const { learnt = { juz: 0, pages: 0, verses: 0 } } = work;
   const active = await selectActiveDays(db, { studentId });
-  const period = termDates(term, school);
-  const schoolDays = daysOf(period).filter((day) => !holidayOn(school, day));
+  const schoolDays = schoolDaysIn(school, term);
   const verdict = standingOf({
     firstRecorded: work.firstRecorded,
     lastRecorded: work.lastRecorded,
@@ -104,7 +110,7 @@ export async function targetProgress(
     learnt,
     daysPast: schoolDays.filter((day) => day < today && spanOn(active, day)),
     daysLeft: schoolDays.filter((day) => day >= today).length,
-    isOver: today > period.last,
+    isOver: today > termDates(term, school).last,
     isAway: !spanOn(active, today),
   });
   if (work.knownVerses === VERSE_COUNT && verdict.standing !== 'reached') return undefined;

@@ -23,7 +23,10 @@ const featureOf = (kind: SpellKind) =>
 
 /** Spells that end after an instant. */
 export const selectSpells = (db: Db, after: string) =>
-  db.selectFrom('spells').selectAll().where('to', '>=', after);
+  db
+    .selectFrom('spells')
+    .select(['studentId', 'recordId', 'kind', 'from', 'to', 'due', 'isEnded'])
+    .where('to', '>=', after);
 
 /** Those of a feature that is turned off are left out. */
 export const spellsIn = (rows: readonly Row<'spells'>[], flags: Flags): StudentSpell[] =>
