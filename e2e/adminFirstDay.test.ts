@@ -13,7 +13,7 @@ test('an empty school gets, by tapping alone, to a guardian who sees a roll, a r
   await office.screenshot('admin-new-home');
 
   await office.tap('Langkah awal', 'Lengkapi data pesantren');
-  await office.fill({ Alamat: 'Jl. Pesantren 1, Kediri' });
+  await office.fill({ Alamat: 'Jl. Pesantren 1, Kediri', 'Telepon kantor': '0354 771234' });
   await office.tap('Simpan', 'Impor daftar santri');
   await pickFile(office, 'Pilih berkas', samplePath('roster-excel-indonesia.csv'));
   await office.tap('Simpan', 'Selesai');

@@ -21,7 +21,7 @@ export const school = {
       guardians: ['Hubungkan wali pertama', 'Get the first guardian linked'],
     },
     hint: {
-      details: ['Alamat, zona waktu dan batas tuntas', 'Address, time zone and pass mark'],
+      details: ['Alamat, telepon kantor dan zona waktu', 'Address, office phone and time zone'],
       roster: ['Dari berkas Excel atau CSV', 'From an Excel or CSV file'],
       subjects: ['Untuk nilai dan rapor', 'For grades and report cards'],
       teachers: ['Beserta kelas atau halaqahnya', 'With a class or halaqah group'],
@@ -38,6 +38,11 @@ export const school = {
     name: ['Nama pesantren', 'School name'],
     address: ['Alamat', 'Address'],
     zone: ['Zona waktu', 'Time zone'],
+    officePhone: ['Telepon kantor', 'Office phone'],
+    officePhoneHint: [
+      'Nomor yang ditelepon wali jika perlu bantuan. Siapa pun dapat melihatnya, juga sebelum masuk.',
+      'The number that families call for help. Anyone can see it, also before signing in.',
+    ],
     clinicPhone: ['Telepon klinik', 'Clinic phone'],
     clinicPhoneHint: [
       'Wali melihatnya di tab Kesehatan. Boleh dikosongkan.',

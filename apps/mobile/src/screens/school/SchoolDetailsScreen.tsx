@@ -36,18 +36,23 @@ function termChoices(school: SchoolSettings) {
 
 export function SchoolDetailsScreen() {
   const { school } = useMe();
-  const { name, address, timeZone, clinicPhone, currentTerm, passMark } = school;
+  const { name, address, timeZone, officePhone = '', clinicPhone, currentTerm, passMark } = school;
   const [initial] = useState({
     name,
     address,
     timeZone,
+    officePhone,
     clinicPhone,
     currentTerm: currentTerm ?? '',
     passMark,
   });
   const form = useEntryForm({
     schema: details,
-    initial: { ...initial, clinicPhone: phoneText(initial.clinicPhone) },
+    initial: {
+      ...initial,
+      officePhone: phoneText(initial.officePhone),
+      clinicPhone: phoneText(initial.clinicPhone),
+    },
     send(values) {
       const changes = changedValues(initial, values);
       return api.updateSchool({
@@ -60,6 +65,13 @@ export function SchoolDetailsScreen() {
     <FormScreen title={t('school.settings.details')} form={form}>
       <TextField form={form} name="name" label={t('school.settings.name')} autoCapitalize="words" />
       <TextField form={form} name="address" label={t('school.settings.address')} multiline />
+      <TextField
+        form={form}
+        name="officePhone"
+        label={t('school.settings.officePhone')}
+        hint={t('school.settings.officePhoneHint')}
+        inputMode="tel"
+      />
       <ChoiceField
         form={form}
         name="timeZone"

@@ -7,6 +7,7 @@ import { newSubject, withCurriculum } from './curriculum';
 
 const defaults = {
   address: '',
+  officePhone: '',
   clinicPhone: '',
   currentTerm: null,
   pastSessions: [],

@@ -10,7 +10,7 @@ test('the checklist follows what the school has done', async () => {
   let student;
   const done = [];
   for (const [step, take] of Object.entries({
-    details: () => admin.updateSchool({ address: 'Kediri' }),
+    details: () => admin.updateSchool({ address: 'Kediri', officePhone: '0354 771234' }),
     roster: async () => (student = await school.addStudent()),
     subjects: () => admin.updateSchool({ subjects: ['Fikih'] }),
     teachers: () => school.addUser({ roles: ['teacher'], teaches: ['VIII-A'] }),

@@ -25,7 +25,7 @@ async function readSetup({ db, school }: RequestContext): Promise<OutputOf<'getS
     ])
     .executeTakeFirstOrThrow();
   const evidence: Record<SetupStep, unknown> = {
-    details: school.address,
+    details: school.address && school.officePhone,
     roster: students,
     subjects: school.subjects.length,
     teachers: await db.selectFrom('assignments').select('userId').limit(1).executeTakeFirst(),

@@ -69,6 +69,8 @@ export const schoolFields = {
   name: label,
   address: orBlank(text(300)),
   timeZone: oneOf(schoolZones),
+  /** Public: it is shown before sign-in too. */
+  officePhone: orBlank(phone),
   clinicPhone: orBlank(phone),
   /** Null follows the calendar. */
   currentTerm: nullable(term),
