@@ -1,4 +1,5 @@
 import { type StaffRole, staffRoles } from '@pesantren/contract';
+import { refuseReviewAccount } from '../../access/reviewAccount';
 import { audit } from '../../platform/audit';
 import { lock } from '../../platform/db/lock';
 import type { Db, Row } from '../../platform/db/tables';
@@ -26,6 +27,8 @@ export const newUser = (phone: string, now: string): Row<'users'> => ({
   identityStatus: 'none',
   language: 'id',
   urgentTexts: 1,
+  familyPhone: '',
+  reviewCodeHash: null,
   ...withoutPin,
   deletionRequestedAt: null,
   createdAt: now,
@@ -71,6 +74,7 @@ export async function setStaffRoles(
   roles: readonly StaffRole[],
 ): Promise<void> {
   const granted = staffRoles.filter((role) => roles.includes(role));
+  if (granted.length) await refuseReviewAccount(tx.db, userId);
   await tx.db
     .updateTable('users')
     .set({ roles: JSON.stringify(granted) })

@@ -3,6 +3,7 @@ import { type AssignmentInput } from '@pesantren/contract';
 import { isDeepStrictEqual } from 'node:util';
 import { parseRoles } from '../../access/caller';
 import { staffWithRoles } from '../../access/readers';
+import { refuseReviewAccount } from '../../access/reviewAccount';
 import { audit } from '../../platform/audit';
 import { onDuplicate } from '../../platform/db/duplicates';
 import { lock } from '../../platform/db/lock';
@@ -14,6 +15,8 @@ import { assignGroups, assignmentsOf } from '../students/history/assignments';
 import { lockStudents } from '../students/records/changes';
 import { findOrAddUser, lockUser, renameUser, setStaffRoles } from './accounts';
 import { endSignIns } from './auth/signIns';
+import { setFamilyPhone } from './people/familyPhone';
+import { keepingProfilesCurrent } from './people/leads';
 import { readManagedUser } from './queries';
 
 /** A deleted user answers 404, so that their blank row can't be brought back to life. */
@@ -47,6 +50,7 @@ async function setGroups(
 async function bindStudent(tx: Transaction, user: Row<'users'>, studentId: string | null): Promise<void> {
   const { db } = tx;
   if (studentId) {
+    await refuseReviewAccount(db, user.id);
     await lockStudents(tx, [studentId]);
     found(await db.selectFrom('students').select('id').where('id', '=', studentId).executeTakeFirst());
     if ((await guardiansOf(db, studentId)).some(({ userId }) => userId === user.id))
@@ -74,8 +78,10 @@ export async function addUser(tx: Transaction, { phone, name, roles, groups, hol
     });
   }
   if (!user.name) await renameUser(tx, user.id, name);
-  await setStaffRoles(tx, user.id, [...parseRoles(user.roles), ...roles]);
-  if (groups?.length) await setGroups(tx, user.id, groups, false);
+  await keepingProfilesCurrent(tx, user.id, async () => {
+    await setStaffRoles(tx, user.id, [...parseRoles(user.roles), ...roles]);
+    if (groups?.length) await setGroups(tx, user.id, groups, false);
+  });
   return user;
 }
 
@@ -84,15 +90,17 @@ export async function updateUser(
   { id, name, roles, groups, studentId }: InputOf<'updateUser'>,
 ) {
   const user = await lockLivingUser(tx, id);
-  if (name && name !== user.name) {
-    await renameUser(tx, id, name);
-    await audit(tx, { action: 'user.renamed', userId: id });
-  }
-  if (roles) {
-    if (!roles.includes('admin')) await refuseLastAdmin(tx, user);
-    await setStaffRoles(tx, id, roles);
-  }
-  if (groups) await setGroups(tx, id, groups, true);
+  await keepingProfilesCurrent(tx, id, async () => {
+    if (name && name !== user.name) {
+      await renameUser(tx, id, name);
+      await audit(tx, { action: 'user.renamed', userId: id });
+    }
+    if (roles) {
+      if (!roles.includes('admin')) await refuseLastAdmin(tx, user);
+      await setStaffRoles(tx, id, roles);
+    }
+    if (groups) await setGroups(tx, id, groups, true);
+  });
   if (studentId !== undefined && studentId !== user.studentId) await bindStudent(tx, user, studentId);
   tx.emit([id], 'me:changed', {});
 }
@@ -119,6 +127,8 @@ export async function changePhone(tx: Transaction, user: Row<'users'>, phone: st
     .where('id', '=', user.id)
     .execute()
     .catch(onDuplicate('phone_taken'));
+  // Families would be calling the old number's next owner. Whether they get the new one is her choice.
+  if (user.familyPhone === user.phone) await setFamilyPhone(tx, user, '');
   await endSignIns(tx, 'userId', user.id);
   await audit(tx, { action: 'user.phone_changed', userId: user.id });
 }

@@ -1,5 +1,6 @@
 import { userEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../access/handlers';
+import { refuseReviewAccount } from '../../access/reviewAccount';
 import { Refusal } from '../../platform/errors';
 import type { Transaction } from '../../platform/transaction';
 import { resetPin } from './auth/pinResets';
@@ -7,8 +8,9 @@ import { addUser, changePhone, lockLivingUser, updateUser } from './changes';
 import { readManagedUser, searchUsers } from './queries';
 
 /** On one's own account, a reset would let whoever holds the phone skip the old PIN. */
-function lockAnotherUser(tx: Transaction, id: string) {
+async function lockAnotherUser(tx: Transaction, id: string) {
   if (id === tx.actorId) throw new Refusal('not_on_own_account');
+  await refuseReviewAccount(tx.db, id);
   return lockLivingUser(tx, id);
 }
 

@@ -13,6 +13,7 @@ export async function isKnownNumber(db: Db, phone: string): Promise<boolean> {
         eb('roles', '<>', sql.lit('[]')),
         eb('studentId', 'is not', null),
         eb('identityStatus', '=', 'verified'),
+        eb('reviewCodeHash', 'is not', null),
         hasChildren,
       ]),
     )

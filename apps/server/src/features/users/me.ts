@@ -4,6 +4,7 @@ import { throwIfRefusal } from '../../platform/transaction';
 import { teachingOf } from '../students/members';
 import { ownStudents } from '../students/queries';
 import { lockUser, ownRenameRefusal, readUser, renameUser } from './accounts';
+import { setFamilyPhone } from './people/familyPhone';
 
 export const meHandlers: HandlersFor<typeof meEndpoints> = {
   async getMe(call) {
@@ -24,8 +25,9 @@ export const meHandlers: HandlersFor<typeof meEndpoints> = {
     };
   },
 
-  updateMe: ({ caller, input: { name, language, urgentTexts }, write }) =>
+  updateMe: ({ caller, input: { name, language, urgentTexts, familyPhone }, write }) =>
     write(async (tx) => {
+      if (familyPhone !== undefined) await setFamilyPhone(tx, await lockUser(tx, caller.id), familyPhone);
       if (name) {
         // Not the caller's status, which an approval may have overtaken.
         throwIfRefusal(ownRenameRefusal(await lockUser(tx, caller.id)));

@@ -1,6 +1,16 @@
 import { endpoint } from '../../core/endpoint';
 import { done, id, instant, label, phone } from '../../core/fields';
-import { boolean, type Infer, list, nullable, object, oneOf, partial } from '../../core/schema';
+import {
+  boolean,
+  type Infer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  orBlank,
+  partial,
+} from '../../core/schema';
 import { roles } from '../../rules/roles';
 import { flagsByKey, schoolSettings } from '../school/settings';
 import { assignment, groupKinds, student } from '../students/directory';
@@ -16,6 +26,8 @@ const me = object({
   roles: list(oneOf(roles)),
   identityStatus: oneOf(identityStatuses),
   language: oneOf(languages),
+  /** The number that a teacher gave for the families of the students whom she leads. */
+  familyPhone: optional(orBlank(phone)),
   deletionRequestedAt: nullable(instant),
   /** Whether the caller wants unread urgent notices by text message. */
   urgentTexts: boolean,
@@ -45,12 +57,15 @@ export const meEndpoints = {
     output: me,
   }),
   updateMe: endpoint({
-    summary: "Change the caller's name or language, or turn their urgent texts on or off",
+    summary:
+      "Change the caller's name, language, urgent texts or, for a teacher, number for families; a blank one withdraws it",
     method: 'PATCH',
     path: '/me',
     access: 'signedIn',
     changes: ['me', 'users'],
-    input: object(partial({ name: label, language: oneOf(languages), urgentTexts: boolean })),
+    input: object(
+      partial({ name: label, language: oneOf(languages), urgentTexts: boolean, familyPhone: orBlank(phone) }),
+    ),
     output: done,
   }),
 };

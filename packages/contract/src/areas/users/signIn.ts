@@ -18,7 +18,8 @@ import { LINK_CODE_LENGTH, normaliseLinkCode } from '../../rules/linkCodes';
 export const languages = ['id', 'en'] as const;
 export type Language = (typeof languages)[number];
 
-const tokens = { accessToken: token, refreshToken: token };
+/** `signOutToken` is for `endSignIn`, and never changes. */
+const tokens = { accessToken: token, refreshToken: token, signOutToken: token };
 
 /** Written like a link code: `K7MP-4XRA`. */
 export const resetCode = refine(text(40), (typed) => {
@@ -59,6 +60,7 @@ export const authErrors = {
   pin_already_set: [409, 'This account already has a PIN.'],
   pin_not_set: [409, 'This account has no PIN yet.'],
   wrong_pin: [422, 'The PIN is wrong.'],
+  pin_unchanged: [422, 'The new PIN is the same as the old one.'],
   wrong_reset_code: [422, 'The reset code is wrong.'],
   pin_locked: [423, 'Too many wrong PINs. PIN actions are locked for 30 minutes.'],
   pin_reset_needed: [423, 'Too many wrong PINs. Ask the school office to reset the PIN.'],
@@ -84,7 +86,14 @@ export const authEndpoints = {
     access: 'public',
     changes: [],
     input: object({ phone, code: digits(6), device: optional(label) }),
-    output: object({ ...tokens, userId: id, hasPin: boolean, hasName: boolean, needsResetCode: boolean }),
+    output: object({
+      ...tokens,
+      userId: id,
+      hasPin: boolean,
+      hasName: boolean,
+      needsResetCode: boolean,
+      language: oneOf(languages),
+    }),
   }),
   refreshTokens: endpoint({
     summary: 'Rotate both tokens; safe to repeat until the new ones are used',
@@ -129,6 +138,15 @@ export const authEndpoints = {
     access: 'beforePin',
     changes: [],
     input: object({}),
+    output: done,
+  }),
+  endSignIn: endpoint({
+    summary: 'End a sign-in by its sign-out token, from a phone that has erased the other two',
+    method: 'POST',
+    path: '/auth/end',
+    access: 'public',
+    changes: [],
+    input: object({ signOutToken: token }),
     output: done,
   }),
   listOtherSignIns: endpoint({

@@ -1,5 +1,6 @@
 import { authEndpoints } from '@pesantren/contract';
 import type { HandlersFor } from '../../../access/handlers';
+import { refuseReviewAccount } from '../../../access/reviewAccount';
 import { audit } from '../../../platform/audit';
 import { mapPage, readPage } from '../../../platform/db/paging';
 import { found, Refusal } from '../../../platform/errors';
@@ -10,25 +11,28 @@ import { setFirstPin } from './firstPin';
 import { sendCode, spendCode } from './oneTimeCodes';
 import { hashPin, issuePinToken, replacePin, withPin } from './pins';
 import { endOtherSignIns, endSignIns, rotateTokens, startSignIn, unlockSignIn } from './signIns';
+import { signInEndedBy, withSignOutToken } from './signOutTokens';
 
 export const authHandlers: HandlersFor<typeof authEndpoints> = {
   requestCode: ({ services, input, request }) => sendCode(services, input.phone, request.ip),
 
   verifyCode: ({ services, input: { phone, code, device }, request, write }) =>
     write(async (tx) => {
-      if (!(await spendCode(services, tx, { phone, code, address: request.ip })))
-        return new Refusal('wrong_code');
+      const refusal = await spendCode(services, tx, { phone, code, address: request.ip });
+      if (refusal) return refusal;
       const user = await findOrAddUser(tx, phone);
       return {
-        ...(await startSignIn(tx, user.id, device)),
+        ...withSignOutToken(services, await startSignIn(tx, user.id, device)),
         userId: user.id,
         hasPin: user.pinHash !== null,
         hasName: user.name !== '',
         needsResetCode: user.pinResetAt !== null,
+        language: user.language,
       };
     }).then(throwIfRefusal),
 
-  refreshTokens: (call) => rotateTokens(call, call.input.refreshToken),
+  refreshTokens: async (call) =>
+    withSignOutToken(call.services, await rotateTokens(call, call.input.refreshToken)),
 
   setFirstPin: ({ services, caller, input }) => setFirstPin(services, caller, input),
 
@@ -38,18 +42,25 @@ export const authHandlers: HandlersFor<typeof authEndpoints> = {
       return { pinToken: await issuePinToken(tx, caller.signInId) };
     }),
 
-  async changePin({ services, caller, input: { oldPin, newPin, code }, request, write }) {
+  async changePin({ services, db, caller, input: { oldPin, newPin, code }, request, write }) {
+    if (newPin === oldPin) throw new Refusal('pin_unchanged');
+    // The next reviewer would be shut out.
+    await refuseReviewAccount(db, caller.id);
     await withPin(services, caller, oldPin, 'shutOut', async (tx) => {
       const phone = found((await readUser(tx.db, caller.id)).phone);
-      return (
-        (await spendCode(services, tx, { phone, code, address: request.ip })) || new Refusal('wrong_code')
-      );
+      return spendCode(services, tx, { phone, code, address: request.ip });
     });
     const pinHash = await hashPin(services, newPin);
     await write((tx) => replacePin(tx, caller, pinHash));
   },
 
   signOut: ({ caller, write }) => write((tx) => endSignIns(tx, 'id', caller.signInId)),
+
+  async endSignIn({ services, input, write }) {
+    const signInId = signInEndedBy(services, input.signOutToken);
+    if (!signInId) throw new Refusal('not_found');
+    await write((tx) => endSignIns(tx, 'id', signInId));
+  },
 
   async listOtherSignIns({ db, caller, input }) {
     const query = db

@@ -44,7 +44,7 @@ test("an account's right PIN is checked at most 300 times a minute, over all its
   await guardian.checkPin({ pin });
   await school.db.updateTable('counters').set({ count: 298 }).where('key', 'like', 'pin:right:%').execute();
   expect(
-    await flood(school, () => otherPhone.changePin({ oldPin: pin, newPin: pin, code: '999999' })),
+    await flood(school, () => otherPhone.changePin({ oldPin: pin, newPin: '246810', code: '999999' })),
   ).toEqual({
     wrong_code: 2,
     too_many_pin_checks: 18,

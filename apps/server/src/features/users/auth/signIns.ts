@@ -22,11 +22,12 @@ function issueTokens(now: string) {
 /** The sign-in serves no data until its PIN is set or entered. */
 export async function startSignIn({ db, now }: Transaction, userId: string, device?: string) {
   const { tokens, columns } = issueTokens(now);
+  const signInId = newId();
   await db
     .insertInto('signIns')
-    .values({ id: newId(), userId, unlocked: 0, device, startedAt: now, ...columns })
+    .values({ id: signInId, userId, unlocked: 0, device, startedAt: now, ...columns })
     .execute();
-  return tokens;
+  return { ...tokens, signInId };
 }
 
 /** Refuses a sign-in that was ended while its request was under way. */
@@ -42,14 +43,15 @@ export async function unlockSignIn({ db }: Transaction, signInId: string): Promi
 export async function rotateTokens({ db, now }: RequestContext, refreshToken: string) {
   const presented = hashToken(refreshToken);
   const { tokens, columns } = issueTokens(now);
-  const { numUpdatedRows } = await db
+  const rotated = await db
     .updateTable('signIns')
     .set({ ...columns, previousRefreshHash: presented })
     .where((eb) => eb('refreshHash', '=', presented).or('previousRefreshHash', '=', presented))
     .where('refreshExpiresAt', '>', now)
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw new Refusal('unauthenticated');
-  return tokens;
+    .returning('id')
+    .executeTakeFirst();
+  if (!rotated) throw new Refusal('unauthenticated');
+  return { ...tokens, signInId: rotated.id };
 }
 
 export async function endSignIns(tx: Transaction, by: 'id' | 'userId', value: string): Promise<void> {

@@ -5,9 +5,9 @@ import { mapPage, readPage } from '../../../platform/db/paging';
 import { emptyWriteAheadLog } from '../../../platform/db/sqlite';
 import { Refusal } from '../../../platform/errors';
 import type { Transaction } from '../../../platform/transaction';
-import { newUser } from '../accounts';
 import { lockLivingUser, refuseLastAdmin } from '../changes';
 import type { Eraser } from './erasers';
+import { eraseUser } from './eraseUser';
 
 async function setRequested(tx: Transaction, userId: string, isRequested: boolean): Promise<void> {
   const user = await lockLivingUser(tx, userId);
@@ -22,18 +22,11 @@ async function setRequested(tx: Transaction, userId: string, isRequested: boolea
   tx.emit([userId], 'me:changed', {});
 }
 
-async function eraseUser(tx: Transaction, userId: string, erasers: readonly Eraser[]): Promise<void> {
+async function completeRequest(tx: Transaction, userId: string, erasers: readonly Eraser[]): Promise<void> {
   const user = await lockLivingUser(tx, userId);
   if (!user.deletionRequestedAt) throw new Refusal('deletion_not_requested');
   await refuseLastAdmin(tx, user);
-
-  for (const erase of erasers) await erase(tx, user);
-  await tx.db
-    .updateTable('users')
-    // Writing the id, even unchanged, makes SQLite search every table that refers to users.
-    .set({ ...newUser('', user.createdAt), id: undefined, phone: null })
-    .where('id', '=', userId)
-    .execute();
+  await eraseUser(tx, user, erasers);
   await audit(tx, { action: 'deletion.completed', userId });
 }
 
@@ -55,7 +48,7 @@ export const deletionHandlers = (erasers: readonly Eraser[]): HandlersFor<typeof
   },
 
   async completeDeletion({ services, input, write }) {
-    await write((tx) => eraseUser(tx, input.id, erasers));
+    await write((tx) => completeRequest(tx, input.id, erasers));
     // SQLite zeroes what is deleted, but its write-ahead log still holds the old pages.
     if (services.engine === 'sqlite') await emptyWriteAheadLog(services.db);
   },
