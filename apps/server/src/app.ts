@@ -7,6 +7,7 @@ import { mountEndpoints } from './access/mount';
 import { socketAccess } from './access/sockets';
 import { handlers } from './features';
 import { stopPublishing } from './features/profile/reports/publisher';
+import { servePrivacyPages } from './features/users/privacy/routes';
 import { type PhoneApp, serveAppLinks } from './platform/http/appLinks';
 import { refuseOutdatedApps } from './platform/http/appVersion';
 import { drainOnClose } from './platform/http/drain';
@@ -51,6 +52,7 @@ export async function buildApp(
   refuseOutdatedApps(app);
   mountEndpoints(app, services, handlers);
   services.paymentGateway.mount(app, services);
+  servePrivacyPages(app, services);
 
   let openApi: object | undefined;
   app.get('/openapi.json', async () => (openApi ??= openApiDocument()));

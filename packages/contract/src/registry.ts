@@ -44,8 +44,10 @@ import { deletionEndpoints, deletionErrors } from './areas/users/deletion';
 import { identityEndpoints, identityErrors } from './areas/users/identity';
 import { userEndpoints, userErrors } from './areas/users/manage';
 import { meEndpoints } from './areas/users/me';
+import { peopleEndpoints } from './areas/users/people';
 import { authEndpoints, authErrors } from './areas/users/signIn';
 import { staffImportEndpoints } from './areas/users/staffImport';
+import { storeReviewEndpoints, storeReviewErrors } from './areas/users/storeReview';
 import { coreErrors } from './core/errors';
 import type { FieldFaults } from './core/faults';
 import type { Infer } from './core/schema';
@@ -97,6 +99,8 @@ export const endpoints = {
   ...oversightEndpoints,
   ...newsEndpoints,
   ...deletionEndpoints,
+  ...peopleEndpoints,
+  ...storeReviewEndpoints,
   ...moneyEndpoints,
   ...identityEndpoints,
   ...admissionEndpoints,
@@ -128,6 +132,7 @@ export const errors = {
   ...yearEndErrors,
   ...userErrors,
   ...deletionErrors,
+  ...storeReviewErrors,
   ...moneyErrors,
   ...identityErrors,
   ...admissionErrors,

@@ -71,6 +71,8 @@ import { identityHandlers } from './users/identity/handlers';
 import { dropUnsubmittedPhotos } from './users/identity/photos';
 import { staffImportHandlers } from './users/import/handlers';
 import { meHandlers } from './users/me';
+import { peopleHandlers } from './users/people/handlers';
+import { storeReviewHandlers } from './users/storeReview/handlers';
 
 export const handlers: Handlers = {
   ...authHandlers,
@@ -117,6 +119,8 @@ export const handlers: Handlers = {
   ...oversightHandlers,
   ...newsHandlers,
   ...deletionHandlers(erasers),
+  ...peopleHandlers,
+  ...storeReviewHandlers(erasers),
   ...moneyHandlers,
   ...identityHandlers,
   ...admissionHandlers,

@@ -31,6 +31,7 @@ import { createUploadedReports } from './029-uploaded-reports';
 import { createTextMessages } from './030-text-messages';
 import { countLinkFailuresWithoutZeros } from './031-link-counters';
 import { keepWaivedFees } from './034-waived-fees';
+import { addPeople } from './032-people';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -66,4 +67,5 @@ export const migrations: Migrations = {
   '030-text-messages': createTextMessages,
   '031-link-counters': countLinkFailuresWithoutZeros,
   '034-waived-fees': keepWaivedFees,
+  '032-people': addPeople,
 };

@@ -22,6 +22,10 @@ declare module '../platform/db/tables' {
       identityStatus: IdentityStatus;
       language: Language;
       urgentTexts: 0 | 1;
+      /** The number that a teacher gave for families, or blank. */
+      familyPhone: string;
+      /** Only the store reviewers' account has one: the keyed hash of its lasting sign-in code. */
+      reviewCodeHash: string | null;
       pinHash: string | null;
       /** From a reset until the next PIN is set, which then takes the reset code. */
       pinResetAt: string | null;

@@ -28,6 +28,7 @@ export const studentGrants = {
   directory: { roles: [...family, ...staffRoles] },
   profile: { roles: [...family, 'teacher'] },
   guardians: { roles: family },
+  callFamily: { roles: ['teacher', 'health', 'permits'] },
   manage: { roles: [] },
   shareLink: { roles: ['guardian'] },
   writePhoto: { roles: ['teacher'] },

@@ -1,4 +1,5 @@
 import { limits, type Relation, type Student } from '@pesantren/contract';
+import { refuseReviewAccount } from '../../access/reviewAccount';
 import { audit } from '../../platform/audit';
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
@@ -38,6 +39,7 @@ export async function addGuardian(
   relation: Relation,
 ): Promise<boolean> {
   const studentId = student.id;
+  await refuseReviewAccount(tx.db, userId);
   await lockStudents(tx, [studentId]);
   const guardians = await guardiansOf(tx.db, studentId);
   const linked = guardians.find((guardian) => guardian.userId === userId);

@@ -7,12 +7,13 @@ import {
   type ProfileSection,
   shiftDate,
 } from '@pesantren/contract';
-import type { StudentView } from '../../access/students';
+import type { StudentView, Viewer } from '../../access/students';
 import { prepared } from '../../platform/db/prepared';
 import type { RequestContext } from '../../platform/services';
 import { guardiansOf } from '../links/guardians';
 import { type Audience, noteSectionsFor, sharedNotesOf } from '../logbooks/sharedNotes';
 import { photoIdOf } from '../students/photos/photos';
+import { peopleAround } from '../users/people/leads';
 import { academicSection } from './academic/queries';
 import { achievementCountOf, activitiesOf } from './activities/queries';
 import { attendanceMonthOf } from './attendance/queries';
@@ -76,7 +77,7 @@ interface LeadRights {
 }
 
 export async function assembleProfile(
-  context: RequestContext,
+  context: Viewer,
   student: StudentView,
   { canChangePhoto, readsHealthNotes, noteAudience }: LeadRights,
 ): Promise<Profile> {
@@ -91,6 +92,7 @@ export async function assembleProfile(
     canChangePhoto,
     ...(await milestonesOf(context, student.id)),
     guardians: isPermitted('guardians', student.roles, flags) ? await guardiansOf(db, student.id) : undefined,
+    ...(await peopleAround(context, student)),
     healthNotes: readsHealthNotes ? await healthNotesOf(context, student) : undefined,
     spells: await currentSpells(context, student),
     sharedNotes: noteAudience && (await sharedNotesOf(db, student.id, noteAudience, LATEST_NOTES)),

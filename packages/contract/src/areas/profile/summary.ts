@@ -17,6 +17,7 @@ import { profileSections } from '../../rules/features';
 import { relations } from '../links/linking';
 import { sharedNote } from '../logbooks/mentoring';
 import { groupKinds, student } from '../students/directory';
+import { lead } from '../users/people';
 import { score, termResult } from './academic';
 import { activity } from './activities';
 import { commentedScore } from './assessments';
@@ -95,6 +96,8 @@ const profile = object({
   /** All of them up to today, latest first. They are apart from `timeline`, whose sections older apps must know. */
   milestones: list(milestone),
   guardians: optional(list(object({ userId: id, name: orBlank(label), relation: oneOf(relations) }))),
+  leads: optional(list(lead)),
+  canCallFamily: optional(boolean),
   timeline: page(timelineEntry),
   /** When each section last got a timeline entry. */
   latest: dictionary(instant),
