@@ -3,6 +3,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import InfoIcon from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { radii, space, type Tone, tones } from '../theme';
+import { CallOffice } from './CallButtons';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -22,24 +23,27 @@ export function Callout({
 }: Props) {
   const isAlert = tone === 'bad';
   return (
-    <Inline
+    <Stack
       role={isAlert ? 'alert' : undefined}
       style={[styles.callout, { backgroundColor: tones[tone].tint }]}
     >
-      <Icon size={22} color={tones[tone].ink} />
-      <Stack fills gap="none">
-        {title ? (
-          <Text variant="subtitle" color={isAlert ? 'danger' : 'ink'}>
-            {title}
-          </Text>
-        ) : null}
-        {text ? (
-          <Text variant="caption" color={isAlert ? 'danger' : 'inkOnTint'}>
-            {text}
-          </Text>
-        ) : null}
-      </Stack>
-    </Inline>
+      <Inline>
+        <Icon size={22} color={tones[tone].ink} />
+        <Stack fills gap="none">
+          {title ? (
+            <Text variant="subtitle" color={isAlert ? 'danger' : 'ink'}>
+              {title}
+            </Text>
+          ) : null}
+          {text ? (
+            <Text variant="caption" color={isAlert ? 'danger' : 'inkOnTint'}>
+              {text}
+            </Text>
+          ) : null}
+        </Stack>
+      </Inline>
+      <CallOffice under={text} />
+    </Stack>
   );
 }
 

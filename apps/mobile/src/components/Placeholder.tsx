@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { radii, space, type Tone, tones } from '../theme';
 import { Button, type ButtonProps } from './Button';
+import { CallOffice } from './CallButtons';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
@@ -29,6 +30,7 @@ export function Placeholder({ icon: Icon, title, text, tone = 'good', action }: 
         </Text>
       ) : null}
       {action && <Button kind="outline" {...action} />}
+      <CallOffice under={text} />
     </Stack>
   );
 }

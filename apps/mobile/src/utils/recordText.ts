@@ -15,8 +15,7 @@ export const numberText = (value: number): string => value.toLocaleString(curren
 
 export const scoreText = (score: number): string => formatScore(score, currentLanguage());
 
-/** `0812…` for an Indonesian number. */
-export const phoneText = (phone: string): string => phone.replace(/^\+62/, '0');
+export { phoneText } from './phoneText';
 
 export const pdfSizeText = (bytes: number): string => `PDF ${numberText(Math.ceil(bytes / 1000))} kB`;
 

@@ -2,6 +2,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, Ref } from 'react';
 import type { View } from 'react-native';
 import { colors } from '../../theme';
+import { CallOffice } from '../CallButtons';
 import { InvalidContext } from '../inputs/inputStyles';
 import { Inline, Stack } from '../Layout';
 import { Text } from '../Text';
@@ -31,6 +32,7 @@ export function Labelled({ label, hint, error, ref, children }: Props) {
       ) : hint ? (
         <Text variant="caption">{hint}</Text>
       ) : null}
+      <CallOffice under={error || hint} />
     </Stack>
   );
 }

@@ -1,14 +1,13 @@
-import { openURL } from 'expo-linking';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { useFirstScreenful } from '../../../components/BelowTheFold';
 import { Button } from '../../../components/Button';
+import { dial } from '../../../components/CallButtons';
 import { Callout } from '../../../components/Callout';
 import { Section } from '../../../components/Card';
 import { IllnessCard } from '../../../components/health/IllnessCard';
 import { StandingNotes } from '../../../components/health/StandingNotes';
 import { Stack } from '../../../components/Layout';
 import { Placeholder } from '../../../components/Placeholder';
-import { useAction } from '../../../hooks/useAction';
 import { useMe } from '../../../hooks/useMe';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../locales/translate';
@@ -21,12 +20,16 @@ export function HealthTab({ profile, resource }: TabProps) {
   const { title, text, tone } = describeHealth(profile, useNow(), school);
   const history = useHistory('listHealthVisits', profile.student.id, profile.health);
   const illnesses = useFirstScreenful(history.data, 2);
-  const call = useAction(() => openURL(`tel:${school.clinicPhone}`));
   return (
     <HistoryBody resource={resource} history={history}>
       {!profile.arrivesOn && <Callout icon={sectionIcons.health} title={title} text={text} tone={tone} />}
       {school.clinicPhone ? (
-        <Button kind="outline" icon={PhoneIcon} label={t('profile.health.call')} onPress={call.run} />
+        <Button
+          kind="outline"
+          icon={PhoneIcon}
+          label={t('profile.health.call')}
+          onPress={() => dial(school.clinicPhone)}
+        />
       ) : null}
       {profile.healthNotes && <StandingNotes studentId={profile.student.id} notes={profile.healthNotes} />}
       {illnesses.length ? (
