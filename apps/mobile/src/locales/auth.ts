@@ -1,3 +1,4 @@
+import { roleNames } from './roles';
 import type { Wording } from './wording';
 
 export const auth = {
@@ -15,9 +16,11 @@ export const auth = {
   sendCode: ['Kirim kode', 'Send code'],
   demoTitle: ['Pesantren demo', 'Demo school'],
   demoText: [
-    'Semua data di sini rekaan. Masuk sebagai wali dengan 081100000010, kode 000000 dan PIN 123456.',
-    'All data here is made up. Sign in as a guardian with 081100000010, code 000000 and PIN 123456.',
+    'Semua data di sini rekaan. Pilih peran di bawah, lalu masuk dengan kode 000000 dan PIN 123456.',
+    'All data here is made up. Choose a role below, then sign in with code 000000 and PIN 123456.',
   ],
+  demoRole: ['Masuk sebagai', 'Sign in as'],
+  role: roleNames,
   codeTitle: ['Masukkan kode', 'Enter the code'],
   codeText: [
     'Enam angka dikirim ke {{phone}} dan berlaku lima menit.',
@@ -29,8 +32,8 @@ export const auth = {
   haveCode: ['Saya sudah menerima kode', 'I have a code already'],
   resetTitle: ['Buat PIN baru', 'Set a new PIN'],
   resetText: [
-    'PIN akun ini telah diatur ulang. Masukkan kode dari kantor pesantren.',
-    'This account’s PIN was reset. Enter the code from the school office.',
+    'PIN akun ini telah diatur ulang. Masukkan kode yang Anda terima, lalu buat PIN baru.',
+    'This account’s PIN was reset. Enter the code that you were given, and choose a new PIN.',
   ],
   resetCode: ['Kode atur ulang', 'Reset code'],
   resetCodeHint: [
@@ -51,6 +54,13 @@ export const auth = {
     'Lupa PIN? Kantor pesantren dapat mengaturnya ulang.',
     'Forgot it? The school office can reset it.',
   ],
+  callOffice: ['Telepon kantor', 'Call the office'],
+  noDialler: [
+    'Perangkat ini tidak dapat menelepon. Nomornya {{phone}}.',
+    'This device cannot make calls. The number is {{phone}}.',
+  ],
+  privacyPolicy: ['Kebijakan privasi', 'Privacy policy'],
+  noBrowser: ['Tidak ada peramban untuk membuka halaman ini.', 'There is no browser to open this page.'],
   signOut: ['Keluar', 'Sign out'],
   signOutQuestion: ['Keluar dari akun ini?', 'Sign out of this account?'],
   signOutEffect: [
@@ -66,6 +76,11 @@ export const auth = {
 
 export const authErrorTexts = {
   wrong_code: ['Kode salah atau sudah kedaluwarsa.', 'The code is wrong or has expired.'],
+  code_used_up: [
+    'Kode ini sudah kedaluwarsa atau terlalu sering salah. Ketuk Kirim ulang kode.',
+    'This code has expired or had too many wrong tries. Tap Send a new code.',
+  ],
+  pin_unchanged: ['PIN baru harus berbeda dari PIN lama.', 'The new PIN must differ from the old one.'],
   pin_required: ['Masukkan PIN Anda dahulu.', 'Enter your PIN first.'],
   pin_token_invalid: ['Masukkan PIN Anda sekali lagi.', 'Enter your PIN once more.'],
   pin_already_set: ['Akun ini sudah memiliki PIN.', 'This account already has a PIN.'],

@@ -6,6 +6,21 @@ export const settings = {
     'Berganti nomor? Kantor pesantren dapat memindahkan akun Anda.',
     'New number? The school office can move your account to it.',
   ],
+  familyPhone: {
+    title: ['Nomor untuk wali santri', 'Number for families'],
+    none: ['Tidak ada yang ditampilkan', 'None is shown'],
+    text: [
+      'Wali dari santri yang Anda bina melihat nama Anda di profil anaknya. Jika Anda mengisi nomor, mereka juga dapat menelepon Anda. Santri tidak melihatnya.',
+      'The guardians of the students whom you lead see your name on their child’s profile. If you give a number, they can call you too. Students do not see it.',
+    ],
+    hint: [
+      'Boleh berbeda dari nomor masuk Anda, dan dapat ditarik kapan saja.',
+      'It can differ from the number that you sign in with, and you can withdraw it at any time.',
+    ],
+    useOwn: ['Pakai {{phone}}', 'Use {{phone}}'],
+    withdraw: ['Tarik nomor saya', 'Withdraw my number'],
+    withdrawn: ['Nomor Anda tidak ditampilkan lagi', 'Your number is no longer shown'],
+  },
   changePin: ['Ganti PIN', 'Change PIN'],
   codeFirst: ['Pastikan ini Anda', 'Show that it is you'],
   codeFirstText: [

@@ -15,6 +15,7 @@ import {
 import { fileStore } from './fileStore';
 import { queryClient } from './queryCache';
 import { removeStoredQueries } from './queryStorage';
+import { queueSignOut, sendSignOuts } from './signOuts';
 import { closeVault, openVault, wipeVault } from './vault';
 
 async function enter(userId: string): Promise<void> {
@@ -30,6 +31,7 @@ export async function resumeSignIn(): Promise<void> {
     storedCredentials().catch(() => null),
     usePreferences.persist.rehydrate(),
   ]);
+  void sendSignOuts();
   if (!current) return useSignIn.setState({ stage: 'signedOut' });
   credentials.setState({ current });
   await enter(current.userId);
@@ -64,8 +66,9 @@ export async function signOut(): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  // Without signal the server's side of the sign-in expires by itself.
-  api.signOut().catch(() => {});
+  const signOutToken = credentials.getState().current?.signOutToken;
+  if (signOutToken) queueSignOut(signOutToken);
+  else api.signOut().catch(() => {});
   await leave({ keepsUnsent: false });
 }
 

@@ -10,6 +10,7 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
 import { showToast } from '../../stores/overlays';
+import { meetAccountLanguage } from '../../stores/preferences';
 import { phoneText } from '../../utils/recordText';
 import type { StepProps } from './steps';
 
@@ -23,7 +24,11 @@ export function CodeStep({ navigation, route }: StepProps<'Code'>) {
     initial: { phone, code: '' },
     fieldOfError: { wrong_code: 'code' },
     async send(values) {
-      const { hasPin, hasName, needsResetCode, ...locked } = await api.verifyCode({ ...values, device });
+      const { hasPin, hasName, needsResetCode, language, ...locked } = await api.verifyCode({
+        ...values,
+        device,
+      });
+      meetAccountLanguage(language, { isNewAccount: !hasPin && !needsResetCode });
       if (hasPin) navigation.replace('Pin', locked);
       // Someone whom an admin added may respell the name that the admin typed.
       else navigation.replace('NewPin', { locked, needsResetCode, needsName: !(needsResetCode && hasName) });
@@ -31,6 +36,7 @@ export function CodeStep({ navigation, route }: StepProps<'Code'>) {
   });
   const resend = useAction(async () => {
     await api.requestCode({ phone });
+    form.resetField('code');
     showToast(t('auth.resent'));
   });
 

@@ -1,10 +1,10 @@
-import { endpoints, type OutputOf } from '@pesantren/contract';
+import { endpoints } from '@pesantren/contract';
 import MoonStarIcon from 'lucide-react-native/icons/moon-star';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { IconTile } from '../../components/Badges';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
 import { SubmitButton } from '../../components/form/FormScreen';
 import { Labelled } from '../../components/form/Labelled';
 import { TextField } from '../../components/form/TextFields';
@@ -16,15 +16,16 @@ import { Text } from '../../components/Text';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
+import { openPrivacyPage } from '../../services/privacyPage';
 import { usePreferences } from '../../stores/preferences';
 import { space } from '../../theme';
+import { DemoRoles } from './DemoRoles';
 import type { StepProps } from './steps';
+import { useWelcome } from './useWelcome';
 
 export function PhoneStep({ navigation }: StepProps<'Phone'>) {
   usePreferences((preferences) => preferences.language);
-  const [school, setSchool] = useState<OutputOf<'health'>>();
-  // The connection bar reports a failure, and the form works without the school's name.
-  useEffect(() => void api.health().then(setSchool, () => {}), []);
+  const school = useWelcome();
 
   // An earlier code may have arrived, whoever asked for it.
   const [refusedPhone, setRefusedPhone] = useState<string>();
@@ -39,6 +40,7 @@ export function PhoneStep({ navigation }: StepProps<'Phone'>) {
       navigation.navigate('Code', { phone });
     },
   });
+  const typed = useWatch({ control: form.control, name: 'phone' });
 
   const lead = (
     <Inline style={styles.lead}>
@@ -83,7 +85,13 @@ export function PhoneStep({ navigation }: StepProps<'Phone'>) {
           <LanguageChips />
         </Labelled>
         <OpenInApp />
-        {school?.isDemo && <Callout tone="waiting" title={t('auth.demoTitle')} text={t('auth.demoText')} />}
+        {school?.isDemo && (
+          <DemoRoles
+            phone={typed}
+            onChoose={(phone) => form.setValue('phone', phone, { shouldValidate: true })}
+          />
+        )}
+        <Button kind="plain" isSmall label={t('auth.privacyPolicy')} onPress={openPrivacyPage} />
       </Stack>
     </NightScreen>
   );

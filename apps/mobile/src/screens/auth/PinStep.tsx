@@ -1,3 +1,4 @@
+import { CallOffice } from '../../components/CallButtons';
 import { NightScreen } from '../../components/NightHeader';
 import { PinPad } from '../../components/PinPad';
 import { t } from '../../locales/translate';
@@ -9,6 +10,7 @@ export function PinStep({ route }: StepProps<'Pin'>) {
   return (
     <NightScreen title={t('auth.pinTitle')} text={t('auth.pinText')}>
       <PinPad onEntered={(pin) => completeSignIn(route.params, () => api.checkPin({ pin }))} />
+      <CallOffice under={t('auth.pinText')} />
     </NightScreen>
   );
 }

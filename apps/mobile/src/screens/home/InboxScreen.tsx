@@ -1,31 +1,18 @@
 import BellIcon from 'lucide-react-native/icons/bell';
-import { useEffect, useRef } from 'react';
 import { Pill } from '../../components/Badges';
 import { ListScreen } from '../../components/ListScreen';
 import { Row } from '../../components/Row';
 import { noticeTitle, useNoticeOpener } from '../../hooks/useNotices';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../locales/translate';
-import { api } from '../../services/api';
 import { joinWithDots } from '../../utils/recordText';
 import { momentText } from '../../utils/timeText';
+import { useReadMarks } from './useReadMarks';
 
 export function InboxScreen() {
   const notices = usePages('listNotices', {});
   const open = useNoticeOpener();
-
-  // They are marked on leaving, so that the new ones stand out for as long as the list is read.
-  const newestUnread = useRef<string>(undefined);
-  useEffect(() => {
-    newestUnread.current = notices.data?.find(({ readAt }) => !readAt)?.createdAt;
-  }, [notices.data]);
-  useEffect(
-    () => () => {
-      // Without signal they simply stay new.
-      if (newestUnread.current) api.markNoticesRead({ through: newestUnread.current }).catch(() => {});
-    },
-    [],
-  );
+  const isNew = useReadMarks(notices.data);
 
   return (
     <ListScreen
@@ -51,7 +38,7 @@ export function InboxScreen() {
           }
           title={noticeTitle(notice)}
           caption={`${joinWithDots(notice.studentName, notice.subject)}\n${momentText(notice.createdAt)}`.trim()}
-          trailing={!notice.readAt && <Pill tone="waiting" label={t('home.unread')} />}
+          trailing={isNew(notice) && <Pill tone="waiting" label={t('home.unread')} />}
           onPress={() => open(notice)}
         />
       )}

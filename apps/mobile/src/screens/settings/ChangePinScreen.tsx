@@ -26,11 +26,6 @@ const pinChange = shape.refine(
 export function ChangePinScreen() {
   const { phone } = useMe();
   const [isCodeSent, setCodeSent] = useState(false);
-  const sendCode = useAction(async () => {
-    await api.requestCode({ phone });
-    if (isCodeSent) showToast(t('auth.resent'));
-    setCodeSent(true);
-  });
 
   const unansweredPin = useRef<string>(undefined);
   async function changePin(change: InputOf<'changePin'>) {
@@ -49,8 +44,14 @@ export function ChangePinScreen() {
   const form = useEntryForm({
     schema: pinChange,
     initial: { oldPin: '', newPin: '', repeated: '', code: '' },
-    fieldOfError: { wrong_pin: 'oldPin', wrong_code: 'code' },
+    fieldOfError: { wrong_pin: 'oldPin', wrong_code: 'code', pin_unchanged: 'newPin' },
     send: ({ repeated, ...change }) => changePin(change),
+  });
+  const sendCode = useAction(async () => {
+    await api.requestCode({ phone });
+    form.resetField('code');
+    if (isCodeSent) showToast(t('auth.resent'));
+    setCodeSent(true);
   });
   const codeButton = { isBusy: sendCode.isBusy, onPress: sendCode.run };
 

@@ -3,6 +3,8 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
+import PhoneIcon from 'lucide-react-native/icons/phone';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
@@ -17,6 +19,7 @@ import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { signOut } from '../../services/account';
+import { openPrivacyPage } from '../../services/privacyPage';
 import { usePreferences } from '../../stores/preferences';
 import { joinWithDots, phoneText } from '../../utils/recordText';
 import { UrgentTextsSwitch } from './UrgentTextsSwitch';
@@ -25,6 +28,7 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const me = useMe();
   const showsNotices = usePreferences((preferences) => preferences.showsNotices);
+  const mayGiveNumber = me.familyPhone || me.roles.some((role) => role === 'teacher' || role === 'admin');
   return (
     <Screen title={t('home.settings')}>
       <Rows>
@@ -44,6 +48,14 @@ export function SettingsScreen() {
             caption={t(`identity.${me.identityStatus}`)}
             onPress={() => navigation.navigate('Identity')}
           />
+          {mayGiveNumber ? (
+            <Row
+              icon={PhoneIcon}
+              title={t('settings.familyPhone.title')}
+              caption={me.familyPhone ? phoneText(me.familyPhone) : t('settings.familyPhone.none')}
+              onPress={() => navigation.navigate('FamilyPhone')}
+            />
+          ) : null}
           <Row
             icon={KeyRoundIcon}
             title={t('settings.changePin')}
@@ -82,6 +94,7 @@ export function SettingsScreen() {
 
       <Section title={t('settings.privacy')}>
         <Rows>
+          <Row icon={ShieldCheckIcon} title={t('auth.privacyPolicy')} onPress={openPrivacyPage} />
           <Row
             icon={Trash2Icon}
             tone="bad"

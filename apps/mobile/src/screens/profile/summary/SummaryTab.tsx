@@ -10,6 +10,7 @@ import MapPinCheckIcon from 'lucide-react-native/icons/map-pin-check';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { BelowTheFold } from '../../../components/BelowTheFold';
+import { CallFamily } from '../../../components/CallFamily';
 import { Callout } from '../../../components/Callout';
 import { Rows, Section } from '../../../components/Card';
 import { StandingNotes } from '../../../components/health/StandingNotes';
@@ -26,6 +27,7 @@ import { Figures } from './Figures';
 import { Groups } from './Groups';
 import { Guardians } from './Guardians';
 import { MilestoneRow } from './MilestoneRow';
+import { People } from './People';
 import { TimelineRow } from './TimelineRow';
 import { type TimelineLine, withMilestones } from './withMilestones';
 
@@ -89,6 +91,9 @@ export function SummaryTab({ profile, resource, openTab }: TabProps) {
           tone={tone}
         />
       ))}
+      {profile.canCallFamily && (
+        <CallFamily studentId={profile.student.id} studentName={profile.student.name} />
+      )}
       <Figures profile={profile} openTab={openTab} />
       {/* The lead of a room has no Health tab. */}
       {profile.healthNotes && !profile.health && (
@@ -96,6 +101,7 @@ export function SummaryTab({ profile, resource, openTab }: TabProps) {
       )}
       <BelowTheFold>
         {renderEntries(t('profile.timeline.fresh'), fresh)}
+        <People leads={profile.leads} />
         <Groups student={profile.student} />
         <Guardians student={profile.student} guardians={profile.guardians} />
         {profile.canChangePhoto && (
