@@ -1,14 +1,18 @@
-import type { Language } from '@pesantren/contract';
 import { useEffect } from 'react';
 import { backgroundApi } from '../services/api';
-import { useConnection } from '../stores/connection';
+import { useIsOnline } from '../stores/connection';
 import { usePreferences } from '../stores/preferences';
 
-/** Tells the server the phone's language, for the checkout page. It may be chosen before sign-in, or offline. */
-export function useSharedLanguage(onServer: Language | undefined): void {
+/** Tells the server a language that was chosen on this phone, which may have been before sign-in, or offline. */
+export function useSharedLanguage(): void {
   const language = usePreferences((preferences) => preferences.language);
-  const isDue = useConnection(({ isOnline }) => isOnline && (onServer ?? language) !== language);
+  const isUnsent = usePreferences(({ accountLanguage }) => accountLanguage !== language);
+  const isDue = useIsOnline() && isUnsent;
   useEffect(() => {
-    if (isDue) backgroundApi.updateMe({ language }).catch(() => {});
+    if (!isDue) return;
+    backgroundApi.updateMe({ language }).then(
+      () => usePreferences.setState({ accountLanguage: language }),
+      () => {},
+    );
   }, [isDue, language]);
 }

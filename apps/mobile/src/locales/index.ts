@@ -22,6 +22,7 @@ import { islamic, islamicErrorTexts } from './islamic';
 import { linkErrorTexts, linking } from './linking';
 import { money, moneyErrorTexts } from './money';
 import { news } from './news';
+import { people, peopleErrorTexts } from './people';
 import { leaveErrorTexts, permits } from './permits';
 import { photoErrorTexts, photoUpload } from './photoUpload';
 import { profile } from './profile';
@@ -57,6 +58,7 @@ const error = {
   ...studentErrorTexts,
   ...yearEndErrorTexts,
   ...userErrorTexts,
+  ...peopleErrorTexts,
   ...moneyErrorTexts,
   ...admissionErrorTexts,
   ...islamicErrorTexts,
@@ -88,6 +90,7 @@ export const wording = {
   groups,
   yearEnd,
   users,
+  people,
   school,
   subjectRemoval,
   audit,

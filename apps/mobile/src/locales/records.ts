@@ -1,3 +1,4 @@
+import { roleNames } from './roles';
 import type { Wording } from './wording';
 
 /** The words for records, which families and staff share. */
@@ -51,16 +52,5 @@ export const records = {
     withdrawn: ['Keluar', 'Withdrawn'],
   },
   relation: { father: ['Ayah', 'Father'], mother: ['Ibu', 'Mother'], guardian: ['Wali', 'Guardian'] },
-  role: {
-    guardian: ['Wali santri', 'Guardian'],
-    student: ['Santri', 'Student'],
-    applicant: ['Calon wali', 'Applicant'],
-    teacher: ['Guru', 'Teacher'],
-    health: ['Klinik', 'Clinic'],
-    permits: ['Perizinan', 'Permits'],
-    security: ['Keamanan', 'Security'],
-    library: ['Perpustakaan', 'Library'],
-    finance: ['Keuangan', 'Finance'],
-    admin: ['Admin', 'Admin'],
-  },
+  role: roleNames,
 } satisfies Wording;

@@ -12,6 +12,7 @@ import { startRealtime } from '../services/realtime';
 import { watchGateList } from '../services/gateList';
 import { prefetchRosters } from '../services/rosters';
 import { startSendQueue } from '../services/sendQueue';
+import { keepOfficePhone } from '../stores/preferences';
 import { useSignIn } from '../stores/signIn';
 import { followStudents } from '../stores/switcher';
 import { colors, space } from '../theme';
@@ -25,10 +26,11 @@ export function SignedIn() {
   useEffect(startSendQueue, []);
   useEffect(() => prefetchRosters(me), [me]);
   useEffect(() => watchGateList(me), [me]);
-  useSharedLanguage(me?.language);
+  useSharedLanguage();
 
   useLayoutEffect(() => {
     if (!loaded.data) return;
+    keepOfficePhone(loaded.data.school.officePhone);
     useSignIn.setState({ me: loaded.data });
     followStudents(loaded.data.students.map(({ id }) => id));
     // A phone that can't store tries again at its next start.

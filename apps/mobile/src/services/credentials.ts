@@ -4,7 +4,10 @@ import { CallError, codeOf } from './callError';
 import { secretStore } from './secretStore';
 import { type AbortableCall, exchange } from './transport';
 
-export type Credentials = Pick<OutputOf<'verifyCode'>, 'userId' | 'accessToken' | 'refreshToken'>;
+export type Credentials = Pick<OutputOf<'verifyCode'>, 'userId' | 'accessToken' | 'refreshToken'> & {
+  /** A sign-in from release 0.1.0 gets one when its tokens are next renewed. */
+  signOutToken?: string;
+};
 
 /** `isRevoked` turns true when the server has ended this sign-in. */
 export const credentials = createStore<{ current?: Credentials; isRevoked?: boolean }>(() => ({}));

@@ -13,7 +13,7 @@ export function LanguageChips() {
       label={t('auth.language')}
       choices={choices}
       value={currentLanguage()}
-      onPress={(language) => usePreferences.setState({ language })}
+      onPress={(language) => usePreferences.setState({ language, accountLanguage: null })}
     />
   );
 }

@@ -11,6 +11,7 @@ import { islamicRoutes } from './islamic';
 import { linkRoutes } from './links';
 import { moneyRoutes } from './money';
 import { newsRoutes } from './news';
+import { peopleRoutes } from './people';
 import { permitRoutes } from './permits';
 import { photoRoutes } from './photos';
 import { recitationRoutes } from './recitation';
@@ -41,6 +42,7 @@ const table = {
   ...studentRoutes,
   ...groupRoutes,
   ...userRoutes,
+  ...peopleRoutes,
   ...schoolRoutes,
   ...textRoutes,
   ...moneyRoutes,

@@ -4,6 +4,7 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/Badges';
+import { CallFamily } from '../../components/CallFamily';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -75,6 +76,9 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
         </Stack>
         {stage === 'overdue' && <Lateness deadline={permit.to} />}
         {lastChange && <Fact label={t(`permits.change.${lastChange.kind}`)} value={changeText(lastChange)} />}
+        {decides && stage !== 'closed' && (
+          <CallFamily studentId={permit.studentId} studentName={studentName} />
+        )}
         <PermitSteps key={permit.status} permit={permit} stage={stage} decides={decides} />
       </Card>
     </View>

@@ -2,6 +2,7 @@ import type { ClinicVisit } from '@pesantren/contract';
 import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { Button } from '../../../components/Button';
+import { CallFamily } from '../../../components/CallFamily';
 import { Callout } from '../../../components/Callout';
 import { DestructiveButton } from '../../../components/DestructiveButton';
 import { IllnessCard } from '../../../components/health/IllnessCard';
@@ -77,6 +78,7 @@ export function CaseScreen({ studentId, id }: { studentId: string; id: string })
               )
             }
           />
+          <CallFamily studentId={studentId} studentName={illness.studentName} />
           <PatientNotes studentId={studentId} />
         </>
       )}
