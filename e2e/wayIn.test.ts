@@ -92,4 +92,14 @@ test('the demo’s sign-in offers an account of every role', async () => {
   }
   await phone.screenshot('people-demo');
   expect(offered.sort()).toEqual([...roles].sort());
+
+  await phone.tap('Guardian', 'Send code');
+  await phone.fill({ 'One-time code': '000000' });
+  await phone.tap('Continue');
+  await phone.enterPin();
+  await phone.see('Siti Rahmah');
+  await phone.open('profile');
+  await phone.control('Call School office').scrollIntoViewIfNeeded();
+  await phone.see('Ust. Mahmud Yunus', 'Ust. Fahmi Idris');
+  await phone.screenshot('people-demo-profile');
 });

@@ -20,10 +20,11 @@ function cachedLeads(school, user, studentId) {
 test('a cached profile follows its leads, and shows a number only by its owner’s choice', async () => {
   const { school, admin, guardian, teacher, studentId } = await familySchool();
   const [inA, inB] = ['VIII-A', 'VIII-B'].map((name) => ({ kind: 'class', name }));
-  await admin.updateUser({ id: teacher.id, name: 'Hasan' });
   const colleague = await school.addUser({ name: 'Umar', roles: ['teacher'] });
   await admin.updateUser({ id: colleague.id, groups: [{ ...inA, role: 'teacher' }, inB] });
   const leads = cachedLeads(school, guardian, studentId);
+  await leads();
+  await teacher.updateMe({ name: 'Hasan' });
   expect(await leads()).toEqual([['Hasan', 'VIII-A', undefined]]);
 
   await teacher.updateMe({ familyPhone: teacher.phone });

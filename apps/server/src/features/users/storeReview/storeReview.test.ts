@@ -20,6 +20,8 @@ test('reviewers sign in with a lasting code that is never sent, and can reach no
   }
   expect(await admin.getReviewAccount()).toEqual({ account: null });
 
+  const atOnce = await Promise.all([admin.issueReviewAccount(), admin.issueReviewAccount()]);
+  expect(atOnce[0].phone).toBe(atOnce[1].phone);
   const first = await admin.issueReviewAccount();
   const { phone, code, pin } = first;
   await signIn(first);
