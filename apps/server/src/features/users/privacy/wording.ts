@@ -93,8 +93,8 @@ export const privacyText: PageText = {
       heading: ['Yang disimpan tentang Anda', 'What is kept about you'],
       points: [
         [
-          'Nama, nomor HP, peran dan bahasa, sampai akun dihapus. PIN dan kode masuk hanya disimpan sebagai hash.',
-          'Name, phone number, roles and language, until the account is deleted. PINs and sign-in codes are stored only as hashes.',
+          'Nama, nomor HP, peran, bahasa dan pilihan SMS, sampai akun dihapus. PIN dan kode masuk hanya disimpan sebagai hash.',
+          'Name, phone number, roles, language and choice about texts, until the account is deleted. PINs and sign-in codes are stored only as hashes.',
         ],
         [
           'Model HP atau peramban tempat Anda masuk, sampai Anda keluar atau 180 hari tidak dipakai.',
@@ -185,8 +185,8 @@ export const privacyText: PageText = {
           'An invitation to a family contact, with the student’s name, number and link code.',
         ],
         [
-          'Pemberitahuan mendesak yang belum dibaca wali, berisi nama santri dan tanpa diagnosis. Wali dapat mematikannya di Pengaturan.',
-          'An urgent notice that a guardian has not read, with the student’s name and no diagnosis. A guardian can turn these off in Settings.',
+          'Pemberitahuan mendesak yang belum dibaca wali, berisi nama santri dan jenis kabarnya (terlambat kembali, dirujuk, dipulangkan atau tidak hadir), tanpa diagnosis. Wali dapat mematikannya di Pengaturan.',
+          'An urgent notice that a guardian has not read, with the student’s name and the kind of news (overdue, referred, sent home or absent), and no diagnosis. A guardian can turn these off in Settings.',
         ],
       ],
     },
