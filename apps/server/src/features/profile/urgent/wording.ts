@@ -22,7 +22,7 @@ const words: Record<Language, Record<UrgentTopic | 'act' | 'office', string>> = 
 
 /** It holds nothing that staff typed about the child: anyone who picks up the phone can read it. */
 export function urgentText(
-  school: Pick<SchoolSettings, 'name' | 'clinicPhone'> & { officePhone?: string },
+  school: Pick<SchoolSettings, 'name' | 'officePhone' | 'clinicPhone'>,
   language: Language,
   studentName: string,
   topic: UrgentTopic,
