@@ -30,8 +30,8 @@ import { addCardParts } from './028-report-cards';
 import { createUploadedReports } from './029-uploaded-reports';
 import { createTextMessages } from './030-text-messages';
 import { countLinkFailuresWithoutZeros } from './031-link-counters';
-import { keepWaivedFees } from './034-waived-fees';
 import { addPeople } from './032-people';
+import { keepWaivedFees } from './034-waived-fees';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -66,6 +66,6 @@ export const migrations: Migrations = {
   '029-uploaded-reports': createUploadedReports,
   '030-text-messages': createTextMessages,
   '031-link-counters': countLinkFailuresWithoutZeros,
-  '034-waived-fees': keepWaivedFees,
   '032-people': addPeople,
+  '034-waived-fees': keepWaivedFees,
 };
