@@ -23,11 +23,11 @@ describe('for every kind of caller', () => {
   });
   afterAll(() => school.close());
 
-  test('only sign-in and the health check are open before the PIN', () => {
+  test('only sign-in, its welcome and the health check are open before the PIN', () => {
     const open = Object.values(endpoints).filter(
       ({ access }) => access === 'public' || access === 'beforePin',
     );
-    expect(open.filter(({ path }) => !/^\/(auth\/|health$)/.test(path))).toEqual([]);
+    expect(open.filter(({ path }) => !/^\/(auth\/|welcome$|health$)/.test(path))).toEqual([]);
   });
 
   test('a path that names a student is guarded by a student permission', () => {
