@@ -65,10 +65,10 @@ export async function announceStudents(
       studentsByUser.set(userId, theirs);
       theirs.push(studentId);
     }
-  const toldOfTopic = (await desksOf(tx, topic)).filter((userId) => !studentsByUser.has(userId));
-  for (const [userId, theirs] of studentsByUser) if (theirs.length > STUDENTS_NAMED) toldOfTopic.push(userId);
-  const namedTo = (studentId: string) => readers(studentId).filter((userId) => !toldOfTopic.includes(userId));
+  const toldOfTopic = new Set((await desksOf(tx, topic)).filter((userId) => !studentsByUser.has(userId)));
+  for (const [userId, theirs] of studentsByUser) if (theirs.length > STUDENTS_NAMED) toldOfTopic.add(userId);
+  const namedTo = (studentId: string) => readers(studentId).filter((userId) => !toldOfTopic.has(userId));
   for (const studentId of new Set(studentIds))
     tx.emit(namedTo(studentId), 'student:changed', { studentId, topic });
-  tx.emit(toldOfTopic, 'data:changed', { topic });
+  tx.emit([...toldOfTopic], 'data:changed', { topic });
 }

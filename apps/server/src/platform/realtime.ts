@@ -6,6 +6,7 @@ import { type DefaultEventsMap, Server } from 'socket.io';
 import type { DatabaseLocation } from './db/open';
 import { postgresPool } from './db/postgres';
 import { Refusal } from './errors';
+import { giveWay } from './pace';
 
 export type Audience = readonly string[] | 'everyone';
 
@@ -15,6 +16,9 @@ export interface SocketAccess {
   findSignIns(by: 'id' | 'userId', values: readonly string[]): Promise<{ id: string; userId: string }[]>;
   onFailure(error: unknown): void;
 }
+
+/** What a write needs of the sockets. */
+export type Events = Pick<Realtime, 'emit' | 'disconnect'>;
 
 interface Outgoing {
   audience: Audience;
@@ -103,6 +107,7 @@ export class Realtime {
       roomsOf.set(userId, [...(roomsOf.get(userId) ?? []), id]);
 
     for (const { audience, event, payload } of batch) {
+      await giveWay();
       if (audience === 'everyone') {
         this.io.emit(event, payload);
         continue;

@@ -1,8 +1,7 @@
 import type { ServerEvents } from '@pesantren/contract';
-import type { Db } from './db/tables';
-import { type Engine } from './db/tables';
+import type { Db, Engine } from './db/tables';
 import { Refusal } from './errors';
-import { type Audience, Realtime } from './realtime';
+import type { Audience, Events } from './realtime';
 import { readContext, type RequestContext, type Services } from './services';
 
 /** One transaction. Inside it use only its own `db`, and await nothing but the database. */
@@ -12,21 +11,23 @@ export interface Transaction extends RequestContext {
   engine: Engine;
   /** Sends a socket event once the transaction has committed. */
   emit<E extends keyof ServerEvents>(audience: Audience, event: E, payload: ServerEvents[E]): void;
-  afterCommit(action: (realtime: Realtime) => void): void;
+  afterCommit(action: (realtime: Events) => void): void;
 }
+
+export type WriteServices = Pick<Services, 'db' | 'engine' | 'clock'> & { realtime: Events };
 
 const POSTGRES_DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 5;
 
 export async function transact<T>(
-  services: Services,
+  services: WriteServices,
   actorId: string | null,
   run: (tx: Transaction) => Promise<T>,
   /** Runs first, before the school's state is read. */
   prepare?: (db: Db) => Promise<unknown>,
 ): Promise<T> {
   for (let attempt = 0; ; attempt++) {
-    const pending: ((realtime: Realtime) => void)[] = [];
+    const pending: ((realtime: Events) => void)[] = [];
     let result: T;
     try {
       result = await services.db.transaction().execute(async (db) => {
