@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { paymentPurposes } from './features';
 import { localGateway } from './features/money/gateway/localGateway';
-import { turnDay } from './features/students/history/turnDay';
+import { turnDayForRequest } from './features/students/history/turnDay';
 import { migrations } from './migrations';
 import { systemClock } from './platform/clock';
 import { migrate } from './platform/db/migrate';
@@ -31,7 +31,7 @@ export async function assembleServices(
     log: pino(process.stderr),
     paymentGateway: localGateway(parts.secrets),
     paymentPurposes,
-    turnDay,
+    turnDay: turnDayForRequest,
     ...parts,
   };
 }

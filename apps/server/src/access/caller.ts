@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { prepared } from '../platform/db/prepared';
 import { Refusal } from '../platform/errors';
 import { hashToken } from '../platform/ids';
+import { waitBriefly } from '../platform/pace';
 import { schoolStateAt } from '../platform/schoolState';
 import { contextOf, type RequestContext, type Services } from '../platform/services';
 
@@ -68,11 +69,12 @@ export async function authenticate(
   const [row] = await selectSignIn(db, { accessHash, now });
   if (!row) throw new Refusal('unauthenticated');
   if (row.previousRefreshHash) {
-    await db
+    const forgetting = db
       .updateTable('signIns')
       .set({ previousRefreshHash: null })
       .where('accessHash', '=', accessHash)
       .execute();
+    await waitBriefly(clock, forgetting);
   }
   const { id, signInId, studentId, identityStatus } = row;
   return {

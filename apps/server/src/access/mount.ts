@@ -31,7 +31,7 @@ const namedStudent = shape.object({ studentId: field.id });
 
 async function authorise(
   services: Services,
-  { access, feature }: Endpoint,
+  { method, access, feature }: Endpoint,
   request: FastifyRequest,
 ): Promise<Authorisation> {
   if (access === 'public') return readContext(services);
@@ -41,7 +41,7 @@ async function authorise(
     request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
   );
   if (context.rosterDay !== context.today) {
-    await services.turnDay(services);
+    await services.turnDay(services, { forReader: method === 'GET' });
     Object.assign(context, await readContext(services));
   }
   if (access !== 'beforePin' && !caller.unlocked) throw new Refusal('pin_required');

@@ -97,13 +97,17 @@ const reconcile = (services: Services, columns: readonly TimedColumn[]): Promise
   });
 
 export function watchClock(services: Services, columns: readonly TimedColumn[]) {
-  let latest: { at: string; done: Promise<unknown> } | undefined;
+  let checkedAt: string | undefined;
+  let mending: Promise<unknown> | undefined;
+  const hasJumped = () => !checkedAt || distance(services.clock.now(), checkedAt) > SKEW_MS;
 
   /** Whether the clock can be believed. To be called each minute. */
   async function check(): Promise<boolean> {
     const noted = reconcile(services, columns);
-    // A request goes on whatever came of it: it may need only to read, on a full disk.
-    latest = { at: services.clock.now(), done: noted.catch(() => {}) };
+    // No request waits for a routine check, which may itself wait for an import. After a jump it goes on
+    // whatever came of the check: it may need only to read, on a full disk.
+    if (hasJumped()) mending = noted.catch(() => {});
+    checkedAt = services.clock.now();
     return !isInDoubt(await noted);
   }
 
@@ -111,8 +115,8 @@ export function watchClock(services: Services, columns: readonly TimedColumn[]) 
     check,
     /** For each request, so that none is judged by a clock that has jumped since the last check. */
     async catchUp(): Promise<void> {
-      if (!latest || distance(services.clock.now(), latest.at) > SKEW_MS) check().catch(() => {});
-      await latest?.done;
+      if (hasJumped()) check().catch(() => {});
+      await mending;
     },
   };
 }

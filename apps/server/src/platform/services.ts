@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './db/open';
 import type { Db } from './db/tables';
-import { Realtime } from './realtime';
+import type { Realtime } from './realtime';
 import { readSchoolState, type SchoolState } from './schoolState';
 import type { Secrets } from './secrets';
 
@@ -14,7 +14,7 @@ export interface Services extends Database {
   realtime: Realtime;
   log: Logger;
   /** Brings `rosterDay` up to today. It runs before the first request of each day. */
-  turnDay(services: Services): Promise<void>;
+  turnDay(services: Services, options: { forReader: boolean }): Promise<void>;
   /** Where families reach the web version, with its last slash, if the school has said so. */
   webAddress?: string;
 }

@@ -1,3 +1,4 @@
+import { waitBriefly } from '../../../platform/pace';
 import { readSchoolState, touchSchool } from '../../../platform/schoolState';
 import { readContext, type Services } from '../../../platform/services';
 import { transact } from '../../../platform/transaction';
@@ -31,4 +32,20 @@ export async function turnDay(services: Services): Promise<void> {
     );
     await announceRosterChanges(tx, changed);
   });
+}
+
+const turns = new WeakMap<Services, { since: string; done: Promise<void> }>();
+
+/**
+ * A write always waits for the turn. A reader who would wait long, as behind an import, gets yesterday's groups
+ * under yesterday's ETag, and hears of the changes when they are made.
+ */
+export async function turnDayForRequest(services: Services, { forReader }: { forReader: boolean }) {
+  if (!forReader) return turnDay(services);
+  let turn = turns.get(services);
+  if (!turn) {
+    turn = { since: services.clock.now(), done: turnDay(services).finally(() => turns.delete(services)) };
+    turns.set(services, turn);
+  }
+  await waitBriefly(services.clock, turn.done, turn.since);
 }
