@@ -1,8 +1,7 @@
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { once } from 'node:events';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
@@ -13,7 +12,9 @@ import type { Db } from '../db/tables';
 import { found } from '../errors';
 import { findSchoolState } from '../schoolState';
 import { isNotedSecret, SECRET_FILE, secretIn, secretsFrom, WrongSecret } from '../secrets';
+import { unpackFailure } from '../threadFailure';
 import { startWorker } from '../threads';
+import type { CheckAnswer, CheckOrder } from './checkWorker';
 import { withDraft } from './drafts';
 
 // On either engine a backup is a gzipped SQLite database, with one more table for the secret.
@@ -46,38 +47,41 @@ export async function isWhole(file: string): Promise<boolean> {
 }
 
 /** On a thread of its own, so that the school is served meanwhile. */
-async function firstDamageIn(sqlitePath: string): Promise<string | undefined> {
-  const worker = startWorker(import.meta.url, 'checkWorker', { workerData: sqlitePath });
-  const [faults] = (await once(worker, 'message')) as [string[]];
-  return faults[0]?.replaceAll('\n', ' ').slice(0, 200);
+async function firstDamageIn(order: CheckOrder, signal?: AbortSignal): Promise<string | undefined> {
+  signal?.throwIfAborted();
+  const worker = startWorker(import.meta.url, 'checkWorker', { workerData: order });
+  const stop = () => worker.postMessage('stop');
+  signal?.addEventListener('abort', stop);
+  const [answer] = (await once(worker, 'message')) as [CheckAnswer];
+  signal?.removeEventListener('abort', stop);
+  signal?.throwIfAborted();
+  if (!Array.isArray(answer)) throw unpackFailure(answer);
+  return answer[0]?.replaceAll('\n', ' ').slice(0, 200);
 }
 
-async function snapshot({ location, migrations }: Storage, sqlitePath: string, signal?: AbortSignal) {
-  if ('postgresUrl' in location) {
-    return withDatabase(location, (source) =>
-      withDatabase({ sqlitePath }, async (copy) => {
-        await migrate(copy, await appliedMigrations(source, migrations));
-        await copyTables(source, copy, signal);
-      }),
-    );
-  }
-  const source = new Sqlite(location.sqlitePath, { fileMustExist: true });
-  const pagesPerTurn = 500;
-  try {
-    // An open read keeps one moment in view. Without it, SQLite starts the copy again after every write.
-    source.exec('begin; select 1 from school');
-    await source.backup(sqlitePath, { progress: () => (signal?.throwIfAborted(), pagesPerTurn) });
-  } finally {
-    source.close();
-  }
+async function copyPostgres({ location, migrations }: Storage, sqlitePath: string, signal?: AbortSignal) {
+  await withDatabase(location, (source) =>
+    withDatabase({ sqlitePath }, async (copy) => {
+      // A draft need not survive a power cut, and the commit would hold this thread until all of it was on the disk.
+      await sql`pragma journal_mode = memory`.execute(copy.db);
+      await sql`pragma synchronous = off`.execute(copy.db);
+      await migrate(copy, await appliedMigrations(source, migrations));
+      await copyTables(source, copy, signal);
+    }),
+  );
+  // Or the next write to it would.
+  const draft = await open(sqlitePath, 'r+');
+  await draft.sync().finally(() => draft.close());
 }
 
 /** Safe while the school is being served. The file appears only if it could be restored. */
 export function writeBackup(storage: Storage, file: string, signal?: AbortSignal): Promise<void> {
   return withDraft(file, async (sqlitePath) => {
     const secret = await readFile(join(storage.dataDir, SECRET_FILE));
-    await snapshot(storage, sqlitePath, signal);
-    const damage = await firstDamageIn(sqlitePath);
+    const { location } = storage;
+    if ('postgresUrl' in location) await copyPostgres(storage, sqlitePath, signal);
+    const copyOf = 'sqlitePath' in location ? location.sqlitePath : undefined;
+    const damage = await firstDamageIn({ sqlitePath, copyOf }, signal);
     if (damage)
       throw new DamagedData(
         `The database is damaged (${damage}), so no backup was made. Restore the last good one.`,
@@ -101,7 +105,7 @@ async function unpack(file: string, sqlitePath: string): Promise<Buffer> {
   const damaged = (reason: string) => new DamagedData(`${file} is not a backup, or is damaged (${reason}).`);
   try {
     await pipeline(reading(file), createGunzip({ chunkSize: CHUNK_BYTES }), writing(sqlitePath));
-    const damage = await firstDamageIn(sqlitePath);
+    const damage = await firstDamageIn({ sqlitePath });
     if (damage) throw damaged(damage);
     return await withDatabase({ sqlitePath }, async ({ db }) => {
       const { rows } = await sql<{ secret: Buffer }>`select secret from ${secretTable}`.execute(db);
