@@ -1,7 +1,7 @@
 import { findSubject, type GradeImport, gradeMeanings, MAX_SPELLINGS } from '@pesantren/contract';
 import { isAdmin } from '../../../access/caller';
-import { readContext, type Services } from '../../../platform/services';
-import { transact, type Transaction } from '../../../platform/transaction';
+import { readContext } from '../../../platform/services';
+import { transact, type Transaction, type WriteServices } from '../../../platform/transaction';
 import { addSubjects, updateSubject } from '../../school/subjects';
 import { readImportFile, studentLayout } from '../../students/import/table';
 import { lockStudents } from '../../students/records/changes';
@@ -35,7 +35,7 @@ async function storeSubjects(
 
 /** Stores the whole file or, on a dry run or if any row is wrong, nothing. */
 export async function importGrades(
-  services: Services,
+  services: WriteServices,
   bytes: Buffer,
   options: GradeImportOptions,
 ): Promise<GradeImport> {

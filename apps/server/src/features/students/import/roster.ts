@@ -7,9 +7,8 @@ import {
 } from '@pesantren/contract';
 import type { Caller } from '../../../access/caller';
 import { audit } from '../../../platform/audit';
-import type { Services } from '../../../platform/services';
 import { readContext, type RequestContext } from '../../../platform/services';
-import { transact, type Transaction } from '../../../platform/transaction';
+import { transact, type Transaction, type WriteServices } from '../../../platform/transaction';
 import { lockRoster, recordRosterChanges } from '../changes';
 import { storeContacts } from '../contacts';
 import { enrolStudents } from '../history/arrivals';
@@ -71,7 +70,7 @@ async function storeRoster(tx: Transaction, { additions, updates }: RosterPlan):
 
 /** Stores the whole file or, on a dry run or if any row is wrong, nothing. */
 export async function importRoster(
-  services: Services,
+  services: WriteServices,
   bytes: Buffer,
   { dryRun, from, caller, ...answers }: InputOf<'importStudents'> & { caller?: Caller },
 ): Promise<RosterImport> {

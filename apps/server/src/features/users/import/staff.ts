@@ -1,8 +1,8 @@
 import type { StaffImport } from '@pesantren/contract';
 import type { Caller } from '../../../access/caller';
 import { lock } from '../../../platform/db/lock';
-import { readContext, type Services } from '../../../platform/services';
-import { transact } from '../../../platform/transaction';
+import { readContext } from '../../../platform/services';
+import { transact, type WriteServices } from '../../../platform/transaction';
 import { lockRoster } from '../../students/changes';
 import { refuseBadRows } from '../../students/import/remarks';
 import { readImportFile } from '../../students/import/table';
@@ -13,7 +13,7 @@ import { planStaff } from './staffPlan';
 
 /** Stores the whole file or, on a dry run or if any row is wrong, nothing. */
 export async function importStaff(
-  services: Services,
+  services: WriteServices,
   bytes: Buffer,
   { dryRun, caller }: { dryRun?: boolean; caller?: Caller },
 ): Promise<StaffImport> {
