@@ -6,6 +6,7 @@ import { constants } from 'node:zlib';
 import { mountEndpoints } from './access/mount';
 import { socketAccess } from './access/sockets';
 import { handlers } from './features';
+import { withLongCallsOnThread } from './features/longWork';
 import { stopPublishing } from './features/profile/reports/publisher';
 import { servePrivacyPages } from './features/users/privacy/routes';
 import { type PhoneApp, serveAppLinks } from './platform/http/appLinks';
@@ -50,7 +51,7 @@ export async function buildApp(
   });
   replyToErrors(app, services);
   refuseOutdatedApps(app);
-  mountEndpoints(app, services, handlers);
+  mountEndpoints(app, services, withLongCallsOnThread(handlers));
   services.paymentGateway.mount(app, services);
   servePrivacyPages(app, services);
 

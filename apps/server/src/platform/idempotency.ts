@@ -1,5 +1,5 @@
 import { DAY_MS, field, idempotencyHeaders, later, validate } from '@pesantren/contract';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { hash } from 'node:crypto';
 import { lock } from './db/lock';
 import { Refusal } from './errors';
@@ -14,8 +14,8 @@ const ENTRY_PREFIX = 'entry:';
 
 interface KeyedCall {
   caller: { id: string };
-  request: FastifyRequest;
-  reply: FastifyReply;
+  request: Pick<FastifyRequest, 'headers'> & { routeOptions: { url?: string } };
+  reply: { header(name: string, value: string): unknown };
   input: object;
   file?: Buffer;
   write<T>(run: (tx: Transaction) => Promise<T>): Promise<T>;
