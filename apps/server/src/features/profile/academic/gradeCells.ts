@@ -56,6 +56,22 @@ function readStudent(row: RowReader, index: StudentIndex): StoredStudent | undef
   return student;
 }
 
+const scoreColumns = ({ subjects, strays }: ScoreLayout) => [...subjects.flatMap(columnsOf), ...strays];
+
+const filledIn = (row: RowReader, columns: readonly Column[]) =>
+  columns.filter((column) => row.raw(column) && !isSoFarCell(row.raw(column)));
+
+/** Before any row is matched or any score read, which takes far longer than counting. */
+export function refuseTooManyGrades(tables: readonly (Table & ScoreLayout)[], remarks: Remarks): void {
+  let count = 0;
+  for (const table of tables) {
+    const columns = scoreColumns(table);
+    for (const source of table.rows)
+      if ((count += filledIn(new RowReader(table, source, remarks), columns).length) > limits.importGrades)
+        throw new Refusal('too_many_grades', { limit: limits.importGrades });
+  }
+}
+
 interface Sources {
   term: string;
   matcher: SubjectMatcher;
@@ -70,16 +86,13 @@ export function readGradeCells(
 ): GradeCell[] {
   const claims = new Map<string, RowReader>();
   const cells: GradeCell[] = [];
-  let count = 0;
 
   for (const table of tables) {
-    const columns = [...table.subjects.flatMap(columnsOf), ...table.strays];
+    const columns = scoreColumns(table);
     for (const source of table.rows) {
       const row = new RowReader(table, source, remarks);
-      const filled = columns.filter((column) => row.raw(column) && !isSoFarCell(row.raw(column)));
+      const filled = filledIn(row, columns);
       if (!filled.length) continue;
-      if ((count += filled.length) > limits.importGrades)
-        throw new Refusal('too_many_grades', { limit: limits.importGrades });
 
       const student = readStudent(row, index);
       const statedTerm = row.raw(table.byKind.term);

@@ -12,7 +12,7 @@ import {
   type ImportFile,
   usableSheets,
 } from '../../students/import/table';
-import { type GradeCell, readGradeCells } from './gradeCells';
+import { type GradeCell, readGradeCells, refuseTooManyGrades } from './gradeCells';
 import { readScoreLayout, type SubjectColumns } from './importColumns';
 import { SubjectMatcher } from './importSubjects';
 import { type Change, gradeGuard, planGrades } from './save';
@@ -85,6 +85,7 @@ export async function planGradeImport(
   const remarks = new Remarks(file.warnings);
   const matcher = new SubjectMatcher(context.school.curriculum, options.subjects, remarks);
   const tables = readTables(file, matcher, remarks);
+  refuseTooManyGrades(tables, remarks);
   const cells = readGradeCells(tables, {
     term,
     matcher,

@@ -1,9 +1,10 @@
 import { findSubject, type Subject, toHundredths } from '@pesantren/contract';
 import { type Caller, isAdmin } from '../../../access/caller';
 import { type Viewer } from '../../../access/students';
-import { insertMany } from '../../../platform/db/batches';
+import { inBatches, insertMany } from '../../../platform/db/batches';
 import type { Row } from '../../../platform/db/tables';
 import { found, Refusal } from '../../../platform/errors';
+import { groupBy } from '../../../platform/groupBy';
 import { newId } from '../../../platform/ids';
 import type { RequestContext } from '../../../platform/services';
 import type { Transaction } from '../../../platform/transaction';
@@ -128,13 +129,17 @@ export async function saveGrades(
   const changes = planned.filter((change) => !isOvertaken(change));
   const refused = caller && changes.map(await gradeGuard({ ...tx, caller }, term, changes)).find(Boolean);
   if (refused) throw new Refusal(refused);
-  for (const { before } of changes) {
-    if (!before) continue;
-    await tx.db
-      .deleteFrom('grades')
-      .where((eb) => eb.and({ studentId: before.studentId, term, subjectId: before.subjectId }))
-      .execute();
-  }
+  const replaced = changes.flatMap(({ before }) => before ?? []);
+  for (const [subjectId, grades] of groupBy(replaced, (grade) => grade.subjectId))
+    await inBatches(
+      grades.map(({ studentId }) => studentId),
+      (ids) =>
+        tx.db
+          .deleteFrom('grades')
+          .where('studentId', 'in', ids)
+          .where((eb) => eb.and({ term, subjectId }))
+          .execute(),
+    );
   await insertMany(
     tx.db,
     'grades',
