@@ -8,7 +8,7 @@ import type { DatabaseLocation } from '../platform/db/open';
 import type { Events } from '../platform/realtime';
 import type { Services } from '../platform/services';
 import { type ThreadFailure, unpackFailure } from '../platform/threadFailure';
-import { startWorker } from '../platform/threads';
+import { heapOf, startWorker } from '../platform/threads';
 
 /**
  * Calls whose work grows with a file or with the whole school. They are for staff, answer in JSON, and use
@@ -35,6 +35,9 @@ export const longCalls = [
 
 /** Below these, the work is over before a thread could start. */
 export const THREAD_FROM = { fileBytes: 16 * 1024, students: 1_000 };
+
+/** No call needs this much, but without a limit V8 lets garbage grow to four times what is in use. */
+const HEAP_MB = 1024;
 
 export interface LongOrder {
   name: (typeof longCalls)[number];
@@ -88,7 +91,7 @@ async function runOnThread(name: LongOrder['name'], call: LongCall): Promise<unk
     file,
     request: { headers: request.headers, routeOptions: { url: request.routeOptions.url } },
   };
-  const worker = startWorker(import.meta.url, 'longWorker', { workerData });
+  const worker = startWorker(import.meta.url, 'longWorker', { workerData, resourceLimits: heapOf(HEAP_MB) });
   const [outcome] = (await once(worker, 'message').finally(() => worker.terminate())) as [LongOutcome];
   realtime.disconnect(outcome.disconnected);
   for (const event of outcome.emitted) realtime.emit(...event);

@@ -15,6 +15,12 @@ export function startWorker(moduleUrl: string, name: `${string}Worker`, options?
   return new Worker(loads.join(''), { ...options, eval: true, execArgv: [] });
 }
 
+/** A quarter of the usual space for new objects spares a busy thread 30 MB, for a tenth more time. */
+export const heapOf = (megabytes: number) => ({
+  maxOldGenerationSizeMb: megabytes,
+  maxYoungGenerationSizeMb: 12,
+});
+
 const HEAP_MB = 640;
 const PROCESS_MB = { usual: 800, most: 870 };
 /** What the longest allowed roster needs, and what an ordinary file does. */
@@ -43,10 +49,7 @@ export async function runInWorker<Answer extends object>(
   workerData: unknown,
   tooHeavy: ErrorCode,
 ): Promise<Answer> {
-  const worker = startWorker(moduleUrl, name, {
-    workerData,
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
-  });
+  const worker = startWorker(moduleUrl, name, { workerData, resourceLimits: heapOf(HEAP_MB) });
   const overLimit = new AbortController();
   const ceiling = ceilingMb();
   const deadline = performance.now() + TIME_LIMIT_MS;
