@@ -1,4 +1,5 @@
 import type { ServerEvents } from '@pesantren/contract';
+import PQueue from 'p-queue';
 import type { Db, Engine } from './db/tables';
 import { Refusal } from './errors';
 import type { Audience, Events } from './realtime';
@@ -19,6 +20,19 @@ export type WriteServices = Pick<Services, 'db' | 'engine' | 'clock'> & { realti
 const POSTGRES_DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 5;
 
+/** Of a pool's ten connections. Writes that wait for an import's locks would take them all, and leave readers none. */
+const POSTGRES_WRITERS = 8;
+
+const writers = new WeakMap<Db, PQueue>();
+
+function inTransaction<T>({ db, engine }: WriteServices, run: (db: Db) => Promise<T>): Promise<T> {
+  const execute = () => db.transaction().execute(run);
+  if (engine === 'sqlite') return execute();
+  let queue = writers.get(db);
+  if (!queue) writers.set(db, (queue = new PQueue({ concurrency: POSTGRES_WRITERS })));
+  return queue.add(execute, { throwOnTimeout: true });
+}
+
 export async function transact<T>(
   services: WriteServices,
   actorId: string | null,
@@ -30,7 +44,7 @@ export async function transact<T>(
     const pending: ((realtime: Events) => void)[] = [];
     let result: T;
     try {
-      result = await services.db.transaction().execute(async (db) => {
+      result = await inTransaction(services, async (db) => {
         await prepare?.(db);
         return run({
           ...(await readContext({ db, clock: services.clock })),
