@@ -42,8 +42,8 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
   return (
     <View role="group" aria-label={studentName}>
       <Card>
-        <Inline gap="s">
-          <Stack fills gap="none">
+        <Inline wraps gap="s">
+          <Stack gap="none" style={styles.student}>
             <Text variant="subtitle">{studentName}</Text>
             <Text variant="caption">
               {joinWithDots(
@@ -62,7 +62,7 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
           ) : stage === 'closed' && isUnused(permit) ? (
             <Pill tone="neutral" label={t('records.permit.lapsed')} />
           ) : (
-            <PermitPill permit={permit} />
+            <PermitPill permit={stage === 'closed' && permit.status === 'out' ? { status: 'out' } : permit} />
           )}
         </Inline>
         {permit.reason ? <Text>{permit.reason}</Text> : null}
@@ -86,6 +86,8 @@ export function DeskPermitCard({ permit, stage, decides }: ComponentProps<typeof
 }
 
 const styles = StyleSheet.create({
+  // A long pill drops below the name, sooner than squeeze it.
+  student: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   moment: { alignItems: 'baseline' },
   time: { flex: 1, textAlign: 'right' },
 });

@@ -25,8 +25,9 @@ import { permitSteps } from './steps';
 export function PermitCard({ permit, profile }: { permit: Permit; profile: Profile }) {
   const navigation = useNavigation();
   const now = useNow();
-  // Nobody waits for a student who has left the school meanwhile.
-  const isAwaited = permit.status === 'out' && isEnrolled(profile.student);
+  // Nobody waits for a student who has left the school meanwhile, or who leaves it before lessons start again.
+  const isLeaver = profile.spells.some(({ kind, to, due }) => kind === 'permit' && !to && !due);
+  const isAwaited = permit.status === 'out' && isEnrolled(profile.student) && !isLeaver;
   const isMissed = isAwaited && isOverdue(permit, now);
   const { studentId, id, reason } = permit;
 

@@ -10,41 +10,50 @@ import type { Handlers } from '../../../access/handlers';
 import { mapPage, readPage } from '../../../platform/db/paging';
 import type { Db, Tables } from '../../../platform/db/tables';
 import { Refusal } from '../../../platform/errors';
+import type { RequestContext } from '../../../platform/services';
 import { studentCaption } from '../../students/members';
 import { matchesStudent } from '../../students/queries';
+import { isLeaversPermit } from '../attendance/spells/leavers';
 import { selectChanges, withChanges } from './queries';
 
-type Condition = (eb: ExpressionBuilder<Tables, 'permits' | 'students'>, now: string) => Expression<SqlBool>;
+type Condition = (
+  eb: ExpressionBuilder<Tables, 'permits' | 'students'>,
+  context: RequestContext,
+) => Expression<SqlBool>;
 
 // A group leave reaches students who will have arrived by then.
 const awaitedStatuses = [...enrolledStatuses, 'incoming'] as const;
 
 const openAs =
   (status: PermitStatus, deadline: '>=' | '<'): Condition =>
-  (eb, now) =>
+  (eb, { now }) =>
     eb('permits.status', '=', status).and('to', deadline, now).and('students.status', 'in', awaitedStatuses);
+
+const isOverdue: Condition = (eb, context) =>
+  eb.and([openAs('out', '<')(eb, context), eb.not(isLeaversPermit(context))]);
 
 const openStages = {
   waiting: openAs('requested', '>='),
   approved: openAs('approved', '>='),
   out: openAs('out', '>='),
-  overdue: openAs('out', '<'),
+  overdue: isOverdue,
 };
 
 export const atStage: Record<PermitStage, Condition> = {
   ...openStages,
-  closed: (eb, now) => eb.not(eb.or(Object.values(openStages).map((isOpen) => isOpen(eb, now)))),
+  closed: (eb, context) => eb.not(eb.or(Object.values(openStages).map((isOpen) => isOpen(eb, context)))),
 };
 
 export const selectWithStudents = (db: Db) =>
   db.selectFrom('permits').innerJoin('students', 'students.id', 'permits.studentId');
 
-export const listDeskPermits: Handlers['listDeskPermits'] = async ({ db, now, flags, caller, input }) => {
+export const listDeskPermits: Handlers['listDeskPermits'] = async (call) => {
+  const { db, now, flags, caller, input } = call;
   const isDesk = isPermitted('decidePermit', caller.roles, flags);
   if (!isDesk && !gateStages.some((stage) => stage === input.stage)) throw new Refusal('forbidden');
 
   let query = selectWithStudents(db)
-    .where((eb) => atStage[input.stage](eb, now))
+    .where((eb) => atStage[input.stage](eb, call))
     .selectAll('permits')
     .select([...studentCaption, 'students.studentNo']);
   if (input.search) query = query.where(matchesStudent(input.search));

@@ -4,10 +4,11 @@ import { inBatches } from '../../../platform/db/batches';
 import type { Tables } from '../../../platform/db/tables';
 import { found } from '../../../platform/errors';
 import { groupBy } from '../../../platform/groupBy';
-import type { Services } from '../../../platform/services';
+import { readContext, type Services } from '../../../platform/services';
 import { transact } from '../../../platform/transaction';
 import { lockStudents, recordChanges } from '../../students/records/changes';
 import { factsOf } from '../../students/records/timelineFacts';
+import { isLeaversPermit } from '../attendance/spells/leavers';
 import { announceLeaveOverdue } from './leaves/notices';
 import { announceLateness } from './notices';
 
@@ -19,12 +20,14 @@ const isUntold = (now: string) => (eb: ExpressionBuilder<Tables, 'permits'>) =>
 
 /** Tells guardians and the desk, once, about each student who is still out after the deadline. */
 export async function announceOverduePermits(services: Services): Promise<void> {
-  const due = await services.db
+  const context = await readContext(services);
+  const due = await context.db
     .selectFrom('permits')
     .innerJoin('students', 'students.id', 'studentId')
     .select(['permits.id', 'leaveId', 'studentId', 'name'])
     .where('students.status', 'in', enrolledStatuses)
-    .where(isUntold(services.clock.now()))
+    .where(isUntold(context.now))
+    .where((eb) => eb.not(isLeaversPermit(context)))
     .execute();
   const names = new Map(due.map(({ studentId, name }) => [studentId, name]));
 

@@ -14,6 +14,7 @@ import { isTaughtBy } from '../../../access/teaching';
 import { epochDay, instantOfEpochMs } from '../../../platform/db/epoch';
 import { prepared } from '../../../platform/db/prepared';
 import type { Db } from '../../../platform/db/tables';
+import { excuseLeavers } from '../attendance/spells/leavers';
 import { asSeenBy, selectSpells, spellsIn, type StudentSpell } from '../attendance/spells/read';
 
 /** A student who has an absence, an illness or a time out today. */
@@ -65,7 +66,8 @@ const readsOver = (isShown: (userId: string) => ReturnType<typeof isTaughtBy>) =
 const schoolReads = readsOver(() => sql`1 = 1`);
 const leadReads = readsOver((userId) => isTaughtBy(userId, undefined, sql`a.role = 'lead'`));
 
-async function readCases({ db, caller, today, school, flags }: Viewer): Promise<Map<string, Case>> {
+async function readCases(viewer: Viewer): Promise<Map<string, Case>> {
+  const { db, caller, today, school, flags } = viewer;
   const reads = isAdmin(caller) ? schoolReads : leadReads;
   const userId = caller.id;
   const cases = new Map<string, Case>();
@@ -74,7 +76,8 @@ async function readCases({ db, caller, today, school, flags }: Viewer): Promise<
     cases.set(id, known);
     return known;
   }
-  for (const row of await reads.spells(db, { userId, since: instantAt(today, '00:00', school.timeZone) }))
+  const spells = await reads.spells(db, { userId, since: instantAt(today, '00:00', school.timeZone) });
+  for (const row of await excuseLeavers(viewer, spells))
     caseOf(row.studentId, row.studentStatus).spells.push(...spellsIn([row], flags));
   const marks = await reads.marks(db, { userId, day: epochDay(today) });
   for (const { id, studentStatus, session, status, markedAtMs } of marks)

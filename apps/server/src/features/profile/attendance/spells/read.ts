@@ -13,6 +13,7 @@ import { prepared } from '../../../../platform/db/prepared';
 import type { Db, Row } from '../../../../platform/db/tables';
 import type { RequestContext } from '../../../../platform/services';
 import { OPEN_END } from './derive';
+import { excuseLeavers } from './leavers';
 
 export type StudentSpell = Spell & { studentId: string; recordId: string };
 
@@ -48,9 +49,10 @@ const selectOwn = prepared(['studentId', 'after'], (db, { studentId, after }) =>
 
 /** What a profile needs to say where the student is, today and on later days without signal. */
 export async function currentSpells(
-  { db, today, school, flags }: RequestContext,
+  context: RequestContext,
   student: { id: string; roles: readonly Role[] },
 ): Promise<Spell[]> {
+  const { db, today, school, flags } = context;
   const rows = await selectOwn(db, {
     studentId: student.id,
     after: instantAt(today, '00:00', school.timeZone),
@@ -58,7 +60,7 @@ export async function currentSpells(
   return asSeenBy(
     student.roles,
     flags,
-    spellsIn(rows, flags).filter(({ kind }) => kind !== 'approved'),
+    spellsIn(await excuseLeavers(context, rows, student.id), flags).filter(({ kind }) => kind !== 'approved'),
   );
 }
 

@@ -1,6 +1,7 @@
 import { DAY_MS, enrolledStatuses, type GateList, later } from '@pesantren/contract';
 import type { Db } from '../../../../platform/db/tables';
 import type { RequestContext } from '../../../../platform/services';
+import { isLeaversPermit } from '../../attendance/spells/leavers';
 
 /** How far ahead a gate without signal knows its permits, and how long a return stays in the list. */
 const REACH_MS = 3 * DAY_MS;
@@ -14,17 +15,25 @@ const studentColumns = [
   'students.room',
 ] as const;
 
-const readPermits = (db: Db, now: string, since: string) =>
-  db
-    .selectFrom('permits as p')
-    .innerJoin('students', 'students.id', 'p.studentId')
-    .select([...studentColumns, 'p.id as permitId', 'from', 'to', 'collectedBy', 'leftAt', 'returnedAt'])
+const readPermits = (context: RequestContext, since: string) =>
+  context.db
+    .selectFrom('permits')
+    .innerJoin('students', 'students.id', 'permits.studentId')
+    .select([
+      ...studentColumns,
+      'permits.id as permitId',
+      'from',
+      'to',
+      'collectedBy',
+      'leftAt',
+      'returnedAt',
+    ])
     .select((eb) => {
       const entries = eb
         .selectFrom('securityLogs as e')
         .select((entry) => entry.fn.min('e.id').as('id'))
-        .whereRef('e.studentId', '=', 'p.studentId')
-        .whereRef('e.permitId', '=', 'p.id');
+        .whereRef('e.studentId', '=', 'permits.studentId')
+        .whereRef('e.permitId', '=', 'permits.id');
       return [
         entries.where('direction', '=', 'out').whereRef('e.at', '=', 'leftAt').as('exitId'),
         entries.where('direction', '=', 'in').whereRef('e.at', '=', 'returnedAt').as('backId'),
@@ -33,10 +42,15 @@ const readPermits = (db: Db, now: string, since: string) =>
     .where('students.status', 'in', enrolledStatuses)
     .where((eb) =>
       eb.or([
-        eb('p.status', '=', 'approved').and('to', '>=', now).and('from', '<', later(now, REACH_MS)),
-        eb('p.status', '=', 'out'),
-        eb('p.status', '=', 'returned').and('to', '>=', since).and('returnedAt', '>=', since),
-        eb('p.status', '=', 'late').and('returnedAt', '>=', since),
+        eb('permits.status', '=', 'approved')
+          .and('to', '>=', context.now)
+          .and('from', '<', later(context.now, REACH_MS)),
+        // A leaver is listed until the deadline, since one who goes on from IX to X does come back.
+        eb('permits.status', '=', 'out').and(
+          eb('to', '>=', context.now).or(eb.not(isLeaversPermit(context))),
+        ),
+        eb('permits.status', '=', 'returned').and('to', '>=', since).and('returnedAt', '>=', since),
+        eb('permits.status', '=', 'late').and('returnedAt', '>=', since),
       ]),
     )
     .orderBy('from')
@@ -64,9 +78,10 @@ const readExitsWithoutPermit = (db: Db, now: string, since: string) =>
     .where((eb) => eb('s.to', '>', now).or('s.isEnded', '=', 1))
     .execute();
 
-export async function readGateList({ db, now }: RequestContext): Promise<GateList> {
+export async function readGateList(context: RequestContext): Promise<GateList> {
+  const { db, now } = context;
   const since = later(now, -REACH_MS);
-  const [permits, exits] = [await readPermits(db, now, since), await readExitsWithoutPermit(db, now, since)];
+  const [permits, exits] = [await readPermits(context, since), await readExitsWithoutPermit(db, now, since)];
   const passed = (id: string | null, at: string | null) => (id && at ? { id, at } : undefined);
   const tripOf = (row: (typeof permits | typeof exits)[number]) => ({
     studentId: row.studentId,

@@ -1,4 +1,4 @@
-import { HOUR_MS, later } from '@pesantren/contract';
+import { HOUR_MS, later, whereaboutsIn } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { refusal, TEST_NOW, testSchool } from '../../../../../test';
 import { refreshSpells } from '../../attendance/spells/refresh';
@@ -178,4 +178,36 @@ test('a student whom the gate let out before the leave was entered is out on it'
     [{ status: 'out', leftAt: inHours(-1) }],
     [{ status: 'approved' }],
   ]);
+});
+
+test('nobody waits for a graduate who went home for the holiday, though he is enrolled until it ends', async () => {
+  const { school, students, desk, keyOf, file } = await schoolOf('VIII-A', 'IX-A', 'IX-A');
+  const [, graduate, onErrand] = students;
+  const admin = await school.addUser({ roles: ['admin'] });
+  const mother = await school.addUser({ children: students });
+  await admin.addHoliday({ name: 'Libur', first: '2027-01-20', last: '2027-01-30' });
+  for (const { id } of [graduate, onErrand])
+    await admin.updateStudent({ studentId: id, status: 'graduated', from: '2027-02-01' });
+  await file(onErrand, 0, 240);
+  await desk.checkOut(await keyOf(onErrand));
+  const { id } = await desk.grantLeave({ reason: 'Libur', ...period(0, 240) });
+  for (const student of students.slice(0, 2)) await desk.checkOut(await keyOf(student));
+
+  school.clock.set(inHours(241));
+  await school.runJobs();
+
+  const awaited = ['Santri 0', 'Santri 2'];
+  const told = (await inbox(mother)).filter(({ kind }) => kind === 'permit_overdue');
+  expect(told.map(({ studentName }) => studentName).sort()).toEqual(awaited);
+  const { items } = await desk.listDeskPermits({ stage: 'overdue' });
+  expect(items.map(({ studentName }) => studentName).sort()).toEqual(awaited);
+  const { periods } = await desk.getGateList();
+  expect(periods.flatMap(({ trips }) => trips.map(({ name }) => name)).sort()).toEqual(awaited);
+  expect((await desk.getLeave({ id })).counts).toMatchObject({ overdue: 1, closed: 1 });
+  expect(await admin.getToday()).toMatchObject({ overdue: 2, out: 1 });
+  const profile = await mother.getProfile({ studentId: graduate.id });
+  expect(whereaboutsIn(profile, inHours(241), (await mother.getMe()).school)).toMatchObject({
+    kind: 'out',
+    until: null,
+  });
 });

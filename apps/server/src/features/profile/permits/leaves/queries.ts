@@ -17,13 +17,15 @@ export const requireLeave = async (db: Db, id: string) =>
 
 export const groupsOf = ({ groups }: Row<'leaves'>) => (groups ? (JSON.parse(groups) as Group[]) : undefined);
 
-export const listLeaves: Handlers['listLeaves'] = async ({ db, now, input: { stage, ...request } }) => {
+export const listLeaves: Handlers['listLeaves'] = async (call) => {
+  const { db } = call;
+  const { stage, ...request } = call.input;
   let query = selectLeaves(db);
   const counts = new Map<string | null, number>();
   if (stage) {
     const staged = selectWithStudents(db)
       .select('leaveId')
-      .where((eb) => atStage[stage](eb, now));
+      .where((eb) => atStage[stage](eb, call));
     const rows = await staged
       .select((eb) => eb.fn.countAll<number>().as('count'))
       .groupBy('leaveId')
@@ -38,13 +40,15 @@ export const listLeaves: Handlers['listLeaves'] = async ({ db, now, input: { sta
   }));
 };
 
-export const getLeave: Handlers['getLeave'] = async ({ db, now, input: { id } }) => {
+export const getLeave: Handlers['getLeave'] = async (call) => {
+  const { db } = call;
+  const { id } = call.input;
   const leave = await requireLeave(db, id);
   const counts = await selectWithStudents(db)
     .where('leaveId', '=', id)
     .select((eb) =>
       (['approved', 'out', 'overdue', 'closed'] as const).map((stage) =>
-        eb.fn.countAll<number>().filterWhere(atStage[stage](eb, now)).as(stage),
+        eb.fn.countAll<number>().filterWhere(atStage[stage](eb, call)).as(stage),
       ),
     )
     .executeTakeFirstOrThrow();
