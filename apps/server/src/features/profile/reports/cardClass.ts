@@ -48,8 +48,12 @@ export async function decisionOn(db: Db, studentId: string, term: string) {
   if (termParts(term).isOdd) return undefined;
   const row = await db
     .selectFrom('promotions')
-    .select(['outcome', 'toName'])
-    .where((eb) => eb.and({ studentId, year: yearOfTerm(term), isMain: 1 }))
+    .leftJoin('yearEndClasses as planned', 'planned.groupId', 'promotions.groupId')
+    .select(['promotions.outcome', 'promotions.toName', 'basis', 'planned.outcome as classOutcome'])
+    .where((eb) => eb.and({ studentId, 'promotions.year': yearOfTerm(term), isMain: 1 }))
     .executeTakeFirst();
+  // One who comes straight back, from IX to X, has still graduated with his class.
+  if (row?.basis === 'placed' && row.outcome === 'promoted' && row.classOutcome === 'graduated')
+    return { outcome: row.classOutcome, to: '' };
   return row?.outcome && row.outcome !== 'unchanged' ? { outcome: row.outcome, to: row.toName } : undefined;
 }

@@ -107,6 +107,7 @@ test("the second term's card has the target, achievements and decision, and each
   const { school, admin, studentId, grade, draft, publish } = await cardSchool();
   await grade('Fikih', 80, even);
   await admin.setStudentTarget({ studentId, term: even, target: { unit: 'pages', count: 10 } });
+  expect(await draft(even)).toContain('10 halaman Belum tercatat Belum tercatat Belum tercatat');
   await admin.addRecitation({
     studentId,
     date: '2027-01-05',
@@ -140,6 +141,22 @@ test("the second term's card has the target, achievements and decision, and each
   );
   await publish(even);
   await admin.saveHomeroomNote({ studentId, term: even, note: 'Rajin', conduct: 'A' });
+  expect((await publish(even)).isNew).toBe(false);
+});
+
+test("a graduate's card stands when he comes back on the new year's first day", async () => {
+  const { school, admin, studentId, grade, draft, publish } = await cardSchool();
+  await grade('Fikih', 80, even);
+  school.clock.set('2027-06-15T03:00:00Z');
+  const [{ groupId }] = (await admin.getYearEnd()).classes;
+  await admin.planClasses({ year: 2026, classes: [{ groupId, outcome: 'graduated' }] });
+  await admin.applyYearEnd({ year: 2026, fingerprint: (await admin.getYearEnd()).fingerprint });
+  await publish(even);
+
+  await admin.updateStudent({ studentId, status: 'active', class: 'X-A', from: '2027-07-01' });
+  school.clock.set('2027-07-02T03:00:00Z');
+  expect((await admin.getProfile({ studentId })).student).toMatchObject({ status: 'active', class: 'X-A' });
+  expect(await draft(even)).toContain('Keputusan Lulus');
   expect((await publish(even)).isNew).toBe(false);
 });
 

@@ -65,9 +65,11 @@ function memorisationSection(flow: Flow, { memorisation }: CardContent): Section
   return [
     figures(flow, title, {
       ...(target && { Target: amountText(target) }),
-      'Hafalan baru': amountText(amountOf(isInPages ? { ...learnt, juz: 0 } : learnt)),
+      'Hafalan baru': sittings
+        ? amountText(amountOf(isInPages ? { ...learnt, juz: 0 } : learnt))
+        : NOT_RECORDED,
       ...(target ? { Capaian: attainment(learnt, target) } : { Setoran: `${printedNumber(sittings)} kali` }),
-      'Jumlah hafalan': amountText(amountOf(total)),
+      'Jumlah hafalan': sittings || total.verses ? amountText(amountOf(total)) : NOT_RECORDED,
       'Juz selesai': juzText(wholeJuz),
       ...(passedJuz.length > 0 && { 'Lulus tasmi’': juzText(passedJuz) }),
     }),
