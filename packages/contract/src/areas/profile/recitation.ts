@@ -151,6 +151,8 @@ export const memorisation = object({
   ...memorisedFields,
   /** Newly memorised verses in each of the last weeks, ending with the current one. */
   weeks: list(object({ monday: date, verses: integer() })),
+  /** The day of the first recitation. Of the weeks before it, nothing is known. */
+  firstRecorded: optional(date),
   /** The latest review in each juz that has had one. An exam counts. */
   reviews: optional(list(juzReview)),
   /** The latest exam of each juz that has had one. */

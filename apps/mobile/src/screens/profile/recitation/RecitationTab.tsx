@@ -59,9 +59,9 @@ export function RecitationTab({ profile, resource }: TabProps) {
       {memorisation && (hasLearnt || Boolean(memorisation.reviews?.length)) && (
         <JuzMap memorisation={memorisation} />
       )}
-      {hasLearnt && (
+      {hasLearnt && memorisation.firstRecorded && (
         <BelowTheFold>
-          <WeeklyPace weeks={memorisation.weeks} />
+          <WeeklyPace weeks={memorisation.weeks} since={memorisation.firstRecorded} />
         </BelowTheFold>
       )}
       {history.data.length ? (

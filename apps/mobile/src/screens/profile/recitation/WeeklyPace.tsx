@@ -1,4 +1,4 @@
-import type { Memorisation } from '@pesantren/contract';
+import { type Memorisation, mondayOf } from '@pesantren/contract';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Inline, Stack } from '../../../components/Layout';
@@ -9,11 +9,13 @@ import { dateText } from '../../../utils/timeText';
 
 const TALLEST_BAR = 56;
 
-export function WeeklyPace({ weeks }: Pick<Memorisation, 'weeks'>) {
-  const counts = weeks.map(({ verses }) => verses);
+/** The weeks before the records began on `since` are unknown, so they count for no average. */
+export function WeeklyPace({ weeks, since }: Pick<Memorisation, 'weeks'> & { since: string }) {
+  const recorded = weeks.filter(({ monday }) => monday >= mondayOf(since));
+  const counts = recorded.map(({ verses }) => verses);
   const most = Math.max(1, ...counts);
-  const average = Math.round(counts.reduce((total, verses) => total + verses, 0) / weeks.length);
-  const inWords = weeks
+  const average = Math.round(counts.reduce((total, verses) => total + verses, 0) / recorded.length);
+  const inWords = recorded
     .map(({ monday, verses }) => t('profile.recitation.weekOf', { date: dateText(monday), verses }))
     .join('; ');
   return (
@@ -25,7 +27,7 @@ export function WeeklyPace({ weeks }: Pick<Memorisation, 'weeks'>) {
         {weeks.map(({ monday, verses }, index) => (
           <Stack key={monday} fills gap="xs">
             <Text variant="caption" isCentred numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {verses}
+              {monday >= mondayOf(since) ? verses : '–'}
             </Text>
             <View
               style={[
@@ -37,9 +39,11 @@ export function WeeklyPace({ weeks }: Pick<Memorisation, 'weeks'>) {
           </Stack>
         ))}
       </Inline>
-      <Text variant="caption">
-        {t('profile.recitation.paceAverage', { verses: average, count: weeks.length })}
-      </Text>
+      {recorded.length > 1 && (
+        <Text variant="caption">
+          {t('profile.recitation.paceAverage', { verses: average, count: recorded.length })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -84,6 +84,7 @@ export async function memorisationOf(context: RequestContext, studentId: string)
       const monday = shiftDate(thisMonday, 7 * (index + 1 - PACE_WEEKS));
       return { monday, verses: versesByWeek[monday] ?? 0 };
     }),
+    firstRecorded,
     reviews,
     exams,
     thisTerm,
