@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { space } from '../theme';
 
 interface Props extends ViewProps {
@@ -17,11 +18,12 @@ export function Inline({ wraps, style, ...rest }: Props & { wraps?: boolean }) {
   return <Stack style={[styles.inline, wraps && styles.wraps, style]} {...rest} />;
 }
 
-/** Two equal columns. */
+/** Two equal columns, or one where large text leaves no room for two. */
 export function Grid({ children }: PropsWithChildren) {
+  const cell = [styles.cell, useIsCramped() && styles.wholeLine];
   return (
     <Inline wraps style={styles.grid}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
     </Inline>
   );
 }
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap' },
   grid: { alignItems: 'stretch' },
   cell: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+  wholeLine: { flexBasis: '100%' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Grid } from '../../components/Layout';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useMenu } from '../../hooks/useMenu';
 import { t } from '../../locales/translate';
 import { colors, radii, space } from '../../theme';
@@ -11,6 +12,7 @@ const SHORTCUTS = 2;
 export function Tiles() {
   // Staff get their first tools here too, ahead of what every user has.
   const tiles = [...useMenu('tool').slice(0, SHORTCUTS), ...useMenu('tile')];
+  const isCramped = useIsCramped();
   return (
     <Grid>
       {tiles.map(({ label, icon: Icon, open }, index) => (
@@ -20,13 +22,13 @@ export function Tiles() {
           style={[
             styles.tile,
             index === 0 && styles.first,
-            index % 2 === 0 && index === tiles.length - 1 && styles.alone,
+            (isCramped || (index % 2 === 0 && index === tiles.length - 1)) && styles.alone,
           ]}
         >
           <View style={styles.disc}>
             <Icon size={20} color={colors.accentInk} />
           </View>
-          <Text variant="subtitle" color={index === 0 ? 'white' : 'ink'}>
+          <Text variant="subtitle" color={index === 0 ? 'white' : 'ink'} style={styles.label}>
             {t(label)}
           </Text>
         </Tappable>
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   alone: { flexDirection: 'row', alignItems: 'center' },
+  label: { flexShrink: 1 },
   first: { backgroundColor: colors.accentInk },
   disc: {
     width: 40,
