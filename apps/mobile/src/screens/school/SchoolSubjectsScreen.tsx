@@ -11,6 +11,7 @@ import { Inline, Stack } from '../../components/Layout';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../locales/translate';
 import { api } from '../../services/api';
@@ -35,24 +36,27 @@ function OfferedSubjects({ subjects }: { subjects: Subject[] }) {
   const { run: swap, isBusy } = useAction(async (upper?: Subject, lower?: Subject) => {
     if (upper && lower) await api.updateSubject({ id: lower.id, beforeId: upper.id });
   });
+  const Arrows = useIsCramped() ? Stack : Inline;
   return (
     <Rows>
       {subjects.map((subject, index) => (
         <Inline key={subject.id} gap="none">
-          <IconButton
-            look="plain"
-            icon={ArrowUpIcon}
-            label={t('school.subjects.up', { name: subject.name })}
-            disabled={isBusy || index === 0}
-            onPress={() => swap(subjects[index - 1], subject)}
-          />
-          <IconButton
-            look="plain"
-            icon={ArrowDownIcon}
-            label={t('school.subjects.down', { name: subject.name })}
-            disabled={isBusy || index === subjects.length - 1}
-            onPress={() => swap(subject, subjects[index + 1])}
-          />
+          <Arrows gap="none">
+            <IconButton
+              look="plain"
+              icon={ArrowUpIcon}
+              label={t('school.subjects.up', { name: subject.name })}
+              disabled={isBusy || index === 0}
+              onPress={() => swap(subjects[index - 1], subject)}
+            />
+            <IconButton
+              look="plain"
+              icon={ArrowDownIcon}
+              label={t('school.subjects.down', { name: subject.name })}
+              disabled={isBusy || index === subjects.length - 1}
+              onPress={() => swap(subject, subjects[index + 1])}
+            />
+          </Arrows>
           <Stack fills>
             <SubjectRow subject={subject} />
           </Stack>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
@@ -19,15 +19,19 @@ import { updatedText, weekdayDateText } from '../../utils/timeText';
 import { useTodays } from './useTodays';
 import { scopeText, type TodayView, todayViews, viewTones } from './views';
 
+/** What a count's longest word needs at the usual text size. */
+const COUNT_WIDTH = 72;
+
 function Count({ view, count }: { view: TodayView; count: number | undefined }) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const label = t(`today.view.${view}`);
   const { tint, ink } = count ? tones[viewTones[view]] : { tint: colors.page, ink: colors.inkSoft };
   const figure = count === undefined ? '–' : numberText(count);
   return (
     <Tappable
       onPress={() => navigation.navigate('Today', { view })}
-      style={[styles.count, { backgroundColor: tint }]}
+      style={[styles.count, { backgroundColor: tint, minWidth: COUNT_WIDTH * fontScale }]}
     >
       <Text variant="title" style={{ color: ink }}>
         {figure}
