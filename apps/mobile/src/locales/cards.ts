@@ -22,10 +22,10 @@ export const cards = {
     headTitle: ['Jabatan pimpinan', 'The head’s title'],
     place: ['Kota penandatanganan', 'Town of signing'],
     predicates: ['Predikat', 'Predicates'],
-    byPassMark: ['Ikuti KKM', 'By the pass mark'],
+    byPassMark: ['Ikuti batas tuntas', 'By the pass mark'],
     own: ['Atur sendiri', 'Our own'],
     byPassMarkHint: [
-      'Dengan KKM {{C}}: C mulai {{C}}, B mulai {{B}}, A mulai {{A}}.',
+      'Dengan batas tuntas (KKM) {{C}}: C mulai {{C}}, B mulai {{B}}, A mulai {{A}}.',
       'With a pass mark of {{C}}: C from {{C}}, B from {{B}}, A from {{A}}.',
     ],
     ownHint: ['Berlaku untuk semua pelajaran. Di bawah C adalah D.', 'For every subject. Below C is D.'],

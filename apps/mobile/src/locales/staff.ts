@@ -82,6 +82,10 @@ export const staff = {
     save: ['Simpan {{count}} nilai', 'Save {{count}} score', 'Save {{count}} scores'],
     score: ['Nilai', 'Score'],
     noGroups: ['Tidak ada kelas pada semester ini', 'No class in this term'],
+    noGroupsHint: [
+      'Nilai diisi per kelas atau halaqah. Pilih semester lain, atau minta admin menugaskan Anda ke salah satunya.',
+      'Scores are entered by class or halaqah. Choose another term, or ask an admin to assign you one.',
+    ],
     byColleague: ['Diisi guru lain', 'Entered by another teacher'],
     noSubjects: ['Belum ada mata pelajaran', 'There are no subjects yet'],
     noSubjectsHint: [

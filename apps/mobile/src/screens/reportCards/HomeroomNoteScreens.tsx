@@ -44,7 +44,7 @@ export function HomeroomNotesScreen({ term: asked }: { term?: string }) {
       }
       renderItem={(student) => (
         <Row
-          icon={student.note ? CheckIcon : PencilIcon}
+          icon={student.note ? CheckIcon : student.mayEdit ? PencilIcon : EyeIcon}
           tone={student.note ? 'good' : 'neutral'}
           title={student.name}
           caption={joinWithDots(
@@ -111,7 +111,7 @@ export function HomeroomNoteFormScreen({ student, term }: { student: HomeroomNot
         />
         <Fact label={t('reports.notes.label')} value={note || t('reports.notes.none')} />
       </Card>
-      <Callout tone="neutral" text={t('error.not_author')} />
+      <Callout tone="neutral" text={t(note || conduct ? 'error.not_author' : 'error.not_the_lead')} />
       {draftButton}
     </Screen>
   );

@@ -51,7 +51,9 @@ export function ReportPublishingScreen() {
   const { inClass, classPicker } = useClassPicker(term);
   const { search, header, empty } = useListSearch(useNoStudents());
   const cards = usePages('listCardStatuses', { term, class: inClass, search });
-  const [opened, setOpened] = useState<CardStatus>();
+  const [openedId, setOpenedId] = useState<string>();
+  // A run may publish this card while its sheet is open.
+  const opened = cards.data?.find(({ id }) => id === openedId);
   const mayHavePublished = Boolean(cards.loadMore) || cards.data?.some(({ report }) => report);
   const label = inClass ? t('reports.cards.publishClass', { name: inClass }) : t('reports.cards.publishAll');
 
@@ -93,11 +95,11 @@ export function ReportPublishingScreen() {
               !student.hasNote && t('reports.cards.noNote'),
             )}
             trailing={<CardPill report={student.report} />}
-            onPress={() => setOpened(student)}
+            onPress={() => setOpenedId(student.id)}
           />
         )}
       />
-      {opened && <CardActions student={opened} term={term} onClose={() => setOpened(undefined)} />}
+      {opened && <CardActions student={opened} term={term} onClose={() => setOpenedId(undefined)} />}
     </>
   );
 }

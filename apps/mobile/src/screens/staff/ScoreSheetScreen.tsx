@@ -10,6 +10,7 @@ import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { useIsAdmin } from '../../hooks/useMe';
 import { useOpener } from '../../hooks/useMenu';
 import { useNoGroups } from '../../hooks/useNoStudents';
 import { useTermPicker } from '../../hooks/usePickers';
@@ -29,6 +30,7 @@ const computedText = ({ score, isSoFar }: SubjectGrade) =>
 
 export function ScoreSheetScreen() {
   const noGroups = useNoGroups();
+  const isAdmin = useIsAdmin();
   const navigation = useNavigation();
   const { term, termPicker } = useTermPicker();
   const groups = useResource('listScoreSheets', { term });
@@ -100,7 +102,13 @@ export function ScoreSheetScreen() {
         </Loaded>
       ) : !group ? (
         <Loaded resource={groups}>
-          {() => <Placeholder {...noGroups} title={t('staff.scores.noGroups')} />}
+          {() => (
+            <Placeholder
+              {...noGroups}
+              title={t('staff.scores.noGroups')}
+              text={isAdmin ? noGroups.text : t('staff.scores.noGroupsHint')}
+            />
+          )}
         </Loaded>
       ) : (
         <Placeholder
