@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { inject } from 'vitest';
+import { migratedSqlite } from './sqliteCopy';
 
 /** An empty database on the engine that this test project runs on. */
 export async function emptyDatabase(
@@ -16,5 +17,6 @@ export async function emptyDatabase(
   return { postgresUrl: clusterUrl.replace('/postgres?', `/${name}?`) };
 }
 
-/** The same, but on PostgreSQL copied from a migrated one, which is quicker. */
-export const migratedDatabase = () => emptyDatabase(undefined, 'template1');
+/** The same, but copied from a migrated one, which is quicker. On SQLite it is a file, to `remove` afterwards. */
+export const migratedDatabase = () =>
+  process.env.TEST_ENGINE === 'postgres' ? emptyDatabase(undefined, 'template1') : migratedSqlite();

@@ -32,7 +32,8 @@ let sharedPinHash;
 export async function startSchool({ demo, now, settings, webRoot, location, isStored, ...parts } = {}) {
   const clock = parts.clock ?? testClock(now);
   const log = pino({ level: 'error' });
-  const services = await assembleServices(location ?? (await migratedDatabase()), {
+  const { remove, ...place } = location ?? (await migratedDatabase());
+  const services = await assembleServices(place, {
     secrets,
     clock,
     log,
@@ -131,6 +132,7 @@ export async function startSchool({ demo, now, settings, webRoot, location, isSt
       app.server.closeAllConnections();
       await app.close();
       await db.destroy();
+      remove?.();
     },
   };
 }

@@ -1,10 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pesantren/contract';
-import { join } from 'node:path';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
 import { familySchool, testSchool } from '../../../test';
-import { migratedDatabase } from '../../../test/database';
-import { testFolder } from '../../../test/folders';
+import { emptyStorage } from '../../../test/storage';
 import { testGateway } from '../../../test/gateway';
 import { deliverTexts } from './delivery';
 import { withoutGateway } from './gateway';
@@ -145,8 +143,7 @@ test('each kind has its own limits, and a hung invitation holds up no urgent tex
 });
 
 test('servers that start later send each text once, two at once on PostgreSQL, and after one that was killed', async () => {
-  const { postgresUrl } = await migratedDatabase();
-  const location = postgresUrl ? { postgresUrl } : { sqlitePath: join(testFolder(), 'school.db') };
+  const { location } = await emptyStorage();
   const { school, gateway, queue, states } = await queueingSchool({ location });
   for (const kind of ['urgent', 'invitation']) {
     await queue(kind, [`${kind} 1`, `${kind} 2`, `${kind} 3`]);
@@ -156,7 +153,7 @@ test('servers that start later send each text once, two at once on PostgreSQL, a
   const later = { location, isStored: true, clock: school.clock };
   const restarted = await testSchool(later);
   // Two SQLite connections on one thread would wait for each other.
-  const servers = [restarted, postgresUrl ? await testSchool(later) : restarted];
+  const servers = [restarted, location.postgresUrl ? await testSchool(later) : restarted];
   const round = () =>
     Promise.all(
       servers.flatMap((server) =>

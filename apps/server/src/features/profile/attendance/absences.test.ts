@@ -1,9 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@pesantren/contract';
-import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { testSchool } from '../../../../test';
-import { migratedDatabase } from '../../../../test/database';
-import { testFolder } from '../../../../test/folders';
+import { emptyStorage } from '../../../../test/storage';
 import { staffedSchool } from '../../../../test/staffed';
 import { assignGroups } from '../../students/history/assignments';
 
@@ -102,8 +100,7 @@ test('a session can be turned off for guardians, even while an absence waits, an
 });
 
 test('servers that start later tell the guardians once, even two at once on PostgreSQL', async () => {
-  const { postgresUrl } = await migratedDatabase();
-  const location = postgresUrl ? { postgresUrl } : { sqlitePath: join(testFolder(), 'school.db') };
+  const { location } = await emptyStorage();
   const first = await testSchool({ location });
   const student = await first.addStudent();
   const guardian = await first.addUser({ children: [student] });
@@ -114,7 +111,7 @@ test('servers that start later tell the guardians once, even two at once on Post
   const later = { location, isStored: true, now: first.clock.advance(45 * MINUTE_MS) };
   const restarted = await testSchool(later);
   // Two SQLite connections on one thread would wait for each other.
-  const servers = [restarted, postgresUrl ? await testSchool(later) : restarted];
+  const servers = [restarted, location.postgresUrl ? await testSchool(later) : restarted];
   await Promise.all(servers.map((server) => server.runJobs()));
   expect(await inbox(guardian)).toEqual(['absence_standing']);
 });
