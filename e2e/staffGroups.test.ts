@@ -92,3 +92,17 @@ test('an admin imports the staff, and changes one assignment in the form', async
   await phone.see('VII-B: Pengajar · Nahwu · mulai 1 Februari 2027');
   await phone.seeNo(/Al-Fatih/);
 });
+
+test('a teacher who joins a class that has a lead only teaches in it, and leads one that has none', async () => {
+  const { school, hire, openStaffTab } = await servedClassroom();
+  await school.addStudent({ class: 'VII-A' });
+  await school.addUser({ roles: ['teacher'], name: 'Umar Faruq' });
+  const phone = await openStaffTab(await hire('admin'));
+  await phone.tap('Pengguna dan peran', 'Umar Faruq');
+  const leads = phone.page.waitForResponse(/groups\/overview/);
+  await phone.tap('Ubah nama atau peran');
+  await leads;
+  for (const name of ['VII-A', 'VIII-A']) await phone.select('Kelas yang diajar', name);
+  await phone.tap('Simpan');
+  await phone.see(/VII-A: Wali kelas/, /VIII-A: Pengajar/);
+});

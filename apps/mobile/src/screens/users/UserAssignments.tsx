@@ -54,8 +54,11 @@ function useAssignableGroups() {
   const coming = useResource('listGroups', { date }).data?.items ?? [];
   const known = current.data?.items ?? [];
   const groups = [...known, ...coming.filter((group) => !known.some((other) => isSame(group, other)))];
+  const led = useResource('listGroupsWithLeads', {}).data?.items.filter(({ leads }) => leads.length);
   return {
     groups,
+    /** Families are shown a group's leads, so whoever joins a group that has one only teaches in it. */
+    usualRole: (group: Group) => (led?.some((other) => isSame(group, other)) ? 'teacher' : 'lead'),
     hint: current.data
       ? !groups.length && t('users.noGroups')
       : Boolean(current.error) && errorText(current.error),
@@ -119,7 +122,7 @@ export function AssignmentsField({ form }: { form: EntryForm<UserEntry> }) {
     onChange,
     frame,
   } = useField<AssignmentInput[], UserEntry>({ form, name: 'groups', label: t('users.assigned') }, []);
-  const { groups, hint } = useAssignableGroups();
+  const { groups, usualRole, hint } = useAssignableGroups();
   const [openGroup, open] = useState<Group>();
   const opened = openGroup && assigned.find((held) => isSame(held, openGroup));
   const kinds = groupKinds.filter((kind) => [...groups, ...assigned].some((group) => group.kind === kind));
@@ -135,7 +138,9 @@ export function AssignmentsField({ form }: { form: EntryForm<UserEntry> }) {
             label={label}
             choices={free.map(({ name }) => ({ value: name, label: name }))}
             value={undefined}
-            onChange={(name) => onChange([...assigned, { kind, name, role: 'lead', subjectIds: [] }])}
+            onChange={(name) =>
+              onChange([...assigned, { kind, name, role: usualRole({ kind, name }), subjectIds: [] }])
+            }
           />
         </Labelled>
         {ofKind.length > 0 && (
