@@ -31,7 +31,7 @@ import { createUploadedReports } from './029-uploaded-reports';
 import { createTextMessages } from './030-text-messages';
 import { countLinkFailuresWithoutZeros } from './031-link-counters';
 import { addPeople } from './032-people';
-import { keepWaivedFees } from './034-waived-fees';
+import { keepWaivedFees } from './033-waived-fees';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Migrations = {
@@ -67,5 +67,5 @@ export const migrations: Migrations = {
   '030-text-messages': createTextMessages,
   '031-link-counters': countLinkFailuresWithoutZeros,
   '032-people': addPeople,
-  '034-waived-fees': keepWaivedFees,
+  '033-waived-fees': keepWaivedFees,
 };

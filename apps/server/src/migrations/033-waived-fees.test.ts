@@ -2,7 +2,7 @@ import { feeDueOn } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { admissionSchool, submitForm } from '../../test/admission';
 import { ddlFor } from '../platform/db/ddl';
-import { keepWaivedFees } from './034-waived-fees';
+import { keepWaivedFees } from './033-waived-fees';
 
 test('a fee that was 0 at the selection stops being due, unlike an unpaid or a reversed one', async () => {
   const { school, finance, parent, acceptForm } = await admissionSchool();
