@@ -7,7 +7,7 @@ import {
   type Student,
   termParts,
 } from '@pesantren/contract';
-import { type Amount, type Passage, spanOf, surahName, wholeDivisions } from '@pesantren/islamic';
+import { type Amount, type Passage, spanOf, surahName, wholeDivisions } from '@pesantren/islamic/quran';
 import { currentLanguage, t } from '../locales/translate';
 
 /** `1.250` and `3,4` in Indonesian. */

@@ -17,7 +17,7 @@ import {
   VERSE_COUNT,
   verseCount,
   wholeDivisions,
-} from '@pesantren/islamic';
+} from '@pesantren/islamic/quran';
 import type { JuzExam, Recitation, RecitationKind } from '../areas/profile/recitation';
 
 const USUAL_VERSES = 5;

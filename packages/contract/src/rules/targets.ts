@@ -1,4 +1,4 @@
-import { type Extent, JUZ_COUNT, PAGE_COUNT } from '@pesantren/islamic';
+import { type Extent, JUZ_COUNT, PAGE_COUNT } from '@pesantren/islamic/quran';
 import type { Target, TargetProgress } from '../areas/profile/recitation';
 
 /** Fewer school days than this show no pace, and a longer gap in the records leaves it unknown. */

@@ -8,7 +8,7 @@ import {
   SURAH_COUNT,
   verseCount,
   wholeDivisions,
-} from '@pesantren/islamic';
+} from '@pesantren/islamic/quran';
 import { limits } from '../../core/limits';
 import { endpoint } from '../../core/endpoint';
 import { created, date, done, id, page, paging, term } from '../../core/fields';
