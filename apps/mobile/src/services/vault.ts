@@ -46,6 +46,7 @@ export const vault = {
     );
   },
   removeItem: (name: string) => serialise(() => AsyncStorage.removeItem(PREFIX + name)),
+  names: async () => (await storedKeys()).map((key) => key.slice(PREFIX.length)),
   async sizes(): Promise<[name: string, length: number][]> {
     const entries = await AsyncStorage.multiGet(await storedKeys());
     return entries.map(([key, value]) => [key.slice(PREFIX.length), value?.length ?? 0]);

@@ -5,10 +5,33 @@ import { t } from '../locales/translate';
 import { vault } from '../services/vault';
 import { askToConfirm } from './overlays';
 
-const stores: { load: () => Promise<void> | void; reset: () => unknown }[] = [];
+const PREFIX = 'store/';
+
+const stores = new Map<string, { load: () => Promise<void> | void; reset: () => unknown }>();
 
 /** Stores whose stored state failed to load. It may load next time, so nothing is written over it. */
 const unreadable = new Set<string>();
+
+/** What the vault held at sign-in. A store whose code loads later starts from it, before anything can write. */
+const storedStates = new Map<string, string | null>();
+
+async function read(name: string): Promise<void> {
+  try {
+    storedStates.set(name, await vault.getItem(name));
+    unreadable.delete(name);
+  } catch {
+    unreadable.add(name);
+  }
+}
+
+// Browser tabs share the storage, and one would otherwise overwrite the other's unsent entries.
+if (Platform.OS === 'web')
+  window.addEventListener('storage', async ({ key }) => {
+    const name = key?.slice(key.indexOf('/') + 1);
+    if (!name?.startsWith(PREFIX)) return;
+    await read(name);
+    await stores.get(name)?.load();
+  });
 
 function setItem(name: string, value: string): Promise<void> {
   const write = unreadable.has(name)
@@ -24,20 +47,18 @@ function setItem(name: string, value: string): Promise<void> {
  * and rejects if the state is in memory only.
  */
 export function personalStore<State extends object>(name: string, initial: State) {
-  const storedName = `store/${name}`;
+  const storedName = PREFIX + name;
   const store = create(
     persist(() => initial, {
       name: storedName,
-      storage: createJSONStorage(() => ({ ...vault, setItem })),
-      skipHydration: true,
-      onRehydrateStorage: () => (state) =>
-        state ? unreadable.delete(storedName) : unreadable.add(storedName),
+      storage: createJSONStorage(() => ({
+        getItem: (key) => storedStates.get(key) ?? null,
+        setItem,
+        removeItem: vault.removeItem,
+      })),
     }),
   );
-  stores.push({ load: store.persist.rehydrate, reset: () => store.setState(initial, true) });
-  // Browser tabs share the storage, and one would otherwise overwrite the other's unsent entries.
-  if (Platform.OS === 'web')
-    window.addEventListener('storage', ({ key }) => key?.endsWith(storedName) && store.persist.rehydrate());
+  stores.set(storedName, { load: store.persist.rehydrate, reset: () => store.setState(initial, true) });
   return store;
 }
 
@@ -55,9 +76,15 @@ async function offerToDiscardUnreadable(): Promise<void> {
 }
 
 export async function loadPersonalStores(): Promise<void> {
-  await Promise.all(stores.map(({ load }) => load()));
+  unreadable.clear();
+  const names = await vault.names().catch(() => [...stores.keys()]);
+  await Promise.all(names.filter((name) => name.startsWith(PREFIX)).map(read));
+  await Promise.all([...stores.values()].map(({ load }) => load()));
   if (unreadable.size) void offerToDiscardUnreadable();
 }
 
 /** Empties them in memory. The vault must be closed first, so that what it holds is not overwritten. */
-export const resetPersonalStores = () => Promise.allSettled(stores.map(({ reset }) => reset()));
+export function resetPersonalStores() {
+  storedStates.clear();
+  return Promise.allSettled([...stores.values()].map(({ reset }) => reset()));
+}
