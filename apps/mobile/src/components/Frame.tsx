@@ -1,14 +1,15 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactNode, useContext, useMemo } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useContext, useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../theme';
 import { ConnectionBar, useHasConnectionBar } from './ConnectionBar';
 import { Stack } from './Layout';
 
-export const useIsTab = () => useContext(BottomTabBarHeightContext) !== undefined;
+export const IsTabContext = createContext(false);
+
+export const useIsTab = () => useContext(IsTabContext);
 
 function FocusedStatusBar({ isOnDark }: { isOnDark: boolean }) {
   return useIsFocused() && <StatusBar style={isOnDark ? 'light' : 'dark'} />;

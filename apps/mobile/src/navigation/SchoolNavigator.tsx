@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
+import { IsTabContext } from '../components/Frame';
 import { MeContext } from '../hooks/useMe';
 import { MenuContext } from '../hooks/useMenu';
 import { useNoticeBanners } from '../hooks/useNotices';
@@ -23,15 +24,17 @@ const navigator = createNavigationContainerRef<ParamListBase>();
 function Tabs() {
   useNoticeBanners();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {routes
-        .filter(({ tab }) => tab)
-        .map((route) => (
-          <Tab.Screen key={route.name} name={route.name}>
-            {({ route: { params } }) => <RouteGate route={route} params={params} />}
-          </Tab.Screen>
-        ))}
-    </Tab.Navigator>
+    <IsTabContext value>
+      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        {routes
+          .filter(({ tab }) => tab)
+          .map((route) => (
+            <Tab.Screen key={route.name} name={route.name}>
+              {({ route: { params } }) => <RouteGate route={route} params={params} />}
+            </Tab.Screen>
+          ))}
+      </Tab.Navigator>
+    </IsTabContext>
   );
 }
 
