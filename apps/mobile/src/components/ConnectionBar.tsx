@@ -3,9 +3,10 @@ import CloudUploadIcon from 'lucide-react-native/icons/cloud-upload';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAction } from '../hooks/useAction';
 import { t } from '../locales/translate';
+import { takeNewRelease } from '../services/release';
 import { useConnection } from '../stores/connection';
-import { askToConfirm } from '../stores/overlays';
 import { colors, sizes, space } from '../theme';
 import { joinWithDots } from '../utils/recordText';
 import { updatedText } from '../utils/timeText';
@@ -16,26 +17,19 @@ import { Text } from './Text';
 const isWeb = Platform.OS === 'web';
 
 export const useHasConnectionBar = () =>
-  useConnection(({ isOnline, isOutdated, unsent }) => Boolean(!isOnline || isOutdated || unsent?.count));
-
-async function reloadPage(): Promise<void> {
-  const isConfirmed =
-    !useConnection.getState().hasUnstored ||
-    (await askToConfirm({
-      title: t('common.newVersion'),
-      text: t('common.reloadLosesUnsent'),
-      confirmLabel: t('common.reload'),
-      isDestructive: true,
-    }));
-  if (isConfirmed) window.location.reload();
-}
+  useConnection(({ isOnline, isOutdated, hasNewRelease, unsent }) =>
+    Boolean(!isOnline || isOutdated || hasNewRelease || unsent?.count),
+  );
 
 /** Says that the server is out of reach or needs a newer app, how old the screen is, and how many entries wait. */
 export function ConnectionBar({ updatedAt }: { updatedAt?: number }) {
-  const { isOnline, isOutdated, hasUnstored, unsent } = useConnection();
+  const { isOnline, isOutdated, hasNewRelease, hasUnstored, unsent } = useConnection();
+  const update = useAction(takeNewRelease);
+  // A release that can wait gives way to news of the signal and of unsent entries.
+  const offersUpdate = isOutdated || (hasNewRelease && isOnline && !unsent?.count);
   const { top } = useSafeAreaInsets();
-  const Icon = isOutdated ? CircleArrowUpIcon : isOnline ? CloudUploadIcon : WifiOffIcon;
-  const cause = isOutdated
+  const Icon = offersUpdate ? CircleArrowUpIcon : isOnline ? CloudUploadIcon : WifiOffIcon;
+  const cause = offersUpdate
     ? t(isWeb ? 'common.newVersion' : 'common.updateApp')
     : !isOnline && t('common.offline');
   const detail = unsent?.count
@@ -52,8 +46,16 @@ export function ConnectionBar({ updatedAt }: { updatedAt?: number }) {
             {joinWithDots(cause, detail, hasUnstored && t('common.unstored'))}
           </Text>
         </Stack>
-        {isOutdated ? (
-          isWeb && <Button kind="outline" isSmall label={t('common.reload')} onPress={reloadPage} />
+        {offersUpdate ? (
+          isWeb && (
+            <Button
+              kind="outline"
+              isSmall
+              label={t('common.reload')}
+              isBusy={update.isBusy}
+              onPress={() => update.run()}
+            />
+          )
         ) : unsent?.count ? (
           <Button kind="outline" isSmall label={t('common.send')} onPress={unsent.send} />
         ) : null}
