@@ -1,7 +1,6 @@
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { brotliCompressSync, constants } from 'node:zlib';
+import { finishWebBuild } from './finish-web-build.mjs';
 
 // A quick build, for tests, is the same code without the work of making it small.
 const {
@@ -23,10 +22,4 @@ execSync(`npx expo export ${options.join(' ')}`, {
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
 
-// Every visitor waits for the start-up script, so it is compressed once, harder than a request could afford.
-if (isWeb) {
-  const folder = 'apps/mobile/dist/_expo/static/js/web';
-  const params = { [constants.BROTLI_PARAM_QUALITY]: quick ? 1 : constants.BROTLI_MAX_QUALITY };
-  for (const name of readdirSync(folder).filter((script) => script.startsWith('index-')))
-    writeFileSync(`${folder}/${name}.br`, brotliCompressSync(readFileSync(`${folder}/${name}`), { params }));
-}
+if (isWeb) await finishWebBuild('apps/mobile/dist', { quick });

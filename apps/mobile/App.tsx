@@ -5,21 +5,28 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { Overlays } from './src/components/Overlays';
 import { Question } from './src/components/Question';
 import { WindowInsetsContext } from './src/hooks/windowInsets';
-import { SignedIn } from './src/navigation/SignedIn';
+import { LazySignedIn, prepareSignedIn } from './src/navigation/LazySignedIn';
 import { SignInNavigator } from './src/navigation/SignInNavigator';
 import { resumeSignIn } from './src/services/account';
 import { queryClient } from './src/services/queryCache';
+import { keepReleaseOffline } from './src/services/release';
 import { useSignIn } from './src/stores/signIn';
 import { colors, sizes } from './src/theme';
 
+async function start(): Promise<void> {
+  await resumeSignIn();
+  // What fails here is tried again where it is needed.
+  await prepareSignedIn().catch(() => {});
+}
+
 function Stages() {
   const stage = useSignIn((signIn) => signIn.stage);
-  useEffect(() => void resumeSignIn(), []);
+  useEffect(() => void keepReleaseOffline(start()), []);
   return (
     <WindowInsetsContext value={useSafeAreaInsets()}>
       <View style={styles.page}>
         {stage === 'signedOut' && <SignInNavigator />}
-        {stage === 'signedIn' && <SignedIn />}
+        {stage === 'signedIn' && <LazySignedIn />}
         <Question />
         <Overlays />
       </View>

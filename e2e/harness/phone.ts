@@ -51,6 +51,8 @@ export async function openPhone(
     viewport: { width, height: 844 },
     // Far from the school's zone, so that a screen which leans on the phone's own fails.
     timezoneId: 'America/Los_Angeles',
+    // It would take over a page's requests in the middle of a test.
+    serviceWorkers: 'block',
     ...options,
   });
   context.setDefaultTimeout(45_000);

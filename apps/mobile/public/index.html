@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#123F2E" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

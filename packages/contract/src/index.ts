@@ -61,6 +61,7 @@ export * as shape from './core/schema';
 export type { Infer, Schema } from './core/schema';
 export * from './core/topics';
 export * from './core/validate';
+export { loadValidators } from './core/validators';
 export * from './core/version';
 export * from './events';
 export * from './registry';

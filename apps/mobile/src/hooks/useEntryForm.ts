@@ -1,4 +1,11 @@
-import { type ErrorCode, type FieldFault, type Schema, validate, type Validated } from '@pesantren/contract';
+import {
+  type ErrorCode,
+  type FieldFault,
+  loadValidators,
+  type Schema,
+  validate,
+  type Validated,
+} from '@pesantren/contract';
 import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
@@ -11,6 +18,7 @@ import {
 } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { CallError, codeOf } from '../services/callError';
+import { loadCode } from '../services/codeLoader';
 import { errorText, faultText } from '../utils/errorText';
 import { useAction } from './useAction';
 
@@ -53,7 +61,8 @@ export function useEntryForm<Values extends FieldValues>({
   const form = useForm<Values>({
     defaultValues: initial,
     shouldFocusError: false,
-    resolver(typed) {
+    async resolver(typed) {
+      await loadCode(loadValidators);
       const checked = check(schema, typed);
       if (!checked.faults) return { values: checked.value, errors: {} };
       const errors: FieldErrors<Values> = {};
@@ -91,6 +100,7 @@ export function useEntryForm<Values extends FieldValues>({
     async () => {
       setFailure(undefined);
       try {
+        await loadCode(loadValidators);
         const { faults } = check(schema, form.getValues());
         // Only once this has run to its end does the form clear a field's error as it is corrected.
         await form.handleSubmit((values) => send(values))();

@@ -1,8 +1,9 @@
-import { type Language, languages } from '@pesantren/contract';
+import type { Language } from '@pesantren/contract';
 import i18next from 'i18next';
 import { usePreferences } from '../stores/preferences';
-import { wording } from './index';
+import type { wording } from './index';
 import { officeNumberText, withOfficeNumber } from './officeNumber';
+import { signInWording } from './signInWording';
 import type { KeysOf, Phrase, Wording } from './wording';
 
 export type TextKey = KeysOf<typeof wording>;
@@ -24,23 +25,37 @@ const inLanguage = (tree: Wording, language: Language): object =>
     }),
   );
 
-void i18next.init({
-  initAsync: false,
-  lng: 'id',
-  resources: Object.fromEntries(
-    languages.map((language) => [language, { translation: inLanguage(wording, language) }]),
-  ),
-  interpolation: { escapeValue: false },
-});
+void i18next.init({ initAsync: false, lng: 'id', resources: {}, interpolation: { escapeValue: false } });
+
+let sections: Wording = signInWording;
+const preparedSections = new Set<string>();
+
+/** Takes the place of `signInWording`, once the rest of the app has loaded. */
+export function adoptWording(everything: typeof wording): void {
+  sections = everything;
+  preparedSections.clear();
+}
 
 export const currentLanguage = (): Language => usePreferences.getState().language;
+
+/** Hands i18next a key's section in the current language at its first use, which spares the start the rest. */
+function prepare(key: string): Language {
+  const language = currentLanguage();
+  const name = key.slice(0, key.indexOf('.'));
+  const section = sections[name];
+  if (section && !preparedSections.has(language + name)) {
+    preparedSections.add(language + name);
+    i18next.addResourceBundle(language, 'translation', inLanguage({ [name]: section }, language));
+  }
+  return language;
+}
 
 /** Call it while rendering: screens are drawn afresh when the language changes. */
 export const t = (key: TextKey, values?: Record<string, string | number | undefined>): string =>
   i18next.t(key, {
-    lng: currentLanguage(),
+    lng: prepare(key),
     replace: { ...values, officeNumber: officeNumberText() },
     count: values?.count as number | undefined,
   });
 
-export const hasText = (key: string): key is TextKey => i18next.exists(key, { count: 2 });
+export const hasText = (key: string): key is TextKey => i18next.exists(key, { lng: prepare(key), count: 2 });

@@ -1,12 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CodeStep } from '../screens/auth/CodeStep';
 import { NewPinStep } from '../screens/auth/NewPinStep';
 import { PhoneStep } from '../screens/auth/PhoneStep';
 import { PinStep } from '../screens/auth/PinStep';
 import type { SignInSteps } from '../screens/auth/steps';
+import { createStepNavigator } from './stepNavigator';
 
-const Steps = createNativeStackNavigator<SignInSteps>();
+const Steps = createStepNavigator<SignInSteps>();
 
 export function SignInNavigator() {
   return (

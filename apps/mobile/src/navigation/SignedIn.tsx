@@ -1,11 +1,10 @@
 import { useEffect, useLayoutEffect } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
-import { Stack } from '../components/Layout';
 import { LoadFailure } from '../components/Loaded';
 import { useResource } from '../hooks/useResource';
 import { useSharedLanguage } from '../hooks/useSharedLanguage';
-import { t } from '../locales/translate';
+import { wording } from '../locales';
+import { adoptWording, t } from '../locales/translate';
 import { signOut } from '../services/account';
 import { eraseOutOfReach } from '../services/erasure';
 import { startRealtime } from '../services/realtime';
@@ -15,8 +14,10 @@ import { startSendQueue } from '../services/sendQueue';
 import { keepOfficePhone } from '../stores/preferences';
 import { useSignIn } from '../stores/signIn';
 import { followStudents } from '../stores/switcher';
-import { colors, space } from '../theme';
 import { SchoolNavigator } from './SchoolNavigator';
+import { Starting } from './Starting';
+
+adoptWording(wording);
 
 /** Loads the user, from the phone's copy if there is one, and keeps the app current while they are signed in. */
 export function SignedIn() {
@@ -39,17 +40,13 @@ export function SignedIn() {
 
   if (me) return <SchoolNavigator me={me} />;
   return (
-    <Stack fills style={styles.waiting}>
+    <Starting>
       {loaded.error ? (
         <>
           <LoadFailure {...loaded} />
           <Button kind="plain" label={t('auth.signOut')} onPress={signOut} />
         </>
-      ) : (
-        <ActivityIndicator size="large" color={colors.accentInk} aria-label={t('common.loading')} />
-      )}
-    </Stack>
+      ) : null}
+    </Starting>
   );
 }
-
-const styles = StyleSheet.create({ waiting: { justifyContent: 'center', padding: space.gutter } });

@@ -1,5 +1,6 @@
-import Joi from 'joi';
+import type Joi from 'joi';
 import type { FaultCode } from './faults';
+import { validators } from './validators';
 
 /** A joi schema that knows its type. It is built on first use, so a phone pays only for the forms it opens. */
 export interface Schema<T> {
@@ -16,11 +17,11 @@ export type ObjectOf<S extends Shape> = Flatten<
   { [K in Exclude<keyof S, OptionalKeys<S>>]: Infer<S[K]> } & { [K in OptionalKeys<S>]?: Infer<S[K]> }
 >;
 
-export function schema<T>(build: () => Joi.Schema): Schema<T> {
+export function schema<T>(build: (joi: Joi.Root) => Joi.Schema): Schema<T> {
   let built: Joi.Schema | undefined;
   return {
     get joi() {
-      return (built ??= build());
+      return (built ??= build(validators().Joi));
     },
   };
 }
@@ -43,7 +44,7 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 export const text = (maxLength: number) =>
   refine(
-    schema<string>(() => Joi.string().trim().max(maxLength).required()),
+    schema<string>((joi) => joi.string().trim().max(maxLength).required()),
     (value) => {
       if (UNSTORABLE.test(value)) throw new Fault('invalid');
       return value;
@@ -57,16 +58,17 @@ export const matching = (pattern: RegExp, code: FaultCode) =>
   });
 
 export const decimal = (min: number, max: number) =>
-  schema<number>(() => Joi.number().min(min).max(max).required());
+  schema<number>((joi) => joi.number().min(min).max(max).required());
 
 export const integer = (min = 0, max = Number.MAX_SAFE_INTEGER) =>
-  schema<number>(() => Joi.number().integer().min(min).max(max).required());
+  schema<number>((joi) => joi.number().integer().min(min).max(max).required());
 
-export const boolean = schema<boolean>(() => Joi.boolean().required());
+export const boolean = schema<boolean>((joi) => joi.boolean().required());
 
 export const oneOf = <const T extends string>(values: readonly T[]) =>
-  schema<T>(() =>
-    Joi.string()
+  schema<T>((joi) =>
+    joi
+      .string()
       .valid(...values)
       .required(),
   );
@@ -78,14 +80,14 @@ export const nullable = <T>(inner: Schema<T>) => schema<T | null>(() => inner.jo
 export const orBlank = (inner: Schema<string>) => schema<string>(() => inner.joi.allow(''));
 
 export const list = <T>(item: Schema<T>, { min = 0, max }: { min?: number; max?: number } = {}) =>
-  schema<T[]>(() => {
-    const array = Joi.array().items(item.joi.optional()).min(min).required();
+  schema<T[]>((joi) => {
+    const array = joi.array().items(item.joi.optional()).min(min).required();
     return max === undefined ? array : array.max(max);
   });
 
 export const object = <S extends Shape>(shape: S) =>
-  schema<ObjectOf<S>>(() =>
-    Joi.object(Object.fromEntries(Object.entries(shape).map(([key, field]) => [key, field.joi]))).required(),
+  schema<ObjectOf<S>>((joi) =>
+    joi.object(Object.fromEntries(Object.entries(shape).map(([key, field]) => [key, field.joi]))).required(),
   );
 
 /** The same fields, each of which may be left out. */
@@ -96,7 +98,7 @@ export const partial = <S extends Shape>(shape: S) =>
 
 /** An object with free keys. */
 export const dictionary = <T>(value: Schema<T>) =>
-  schema<Record<string, T>>(() => Joi.object().pattern(Joi.string(), value.joi).required());
+  schema<Record<string, T>>((joi) => joi.object().pattern(joi.string(), value.joi).required());
 
 export const toJsonSchema = (source: Schema<unknown>): Record<string, unknown> =>
   source.joi['~standard'].jsonSchema.output({ target: 'draft-2020-12' });

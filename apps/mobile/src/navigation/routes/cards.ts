@@ -1,7 +1,11 @@
 import { studentGrants } from '@pesantren/contract';
-import { CardSettingsScreen } from '../../screens/school/CardSettingsScreen';
+import { schoolScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 export const cardRoutes = {
-  CardSettings: { screen: CardSettingsScreen, path: 'office/card-settings', ...studentGrants.publishReports },
+  CardSettings: {
+    screen: schoolScreen('CardSettingsScreen'),
+    path: 'office/card-settings',
+    ...studentGrants.publishReports,
+  },
 } satisfies RouteTable;

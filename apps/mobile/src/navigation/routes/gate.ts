@@ -1,15 +1,14 @@
 import { studentGrants } from '@pesantren/contract';
 import FenceIcon from 'lucide-react-native/icons/fence';
-import { GateScreen } from '../../screens/staff/gate/GateScreen';
-import { TripScreen } from '../../screens/staff/gate/TripScreen';
+import { staffScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 export const gateRoutes = {
   Gate: {
     ...studentGrants.passGate,
-    screen: GateScreen,
+    screen: staffScreen('GateScreen'),
     path: 'staff/passings',
     tool: { group: 'care', label: 'gate.title', icon: FenceIcon, order: 605 },
   },
-  GateTrip: { ...studentGrants.passGate, screen: TripScreen },
+  GateTrip: { ...studentGrants.passGate, screen: staffScreen('TripScreen') },
 } satisfies RouteTable;

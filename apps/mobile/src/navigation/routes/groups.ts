@@ -1,16 +1,14 @@
 import LayersIcon from 'lucide-react-native/icons/layers';
-import { GroupScreen } from '../../screens/students/GroupScreen';
-import { GroupsScreen } from '../../screens/students/GroupsScreen';
-import { YearEndClassScreen } from '../../screens/students/YearEndClassScreen';
+import { studentsScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 export const groupRoutes = {
   Groups: {
-    screen: GroupsScreen,
+    screen: studentsScreen('GroupsScreen'),
     path: 'admin/groups',
     roles: ['admin'],
     tool: { group: 'students', label: 'groups.title', icon: LayersIcon, order: 105 },
   },
-  Group: { screen: GroupScreen, roles: ['admin'] },
-  YearEndClass: { screen: YearEndClassScreen, roles: ['admin'] },
+  Group: { screen: studentsScreen('GroupScreen'), roles: ['admin'] },
+  YearEndClass: { screen: studentsScreen('YearEndClassScreen'), roles: ['admin'] },
 } satisfies RouteTable;

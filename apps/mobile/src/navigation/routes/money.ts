@@ -7,23 +7,9 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import LandmarkIcon from 'lucide-react-native/icons/landmark';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import WalletIcon from 'lucide-react-native/icons/wallet';
-import { BillingScreen } from '../../screens/money/billing/BillingScreen';
-import { DestinationsScreen } from '../../screens/money/billing/DestinationsScreen';
-import { TuitionRateScreen, TuitionRatesScreen } from '../../screens/money/billing/TuitionRateScreens';
-import { ArrearsScreen } from '../../screens/money/desk/ArrearsScreen';
-import { CounterScreen, StudentMoneyScreen } from '../../screens/money/desk/CounterScreens';
-import { DeskPaymentsScreen } from '../../screens/money/desk/DeskPaymentsScreen';
 import { DeskQueueCard } from '../../screens/money/desk/DeskQueueCard';
-import { DeskWithdrawalsScreen } from '../../screens/money/desk/DeskWithdrawalsScreen';
-import { FinanceTotalsScreen } from '../../screens/money/desk/FinanceTotalsScreen';
-import { BillsScreen } from '../../screens/money/family/BillsScreen';
-import { DepositScreen } from '../../screens/money/family/DepositScreen';
 import { BalanceFigures, OwedFigure } from '../../screens/money/family/HomeFigures';
-import { PaymentHistoryScreen } from '../../screens/money/family/PaymentHistoryScreen';
-import { PayScreen } from '../../screens/money/family/PayScreen';
-import { WalletScreen } from '../../screens/money/family/WalletScreen';
-import { WithdrawalsScreen } from '../../screens/money/family/WithdrawalsScreen';
-import { PaymentScreen } from '../../screens/money/PaymentScreen';
+import { moneyScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 const desk = { roles: ['finance'] } as const;
@@ -32,80 +18,80 @@ const group = 'finance';
 
 export const moneyRoutes = {
   Wallet: {
-    screen: WalletScreen,
+    screen: moneyScreen('WalletScreen'),
     path: 'wallet/:account?',
     feature: 'wallet',
     needsStudent: true,
     tab: { label: 'money.wallet', icon: WalletIcon, order: 20 },
     studentFigures: { component: BalanceFigures, order: 10 },
   },
-  Deposit: { screen: DepositScreen, ...studentGrants.fundAccounts },
+  Deposit: { screen: moneyScreen('DepositScreen'), ...studentGrants.fundAccounts },
   Withdrawals: {
-    screen: WithdrawalsScreen,
+    screen: moneyScreen('WithdrawalsScreen'),
     path: 'withdrawals/:studentId',
     ...studentGrants.requestWithdrawal,
   },
   Bills: {
-    screen: BillsScreen,
+    screen: moneyScreen('BillsScreen'),
     path: 'bills',
     feature: 'bills',
     needsStudent: true,
     tile: { label: 'money.bills', icon: ReceiptTextIcon, order: 20 },
     studentFigures: { component: OwedFigure, order: 20 },
   },
-  Pay: { screen: PayScreen },
-  Payment: { screen: PaymentScreen, path: 'payments/:id' },
+  Pay: { screen: moneyScreen('PayScreen') },
+  Payment: { screen: moneyScreen('PaymentScreen'), path: 'payments/:id' },
   PaymentHistory: {
-    screen: PaymentHistoryScreen,
+    screen: moneyScreen('PaymentHistoryScreen'),
     path: 'payments',
     tile: { label: 'money.history', icon: HistoryIcon, order: 45 },
   },
 
   DeskPayments: {
-    screen: DeskPaymentsScreen,
+    screen: moneyScreen('DeskPaymentsScreen'),
     path: 'finance/payments',
     ...desk,
     tool: { group, label: 'finance.payments', icon: ReceiptTextIcon, order: 300 },
     homeCard: { component: DeskQueueCard, order: -70 },
   },
   DeskWithdrawals: {
-    screen: DeskWithdrawalsScreen,
+    screen: moneyScreen('DeskWithdrawalsScreen'),
     path: 'finance/withdrawals',
     ...desk,
     feature: 'wallet',
     tool: { group, label: 'money.requests', icon: BanknoteIcon, order: 310 },
   },
   Counter: {
-    screen: CounterScreen,
+    screen: moneyScreen('CounterScreen'),
     path: 'finance/students',
     ...desk,
     tool: { group, label: 'finance.counter', icon: WalletIcon, order: 320 },
   },
-  StudentMoney: { screen: StudentMoneyScreen, ...desk },
+  StudentMoney: { screen: moneyScreen('StudentMoneyScreen'), ...desk },
   Arrears: {
-    screen: ArrearsScreen,
+    screen: moneyScreen('ArrearsScreen'),
     path: 'finance/arrears',
     ...desk,
     feature: 'bills',
     tool: { group, label: 'finance.arrears', icon: CalendarClockIcon, order: 340 },
   },
   FinanceTotals: {
-    screen: FinanceTotalsScreen,
+    screen: moneyScreen('FinanceTotalsScreen'),
     path: 'finance/totals',
     ...desk,
     tool: { group, label: 'finance.totals', icon: FileSpreadsheetIcon, order: 350 },
   },
 
   Billing: {
-    screen: BillingScreen,
+    screen: moneyScreen('BillingScreen'),
     path: 'finance/billing',
     ...billing,
     tool: { group, label: 'finance.billing', icon: CalendarPlusIcon, order: 330 },
   },
-  TuitionRates: { screen: TuitionRatesScreen, path: 'finance/rates', ...billing },
-  TuitionRate: { screen: TuitionRateScreen, ...billing },
+  TuitionRates: { screen: moneyScreen('TuitionRatesScreen'), path: 'finance/rates', ...billing },
+  TuitionRate: { screen: moneyScreen('TuitionRateScreen'), ...billing },
   Destinations: {
-    screen: DestinationsScreen,
+    screen: moneyScreen('DestinationsScreen'),
     path: 'finance/destinations',
     roles: ['admin'],
     tool: { group, label: 'finance.destinations', icon: LandmarkIcon, order: 360 },

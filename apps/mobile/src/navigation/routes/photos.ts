@@ -1,13 +1,13 @@
 import { studentGrants } from '@pesantren/contract';
 import ImagesIcon from 'lucide-react-native/icons/images';
 import { StudentPhotoScreen } from '../../screens/profile/StudentPhotoScreen';
-import { PhotoUploadScreen } from '../../screens/students/photos/PhotoUploadScreen';
+import { studentsScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 export const photoRoutes = {
   StudentPhoto: { screen: StudentPhotoScreen, path: 'photos/:studentId', ...studentGrants.profile },
   PhotoUpload: {
-    screen: PhotoUploadScreen,
+    screen: studentsScreen('PhotoUploadScreen'),
     path: 'office/photos',
     ...studentGrants.manage,
     tool: { group: 'students', label: 'photoUpload.title', icon: ImagesIcon, order: 190 },

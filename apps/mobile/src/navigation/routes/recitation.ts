@@ -1,8 +1,8 @@
 import { studentGrants } from '@pesantren/contract';
-import { GroupTargetScreen, StudentTargetScreen } from '../../screens/staff/RecitationTargetScreens';
+import { staffScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 export const recitationRoutes = {
-  GroupTarget: { ...studentGrants.writeRecitation, screen: GroupTargetScreen },
-  StudentTarget: { ...studentGrants.writeRecitation, screen: StudentTargetScreen },
+  GroupTarget: { ...studentGrants.writeRecitation, screen: staffScreen('GroupTargetScreen') },
+  StudentTarget: { ...studentGrants.writeRecitation, screen: staffScreen('StudentTargetScreen') },
 } satisfies RouteTable;

@@ -12,31 +12,9 @@ import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import UsersIcon from 'lucide-react-native/icons/users';
-import {
-  ActivitiesScreen,
-  ActivityCorrectionScreen,
-  NewActivityScreen,
-} from '../../screens/staff/ActivityScreens';
-import { ClinicFormScreen, ClinicScreen } from '../../screens/staff/ClinicScreens';
-import { GradeCorrectionScreen, MarkCorrectionScreen } from '../../screens/staff/CorrectionScreens';
-import { FormerStudentsScreen, OwnEntriesScreen } from '../../screens/staff/FormerStudentScreens';
-import { GateFormScreen, GateLogScreen } from '../../screens/staff/GateScreens';
-import { GradeImportScreen } from '../../screens/staff/GradeImportScreen';
-import { JournalFormScreen, JournalScreen } from '../../screens/staff/JournalScreens';
-import { KnownJuzScreen } from '../../screens/staff/KnownJuzScreen';
-import { LoanFormScreen, LoansScreen } from '../../screens/staff/LoanScreens';
-import { MentoringFormScreen, MentoringScreen } from '../../screens/staff/MentoringScreens';
 import { OutboxPrompt } from '../../screens/staff/OutboxPrompt';
-import { OutboxScreen } from '../../screens/staff/OutboxScreen';
-import { OverduePrompt, PermitDeskScreen } from '../../screens/staff/PermitDeskScreen';
-import { DeskPermitFormScreen, PermitRejectionScreen } from '../../screens/staff/PermitFormScreens';
-import { RecitationFormScreen } from '../../screens/staff/RecitationFormScreen';
-import { RecitationLogScreen } from '../../screens/staff/RecitationLogScreen';
-import { RecitersScreen } from '../../screens/staff/RecitersScreen';
-import { RollScreen } from '../../screens/staff/RollScreen';
-import { ScoreSheetScreen } from '../../screens/staff/ScoreSheetScreen';
-import { StudentRecordsScreen } from '../../screens/staff/StudentRecordsScreen';
-import { UserImportScreen } from '../../screens/users/UserImportScreen';
+import { OverduePrompt } from '../../screens/staff/PermitDeskScreen';
+import { staffScreen, usersScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 const { writeAttendance, writeRecitation, writeAcademic, writeActivities, mentor } = studentGrants;
@@ -46,111 +24,115 @@ const writeJournal = { roles: ['teacher'], feature: 'journals' } as const;
 export const staffRoutes = {
   Roll: {
     ...writeAttendance,
-    screen: RollScreen,
+    screen: staffScreen('RollScreen'),
     path: 'staff/roll',
     tool: { group: 'teaching', label: 'staff.roll.title', icon: ClipboardCheckIcon, order: 500 },
   },
 
   Reciters: {
     ...writeRecitation,
-    screen: RecitersScreen,
+    screen: staffScreen('RecitersScreen'),
     path: 'staff/recitations',
     tool: { group: 'teaching', label: 'staff.recitation.title', icon: BookOpenIcon, order: 510 },
   },
-  RecitationForm: { ...writeRecitation, screen: RecitationFormScreen },
-  RecitationLog: { ...writeRecitation, screen: RecitationLogScreen },
-  KnownJuz: { ...writeRecitation, screen: KnownJuzScreen },
+  RecitationForm: { ...writeRecitation, screen: staffScreen('RecitationFormScreen') },
+  RecitationLog: { ...writeRecitation, screen: staffScreen('RecitationLogScreen') },
+  KnownJuz: { ...writeRecitation, screen: staffScreen('KnownJuzScreen') },
 
   ScoreSheet: {
     ...writeAcademic,
-    screen: ScoreSheetScreen,
+    screen: staffScreen('ScoreSheetScreen'),
     path: 'staff/scores',
     tool: { group: 'teaching', label: 'staff.scores.title', icon: ListOrderedIcon, order: 550 },
   },
 
   GroupActivities: {
     ...writeActivities,
-    screen: ActivitiesScreen,
+    screen: staffScreen('ActivitiesScreen'),
     path: 'staff/activities',
     tool: { group: 'teaching', label: 'staff.activity.title', icon: SparklesIcon, order: 530 },
   },
-  NewActivity: { ...writeActivities, screen: NewActivityScreen },
-  ActivityCorrection: { ...writeActivities, screen: ActivityCorrectionScreen },
+  NewActivity: { ...writeActivities, screen: staffScreen('NewActivityScreen') },
+  ActivityCorrection: { ...writeActivities, screen: staffScreen('ActivityCorrectionScreen') },
 
   Journal: {
     ...writeJournal,
-    screen: JournalScreen,
+    screen: staffScreen('JournalScreen'),
     path: 'staff/journal',
     tool: { group: 'teaching', label: 'staff.journal.title', icon: NotebookPenIcon, order: 520 },
   },
-  JournalForm: { ...writeJournal, screen: JournalFormScreen },
+  JournalForm: { ...writeJournal, screen: staffScreen('JournalFormScreen') },
 
   Mentoring: {
     ...mentor,
-    screen: MentoringScreen,
+    screen: staffScreen('MentoringScreen'),
     path: 'staff/mentoring',
     tool: { group: 'teaching', label: 'staff.mentoring.title', icon: HeartHandshakeIcon, order: 540 },
   },
-  MentoringForm: { ...mentor, screen: MentoringFormScreen },
+  MentoringForm: { ...mentor, screen: staffScreen('MentoringFormScreen') },
 
   StudentRecords: {
     roles: ['teacher'],
-    screen: StudentRecordsScreen,
+    screen: staffScreen('StudentRecordsScreen'),
     path: 'staff/students',
     tool: { group: 'teaching', label: 'staff.studentRecords', icon: UsersIcon, order: 590 },
   },
 
   FormerStudents: {
     roles: ['teacher'],
-    screen: FormerStudentsScreen,
+    screen: staffScreen('FormerStudentsScreen'),
     path: 'staff/former-students',
     tool: { group: 'teaching', label: 'staff.former.title', icon: HistoryIcon, order: 595 },
   },
-  OwnEntries: { roles: ['teacher'], screen: OwnEntriesScreen },
-  MarkCorrection: { ...writeAttendance, screen: MarkCorrectionScreen },
-  GradeCorrection: { ...writeAcademic, screen: GradeCorrectionScreen },
+  OwnEntries: { roles: ['teacher'], screen: staffScreen('OwnEntriesScreen') },
+  MarkCorrection: { ...writeAttendance, screen: staffScreen('MarkCorrectionScreen') },
+  GradeCorrection: { ...writeAcademic, screen: staffScreen('GradeCorrectionScreen') },
 
   PermitDesk: {
     ...passGate,
-    screen: PermitDeskScreen,
+    screen: staffScreen('PermitDeskScreen'),
     path: 'staff/permits',
     tool: { group: 'care', label: 'staff.permit.title', icon: DoorOpenIcon, order: 600 },
     homeCard: { component: OverduePrompt, order: -95 },
   },
-  DeskPermitForm: { ...decidePermit, screen: DeskPermitFormScreen },
-  PermitRejection: { ...decidePermit, screen: PermitRejectionScreen },
+  DeskPermitForm: { ...decidePermit, screen: staffScreen('DeskPermitFormScreen') },
+  PermitRejection: { ...decidePermit, screen: staffScreen('PermitRejectionScreen') },
 
   Clinic: {
     ...writeHealth,
-    screen: ClinicScreen,
+    screen: staffScreen('ClinicScreen'),
     path: 'staff/clinic',
     tool: { group: 'care', label: 'staff.clinic.title', icon: StethoscopeIcon, order: 620 },
   },
-  ClinicForm: { ...writeHealth, screen: ClinicFormScreen },
+  ClinicForm: { ...writeHealth, screen: staffScreen('ClinicFormScreen') },
 
   GateLog: {
     ...logGate,
-    screen: GateLogScreen,
+    screen: staffScreen('GateLogScreen'),
     path: 'staff/gate',
     tool: { group: 'care', label: 'staff.gate.title', icon: ShieldCheckIcon, order: 610 },
   },
-  GateForm: { ...logGate, screen: GateFormScreen },
+  GateForm: { ...logGate, screen: staffScreen('GateFormScreen') },
 
   Loans: {
     ...lend,
-    screen: LoansScreen,
+    screen: staffScreen('LoansScreen'),
     path: 'staff/loans',
     tool: { group: 'care', label: 'staff.loan.title', icon: LibraryIcon, order: 630 },
   },
-  LoanForm: { ...lend, screen: LoanFormScreen },
+  LoanForm: { ...lend, screen: staffScreen('LoanFormScreen') },
 
   // Open to everyone: entries can outlast the role that they were made in.
-  Outbox: { screen: OutboxScreen, path: 'staff/unsent', homeCard: { component: OutboxPrompt, order: -100 } },
+  Outbox: {
+    screen: staffScreen('OutboxScreen'),
+    path: 'staff/unsent',
+    homeCard: { component: OutboxPrompt, order: -100 },
+  },
   GradeImport: {
-    screen: GradeImportScreen,
+    screen: staffScreen('GradeImportScreen'),
     path: 'office/grades',
     ...writeAcademic,
     tool: { group: 'teaching', label: 'imports.grades.title', icon: FileUpIcon, order: 560 },
   },
-  UserImport: { screen: UserImportScreen, path: 'office/staff', roles: ['admin'] },
+  UserImport: { screen: usersScreen('UserImportScreen'), path: 'office/staff', roles: ['admin'] },
 } satisfies RouteTable;

@@ -2,30 +2,30 @@ import { studentGrants } from '@pesantren/contract';
 import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import UsersIcon from 'lucide-react-native/icons/users';
-import { RosterEntryFormScreen } from '../../screens/students/RosterEntryFormScreen';
-import { RosterEntryScreen } from '../../screens/students/RosterEntryScreen';
-import { RosterImportScreen } from '../../screens/students/RosterImportScreen';
-import { RosterScreen } from '../../screens/students/RosterScreen';
-import { YearEndScreen } from '../../screens/students/YearEndScreen';
+import { studentsScreen } from '../chunks';
 import type { RouteTable } from '../route';
 
 export const studentRoutes = {
   Roster: {
-    screen: RosterScreen,
+    screen: studentsScreen('RosterScreen'),
     path: 'admin/students',
     roles: ['admin'],
     tool: { group: 'students', label: 'students.roster.title', icon: UsersIcon, order: 100 },
   },
-  RosterEntry: { screen: RosterEntryScreen, path: 'admin/students/:studentId', roles: ['admin'] },
-  RosterEntryForm: { screen: RosterEntryFormScreen, roles: ['admin'] },
+  RosterEntry: {
+    screen: studentsScreen('RosterEntryScreen'),
+    path: 'admin/students/:studentId',
+    roles: ['admin'],
+  },
+  RosterEntryForm: { screen: studentsScreen('RosterEntryFormScreen'), roles: ['admin'] },
   YearEnd: {
-    screen: YearEndScreen,
+    screen: studentsScreen('YearEndScreen'),
     path: 'admin/year-end',
     roles: ['admin'],
     tool: { group: 'students', label: 'yearEnd.title', icon: GraduationCapIcon, order: 140 },
   },
   RosterImport: {
-    screen: RosterImportScreen,
+    screen: studentsScreen('RosterImportScreen'),
     path: 'office/roster',
     ...studentGrants.manage,
     tool: { group: 'students', label: 'imports.roster.title', icon: FileSpreadsheetIcon, order: 120 },

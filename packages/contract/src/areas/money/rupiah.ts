@@ -1,4 +1,4 @@
-import Joi from 'joi';
+import type Joi from 'joi';
 import { limits } from '../../core/limits';
 import { schema } from '../../core/schema';
 
@@ -15,19 +15,22 @@ export const formatRupiah = (amount: number): string =>
   `${amount < 0 ? '-' : ''}Rp${String(Math.abs(amount)).replace(/\B(?=(\d{3})+$)/g, '.')}`;
 
 // Joi's own conversion would read `50.000` as fifty.
-const amounts = Joi.extend({
-  type: 'number',
-  base: Joi.number(),
-  prepare(value: unknown, helpers: Joi.CustomHelpers) {
-    if (typeof value !== 'string') return undefined;
-    const amount = parseRupiah(value);
-    return amount === undefined ? { value, errors: helpers.error('number.base') } : { value: amount };
-  },
-}) as Joi.Root;
+const withTypedAmounts = (joi: Joi.Root) =>
+  joi.extend({
+    type: 'number',
+    base: joi.number(),
+    prepare(value: unknown, helpers: Joi.CustomHelpers) {
+      if (typeof value !== 'string') return undefined;
+      const amount = parseRupiah(value);
+      return amount === undefined ? { value, errors: helpers.error('number.base') } : { value: amount };
+    },
+  }) as Joi.Root;
 
 /** Whole rupiah, as a number or as typed text. */
 export const rupiahFrom = (min: number) =>
-  schema<number>(() => amounts.number().integer().min(min).max(limits.amountRupiah).required());
+  schema<number>((joi) =>
+    withTypedAmounts(joi).number().integer().min(min).max(limits.amountRupiah).required(),
+  );
 
 export const rupiah = rupiahFrom(1);
 

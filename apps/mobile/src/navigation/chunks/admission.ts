@@ -1,0 +1,9 @@
+export { ApplicationScreen } from '../../screens/admission/ApplicationScreen';
+export { ApplicationFormScreen } from '../../screens/admission/form/ApplicationFormScreen';
+export { IntakeScreen } from '../../screens/admission/IntakeScreen';
+export { ApplicantReviewScreen } from '../../screens/admission/office/ApplicantReviewScreen';
+export { ApplicantsScreen } from '../../screens/admission/office/ApplicantsScreen';
+export { DecisionScreen } from '../../screens/admission/office/DecisionScreen';
+export { EnrolmentScreen } from '../../screens/admission/office/EnrolmentScreen';
+export { PeriodFormScreen } from '../../screens/admission/office/PeriodFormScreen';
+export { PeriodsScreen } from '../../screens/admission/office/PeriodsScreen';

@@ -1,0 +1,3 @@
+export { IdentityQueueScreen } from '../../screens/identity/IdentityQueueScreen';
+export { IdentityReviewScreen } from '../../screens/identity/IdentityReviewScreen';
+export { IdentityScreen } from '../../screens/identity/IdentityScreen';

@@ -1,0 +1,9 @@
+export { InvitationsScreen } from '../../screens/linking/InvitationsScreen';
+export { InvitedStudentsScreen } from '../../screens/linking/InvitedStudentsScreen';
+export { LinkBlocksScreen } from '../../screens/linking/LinkBlocksScreen';
+export { LinkDeskScreen } from '../../screens/linking/LinkDeskScreen';
+export { LinkSlipsScreen } from '../../screens/linking/LinkSlipsScreen';
+export { LinkStudentScreen } from '../../screens/linking/LinkStudentScreen';
+export { LinkUnblockScreen } from '../../screens/linking/LinkUnblockScreen';
+export { PassOnLinkScreen } from '../../screens/linking/PassOnLinkScreen';
+export { StudentLinksScreen } from '../../screens/linking/StudentLinksScreen';

@@ -1,0 +1,15 @@
+export { BillingScreen } from '../../screens/money/billing/BillingScreen';
+export { DestinationsScreen } from '../../screens/money/billing/DestinationsScreen';
+export { TuitionRateScreen, TuitionRatesScreen } from '../../screens/money/billing/TuitionRateScreens';
+export { ArrearsScreen } from '../../screens/money/desk/ArrearsScreen';
+export { CounterScreen, StudentMoneyScreen } from '../../screens/money/desk/CounterScreens';
+export { DeskPaymentsScreen } from '../../screens/money/desk/DeskPaymentsScreen';
+export { DeskWithdrawalsScreen } from '../../screens/money/desk/DeskWithdrawalsScreen';
+export { FinanceTotalsScreen } from '../../screens/money/desk/FinanceTotalsScreen';
+export { BillsScreen } from '../../screens/money/family/BillsScreen';
+export { DepositScreen } from '../../screens/money/family/DepositScreen';
+export { PaymentHistoryScreen } from '../../screens/money/family/PaymentHistoryScreen';
+export { PayScreen } from '../../screens/money/family/PayScreen';
+export { WalletScreen } from '../../screens/money/family/WalletScreen';
+export { WithdrawalsScreen } from '../../screens/money/family/WithdrawalsScreen';
+export { PaymentScreen } from '../../screens/money/PaymentScreen';

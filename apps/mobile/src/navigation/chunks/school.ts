@@ -1,0 +1,18 @@
+export { AuditTrailScreen } from '../../screens/school/AuditTrailScreen';
+export { BackupsScreen } from '../../screens/school/BackupsScreen';
+export { CardSettingsScreen } from '../../screens/school/CardSettingsScreen';
+export { FeaturesScreen } from '../../screens/school/FeaturesScreen';
+export { FirstStepsScreen } from '../../screens/school/FirstStepsScreen';
+export { HolidayScreen, HolidaysScreen } from '../../screens/school/HolidayScreens';
+export { MergeSubjectScreen } from '../../screens/school/MergeSubjectScreen';
+export { PassMarksScreen, TermPassMarksScreen } from '../../screens/school/PassMarkScreens';
+export { RemoveSubjectScreen } from '../../screens/school/RemoveSubjectScreen';
+export { SchoolDetailsScreen } from '../../screens/school/SchoolDetailsScreen';
+export { SchoolSessionsScreen } from '../../screens/school/SchoolSessionsScreen';
+export { SchoolSettingsScreen } from '../../screens/school/SchoolSettingsScreen';
+export { SchoolSubjectsScreen } from '../../screens/school/SchoolSubjectsScreen';
+export { AddSubjectsScreen, SubjectScreen } from '../../screens/school/SubjectForms';
+export { TermScreen, TermsScreen } from '../../screens/school/TermScreens';
+export { TextLimitsScreen } from '../../screens/school/TextLimitsScreen';
+export { TextMessagesScreen } from '../../screens/school/TextMessagesScreen';
+export { TermWeightsScreen, WeightsScreen } from '../../screens/school/WeightScreens';

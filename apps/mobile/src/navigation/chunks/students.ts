@@ -1,0 +1,9 @@
+export { GroupScreen } from '../../screens/students/GroupScreen';
+export { GroupsScreen } from '../../screens/students/GroupsScreen';
+export { PhotoUploadScreen } from '../../screens/students/photos/PhotoUploadScreen';
+export { RosterEntryFormScreen } from '../../screens/students/RosterEntryFormScreen';
+export { RosterEntryScreen } from '../../screens/students/RosterEntryScreen';
+export { RosterImportScreen } from '../../screens/students/RosterImportScreen';
+export { RosterScreen } from '../../screens/students/RosterScreen';
+export { YearEndClassScreen } from '../../screens/students/YearEndClassScreen';
+export { YearEndScreen } from '../../screens/students/YearEndScreen';

@@ -1,0 +1,2 @@
+export { RecapScreen } from '../../screens/today/RecapScreen';
+export { TodayScreen } from '../../screens/today/TodayScreen';

@@ -1,0 +1,1 @@
+export { createNativeStackNavigator as createStepNavigator } from '@react-navigation/native-stack';

@@ -1,0 +1,2 @@
+export { default as Joi } from 'joi';
+export { parsePhoneNumberFromString } from 'libphonenumber-js/min';
