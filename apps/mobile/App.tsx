@@ -2,8 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Overlays } from './src/components/Overlays';
-import { Question } from './src/components/Question';
+import { ToastLayer } from './src/components/ToastLayer';
 import { WindowInsetsContext } from './src/hooks/windowInsets';
 import { LazySignedIn, prepareSignedIn } from './src/navigation/LazySignedIn';
 import { SignInNavigator } from './src/navigation/SignInNavigator';
@@ -27,8 +26,7 @@ function Stages() {
       <View style={styles.page}>
         {stage === 'signedOut' && <SignInNavigator />}
         {stage === 'signedIn' && <LazySignedIn />}
-        <Question />
-        <Overlays />
+        {stage === 'signedOut' && <ToastLayer />}
       </View>
     </WindowInsetsContext>
   );

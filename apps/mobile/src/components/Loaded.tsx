@@ -1,41 +1,27 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import LockIcon from 'lucide-react-native/icons/lock';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import type { Resource } from '../hooks/useResource';
 import { t } from '../locales/translate';
 import { codeOf, isDenial } from '../services/callError';
-import { easeTo, useMayMove } from '../stores/motion';
 import { colors, radii } from '../theme';
 import { errorText } from '../utils/errorText';
 import { Stack } from './Layout';
 import { Placeholder } from './Placeholder';
-
-const PULSE_MS = 700;
+import { Pulse } from './Pulse';
 
 export function Skeleton() {
-  const [opacity] = useState(() => new Animated.Value(1));
-  const mayMove = useMayMove();
-  useEffect(() => {
-    if (!mayMove) return;
-    const pulse = Animated.loop(Animated.sequence([0.4, 1].map((to) => easeTo(opacity, to, PULSE_MS))));
-    // A short wait ends before the pulse could take time from it.
-    const timer = setTimeout(() => pulse.start(), PULSE_MS / 2);
-    return () => {
-      clearTimeout(timer);
-      pulse.stop();
-    };
-  }, [opacity, mayMove]);
   return (
-    <Animated.View role="progressbar" aria-label={t('common.loading')} style={{ opacity }}>
+    <Pulse role="progressbar" aria-label={t('common.loading')}>
       <Stack>
         {[88, 150, 64].map((height) => (
           <View key={height} style={[styles.block, { height }]} />
         ))}
       </Stack>
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -1,17 +1,13 @@
-import { useOverlays } from '../stores/overlays';
 import { useHasModal, useSheets } from '../stores/sheets';
 import { SheetSlidingOut } from './SheetPanel';
-import { TapShield } from './TapCover';
-import { Toast } from './Toast';
+import { ToastLayer } from './ToastLayer';
 
 export function OverlayLayers() {
-  const toast = useOverlays((overlays) => overlays.toast);
   const slidingOut = useSheets((sheets) => sheets.slidingOut);
   return (
     <>
       {slidingOut && <SheetSlidingOut key={slidingOut.id} {...slidingOut} />}
-      {toast && <Toast toast={toast} />}
-      <TapShield />
+      <ToastLayer />
     </>
   );
 }

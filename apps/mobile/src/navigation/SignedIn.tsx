@@ -1,6 +1,8 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { Button } from '../components/Button';
 import { LoadFailure } from '../components/Loaded';
+import { Overlays } from '../components/Overlays';
+import { Question } from '../components/Question';
 import { useResource } from '../hooks/useResource';
 import { useSharedLanguage } from '../hooks/useSharedLanguage';
 import { wording } from '../locales';
@@ -12,6 +14,7 @@ import { watchGateList } from '../services/gateList';
 import { prefetchRosters } from '../services/rosters';
 import { startSendQueue } from '../services/sendQueue';
 import { keepOfficePhone } from '../stores/preferences';
+import { useSheets } from '../stores/sheets';
 import { useSignIn } from '../stores/signIn';
 import { followStudents } from '../stores/switcher';
 import { SchoolNavigator } from './SchoolNavigator';
@@ -20,7 +23,7 @@ import { Starting } from './Starting';
 adoptWording(wording);
 
 /** Loads the user, from the phone's copy if there is one, and keeps the app current while they are signed in. */
-export function SignedIn() {
+function School() {
   const loaded = useResource('getMe', {});
   const me = useSignIn((signIn) => signIn.me);
   useEffect(startRealtime, []);
@@ -48,5 +51,17 @@ export function SignedIn() {
         </>
       ) : null}
     </Starting>
+  );
+}
+
+export function SignedIn() {
+  // The question before the last sign-out was gone before it could slide away.
+  useLayoutEffect(() => useSheets.setState({ slidingOut: undefined }), []);
+  return (
+    <>
+      <School />
+      <Question />
+      <Overlays />
+    </>
   );
 }

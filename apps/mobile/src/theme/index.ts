@@ -72,3 +72,6 @@ export const shadows = {
   card: { boxShadow: '0 2px 10px #0B3D2E0D' },
   raised: { boxShadow: '0 6px 16px #0B3D2E1F' },
 } as const;
+
+/** How far a skeleton fades, and how long each way takes. */
+export const pulse = { opacity: 0.4, ms: 700 } as const;
