@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { startSchool } from '../../apps/server/test';
 
-const webRoot = fileURLToPath(new URL('../../apps/mobile/dist', import.meta.url));
+export const webRoot = fileURLToPath(new URL('../../apps/mobile/dist', import.meta.url));
 
 /** `startSchool`, listening on loopback and serving the web build, for the current test. */
 export async function servedSchool(options) {
