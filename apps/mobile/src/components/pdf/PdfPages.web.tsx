@@ -3,6 +3,7 @@ import ZoomOutIcon from 'lucide-react-native/icons/zoom-out';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../locales/translate';
+import { loadCode } from '../../services/codeLoader';
 import { colors, space } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Layout';
@@ -13,7 +14,7 @@ const DRAWN_WIDTH = 1400;
 
 /** Phone browsers show no PDF inside a page, so pdf.js draws it. */
 async function drawPages(bytes: Uint8Array, into: HTMLElement): Promise<void> {
-  const { getDocument } = await import('unpdf/pdfjs');
+  const { getDocument } = await loadCode(() => import('unpdf/pdfjs'));
   // pdf.js takes over the buffer that it is given.
   const task = getDocument({ data: bytes.slice() });
   const pdf = await task.promise;

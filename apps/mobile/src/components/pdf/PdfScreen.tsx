@@ -3,11 +3,12 @@ import { useCallback, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useDownload } from '../../hooks/useDownload';
 import { t } from '../../locales/translate';
+import { codeOf } from '../../services/callError';
 import { shareFile } from '../../services/shareFile';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { Frame } from '../Frame';
-import { Loaded } from '../Loaded';
+import { Loaded, LoadFailure } from '../Loaded';
 import { ScrollBody } from '../Screen';
 import { TopBar, type TopBarProps } from '../TopBar';
 import { PdfPages } from './PdfPages';
@@ -24,8 +25,8 @@ interface Props extends TopBarProps {
 export function PdfScreen({ fileName, updatedAt, load, ...topBar }: Props) {
   const download = useDownload(load);
   const bytes = download.data;
-  const [isUnreadable, setUnreadable] = useState(false);
-  const onError = useCallback(() => setUnreadable(true), []);
+  const [failure, setFailure] = useState<{ error: unknown }>();
+  const onError = useCallback((error?: unknown) => setFailure({ error }), []);
   const sharing = useAction(shareFile);
 
   return (
@@ -42,12 +43,19 @@ export function PdfScreen({ fileName, updatedAt, load, ...topBar }: Props) {
       }
     >
       <TopBar {...topBar} />
-      {bytes && !isUnreadable ? (
+      {bytes && !failure ? (
         <PdfPages bytes={bytes} onError={onError} />
       ) : (
         <ScrollBody>
           <Loaded resource={download}>
-            {() => <Callout tone="waiting" text={t('common.unreadablePdf')} />}
+            {() =>
+              // In a browser the viewer itself is a download, which can fail.
+              codeOf(failure?.error) ? (
+                <LoadFailure error={failure?.error} reload={async () => setFailure(undefined)} />
+              ) : (
+                <Callout tone="waiting" text={t('common.unreadablePdf')} />
+              )
+            }
           </Loaded>
         </ScrollBody>
       )}

@@ -3,6 +3,7 @@ import { loadAsync } from 'expo-font';
 import { useCallback, useEffect, useState } from 'react';
 import type { Resource } from '../../hooks/useResource';
 import { CallError } from '../../services/callError';
+import { loadCode } from '../../services/codeLoader';
 
 export const ARABIC_FONT = 'AmiriQuran';
 
@@ -17,12 +18,13 @@ export function useBundledTexts<T>(read: (texts: Texts) => T | Promise<T>): Reso
   const reload = useCallback(
     () =>
       Promise.all([
-        import('@pesantren/islamic/texts').then(read),
+        loadCode(() => import('@pesantren/islamic/texts').then(read)),
         loadAsync(ARABIC_FONT, AmiriQuran_400Regular),
       ]).then(
         ([data]) => setOutcome({ read, data }),
         // Only the web version fetches them, and so only it can fail to.
-        () => setOutcome({ read, error: new CallError('unreachable') }),
+        (error: unknown) =>
+          setOutcome({ read, error: error instanceof CallError ? error : new CallError('unreachable') }),
       ),
     [read],
   );
