@@ -74,6 +74,7 @@ test.each([
   await phone.see('Profil santri');
   await phone.setNetwork('stalled');
   await phone.tap('Donasi');
+  await phone.page.getByRole('heading', { name: 'Donasi' }).waitFor();
   const opacities = await phone.page
     .getByRole('progressbar')
     .last()

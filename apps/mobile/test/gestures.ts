@@ -1,6 +1,10 @@
 import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { queryClient } from '../src/services/queryCache';
 
+// Compiled now, or opening an area's first screen would outlast a test's wait for it.
+const chunks = `${__dirname}/../src/navigation/chunks`;
+for (const name of require('node:fs').readdirSync(chunks)) require(`${chunks}/${name}`);
+
 configure({ asyncUtilTimeout: 30_000 });
 afterAll(() => queryClient.clear());
 
