@@ -1,3 +1,4 @@
+import { VERSION_HEADER } from '@pesantren/contract';
 import { expect, test } from 'vitest';
 import { openPhone, recordEverything, servedFamily, servedSchool, signUp } from './harness';
 import { servedClassroom } from './harness/classroom';
@@ -151,11 +152,11 @@ test('when the server turns the app away as outdated, "reload" fetches the new r
   const { school, mother } = await servedFamily({ webRoot });
   const phone = await openPhone(school, { user: mother, ...installable });
   await appIsStored(phone);
-  const isApi = (url) => !url.pathname.startsWith('/app/');
-  await phone.page.route(isApi, (route) => route.fulfill({ status: 426, json: { code: 'app_outdated' } }));
-  await phone.tap('Berita');
+  await phone.page.setExtraHTTPHeaders({ [VERSION_HEADER]: '0.0.9' });
+  await phone.tap('Donasi');
   await phone.see(/^Ada versi baru/);
 
+  await phone.tap('Kembali');
   release('Beranda', 'Serambi');
   await phone.tap('Muat ulang');
   await phone.see('Serambi');

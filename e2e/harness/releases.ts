@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { webRoot as built } from './school';
 
-const renamed = (text) => text.replace(/-[0-9a-f]{32}(?=\.(js|html))/g, '$&1');
+const renamed = (text) => text.replace(/-[0-9a-f]{32,}(?=\.(js|html))/g, '$&1');
 
 /** A copy of the web build to serve. `release` puts the next one in its place: new file names, and one new word. */
 export function replaceableWebBuild() {
