@@ -1,4 +1,5 @@
 export { ChangePinScreen } from '../../screens/settings/ChangePinScreen';
+export { FamilyPhoneScreen } from '../../screens/settings/FamilyPhoneScreen';
 export { OtherSignInsScreen } from '../../screens/settings/OtherSignInsScreen';
 export { OwnDeletionScreen } from '../../screens/settings/OwnDeletionScreen';
 export { OwnNameScreen } from '../../screens/settings/OwnNameScreen';

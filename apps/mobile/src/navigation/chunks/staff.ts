@@ -3,6 +3,7 @@ export {
   ActivityCorrectionScreen,
   NewActivityScreen,
 } from '../../screens/staff/ActivityScreens';
+export { CallFamilyScreen } from '../../screens/staff/CallFamilyScreen';
 export { FollowUpScreen, RecoveryScreen } from '../../screens/staff/clinic/CaseForms';
 export { CaseScreen } from '../../screens/staff/clinic/CaseScreen';
 export { OpenCasesScreen } from '../../screens/staff/clinic/OpenCasesScreen';
