@@ -1,13 +1,2 @@
-import { appLink } from './appLink';
-import { auth, authErrorTexts } from './auth';
-import { common } from './common';
-import { coreErrorTexts, fault } from './errors';
-
-/** What the screens before sign-in may say. The other words load with the screens behind it. */
-export const signInWording = {
-  common,
-  auth,
-  appLink,
-  fault,
-  error: { ...coreErrorTexts, ...authErrorTexts },
-};
+// A phone has every word from the start. The web twin lists those that load before sign-in.
+export { wording as signInWording } from './index';
