@@ -51,15 +51,10 @@ test('a link that arrives before sign-in, the keyboard, going back, and the chec
   await screen.findByText('Buang isian ini?');
   await tap('Buang');
 
-  for (const text of [
-    'Donasi',
-    'Beasiswa santri yatim',
-    'Rp25.000',
-    'Lanjut ke pembayaran',
-    'Bayar Rp25.000',
-    ...'12345',
-  ])
-    await tap(text);
+  for (const text of ['Donasi', 'Beasiswa santri yatim', 'Rp25.000', 'Lanjut ke pembayaran']) await tap(text);
+  // The button is disabled until the ways to pay have loaded.
+  await screen.findAllByText('Cara bayar');
+  for (const text of ['Bayar Rp25.000', ...'12345']) await tap(text);
   fireEvent.press(screen.getByText('6'));
   await waitFor(() =>
     expect(openBrowserAsync.mock.calls).toEqual([[expect.stringContaining(process.env.DEMO_ADDRESS)]]),
