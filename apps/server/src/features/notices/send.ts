@@ -50,8 +50,14 @@ export async function noticeAbout(
   return userIds;
 }
 
-export const hasNotices = async ({ db }: Transaction, recordId: string): Promise<boolean> =>
-  Boolean(await db.selectFrom('notices').select('id').where('recordId', '=', recordId).executeTakeFirst());
+const selectAbout = ({ db }: Transaction, recordId: string) =>
+  db.selectFrom('notices').select('id').where('recordId', '=', recordId);
+
+export const hasNotices = async (tx: Transaction, recordId: string): Promise<boolean> =>
+  Boolean(await selectAbout(tx, recordId).executeTakeFirst());
+
+export const hasReadNotices = async (tx: Transaction, recordId: string): Promise<boolean> =>
+  Boolean(await selectAbout(tx, recordId).where('readAt', 'is not', null).executeTakeFirst());
 
 /** Takes the notices about these records out of every inbox. */
 export async function removeNotices(tx: Transaction, recordIds: readonly string[]): Promise<void> {

@@ -9,11 +9,14 @@ import {
 import { readersOf } from '../../../access/readers';
 import { covers } from '../../../access/teaching';
 import { insertMany } from '../../../platform/db/batches';
-import type { Services } from '../../../platform/services';
+import { epochDay } from '../../../platform/db/epoch';
+import type { RequestContext, Services } from '../../../platform/services';
 import { transact, type Transaction } from '../../../platform/transaction';
-import { hasNotices, noticeAbout, removeNotices, sendNotice } from '../../notices/send';
+import { hasNotices, hasReadNotices, noticeAbout, removeNotices, sendNotice } from '../../notices/send';
 import { lockStudents } from '../../students/records/changes';
+import { ofStudent } from '../../students/records/keys';
 import { marksOn } from './queries';
+import { markOf, selectMarks } from './rows';
 
 type Absence = Pick<Mark, 'studentId' | 'date' | 'session'>;
 
@@ -89,6 +92,35 @@ export async function withdrawAbsences(tx: Transaction, absences: readonly Absen
   await removeNotices(tx, recordIds);
 }
 
+/** The absences since the student's last other mark, latest first. A pending one may yet be corrected. */
+export async function absencesRunning({ db, today, school }: RequestContext, studentId: string) {
+  const rows = await selectMarks(db)
+    .where(ofStudent(studentId))
+    .where('day', '>=', epochDay(shiftDate(today, -2)))
+    .execute();
+  const pending = await db
+    .selectFrom('pendingAbsences')
+    .selectAll()
+    .where('studentId', '=', studentId)
+    .execute();
+  const marks = rows
+    .map((row) => markOf(studentId, row, () => ''))
+    .map((mark) => ({
+      ...mark,
+      isPending: pending.some(({ date, session }) => date === mark.date && session === mark.session),
+      start: `${mark.date} ${findSession(school, mark.session, mark.date)?.startsAt ?? ''}`,
+    }))
+    .sort((a, b) => b.start.localeCompare(a.start));
+  const end = marks.findIndex(({ status }) => status !== 'absent');
+  return (end < 0 ? marks : marks.slice(0, end)).filter((mark) => tellsGuardians(school, mark));
+}
+
+/** Whether this absence is the one that makes it two running. */
+async function completesPair(tx: Transaction, { studentId, date, session }: Absence): Promise<boolean> {
+  const pair = (await absencesRunning(tx, studentId)).filter(({ isPending }) => !isPending).slice(-2);
+  return pair.length === 2 && pair.some((mark) => mark.date === date && mark.session === session);
+}
+
 /** Tells the guardians of each absence that still stands, unless they have a notice about that day. */
 export async function announceAbsences(services: Services): Promise<void> {
   const students = await services.db
@@ -111,6 +143,9 @@ export async function announceAbsences(services: Services): Promise<void> {
         // After days of downtime, the notice would read as an alarm about today.
         if (absence.date < shiftDate(tx.today, -1) || !tellsGuardians(tx.school, absence)) continue;
         const recordId = dayRecordId(absence);
+        // Having read of one absence, a guardian doesn't know the urgent news, and no text would follow.
+        if ((await hasReadNotices(tx, recordId)) && (await completesPair(tx, absence)))
+          await removeNotices(tx, [recordId]);
         if (!(await hasNotices(tx, recordId)))
           await noticeAbout(tx, student, 'attendance', 'absence_standing', { recordId });
       }

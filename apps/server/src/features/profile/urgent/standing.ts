@@ -1,19 +1,8 @@
-import {
-  findSession,
-  illnessOn,
-  later,
-  markMoment,
-  MINUTE_MS,
-  shiftDate,
-  type UrgentTopic,
-} from '@pesantren/contract';
-import { epochDay } from '../../../platform/db/epoch';
+import { illnessOn, later, markMoment, MINUTE_MS, type UrgentTopic } from '@pesantren/contract';
 import type { Row } from '../../../platform/db/tables';
 import type { RequestContext } from '../../../platform/services';
 import { textPolicies } from '../../messages/delivery';
-import { ofStudent } from '../../students/records/keys';
-import { ABSENCE_GRACE_MS, dayRecordId, tellsGuardians } from '../attendance/absences';
-import { markOf, selectMarks } from '../attendance/rows';
+import { ABSENCE_GRACE_MS, absencesRunning, dayRecordId } from '../attendance/absences';
 import { selectSpells, spellsIn } from '../attendance/spells/read';
 import { readIllness } from '../health/queries';
 
@@ -53,23 +42,6 @@ const isLatestFromClinic: Test = async ({ db, today, school }, { studentId, reco
   return stage.isOpen && stage.recordId === recordId;
 };
 
-/** The absences since the student's last other mark, latest first. */
-async function absencesRunning({ db, today, school }: RequestContext, studentId: string) {
-  const rows = await selectMarks(db)
-    .where(ofStudent(studentId))
-    .where('day', '>=', epochDay(shiftDate(today, -2)))
-    .execute();
-  const marks = rows
-    .map((row) => markOf(studentId, row, () => ''))
-    .map((mark) => ({
-      ...mark,
-      start: `${mark.date} ${findSession(school, mark.session, mark.date)?.startsAt ?? ''}`,
-    }))
-    .sort((a, b) => b.start.localeCompare(a.start));
-  const end = marks.findIndex(({ status }) => status !== 'absent');
-  return (end < 0 ? marks : marks.slice(0, end)).filter((mark) => tellsGuardians(school, mark));
-}
-
 /** The clinic or the gate has seen the child since, or the child is away with the school's knowledge. */
 async function isAccountedFor(
   { db, flags }: RequestContext,
@@ -85,19 +57,12 @@ async function isAccountedFor(
 
 /** The guardians get one notice a day. It turns urgent once a second absence has had its own time to be corrected. */
 const isMissedTwice: Test = async (context, { studentId, recordId }) => {
-  const { db, now, school } = context;
+  const { now, school } = context;
   const running = await absencesRunning(context, studentId);
   const [newest] = running;
   if (!newest || running.length < 2) return false;
-  const pending = await db
-    .selectFrom('pendingAbsences')
-    .selectAll()
-    .where('studentId', '=', studentId)
-    .execute();
   const [second, first] = running.filter(
-    ({ date, session, markedAt }) =>
-      later(markedAt, ABSENCE_GRACE_MS + UNREAD_MS) <= now &&
-      !pending.some((other) => other.date === date && other.session === session),
+    ({ markedAt, isPending }) => !isPending && later(markedAt, ABSENCE_GRACE_MS + UNREAD_MS) <= now,
   );
   if (!first || !second || dayRecordId(second) !== recordId) return false;
   const lastMissedAt = markMoment(newest, school);

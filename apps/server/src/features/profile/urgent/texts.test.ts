@@ -117,6 +117,25 @@ test('one absence sends no text; a second running does after its own time, also 
   expect(await textsAfter(60)).toEqual([]);
 });
 
+test('a guardian who read of the first absence is told again at the second, and not at the third', async () => {
+  const inbox = async () =>
+    (await at.guardian.listNotices()).items.filter(({ kind }) => kind === 'absence_standing');
+  await mark('subuh');
+  await textsAfter(30);
+  await at.guardian.markNoticesRead({ through: now() });
+  await mark('madrasah');
+  expect(await textsAfter(30)).toEqual([]);
+  expect(await inbox()).toMatchObject([{ createdAt: now(), readAt: null }]);
+  expect(await textsAfter(15)).toMatchObject([
+    { phone: at.guardian.phone, message: expect.stringContaining('dua sesi') },
+  ]);
+
+  await at.guardian.markNoticesRead({ through: now() });
+  await mark('halaqah');
+  expect([await textsAfter(30), await textsAfter(15)]).toEqual([[], []]);
+  expect(await inbox()).toMatchObject([{ readAt: expect.any(String) }]);
+});
+
 test.each([
   ['the child is back', beOverdue, ({ studentId, id }) => at.security.checkIn({ studentId, id })],
   [
