@@ -67,6 +67,10 @@ const remark = {
     '{{column}} “{{value}}” tidak dibaca karena bukan nomor HP. Atur format kolom menjadi Teks, dan awali nomor luar negeri dengan +.',
     '{{column}} “{{value}}” is no phone number, and was not read. Format the column as Text, and start a foreign number with +.',
   ],
+  bad_nisn: [
+    'NISN “{{value}}” tidak dibaca karena bukan sepuluh angka.',
+    'The NISN “{{value}}” does not have ten digits, and was not read.',
+  ],
   returns: [
     '{{value}} sudah lulus atau keluar, dan akan menjadi santri lagi.',
     '{{value}} had left, and returns as a student.',

@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/db/tables';
 import { invalidField, Refusal } from '../../platform/errors';
 
-const NISN = /^\d{10}$/;
+export const isNisn = (value: string): boolean => /^\d{10}$/.test(value);
 
 /** For a new or changed one only: what an earlier release stored must not bar other edits. */
 export async function requireFreeNisn(db: Db, nisn?: string | null): Promise<void> {
   if (!nisn) return;
-  if (!NISN.test(nisn)) throw invalidField('nisn', 'digits', 10);
+  if (!isNisn(nisn)) throw invalidField('nisn', 'digits', 10);
   // An import may match students by NISN alone.
   if (await db.selectFrom('students').select('id').where('nisn', '=', nisn).executeTakeFirst())
     throw new Refusal('nisn_taken');

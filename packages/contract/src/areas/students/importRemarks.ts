@@ -51,6 +51,7 @@ const remarkTexts = {
   bad_gender: '{column} "{value}" was not read; write L or P',
   bad_phone:
     '{column} "{value}" is no phone number and was not read; format the column as text, and start a foreign number with +',
+  bad_nisn: 'the NISN "{value}" does not have ten digits, and was not read',
   returns: '{value} had left, and returns as a student',
   stays_left:
     '{value} has left, and this row does not bring them back; for a return, fill in Tanggal Masuk with its day, or change the status in the app',

@@ -1,4 +1,5 @@
 import { enrolledStatuses, type StudentStatus } from '@pesantren/contract';
+import { isNisn } from '../numbers';
 import { compareNames, differByOneSlip } from './names';
 import type { RowReader } from './rowReader';
 import type { StoredStudent } from './studentIndex';
@@ -23,6 +24,6 @@ export function checkSameChild(row: RowReader, stored: StoredStudent, values: Pa
 
   if (!fits) row.fault('other_child', { value: name, other: `${stored.name} (${stored.studentNo})` });
   // Only the NISN tells two namesakes apart.
-  else if (nisn && stored.nisn && /^\d{10}$/.test(stored.nisn) && !differByOneSlip(nisn, stored.nisn))
+  else if (nisn && stored.nisn && isNisn(stored.nisn) && !differByOneSlip(nisn, stored.nisn))
     row.fault('other_nisn', { value: nisn, other: `${stored.name} (NISN ${stored.nisn})` });
 }

@@ -128,6 +128,19 @@ test('a number that lost its zeros makes no second student', async () => {
   });
 });
 
+test('a NISN gets its lost zeros back, and any other without ten digits is named and left out', async () => {
+  await school.addStudent({ studentNo: '104', nisn: '77', name: 'Hamzah' });
+  const { warnings } = await store(
+    csvUpload('NIS,NISN,Nama', '101,123,Umar', '102,123,Zaid', '103,91234567,Ali'),
+  );
+  expect(codesByRow(warnings)).toEqual(['2 bad_nisn', '3 bad_nisn']);
+  expect((await storedRows()).map(({ nisn }) => nisn)).toEqual([null, null, '0091234567', '77']);
+
+  // As a row's only number it still finds the student who has it, and numbers no new one.
+  const { unchanged, faults } = await preview(csvUpload('NISN,Nama', '77,Hamzah', '123,Bilal'));
+  expect([unchanged, codesByRow(faults)]).toEqual([1, ['3 bad_nisn']]);
+});
+
 test('each kind of bad cell is named', async () => {
   await store(sampleUpload('roster-clean.csv'));
   const { faults } = await preview(

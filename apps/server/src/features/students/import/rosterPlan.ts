@@ -1,6 +1,7 @@
 import { type Contact, type RosterField, rosterFields, type RosterImport } from '@pesantren/contract';
 import { type NewStudent } from '../history/arrivals';
 import { type GroupDirectory } from '../history/groups';
+import { isNisn } from '../numbers';
 import { newStudent } from '../queries';
 import { checkSameChild } from './identity';
 import { Remarks } from './remarks';
@@ -43,6 +44,18 @@ function matchStudent(row: RowReader, values: RosterValues, index: StudentIndex<
     row.fault('nisn_taken', { value: nisn ?? '', other: holders[0].studentNo });
   if (student && !row.isWrong) checkSameChild(row, student, values);
   return student;
+}
+
+/** One that an earlier release stored still finds its student, in a row that has no other number. */
+function withoutBadNisn(
+  row: RowReader,
+  values: RosterValues,
+  index: StudentIndex<RosterStudent>,
+): RosterValues {
+  const { nisn, ...rest } = values;
+  if (!nisn || isNisn(nisn) || row.isWrong || (!rest.studentNo && index.withNisn(nisn).length)) return values;
+  row[rest.studentNo ? 'warn' : 'fault']('bad_nisn', { value: nisn });
+  return rest;
 }
 
 /** Groups go by name, so Kamar 1 of the boys' dorm and Kamar 1 of the girls' would share a roll. */
@@ -123,7 +136,7 @@ export function planRoster(
       const row = new RowReader(table, source, remarks);
       if (!studentColumns.some((column) => row.raw(column))) continue;
 
-      const values = directory.respell(readValues(row));
+      const values = withoutBadNisn(row, directory.respell(readValues(row)), index);
       for (const field of ['studentNo', 'nisn'] as const) {
         const value = values[field];
         if (value) row.claim(claims, `${field} ${value}`, { column: table.byKind[field]?.heading, value });
