@@ -70,7 +70,7 @@ export function MonthSchedule({
                 cells={[String(index + 1), ...columns.map((column) => clockText(times[column]))]}
               />
             ))}
-          </ScrollView>{' '}
+          </ScrollView>
         </View>
       </Card>
     </Stack>
