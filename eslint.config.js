@@ -48,7 +48,17 @@ export default defineConfig(
   {
     files: ['apps/mobile/**'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']`,
+          message: 'A phone allows no text outside <Text>, though a browser does.',
+        },
+      ],
+    },
   },
   {
     files: ['apps/mobile/*.js', 'apps/mobile/test/**', 'apps/mobile/**/*.test.*'],
