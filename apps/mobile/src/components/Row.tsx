@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors, sizes, space, type Tone } from '../theme';
 import { IconTile } from './Badges';
 import { Inline } from './Layout';
@@ -20,17 +20,33 @@ export interface RowProps {
   onPress?: () => unknown;
 }
 
+const WORDS_WIDTH = 120;
+
+/** On a narrow screen or with large text, what trails drops below the words, sooner than squeeze them. */
+export function RowWords({
+  caption,
+  trailing,
+  children,
+}: PropsWithChildren<Pick<RowProps, 'caption' | 'trailing'>>) {
+  const scale = PixelRatio.getFontScale();
+  return (
+    <Inline fills wraps gap="s">
+      <View style={[styles.words, scale > 1 && { flexBasis: WORDS_WIDTH * scale }]}>
+        {children}
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+      </View>
+      {trailing}
+    </Inline>
+  );
+}
+
 export function Row({ title, caption, icon, tone, leading, trailing, onPress }: RowProps) {
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <Inline fills wraps gap="s">
-        <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
-          {caption ? <Text variant="caption">{caption}</Text> : null}
-        </View>
-        {trailing}
-      </Inline>
+      <RowWords caption={caption} trailing={trailing}>
+        <Text variant="strong">{title}</Text>
+      </RowWords>
       {onPress && !trailing && <ChevronRightIcon size={20} color={colors.inkSoft} />}
     </>
   );
@@ -61,6 +77,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.m,
     minHeight: sizes.target,
   },
-  // On a narrow screen the pill drops below the words, sooner than squeeze them.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: WORDS_WIDTH },
 });

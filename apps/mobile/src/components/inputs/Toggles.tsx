@@ -4,8 +4,7 @@ import SquareCheckIcon from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Switch } from 'react-native';
 import { colors, sizes, space } from '../../theme';
-import { Stack } from '../Layout';
-import { Row } from '../Row';
+import { Row, RowWords } from '../Row';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
@@ -35,11 +34,9 @@ export function Checkbox({
       style={styles.checkbox}
     >
       <Icon size={26} color={value ? colors.accentInk : colors.inkSoft} />
-      <Stack fills gap="none">
+      <RowWords caption={caption} trailing={trailing}>
         <Text>{label}</Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
-      </Stack>
-      {trailing}
+      </RowWords>
     </Tappable>
   );
 }

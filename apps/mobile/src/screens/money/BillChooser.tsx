@@ -120,4 +120,4 @@ export function ChosenTotal({ chosen }: { chosen: Bill[] }) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', marginLeft: 'auto' } });

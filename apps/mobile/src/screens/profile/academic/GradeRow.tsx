@@ -41,8 +41,12 @@ export function GradeRow({ title, grade, caption, onPress }: Props) {
             {title}
           </Text>
           <ShortfallPill {...grade} />
+          {isSoFar && (
+            <Text variant="caption" style={styles.soFar}>
+              {t('assessments.soFar')}
+            </Text>
+          )}
         </Inline>
-        {isSoFar && <Text variant="caption">{t('assessments.soFar')}</Text>}
         {change !== undefined && (
           <Text variant="caption" role="img" aria-label={changeText(change)}>
             {signedText(change)}
@@ -61,4 +65,5 @@ export function GradeRow({ title, grade, caption, onPress }: Props) {
 const styles = StyleSheet.create({
   row: { paddingTop: space.m, paddingBottom: space.l },
   name: { flexShrink: 1 },
+  soFar: { marginLeft: 'auto' },
 });
