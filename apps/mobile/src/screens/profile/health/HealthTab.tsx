@@ -20,15 +20,16 @@ export function HealthTab({ profile, resource }: TabProps) {
   const { title, text, tone } = describeHealth(profile, useNow(), school);
   const history = useHistory('listHealthVisits', profile.student.id, profile.health);
   const illnesses = useFirstScreenful(history.data, 2);
+  const phone = school.clinicPhone || school.officePhone;
   return (
     <HistoryBody resource={resource} history={history}>
       {!profile.arrivesOn && <Callout icon={sectionIcons.health} title={title} text={text} tone={tone} />}
-      {school.clinicPhone ? (
+      {phone ? (
         <Button
           kind="outline"
           icon={PhoneIcon}
-          label={t('profile.health.call')}
-          onPress={() => dial(school.clinicPhone)}
+          label={t(school.clinicPhone ? 'profile.health.call' : 'auth.callOffice')}
+          onPress={() => dial(phone)}
         />
       ) : null}
       {profile.healthNotes && <StandingNotes studentId={profile.student.id} notes={profile.healthNotes} />}
