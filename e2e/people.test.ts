@@ -41,6 +41,12 @@ test('a lead gives and withdraws her number, and the mother can call her and the
   expect(await dialled(home, 'Telepon Ustadz Hasan')).toBe('tel:+6281311112222');
 });
 
+test("the Health tab offers the office's number where the clinic has none", async () => {
+  const { school, mother, studentId } = await servedFamily({ settings });
+  const home = await openPhone(school, { user: mother, path: `students/${studentId}/health` });
+  expect(await dialled(home, 'Telepon kantor')).toBe(`tel:${settings.officePhone}`);
+});
+
 test('the clinic, the permit desk and a lead call the family from their own screens', async () => {
   const { school, admin, mother, teacher, studentId } = await servedFamily({ settings });
   const date = '2027-01-20T06:00:00+07:00';
@@ -67,6 +73,10 @@ test('the clinic, the permit desk and a lead call the family from their own scre
   expect(await keptOnPhone(clinic)).not.toContain('lookUpFamily');
   expect(await dialled(clinic, 'Telepon Siti Rahmah')).toBe(`tel:${mother.phone}`);
 
+  await clinic.open('work');
+  await clinic.tap('Kunjungan klinik', 'Ahmad Fauzan', 'Telepon keluarga');
+  await clinic.see('Keluarga Ahmad Fauzan', 'Siti Rahmah');
+
   await school.addStudent({ name: 'Zaid Akbar' });
   const officer = await school.addUser({ roles: ['permits'] });
   const desk = await openPhone(school, { user: officer, path: 'staff/permits', language: 'en' });
@@ -85,7 +95,7 @@ test('the clinic, the permit desk and a lead call the family from their own scre
   await lead.tap('Telepon keluarga');
   await lead.see('Siti Rahmah');
   const { items } = await admin.listAudit({ studentId });
-  expect(items.filter(({ action }) => action === 'contacts.looked_up')).toHaveLength(3);
+  expect(items.filter(({ action }) => action === 'contacts.looked_up')).toHaveLength(4);
 });
 
 test('the deletion page leads through sign-in to a request, and sign-in links the privacy page', async () => {

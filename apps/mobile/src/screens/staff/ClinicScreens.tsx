@@ -4,6 +4,7 @@ import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import { useWatch } from 'react-hook-form';
 import { Pill } from '../../components/Badges';
 import { Button } from '../../components/Button';
+import { CallFamily } from '../../components/CallFamily';
 import { ChoiceField, StudentField } from '../../components/form/ChoiceFields';
 import { DateField, InstantField } from '../../components/form/DateFields';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -47,10 +48,13 @@ export function ClinicScreen() {
           [t('staff.author'), visit.staffName],
         ],
         step: (
-          <Button
-            label={t('illness.clinic.openCase')}
-            onPress={() => navigation.navigate('ClinicCase', { studentId: visit.studentId, id: visit.id })}
-          />
+          <>
+            <Button
+              label={t('illness.clinic.openCase')}
+              onPress={() => navigation.navigate('ClinicCase', { studentId: visit.studentId, id: visit.id })}
+            />
+            <CallFamily studentId={visit.studentId} studentName={visit.studentName} />
+          </>
         ),
         changes: {
           authorId: visit.staffId,
