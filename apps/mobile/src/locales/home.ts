@@ -8,8 +8,8 @@ export const home = {
   hasNews: ['{{name}}, ada yang baru', '{{name}}, something new'],
   linkPrompt: ['Belum ada santri terhubung', 'No student is linked yet'],
   linkPromptText: [
-    'Siapkan lembar kode dari pesantren untuk melihat kabar putra-putri Anda.',
-    'Have the school’s code slip ready to see how your child is doing.',
+    'Buka tautan dari pesantren, atau siapkan lembar kodenya, untuk melihat kabar putra-putri Anda.',
+    'Open the school’s link, or have its code slip ready, to see how your child is doing.',
   ],
   work: ['Petugas', 'Staff'],
   noTools: ['Belum ada layanan yang aktif untuk peran Anda', 'No tool is turned on for your role'],
