@@ -69,6 +69,13 @@ test("the office invites a class, and a new user is on her child's profile withi
   await phone.screenshot('invitations-used');
   await phone.tap('Perbaiki hubungan', 'Saya walinya', 'Wali yang terhubung');
   await phone.see('Wali · Anda');
+
+  const [rizki] = (await admin.searchDirectory({ search: '0025001' })).items;
+  await admin.reissueLinkCode({ studentId: rizki.id });
+  await phone.open(pathIn(texts[0].message));
+  await phone.tap('Perbaiki hubungan', 'Saya ibunya');
+  await phone.see(/^Anda tetap terhubung/, 'M. Rizki Pratama', /^Kodenya sudah diganti/);
+  await phone.screenshot('invitations-uncorrected');
 });
 
 test('a guardian passes the link on, and a sibling whose code was replaced holds up no other', async () => {

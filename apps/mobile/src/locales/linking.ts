@@ -30,6 +30,10 @@ export const linking = {
     text: ['Satu langkah lagi: siapa Anda bagi santri?', 'One more step: who are you to the student?'],
     linkedText: ['Tautan ini sudah Anda pakai.', 'You have already used this link.'],
     refusedText: ['Ada yang belum bisa dihubungkan.', 'Not everyone could be linked.'],
+    uncorrectedText: [
+      'Anda tetap terhubung, tetapi ada hubungan yang belum bisa diperbaiki.',
+      'You are still linked, but not every relation could be corrected.',
+    ],
     number: ['Nomor induk {{studentNo}}', 'Student number {{studentNo}}'],
     isLinked: ['Terhubung', 'Linked'],
     consent: [

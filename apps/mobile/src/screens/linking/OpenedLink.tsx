@@ -66,6 +66,7 @@ export function OpenedLink({ slips }: { slips: Slip[] }) {
         }
       }
       if (failure) throw failure;
+      setCorrecting(false);
       const [first] = students;
       if (!first || students.length < open.length || refusals.size) return;
       showToast(
@@ -80,16 +81,11 @@ export function OpenedLink({ slips }: { slips: Slip[] }) {
 
   const isAsking = linking.isBusy || open.length > 0;
   const isUsed = !isAsking && !refusals.size;
+  const refusedText = children.every(({ linked }) => linked) ? 'uncorrectedText' : 'refusedText';
   return (
     <NightScreen
       title={t('linking.title')}
-      text={t(
-        isAsking
-          ? 'linking.opened.text'
-          : isUsed
-            ? 'linking.opened.linkedText'
-            : 'linking.opened.refusedText',
-      )}
+      text={t(`linking.opened.${isAsking ? 'text' : isUsed ? 'linkedText' : refusedText}`)}
       footer={
         !isAsking && (
           <>
@@ -116,12 +112,12 @@ export function OpenedLink({ slips }: { slips: Slip[] }) {
       <Rows>
         {children.map(({ slip: { studentNo }, linked, refusal }) => {
           const number = t('linking.opened.number', { studentNo });
-          return linked && !refusal ? (
+          return linked ? (
             <Row
               key={studentNo}
               leading={<Monogram name={linked.name} size={40} />}
               title={linked.name}
-              caption={number}
+              caption={refusal ?? number}
               trailing={<Pill label={t('linking.opened.isLinked')} />}
             />
           ) : (
