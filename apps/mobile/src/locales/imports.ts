@@ -84,8 +84,8 @@ const remark = {
     'The first day of students who are already here was not changed (rows: {{other}}). Correct it on the student’s page.',
   ],
   room_in_two_dorms: [
-    'Kamar “{{value}}” ada di lebih dari satu asrama ({{other}}) dan akan menjadi satu kelompok. Beri tiap kamar nama sendiri.',
-    'The room “{{value}}” is in more than one dorm ({{other}}) and would be one group. Give each room a name of its own.',
+    'Kamar “{{value}}” ada di lebih dari satu asrama, jadi yang ini dinamai “{{other}}”.',
+    'The room “{{value}}” is in more than one dorm, so this one is named “{{other}}”.',
   ],
   unknown_student: [
     'Nomor {{value}} tidak ada di antara santri Anda.',

@@ -57,8 +57,7 @@ const remarkTexts = {
     '{value} has left, and this row does not bring them back; for a return, fill in Tanggal Masuk with its day, or change the status in the app',
   first_day_kept:
     'the first day of students who are already here was not changed (rows: {other}); correct it in the app',
-  room_in_two_dorms:
-    'the room {value} is in more than one dorm ({other}) and would be one group; give each room a name of its own',
+  room_in_two_dorms: 'the room {value} is in more than one dorm, so this one is named {other}',
   numbered_by_nisn: 'there is no student number, so the student is numbered by the NISN {value}',
   separator_dropped:
     "{value} was read as {other}; if the separator is part of the number, correct it on the student's page",

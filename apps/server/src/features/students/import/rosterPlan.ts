@@ -5,6 +5,7 @@ import { isNisn } from '../numbers';
 import { newStudent } from '../queries';
 import { checkSameChild } from './identity';
 import { Remarks } from './remarks';
+import { roomNamer } from './roomNames';
 import { roomsAreDorms, rosterColumnsOf } from './rosterColumns';
 import { contactsIn, type RosterValues, valueReader } from './rosterValues';
 import { type ImportDays, type Move, planMove, standingIn } from './rowPlacement';
@@ -58,19 +59,6 @@ function withoutBadNisn(
   return rest;
 }
 
-/** Groups go by name, so Kamar 1 of the boys' dorm and Kamar 1 of the girls' would share a roll. */
-function roomWatcher() {
-  const dorms = new Map<string, string | null>();
-  return (row: RowReader, { room, dorm }: RosterValues) => {
-    if (!room || !dorm) return;
-    const first = dorms.get(room);
-    if (first === undefined) dorms.set(room, dorm);
-    if (!first || first === dorm) return;
-    row.warn('room_in_two_dorms', { value: room, other: `${first}, ${dorm}` });
-    dorms.set(room, null);
-  };
-}
-
 /** A new student's number, where it is not the one that the row's own column shows. */
 function remarkOnNumber(row: RowReader, studentNo: string): void {
   const typed = row.raw(row.key);
@@ -116,7 +104,7 @@ export function planRoster(
   const meanings = new Map<Column | undefined, string>();
   const index = indexStudents(stored);
   const claims = new Map<string, RowReader>();
-  const watchRooms = roomWatcher();
+  const nameRoom = roomNamer(tables, stored);
   const additions: ReturnType<typeof planAddition>[] = [];
   const matches: ReturnType<typeof planUpdate>[] = [];
   const usedRoomAsDorm = roomsAreDorms(tables, directory);
@@ -136,7 +124,7 @@ export function planRoster(
       const row = new RowReader(table, source, remarks);
       if (!studentColumns.some((column) => row.raw(column))) continue;
 
-      const values = withoutBadNisn(row, directory.respell(readValues(row)), index);
+      const values = withoutBadNisn(row, directory.respell(nameRoom(row, readValues(row))), index);
       for (const field of ['studentNo', 'nisn'] as const) {
         const value = values[field];
         if (value) row.claim(claims, `${field} ${value}`, { column: table.byKind[field]?.heading, value });
@@ -152,7 +140,6 @@ export function planRoster(
       const firstDay = values.firstDay ?? days.from;
       if (!student && values.status === 'incoming' && !firstDay) row.fault('no_first_day');
       if (row.isWrong) continue;
-      watchRooms(row, values);
       if (!student) remarkOnNumber(row, studentNo);
       if (!student) additions.push(planAddition({ ...values, studentNo, name: values.name, firstDay }));
       else if (student.studentNo === values.nisn && !student.studentNo.endsWith(studentNo))
