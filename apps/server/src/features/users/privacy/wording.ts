@@ -101,8 +101,8 @@ export const privacyText: PageText = {
           'The model of each phone or browser that you sign in on, until you sign out or leave it unused for 180 days.',
         ],
         [
-          'Hitungan kode yang dikirim menurut nomor dan jaringan, sebagai hash, sampai 24 jam; kode penghubung yang salah, dua hari.',
-          'Counts of the codes sent, by number and network, as hashes, for up to 24 hours; wrong link codes for two days.',
+          'Hitungan kode yang dikirim menurut nomor dan jaringan, sebagai hash, sampai 24 jam; nomor yang kodenya sedang ditolak, satu hari; kode penghubung yang salah, dua hari; jawaban server untuk mencegah kiriman ganda, tujuh hari.',
+          'Counts of the codes sent, by number and network, as hashes, for up to 24 hours; a number whose codes are being refused for one day; wrong link codes for two days; the server’s replies, against sending twice, for seven days.',
         ],
         [
           'Hubungan Anda dengan santri dan waktu persetujuan Anda, sampai hubungan itu dilepas.',
@@ -194,8 +194,8 @@ export const privacyText: PageText = {
       heading: ['Di HP Anda', 'On your phone'],
       points: [
         [
-          'Salinan catatan dan berkas disimpan agar terbaca tanpa sinyal, dan dihapus saat Anda keluar.',
-          'A copy of records and files is kept for reading without signal, and erased when you sign out.',
+          'Salinan catatan dan berkas disimpan agar terbaca tanpa sinyal, dan dihapus saat Anda keluar. Yang tersisa hanya bahasa, nomor kantor, dan tanda keluar yang belum terkirim. Catatan guru yang belum terkirim tetap di HP jika sesinya diakhiri server.',
+          'A copy of records and files is kept for reading without signal, and erased when you sign out. Only the language, the office’s number and an unsent sign-out remain. A teacher’s unsent entries stay on the phone if the server ends the sign-in.',
         ],
         [
           'Lokasi hanya dipakai untuk jadwal salat dan kiblat, dan tidak pernah meninggalkan HP.',
