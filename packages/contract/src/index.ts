@@ -50,6 +50,7 @@ export * from './areas/users/people';
 export * from './areas/users/signIn';
 export * from './areas/users/staffImport';
 export * from './areas/users/storeReview';
+export * from './fitsOutput';
 export * from './client';
 export * from './core/endpoint';
 export * from './core/errors';

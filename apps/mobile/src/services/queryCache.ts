@@ -1,11 +1,13 @@
 import {
   describeCall,
   type EndpointName,
+  fitsOutput,
   type InputOf,
+  loadValidators,
   type OutputOf,
   type Topic,
 } from '@pesantren/contract';
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
 import { type InfiniteData, type Query, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { isDenial } from './callError';
@@ -13,8 +15,9 @@ import { sendAuthenticated } from './credentials';
 import { keyMatches, QUERY_PREFIX, type QueryFilter, type QueryInput, queryStorage } from './queryStorage';
 
 const KEPT_PAGES = 5;
-/** Raised when a stored answer would lack a field that the app needs. */
+/** Raised when a stored field changes its meaning. */
 const QUERY_FORMAT = 3;
+const buster = `${Constants.expoConfig?.version}/${QUERY_FORMAT}`;
 
 /** Cuts a list that was scrolled far, whose every page would be read again when it is next shown. */
 function firstPagesOf(answer: unknown): unknown {
@@ -24,11 +27,22 @@ function firstPagesOf(answer: unknown): unknown {
     : answer;
 }
 
+/** An update may arrive without signal, so what an earlier release stored is kept if it still fits. */
+async function restored(text: string): Promise<PersistedQuery> {
+  const stored = JSON.parse(text) as PersistedQuery;
+  if (stored.buster === buster || !stored.buster.endsWith(`/${QUERY_FORMAT}`)) return stored;
+  await loadValidators();
+  const { pages = [stored.state.data] } = stored.state.data as Partial<InfiniteData<unknown>>;
+  const fits = pages.every((page) => fitsOutput(stored.queryKey[0] as EndpointName, page));
+  return fits ? { ...stored, buster } : stored;
+}
+
 const { persisterFn } = experimental_createQueryPersister({
   storage: queryStorage,
   prefix: QUERY_PREFIX,
   maxAge: Infinity,
-  buster: `${Constants.expoConfig?.version}/${QUERY_FORMAT}`,
+  buster,
+  deserialize: restored,
   serialize: (stored) =>
     JSON.stringify({ ...stored, state: { ...stored.state, data: firstPagesOf(stored.state.data) } }),
   refetchOnRestore: 'always',

@@ -1,4 +1,4 @@
-import { profileSections } from '@pesantren/contract';
+import { fitsOutput, profileSections } from '@pesantren/contract';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { familySchool, TEST_NOW, testSchool } from '../../../test';
@@ -33,6 +33,11 @@ test('six years of history come in one answer of at most 12 kB, and then as 304'
   expect(full.rawPayload.length).toBeLessThanOrEqual(12_000);
   const profile = JSON.parse(gunzipSync(full.rawPayload));
   expect(profile.sections).toEqual(profileSections);
+  // Or a phone would drop them at every update.
+  expect([fitsOutput('getProfile', profile), fitsOutput('getMe', await mother.getMe())]).toEqual([
+    true,
+    true,
+  ]);
   expect(profile.academic).toHaveLength(12);
   expect(profile.attendance.items.length).toBeGreaterThan(80);
   for (const list of ['timeline', 'recitations', 'permits', 'health', 'activities'])
