@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { MOTION_MS } from './motion';
 
@@ -32,7 +33,7 @@ export function showSheet(id: string, props: SheetProps): void {
 export function removeSheet(id: string): void {
   const { open } = useSheets.getState();
   useSheets.setState({ open: open.filter((sheet) => sheet.id !== id) });
-  if (open[0]?.id !== id) return;
+  if (Platform.OS !== 'ios' || open[0]?.id !== id) return;
   useSheets.setState({ isModalClosing: true });
   setTimeout(() => useSheets.setState({ isModalClosing: false }), MOTION_MS);
 }
