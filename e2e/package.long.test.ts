@@ -35,9 +35,10 @@ const nodes = {
 
 const sources = {
   // test:long has just built it, and building again would take the web build from under the other tests.
-  'a tarball': async (folder) =>
+  'a tarball': async (folder) => [
     join(folder, await run('npm', ['pack', '--ignore-scripts', '--pack-destination', folder])),
-  'a git URL': async () => `git+${pathToFileURL('.')}`,
+  ],
+  'a git URL': async () => ['--allow-git=root', `git+${pathToFileURL('.')}`],
 };
 
 // npm 12 does not run on Node 20.
@@ -59,8 +60,8 @@ test.for([
       npm_config_nodedir: dirname(dirname(node)),
     };
     // The steps of docs/operations.md.
-    writeFileSync(join(folder, '.npmrc'), 'allow-scripts=better-sqlite3\nallow-git=root\n');
-    const install = ['install', '--prefix', folder, await sources[source](folder)];
+    writeFileSync(join(folder, 'package.json'), '{"allowScripts":{"better-sqlite3":true}}');
+    const install = ['install', '--prefix', folder, ...(await sources[source](folder))];
     await run('npx', ['--yes', `npm@${npmVersion}`, ...install], { cwd: folder, env });
     const cli = await testCli(
       { NODE_PATH: '' },
