@@ -7,7 +7,7 @@ export function afterPaint(work: () => void): () => void {
 }
 
 /** A screen shows at once on a slow phone, because what is out of sight waits for the first frame. */
-function useHasPainted(): boolean {
+export function useHasPainted(): boolean {
   const [hasPainted, setPainted] = useState(false);
   useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
   return hasPainted;

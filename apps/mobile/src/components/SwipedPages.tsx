@@ -15,7 +15,7 @@ interface Props<Page> extends PropsWithChildren {
   onChange: (page: Page) => void;
 }
 
-/** A swipe turns to the next page or the one before. Only the page in sight is drawn, to spare a slow phone. */
+/** A swipe turns to the next page or the one before. */
 export function SwipedPages<Page>({ pages, value, onChange, children }: Props<Page>) {
   const [shift] = useState(() => new Animated.Value(0));
   const isTurning = useRef(false);

@@ -1,5 +1,6 @@
 import type { EndpointName, InputOf, OutputOf } from '@pesantren/contract';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { queryFor } from '../services/queryCache';
 import { useLoadError } from './useLoadError';
 
@@ -22,10 +23,14 @@ export function useResource<Name extends EndpointName>(
     enabled: input !== null,
   });
   const { data, dataUpdatedAt, refetch } = query;
-  return {
-    data: data as OutputOf<Name> | undefined,
-    error: useLoadError(query),
-    updatedAt: data ? dataUpdatedAt : undefined,
-    reload: refetch,
-  };
+  const error = useLoadError(query);
+  return useMemo(
+    () => ({
+      data: data as OutputOf<Name> | undefined,
+      error,
+      updatedAt: data ? dataUpdatedAt : undefined,
+      reload: refetch,
+    }),
+    [data, error, dataUpdatedAt, refetch],
+  );
 }

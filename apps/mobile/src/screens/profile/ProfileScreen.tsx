@@ -1,5 +1,4 @@
 import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
-import type { ComponentType } from 'react';
 import { Frame } from '../../components/Frame';
 import { LoadFailure, Skeleton } from '../../components/Loaded';
 import { Portrait } from '../../components/Portrait';
@@ -14,29 +13,11 @@ import { useResource } from '../../hooks/useResource';
 import { t } from '../../locales/translate';
 import { selectStudent, unseenSections, useSwitcher } from '../../stores/switcher';
 import { joinWithDots } from '../../utils/recordText';
-import { AcademicTab } from './academic/AcademicTab';
-import { ActivitiesTab } from './activities/ActivitiesTab';
-import { AttendanceTab } from './attendance/AttendanceTab';
-import { HealthTab } from './health/HealthTab';
 import { PermitRequestButton } from './permits/PermitRequestScreen';
-import { PermitsTab } from './permits/PermitsTab';
-import { RecitationTab } from './recitation/RecitationTab';
-import { ReportsTab } from './reports/ReportsTab';
-import { SummaryTab } from './summary/SummaryTab';
-import type { ProfileTab, TabProps } from './tabs';
+import type { ProfileTab } from './tabs';
+import { TabViews } from './TabViews';
 import { useChosenTab } from './useChosenTab';
 import { useSeenMarks } from './useSeenMarks';
-
-const tabViews: Record<ProfileTab, ComponentType<TabProps>> = {
-  summary: SummaryTab,
-  academic: AcademicTab,
-  attendance: AttendanceTab,
-  recitation: RecitationTab,
-  permits: PermitsTab,
-  health: HealthTab,
-  activities: ActivitiesTab,
-  reports: ReportsTab,
-};
 
 export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string; tab?: ProfileTab }) {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
@@ -50,7 +31,6 @@ export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string;
   const [chosenTab, openTab] = useChosenTab(askedTab);
   const tabs: ProfileTab[] = ['summary', ...(profile?.sections ?? [])];
   const tab = tabs.find((candidate) => candidate === chosenTab) ?? 'summary';
-  const TabView = tabViews[tab];
   useSeenMarks(profile, tab);
 
   const portrait = student && <Portrait student={student} photoId={profile?.photoId} />;
@@ -99,7 +79,14 @@ export function ProfileScreen({ studentId, tab: askedTab }: { studentId: string;
       />
       {profile ? (
         <SwipedPages pages={tabs} value={tab} onChange={openTab}>
-          <TabView key={studentId} profile={profile} resource={resource} openTab={openTab} />
+          <TabViews
+            key={studentId}
+            tabs={tabs}
+            open={tab}
+            profile={profile}
+            resource={resource}
+            openTab={openTab}
+          />
         </SwipedPages>
       ) : (
         <ScrollBody>{resource.error ? <LoadFailure {...resource} /> : <Skeleton />}</ScrollBody>

@@ -1,9 +1,10 @@
 import { type NavigationProp, type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { afterPaint } from '../../components/BelowTheFold';
 import type { ProfileTab } from './tabs';
 
-/** The tab is state, since a change of params renders the whole navigator. The address follows once it shows. */
+/** The tab is state, since a change of params renders the whole navigator. A browser's address follows once it shows. */
 export function useChosenTab(askedTab: ProfileTab | undefined) {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const [tab, openTab] = useState(askedTab);
@@ -15,7 +16,7 @@ export function useChosenTab(askedTab: ProfileTab | undefined) {
     sent.current = undefined;
   }, [askedTab, params]);
   useEffect(() => {
-    if (tab === askedTab) return;
+    if (Platform.OS !== 'web' || tab === askedTab) return;
     return afterPaint(() => {
       sent.current = tab;
       navigation.setParams({ tab });
