@@ -5,12 +5,14 @@ import { familySchool, refusal, TEST_NOW } from '../../test';
 import { csvUpload } from '../../test/documents';
 import { eventsFor } from '../../test/sockets';
 import { emptyStorage } from '../../test/storage';
+import { allowImportThreads } from '../../test/ownMemory';
 import { longCalls, THREAD_FROM } from './longWork';
 
 const term = '2026/2027-2';
 const numbers = Array.from({ length: THREAD_FROM.students * 2 }, (_, index) => 100_000 + index);
 
 test('each long call does on its thread what it does on the server’s, and the server writes nothing', async () => {
+  allowImportThreads();
   const { school, studentId, guardian, admin, teacher } = await familySchool({
     location: (await emptyStorage()).location,
     settings: { subjects: ['Fikih', 'Nahwu'] },
