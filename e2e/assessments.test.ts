@@ -82,6 +82,7 @@ test('the demo shows each subject with its tests, comments and terms', async () 
   const user = await school.signIn(school.demo.users.mother);
   const phone = await openPhone(school, { user, path: `students/${school.demo.firstChild.id}/academic` });
   await phone.see('Rata-rata sementara', 'Catatan guru terbaru');
+  await phone.page.getByAltText('Foto Ahmad Fauzan').last().waitFor();
   await inspect(phone, 'tab');
   await phone.tap('Matematika');
   await phone.see('Ulangan harian 2', 'Dari semester ke semester');
