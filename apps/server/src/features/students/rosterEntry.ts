@@ -3,7 +3,7 @@ import { found } from '../../platform/errors';
 import type { RequestContext } from '../../platform/services';
 import { readContacts } from './contacts';
 import { type History, readHistories } from './history/history';
-import { readPlan } from './yearEnd/plan';
+import { readPlanDays } from './yearEnd/plan';
 
 /** None for the school's first roster, and for one who was entered as a leaver. */
 export function firstDayOf({ enrolments }: History): string | undefined {
@@ -49,7 +49,7 @@ export async function readRosterEntry(
     .where('studentId', '=', id)
     .executeTakeFirst();
   const history = found((await readHistories(db, [id])).get(id));
-  const yearEnd = await readPlan(context);
+  const yearEnd = await readPlanDays(context);
   return {
     ...student,
     ...personal,

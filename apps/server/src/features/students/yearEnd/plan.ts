@@ -74,7 +74,8 @@ async function readClasses(db: Db, year: number, lastDay: string, isApplied: boo
 export const latestApplied = (db: Db) =>
   db.selectFrom('yearEnds').selectAll().orderBy('year', 'desc').limit(1).executeTakeFirst();
 
-export async function readPlan(context: RequestContext): Promise<Plan> {
+/** When the plan takes effect, without reading the whole school's classes. */
+export async function readPlanDays(context: RequestContext): Promise<Omit<Plan, 'classes' | 'exceptions'>> {
   const { db, school } = context;
   const latest = await latestApplied(db);
   const year = await endingYear(context, latest?.year);
@@ -84,15 +85,23 @@ export async function readPlan(context: RequestContext): Promise<Plan> {
   const recorded = applied ? undefined : await lastRecordDay(context, newYearsDay);
   const lateDay = applied?.lateDay ?? (recorded ? dayAfter(recorded) : newYearsDay);
   const isLate = lateDay > newYearsDay;
-  const lastDay = dayBefore(newYearsDay);
-  const classes = await readClasses(db, year, lastDay, Boolean(applied));
-  const exceptions = await db.selectFrom('yearEndExceptions').selectAll().where('year', '=', year).execute();
   return {
     year,
     appliedAt: applied?.appliedAt ?? null,
-    lastDay,
+    lastDay: dayBefore(newYearsDay),
     firstDay: isLate ? lateDay : newYearsDay,
     isLate,
+  };
+}
+
+export async function readPlan(context: RequestContext): Promise<Plan> {
+  const { db } = context;
+  const days = await readPlanDays(context);
+  const { year, lastDay, appliedAt } = days;
+  const classes = await readClasses(db, year, lastDay, Boolean(appliedAt));
+  const exceptions = await db.selectFrom('yearEndExceptions').selectAll().where('year', '=', year).execute();
+  return {
+    ...days,
     classes: new Map(classes.map((planned) => [planned.groupId, planned])),
     exceptions: new Map(exceptions.map((exception) => [exceptionKey(exception), exception])),
   };
