@@ -1,4 +1,4 @@
-import { initialsOf } from '@pesantren/contract';
+import { monogramLetters } from '@pesantren/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, type Tone, tones } from '../theme';
@@ -31,7 +31,7 @@ export function Monogram({ name, size = sizes.target }: { name: string; size?: n
         maxFontSizeMultiplier={1.2}
         style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
       >
-        {initialsOf(name)}
+        {monogramLetters(name)}
       </Text>
     </View>
   );

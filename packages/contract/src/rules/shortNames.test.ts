@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { initialsOf, shortName } from './shortNames';
+import { monogramLetters, shortName } from './shortNames';
 
 test.each([
   ['Ahmad Fauzan', [], 'Ahmad'],
@@ -19,5 +19,5 @@ test.each([
 
 test('initials leave out titles and degrees', () => {
   const names = ['Ust. H. Abdul Hakim', 'Halimah, S.Pd.', 'M. Rizki Pratama', 'Ibu', ''];
-  expect(names.map(initialsOf)).toEqual(['AH', 'H', 'MR', 'I', '']);
+  expect(names.map(monogramLetters)).toEqual(['AH', 'H', 'MR', 'I', '']);
 });

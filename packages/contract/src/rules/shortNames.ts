@@ -16,7 +16,7 @@ export function shortName(name: string, siblingNames: readonly string[] = []): s
   return ownWords(name).find((word) => !SHORTENED.test(word) && !taken.includes(word.toLowerCase())) ?? name;
 }
 
-export function initialsOf(name: string): string {
+export function monogramLetters(name: string): string {
   const words = ownWords(name);
   return (words.length ? words : [name.trim()])
     .slice(0, 2)
